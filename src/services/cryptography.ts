@@ -1,0 +1,20 @@
+export const KEY_BYTE_COUNT = 32;
+export const NONCE_BYTE_COUNT = 12;
+
+export interface Cryptography {
+	getRandomBytes(byteCount: number): Uint8Array;
+	/** Derives a 32-byte key with PBKDF2-HMAC-SHA256, off the JavaScript thread. */
+	deriveKey(secret: Uint8Array, salt: Uint8Array, iterationCount: number): Promise<Uint8Array>;
+	/** AES-256-GCM with a fresh nonce. Returns the 12-byte nonce, the ciphertext and the 16-byte tag. */
+	encryptBytes(
+		key: Uint8Array,
+		plaintext: Uint8Array,
+		associatedData: Uint8Array,
+	): Promise<Uint8Array>;
+	/** Inverts `encryptBytes`. Rejects with `decryptionFailed` if authentication fails. */
+	decryptBytes(
+		key: Uint8Array,
+		ciphertext: Uint8Array,
+		associatedData: Uint8Array,
+	): Promise<Uint8Array>;
+}

@@ -1,0 +1,14 @@
+export interface PickedFile {
+	readonly name: string;
+	readonly uri: string;
+	readonly byteCount: number;
+	/** Returns fewer than `byteCount` bytes at the end of the file. Rejects with `fileUnreadable`. */
+	readRange(offset: number, byteCount: number): Promise<Uint8Array>;
+	/** Closes the file and deletes the picker's temporary copy, never the user's original. */
+	release(): Promise<void>;
+}
+
+export interface DocumentPicker {
+	/** Returns `undefined` if the user cancels. Rejects with `fileUnreadable`. */
+	pickFile(mimeTypes: string[]): Promise<PickedFile | undefined>;
+}

@@ -1,0 +1,7 @@
+export function encodeUtf8(text: string): Uint8Array {
+	return new TextEncoder().encode(text);
+}
+
+export function decodeUtf8(bytes: Uint8Array): string {
+	return new TextDecoder().decode(bytes);
+}

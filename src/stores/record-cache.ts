@@ -1,0 +1,113 @@
+import { createIndexes } from "tinybase/indexes";
+import { createStore } from "tinybase/store";
+import type { Unsubscribe } from "@/src/services/observable";
+import type { Revision } from "./revision";
+import { getParentId, type RecordTypes, type TableName } from "./tables";
+
+/** Selects a table's records whatever their parent. */
+export const ANY_PARENT_ID = "*";
+
+export interface StoredRecord<Table extends TableName = TableName> {
+	readonly table: Table;
+	readonly record: RecordTypes[Table];
+	readonly revision: Revision;
+	/** The position in insertion order. */
+	readonly sortOrder: number;
+}
+
+export interface RecordKey {
+	readonly table: TableName;
+	readonly id: string;
+}
+
+/**
+ * The decrypted records loaded so far, in a TinyBase store. Getters return the same object until
+ * the data changes, as `useSyncExternalStore` requires.
+ */
+export class RecordCache {
+	private readonly store = createStore();
+	private readonly indexes = createIndexes(this.store);
+	private readonly recordSnapshots = new Map<string, unknown>();
+	private readonly listSnapshots = new Map<string, unknown>();
+
+	getStoredRecord<Table extends TableName>(
+		table: Table,
+		id: string,
+	): StoredRecord<Table> | undefined {
+		const json = this.store.getCell(table, id, "json");
+		if (typeof json !== "string") return undefined;
+		return getSnapshot(this.recordSnapshots, id, () => JSON.parse(json));
+	}
+
+	/** Returns the cached children of `parentId`, oldest first. */
+	getRecords<Table extends TableName>(table: Table, parentId: string): RecordTypes[Table][] {
+		return getSnapshot(this.listSnapshots, `${table}/${parentId}`, () =>
+			this.getChildIds(table, parentId).flatMap(
+				(id) => this.getStoredRecord(table, id)?.record ?? [],
+			),
+		);
+	}
+
+	/** Applies all writes, then notifies each listener once. */
+	applyWrites(writtenRecords: StoredRecord[], deletedKeys: RecordKey[]): void {
+		this.store.transaction(() => {
+			for (const stored of writtenRecords) {
+				const { table, record, sortOrder } = stored;
+				this.dropSnapshots(stored);
+				// TinyBase rejects a string cell that starts with U+FFFD, so fields share one JSON cell.
+				const json = JSON.stringify(stored);
+				this.store.setRow(table, record.id, {
+					parentId: getParentId(table, record),
+					sortOrder,
+					json,
+				});
+			}
+			for (const { table, id } of deletedKeys) {
+				const stored = this.getStoredRecord(table, id);
+				if (stored) this.dropSnapshots(stored);
+				this.store.delRow(table, id);
+			}
+		});
+	}
+
+	subscribeToTable(table: TableName, listener: () => void): Unsubscribe {
+		const listenerId = this.store.addDidFinishTransactionListener(() => {
+			const [changedTables] = this.store.getTransactionChanges();
+			if (table in changedTables) listener();
+		});
+		return () => void this.store.delListener(listenerId);
+	}
+
+	clearRecords(): void {
+		this.recordSnapshots.clear();
+		this.listSnapshots.clear();
+		this.store.delTables();
+	}
+
+	private getChildIds(table: TableName, parentId: string): string[] {
+		if (!this.indexes.hasIndex(table)) {
+			this.indexes.setIndexDefinition(
+				table,
+				table,
+				(getCell) => [String(getCell("parentId")), ANY_PARENT_ID],
+				"sortOrder",
+			);
+		}
+		return this.indexes.getSliceRowIds(table, parentId);
+	}
+
+	private dropSnapshots({ table, record }: StoredRecord): void {
+		this.recordSnapshots.delete(record.id);
+		this.listSnapshots.delete(`${table}/${getParentId(table, record)}`);
+		this.listSnapshots.delete(`${table}/${ANY_PARENT_ID}`);
+	}
+}
+
+function getSnapshot<Value>(
+	snapshots: Map<string, unknown>,
+	key: string,
+	createSnapshot: () => Value,
+): Value {
+	if (!snapshots.has(key)) snapshots.set(key, createSnapshot());
+	return snapshots.get(key) as Value;
+}

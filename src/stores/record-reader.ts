@@ -1,0 +1,133 @@
+import { z } from "zod";
+import { AppError, hasErrorCode } from "@/src/services/app-error";
+import type { Database } from "@/src/services/database";
+import { ANY_PARENT_ID, type RecordKey, type StoredRecord } from "./record-cache";
+import type { RecordCipher } from "./record-cipher";
+import { type Revision, revisionSchema } from "./revision";
+import {
+	type ContentTableName,
+	type ContentTypes,
+	parseContent,
+	parseRecord,
+	type TableName,
+} from "./tables";
+
+const SELECT_ROWS =
+	"SELECT id, table_name AS tableName, sort_order AS sortOrder, ciphertext FROM records";
+
+interface RecordRow<Table extends TableName = TableName> {
+	id: string;
+	tableName: Table;
+	sortOrder: number;
+	ciphertext: Uint8Array;
+}
+
+const plaintextSchema = z.object({ revision: revisionSchema, record: z.unknown() });
+
+/** Reads and decrypts rows. It keeps no state. */
+export class RecordReader {
+	constructor(
+		private readonly database: Database,
+		private readonly cipher: RecordCipher,
+	) {}
+
+	/** Lists ids, newest first, without decrypting. SQLite treats a negative limit as none. */
+	async readChildIds(table: TableName, parentId: string, limit = -1): Promise<string[]> {
+		const isFiltered = parentId !== ANY_PARENT_ID;
+		const rows = await this.database.queryRows<{ id: string }>(
+			`SELECT id FROM records WHERE table_name = ? ${isFiltered ? "AND parent_id = ?" : ""}
+			ORDER BY sort_order DESC LIMIT ?`,
+			isFiltered ? [table, parentId, limit] : [table, limit],
+		);
+		return rows.map(({ id }) => id);
+	}
+
+	async hasRecord(id: string): Promise<boolean> {
+		const rows = await this.database.queryRows("SELECT 1 FROM records WHERE id = ?", [id]);
+		return rows.length > 0;
+	}
+
+	/** Rejects with `recordNotFound` or `recordUnreadable`. */
+	async readRecord<Table extends TableName>(
+		table: Table,
+		id: string,
+	): Promise<StoredRecord<Table>> {
+		const [row] = await this.readRows(table, [id]);
+		if (!row) throw createNotFoundError(id);
+		return this.decryptRow(row);
+	}
+
+	/** Omits ids that do not exist, and returns `undefined` for each unreadable record. */
+	async readRecords<Table extends TableName>(
+		table: Table,
+		ids: string[],
+	): Promise<(StoredRecord<Table> | undefined)[]> {
+		const rows = await this.readRows(table, ids);
+		return Promise.all(rows.map((row) => this.decryptRow(row).catch(ignoreUnreadableRecord)));
+	}
+
+	/** Lists a record and its descendants. An unreadable one has no `revision`. */
+	async readSubtree(id: string): Promise<(RecordKey & { revision?: Revision })[]> {
+		const rows = await this.database.queryRows<RecordRow>(
+			`WITH RECURSIVE subtree (id) AS (
+				SELECT ? UNION SELECT records.id FROM records JOIN subtree ON parent_id = subtree.id
+			) ${SELECT_ROWS} WHERE id IN subtree`,
+			[id],
+		);
+		return Promise.all(
+			rows.map(async (row) => {
+				const stored = await this.decryptRow(row).catch(ignoreUnreadableRecord);
+				return { table: row.tableName, id: row.id, revision: stored?.revision };
+			}),
+		);
+	}
+
+	/** Rejects with `recordNotFound` or `recordUnreadable`. */
+	async readContent<Table extends ContentTableName>(
+		table: Table,
+		id: string,
+	): Promise<ContentTypes[Table]> {
+		const [row] = await this.database.queryRows<{ ciphertext: Uint8Array }>(
+			"SELECT ciphertext FROM contents WHERE id = ?",
+			[id],
+		);
+		if (!row) throw createNotFoundError(id);
+		return this.cipher.decryptValue({ table, id, part: "content" }, row.ciphertext, (json) =>
+			parseContent(table, json),
+		);
+	}
+
+	private async readRows<Table extends TableName>(
+		table: Table,
+		ids: string[],
+	): Promise<RecordRow<Table>[]> {
+		const placeholders = ids.map(() => "?").join(", ");
+		const rows = await this.database.queryRows<RecordRow<Table>>(
+			`${SELECT_ROWS} WHERE id IN (${placeholders})`,
+			ids,
+		);
+		return rows.filter(({ tableName }) => tableName === table);
+	}
+
+	private decryptRow<Table extends TableName>({
+		id,
+		tableName: table,
+		sortOrder,
+		ciphertext,
+	}: RecordRow<Table>): Promise<StoredRecord<Table>> {
+		return this.cipher.decryptValue({ table, id, part: "record" }, ciphertext, (json) => {
+			const { revision, record } = plaintextSchema.parse(json);
+			return { table, sortOrder, revision, record: parseRecord(table, record) };
+		});
+	}
+}
+
+export function createNotFoundError(id: string): AppError {
+	return new AppError("recordNotFound", `no record has id ${id}`);
+}
+
+/** A `catch` handler that converts `recordUnreadable` to `undefined` and rethrows anything else. */
+export function ignoreUnreadableRecord(error: unknown): undefined {
+	if (!hasErrorCode(error, "recordUnreadable")) throw error;
+	return undefined;
+}

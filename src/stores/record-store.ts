@@ -1,0 +1,158 @@
+import { Mutex } from "async-mutex";
+import type { SqlStatement } from "@/src/services/database";
+import type { Unsubscribe } from "@/src/services/observable";
+import type { Services } from "@/src/services/services";
+import type { Change } from "./changes";
+import { RecordCache } from "./record-cache";
+import type { RecordCipher } from "./record-cipher";
+import { RecordReader } from "./record-reader";
+import { createRevision } from "./revision";
+import type { ContentTableName, ContentTypes, RecordTypes, TableName } from "./tables";
+import { TransactionBuilder } from "./transaction-builder";
+import type { WriteQueue } from "./write-queue";
+
+/** Commits can run between batches, so a long list does not delay autosave. */
+const LOAD_BATCH_SIZE = 100;
+
+interface RecordStoreOptions {
+	readonly services: Pick<Services, "clock" | "database">;
+	readonly cipher: RecordCipher;
+	readonly deviceId: string;
+	readonly writeQueue: WriteQueue;
+}
+
+interface LoadedRecords<Table extends TableName> {
+	/** Oldest first. */
+	readonly records: RecordTypes[Table][];
+	/** The number of corrupt records that `records` omits. They stay in the database. */
+	readonly unreadableCount: number;
+}
+
+/** The encrypted records of an unlocked vault. `load*` decrypts on demand; `get*` reads memory. */
+export class RecordStore {
+	private readonly cache = new RecordCache();
+	private readonly mutex = new Mutex();
+	private readonly reader: RecordReader;
+
+	private constructor(
+		private readonly options: RecordStoreOptions,
+		private lastSortOrder: number,
+	) {
+		this.reader = new RecordReader(options.services.database, options.cipher);
+	}
+
+	static async openStore(options: RecordStoreOptions): Promise<RecordStore> {
+		const [row] = await options.services.database.queryRows<{ sortOrder: number | null }>(
+			"SELECT MAX(sort_order) AS sortOrder FROM records",
+		);
+		return new RecordStore(options, row?.sortOrder ?? 0);
+	}
+
+	/** Stores all `changes` in one transaction, then notifies subscribers. If it rejects, nothing changed. */
+	commitChanges(changes: Change[]): Promise<void> {
+		return this.runCommit(changes, (statements) =>
+			this.options.writeQueue.writeStatements(statements),
+		);
+	}
+
+	/** For the last commits before a lock: if storage fails, the ciphertext is kept and retried. */
+	commitChangesWithRetry(changes: Change[]): Promise<void> {
+		return this.runCommit(changes, (statements) =>
+			this.options.writeQueue.writeStatementsWithRetry(statements),
+		);
+	}
+
+	/** Rejects with `recordNotFound` or `recordUnreadable`. */
+	loadRecord<Table extends TableName>(table: Table, id: string): Promise<RecordTypes[Table]> {
+		return this.mutex.runExclusive(async () => {
+			const cachedRecord = this.getRecord(table, id);
+			if (cachedRecord) return cachedRecord;
+			const stored = await this.reader.readRecord(table, id);
+			this.cache.applyWrites([stored], []);
+			return stored.record;
+		});
+	}
+
+	/** Loads the children of `parentId`, or only the newest `limit` of them. */
+	async loadRecords<Table extends TableName>(
+		table: Table,
+		parentId: string,
+		limit?: number,
+	): Promise<LoadedRecords<Table>> {
+		const ids = await this.listRecordIds(table, parentId, limit);
+		const missingIds = ids.filter((id) => !this.getRecord(table, id));
+		let unreadableCount = 0;
+		for (let index = 0; index < missingIds.length; index += LOAD_BATCH_SIZE) {
+			unreadableCount += await this.loadBatch(
+				table,
+				missingIds.slice(index, index + LOAD_BATCH_SIZE),
+			);
+		}
+		// A lock empties the cache, which must not look like a list with no records.
+		this.options.cipher.getDataKey();
+		return { records: ids.flatMap((id) => this.getRecord(table, id) ?? []), unreadableCount };
+	}
+
+	/** Lists ids, oldest first, without decrypting anything. */
+	async listRecordIds(table: TableName, parentId: string, limit?: number): Promise<string[]> {
+		return (await this.reader.readChildIds(table, parentId, limit)).reverse();
+	}
+
+	/** Content is never cached. Rejects with `recordNotFound` or `recordUnreadable`. */
+	loadContent<Table extends ContentTableName>(
+		table: Table,
+		id: string,
+	): Promise<ContentTypes[Table]> {
+		return this.reader.readContent(table, id);
+	}
+
+	getRecord<Table extends TableName>(table: Table, id: string): RecordTypes[Table] | undefined {
+		return this.cache.getStoredRecord(table, id)?.record;
+	}
+
+	/** Returns the loaded children of `parentId`, oldest first. */
+	getRecords<Table extends TableName>(table: Table, parentId: string): RecordTypes[Table][] {
+		return this.cache.getRecords(table, parentId);
+	}
+
+	subscribeToTable(table: TableName, listener: () => void): Unsubscribe {
+		return this.cache.subscribeToTable(table, listener);
+	}
+
+	/** Waits for queued commits, then drops the key and all plaintext. Later calls reject with `vaultLocked`. */
+	closeStore(): Promise<void> {
+		return this.mutex.runExclusive(() => {
+			this.options.cipher.dropDataKey();
+			this.cache.clearRecords();
+		});
+	}
+
+	/** Returns the number of unreadable records. */
+	private loadBatch(table: TableName, ids: string[]): Promise<number> {
+		return this.mutex.runExclusive(async () => {
+			const results = await this.reader.readRecords(table, ids);
+			const readableRecords = results.filter((stored) => stored !== undefined);
+			this.cache.applyWrites(readableRecords, []);
+			return results.length - readableRecords.length;
+		});
+	}
+
+	private runCommit(
+		changes: Change[],
+		writeStatements: (statements: SqlStatement[]) => Promise<void>,
+	): Promise<void> {
+		const { cipher, deviceId, services } = this.options;
+		return this.mutex.runExclusive(async () => {
+			const builder = new TransactionBuilder({
+				cache: this.cache,
+				cipher,
+				reader: this.reader,
+				createRevision: (parent) => createRevision(parent, deviceId, services.clock.getTime()),
+				allocateSortOrder: () => ++this.lastSortOrder,
+			});
+			const { statements, writtenRecords, deletedKeys } = await builder.buildTransaction(changes);
+			await writeStatements(statements);
+			this.cache.applyWrites(writtenRecords, deletedKeys);
+		});
+	}
+}

@@ -1,0 +1,107 @@
+import type { z } from "zod";
+import { allowedTermSchema } from "./schemas/allowed-term";
+import { branchContentSchema, branchSchema } from "./schemas/branch";
+import { conversationSchema, messageSchema } from "./schemas/conversation";
+import { crossingContentSchema, crossingSchema } from "./schemas/crossing";
+import { bodyJsonSchema, cursorPositionSchema, documentSchema } from "./schemas/document";
+import { entitySchema } from "./schemas/entity";
+import { extractionContentSchema, extractionSchema } from "./schemas/extraction";
+import { formDraftSchema } from "./schemas/form-draft";
+import { jobSchema } from "./schemas/job";
+import { pairedDeviceSchema } from "./schemas/paired-device";
+import { projectSchema } from "./schemas/project";
+import { providerSchema } from "./schemas/provider";
+import { searchGuardStateSchema, searchRequestSchema } from "./schemas/search";
+import { settingsSchema } from "./schemas/settings";
+import { clipSchema, sourceContentSchema, sourceSchema } from "./schemas/source";
+import { versionContentSchema, versionSchema } from "./schemas/version";
+
+/** The parent id of a record that belongs to no other record. */
+export const ROOT_ID = "root";
+
+const RECORD_SCHEMAS = {
+	allowedTerms: allowedTermSchema,
+	branches: branchSchema,
+	clips: clipSchema,
+	conversations: conversationSchema,
+	crossings: crossingSchema,
+	cursorPositions: cursorPositionSchema,
+	documents: documentSchema,
+	entities: entitySchema,
+	extractions: extractionSchema,
+	formDrafts: formDraftSchema,
+	jobs: jobSchema,
+	messages: messageSchema,
+	pairedDevices: pairedDeviceSchema,
+	projects: projectSchema,
+	providers: providerSchema,
+	searchGuardStates: searchGuardStateSchema,
+	searchRequests: searchRequestSchema,
+	settings: settingsSchema,
+	sources: sourceSchema,
+	versions: versionSchema,
+};
+
+/** A record's content is its large part: a separate ciphertext that is decrypted on demand. */
+const CONTENT_SCHEMAS = {
+	branches: branchContentSchema,
+	crossings: crossingContentSchema,
+	documents: bodyJsonSchema,
+	extractions: extractionContentSchema,
+	sources: sourceContentSchema,
+	versions: versionContentSchema,
+};
+
+export type TableName = keyof typeof RECORD_SCHEMAS;
+export type ContentTableName = keyof typeof CONTENT_SCHEMAS;
+export type RecordTypes = { [Table in TableName]: z.infer<(typeof RECORD_SCHEMAS)[Table]> };
+export type ContentTypes = {
+	[Table in ContentTableName]: z.infer<(typeof CONTENT_SCHEMAS)[Table]>;
+};
+
+/** Records form a tree. They are listed by parent and deleted with it, and a parent never changes. */
+const PARENT_ID_GETTERS: { [Table in TableName]: (record: RecordTypes[Table]) => string } = {
+	allowedTerms: ({ projectId }) => projectId,
+	branches: ({ documentId }) => documentId,
+	clips: ({ sourceId }) => sourceId,
+	conversations: ({ projectId }) => projectId,
+	crossings: ({ projectId }) => projectId,
+	cursorPositions: ({ documentId }) => documentId,
+	documents: ({ projectId }) => projectId,
+	entities: ({ projectId }) => projectId,
+	extractions: ({ documentId }) => documentId,
+	formDrafts: ({ ownerId }) => ownerId,
+	jobs: ({ targetId }) => targetId,
+	messages: ({ conversationId }) => conversationId,
+	pairedDevices: () => ROOT_ID,
+	projects: () => ROOT_ID,
+	providers: () => ROOT_ID,
+	searchGuardStates: ({ projectId }) => projectId,
+	searchRequests: ({ projectId }) => projectId,
+	settings: () => ROOT_ID,
+	sources: ({ projectId }) => projectId,
+	versions: ({ documentId }) => documentId,
+};
+
+export function getParentId<Table extends TableName>(
+	table: Table,
+	record: RecordTypes[Table],
+): string {
+	return PARENT_ID_GETTERS[table](record);
+}
+
+export function parseRecord<Table extends TableName>(
+	table: Table,
+	value: unknown,
+): RecordTypes[Table] {
+	const schemas: { [Name in TableName]: z.ZodType<RecordTypes[Name]> } = RECORD_SCHEMAS;
+	return schemas[table].parse(value);
+}
+
+export function parseContent<Table extends ContentTableName>(
+	table: Table,
+	value: unknown,
+): ContentTypes[Table] {
+	const schemas: { [Name in ContentTableName]: z.ZodType<ContentTypes[Name]> } = CONTENT_SCHEMAS;
+	return schemas[table].parse(value);
+}

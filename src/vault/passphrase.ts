@@ -1,0 +1,24 @@
+import { z } from "zod";
+import type { Cryptography } from "@/src/services/cryptography";
+import { encodeUtf8 } from "@/src/services/text-encoding";
+
+export const KDF_ITERATION_COUNT = 600_000;
+export const KDF_SALT_BYTE_COUNT = 16;
+export const MIN_PASSPHRASE_LENGTH = 12;
+
+export const passphraseSchema = z
+	.string()
+	.refine(
+		(passphrase) => [...passphrase.normalize("NFC")].length >= MIN_PASSPHRASE_LENGTH,
+		`Use at least ${MIN_PASSPHRASE_LENGTH} characters.`,
+	);
+
+/** Normalizes to NFC first, because keyboards differ in how they compose accented letters. */
+export function derivePassphraseKey(
+	cryptography: Cryptography,
+	passphrase: string,
+	salt: Uint8Array,
+	iterationCount: number,
+): Promise<Uint8Array> {
+	return cryptography.deriveKey(encodeUtf8(passphrase.normalize("NFC")), salt, iterationCount);
+}

@@ -1,0 +1,37 @@
+import { type ReactNode, useId } from "react";
+import { StyleSheet, View } from "react-native";
+import { Defs, RadialGradient, Rect, Stop, Svg } from "react-native-svg";
+import { GLOW_COLORS } from "@/theme/colors";
+
+const [CORE_COLOR, INNER_COLOR, MIDDLE_COLOR, OUTER_COLOR] = GLOW_COLORS;
+
+interface GlowProps {
+	opacity: number;
+	/** The share of the parent's height that the glow covers, from its bottom edge. */
+	height: `${number}%`;
+}
+
+/** The radial glow behind a screen's content. Render it as the first child. */
+export function Glow({ opacity, height }: GlowProps): ReactNode {
+	const gradientId = useId();
+	return (
+		<View aria-hidden style={[styles.glow, { opacity, height }]}>
+			<Svg width="100%" height="100%" viewBox="-30 0 60 88" preserveAspectRatio="none">
+				<Defs>
+					<RadialGradient id={gradientId} cx={0} cy={100} r={100} gradientUnits="userSpaceOnUse">
+						<Stop offset={0.1} stopColor={CORE_COLOR} stopOpacity={0.9} />
+						<Stop offset={0.34} stopColor={INNER_COLOR} stopOpacity={0.85} />
+						<Stop offset={0.54} stopColor={MIDDLE_COLOR} stopOpacity={0.8} />
+						<Stop offset={0.72} stopColor={OUTER_COLOR} stopOpacity={0.45} />
+						<Stop offset={1} stopColor={OUTER_COLOR} stopOpacity={0} />
+					</RadialGradient>
+				</Defs>
+				<Rect x={-30} width={60} height={88} fill={`url(#${gradientId})`} />
+			</Svg>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	glow: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "none" },
+});

@@ -1,0 +1,54 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { GUTTER, MAX_CONTENT_WIDTH } from "@/theme/metrics";
+import { createStylesHook } from "@/theme/theme";
+import { Text } from "./text";
+
+/** The transparent root of a screen, inside the safe area. Above the tab bar, pass `isTab`. */
+export function Screen({ isTab, children }: PropsWithChildren<{ isTab?: boolean }>): ReactNode {
+	const styles = useStyles();
+	const { top, right, bottom, left } = useSafeAreaInsets();
+	const padding = {
+		paddingTop: top,
+		paddingRight: right,
+		paddingBottom: isTab ? 0 : bottom,
+		paddingLeft: left,
+	};
+	return <View style={[styles.screen, padding]}>{children}</View>;
+}
+
+/** Holds a screen's main buttons and stays above the keyboard. `hint` says why one is disabled. */
+export function ScreenFooter({ hint, children }: PropsWithChildren<{ hint?: string }>): ReactNode {
+	const styles = useStyles();
+	const { bottom } = useSafeAreaInsets();
+	const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+	return (
+		<KeyboardStickyView
+			offset={{ opened: bottom }}
+			style={[styles.footer, isKeyboardVisible && styles.opaque]}
+		>
+			{hint !== undefined && (
+				<Text aria-live="polite" variant="caption" color="textSecondary" isCentered>
+					{hint}
+				</Text>
+			)}
+			{children}
+		</KeyboardStickyView>
+	);
+}
+
+const useStyles = createStylesHook((colors) => ({
+	screen: { flex: 1 },
+	footer: {
+		width: "100%",
+		maxWidth: MAX_CONTENT_WIDTH,
+		alignSelf: "center",
+		gap: 10,
+		paddingHorizontal: GUTTER,
+		paddingTop: 8,
+		paddingBottom: 12,
+	},
+	opaque: { backgroundColor: colors.background },
+}));

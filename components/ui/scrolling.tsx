@@ -1,0 +1,61 @@
+import type { PropsWithChildren, ReactNode, Ref } from "react";
+import {
+	FlatList,
+	type FlatListProps,
+	type StyleProp,
+	StyleSheet,
+	type ViewStyle,
+} from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSession } from "@/contexts/session-context";
+import { GUTTER, MAX_CONTENT_WIDTH } from "@/theme/metrics";
+
+/** Room for a field's error and a `ScreenFooter` between the focused field and the keyboard. */
+const KEYBOARD_CLEARANCE = 140;
+
+/** The scrolling body of a screen, with the gutter. It keeps the focused field visible. */
+export function ScrollArea({
+	contentStyle,
+	children,
+}: PropsWithChildren<{ contentStyle?: StyleProp<ViewStyle> }>): ReactNode {
+	const session = useSession();
+	return (
+		<KeyboardAwareScrollView
+			bottomOffset={KEYBOARD_CLEARANCE}
+			keyboardShouldPersistTaps="handled"
+			onScroll={() => session.recordActivity()}
+			contentContainerStyle={[styles.content, styles.sections, contentStyle]}
+		>
+			{children}
+		</KeyboardAwareScrollView>
+	);
+}
+
+/** A virtualized list with the gutter, for anything that can grow. */
+export function VirtualList<Item>({
+	contentContainerStyle,
+	...props
+}: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactNode {
+	const session = useSession();
+	return (
+		<FlatList
+			keyboardShouldPersistTaps="handled"
+			automaticallyAdjustKeyboardInsets
+			{...props}
+			onScroll={() => session.recordActivity()}
+			contentContainerStyle={[styles.content, styles.cards, contentContainerStyle]}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	content: {
+		flexGrow: 1,
+		width: "100%",
+		maxWidth: MAX_CONTENT_WIDTH,
+		alignSelf: "center",
+		padding: GUTTER,
+	},
+	sections: { gap: 20 },
+	cards: { gap: 10 },
+});

@@ -1,0 +1,90 @@
+import type { LucideIcon } from "lucide-react-native";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { CONTROL_HEIGHT, GUTTER } from "@/theme/metrics";
+import { createStylesHook } from "@/theme/theme";
+import { Icon } from "./icon";
+import { useSurfaceColor } from "./surface";
+import { Text } from "./text";
+import { TextInput, type TextInputProps } from "./text-input";
+
+export interface TextFieldProps extends TextInputProps {
+	errorMessage?: string;
+	icon?: LucideIcon;
+	/** An `IconButton` at the end of the field. */
+	trailing?: ReactNode;
+}
+
+export function TextField({
+	errorMessage,
+	icon,
+	trailing,
+	onFocus,
+	onBlur,
+	style,
+	...props
+}: TextFieldProps): ReactNode {
+	const styles = useStyles();
+	const backgroundColor = useSurfaceColor();
+	const [isFocused, setIsFocused] = useState(false);
+	return (
+		<View style={styles.field}>
+			<View
+				style={[
+					styles.frame,
+					{ backgroundColor },
+					isFocused && styles.focused,
+					errorMessage !== undefined && styles.invalid,
+				]}
+			>
+				{icon && <Icon icon={icon} color="textSecondary" />}
+				<TextInput
+					{...props}
+					onFocus={(event) => {
+						setIsFocused(true);
+						onFocus?.(event);
+					}}
+					onBlur={(event) => {
+						setIsFocused(false);
+						onBlur?.(event);
+					}}
+					style={[styles.input, props.multiline && styles.multilineInput, style]}
+				/>
+				{trailing && <View style={styles.trailing}>{trailing}</View>}
+			</View>
+			<ErrorText message={errorMessage} />
+		</View>
+	);
+}
+
+/** Shows why a field or an action failed. It renders nothing without a message. */
+export function ErrorText({ message }: { message: string | undefined }): ReactNode {
+	const styles = useStyles();
+	if (!message) return null;
+	return (
+		<Text role="alert" variant="caption" color="error" style={styles.error}>
+			{message}
+		</Text>
+	);
+}
+
+const BORDER_WIDTH = 1.5;
+
+const useStyles = createStylesHook((colors) => ({
+	field: { gap: 8 },
+	frame: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 8,
+		paddingHorizontal: GUTTER - BORDER_WIDTH,
+		borderWidth: BORDER_WIDTH,
+		borderColor: "transparent",
+		borderRadius: CONTROL_HEIGHT / 2,
+	},
+	focused: { borderColor: colors.primary },
+	invalid: { borderColor: colors.error },
+	input: { flex: 1, minHeight: CONTROL_HEIGHT - 2 * BORDER_WIDTH },
+	multilineInput: { minHeight: 2 * CONTROL_HEIGHT, paddingVertical: 12, textAlignVertical: "top" },
+	trailing: { marginRight: -12 },
+	error: { paddingHorizontal: 8 },
+}));

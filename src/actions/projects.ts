@@ -2,7 +2,7 @@ import { v4 as createId } from "uuid";
 import { createBodyFromText } from "@/src/documents/body";
 import { createDocumentChanges } from "@/src/editor/document-storage";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
-import { insertRecord } from "@/src/stores/changes";
+import { insertRecord, updateRecord } from "@/src/stores/changes";
 import type { Project } from "@/src/stores/schemas/project";
 import { createSettingsChange } from "@/src/stores/settings";
 
@@ -32,4 +32,12 @@ export async function createProject(
 		createSettingsChange(store, { activeProjectId: projectId }),
 	]);
 	return store.loadRecord("projects", projectId);
+}
+
+export function renameProject(
+	{ store }: UnlockedVault,
+	projectId: string,
+	name: string,
+): Promise<void> {
+	return store.commitChanges([updateRecord("projects", projectId, { name })]);
 }

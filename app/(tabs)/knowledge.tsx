@@ -1,0 +1,1 @@
+export { EntitiesScreen as default } from "@/components/entities/entities-screen";

@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { formatCount } from "@/components/ui/format";
+import { ScreenHeader } from "@/components/ui/headers";
+import { useObservable } from "@/hooks/use-observable";
+import { useRecord } from "@/hooks/use-records";
+import type { DocumentController, SaveState } from "@/src/editor/document-controller";
+
+const SAVE_LABELS: Record<SaveState["status"], string> = {
+	saved: "Saved",
+	saving: "Saving…",
+	failed: "Not saved",
+};
+
+export function EditorHeader({ controller }: { controller: DocumentController }): ReactNode {
+	const { record: document } = useRecord("documents", controller.documentId);
+	const { record: project } = useRecord("projects", controller.projectId);
+	const { status } = useObservable(controller.saveState);
+	const details = [
+		project?.privileged && "Privileged",
+		formatCount(document?.wordCount ?? 0, "word"),
+		SAVE_LABELS[status],
+	];
+	return (
+		<ScreenHeader title={document?.title ?? ""} subtitle={details.filter(Boolean).join(" · ")} />
+	);
+}

@@ -1,0 +1,60 @@
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import BookUser from "lucide-react-native/icons/book-user";
+import FolderClosed from "lucide-react-native/icons/folder-closed";
+import Library from "lucide-react-native/icons/library";
+import Settings from "lucide-react-native/icons/settings";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { createStylesHook } from "@/theme/theme";
+
+const TABS = [
+	{ routeName: "index", label: "Projects", icon: FolderClosed },
+	{ routeName: "research", label: "Research", icon: Library },
+	{ routeName: "knowledge", label: "Knowledge", icon: BookUser },
+	{ routeName: "settings", label: "Settings", icon: Settings },
+];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+	const styles = useStyles();
+	return (
+		<View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+			{TABS.map(({ routeName, label, icon }) => {
+				const isSelected = state.routes[state.index]?.name === routeName;
+				const color = isSelected ? "text" : "textSecondary";
+				return (
+					<Touchable
+						key={routeName}
+						role="tab"
+						aria-selected={isSelected}
+						onPress={() => navigation.navigate(routeName)}
+						style={styles.tab}
+					>
+						<Icon icon={icon} size={23} color={color} />
+						<Text
+							variant="label"
+							color={color}
+							maxFontSizeMultiplier={1.3}
+							numberOfLines={1}
+							style={styles.label}
+						>
+							{label}
+						</Text>
+					</Touchable>
+				);
+			})}
+		</View>
+	);
+}
+
+const useStyles = createStylesHook((colors) => ({
+	bar: {
+		flexDirection: "row",
+		borderTopWidth: StyleSheet.hairlineWidth,
+		borderTopColor: colors.outline,
+	},
+	tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: 9, paddingBottom: 6 },
+	label: { fontSize: 11 },
+}));

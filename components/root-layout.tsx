@@ -1,0 +1,44 @@
+import { useFonts } from "expo-font";
+import type { PropsWithChildren, ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { AppearanceProvider } from "@/contexts/appearance-context";
+import { SessionProvider } from "@/contexts/session-context";
+import { ToastProvider } from "@/contexts/toast-context";
+import { createStylesHook } from "@/theme/theme";
+import { FONT_ASSETS } from "@/theme/typography";
+import { ErrorBoundary } from "./error-boundary";
+import { StackNavigator } from "./navigation/stack-navigator";
+import { VaultGate } from "./vault/vault-gate";
+
+export function RootLayout(): ReactNode {
+	const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+	if (!areFontsLoaded && !fontError) return null;
+	return (
+		<SessionProvider>
+			<AppearanceProvider>
+				<RootView>
+					<ErrorBoundary>
+						<VaultGate>
+							<StackNavigator />
+						</VaultGate>
+					</ErrorBoundary>
+				</RootView>
+			</AppearanceProvider>
+		</SessionProvider>
+	);
+}
+
+function RootView({ children }: PropsWithChildren): ReactNode {
+	return (
+		<GestureHandlerRootView style={useStyles().root}>
+			<KeyboardProvider>
+				<ToastProvider>{children}</ToastProvider>
+			</KeyboardProvider>
+		</GestureHandlerRootView>
+	);
+}
+
+const useStyles = createStylesHook((colors) => ({
+	root: { flex: 1, backgroundColor: colors.background },
+}));

@@ -1,0 +1,49 @@
+import { del, get, keys, set } from "idb-keyval";
+import { systemClock } from "@/src/services/clock";
+import { createObservable } from "@/src/services/observable";
+import { createConditions } from "../fakes/conditions";
+import type { ChooseFile } from "../fakes/document-picker";
+import type { FakeDevice } from "../fakes/fake-device";
+import { IframeHost } from "./iframe-host";
+
+const CONDITIONS_KEY = "conditions";
+const TOKEN_INTERVAL_MS = 20;
+
+export function createBrowserDevice(): FakeDevice {
+	const conditions = createConditions(JSON.parse(localStorage.getItem(CONDITIONS_KEY) ?? "[]"));
+	conditions.activeNames.subscribe(() =>
+		localStorage.setItem(CONDITIONS_KEY, JSON.stringify(conditions.activeNames.getValue())),
+	);
+
+	const isAppActive = createObservable(true);
+	document.addEventListener("visibilitychange", () => isAppActive.setValue(!document.hidden));
+
+	return {
+		chooseFile,
+		clock: systemClock,
+		conditions,
+		disk: { listPaths: keys<string>, readFile: get, writeFile: set, deleteFile: del },
+		isAppActive,
+		systemUi: {
+			copyText: (text) => navigator.clipboard.writeText(text),
+			// Stands for a visit to the system settings in which the user grants the permission.
+			openSettings: async () => conditions.setActive("permissionDenied", false),
+			// A browser has neither haptics nor an app switcher.
+			playHaptic: () => undefined,
+			enableScreenPrivacy: async () => undefined,
+		},
+		waitForToken: () => new Promise((resolve) => setTimeout(resolve, TOKEN_INTERVAL_MS)),
+		WebViewHost: IframeHost,
+	};
+}
+
+async function chooseFile(): ReturnType<ChooseFile> {
+	const input = Object.assign(document.createElement("input"), { type: "file" });
+	await new Promise((resolve) => {
+		input.addEventListener("change", resolve);
+		input.addEventListener("cancel", resolve);
+		input.click();
+	});
+	const file = input.files?.[0];
+	return file && { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+}

@@ -1,0 +1,35 @@
+import { AppError } from "@/src/services/app-error";
+import type { Biometrics } from "@/src/services/biometrics";
+import type { Keychain } from "@/src/services/keychain";
+import type { Conditions } from "./conditions";
+import type { Disk } from "./disk";
+
+const BIOMETRIC_KEY_PATH = "keychain/biometric-key";
+
+export function createFakeBiometrics(conditions: Conditions): Biometrics {
+	return {
+		getAvailableKind: async () => (conditions.isActive("noBiometrics") ? undefined : "faceId"),
+		authenticateUser: async () => {
+			if (conditions.isActive("permissionDenied"))
+				throw new AppError("permissionDenied", "the fake Face ID permission is denied");
+			assertSensorWorks(conditions);
+		},
+	};
+}
+
+export function createFakeKeychain(disk: Disk, conditions: Conditions): Keychain {
+	return {
+		readBiometricKey: async () => {
+			assertSensorWorks(conditions);
+			return disk.readFile(BIOMETRIC_KEY_PATH);
+		},
+		writeBiometricKey: (key) => disk.writeFile(BIOMETRIC_KEY_PATH, key),
+		deleteBiometricKey: () => disk.deleteFile(BIOMETRIC_KEY_PATH),
+	};
+}
+
+function assertSensorWorks(conditions: Conditions): void {
+	if (conditions.isActive("noBiometrics") || conditions.isActive("permissionDenied")) {
+		throw new AppError("biometricsFailed", "the fake biometric sensor is unavailable");
+	}
+}

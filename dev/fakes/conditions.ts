@@ -1,0 +1,31 @@
+import { createObservable, type Observable } from "@/src/services/observable";
+
+/** Each device state that the preview's panel and the tests can turn on, with its label. */
+export const CONDITION_LABELS = {
+	noModel: "No model",
+	modelFailure: "Model failure",
+	offline: "Offline",
+	permissionDenied: "Permission denied",
+	noBiometrics: "No biometrics",
+	diskFull: "Disk full",
+};
+
+export type ConditionName = keyof typeof CONDITION_LABELS;
+
+export interface Conditions {
+	readonly activeNames: Observable<readonly ConditionName[]>;
+	isActive(name: ConditionName): boolean;
+	setActive(name: ConditionName, isActive: boolean): void;
+}
+
+export function createConditions(initialNames: readonly ConditionName[] = []): Conditions {
+	const activeNames = createObservable(initialNames);
+	return {
+		activeNames,
+		isActive: (name) => activeNames.getValue().includes(name),
+		setActive: (name, isActive) => {
+			const otherNames = activeNames.getValue().filter((activeName) => activeName !== name);
+			activeNames.setValue(isActive ? [...otherNames, name] : otherNames);
+		},
+	};
+}

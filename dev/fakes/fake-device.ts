@@ -1,0 +1,20 @@
+import type { Clock } from "@/src/services/clock";
+import type { Observable } from "@/src/services/observable";
+import type { SystemUi } from "@/src/services/services";
+import type { WebViewHost } from "@/src/services/webview-host";
+import type { Conditions } from "./conditions";
+import type { Disk } from "./disk";
+import type { ChooseFile } from "./document-picker";
+
+/** The parts of the fake device that differ between the browser preview and Jest. */
+export interface FakeDevice {
+	readonly chooseFile: ChooseFile;
+	readonly clock: Clock;
+	readonly conditions: Conditions;
+	readonly disk: Disk;
+	readonly isAppActive: Observable<boolean>;
+	readonly systemUi: SystemUi;
+	/** Paces the sample model. */
+	readonly waitForToken: () => Promise<void>;
+	readonly WebViewHost: WebViewHost;
+}

@@ -1,0 +1,45 @@
+import { createObservable } from "@/src/services/observable";
+import type { Preferences, Services } from "@/src/services/services";
+import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
+import { createFakeBiometrics, createFakeKeychain } from "./biometrics";
+import { createWebCryptography } from "./cryptography";
+import { createFakeDatabase } from "./database";
+import type { Disk } from "./disk";
+import { createFakeDocumentPicker } from "./document-picker";
+import type { FakeDevice } from "./fake-device";
+import { createFakeFiles } from "./files";
+import { createFakeHttpTransport } from "./http";
+import { createFakeLocalModel } from "./local-model";
+
+/** Builds the services of one app launch. Calling it again with the same `device` is a restart. */
+export function createFakeServices(device: FakeDevice): Services {
+	const { chooseFile, clock, conditions, disk, isAppActive, systemUi, WebViewHost } = device;
+	const isOnline = createObservable(!conditions.isActive("offline"));
+	conditions.activeNames.subscribe(() => isOnline.setValue(!conditions.isActive("offline")));
+	return {
+		biometrics: createFakeBiometrics(conditions),
+		clock,
+		cryptography: createWebCryptography(),
+		database: createFakeDatabase(disk, conditions),
+		documentPicker: createFakeDocumentPicker(disk, chooseFile),
+		files: createFakeFiles(disk, conditions),
+		httpTransport: createFakeHttpTransport(conditions),
+		isAppActive,
+		isOnline,
+		keychain: createFakeKeychain(disk, conditions),
+		localModel: createFakeLocalModel(device),
+		preferences: createFakePreferences(disk),
+		systemUi,
+		WebViewHost,
+	};
+}
+
+function createFakePreferences(disk: Disk): Preferences {
+	return {
+		readPreference: async (key) => {
+			const bytes = await disk.readFile(`preferences/${key}`);
+			return bytes && decodeUtf8(bytes);
+		},
+		writePreference: (key, value) => disk.writeFile(`preferences/${key}`, encodeUtf8(value)),
+	};
+}

@@ -1,0 +1,28 @@
+import { AppError, throwIfAborted } from "@/src/services/app-error";
+import type { GenerationRequest, GenerationResult } from "@/src/services/model-route";
+import type { Conditions } from "./conditions";
+import { createSampleReply } from "./sample-replies";
+
+/** With the `modelFailure` condition, a reply fails after this many words. */
+const WORD_COUNT_BEFORE_FAILURE = 6;
+
+export type GenerateText = (request: GenerationRequest) => Promise<GenerationResult>;
+
+/** Streams a sample reply word by word, and awaits `waitForToken` before each word. */
+export function createFakeTextGenerator(
+	conditions: Conditions,
+	waitForToken: () => Promise<void>,
+): GenerateText {
+	return async (request) => {
+		const text = createSampleReply(request);
+		for (const [index, word] of text.split(/(?<=\s)/).entries()) {
+			await waitForToken();
+			throwIfAborted(request.signal);
+			if (index >= WORD_COUNT_BEFORE_FAILURE && conditions.isActive("modelFailure")) {
+				throw new AppError("modelFailed", "the modelFailure condition is active");
+			}
+			request.onTextDelta(word);
+		}
+		return { text, isTruncated: false };
+	};
+}

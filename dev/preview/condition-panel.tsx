@@ -1,0 +1,81 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import { Icon } from "@/components/ui/icon";
+import { IsOnCardContext } from "@/components/ui/surface";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { useObservable } from "@/hooks/use-observable";
+import { GUTTER } from "@/theme/metrics";
+import { createStylesHook } from "@/theme/theme";
+import { CONDITION_LABELS, type ConditionName, type Conditions } from "../fakes/conditions";
+import { SAMPLE_PASSPHRASE } from "../sample/sample-passphrase";
+
+const CONDITION_NAMES = Object.keys(CONDITION_LABELS) as ConditionName[];
+
+interface ConditionPanelProps {
+	conditions: Conditions;
+	isSampleVault: boolean;
+	onReset(): void;
+}
+
+/** Sits where a phone has its status bar, and pushes the app down when it expands. */
+export function ConditionPanel({
+	conditions,
+	isSampleVault,
+	onReset,
+}: ConditionPanelProps): ReactNode {
+	const styles = useStyles();
+	const activeNames = useObservable(conditions.activeNames);
+	const [isExpanded, setIsExpanded] = useState(false);
+	return (
+		<View testID="preview-panel" style={styles.panel}>
+			<Touchable
+				aria-label="Preview panel"
+				aria-expanded={isExpanded}
+				onPress={() => setIsExpanded(!isExpanded)}
+				style={styles.summary}
+			>
+				<Text variant="badge" color="textSecondary" numberOfLines={1}>
+					{["Preview", ...activeNames.map((name) => CONDITION_LABELS[name])].join(" · ")}
+				</Text>
+				<Icon icon={isExpanded ? ChevronUp : ChevronDown} size={14} color="textSecondary" />
+			</Touchable>
+			{isExpanded && (
+				<IsOnCardContext value={true}>
+					<ChipGroup>
+						{CONDITION_NAMES.map((name) => (
+							<Chip
+								key={name}
+								label={CONDITION_LABELS[name]}
+								isPrimary={activeNames.includes(name)}
+								onPress={() => conditions.setActive(name, !activeNames.includes(name))}
+							/>
+						))}
+						<Chip label="Reset preview" icon={RotateCcw} onPress={onReset} />
+					</ChipGroup>
+					{isSampleVault && (
+						<Text selectable variant="caption" color="textSecondary" style={styles.passphrase}>
+							The sample vault’s passphrase is “{SAMPLE_PASSPHRASE}”.
+						</Text>
+					)}
+				</IsOnCardContext>
+			)}
+		</View>
+	);
+}
+
+const useStyles = createStylesHook((colors) => ({
+	panel: { paddingHorizontal: GUTTER, backgroundColor: colors.surface },
+	summary: {
+		height: 28,
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "center",
+		gap: 4,
+	},
+	passphrase: { paddingBottom: 8 },
+}));

@@ -1,0 +1,52 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, useColorScheme, View } from "react-native";
+import { Root } from "@/components/root";
+import { ColorSchemeContext } from "@/theme/theme";
+import type { FakeDevice } from "../fakes/fake-device";
+import { createFakeServices } from "../fakes/fake-services";
+import { createSampleVault } from "../sample/sample-vault";
+import { ConditionPanel } from "./condition-panel";
+import { type Installation, Launcher } from "./launcher";
+
+const INSTALLATION_KEY = "installation";
+
+/** Offers a fresh install or the sample vault, then runs the app below the condition panel. */
+export function Preview({ device }: { device: FakeDevice }): ReactNode {
+	const [services] = useState(() => createFakeServices(device));
+	const [installation, setInstallation] = useState(() => localStorage.getItem(INSTALLATION_KEY));
+
+	async function installApp(newInstallation: Installation): Promise<void> {
+		for (const path of await device.disk.listPaths()) await device.disk.deleteFile(path);
+		if (newInstallation === "sample") await createSampleVault(device);
+		localStorage.setItem(INSTALLATION_KEY, newInstallation);
+		setInstallation(newInstallation);
+	}
+
+	function resetPreview(): void {
+		localStorage.clear();
+		location.replace("/");
+	}
+
+	return (
+		<ColorSchemeContext value={useColorScheme() === "dark" ? "dark" : "light"}>
+			{installation ? (
+				<View style={styles.fill}>
+					<ConditionPanel
+						conditions={device.conditions}
+						isSampleVault={installation === "sample"}
+						onReset={resetPreview}
+					/>
+					<View style={styles.fill}>
+						<Root services={services} />
+					</View>
+				</View>
+			) : (
+				<Launcher onInstall={installApp} />
+			)}
+		</ColorSchemeContext>
+	);
+}
+
+const styles = StyleSheet.create({
+	fill: { flex: 1, overflow: "hidden" },
+});

@@ -1,0 +1,1 @@
+export const SAMPLE_PASSPHRASE = "quiet library green lamp";

@@ -1,0 +1,34 @@
+import { JOB_HANDLERS } from "@/src/actions/job-handlers";
+import { VaultSession } from "@/src/session/vault-session";
+import { enableBiometricUnlock } from "@/src/vault/biometric-key";
+import { createConditions } from "../fakes/conditions";
+import { createMemoryDisk } from "../fakes/disk";
+import type { FakeDevice } from "../fakes/fake-device";
+import { createFakeServices } from "../fakes/fake-services";
+import { ManualClock } from "../fakes/manual-clock";
+import { addLegalProject } from "./legal-project";
+import { SAMPLE_PASSPHRASE } from "./sample-passphrase";
+
+/** Builds the sample vault in memory with the app's own actions, then copies it to the device. */
+export async function createSampleVault(device: FakeDevice): Promise<void> {
+	const disk = createMemoryDisk();
+	const clock = new ManualClock(device.clock.getTime());
+	const services = createFakeServices({
+		...device,
+		clock,
+		disk,
+		conditions: createConditions(),
+		waitForToken: async () => undefined,
+	});
+	const session = new VaultSession(services, JOB_HANDLERS);
+	const vault = await session.createVault(SAMPLE_PASSPHRASE);
+	await enableBiometricUnlock(services, vault.cipher.getDataKey());
+
+	await addLegalProject(vault);
+
+	await session.lockVault();
+	for (const path of await disk.listPaths()) {
+		const bytes = await disk.readFile(path);
+		if (bytes) await device.disk.writeFile(path, bytes);
+	}
+}

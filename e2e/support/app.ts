@@ -1,0 +1,55 @@
+import { SAMPLE_PASSPHRASE } from "@/dev/sample/sample-passphrase";
+import { expect } from "./test";
+
+export function getButton(scope, name) {
+	return scope.getByRole("button", { name, exact: true });
+}
+
+export function getField(scope, label) {
+	return scope.getByLabel(label, { exact: true });
+}
+
+export async function openTab(page, name) {
+	await page.getByRole("tab", { name }).click();
+}
+
+/** Toggles one of the fake device's conditions, by its label in the preview panel. */
+export async function toggleCondition(page, label) {
+	const panel = page.getByTestId("preview-panel");
+	await getButton(panel, "Preview panel").click();
+	await getButton(panel, label).click();
+	await getButton(panel, "Preview panel").click();
+}
+
+export async function createVault(page) {
+	await page.goto("/");
+	await getButton(page, "Fresh install").click();
+	await getButton(page, "Create your vault").click();
+	await getField(page, "Passphrase").fill(SAMPLE_PASSPHRASE);
+	await getField(page, "Type it again").fill(SAMPLE_PASSPHRASE);
+	await getButton(page, "Create vault").click();
+	await expect(page.getByRole("heading", { name: "Projects" })).toBeVisible();
+}
+
+export async function unlockVault(page) {
+	await getField(page, "Passphrase").fill(SAMPLE_PASSPHRASE);
+	await getButton(page, "Unlock").click();
+	await expect(page.getByText("Welcome back")).toBeHidden();
+}
+
+export async function openSampleVault(page) {
+	await page.goto("/");
+	await getButton(page, "Open the sample vault").click();
+	await unlockVault(page);
+}
+
+export async function openProject(page, name) {
+	await page.getByRole("button", { name }).click();
+	await expect(getEditor(page)).toBeVisible();
+}
+
+export function getEditor(page) {
+	return page
+		.frameLocator("iframe[title=Editor]:visible")
+		.getByRole("textbox", { name: "Document" });
+}

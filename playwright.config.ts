@@ -1,0 +1,23 @@
+import { defineConfig } from "@playwright/test";
+import { getChromiumLaunchOptions } from "./scripts/chromium";
+
+const port = Number(process.env.PREVIEW_PORT ?? 8093);
+
+export default defineConfig({
+	testDir: "e2e",
+	fullyParallel: true,
+	forbidOnly: true,
+	reporter: "list",
+	timeout: 120_000,
+	expect: { timeout: 20_000 },
+	use: {
+		baseURL: `http://localhost:${port}`,
+		viewport: { width: 390, height: 844 },
+		hasTouch: true,
+		actionTimeout: 30_000,
+		permissions: ["clipboard-read", "clipboard-write"],
+		screenshot: "only-on-failure",
+		launchOptions: getChromiumLaunchOptions(),
+	},
+	webServer: { command: `sirv dev/dist --single --quiet --port ${port}`, port },
+});

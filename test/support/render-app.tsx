@@ -1,0 +1,36 @@
+import { configure, fireEventAsync } from "@testing-library/react-native";
+import { renderRouter, screen, waitFor } from "expo-router/testing-library";
+import { ServicesContext } from "@/contexts/services-context";
+import { createTestServices, PASSPHRASE } from "./test-device";
+
+configure({ asyncUtilTimeout: 20_000 });
+
+/** Launches the app's real routes on `device`. */
+export function renderApp(device, initialUrl = "/") {
+	const services = createTestServices(device);
+	renderRouter("./app", {
+		initialUrl,
+		wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+	});
+	// `renderRouter` installs fake timers, with which queries would not wait for real cryptography.
+	jest.useRealTimers();
+	return services;
+}
+
+/** Locks a vault from `createTestVault` or `createTestProject`, launches the app and unlocks it. */
+export async function renderUnlockedApp({ device, session }, initialUrl = "/") {
+	await session.lockVault();
+	const services = renderApp(device, initialUrl);
+	await fillField("Passphrase", PASSPHRASE);
+	await pressButton("Unlock");
+	await waitFor(() => expect(screen.queryByText("Welcome back")).toBeNull());
+	return services;
+}
+
+export async function pressButton(name) {
+	await fireEventAsync.press(await screen.findByRole("button", { name }));
+}
+
+export async function fillField(label, text) {
+	await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}

@@ -1,0 +1,35 @@
+import { createConditions } from "@/dev/fakes/conditions";
+import { createMemoryDisk } from "@/dev/fakes/disk";
+import { createFakeServices } from "@/dev/fakes/fake-services";
+import { ManualClock } from "@/dev/fakes/manual-clock";
+import { createObservable } from "@/src/services/observable";
+
+export const PASSPHRASE = "correct horse battery";
+
+export function createTestDevice(overrides = {}) {
+	return {
+		chooseFile: jest.fn(),
+		clock: new ManualClock(new Date(2027, 0, 11, 12).getTime()),
+		conditions: createConditions(),
+		disk: createMemoryDisk(),
+		isAppActive: createObservable(true),
+		systemUi: {
+			copyText: jest.fn(async () => undefined),
+			enableScreenPrivacy: jest.fn(async () => undefined),
+			openSettings: jest.fn(async () => undefined),
+			playHaptic: jest.fn(),
+		},
+		waitForToken: jest.fn(async () => undefined),
+		WebViewHost: () => null,
+		...overrides,
+	};
+}
+
+/** Runs a thousandth of the PBKDF2 iterations, which would otherwise dominate every test's time. */
+export function createTestServices(device) {
+	const services = createFakeServices(device);
+	const { deriveKey } = services.cryptography;
+	services.cryptography.deriveKey = (secret, salt, iterationCount) =>
+		deriveKey(secret, salt, Math.ceil(iterationCount / 1_000));
+	return services;
+}

@@ -14,6 +14,8 @@ export function renderApp(device, initialUrl = "/") {
 	});
 	// `renderRouter` installs fake timers, with which queries would not wait for real cryptography.
 	jest.useRealTimers();
+	// Storage finishes outside any `act` scope, so React must schedule updates as it does in the app.
+	globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 	return services;
 }
 

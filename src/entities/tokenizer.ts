@@ -1,0 +1,89 @@
+/** A run of letters, a run of digits, or one character of a script that has no word spacing. */
+export interface Token {
+	readonly text: string;
+	/** `text` without case, accents, ligatures and soft hyphens. */
+	readonly key: string;
+	readonly start: number;
+	readonly end: number;
+}
+
+// Hangul is listed because Korean particles attach to a name without a space.
+const UNSPACED_SCRIPTS = [
+	"Han",
+	"Hiragana",
+	"Katakana",
+	"Hangul",
+	"Thai",
+	"Lao",
+	"Khmer",
+	"Myanmar",
+]
+	.map((script) => `\\p{Script=${script}}`)
+	.join("");
+// U+02B9 to U+02BF are apostrophes that Unicode classifies as letters.
+const SPACED_LETTER = `[^\\P{L}\\u02b9-\\u02bf${UNSPACED_SCRIPTS}]`;
+const TOKEN_PATTERN = new RegExp(
+	`${SPACED_LETTER}+(?:[\\p{M}\\u00ad]${SPACED_LETTER}*)*|\\p{Nd}+|[${UNSPACED_SCRIPTS}]\\p{M}*`,
+	"gu",
+);
+const UNSPACED_SCRIPT_PATTERN = new RegExp(`[${UNSPACED_SCRIPTS}]`, "u");
+const NON_ASCII_PATTERN = /[^ -~]/;
+const IGNORED_MARK_PATTERN = /\p{Script=Inherited}|[\u0591-\u05c7]|\u00ad|\u0640/gu;
+
+/** Letters that have no Unicode decomposition. */
+const LETTER_FOLDINGS: Record<string, string> = {
+	ß: "ss",
+	æ: "ae",
+	œ: "oe",
+	ø: "o",
+	ł: "l",
+	đ: "d",
+	ð: "d",
+	þ: "th",
+	ħ: "h",
+	ı: "i",
+	ς: "σ",
+};
+const FOLDED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_FOLDINGS).join("")}]`, "g");
+
+function normalizeWord(word: string): string {
+	if (!NON_ASCII_PATTERN.test(word)) return word.toLowerCase();
+	return word
+		.normalize("NFKD")
+		.toLowerCase()
+		.replace(IGNORED_MARK_PATTERN, "")
+		.replace(FOLDED_LETTER_PATTERN, (letter) => LETTER_FOLDINGS[letter] ?? letter);
+}
+
+/** Returns the tokens of `text` with UTF-16 offsets. All other characters are separators. */
+export function tokenizeText(text: string): Token[] {
+	const tokens: Token[] = [];
+	for (let match = TOKEN_PATTERN.exec(text); match; match = TOKEN_PATTERN.exec(text)) {
+		const word = match[0];
+		const start = match.index;
+		tokens.push({ text: word, key: normalizeWord(word), start, end: start + word.length });
+	}
+	return tokens;
+}
+
+export function getTokenKeys(text: string): string[] {
+	return tokenizeText(text).map((token) => token.key);
+}
+
+export function hasUnspacedScript(text: string): boolean {
+	return UNSPACED_SCRIPT_PATTERN.test(text);
+}
+
+export function isCapitalized({ text }: Token): boolean {
+	return text.charAt(0) !== text.charAt(0).toLowerCase();
+}
+
+export function isUpperCase({ text }: Token): boolean {
+	return text === text.toUpperCase() && text !== text.toLowerCase();
+}
+
+/** Whether `token` only ends the word before it, as in "Dana's", "we'll" and "3rd". */
+export function isWordEnding(text: string, { start, key }: Token): boolean {
+	const context = text.slice(Math.max(0, start - 2), start) + key;
+	return /^\p{L}['’ʼ](?:s|t|d|m|ll|re|ve)$|\d(?:st|nd|rd|th)$/u.test(context);
+}

@@ -1,0 +1,82 @@
+import { format } from "date-fns/format";
+import { isValid } from "date-fns/isValid";
+import { parse } from "date-fns/parse";
+import { getTokenKeys } from "@/src/entities/tokenizer";
+
+// Separators are spaces throughout, because matching ignores them.
+const DATE_INPUT_FORMATS = [
+	"d M yy",
+	"M d yy",
+	"d MMMM yy",
+	"d M yyyy",
+	"M d yyyy",
+	"yyyy M d",
+	"d MMMM yyyy",
+	"MMMM d yyyy",
+	"yyyyMMdd",
+];
+const DAY_MONTH_FORMATS = ["d M", "dd MM", "M d", "MM dd"].concat(
+	["MMM", "MMMM"].flatMap((month) => [
+		`d ${month}`,
+		`dd ${month}`,
+		`do ${month}`,
+		`do 'of' ${month}`,
+		`do 'day of' ${month}`,
+		`${month} d`,
+		`${month} dd`,
+		`${month} do`,
+	]),
+);
+const DATE_OUTPUT_FORMATS = DAY_MONTH_FORMATS.flatMap((dayMonth) => [
+	`${dayMonth} yyyy`,
+	`${dayMonth} yy`,
+]).concat("yyyy MM dd", "yyyy M d", "yyyy MMM d");
+/** Two-digit years are read as 1930 to 2029. */
+const REFERENCE_DATE = new Date(1980, 0, 1);
+const DATE_PATTERN = /\d+ (?:\d+|[a-z]+) \d+|[a-z]+ \d+ \d{4}|\d{8}/;
+
+const MAGNITUDES = [
+	{ factor: 1e3, units: ["k", "thousand"] },
+	{ factor: 1e6, units: ["m", "mn", "mm", "million"] },
+	{ factor: 1e9, units: ["b", "bn", "billion"] },
+];
+const AMOUNT_PATTERN = /(\d+(?:[, ]\d{3})*(?:\.\d+)?)\s*([a-z]*)/gi;
+const MIN_IDENTIFYING_AMOUNT = 1000;
+const MIN_IDENTIFYING_DIGIT_COUNT = 5;
+
+/** Returns other spellings of the date in `value`. "03/04/1980" is read in both orders. */
+export function listDateSpellings(value: string): string[] {
+	const normalizedValue = getTokenKeys(value)
+		.filter((key) => !/^(?:st|nd|rd|th|of)$/.test(key))
+		.map((key) => (key === "sept" ? "sep" : key))
+		.join(" ");
+	const dateText = DATE_PATTERN.exec(normalizedValue)?.[0];
+	if (dateText === undefined) return [];
+	return DATE_INPUT_FORMATS.map((inputFormat) => parse(dateText, inputFormat, REFERENCE_DATE))
+		.filter((date) => isValid(date) && date.getFullYear() >= 1000)
+		.flatMap((date) => DATE_OUTPUT_FORMATS.map((outputFormat) => format(date, outputFormat)))
+		.flatMap((spelling) => [spelling, spelling.replace("Sep ", "Sept ")]);
+}
+
+/** Returns other spellings of each amount in `value`: "4,500,000" and "4.5 million" for "£4.5m". */
+export function listAmountSpellings(value: string): string[] {
+	return [...value.matchAll(AMOUNT_PATTERN)].flatMap(([, digits = "", unit = ""]) => {
+		const magnitude = MAGNITUDES.find(({ units }) => units.includes(unit.toLowerCase()));
+		const amount = Math.round(Number(digits.replace(/[, ]/g, "")) * (magnitude?.factor ?? 1));
+		const isYear = !magnitude && /^(?:19|20)\d\d$/.test(digits);
+		if (amount < MIN_IDENTIFYING_AMOUNT || isYear) return [];
+		const abbreviations = MAGNITUDES.filter(({ factor }) => amount >= factor / 10).flatMap(
+			({ factor, units }) => units.map((name) => `${amount / factor} ${name}`),
+		);
+		return [String(amount), String(amount).replace(/\B(?=(?:\d{3})+$)/g, ","), ...abbreviations];
+	});
+}
+
+/** Returns the reference in `value` without its letter prefix and without leading zeros. */
+export function listReferenceSpellings(value: string): string[] {
+	return [
+		value.replace(/^\D+/, ""),
+		value.replace(/^[\D0]+/, ""),
+		...(value.match(/\d+/g) ?? []),
+	].filter((spelling) => spelling.replace(/\D/g, "").length >= MIN_IDENTIFYING_DIGIT_COUNT);
+}

@@ -1,0 +1,137 @@
+import { isCommonWord, isDistinctiveWord } from "@/src/entities/common-words";
+import {
+	FUNCTION_WORDS,
+	hasNationalityEnding,
+	isInstitutionWord,
+	isNameSuffix,
+	isOrganisationWord,
+	NAME_PARTICLES,
+	NON_NAME_WORDS,
+	stripNameAffixes,
+} from "@/src/entities/name-vocabulary";
+import { getTokenKeys, hasUnspacedScript } from "@/src/entities/tokenizer";
+import { transliterateUmlauts } from "./full-name-terms";
+import type { Term } from "./term";
+
+const CONNECTORS = new Set(["of", "the", "and", "for", "in", "on", "at", "to", "s"]);
+/** Institution words that are also frequent surnames. */
+const SURNAME_WORDS = new Set(["church"]);
+/** Bodies that are named after their area: "Leeds" alone does not refer to Leeds Crown Court. */
+const TERRITORIAL_WORDS = new Set(["court", "tribunal", "prosecutor", "police", "constabulary"]);
+const MAX_PHRASE_KEY_COUNT = 4;
+const MIN_CASELESS_ACRONYM_LENGTH = 4;
+
+function createPartTerm(keys: readonly string[]): Term {
+	const isDistinctive = keys.some((key) => isDistinctiveWord(key) && !isOrganisationWord(key));
+	return { keys, reason: "namePart", requiredCase: isDistinctive ? undefined : "capitalized" };
+}
+
+function createAdjectiveTerm(key: string): Term {
+	return { keys: [key], reason: "namePart", isAdjective: true };
+}
+
+/** "Stone" can stand for Will Stone, but "Appeal" does not stand for a Court of Appeal. */
+function isDescriptiveName(coreKeys: readonly string[]): boolean {
+	return coreKeys.some(
+		(key) => key === "of" || (isInstitutionWord(key) && !SURNAME_WORDS.has(key)),
+	);
+}
+
+function createWordTerms(coreKeys: readonly string[]): Term[] {
+	const isDescriptive = isDescriptiveName(coreKeys);
+	const isTerritorial = coreKeys.length > 2 && coreKeys.some((key) => TERRITORIAL_WORDS.has(key));
+	return coreKeys.flatMap((key): Term[] => {
+		if (!/^\D{2}/.test(key) || CONNECTORS.has(key) || isNameSuffix(key)) return [];
+		const isModifier = NAME_PARTICLES.has(key) || NON_NAME_WORDS.has(key);
+		if (isModifier && key !== coreKeys.at(-1)) return [];
+		if (!isDistinctiveWord(key)) return isDescriptive ? [] : [createPartTerm([key])];
+		if (isTerritorial || (isDescriptive && hasNationalityEnding(key)))
+			return [createAdjectiveTerm(key)];
+		if (isCommonWord(`${key}s`)) return [createPartTerm([key])];
+		return [createPartTerm([key]), { keys: [`${key}s`], reason: "namePart", isInflected: true }];
+	});
+}
+
+function createPhraseTerms(coreKeys: readonly string[]): Term[] {
+	const terms: Term[] = [];
+	const maxKeyCount = Math.min(MAX_PHRASE_KEY_COUNT, coreKeys.length - 1);
+	for (let keyCount = 2; keyCount <= maxKeyCount; keyCount++) {
+		for (let start = 0; start + keyCount <= coreKeys.length; start++) {
+			const keys = coreKeys.slice(start, start + keyCount);
+			const isFragment = CONNECTORS.has(keys[0] ?? "") || CONNECTORS.has(keys.at(-1) ?? "");
+			if (!isFragment) terms.push(createPartTerm(keys));
+		}
+	}
+	return terms;
+}
+
+/** "Okafor, Dana", "D. Okafor", and the first and last word of a longer name. */
+function createRearrangedTerms(coreKeys: readonly string[]): Term[] {
+	const first = coreKeys[0] ?? "";
+	const last = coreKeys.at(-1) ?? "";
+	const variants = [[last, ...coreKeys.slice(0, -1)]];
+	if (coreKeys.length > 2) variants.push([first, last]);
+	if (!coreKeys.some(isOrganisationWord)) variants.push([first.charAt(0), last]);
+	return variants.map(createPartTerm);
+}
+
+/** "The Swedish bank" identifies a Bank of Sweden. Only regular adjectives are derived. */
+function createPlaceAdjectiveTerms(coreKeys: readonly string[]): Term[] {
+	const place = coreKeys.at(-1) ?? "";
+	if (coreKeys.at(-2) !== "of") return [];
+	const stem = place.replace(/(?:and|en|ey|ia|[aeoy])$/, "");
+	return ["ish", "ian", "an", "ese"].map((ending) => createAdjectiveTerm(stem + ending));
+}
+
+function createAbbreviationTerms(allKeys: readonly string[], coreKeys: readonly string[]): Term[] {
+	const isOrganisation = allKeys.some(isOrganisationWord);
+	const mainKeys = coreKeys.filter((key) => !CONNECTORS.has(key));
+	const variants = isOrganisation
+		? [
+				mainKeys,
+				allKeys.filter((key) => !CONNECTORS.has(key)),
+				coreKeys.filter((key) => key === "of" || !CONNECTORS.has(key)),
+			]
+		: [mainKeys, coreKeys, [...coreKeys.slice(0, 1), ...coreKeys.slice(-1)]];
+	const abbreviations = new Set(variants.map((keys) => keys.map((key) => key.charAt(0)).join("")));
+	return [...abbreviations]
+		.filter(
+			(letters) => /^\D{2,}$/.test(letters) && !(isOrganisation && FUNCTION_WORDS.has(letters)),
+		)
+		.map((letters) => {
+			const isCaseless =
+				letters.length >= MIN_CASELESS_ACRONYM_LENGTH && isDistinctiveWord(letters);
+			return {
+				keys: [...letters],
+				reason: isOrganisation ? "acronym" : "initials",
+				requiredCase: isCaseless ? undefined : "upper",
+			};
+		});
+}
+
+/** "K" stands for "Witness K". */
+function createCodeLetterTerms(coreKeys: readonly string[]): Term[] {
+	const letters = coreKeys.slice(coreKeys.findLastIndex((key) => key.length > 1) + 1);
+	return [{ keys: letters, reason: "initials", requiredCase: "upper" }];
+}
+
+/** Returns the terms that probably refer to `name`: its parts, initials and acronyms. */
+export function createPartialNameTerms(name: string): Term[] {
+	const allKeys = getTokenKeys(name);
+	const coreKeys = stripNameAffixes(allKeys);
+	// Each character of such a name is a token, and a single character identifies nobody.
+	if (hasUnspacedScript(name)) return createPhraseTerms(coreKeys);
+	if (coreKeys.length < 2) return createWordTerms(coreKeys);
+	const transliteratedKeys = getTokenKeys(transliterateUmlauts(name)).filter(
+		(key) => !allKeys.includes(key),
+	);
+	return [
+		...createWordTerms(coreKeys),
+		...createWordTerms(transliteratedKeys),
+		...createPhraseTerms(coreKeys),
+		...createRearrangedTerms(coreKeys),
+		...createPlaceAdjectiveTerms(coreKeys),
+		...createAbbreviationTerms(allKeys, coreKeys),
+		...createCodeLetterTerms(coreKeys),
+	];
+}

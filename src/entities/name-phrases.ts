@@ -8,7 +8,7 @@ import {
 } from "./name-vocabulary";
 import { isCapitalized, isWordEnding, type Token, tokenizeText } from "./tokenizer";
 
-const WORD_GAP_PATTERN = /^(?:[ \u00a0]{1,2}|[-‑'’]|['’] | ?& ?)$/;
+const WORD_GAP_PATTERN = /^(?:[ \u00a0]{0,2}|[-‑'’]|['’] | ?& ?)$/;
 const ABBREVIATION_GAP_PATTERN = /^\.[- \u00a0]?$/;
 const MAX_ABBREVIATED_TITLE_LENGTH = 4;
 

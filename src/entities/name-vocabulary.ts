@@ -32,6 +32,12 @@ const INSTITUTION_WORDS = createWordSet(
 	trust union university`,
 );
 
+/** Public bodies are named after their area: "Leeds" does not refer to Leeds Crown Court. */
+export const TERRITORIAL_WORDS = createWordSet(
+	`borough constabulary council court courts directorate municipal municipality police prosecutor
+	provincial regional tribunal`,
+);
+
 export const NAME_PARTICLES = createWordSet(
 	"al bin da de del della der di du el ibn la le van von",
 );

@@ -23,11 +23,18 @@ const UNSPACED_SCRIPTS = [
 // U+02B9 to U+02BF are apostrophes that Unicode classifies as letters.
 const SPACED_LETTER = `[^\\P{L}\\u02b9-\\u02bf${UNSPACED_SCRIPTS}]`;
 const TOKEN_PATTERN = new RegExp(
-	`${SPACED_LETTER}+(?:[\\p{M}\\u00ad]${SPACED_LETTER}*)*|\\p{Nd}+|[${UNSPACED_SCRIPTS}]\\p{M}*`,
+	[
+		// The group captures a plain ASCII word, which needs no Unicode normalization.
+		"([A-Za-z][a-z]*)(?=[ ,.\\n]|$)",
+		// A part of "DanaOkaforReport", but not the "Mac" of "MacDonald".
+		"\\p{Lu}?\\p{Ll}{3,}(?=\\p{Lu}\\p{Ll})",
+		`${SPACED_LETTER}+(?:[\\p{M}\\u00ad]${SPACED_LETTER}*)*`,
+		"\\p{Nd}+",
+		`[${UNSPACED_SCRIPTS}]\\p{M}*`,
+	].join("|"),
 	"gu",
 );
 const UNSPACED_SCRIPT_PATTERN = new RegExp(`[${UNSPACED_SCRIPTS}]`, "u");
-const NON_ASCII_PATTERN = /[^ -~]/;
 const IGNORED_MARK_PATTERN = /\p{Script=Inherited}|[\u0591-\u05c7]|\u00ad|\u0640/gu;
 
 /** Letters that have no Unicode decomposition. */
@@ -47,7 +54,6 @@ const LETTER_FOLDINGS: Record<string, string> = {
 const FOLDED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_FOLDINGS).join("")}]`, "g");
 
 function normalizeWord(word: string): string {
-	if (!NON_ASCII_PATTERN.test(word)) return word.toLowerCase();
 	return word
 		.normalize("NFKD")
 		.toLowerCase()
@@ -61,7 +67,8 @@ export function tokenizeText(text: string): Token[] {
 	for (let match = TOKEN_PATTERN.exec(text); match; match = TOKEN_PATTERN.exec(text)) {
 		const word = match[0];
 		const start = match.index;
-		tokens.push({ text: word, key: normalizeWord(word), start, end: start + word.length });
+		const key = match[1] === undefined ? normalizeWord(word) : word.toLowerCase();
+		tokens.push({ text: word, key, start, end: start + word.length });
 	}
 	return tokens;
 }

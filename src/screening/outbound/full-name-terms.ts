@@ -1,5 +1,5 @@
 import { isCommonWord } from "@/src/entities/common-words";
-import { stripNameAffixes } from "@/src/entities/name-vocabulary";
+import { isNameSuffix, stripNameAffixes } from "@/src/entities/name-vocabulary";
 import { getTokenKeys } from "@/src/entities/tokenizer";
 import type { MatchReason } from "./protected-match";
 import type { Term } from "./term";
@@ -19,11 +19,14 @@ function listSpellings(name: string): Set<string> {
 		name,
 		name.replaceAll("&", " and "),
 		name.replace(/\sand\s/gi, " "),
+		name.replaceAll("&", "&amp;"),
 		transliterateUmlauts(name),
 		name.replace(DOTTED_SUFFIX_PATTERN, (suffix) => suffix.replaceAll(".", "")),
 	]);
 	const unqualifiedName = name.replace(/\([^()]*\)/g, " ");
 	if (/\p{L}{2}/u.test(unqualifiedName)) spellings.add(unqualifiedName);
+	const [, surname, givenNames = ""] = /^([\p{L}'’-]+), (\D+)$/u.exec(name) ?? [];
+	if (!getTokenKeys(givenNames).every(isNameSuffix)) spellings.add(`${givenNames} ${surname}`);
 	return spellings;
 }
 

@@ -7,6 +7,13 @@ interface IdentifierRule {
 	readonly isIdentifier?: (text: string) => boolean;
 }
 
+interface TextRange {
+	readonly start: number;
+	end: number;
+}
+
+/** Longer than any label and letter prefix that a rule accepts before a digit. */
+const DIGIT_CONTEXT_LENGTH = 40;
 const SUBSCRIBER_DIGIT_COUNT = 8;
 const DATE_PATTERN = /^(?:\d{4}([-./])\d\d?\1\d\d?|\d\d?([-./])\d\d?\2\d{4})(?!\d)/;
 const YEAR_LIST_PATTERN = /^(?:1[89]|20)\d\d(?:[-/ ](?:1[89]|20)?\d\d)+$/;
@@ -68,18 +75,37 @@ function findEmailAddresses(text: string): Occurrence[] {
 	});
 }
 
-/** Finds email addresses, phone numbers, and case or record numbers by their form alone. */
-export function findIdentifiers(text: string): Occurrence[] {
-	const occurrences = findEmailAddresses(text);
+/** Returns the ranges of `text` around its digits, so that the rules skip plain prose. */
+function findNumericRanges(text: string): TextRange[] {
+	const ranges: TextRange[] = [];
+	for (const { 0: digits, index } of text.matchAll(/\d+/g)) {
+		const start = Math.max(0, index - DIGIT_CONTEXT_LENGTH);
+		const end = index + digits.length + DIGIT_CONTEXT_LENGTH;
+		const previous = ranges.at(-1);
+		if (previous && previous.end >= start) previous.end = end;
+		else ranges.push({ start, end });
+	}
+	return ranges;
+}
+
+function findNumbers(text: string, range: TextRange): Occurrence[] {
+	const occurrences: Occurrence[] = [];
+	const rangeText = text.slice(range.start, range.end);
 	for (const { reason, pattern, isIdentifier } of IDENTIFIER_RULES) {
-		for (const match of text.matchAll(pattern)) {
+		for (let match = pattern.exec(rangeText); match; match = pattern.exec(rangeText)) {
 			const identifier = match[1] ?? match[0];
 			if (isIdentifier && !isIdentifier(identifier)) continue;
-			const end = match.index + match[0].length;
+			const end = range.start + match.index + match[0].length;
 			occurrences.push({ start: end - identifier.length, end, reason });
 		}
 	}
 	return occurrences;
+}
+
+/** Finds email addresses, phone numbers, and case or record numbers by their form alone. */
+export function findIdentifiers(text: string): Occurrence[] {
+	const numbers = findNumericRanges(text).flatMap((range) => findNumbers(text, range));
+	return findEmailAddresses(text).concat(numbers);
 }
 
 /** Returns the digits that the national and international forms of a phone number share. */

@@ -8,6 +8,7 @@ import {
 	NAME_PARTICLES,
 	NON_NAME_WORDS,
 	stripNameAffixes,
+	TERRITORIAL_WORDS,
 } from "@/src/entities/name-vocabulary";
 import { getTokenKeys, hasUnspacedScript } from "@/src/entities/tokenizer";
 import { transliterateUmlauts } from "./full-name-terms";
@@ -16,8 +17,6 @@ import type { Term } from "./term";
 const CONNECTORS = new Set(["of", "the", "and", "for", "in", "on", "at", "to", "s"]);
 /** Institution words that are also frequent surnames. */
 const SURNAME_WORDS = new Set(["church"]);
-/** Bodies that are named after their area: "Leeds" alone does not refer to Leeds Crown Court. */
-const TERRITORIAL_WORDS = new Set(["court", "tribunal", "prosecutor", "police", "constabulary"]);
 const MAX_PHRASE_KEY_COUNT = 4;
 const MIN_CASELESS_ACRONYM_LENGTH = 4;
 
@@ -52,14 +51,22 @@ function createWordTerms(coreKeys: readonly string[]): Term[] {
 	});
 }
 
+/** Whether part of an institution's name is a topic ("Human Rights") or a kind ("County Court"). */
+function isGenericPhrase(keys: readonly string[]): boolean {
+	if (!keys.some(isOrganisationWord)) return true;
+	return keys.length === 2 && TERRITORIAL_WORDS.has(keys[1] ?? "") && !keys.some(isDistinctiveWord);
+}
+
 function createPhraseTerms(coreKeys: readonly string[]): Term[] {
 	const terms: Term[] = [];
+	const isDescriptive = isDescriptiveName(coreKeys);
 	const maxKeyCount = Math.min(MAX_PHRASE_KEY_COUNT, coreKeys.length - 1);
 	for (let keyCount = 2; keyCount <= maxKeyCount; keyCount++) {
 		for (let start = 0; start + keyCount <= coreKeys.length; start++) {
 			const keys = coreKeys.slice(start, start + keyCount);
 			const isFragment = CONNECTORS.has(keys[0] ?? "") || CONNECTORS.has(keys.at(-1) ?? "");
-			if (!isFragment) terms.push(createPartTerm(keys));
+			if (isFragment || (isDescriptive && isGenericPhrase(keys))) continue;
+			terms.push(createPartTerm(keys));
 		}
 	}
 	return terms;

@@ -59,10 +59,10 @@ function findPrecedingForms(text: string, { start, end }: Occurrence): Token[][]
 	const context = text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
 	const phraseEnd = context.search(/[”"]? \([“"]?(?:the )?[“"]?$/i);
 	if (phraseEnd < 0) return [];
-	return findNamePhrases(context, true).filter(
-		(phrase) =>
-			phrase.at(-1)?.end === phraseEnd && (phrase.length > 1 || phrase.some(isIdentifyingToken)),
-	);
+	const phrase = findNamePhrases(context, true).find((tokens) => tokens.at(-1)?.end === phraseEnd);
+	// After "of", the phrase is only the end of a name, and usually a place.
+	if (!phrase || context.slice(0, phrase[0]?.start).endsWith(" of ")) return [];
+	return phrase.length > 1 || phrase.some(isIdentifyingToken) ? [phrase] : [];
 }
 
 function createShortFormTerm(tokens: readonly Token[]): Term {

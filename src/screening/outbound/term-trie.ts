@@ -41,19 +41,23 @@ export function findTermOccurrences(
 	tokens: readonly Token[],
 ): Occurrence[] {
 	const occurrences: Occurrence[] = [];
+	// Prose repeats its words, so each distinct one descends from the root only once.
+	const startNodes = new Map<string, TermTrie | undefined>();
 	tokens.forEach((first, firstIndex) => {
-		let node: TermTrie | undefined = trie;
-		for (let lastIndex = firstIndex; node; lastIndex++) {
-			const last = tokens[lastIndex];
-			if (!last) break;
-			node = findDescendant(node, last.key);
-			if (!node?.entries) continue;
-			const runTokens = tokens.slice(firstIndex, lastIndex + 1);
-			const run = { text, tokens: runTokens, first, last, next: tokens[lastIndex + 1] };
-			for (const { term, entity } of node.entries) {
-				if (!isTermUse(term, run)) continue;
-				occurrences.push({ start: first.start, end: last.end, reason: term.reason, entity });
+		if (!startNodes.has(first.key)) startNodes.set(first.key, findDescendant(trie, first.key));
+		let node = startNodes.get(first.key);
+		let last: Token | undefined = first;
+		for (let nextIndex = firstIndex + 1; node && last; nextIndex++) {
+			const next = tokens[nextIndex];
+			if (node.entries) {
+				const run = { text, tokens: tokens.slice(firstIndex, nextIndex), first, last, next };
+				for (const { term, entity } of node.entries) {
+					if (!isTermUse(term, run)) continue;
+					occurrences.push({ start: first.start, end: last.end, reason: term.reason, entity });
+				}
 			}
+			node = next && findDescendant(node, next.key);
+			last = next;
 		}
 	});
 	return occurrences;

@@ -45,7 +45,7 @@ function isAccidentalSpelling(term: Term, { text, tokens, first, last }: TokenRu
 	const characters = term.keys.join("");
 	const termNumbers = selectNumbers(term.keys);
 	if (termNumbers.join() !== selectNumbers(tokens.map(({ key }) => key)).join()) {
-		return termNumbers.join("").length < MIN_REGROUPED_DIGIT_COUNT;
+		return /^\d/.test(characters) && termNumbers.join("").length < MIN_REGROUPED_DIGIT_COUNT;
 	}
 	if (tokens.every(isUpperCase)) return false;
 	if (tokens.length === 1) {

@@ -10,6 +10,9 @@ test.each([
 	["added spacing", "BlackRock", "black rock fees", "black rock"],
 	["a slug", "Harlow Mills", "https://example.org/harlow-mills-sued", "harlow-mills"],
 	["a possessive in a slug", "Dana Okafor", "/dana-okafors-appeal", "dana-okafors"],
+	["camel case", "Dana Okafor", "draftDanaOkaforReport.pdf", "DanaOkafor"],
+	["a surname-first entry", "Okafor, Dana", "ask Dana Okafor", "Dana Okafor"],
+	["an HTML ampersand", "Reyes & Whitlock", "Reyes &amp; Whitlock", "Reyes &amp; Whitlock"],
 	["a file name", " Harlow Mills ", "harlow_mills2024.pdf", "harlow_mills"],
 	["URL encoding", "José Núñez", "?q=%22Jos%C3%A9+N%C3%BA%C3%B1ez%22", "Jos%C3%A9+N%C3%BA%C3%B1ez"],
 	["double URL encoding", "Harlow Mills", "100% Harlow%2520Mills", "Harlow%2520Mills"],
@@ -68,6 +71,7 @@ test.each([
 	["Toby", "referred to by counsel"],
 	["A.S.", "As good as new"],
 	["Sam Hall", "Shall we?"],
+	["Donald", "MacDonald"],
 	["Don", "Don’t go"],
 	["K", "a 5 k run"],
 	["S", "THE BUYER'S CASE"],
@@ -75,6 +79,8 @@ test.each([
 	["Tom Okafor", "TO WHOM IT MAY CONCERN"],
 	["the Mill", "a mill"],
 	["Leeds Crown Court", "The Court agreed"],
+	["Leeds County Court", "any County Court near Leeds"],
+	["Harlow Human Rights Trust", "Human Rights law"],
 	["Bank of Sweden", "Swedish law"],
 ])("%j is no match in %j", (name, text) => {
 	expect(findMatches(text, [buildEntity(name)])).toEqual([]);

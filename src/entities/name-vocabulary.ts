@@ -8,7 +8,7 @@ export const TITLES = createWordSet(
 	detective nurse mme mlle herr frau`,
 );
 
-export const POST_NOMINALS = createWordSet("jr sr ii iii qc kc esq phd md mp obe mbe cbe");
+const POST_NOMINALS = createWordSet("jr sr ii iii qc kc esq phd md mp obe mbe cbe");
 
 export const COMPANY_SUFFIXES = createWordSet(
 	`ltd limited inc incorporated llc llp lp plc corp corporation co company gmbh ag sa sarl srl bv

@@ -1,7 +1,8 @@
 import { createHash } from "node:crypto";
-import { mkdirSync, writeFileSync } from "node:fs";
+import { existsSync, mkdirSync, readdirSync, writeFileSync } from "node:fs";
 import { buildSync } from "esbuild";
 
+const CONVERTER_DIRECTORY = "webviews/converter";
 const OUTPUT_DIRECTORY = "webviews/generated";
 
 function bundleFile(entryPath: string): string {
@@ -38,7 +39,26 @@ function writePage(pageName: string, html: string): void {
 	writeFileSync(`${OUTPUT_DIRECTORY}/${pageName}.json`, JSON.stringify({ html }));
 }
 
+/** Builds each converter page, and a module that loads one by name when it is first needed. */
+function writeConverterPages(): void {
+	const pageNames = readdirSync(CONVERTER_DIRECTORY).filter((name) =>
+		existsSync(`${CONVERTER_DIRECTORY}/${name}/main.ts`),
+	);
+	for (const name of pageNames)
+		writePage(name, createPageHtml(bundleFile(`${CONVERTER_DIRECTORY}/${name}/main.ts`), ""));
+	const lines = [
+		"export async function loadConverterPage(pageName: string): Promise<string> {",
+		...pageNames.map(
+			(name) => `if (pageName === "${name}") return (await import("./${name}.json")).html;`,
+		),
+		'throw new Error("no converter page has pageName " + pageName);',
+		"}",
+	];
+	writeFileSync(`${OUTPUT_DIRECTORY}/converter-pages.ts`, lines.join("\n"));
+}
+
 writePage(
 	"editor",
 	createPageHtml(bundleFile("webviews/editor/main.ts"), bundleFile("webviews/editor/styles.css")),
 );
+writeConverterPages();

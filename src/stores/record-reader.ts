@@ -7,17 +7,19 @@ import { type Revision, revisionSchema } from "./revision";
 import {
 	type ContentTableName,
 	type ContentTypes,
+	getParentId,
 	parseContent,
 	parseRecord,
 	type TableName,
 } from "./tables";
 
 const SELECT_ROWS =
-	"SELECT id, table_name AS tableName, sort_order AS sortOrder, ciphertext FROM records";
+	"SELECT id, table_name AS tableName, parent_id AS parentId, sort_order AS sortOrder, ciphertext FROM records";
 
 interface RecordRow<Table extends TableName = TableName> {
 	id: string;
 	tableName: Table;
+	parentId: string;
 	sortOrder: number;
 	ciphertext: Uint8Array;
 }
@@ -112,12 +114,16 @@ export class RecordReader {
 	private decryptRow<Table extends TableName>({
 		id,
 		tableName: table,
+		parentId,
 		sortOrder,
 		ciphertext,
 	}: RecordRow<Table>): Promise<StoredRecord<Table>> {
 		return this.cipher.decryptValue({ table, id, part: "record" }, ciphertext, (json) => {
-			const { revision, record } = plaintextSchema.parse(json);
-			return { table, sortOrder, revision, record: parseRecord(table, record) };
+			const plaintext = plaintextSchema.parse(json);
+			const record = parseRecord(table, plaintext.record);
+			// The column is not authenticated, and a wrong value would list the record in another project.
+			if (getParentId(table, record) !== parentId) throw new Error(`parent_id of ${id} is wrong`);
+			return { table, sortOrder, revision: plaintext.revision, record };
 		});
 	}
 }

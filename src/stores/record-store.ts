@@ -1,5 +1,4 @@
 import { Mutex } from "async-mutex";
-import type { SqlStatement } from "@/src/services/database";
 import type { Unsubscribe } from "@/src/services/observable";
 import type { Services } from "@/src/services/services";
 import type { Change } from "./changes";
@@ -8,7 +7,7 @@ import type { RecordCipher } from "./record-cipher";
 import { RecordReader } from "./record-reader";
 import { createRevision } from "./revision";
 import type { ContentTableName, ContentTypes, RecordTypes, TableName } from "./tables";
-import { TransactionBuilder } from "./transaction-builder";
+import { type Transaction, TransactionBuilder } from "./transaction-builder";
 import type { WriteQueue } from "./write-queue";
 
 /** Commits can run between batches, so a long list does not delay autosave. */
@@ -50,16 +49,23 @@ export class RecordStore {
 
 	/** Stores all `changes` in one transaction, then notifies subscribers. If it rejects, nothing changed. */
 	commitChanges(changes: Change[]): Promise<void> {
-		return this.runCommit(changes, (statements) =>
-			this.options.writeQueue.writeStatements(statements),
-		);
+		const { writeQueue } = this.options;
+		return this.mutex.runExclusive(async () => {
+			// The builder reads the database, which must first hold any pending rows.
+			await writeQueue.writeStatements([]);
+			const { statements, writtenRecords, deletedKeys } = await this.buildTransaction(changes);
+			await writeQueue.writeStatements(statements);
+			this.cache.applyWrites(writtenRecords, deletedKeys);
+		});
 	}
 
 	/** For the last commits before a lock: if storage fails, the ciphertext is kept and retried. */
 	commitChangesWithRetry(changes: Change[]): Promise<void> {
-		return this.runCommit(changes, (statements) =>
-			this.options.writeQueue.writeStatementsWithRetry(statements),
-		);
+		return this.mutex.runExclusive(async () => {
+			const { statements, writtenRecords, deletedKeys } = await this.buildTransaction(changes);
+			await this.options.writeQueue.writeStatementsWithRetry(statements);
+			this.cache.applyWrites(writtenRecords, deletedKeys);
+		});
 	}
 
 	/** Rejects with `recordNotFound` or `recordUnreadable`. */
@@ -67,6 +73,7 @@ export class RecordStore {
 		return this.mutex.runExclusive(async () => {
 			const cachedRecord = this.getRecord(table, id);
 			if (cachedRecord) return cachedRecord;
+			await this.flushPendingWrite(id);
 			const stored = await this.reader.readRecord(table, id);
 			this.cache.applyWrites([stored], []);
 			return stored.record;
@@ -80,7 +87,10 @@ export class RecordStore {
 		limit?: number,
 	): Promise<LoadedRecords<Table>> {
 		const ids = await this.listRecordIds(table, parentId, limit);
-		const missingIds = ids.filter((id) => !this.getRecord(table, id));
+		// An uncached record with a pending write is one whose deletion is not stored yet.
+		const missingIds = ids.filter(
+			(id) => !this.getRecord(table, id) && !this.options.writeQueue.hasPendingWrite(id),
+		);
 		let unreadableCount = 0;
 		for (let index = 0; index < missingIds.length; index += LOAD_BATCH_SIZE) {
 			unreadableCount += await this.loadBatch(
@@ -99,10 +109,11 @@ export class RecordStore {
 	}
 
 	/** Content is never cached. Rejects with `recordNotFound` or `recordUnreadable`. */
-	loadContent<Table extends ContentTableName>(
+	async loadContent<Table extends ContentTableName>(
 		table: Table,
 		id: string,
 	): Promise<ContentTypes[Table]> {
+		await this.flushPendingWrite(id);
 		return this.reader.readContent(table, id);
 	}
 
@@ -137,22 +148,20 @@ export class RecordStore {
 		});
 	}
 
-	private runCommit(
-		changes: Change[],
-		writeStatements: (statements: SqlStatement[]) => Promise<void>,
-	): Promise<void> {
+	/** Rejects with the storage error instead of letting the caller read an outdated row. */
+	private async flushPendingWrite(id: string): Promise<void> {
+		const { writeQueue } = this.options;
+		if (writeQueue.hasPendingWrite(id)) await writeQueue.writeStatements([]);
+	}
+
+	private buildTransaction(changes: Change[]): Promise<Transaction> {
 		const { cipher, deviceId, services } = this.options;
-		return this.mutex.runExclusive(async () => {
-			const builder = new TransactionBuilder({
-				cache: this.cache,
-				cipher,
-				reader: this.reader,
-				createRevision: (parent) => createRevision(parent, deviceId, services.clock.getTime()),
-				allocateSortOrder: () => ++this.lastSortOrder,
-			});
-			const { statements, writtenRecords, deletedKeys } = await builder.buildTransaction(changes);
-			await writeStatements(statements);
-			this.cache.applyWrites(writtenRecords, deletedKeys);
-		});
+		return new TransactionBuilder({
+			cache: this.cache,
+			cipher,
+			reader: this.reader,
+			createRevision: (parent) => createRevision(parent, deviceId, services.clock.getTime()),
+			allocateSortOrder: () => ++this.lastSortOrder,
+		}).buildTransaction(changes);
 	}
 }

@@ -13,7 +13,8 @@ export async function initializeSettings(store: RecordStore): Promise<void> {
 	if (records.length > 0) return;
 	const overrides = unreadableCount > 0 ? RESTRICTIVE_SETTINGS : {};
 	const settings = settingsSchema.parse({ ...overrides, id: createId() });
-	await store.commitChanges([insertRecord("settings", settings)]);
+	// A full disk must not block unlocking.
+	await store.commitChangesWithRetry([insertRecord("settings", settings)]);
 }
 
 export function getSettings(store: RecordStore): Settings {

@@ -14,7 +14,7 @@ interface TransactionContext {
 	allocateSortOrder(): number;
 }
 
-interface Transaction {
+export interface Transaction {
 	readonly statements: SqlStatement[];
 	readonly writtenRecords: StoredRecord[];
 	readonly deletedKeys: RecordKey[];
@@ -24,7 +24,7 @@ interface Transaction {
 export class TransactionBuilder {
 	private readonly statements: SqlStatement[] = [];
 	private readonly writtenRecords = new Map<string, StoredRecord>();
-	private readonly deletedKeys: RecordKey[] = [];
+	private readonly deletedKeys = new Map<string, RecordKey>();
 
 	constructor(private readonly context: TransactionContext) {}
 
@@ -37,7 +37,7 @@ export class TransactionBuilder {
 		return {
 			statements: [...recordStatements, ...this.statements],
 			writtenRecords,
-			deletedKeys: this.deletedKeys,
+			deletedKeys: [...this.deletedKeys.values()],
 		};
 	}
 
@@ -61,7 +61,10 @@ export class TransactionBuilder {
 			parentId === ROOT_ID ||
 			this.writtenRecords.has(parentId) ||
 			(await this.context.reader.hasRecord(parentId));
-		if (!hasParent) throw createNotFoundError(parentId);
+		if (!hasParent || this.deletedKeys.has(parentId)) throw createNotFoundError(parentId);
+		// Checked here, because the write queue would retry a constraint violation indefinitely.
+		if (await this.context.reader.hasRecord(record.id))
+			throw new Error(`a record with id ${record.id} already exists`);
 		const revision = this.context.createRevision(undefined);
 		const sortOrder = this.context.allocateSortOrder();
 		this.writtenRecords.set(record.id, { table, record, revision, sortOrder });
@@ -69,10 +72,11 @@ export class TransactionBuilder {
 
 	private async addUpdate({ table, id, applyPatch }: UpdateChange): Promise<void> {
 		const stored = await this.reviseRecord(table, id);
-		this.writtenRecords.set(id, {
-			...stored,
-			record: parseRecord(table, applyPatch(stored.record)),
-		});
+		const record = parseRecord(table, applyPatch(stored.record));
+		if (record.id !== id || getParentId(table, record) !== getParentId(table, stored.record)) {
+			throw new Error(`patch must not change the id or the parent of ${table}/${id}`);
+		}
+		this.writtenRecords.set(id, { ...stored, record });
 	}
 
 	private async addContent({ table, id, content }: ContentChange): Promise<void> {
@@ -89,25 +93,39 @@ export class TransactionBuilder {
 
 	private async addDelete({ id: subtreeRootId }: DeleteChange): Promise<void> {
 		for (const { table, id, revision } of await this.context.reader.readSubtree(subtreeRootId)) {
-			const tombstone = { revision: this.context.createRevision(revision) };
-			const ciphertext = await this.context.cipher.encryptValue(
-				{ table, id, part: "tombstone" },
-				tombstone,
-			);
-			this.deletedKeys.push({ table, id });
-			this.statements.push(
-				{ sql: "DELETE FROM records WHERE id = ?", params: [id] },
-				{ sql: "DELETE FROM contents WHERE id = ?", params: [id] },
-				{
-					sql: "REPLACE INTO tombstones (id, table_name, ciphertext) VALUES (?, ?, ?)",
-					params: [id, table, ciphertext],
-				},
-			);
+			await this.addTombstone({ table, id }, revision);
 		}
+		// The database lacks the records that this commit inserts. Each one follows its parent here.
+		for (const [id, { table, record }] of this.writtenRecords) {
+			if (id === subtreeRootId || this.deletedKeys.has(getParentId(table, record))) {
+				await this.addTombstone({ table, id }, undefined);
+			}
+		}
+	}
+
+	private async addTombstone(
+		{ table, id }: RecordKey,
+		parent: Revision | undefined,
+	): Promise<void> {
+		const ciphertext = await this.context.cipher.encryptValue(
+			{ table, id, part: "tombstone" },
+			{ revision: this.context.createRevision(parent) },
+		);
+		this.writtenRecords.delete(id);
+		this.deletedKeys.set(id, { table, id });
+		this.statements.push(
+			{ sql: "DELETE FROM records WHERE id = ?", params: [id] },
+			{ sql: "DELETE FROM contents WHERE id = ?", params: [id] },
+			{
+				sql: "REPLACE INTO tombstones (id, table_name, ciphertext) VALUES (?, ?, ?)",
+				params: [id, table, ciphertext],
+			},
+		);
 	}
 
 	/** Rejects for an unreadable record, which is therefore never overwritten. */
 	private async reviseRecord(table: TableName, id: string): Promise<StoredRecord> {
+		if (this.deletedKeys.has(id)) throw createNotFoundError(id);
 		const written = this.writtenRecords.get(id);
 		if (written) return written;
 		const { cache, reader } = this.context;
@@ -128,7 +146,7 @@ export class TransactionBuilder {
 		);
 		return {
 			sql: `INSERT INTO records (sort_order, id, table_name, parent_id, ciphertext) VALUES (?, ?, ?, ?, ?)
-				ON CONFLICT (sort_order) DO UPDATE SET ciphertext = excluded.ciphertext`,
+				ON CONFLICT (id) DO UPDATE SET ciphertext = excluded.ciphertext`,
 			params: [sortOrder, id, table, getParentId(table, record), ciphertext],
 		};
 	}

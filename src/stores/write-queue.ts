@@ -42,6 +42,11 @@ export class WriteQueue {
 		});
 	}
 
+	/** If true, the database holds an outdated row for the record. */
+	hasPendingWrite(recordId: string): boolean {
+		return this.pendingStatements.some(({ params }) => params?.includes(recordId));
+	}
+
 	clearPendingStatements(): void {
 		this.cancelRetry?.();
 		this.pendingStatements = [];
@@ -50,8 +55,7 @@ export class WriteQueue {
 
 	private async runTransaction(statements: SqlStatement[]): Promise<void> {
 		const allStatements = [...this.pendingStatements, ...statements];
-		if (allStatements.length === 0) return;
-		await this.services.database.runTransaction(allStatements);
+		if (allStatements.length > 0) await this.services.database.runTransaction(allStatements);
 		this.clearPendingStatements();
 	}
 }

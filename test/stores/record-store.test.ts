@@ -1,0 +1,155 @@
+import { createBodyFromText, serializeBody } from "@/src/documents/body";
+import { deleteRecord, insertRecord, updateRecord, writeContent } from "@/src/stores/changes";
+import { ANY_PARENT_ID } from "@/src/stores/record-cache";
+import { ROOT_ID } from "@/src/stores/tables";
+import { createTestRecord, insertTestRecord, readCiphertext } from "../support/test-records";
+import { createTestProject, createTestVault, restartAndUnlock } from "../support/test-vault";
+
+async function createStoreWithRecord() {
+	const app = await createTestVault();
+	return { ...app, store: app.vault.store, id: await insertTestRecord(app.vault.store) };
+}
+
+async function readRevision({ services, vault, id }, part) {
+	const ciphertext = await readCiphertext(services.database, `${part}s`, id);
+	return vault.cipher.decryptValue(
+		{ table: "formDrafts", id, part },
+		ciphertext,
+		(json) => json.revision,
+	);
+}
+
+test.each([
+	["record", (id) => updateRecord("formDrafts", id, { formName: "changed" })],
+	["tombstone", (id) => deleteRecord(id)],
+])(
+	"a %s's revision follows its parent even if the clock was set back",
+	async (part, createChange) => {
+		const app = await createStoreWithRecord();
+		const parent = await readRevision(app, "record");
+		app.device.clock.setTime(app.device.clock.getTime() - 10_000);
+
+		await app.store.commitChanges([createChange(app.id)]);
+
+		expect(await readRevision(app, part)).toMatchObject({
+			parentRevisionIds: [parent.revisionId],
+			logicalTime: parent.logicalTime + 1,
+			deviceId: app.vault.deviceId,
+		});
+	},
+);
+
+test("deleting a record replaces its whole subtree with tombstones", async () => {
+	const { services, vault, projectId, documentId } = await createTestProject({ text: "Body" });
+	const { queryRows } = services.database;
+
+	await vault.store.commitChanges([deleteRecord(projectId)]);
+
+	expect(await queryRows("SELECT table_name FROM records")).toEqual([{ table_name: "settings" }]);
+	expect(await queryRows("SELECT id FROM contents")).toEqual([]);
+	expect(await queryRows("SELECT id FROM tombstones")).toEqual(
+		expect.arrayContaining([{ id: projectId }, { id: documentId }]),
+	);
+});
+
+test("a deletion includes a child that the same commit inserts", async () => {
+	const { store, id } = await createStoreWithRecord();
+
+	await store.commitChanges([insertRecord("formDrafts", createTestRecord(id)), deleteRecord(id)]);
+
+	expect(await store.listRecordIds("formDrafts", ANY_PARENT_ID)).toEqual([]);
+});
+
+test.each([
+	["a missing parent", () => [insertRecord("formDrafts", createTestRecord("missing"))]],
+	[
+		"a parent that it deletes",
+		(id) => [deleteRecord(id), insertRecord("formDrafts", createTestRecord(id))],
+	],
+	["an update after a deletion", (id) => [deleteRecord(id), updateRecord("formDrafts", id, {})]],
+	["a duplicate id", (id) => [insertRecord("formDrafts", { ...createTestRecord(), id })]],
+	["a changed parent", (id) => [updateRecord("formDrafts", id, { ownerId: "other" })]],
+	["an invalid field", (id) => [updateRecord("formDrafts", id, { values: null })]],
+])("a commit with %s is rejected whole and never retried", async (_name, createChanges) => {
+	const { store, vault, id } = await createStoreWithRecord();
+	const validChange = updateRecord("formDrafts", id, { formName: "changed" });
+
+	await expect(store.commitChangesWithRetry([validChange, ...createChanges(id)])).rejects.toThrow();
+
+	expect(store.getRecords("formDrafts", ANY_PARENT_ID)).toMatchObject([
+		{ id, formName: "initial" },
+	]);
+	expect(vault.writeQueue.hasPendingWrite(id)).toBe(false);
+});
+
+test("concurrent updates of different fields are both kept", async () => {
+	const { store, id } = await createStoreWithRecord();
+
+	await Promise.all([
+		store.commitChanges([updateRecord("formDrafts", id, { formName: "changed" })]),
+		store.commitChanges([updateRecord("formDrafts", id, { values: { count: 1 } })]),
+	]);
+
+	expect(store.getRecord("formDrafts", id)).toMatchObject({
+		formName: "changed",
+		values: { count: 1 },
+	});
+});
+
+test.each(["\uFFFDa", "\uFEFFa", "a\u0000b", "a\uD83D", "مرحبا 👩‍⚖️", "'; DROP TABLE records"])(
+	"the text %j survives a restart unchanged",
+	async (formName) => {
+		const { device, store, id } = await createStoreWithRecord();
+
+		await store.commitChanges([updateRecord("formDrafts", id, { formName })]);
+
+		const { vault } = await restartAndUnlock(device);
+		expect(await vault.store.loadRecord("formDrafts", id)).toMatchObject({ formName });
+	},
+);
+
+test("loadRecords with a limit decrypts only the newest records, in insertion order", async () => {
+	const { device, store } = await createStoreWithRecord();
+	const records = Array.from({ length: 250 }, () => createTestRecord());
+	await store.commitChanges(records.map((record) => insertRecord("formDrafts", record)));
+	const { vault } = await restartAndUnlock(device);
+
+	await vault.store.loadRecords("formDrafts", ROOT_ID, 120);
+
+	expect(vault.store.getRecords("formDrafts", ROOT_ID)).toEqual(records.slice(-120));
+});
+
+test("a subscriber is notified once per commit and sees all of it", async () => {
+	const { store, id } = await createStoreWithRecord();
+	const record = createTestRecord();
+	const snapshots = [store.getRecords("formDrafts", ROOT_ID)];
+	store.subscribeToTable("formDrafts", () =>
+		snapshots.push(store.getRecords("formDrafts", ROOT_ID)),
+	);
+
+	await store.commitChanges([deleteRecord(id), insertRecord("formDrafts", record)]);
+
+	expect(snapshots).toMatchObject([[{ id }], [record]]);
+});
+
+test("a record whose deletion is pending is not loaded again", async () => {
+	const { device, store, id } = await createStoreWithRecord();
+	device.conditions.setActive("diskFull", true);
+
+	await store.commitChangesWithRetry([deleteRecord(id)]);
+
+	expect((await store.loadRecords("formDrafts", ROOT_ID)).records).toEqual([]);
+});
+
+test("content with a pending write reports the full disk instead of its outdated value", async () => {
+	const { device, vault, documentId } = await createTestProject({ text: "Old" });
+	device.conditions.setActive("diskFull", true);
+
+	await vault.store.commitChangesWithRetry([
+		writeContent("documents", documentId, serializeBody(createBodyFromText("New"))),
+	]);
+
+	await expect(vault.store.loadContent("documents", documentId)).rejects.toMatchObject({
+		code: "storageFull",
+	});
+});

@@ -1,45 +1,42 @@
 import { v4 as createId } from "uuid";
-import { type ErrorCode, type Failure, toFailure } from "@/src/services/app-error";
+import type { ErrorCode } from "@/src/services/app-error";
 import {
 	createObservable,
 	type Observable,
 	type ReadonlyObservable,
 	type Unsubscribe,
 } from "@/src/services/observable";
-import { type Change, deleteRecord, insertRecord, updateRecord } from "@/src/stores/changes";
+import { type Change, insertRecord } from "@/src/stores/changes";
 import { ANY_PARENT_ID } from "@/src/stores/record-cache";
-import type { RecordStore } from "@/src/stores/record-store";
 import type { Job } from "@/src/stores/schemas/job";
 import type { JobHandler, JobProgress } from "./job-handler";
+import { createFailureChanges, JobRun, type JobRunOptions } from "./job-run";
 
-const MAX_CRASH_COUNT = 2;
-
-interface JobRunnerOptions<Context> {
-	readonly store: RecordStore;
+interface JobRunnerOptions<Context> extends JobRunOptions<Context> {
 	readonly deviceId: string;
 	readonly isOnline: ReadonlyObservable<boolean>;
 	readonly handlers: readonly JobHandler<Context>[];
-	getContext(): Context;
 }
 
-interface ActiveRun {
-	readonly job: Job;
-	readonly abortController: AbortController;
-	abortCode?: ErrorCode;
-	unfinishedChanges: Change[];
-	completion?: Promise<void>;
+interface ActiveRun<Context> {
+	readonly run: JobRun<Context>;
+	readonly completion: Promise<void>;
 }
 
 /** Runs long work outside any screen. A job's record makes it survive a lock or a crash. */
 export class JobRunner<Context> {
-	private readonly activeRuns = new Map<string, ActiveRun>();
+	private readonly activeRuns = new Map<string, ActiveRun<Context>>();
 	private readonly progressByTargetId = new Map<string, Observable<JobProgress>>();
 	private readonly subscriptions: Unsubscribe[];
+	private connectivityChangeCount = 0;
 	private isClosed = false;
 
 	constructor(private readonly options: JobRunnerOptions<Context>) {
 		this.subscriptions = [
-			options.isOnline.subscribe(() => this.runQueuedJobs()),
+			options.isOnline.subscribe(() => {
+				this.connectivityChangeCount += 1;
+				this.runQueuedJobs();
+			}),
 			options.store.subscribeToTable("jobs", () => this.abortDeletedJobs()),
 		];
 	}
@@ -64,9 +61,15 @@ export class JobRunner<Context> {
 		this.runQueuedJobs();
 	}
 
-	/** Fails the running jobs on `targetId` with `aborted`, and waits until that is stored. */
+	/** Fails the running and queued jobs on `targetId` with `aborted`, and waits until that is stored. */
 	async stopJobs(targetId: string): Promise<void> {
 		await this.abortRuns((job) => job.targetId === targetId, "aborted");
+		const changes = this.getQueuedJobs()
+			.filter(({ job }) => job.targetId === targetId)
+			.flatMap(({ job, handler }) =>
+				createFailureChanges(job, handler, { code: "aborted", params: {} }),
+			);
+		await this.options.store.commitChanges(changes);
 	}
 
 	observeProgress(targetId: string): ReadonlyObservable<JobProgress> {
@@ -75,7 +78,7 @@ export class JobRunner<Context> {
 
 	async waitUntilIdle(): Promise<void> {
 		while (this.activeRuns.size > 0) {
-			await Promise.all([...this.activeRuns.values()].map((run) => run.completion));
+			await Promise.all([...this.activeRuns.values()].map(({ completion }) => completion));
 		}
 	}
 
@@ -86,54 +89,32 @@ export class JobRunner<Context> {
 		await this.abortRuns(() => true, "vaultLocked");
 	}
 
-	private runQueuedJobs(): void {
-		const { store, deviceId, handlers, isOnline } = this.options;
-		if (this.isClosed) return;
-		for (const job of store.getRecords("jobs", ANY_PARENT_ID)) {
+	private getQueuedJobs(): { job: Job; handler: JobHandler<Context> }[] {
+		const { store, deviceId, handlers } = this.options;
+		return store.getRecords("jobs", ANY_PARENT_ID).flatMap((job) => {
 			const handler = handlers.find(({ kind }) => kind === job.kind);
-			if (!handler || job.ownerDeviceId !== deviceId || this.activeRuns.has(job.id)) continue;
-			if (handler.requiresNetwork && !isOnline.getValue()) continue;
-			const run: ActiveRun = { job, abortController: new AbortController(), unfinishedChanges: [] };
-			this.activeRuns.set(job.id, run);
-			run.completion = this.completeRun(run, handler);
-		}
-	}
-
-	private async completeRun(run: ActiveRun, handler: JobHandler<Context>): Promise<void> {
-		const { store } = this.options;
-		try {
-			await store.commitChangesWithRetry(await this.executeRun(run, handler));
-		} catch (error) {
-			const failure = run.abortCode ? { code: run.abortCode, params: {} } : toFailure(error);
-			const changes = [
-				...run.unfinishedChanges,
-				...createFailureChanges(run.job, handler, failure),
-			];
-			// This rejects only if the target is deleted or unreadable, so no record can hold the failure.
-			await store.commitChangesWithRetry(changes).catch(() => undefined);
-		} finally {
-			this.activeRuns.delete(run.job.id);
-			this.getProgress(run.job.targetId).setValue({});
-		}
-	}
-
-	private async executeRun(run: ActiveRun, handler: JobHandler<Context>): Promise<Change[]> {
-		const { id, targetId, unfinishedRunCount } = run.job;
-		if (unfinishedRunCount >= (handler.isResumable ? MAX_CRASH_COUNT : 1)) {
-			return createFailureChanges(run.job, handler, { code: "jobInterrupted", params: {} });
-		}
-		await this.options.store.commitChanges([
-			updateRecord("jobs", id, { unfinishedRunCount: unfinishedRunCount + 1 }),
-		]);
-		const changes = await handler.runJob(this.options.getContext(), {
-			targetId,
-			signal: run.abortController.signal,
-			reportProgress: this.getProgress(targetId).setValue,
-			setUnfinishedChanges: (unfinishedChanges) => {
-				run.unfinishedChanges = unfinishedChanges;
-			},
+			const isQueued = job.ownerDeviceId === deviceId && !this.activeRuns.has(job.id);
+			return handler && isQueued ? [{ job, handler }] : [];
 		});
-		return [...changes, deleteRecord(id)];
+	}
+
+	private runQueuedJobs(): void {
+		if (this.isClosed) return;
+		for (const { job, handler } of this.getQueuedJobs()) {
+			if (handler.requiresNetwork && !this.options.isOnline.getValue()) continue;
+			const run = new JobRun(job, handler, this.options);
+			this.activeRuns.set(job.id, { run, completion: this.superviseRun(run) });
+		}
+	}
+
+	private async superviseRun(run: JobRun<Context>): Promise<void> {
+		const initialChangeCount = this.connectivityChangeCount;
+		const progress = this.getProgress(run.job.targetId);
+		await run.completeRun(progress.setValue);
+		this.activeRuns.delete(run.job.id);
+		progress.setValue({});
+		// A reconnection during the run skipped this job, which may have been queued again since.
+		if (this.connectivityChangeCount !== initialChangeCount) this.runQueuedJobs();
 	}
 
 	private abortDeletedJobs(): void {
@@ -141,12 +122,9 @@ export class JobRunner<Context> {
 	}
 
 	private async abortRuns(isSelected: (job: Job) => boolean, abortCode: ErrorCode): Promise<void> {
-		const runs = [...this.activeRuns.values()].filter((run) => isSelected(run.job));
-		for (const run of runs) {
-			run.abortCode ??= abortCode;
-			run.abortController.abort();
-		}
-		await Promise.all(runs.map((run) => run.completion));
+		const selectedRuns = [...this.activeRuns.values()].filter(({ run }) => isSelected(run.job));
+		for (const { run } of selectedRuns) run.abortRun(abortCode);
+		await Promise.all(selectedRuns.map(({ completion }) => completion));
 	}
 
 	private getProgress(targetId: string): Observable<JobProgress> {
@@ -154,18 +132,4 @@ export class JobRunner<Context> {
 		this.progressByTargetId.set(targetId, progress);
 		return progress;
 	}
-}
-
-/** Returns the job to the queue if it can run again later, and otherwise fails it. */
-function createFailureChanges<Context>(
-	job: Job,
-	handler: JobHandler<Context>,
-	failure: Failure,
-): Change[] {
-	const isRequeued =
-		(handler.isResumable && failure.code === "vaultLocked") ||
-		(handler.requiresNetwork && failure.code === "offline");
-	if (isRequeued)
-		return [updateRecord("jobs", job.id, { unfinishedRunCount: job.unfinishedRunCount })];
-	return [...handler.createFailureChanges(job.targetId, failure), deleteRecord(job.id)];
 }

@@ -59,6 +59,7 @@ export async function openVault(
 		jobs: new JobRunner({
 			store,
 			deviceId,
+			clock: services.clock,
 			isOnline: services.isOnline,
 			handlers: jobHandlers,
 			getContext: () => vault,
@@ -70,13 +71,14 @@ export async function openVault(
 
 /** Stores the text that only the screens hold. They can be unmounted afterwards. */
 export async function saveUnfinishedText(vault: UnlockedVault): Promise<void> {
-	await Promise.all([vault.formDrafts.saveDrafts(), vault.documents.flushDocuments()]);
+	await Promise.allSettled([vault.formDrafts.saveDrafts(), vault.documents.flushDocuments()]);
 }
 
 /** Aborts the jobs, then drops the key, the decrypted records and the model's cache. */
 export async function closeVault(vault: UnlockedVault): Promise<void> {
 	await vault.jobs.closeRunner();
-	await vault.documents.closeDocuments();
+	// A document that fails to close must not keep the key in memory.
+	await vault.documents.closeDocuments().catch(() => undefined);
 	await vault.store.closeStore();
 	// Neither a slow model nor a failed cleanup may delay or prevent the lock.
 	void Promise.allSettled([

@@ -1,16 +1,19 @@
 import { Mutex } from "async-mutex";
 import { LocalModelManager } from "@/src/ai/local/local-model-manager";
-import { type Failure, toFailure } from "@/src/services/app-error";
+import { AppError, toFailure } from "@/src/services/app-error";
 import { createObservable } from "@/src/services/observable";
 import type { Services } from "@/src/services/services";
-import { createVaultTables, dropVaultTables } from "@/src/stores/database-schema";
+import { createVaultTables } from "@/src/stores/database-schema";
 import { readFormatVersion } from "@/src/stores/migrations";
 import { getSettings } from "@/src/stores/settings";
 import { WriteQueue } from "@/src/stores/write-queue";
-import { readBiometricDataKey } from "@/src/vault/biometric-key";
+import { BiometricPrompt } from "@/src/vault/biometric-prompt";
 import { generateDataKey } from "@/src/vault/data-key";
 import { InactivityTimer } from "@/src/vault/inactivity-timer";
 import { PassphraseLockout } from "@/src/vault/passphrase-lockout";
+import { readVaultHeader } from "@/src/vault/vault-header";
+import { eraseStorage } from "./erase-storage";
+import type { LockReason, SessionState } from "./session-state";
 import {
 	closeVault,
 	openVault,
@@ -20,26 +23,16 @@ import {
 	type VaultJobHandler,
 } from "./unlocked-vault";
 
-export type LockReason =
-	{ type: "launch" | "manual" } | { type: "inactivity"; autoLockMinutes: number };
-
-export type SessionState =
-	| { status: "starting" | "uninitialized" }
-	/** The stored vault cannot be opened, and has not been changed. */
-	| { status: "unavailable"; failure: Failure }
-	| { status: "unlocked"; vault: UnlockedVault }
-	/** The lock screen is visible, and the screens under it are still storing their text. */
-	| { status: "locking"; reason: LockReason; vault: UnlockedVault }
-	| { status: "locked"; reason: LockReason };
-
 /** The vault's life cycle, from launch until the app exits. Transitions never overlap. */
 export class VaultSession {
 	readonly state = createObservable<SessionState>({ status: "starting" });
 	readonly resources: SessionResources;
+	readonly biometricPrompt: BiometricPrompt;
 	private readonly mutex = new Mutex();
 	/** Also set behind the lock screen, while the jobs that an auto-lock found running finish. */
 	private vault?: UnlockedVault;
 	private inactivityTimer?: InactivityTimer;
+	private lockCount = 0;
 
 	constructor(
 		private readonly services: Services,
@@ -51,6 +44,7 @@ export class VaultSession {
 			lockout: new PassphraseLockout(services),
 			writeQueue: new WriteQueue(services),
 		};
+		this.biometricPrompt = new BiometricPrompt(services);
 		services.isAppActive.subscribe(() => {
 			if (!services.isAppActive.getValue()) void this.vault?.documents.flushDocuments();
 		});
@@ -65,11 +59,7 @@ export class VaultSession {
 				this.services.files.deleteTemporaryFiles(),
 			]);
 			try {
-				const hasVault = (await readFormatVersion(this.services.database)) > 0;
-				if (hasVault) await this.resources.lockout.loadState();
-				this.state.setValue(
-					hasVault ? { status: "locked", reason: { type: "launch" } } : { status: "uninitialized" },
-				);
+				this.state.setValue(await this.readInitialState());
 			} catch (error) {
 				this.state.setValue({ status: "unavailable", failure: toFailure(error) });
 			}
@@ -83,19 +73,21 @@ export class VaultSession {
 			// An iOS keychain item survives reinstalling the app.
 			await Promise.allSettled([this.services.keychain.deleteBiometricKey()]);
 			await this.resources.lockout.loadState();
-			return await this.unlockWithDataKey(dataKey);
+			return await this.unlockVault(async () => dataKey);
 		} catch (error) {
 			await this.startSession();
 			throw error;
 		}
 	}
 
-	async unlockWithPassphrase(passphrase: string): Promise<UnlockedVault> {
-		return this.unlockWithDataKey(await this.resources.lockout.verifyPassphrase(passphrase));
+	unlockWithPassphrase(passphrase: string): Promise<UnlockedVault> {
+		return this.unlockVault(() => this.resources.lockout.verifyPassphrase(passphrase));
 	}
 
 	async unlockWithBiometrics(): Promise<UnlockedVault> {
-		return this.unlockWithDataKey(await readBiometricDataKey(this.services));
+		const vault = await this.unlockVault(() => this.biometricPrompt.requestDataKey());
+		await this.resources.lockout.resetState();
+		return vault;
 	}
 
 	/** A manual lock aborts running jobs. An auto-lock drops the key when they have finished. */
@@ -104,6 +96,7 @@ export class VaultSession {
 			const state = this.state.getValue();
 			if (state.status !== "unlocked") return;
 			const { vault } = state;
+			this.lockCount += 1;
 			this.inactivityTimer?.stopTimer();
 			this.inactivityTimer = undefined;
 			this.state.setValue({ status: "locking", reason, vault });
@@ -116,20 +109,10 @@ export class VaultSession {
 
 	/** Deletes every record, file and key. It needs no passphrase. */
 	async eraseVault(): Promise<void> {
-		const { database, files, keychain } = this.services;
 		await this.lockVault();
 		await this.mutex.runExclusive(async () => {
 			await this.closeCurrentVault();
-			await dropVaultTables(database);
-			this.resources.writeQueue.clearPendingStatements();
-			// The vault is already unrecoverable, so a failed cleanup must not report a failed erase.
-			await Promise.allSettled([
-				database.purgeDeletedPages(),
-				keychain.deleteBiometricKey(),
-				files
-					.listBlobIds()
-					.then((blobIds) => Promise.all(blobIds.map((id) => files.deleteBlob(id)))),
-			]);
+			await eraseStorage(this.resources);
 			this.state.setValue({ status: "uninitialized" });
 		});
 	}
@@ -152,19 +135,39 @@ export class VaultSession {
 		});
 	}
 
-	private unlockWithDataKey(dataKey: Uint8Array): Promise<UnlockedVault> {
+	private async readInitialState(): Promise<SessionState> {
+		const { database } = this.services;
+		if ((await readFormatVersion(database)) === 0) return { status: "uninitialized" };
+		// Rejects for a corrupt header, which no passphrase could unlock.
+		await readVaultHeader(database);
+		await this.resources.lockout.loadState();
+		return { status: "locked", reason: { type: "launch" } };
+	}
+
+	/** Passphrase and biometric attempts can overlap, and the slower one must not undo a later lock. */
+	private async unlockVault(readDataKey: () => Promise<Uint8Array>): Promise<UnlockedVault> {
+		const initialLockCount = this.lockCount;
+		const dataKey = await readDataKey();
 		return this.mutex.runExclusive(async () => {
-			const vault = this.vault ?? (await openVault(this.resources, dataKey, this.jobHandlers));
-			const getAutoLockMinutes = (): number => getSettings(vault.store).autoLockMinutes;
-			this.vault = vault;
-			this.inactivityTimer ??= new InactivityTimer(
-				this.services,
-				() => getAutoLockMinutes() * 60_000,
-				() => void this.lockVault({ type: "inactivity", autoLockMinutes: getAutoLockMinutes() }),
-			);
-			this.state.setValue({ status: "unlocked", vault });
-			return vault;
+			if (this.lockCount !== initialLockCount)
+				throw new AppError("vaultLocked", "the vault was locked during readDataKey");
+			this.vault ??= await openVault(this.resources, dataKey, this.jobHandlers);
+			this.inactivityTimer ??= this.createInactivityTimer(this.vault);
+			this.state.setValue({ status: "unlocked", vault: this.vault });
+			return this.vault;
 		});
+	}
+
+	private createInactivityTimer({ store }: UnlockedVault): InactivityTimer {
+		return new InactivityTimer(
+			this.services,
+			() => getSettings(store).autoLockMinutes * 60_000,
+			(hasElapsedInBackground) => {
+				const { autoLockMinutes } = getSettings(store);
+				this.biometricPrompt.isDue.setValue(hasElapsedInBackground);
+				void this.lockVault({ type: "inactivity", autoLockMinutes });
+			},
+		);
 	}
 
 	private async closeVaultWhenIdle(vault: UnlockedVault): Promise<void> {

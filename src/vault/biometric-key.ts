@@ -1,8 +1,22 @@
 import { AppError } from "@/src/services/app-error";
-import type { Database } from "@/src/services/database";
+import type { BiometricKind } from "@/src/services/biometrics";
 import type { Services } from "@/src/services/services";
 import { isVaultDataKey } from "./data-key";
-import { createHeaderStatement, readVaultHeader } from "./vault-header";
+import { readVaultHeader, updateVaultHeader } from "./vault-header";
+
+interface BiometricStatus {
+	/** It is `undefined` if the device has no usable biometrics. */
+	readonly kind: BiometricKind | undefined;
+	readonly isEnabled: boolean;
+}
+
+export async function readBiometricStatus({
+	biometrics,
+	database,
+}: Services): Promise<BiometricStatus> {
+	const { biometricsEnabled } = await readVaultHeader(database);
+	return { kind: await biometrics.getAvailableKind(), isEnabled: biometricsEnabled };
+}
 
 /** Shows the biometric prompt and returns the data key. No failure affects the passphrase. */
 export async function readBiometricDataKey({
@@ -13,7 +27,8 @@ export async function readBiometricDataKey({
 	const header = await readVaultHeader(database);
 	const key = await keychain.readBiometricKey();
 	if (key && (await isVaultDataKey(cryptography, header, key))) return key;
-	await writeBiometricsEnabled(database, false);
+	// A full disk must not hide the reason, and the next attempt repeats the write.
+	await updateVaultHeader(database, { biometricsEnabled: false }).catch(() => undefined);
 	throw new AppError("biometricKeyInvalid", "the keychain holds no data key for this vault");
 }
 
@@ -23,18 +38,10 @@ export async function enableBiometricUnlock(
 ): Promise<void> {
 	await biometrics.authenticateUser();
 	await keychain.writeBiometricKey(dataKey);
-	await writeBiometricsEnabled(database, true);
+	await updateVaultHeader(database, { biometricsEnabled: true });
 }
 
 export async function disableBiometricUnlock({ database, keychain }: Services): Promise<void> {
 	await keychain.deleteBiometricKey();
-	await writeBiometricsEnabled(database, false);
-}
-
-async function writeBiometricsEnabled(
-	database: Database,
-	biometricsEnabled: boolean,
-): Promise<void> {
-	const header = await readVaultHeader(database);
-	await database.runTransaction([createHeaderStatement({ ...header, biometricsEnabled })]);
+	await updateVaultHeader(database, { biometricsEnabled: false });
 }

@@ -8,13 +8,14 @@ const POLL_INTERVAL_MS = 1_000;
 /** Calls `onTimeout` once when the user has been inactive for the timeout, background time included. */
 export class InactivityTimer {
 	private lastActivityTime: number;
+	private wasAppActive = true;
 	private cancelPoll?: CancelTimer;
 	private readonly unsubscribe: Unsubscribe;
 
 	constructor(
 		private readonly services: Pick<Services, "clock" | "isAppActive">,
 		private readonly getTimeoutMs: () => number,
-		private readonly onTimeout: () => void,
+		private readonly onTimeout: (hasElapsedInBackground: boolean) => void,
 	) {
 		this.lastActivityTime = services.clock.getTime();
 		this.unsubscribe = services.isAppActive.subscribe(() => this.checkTimeout());
@@ -41,8 +42,9 @@ export class InactivityTimer {
 		this.cancelPoll?.();
 		if (this.hasTimedOut()) {
 			this.stopTimer();
-			this.onTimeout();
+			this.onTimeout(!this.wasAppActive);
 		} else {
+			this.wasAppActive = this.services.isAppActive.getValue();
 			this.cancelPoll = this.services.clock.startTimer(() => this.checkTimeout(), POLL_INTERVAL_MS);
 		}
 	}

@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 import { AppError, hasErrorCode } from "@/src/services/app-error";
+import type { CancelTimer } from "@/src/services/clock";
 import { createObservable } from "@/src/services/observable";
 import type { Services } from "@/src/services/services";
 import { unwrapDataKey } from "./data-key";
@@ -18,7 +19,10 @@ const INITIAL_STATE: LockoutState = { failedAttemptCount: 0, endTime: 0 };
 
 /** Rate-limits passphrase attempts. The state survives a restart. */
 export class PassphraseLockout {
-	readonly state = createObservable(INITIAL_STATE);
+	/** Counts down during a lockout, and is 0 otherwise. */
+	readonly remainingSeconds = createObservable(0);
+	private state = INITIAL_STATE;
+	private cancelCountdown?: CancelTimer;
 	private readonly mutex = new Mutex();
 
 	constructor(private readonly services: Services) {}
@@ -27,23 +31,29 @@ export class PassphraseLockout {
 		const [row] = await this.services.database.queryRows<LockoutState>(
 			"SELECT failed_attempt_count AS failedAttemptCount, end_time AS endTime FROM lockout",
 		);
-		this.state.setValue(row ?? INITIAL_STATE);
-		await this.clampEndTime();
+		this.state = row ?? INITIAL_STATE;
+		await this.updateCountdown();
 	}
 
-	/** Returns the data key. Rejects with `wrongPassphrase` or `lockedOut`. */
+	async resetState(): Promise<void> {
+		if (this.state.failedAttemptCount > 0 || this.state.endTime > 0)
+			await this.saveState(INITIAL_STATE);
+	}
+
+	/** Returns the data key. Rejects with `emptyPassphrase`, `wrongPassphrase` or `lockedOut`. */
 	verifyPassphrase(passphrase: string): Promise<Uint8Array> {
 		return this.mutex.runExclusive(async () => {
-			const { clock, cryptography, database } = this.services;
-			await this.clampEndTime();
-			if (clock.getTime() < this.state.getValue().endTime) throw createLockedOutError();
+			const { cryptography, database } = this.services;
+			await this.updateCountdown();
+			if (this.remainingSeconds.getValue() > 0) throw createLockedOutError();
+			if (passphrase === "") throw new AppError("emptyPassphrase", "passphrase must not be empty");
 			try {
 				const dataKey = await unwrapDataKey(
 					cryptography,
 					await readVaultHeader(database),
 					passphrase,
 				);
-				await this.saveState(INITIAL_STATE);
+				await this.resetState();
 				return dataKey;
 			} catch (error) {
 				throw hasErrorCode(error, "decryptionFailed") ? await this.countFailedAttempt() : error;
@@ -52,7 +62,7 @@ export class PassphraseLockout {
 	}
 
 	private async countFailedAttempt(): Promise<AppError> {
-		const failedAttemptCount = this.state.getValue().failedAttemptCount + 1;
+		const failedAttemptCount = this.state.failedAttemptCount + 1;
 		if (failedAttemptCount >= MAX_ATTEMPT_COUNT) {
 			await this.startLockout();
 			return createLockedOutError();
@@ -63,10 +73,15 @@ export class PassphraseLockout {
 		});
 	}
 
-	/** Keeps a clock that was set back from extending the lockout. */
-	private async clampEndTime(): Promise<void> {
-		const remainingMs = this.state.getValue().endTime - this.services.clock.getTime();
-		if (remainingMs > LOCKOUT_DURATION_MS) await this.startLockout();
+	private async updateCountdown(): Promise<void> {
+		const { clock } = this.services;
+		const remainingMs = Math.max(0, this.state.endTime - clock.getTime());
+		// A clock that was set back restarts the lockout instead of extending it by the difference.
+		if (remainingMs > LOCKOUT_DURATION_MS) return this.startLockout();
+		this.remainingSeconds.setValue(Math.ceil(remainingMs / 1_000));
+		this.cancelCountdown?.();
+		if (remainingMs > 0)
+			this.cancelCountdown = clock.startTimer(() => void this.updateCountdown(), 1_000);
 	}
 
 	private startLockout(): Promise<void> {
@@ -76,11 +91,12 @@ export class PassphraseLockout {
 
 	/** A full disk must not block unlocking, so a failed write leaves the state in memory only. */
 	private async saveState(state: LockoutState): Promise<void> {
-		this.state.setValue(state);
+		this.state = state;
 		const sql = "REPLACE INTO lockout (id, failed_attempt_count, end_time) VALUES (1, ?, ?)";
 		await this.services.database
 			.runTransaction([{ sql, params: [state.failedAttemptCount, state.endTime] }])
 			.catch(() => undefined);
+		await this.updateCountdown();
 	}
 }
 

@@ -13,6 +13,15 @@ export const passphraseSchema = z
 		`Use at least ${MIN_PASSPHRASE_LENGTH} characters.`,
 	);
 
+/** The fields of a form that sets a passphrase. */
+export const newPassphraseSchema = z
+	.object({ passphrase: passphraseSchema, confirmation: z.string() })
+	.refine(
+		({ passphrase, confirmation }) => passphrase.normalize("NFC") === confirmation.normalize("NFC"),
+		{ path: ["confirmation"], message: "The two entries do not match." },
+	);
+export type NewPassphrase = z.infer<typeof newPassphraseSchema>;
+
 /** Normalizes to NFC first, because keyboards differ in how they compose accented letters. */
 export function derivePassphraseKey(
 	cryptography: Cryptography,

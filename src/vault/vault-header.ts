@@ -32,7 +32,17 @@ export async function readVaultHeader(database: Database): Promise<VaultHeader> 
 
 export function createHeaderStatement(header: VaultHeader): SqlStatement {
 	return {
-		sql: "REPLACE INTO vault_header (id, json) VALUES (1, ?)",
+		sql: "INSERT INTO vault_header (id, json) VALUES (1, ?)",
 		params: [JSON.stringify(vaultHeaderSchema.encode(header))],
 	};
+}
+
+/** Merges `patch` in one statement, so that a concurrent update cannot restore an old wrapped key. */
+export function updateVaultHeader(database: Database, patch: Partial<VaultHeader>): Promise<void> {
+	return database.runTransaction([
+		{
+			sql: "UPDATE vault_header SET json = json_patch(json, ?)",
+			params: [JSON.stringify(vaultHeaderSchema.partial().encode(patch))],
+		},
+	]);
 }

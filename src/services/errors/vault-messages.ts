@@ -1,6 +1,7 @@
 import type { MessageTable } from "./message-table";
 
 export const VAULT_MESSAGES = {
+	emptyPassphrase: "Type your passphrase.",
 	wrongPassphrase: ({ remainingAttemptCount: count }) =>
 		`That passphrase is not right. ${count} ${count === 1 ? "try" : "tries"} left before a pause.`,
 	lockedOut: "Too many wrong tries. Wait a minute, then try again.",
@@ -8,6 +9,7 @@ export const VAULT_MESSAGES = {
 	vaultFormatTooNew:
 		"This vault was saved by a newer version of Carrel. Update the app to open it. Nothing has been changed.",
 	vaultHeaderUnreadable: "The vault’s key is damaged and cannot be read. Nothing has been changed.",
+	eraseFailed: "This vault could not be erased. To start over, delete Carrel and install it again.",
 	biometricsCancelled: "That was cancelled. Your passphrase always works.",
 	biometricsFailed: "That did not work. Use your passphrase instead.",
 	biometricKeyInvalid:

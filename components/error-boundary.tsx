@@ -1,3 +1,4 @@
+import * as SplashScreen from "expo-splash-screen";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { Component, type PropsWithChildren, type ReactNode } from "react";
 import { Button } from "./ui/button";
@@ -14,6 +15,11 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
 
 	static getDerivedStateFromError(): ErrorBoundaryState {
 		return { hasError: true };
+	}
+
+	override componentDidCatch(): void {
+		// An error in the first screen would otherwise stay behind the splash screen.
+		SplashScreen.hide();
 	}
 
 	override render(): ReactNode {

@@ -1,4 +1,5 @@
 import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
 import type { PropsWithChildren, ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -10,6 +11,9 @@ import { FONT_ASSETS } from "@/theme/typography";
 import { ErrorBoundary } from "./error-boundary";
 import { StackNavigator } from "./navigation/stack-navigator";
 import { VaultGate } from "./vault/vault-gate";
+
+// `VaultGate` hides the splash screen, once the fonts, the theme and the vault's state are loaded.
+void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout(): ReactNode {
 	const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);

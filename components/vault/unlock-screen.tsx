@@ -1,28 +1,55 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
-import { Screen } from "@/components/ui/screen";
-import { ScrollArea } from "@/components/ui/scrolling";
-import { SecretField } from "@/components/ui/secret-field";
+import { formatCount } from "@/components/ui/format";
+import { Logo } from "@/components/ui/logo";
+import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { useSession } from "@/contexts/session-context";
-import { useAction } from "@/hooks/use-action";
+import { useObservable } from "@/hooks/use-observable";
+import { useSheet } from "@/hooks/use-sheet";
+import { getFailureMessage } from "@/src/services/app-error";
+import type { LockReason } from "@/src/session/session-state";
+import { BiometricUnlock } from "./biometric-unlock";
+import { EraseSheet } from "./erase-sheet";
+import { GlowScreen } from "./glow-screen";
+import { PassphraseUnlock } from "./passphrase-unlock";
 
-export function UnlockScreen(): ReactNode {
-	const session = useSession();
-	const [passphrase, setPassphrase] = useState("");
-	const unlock = useAction(() => session.unlockWithPassphrase(passphrase), "inline");
+export function UnlockScreen({ reason }: { reason: LockReason }): ReactNode {
+	const pendingFailure = useObservable(useSession().resources.writeQueue.pendingFailure);
+	const eraseSheet = useSheet();
 	return (
-		<Screen>
-			<ScrollArea>
-				<Text variant="largeTitle">Welcome back</Text>
-				<SecretField
-					label="Passphrase"
-					value={passphrase}
-					onChangeText={setPassphrase}
-					errorMessage={unlock.errorMessage}
+		<GlowScreen>
+			<View style={styles.header}>
+				<Logo size={54} />
+				<Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.3} isCentered>
+					Welcome back
+				</Text>
+				<Text variant="callout" color="textSecondary" isCentered>
+					{reason.type === "inactivity"
+						? `Locked after ${formatCount(reason.autoLockMinutes, "minute")} away`
+						: "Your vault is locked"}
+				</Text>
+			</View>
+			{pendingFailure && (
+				<Notice
+					tone="warning"
+					title="Your latest changes are not saved yet"
+					message={`${getFailureMessage(pendingFailure)} Do not quit Carrel: it holds them encrypted and saves them as soon as it can.`}
 				/>
-				<Button label="Unlock" isPending={unlock.isPending} onPress={unlock.runAction} />
-			</ScrollArea>
-		</Screen>
+			)}
+			<PassphraseUnlock />
+			<BiometricUnlock canAutoPrompt={reason.type !== "manual"} />
+			<Button label="Forgot your passphrase?" variant="plain" onPress={eraseSheet.openSheet} />
+			<EraseSheet
+				isOpen={eraseSheet.isOpen}
+				onClose={eraseSheet.closeSheet}
+				introduction="Nobody can reset your passphrase, but you can start again with an empty vault."
+			/>
+		</GlowScreen>
 	);
 }
+
+const styles = StyleSheet.create({
+	header: { alignItems: "center", gap: 8, marginBottom: 24 },
+});

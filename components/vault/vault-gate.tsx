@@ -1,20 +1,20 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import * as SplashScreen from "expo-splash-screen";
+import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import { Portal } from "react-native-paper";
-import { Screen } from "@/components/ui/screen";
-import { ErrorState } from "@/components/ui/states";
 import { useSession } from "@/contexts/session-context";
 import { useObservable } from "@/hooks/use-observable";
-import { createStylesHook } from "@/theme/theme";
-import { SetupScreen } from "./setup-screen";
-import { UnlockScreen } from "./unlock-screen";
+import { VaultOverlay } from "./vault-overlay";
 
 /** Covers the navigator with the setup or lock screen unless the vault is unlocked. */
 export function VaultGate({ children }: PropsWithChildren): ReactNode {
-	const styles = useStyles();
 	const session = useSession();
 	const state = useObservable(session.state);
+	const isStarting = state.status === "starting";
 	const isUnlocked = state.status === "unlocked";
+
+	useEffect(() => {
+		if (!isStarting) SplashScreen.hide();
+	}, [isStarting]);
 
 	/** Observes a touch without becoming its responder. */
 	function recordTouch(): boolean {
@@ -28,31 +28,14 @@ export function VaultGate({ children }: PropsWithChildren): ReactNode {
 			onStartShouldSetResponderCapture={recordTouch}
 			onMoveShouldSetResponderCapture={recordTouch}
 		>
-			<View aria-hidden={!isUnlocked} style={styles.fill}>
+			<View testID="vault-screens" aria-hidden={!isUnlocked} style={styles.fill}>
 				{children}
 			</View>
-			{!isUnlocked && (
-				<View style={[StyleSheet.absoluteFill, styles.cover]}>
-					<Portal.Host>
-						{state.status === "uninitialized" && <SetupScreen />}
-						{"reason" in state && <UnlockScreen />}
-						{state.status === "unavailable" && (
-							<Screen>
-								<ErrorState
-									title="This vault cannot be opened"
-									failure={state.failure}
-									onRetry={() => session.startSession()}
-								/>
-							</Screen>
-						)}
-					</Portal.Host>
-				</View>
-			)}
+			{!isUnlocked && <VaultOverlay state={state} />}
 		</View>
 	);
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
 	fill: { flex: 1 },
-	cover: { backgroundColor: colors.background },
-}));
+});

@@ -24,6 +24,10 @@ export async function toggleCondition(page, label) {
 export async function createVault(page) {
 	await page.goto("/");
 	await getButton(page, "Fresh install").click();
+	await completeSetup(page);
+}
+
+export async function completeSetup(page) {
 	await getButton(page, "Create your vault").click();
 	await getField(page, "Passphrase").fill(SAMPLE_PASSPHRASE);
 	await getField(page, "Type it again").fill(SAMPLE_PASSPHRASE);
@@ -31,10 +35,18 @@ export async function createVault(page) {
 	await expect(page.getByRole("heading", { name: "Projects" })).toBeVisible();
 }
 
+/** Enters the passphrase, unless the fake Face ID unlocks first, as it does in the sample vault. */
 export async function unlockVault(page) {
-	await getField(page, "Passphrase").fill(SAMPLE_PASSPHRASE);
-	await getButton(page, "Unlock").click();
-	await expect(page.getByText("Welcome back")).toBeHidden();
+	const field = getField(page, "Passphrase");
+	const screens = page.getByTestId("vault-screens");
+	await expect(screens).toBeAttached();
+	await expect(async () => {
+		if (await field.isVisible()) {
+			await field.fill(SAMPLE_PASSPHRASE, { timeout: 1_000 });
+			await field.press("Enter", { timeout: 1_000 });
+		}
+		expect(await screens.getAttribute("aria-hidden")).not.toBe("true");
+	}).toPass({ intervals: [200], timeout: 30_000 });
 }
 
 export async function openSampleVault(page) {

@@ -1,0 +1,1 @@
+export { ChangePassphraseScreen as default } from "@/components/settings/change-passphrase-screen";

@@ -1,0 +1,70 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { router, useNavigation } from "expo-router";
+import type { ReactNode } from "react";
+import { FormProvider, useForm } from "react-hook-form";
+import { z } from "zod";
+import { Button } from "@/components/ui/button";
+import { FormField } from "@/components/ui/form-field";
+import { ScreenHeader } from "@/components/ui/headers";
+import { Screen, ScreenFooter } from "@/components/ui/screen";
+import { ScrollArea } from "@/components/ui/scrolling";
+import { Section } from "@/components/ui/section";
+import {
+	LostPassphraseNotice,
+	NewPassphraseFields,
+} from "@/components/vault/new-passphrase-fields";
+import { useShowToast } from "@/contexts/toast-context";
+import { useVault } from "@/contexts/vault-context";
+import { useAction } from "@/hooks/use-action";
+import { changePassphrase } from "@/src/actions/vault";
+import { newPassphraseSchema } from "@/src/vault/passphrase";
+
+const formSchema = newPassphraseSchema.safeExtend({ currentPassphrase: z.string() });
+
+export function ChangePassphraseScreen(): ReactNode {
+	const vault = useVault();
+	const navigation = useNavigation();
+	const showToast = useShowToast();
+	const form = useForm({
+		resolver: zodResolver(formSchema),
+		defaultValues: { currentPassphrase: "", passphrase: "", confirmation: "" },
+	});
+	const change = useAction(async (values: z.infer<typeof formSchema>) => {
+		await changePassphrase(vault, values.currentPassphrase, values.passphrase);
+		showToast({ message: "Passphrase changed" });
+		if (navigation.isFocused()) router.back();
+	}, "inline");
+
+	return (
+		<Screen>
+			<ScreenHeader title="Change passphrase" />
+			<ScrollArea>
+				<Section label="Current">
+					<FormField
+						control={form.control}
+						name="currentPassphrase"
+						label="Current passphrase"
+						isSecret
+						returnKeyType="next"
+						submitBehavior="submit"
+						onSubmitEditing={() => form.setFocus("passphrase")}
+						errorMessage={change.errorMessage}
+					/>
+				</Section>
+				<Section label="New">
+					<FormProvider {...form}>
+						<NewPassphraseFields label="New passphrase" />
+					</FormProvider>
+				</Section>
+				<LostPassphraseNotice />
+			</ScrollArea>
+			<ScreenFooter>
+				<Button
+					label="Save new passphrase"
+					isPending={change.isPending}
+					onPress={form.handleSubmit(change.runAction)}
+				/>
+			</ScreenFooter>
+		</Screen>
+	);
+}

@@ -69,7 +69,7 @@ export class JobRunner<Context> {
 			.flatMap(({ job, handler }) =>
 				createFailureChanges(job, handler, { code: "aborted", params: {} }),
 			);
-		await this.options.store.commitChanges(changes);
+		await this.options.store.commitChangesWithRetry(changes);
 	}
 
 	observeProgress(targetId: string): ReadonlyObservable<JobProgress> {

@@ -1,17 +1,19 @@
 import { renameProject } from "@/src/actions/projects";
 import { getErrorMessage } from "@/src/services/app-error";
-import { deleteRecord } from "@/src/stores/changes";
 import { getSettings } from "@/src/stores/settings";
 import { ROOT_ID } from "@/src/stores/tables";
-import { crashAtEachTransaction } from "../support/crash-simulation";
 import { createTestDevice, PASSPHRASE } from "../support/test-device";
-import { corruptCiphertext, readCiphertext, writeCiphertext } from "../support/test-records";
+import {
+	corruptCiphertext,
+	loadAllTexts,
+	readCiphertext,
+	writeCiphertext,
+} from "../support/test-records";
 import { getStatus } from "../support/test-session";
 import {
 	addTestProject,
 	createTestProject,
 	launchApp,
-	loadDocumentText,
 	restartAndUnlock,
 } from "../support/test-vault";
 
@@ -22,13 +24,6 @@ async function createTwoProjects() {
 		database: app.services.database,
 		other: await addTestProject(app.vault, { text: "Second" }),
 	};
-}
-
-async function loadAllTexts({ vault }) {
-	const { records } = await vault.store.loadRecords("projects", ROOT_ID);
-	return Promise.all(
-		records.map((project) => loadDocumentText(vault, project.lastEditedDocumentId)),
-	);
 }
 
 describe("corruption", () => {
@@ -164,67 +159,5 @@ describe("a full disk", () => {
 		await session.createVault(PASSPHRASE);
 
 		expect(getStatus(session)).toBe("unlocked");
-	});
-});
-
-describe("a crash at each transaction", () => {
-	test("setup leaves no vault or one that unlocks", async () => {
-		const states = await crashAtEachTransaction({
-			createApp: () => launchApp(createTestDevice()),
-			runAction: ({ session }) => session.createVault(PASSPHRASE),
-			restartApp: launchApp,
-			readState: async ({ session }) => {
-				if (getStatus(session) === "locked") await session.unlockWithPassphrase(PASSPHRASE);
-				return getStatus(session);
-			},
-		});
-
-		expect(states).toEqual(["uninitialized", "unlocked", "unlocked"]);
-	});
-
-	test("creating, writing and locking leaves only complete projects", async () => {
-		const states = await crashAtEachTransaction({
-			createApp: () => createTestProject({ text: "First" }),
-			runAction: ({ session, vault }) =>
-				addTestProject(vault, { text: "Second" }).then(() => session.lockVault()),
-			restartApp: restartAndUnlock,
-			readState: async (app) => (await loadAllTexts(app)).join("|"),
-		});
-
-		expect([...new Set(states)]).toEqual(["First", "First|", "First|Second"]);
-	});
-
-	test("a deletion leaves a record with its blob, or neither", async () => {
-		const states = await crashAtEachTransaction({
-			createApp: () => createTestProject({ text: "First" }),
-			runAction: async ({ services, vault, documentId, projectId }) => {
-				await services.files.appendToBlob(documentId, new Uint8Array(8));
-				await vault.store.commitChanges([deleteRecord(projectId)]);
-			},
-			restartApp: restartAndUnlock,
-			readState: async (app) => ({
-				texts: await loadAllTexts(app),
-				blobCount: (await app.services.files.listBlobIds()).length,
-			}),
-		});
-
-		expect(states).toEqual([
-			{ texts: ["First"], blobCount: 1 },
-			{ texts: [], blobCount: 0 },
-		]);
-	});
-
-	test("an erase leaves the whole vault or none of it", async () => {
-		const states = await crashAtEachTransaction({
-			createApp: () => createTestProject({ text: "First" }),
-			runAction: ({ session }) => session.eraseVault(),
-			restartApp: launchApp,
-			readState: async ({ device, session }) =>
-				getStatus(session) === "locked"
-					? (await loadAllTexts(await restartAndUnlock(device))).join()
-					: getStatus(session),
-		});
-
-		expect([...new Set(states)]).toEqual(["First", "uninitialized"]);
 	});
 });

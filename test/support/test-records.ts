@@ -1,6 +1,7 @@
 import { v4 as createId } from "uuid";
 import { insertRecord } from "@/src/stores/changes";
 import { ROOT_ID } from "@/src/stores/tables";
+import { loadDocumentText } from "./test-vault";
 
 /** Returns a form draft, the simplest record that can have any parent. */
 export function createTestRecord(ownerId = ROOT_ID) {
@@ -30,4 +31,12 @@ export async function corruptCiphertext(database, sqlTable, id) {
 	ciphertext[20] ^= 1;
 	await writeCiphertext(database, sqlTable, id, ciphertext);
 	return ciphertext;
+}
+
+/** Returns the text of each project's last edited document. */
+export async function loadAllTexts({ vault }) {
+	const { records } = await vault.store.loadRecords("projects", ROOT_ID);
+	return Promise.all(
+		records.map((project) => loadDocumentText(vault, project.lastEditedDocumentId)),
+	);
 }

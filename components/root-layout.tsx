@@ -8,6 +8,7 @@ import { SessionProvider } from "@/contexts/session-context";
 import { ToastProvider } from "@/contexts/toast-context";
 import { createStylesHook } from "@/theme/theme";
 import { FONT_ASSETS } from "@/theme/typography";
+import { ConverterWebViews } from "./converter-webviews";
 import { ErrorBoundary } from "./error-boundary";
 import { StackNavigator } from "./navigation/stack-navigator";
 import { VaultGate } from "./vault/vault-gate";
@@ -22,6 +23,7 @@ export function RootLayout(): ReactNode {
 		<SessionProvider>
 			<AppearanceProvider>
 				<RootView>
+					<ConverterWebViews />
 					<ErrorBoundary>
 						<VaultGate>
 							<StackNavigator />

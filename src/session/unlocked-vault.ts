@@ -1,4 +1,5 @@
 import type { LocalModelManager } from "@/src/ai/local/local-model-manager";
+import type { Converter } from "@/src/converter/converter";
 import { DocumentRegistry } from "@/src/editor/document-registry";
 import type { JobHandler } from "@/src/jobs/job-handler";
 import { JobRunner } from "@/src/jobs/job-runner";
@@ -16,6 +17,7 @@ import { FormDrafts } from "./form-drafts";
 /** The objects that outlive a lock. They hold no key and no plaintext. */
 export interface SessionResources {
 	readonly services: Services;
+	readonly converter: Converter;
 	readonly localModel: LocalModelManager;
 	readonly lockout: PassphraseLockout;
 	readonly writeQueue: WriteQueue;
@@ -77,6 +79,7 @@ export async function saveUnfinishedText(vault: UnlockedVault): Promise<void> {
 /** Aborts the jobs, then drops the key, the decrypted records and the model's cache. */
 export async function closeVault(vault: UnlockedVault): Promise<void> {
 	await vault.jobs.closeRunner();
+	vault.converter.abortForLock();
 	// A document that fails to close must not keep the key in memory.
 	await vault.documents.closeDocuments().catch(() => undefined);
 	await vault.store.closeStore();

@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 import { LocalModelManager } from "@/src/ai/local/local-model-manager";
+import { Converter } from "@/src/converter/converter";
 import { AppError, toFailure } from "@/src/services/app-error";
 import { createObservable } from "@/src/services/observable";
 import type { Services } from "@/src/services/services";
@@ -40,6 +41,7 @@ export class VaultSession {
 	) {
 		this.resources = {
 			services,
+			converter: new Converter(services),
 			localModel: new LocalModelManager(services),
 			lockout: new PassphraseLockout(services),
 			writeQueue: new WriteQueue(services),

@@ -1,26 +1,56 @@
 import { router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
-import Pencil from "lucide-react-native/icons/pencil";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
-import { Card } from "@/components/ui/card";
+import { Button } from "@/components/ui/button";
 import { TabHeader } from "@/components/ui/headers";
 import { IconButton } from "@/components/ui/icon-button";
-import { PromptSheet } from "@/components/ui/prompt-sheet";
-import { Screen } from "@/components/ui/screen";
-import { VirtualList } from "@/components/ui/scrolling";
-import { SwipeRow } from "@/components/ui/swipe-row";
-import { Text } from "@/components/ui/text";
+import { Screen, ScreenFooter } from "@/components/ui/screen";
+import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
 import { useSession } from "@/contexts/session-context";
-import { useVault } from "@/contexts/vault-context";
 import { useRecords } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
-import { renameProject } from "@/src/actions/projects";
-import { type Project, projectSchema } from "@/src/stores/schemas/project";
 import { ROOT_ID } from "@/src/stores/tables";
+import { NewProjectSheet } from "./new-project-sheet";
+import { ProjectList } from "./project-list";
 
 export function ProjectsScreen(): ReactNode {
 	const session = useSession();
-	const projects = useRecords("projects", ROOT_ID);
+	const { records, unreadableCount, isLoading, failure, reloadRecords } = useRecords(
+		"projects",
+		ROOT_ID,
+	);
+	const newProjectSheet = useSheet();
+
+	function renderContent(): ReactNode {
+		if (isLoading) return <LoadingState />;
+		if (failure)
+			return (
+				<ErrorState title="Projects cannot be shown" failure={failure} onRetry={reloadRecords} />
+			);
+		const newProjectButton = (
+			<Button label="New project" icon={Plus} onPress={newProjectSheet.openSheet} />
+		);
+		if (records.length + unreadableCount === 0) {
+			return (
+				<EmptyState
+					icon={NotebookPen}
+					title="Start your first project"
+					message="A project keeps drafts, research and people together, encrypted on this device."
+				>
+					{newProjectButton}
+				</EmptyState>
+			);
+		}
+		return (
+			<>
+				<ProjectList projects={records} unreadableCount={unreadableCount} />
+				<ScreenFooter>{newProjectButton}</ScreenFooter>
+			</>
+		);
+	}
+
 	return (
 		<Screen isTab>
 			<TabHeader
@@ -35,39 +65,12 @@ export function ProjectsScreen(): ReactNode {
 					/>
 				}
 			/>
-			<VirtualList
-				data={projects.records}
-				renderItem={({ item }) => <ProjectRow project={item} />}
+			{renderContent()}
+			<NewProjectSheet
+				isOpen={newProjectSheet.isOpen}
+				onClose={newProjectSheet.closeSheet}
+				onCreated={(project) => router.push(`/documents/${project.lastEditedDocumentId}`)}
 			/>
 		</Screen>
-	);
-}
-
-function ProjectRow({ project }: { project: Project }): ReactNode {
-	const vault = useVault();
-	const renameSheet = useSheet();
-	return (
-		<>
-			<SwipeRow
-				title={project.name}
-				actions={[{ label: "Rename", icon: Pencil, onPress: renameSheet.openSheet }]}
-				onPress={() => router.push(`/documents/${project.lastEditedDocumentId}`)}
-			>
-				<Card>
-					<Text variant="rowTitle">{project.name}</Text>
-				</Card>
-			</SwipeRow>
-			<PromptSheet
-				isOpen={renameSheet.isOpen}
-				onClose={renameSheet.closeSheet}
-				title="Rename project"
-				label="Project name"
-				submitLabel="Rename"
-				initialText={project.name}
-				schema={projectSchema.shape.name}
-				draftKey={{ ownerId: project.id, formName: "renameProject" }}
-				onSubmit={(name) => renameProject(vault, project.id, name)}
-			/>
-		</>
 	);
 }

@@ -1,12 +1,22 @@
 import { v4 as createId } from "uuid";
-import { createBodyFromText } from "@/src/documents/body";
-import { createDocumentChanges } from "@/src/editor/document-storage";
+import { createBlankDocumentChanges } from "@/src/editor/document-storage";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
-import { insertRecord, updateRecord } from "@/src/stores/changes";
-import type { Project } from "@/src/stores/schemas/project";
-import { createSettingsChange } from "@/src/stores/settings";
+import { deleteOrphanedBlobs } from "@/src/stores/blobs";
+import { deleteRecord, insertRecord, updateRecord } from "@/src/stores/changes";
+import { ignoreUnreadableRecord } from "@/src/stores/record-reader";
+import { DEFAULT_DOCUMENT_TITLE } from "@/src/stores/schemas/document";
+import type { NewProject, Project, RegisterId } from "@/src/stores/schemas/project";
+import { createSettingsChange, getSettings } from "@/src/stores/settings";
+import { createDocument, listDocumentIds, openDocument } from "./documents";
 
-export type NewProject = Pick<Project, "name" | "register" | "privileged">;
+/** `privileged` can only be turned on. */
+type ProjectPatch = Partial<
+	Pick<Project, "name" | "register" | "keepResearchLocal"> & { privileged: true }
+>;
+
+export function isPrivilegedByDefault(register: RegisterId): boolean {
+	return register === "legal" || register === "clinical";
+}
 
 /** Creates a project with one blank document, and makes it the active project. */
 export async function createProject(
@@ -25,19 +35,50 @@ export async function createProject(
 			createdAt,
 			updatedAt: createdAt,
 		}),
-		...createDocumentChanges(
-			{ id: documentId, projectId, title: "Untitled", sortIndex: 0, createdAt },
-			createBodyFromText(""),
-		),
+		...createBlankDocumentChanges({ id: documentId, projectId, sortIndex: 0, createdAt }),
 		createSettingsChange(store, { activeProjectId: projectId }),
 	]);
 	return store.loadRecord("projects", projectId);
 }
 
-export function renameProject(
+/**
+ * Opens the document last edited and returns its id. If that one is corrupt, it opens another or a
+ * new one, because the rest of a project is reached through the editor.
+ */
+export async function openProject(vault: UnlockedVault, projectId: string): Promise<string> {
+	const { lastEditedDocumentId } = await vault.store.loadRecord("projects", projectId);
+	const documentIds = await listDocumentIds(vault.store, projectId);
+	const candidateIds = documentIds.includes(lastEditedDocumentId)
+		? new Set([lastEditedDocumentId, ...documentIds])
+		: documentIds;
+	for (const documentId of candidateIds) {
+		if (await openDocument(vault, documentId).catch(ignoreUnreadableRecord)) return documentId;
+	}
+	return createDocument(vault, projectId, DEFAULT_DOCUMENT_TITLE);
+}
+
+export function updateProject(
 	{ store }: UnlockedVault,
 	projectId: string,
-	name: string,
+	patch: ProjectPatch,
 ): Promise<void> {
-	return store.commitChanges([updateRecord("projects", projectId, { name })]);
+	return store.commitChanges([
+		updateRecord("projects", projectId, ({ privileged }) => ({
+			...patch,
+			privileged: patch.privileged || privileged,
+		})),
+	]);
+}
+
+/** Deletes the project with every record and blob in it, and aborts its jobs. */
+export async function deleteProject(
+	{ store, services }: UnlockedVault,
+	projectId: string,
+): Promise<void> {
+	const changes = [deleteRecord(projectId)];
+	if (getSettings(store).activeProjectId === projectId)
+		changes.push(createSettingsChange(store, { activeProjectId: null }));
+	await store.commitChanges(changes);
+	// The deletion is committed, so a failed cleanup must not report that it failed.
+	await Promise.allSettled([deleteOrphanedBlobs(services), services.database.purgeDeletedPages()]);
 }

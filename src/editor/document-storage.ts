@@ -1,10 +1,10 @@
 import { v4 as createId } from "uuid";
-import { type Body, parseBody, serializeBody } from "@/src/documents/body";
+import { type Body, createBodyFromText, parseBody, serializeBody } from "@/src/documents/body";
 import { countWords, MAX_DOCUMENT_WORD_COUNT } from "@/src/documents/word-count";
 import { AppError } from "@/src/services/app-error";
 import { type Change, insertRecord, updateRecord, writeContent } from "@/src/stores/changes";
 import type { RecordStore } from "@/src/stores/record-store";
-import type { DocumentRecord } from "@/src/stores/schemas/document";
+import { DEFAULT_DOCUMENT_TITLE, type DocumentRecord } from "@/src/stores/schemas/document";
 
 type NewDocument = Pick<DocumentRecord, "id" | "projectId" | "title" | "sortIndex" | "createdAt">;
 
@@ -35,6 +35,13 @@ export function createDocumentChanges(document: NewDocument, body: Body): Change
 		}),
 		writeContent("documents", document.id, serializeBody(body)),
 	];
+}
+
+export function createBlankDocumentChanges(document: Omit<NewDocument, "title">): Change[] {
+	return createDocumentChanges(
+		{ ...document, title: DEFAULT_DOCUMENT_TITLE },
+		createBodyFromText(""),
+	);
 }
 
 export function createBodyChanges(

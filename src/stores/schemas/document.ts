@@ -1,6 +1,9 @@
 import { z } from "zod";
 import { countSchema, idSchema, timestampSchema } from "./fields";
 
+export const DEFAULT_DOCUMENT_TITLE = "Untitled";
+export const MAX_DOCUMENT_TITLE_LENGTH = 120;
+
 export const documentSchema = z.object({
 	id: idSchema,
 	projectId: idSchema,
@@ -8,7 +11,7 @@ export const documentSchema = z.object({
 		.string()
 		.trim()
 		.min(1, "Give the document a title.")
-		.max(120, "Use 120 characters or fewer."),
+		.max(MAX_DOCUMENT_TITLE_LENGTH, `Use ${MAX_DOCUMENT_TITLE_LENGTH} characters or fewer.`),
 	sortIndex: z.number(),
 	wordCount: countSchema,
 	currentVersionId: idSchema.nullable(),

@@ -30,3 +30,10 @@ export const projectSchema = z.object({
 	updatedAt: timestampSchema,
 });
 export type Project = z.infer<typeof projectSchema>;
+
+export const newProjectSchema = projectSchema.pick({
+	name: true,
+	register: true,
+	privileged: true,
+});
+export type NewProject = z.infer<typeof newProjectSchema>;

@@ -1,0 +1,55 @@
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Badge } from "@/components/ui/badge";
+import { Card } from "@/components/ui/card";
+import { formatCount, formatRelativeTime } from "@/components/ui/format";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Text } from "@/components/ui/text";
+import { REGISTERS } from "@/src/entities/registers";
+import type { Project } from "@/src/stores/schemas/project";
+import { REGISTER_ICONS } from "./register-icons";
+import { useDocumentCount } from "./use-document-count";
+
+interface ProjectCardProps {
+	project: Project;
+	currentTime: number;
+}
+
+export function ProjectCard({ project, currentTime }: ProjectCardProps): ReactNode {
+	const documentCount = useDocumentCount(project.id);
+	return (
+		<Card style={styles.card}>
+			<IconTile icon={REGISTER_ICONS[project.register]} />
+			<View style={styles.content}>
+				<View style={styles.titleLine}>
+					<Text variant="rowTitle" numberOfLines={2} style={styles.name}>
+						{project.name}
+					</Text>
+					<Text variant="caption" color="textSecondary">
+						{formatRelativeTime(project.updatedAt, currentTime)}
+					</Text>
+				</View>
+				<Text variant="caption" color="textSecondary">
+					{REGISTERS[project.register].label}
+					{documentCount !== undefined && ` · ${formatCount(documentCount, "document")}`}
+				</Text>
+				{(project.privileged || project.keepResearchLocal) && (
+					<View style={styles.badges}>
+						{project.privileged && <Badge label="Privileged" tone="success" icon={ShieldCheck} />}
+						{project.keepResearchLocal && <Badge label="Research stays here" icon={Smartphone} />}
+					</View>
+				)}
+			</View>
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { flexDirection: "row", gap: 12 },
+	content: { flex: 1, gap: 1 },
+	titleLine: { flexDirection: "row", gap: 8 },
+	name: { flex: 1 },
+	badges: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 9 },
+});

@@ -1,0 +1,73 @@
+import { router } from "expo-router";
+import Pencil from "lucide-react-native/icons/pencil";
+import Settings2 from "lucide-react-native/icons/settings-2";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactNode } from "react";
+import { VirtualList } from "@/components/ui/scrolling";
+import { SwipeRow } from "@/components/ui/swipe-row";
+import { UnreadableBanner } from "@/components/ui/unreadable-banner";
+import { useSheet } from "@/hooks/use-sheet";
+import type { Project } from "@/src/stores/schemas/project";
+import { ProjectCard } from "./project-card";
+import { DeleteProjectSheet, RenameProjectSheet } from "./project-sheets";
+import { useCurrentTime } from "./use-current-time";
+import { useOpenProject } from "./use-open-project";
+
+interface ProjectListProps {
+	projects: Project[];
+	unreadableCount: number;
+}
+
+export function ProjectList({ projects, unreadableCount }: ProjectListProps): ReactNode {
+	const currentTime = useCurrentTime();
+	return (
+		<VirtualList
+			data={[...projects].sort((first, second) => second.updatedAt - first.updatedAt)}
+			renderItem={({ item }) => <ProjectRow project={item} currentTime={currentTime} />}
+			ListHeaderComponent={
+				unreadableCount > 0 ? <UnreadableBanner count={unreadableCount} /> : undefined
+			}
+		/>
+	);
+}
+
+function ProjectRow({
+	project,
+	currentTime,
+}: {
+	project: Project;
+	currentTime: number;
+}): ReactNode {
+	const openProject = useOpenProject();
+	const renameSheet = useSheet();
+	const deleteSheet = useSheet();
+	return (
+		<>
+			<SwipeRow
+				title={project.name}
+				actions={[
+					{
+						label: "Settings",
+						icon: Settings2,
+						onPress: () => router.push(`/projects/${project.id}/settings`),
+					},
+					{ label: "Rename", icon: Pencil, onPress: renameSheet.openSheet },
+					{ label: "Delete", icon: Trash, isDestructive: true, onPress: deleteSheet.openSheet },
+				]}
+				onPress={() => openProject(project.id)}
+			>
+				<ProjectCard project={project} currentTime={currentTime} />
+			</SwipeRow>
+			<RenameProjectSheet
+				project={project}
+				isOpen={renameSheet.isOpen}
+				onClose={renameSheet.closeSheet}
+			/>
+			<DeleteProjectSheet
+				project={project}
+				isOpen={deleteSheet.isOpen}
+				onClose={deleteSheet.closeSheet}
+			/>
+		</>
+	);
+}

@@ -27,11 +27,13 @@ export const DOCUMENT_DELETION_HANDLER: VaultJobHandler = {
 		code === "jobInterrupted" ? [deleteRecord(documentId)] : [],
 };
 
+export function isDeletionJob({ kind }: Job): boolean {
+	return kind === DOCUMENT_DELETION_HANDLER.kind;
+}
+
 /** Reads memory only, because unlocking loads every job. */
 export function findDeletionJob(store: RecordStore, documentId: string): Job | undefined {
-	return store
-		.getRecords("jobs", documentId)
-		.find(({ kind }) => kind === DOCUMENT_DELETION_HANDLER.kind);
+	return store.getRecords("jobs", documentId).find(isDeletionJob);
 }
 
 async function waitForDeletionDelay(clock: Clock, signal: AbortSignal): Promise<void> {

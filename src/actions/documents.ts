@@ -4,11 +4,13 @@ import type { DocumentController } from "@/src/editor/document-controller";
 import { createBlankDocumentChanges, createDocumentChanges } from "@/src/editor/document-storage";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { type Change, deleteRecord, updateRecord } from "@/src/stores/changes";
+import { ANY_PARENT_ID } from "@/src/stores/record-cache";
 import { createNotFoundError } from "@/src/stores/record-reader";
 import type { RecordStore } from "@/src/stores/record-store";
 import { type DocumentRecord, MAX_DOCUMENT_TITLE_LENGTH } from "@/src/stores/schemas/document";
+import type { Job } from "@/src/stores/schemas/job";
 import { getSettings } from "@/src/stores/settings";
-import { DOCUMENT_DELETION_HANDLER, findDeletionJob } from "./document-deletion-job";
+import { DOCUMENT_DELETION_HANDLER, findDeletionJob, isDeletionJob } from "./document-deletion-job";
 import { updateSettings } from "./settings";
 
 const COPY_SUFFIX = " (copy)";
@@ -33,12 +35,20 @@ export async function listDocumentIds(store: RecordStore, projectId: string): Pr
 	return documentIds.filter((id) => !findDeletionJob(store, id));
 }
 
-/** Returns the loaded documents that are not deleted, in the user's order. */
-export function getOrderedDocuments(store: RecordStore, projectId: string): DocumentRecord[] {
-	return store
-		.getRecords("documents", projectId)
-		.filter(({ id }) => !findDeletionJob(store, id))
+/** Returns `documents` in the user's order, without those that one of `jobs` is deleting. */
+export function orderDocuments(documents: DocumentRecord[], jobs: Job[]): DocumentRecord[] {
+	const deletedIds = new Set(jobs.filter(isDeletionJob).map(({ targetId }) => targetId));
+	return documents
+		.filter(({ id }) => !deletedIds.has(id))
 		.sort((first, second) => first.sortIndex - second.sortIndex);
+}
+
+/** Applies `orderDocuments` to the project's loaded documents. */
+export function getOrderedDocuments(store: RecordStore, projectId: string): DocumentRecord[] {
+	return orderDocuments(
+		store.getRecords("documents", projectId),
+		store.getRecords("jobs", ANY_PARENT_ID),
+	);
 }
 
 /** Appends a document to the project and returns its id. */

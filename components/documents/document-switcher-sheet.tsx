@@ -1,0 +1,144 @@
+import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
+import { router } from "expo-router";
+import { type ReactNode, useEffect, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
+import { useCurrentTime } from "@/components/projects/use-current-time";
+import { Button } from "@/components/ui/button";
+import { formatCount } from "@/components/ui/format";
+import { SearchField } from "@/components/ui/search-field";
+import type { SheetControlProps } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { ErrorText } from "@/components/ui/text-field";
+import { UnreadableBanner } from "@/components/ui/unreadable-banner";
+import { useVault } from "@/contexts/vault-context";
+import { useAction } from "@/hooks/use-action";
+import { useRecord } from "@/hooks/use-records";
+import { useSheet } from "@/hooks/use-sheet";
+import { moveDocument } from "@/src/actions/documents";
+import { containsQuery } from "@/src/documents/text-search";
+import type { DocumentController } from "@/src/editor/document-controller";
+import { getFailureMessage } from "@/src/services/app-error";
+import type { DocumentRecord } from "@/src/stores/schemas/document";
+import { DocumentMenu } from "./document-menu";
+import { DocumentRow, useRowHeight } from "./document-row";
+import { ListSheet } from "./list-sheet";
+import { NewDocumentButton } from "./new-document-button";
+import { useProjectDocuments } from "./use-project-documents";
+
+/** The height of the handle, the titles and the button at the default text size. */
+const NON_LIST_HEIGHT = 164;
+
+interface DocumentSwitcherProps extends SheetControlProps {
+	controller: DocumentController;
+}
+
+/** Lists the documents of the controller's project. Switching replaces the editor's route parameter. */
+export function DocumentSwitcherSheet(props: DocumentSwitcherProps): ReactNode {
+	return props.isOpen && <DocumentSwitcher {...props} />;
+}
+
+function DocumentSwitcher({ controller, onClose }: DocumentSwitcherProps): ReactNode {
+	const vault = useVault();
+	const currentTime = useCurrentTime();
+	const rowHeight = useRowHeight();
+	const { height: windowHeight, fontScale } = useWindowDimensions();
+	const { record: project } = useRecord("projects", controller.projectId);
+	const { records, unreadableCount, isLoading, failure } = useProjectDocuments(
+		controller.projectId,
+	);
+	const [query, setQuery] = useState("");
+	const [movingId, setMovingId] = useState<string>();
+	const menu = useSheet<DocumentRecord>();
+	const move = useAction(async (documentId: string, targetDocumentId: string) => {
+		await moveDocument(vault, documentId, targetDocumentId);
+		setMovingId(undefined);
+	});
+
+	// Switching unmounts the editor page, so its pending steps are stored first.
+	useEffect(() => {
+		void KeyboardController.dismiss();
+		void controller.flushEdits();
+	}, [controller]);
+
+	function switchDocument(documentId: string): void {
+		onClose();
+		router.setParams({ documentId });
+	}
+
+	function openMenu(document: DocumentRecord): void {
+		void KeyboardController.dismiss();
+		menu.openSheet(document);
+	}
+
+	function startMove(): void {
+		setQuery("");
+		setMovingId(menu.value?.id);
+	}
+
+	if (isLoading) return null;
+	const height =
+		NON_LIST_HEIGHT * fontScale +
+		rowHeight * (records.length + (unreadableCount > 0 || failure ? 1 : 0));
+	const isOverflowing = height > windowHeight;
+	const anchorIndex = records.findIndex(({ id }) => id === (movingId ?? controller.documentId));
+	return (
+		<ListSheet label="Documents" height={height} onClose={onClose}>
+			<View>
+				<Text role="heading" aria-level={2} variant="title">
+					{movingId ? "Move document" : "Documents"}
+				</Text>
+				<Text aria-live="polite" variant="caption" color="textSecondary" numberOfLines={1}>
+					{movingId
+						? "Tap the place where it should go."
+						: `${formatCount(records.length, "document")} in ${project?.name ?? "this project"}`}
+				</Text>
+			</View>
+			{(isOverflowing || query !== "") && (
+				<SearchField label="Find a document" value={query} onChangeText={setQuery} />
+			)}
+			<UnreadableBanner count={unreadableCount} />
+			<ErrorText message={failure && getFailureMessage(failure)} />
+			<BottomSheetFlatList
+				// `initialScrollIndex` applies only on mount.
+				key={query}
+				data={records.filter(({ title }) => containsQuery(title, query))}
+				getItemLayout={(_data, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
+				initialScrollIndex={isOverflowing && query === "" ? Math.max(0, anchorIndex - 2) : 0}
+				windowSize={5}
+				keyboardShouldPersistTaps="handled"
+				ListEmptyComponent={
+					<Text variant="callout" color="textSecondary" isCentered>
+						No document has that in its title.
+					</Text>
+				}
+				renderItem={({ item }) => (
+					<DocumentRow
+						document={item}
+						currentTime={currentTime}
+						isCurrent={item.id === controller.documentId}
+						isMoving={item.id === movingId}
+						onPress={() => (movingId ? move.runAction(movingId, item.id) : switchDocument(item.id))}
+						onOpenMenu={movingId ? undefined : () => openMenu(item)}
+					/>
+				)}
+			/>
+			{movingId ? (
+				<Button label="Cancel" variant="secondary" onPress={() => setMovingId(undefined)} />
+			) : (
+				<NewDocumentButton projectId={controller.projectId} onCreated={switchDocument} />
+			)}
+			{menu.value && (
+				<DocumentMenu
+					isOpen={menu.isOpen}
+					onClose={menu.closeSheet}
+					document={menu.value}
+					onMove={records.length > 1 ? startMove : undefined}
+					onDeleted={(successorId) => {
+						if (menu.value?.id === controller.documentId) switchDocument(successorId);
+					}}
+				/>
+			)}
+		</ListSheet>
+	);
+}

@@ -1,0 +1,12 @@
+export async function listStoredIds({ services }) {
+	const rows = await services.database.queryRows(
+		"SELECT id FROM records UNION ALL SELECT id FROM contents ORDER BY id",
+	);
+	return rows.map(({ id }) => id);
+}
+
+export function corruptContent({ services }, id) {
+	return services.database.runTransaction([
+		{ sql: "UPDATE contents SET ciphertext = zeroblob(64) WHERE id = ?", params: [id] },
+	]);
+}

@@ -6,8 +6,12 @@ import { createMemoryDisk } from "../fakes/disk";
 import type { FakeDevice } from "../fakes/fake-device";
 import { createFakeServices } from "../fakes/fake-services";
 import { ManualClock } from "../fakes/manual-clock";
-import { addLegalProject } from "./legal-project";
+import { CLINICAL_PROJECT } from "./clinical-project";
+import { FICTION_PROJECT } from "./fiction-project";
+import { JOURNALISM_PROJECT } from "./journalism-project";
+import { LEGAL_PROJECT } from "./legal-project";
 import { SAMPLE_PASSPHRASE } from "./sample-passphrase";
+import { addSampleProject } from "./sample-project";
 
 /** Builds the sample vault in memory with the app's own actions, then copies it to the device. */
 export async function createSampleVault(device: FakeDevice): Promise<void> {
@@ -24,7 +28,10 @@ export async function createSampleVault(device: FakeDevice): Promise<void> {
 	const vault = await session.createVault(SAMPLE_PASSPHRASE);
 	await enableBiometricUnlock(services, vault.cipher.getDataKey());
 
-	await addLegalProject(vault);
+	await addSampleProject(vault, clock, FICTION_PROJECT);
+	await addSampleProject(vault, clock, JOURNALISM_PROJECT);
+	await addSampleProject(vault, clock, CLINICAL_PROJECT);
+	await addSampleProject(vault, clock, LEGAL_PROJECT);
 
 	await session.lockVault();
 	for (const path of await disk.listPaths()) {

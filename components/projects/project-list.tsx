@@ -7,6 +7,7 @@ import { VirtualList } from "@/components/ui/scrolling";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
 import { useSheet } from "@/hooks/use-sheet";
+import { sortProjectsByLastEdit } from "@/src/actions/projects";
 import type { Project } from "@/src/stores/schemas/project";
 import { ProjectCard } from "./project-card";
 import { DeleteProjectSheet, RenameProjectSheet } from "./project-sheets";
@@ -22,7 +23,7 @@ export function ProjectList({ projects, unreadableCount }: ProjectListProps): Re
 	const currentTime = useCurrentTime();
 	return (
 		<VirtualList
-			data={[...projects].sort((first, second) => second.updatedAt - first.updatedAt)}
+			data={sortProjectsByLastEdit(projects)}
 			renderItem={({ item }) => <ProjectRow project={item} currentTime={currentTime} />}
 			ListHeaderComponent={
 				unreadableCount > 0 ? <UnreadableBanner count={unreadableCount} /> : undefined

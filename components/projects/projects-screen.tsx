@@ -2,12 +2,14 @@ import { router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Plus from "lucide-react-native/icons/plus";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { Button } from "@/components/ui/button";
 import { TabHeader } from "@/components/ui/headers";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen, ScreenFooter } from "@/components/ui/screen";
+import { SearchField } from "@/components/ui/search-field";
 import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
+import { SearchResults } from "@/components/vault-search/search-results";
 import { useSession } from "@/contexts/session-context";
 import { useRecords } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
@@ -22,6 +24,7 @@ export function ProjectsScreen(): ReactNode {
 		ROOT_ID,
 	);
 	const newProjectSheet = useSheet();
+	const [query, setQuery] = useState("");
 
 	function renderContent(): ReactNode {
 		if (isLoading) return <LoadingState />;
@@ -29,6 +32,7 @@ export function ProjectsScreen(): ReactNode {
 			return (
 				<ErrorState title="Projects cannot be shown" failure={failure} onRetry={reloadRecords} />
 			);
+		if (query.trim() !== "") return <SearchResults query={query} />;
 		const newProjectButton = (
 			<Button label="New project" icon={Plus} onPress={newProjectSheet.openSheet} />
 		);
@@ -64,7 +68,11 @@ export function ProjectsScreen(): ReactNode {
 						onPress={() => session.lockVault()}
 					/>
 				}
-			/>
+			>
+				{records.length > 0 && (
+					<SearchField label="Search everything" value={query} onChangeText={setQuery} />
+				)}
+			</TabHeader>
 			{renderContent()}
 			<NewProjectSheet
 				isOpen={newProjectSheet.isOpen}

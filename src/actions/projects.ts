@@ -18,6 +18,10 @@ export function isPrivilegedByDefault(register: RegisterId): boolean {
 	return register === "legal" || register === "clinical";
 }
 
+export function sortProjectsByLastEdit(projects: readonly Project[]): Project[] {
+	return [...projects].sort((first, second) => second.updatedAt - first.updatedAt);
+}
+
 /** Creates a project with one blank document, and makes it the active project. */
 export async function createProject(
 	{ store, services }: UnlockedVault,

@@ -1,0 +1,50 @@
+import SearchX from "lucide-react-native/icons/search-x";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { formatCount } from "@/components/ui/format";
+import { VirtualList } from "@/components/ui/scrolling";
+import { SectionLabel } from "@/components/ui/section";
+import { Spinner } from "@/components/ui/spinner";
+import { EmptyState, ErrorState } from "@/components/ui/states";
+import { UnreadableBanner } from "@/components/ui/unreadable-banner";
+import { SearchResultCard } from "./search-result-card";
+import { useVaultSearch } from "./use-vault-search";
+
+export function SearchResults({ query: typedQuery }: { query: string }): ReactNode {
+	const { query, results, unreadableCount, isComplete, failure } = useVaultSearch(typedQuery);
+	if (failure) return <ErrorState title="The search did not finish" failure={failure} />;
+	return (
+		<VirtualList
+			data={results}
+			keyExtractor={({ item }) => item.record.id}
+			renderItem={({ item: result }) => <SearchResultCard result={result} query={query} />}
+			keyboardDismissMode="on-drag"
+			initialNumToRender={6}
+			windowSize={5}
+			ListHeaderComponent={
+				<View aria-live="polite" style={styles.header}>
+					<UnreadableBanner count={unreadableCount} />
+					{isComplete && results.length === 0 ? (
+						<EmptyState
+							icon={SearchX}
+							title="Nothing found"
+							message="No project, document, source or entry has those words. Try fewer of them."
+						/>
+					) : (
+						<View style={styles.status}>
+							<SectionLabel
+								label={isComplete ? formatCount(results.length, "result") : "Searching"}
+							/>
+							{!isComplete && <Spinner size={12} />}
+						</View>
+					)}
+				</View>
+			}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: { gap: 10 },
+	status: { flexDirection: "row", alignItems: "center" },
+});

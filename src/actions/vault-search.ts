@@ -1,0 +1,118 @@
+import type { BodyRange } from "@/src/documents/body";
+import { findMatches, foldText } from "@/src/documents/text-search";
+import { hasErrorCode, throwIfAborted } from "@/src/services/app-error";
+import type { UnlockedVault } from "@/src/session/unlocked-vault";
+import { ignoreUnreadableRecord } from "@/src/stores/record-reader";
+import { ROOT_ID } from "@/src/stores/tables";
+import { openDocument } from "./documents";
+import { sortProjectsByLastEdit } from "./projects";
+import { createProjectItem, loadChildItems, type SearchItem } from "./vault-search-items";
+import type { Passage } from "./vault-search-passages";
+
+/** The search yields to the UI when it has run for this long. */
+const TIME_SLICE_MS = 16;
+/** The number of contents that are decrypted concurrently. */
+const BATCH_SIZE = 8;
+
+export interface SearchResult {
+	readonly item: SearchItem;
+	/** The passages that match. There may be none if the title matches. */
+	readonly passages: readonly Passage[];
+}
+
+export interface SearchProgress {
+	/** A later report only appends to those of an earlier one. */
+	readonly results: readonly SearchResult[];
+	readonly unreadableCount: number;
+}
+
+/** Decrypted text that successive queries share. Its owner must not keep it beyond a lock. */
+export type PassageCache = WeakMap<SearchItem["record"], Passage[]>;
+
+interface SearchOptions {
+	readonly cache: PassageCache;
+	readonly signal: AbortSignal;
+	onProgress(progress: SearchProgress): void;
+}
+
+/**
+ * Scans project names, then each project's items, with the project last edited first. Within a
+ * project, items whose title matches come first. Rejects with `aborted` when `signal` aborts.
+ */
+export async function searchVault(
+	{ store, documents, services: { clock } }: UnlockedVault,
+	query: string,
+	{ cache, signal, onProgress }: SearchOptions,
+): Promise<SearchProgress> {
+	const foldedQuery = foldText(query).trim();
+	const results: SearchResult[] = [];
+	let unreadableCount = 0;
+	let sliceStartTime = clock.getTime();
+	if (foldedQuery === "") return { results, unreadableCount };
+
+	async function yieldIfDue(): Promise<void> {
+		throwIfAborted(signal);
+		if (clock.getTime() - sliceStartTime < TIME_SLICE_MS) return;
+		onProgress({ results: [...results], unreadableCount });
+		await new Promise<void>((resolve) => clock.startTimer(resolve, 0));
+		sliceStartTime = clock.getTime();
+	}
+
+	async function scanItems(items: SearchItem[]): Promise<void> {
+		const titleMatches = new Set(
+			items.filter(({ title }) => foldText(title).includes(foldedQuery)),
+		);
+		const rankedItems = [...new Set([...titleMatches, ...items])];
+		for (let offset = 0; offset < rankedItems.length; offset += BATCH_SIZE) {
+			const batch = rankedItems.slice(offset, offset + BATCH_SIZE);
+			await Promise.all(batch.map((item) => cachePassages(cache, item)));
+			for (const item of batch) {
+				const passages = cache
+					.get(item.record)
+					?.filter(({ foldedText }) => foldedText.includes(foldedQuery));
+				if (!passages) unreadableCount += 1;
+				else if (passages.length > 0 || titleMatches.has(item)) results.push({ item, passages });
+			}
+			await yieldIfDue();
+		}
+	}
+
+	await documents.flushDocuments();
+	const loadedProjects = await store.loadRecords("projects", ROOT_ID);
+	const projects = sortProjectsByLastEdit(loadedProjects.records);
+	unreadableCount += loadedProjects.unreadableCount;
+	await scanItems(projects.map(createProjectItem));
+	for (const project of projects) {
+		const children = await loadChildItems(store, project);
+		unreadableCount += children.unreadableCount;
+		await scanItems(children.items);
+	}
+	return { results, unreadableCount };
+}
+
+/** Opens a document with the first match of `query` in `passage` selected. */
+export async function openDocumentAtMatch(
+	vault: UnlockedVault,
+	documentId: string,
+	passage: Passage,
+	query: string,
+): Promise<void> {
+	const controller = await openDocument(vault, documentId);
+	controller.selection.setValue(getMatchRange(passage, query));
+}
+
+function getMatchRange({ text, position = 0, isFootnote }: Passage, query: string): BodyRange {
+	if (isFootnote) return { from: position, to: position + 1 };
+	const [{ start, end } = { start: 0, end: 0 }] = findMatches(text, query);
+	return { from: position + start, to: position + end };
+}
+
+/** Adds no entry for unreadable content. */
+async function cachePassages(cache: PassageCache, item: SearchItem): Promise<void> {
+	if (cache.has(item.record)) return;
+	const passages = await item.loadPassages().catch((error) =>
+		// The record can be deleted while the search runs.
+		hasErrorCode(error, "recordNotFound") ? [] : ignoreUnreadableRecord(error),
+	);
+	if (passages) cache.set(item.record, passages);
+}

@@ -1,0 +1,213 @@
+import { v4 as createId } from "uuid";
+import { createBody, createParagraph, createTable } from "@/dev/sample/sample-nodes";
+import { createDocument, deleteDocument } from "@/src/actions/documents";
+import { openDocumentAtMatch, searchVault } from "@/src/actions/vault-search";
+import { createBodyFromText, getPlainText } from "@/src/documents/body";
+import { bodySchema } from "@/src/documents/schema/body-schema";
+import { systemClock } from "@/src/services/clock";
+import { insertRecord, writeContent } from "@/src/stores/changes";
+import { corruptContent } from "../support/stored-rows";
+import { createTestProject } from "../support/test-vault";
+
+function runSearch(vault, query, options = {}) {
+	const { signal } = new AbortController();
+	return searchVault(vault, query, {
+		cache: new WeakMap(),
+		signal,
+		onProgress: jest.fn(),
+		...options,
+	});
+}
+
+async function searchTitles(vault, query, options) {
+	return (await runSearch(vault, query, options)).results.map(({ item }) => item.title);
+}
+
+/** Returns the vault with a clock on which every time slice has already expired. */
+function expireTimeSlices(vault) {
+	let readCount = 0;
+	return {
+		...vault,
+		services: { ...vault.services, clock: { ...systemClock, getTime: () => 1_000 * readCount++ } },
+	};
+}
+
+function addSource(vault, projectId, segments) {
+	const id = createId();
+	return vault.store.commitChanges([
+		insertRecord("sources", {
+			id,
+			projectId,
+			kind: "pdf",
+			title: "Agreement",
+			origin: "",
+			author: "",
+			publicationDate: "",
+			reference: "",
+			blobRef: null,
+			summary: "",
+			state: segments ? "ready" : "queued",
+			error: null,
+			importedAt: 0,
+		}),
+		...(segments ? [writeContent("sources", id, { segments })] : []),
+	]);
+}
+
+test("searchVault ranks project names, then titles, then text", async () => {
+	const { vault, projectId } = await createTestProject({
+		name: "Café lease",
+		text: "The CAFE closed.",
+	});
+	await createDocument(vault, projectId, "Unrelated");
+	await createDocument(vault, projectId, "Cafe notes");
+
+	expect(await searchTitles(vault, "cafe")).toEqual(["Café lease", "Cafe notes", "Untitled"]);
+});
+
+test("searchVault locates a match in a source's segment", async () => {
+	const { vault, projectId } = await createTestProject();
+	await addSource(vault, projectId, [
+		{ locator: "p. 1", text: "Parties" },
+		{ locator: "p. 2", text: "Dates are firm." },
+	]);
+
+	const { results } = await runSearch(vault, "firm");
+
+	expect(results).toMatchObject([{ passages: [{ label: "p. 2", segmentIndex: 1 }] }]);
+});
+
+test("searchVault finds a source that has no content yet", async () => {
+	const { vault, projectId } = await createTestProject();
+	await addSource(vault, projectId);
+
+	expect(await searchTitles(vault, "agreement")).toEqual(["Agreement"]);
+});
+
+test.each(["dvorak", "tom", "foreman", "evasive"])(
+	"searchVault finds an entity by %s",
+	async (query) => {
+		const { vault, projectId } = await createTestProject();
+		await vault.store.commitChanges([
+			insertRecord("entities", {
+				id: createId(),
+				projectId,
+				type: "party",
+				name: "Dvořák",
+				aliases: ["Tom"],
+				protected: true,
+				generalisation: "",
+				notes: "Evasive",
+				fields: { role: "Foreman" },
+			}),
+		]);
+
+		expect(await searchTitles(vault, query)).toEqual(["Dvořák"]);
+	},
+);
+
+test("searchVault omits a document whose deletion is pending", async () => {
+	const { vault, documentId } = await createTestProject({ text: "turbine" });
+	await deleteDocument(vault, documentId);
+
+	expect(await searchTitles(vault, "turbine")).toEqual([]);
+});
+
+test("searchVault counts a corrupt document and searches the others", async () => {
+	const { vault, projectId } = await createTestProject({ text: "turbine" });
+	await corruptContent(vault, await createDocument(vault, projectId, "Corrupt"));
+
+	expect(await runSearch(vault, "turbine")).toMatchObject({
+		results: [{ item: { title: "Untitled" } }],
+		unreadableCount: 1,
+	});
+});
+
+test("a second query decrypts nothing", async () => {
+	const { vault, services } = await createTestProject({ text: "turbine" });
+	const cache = new WeakMap();
+	await runSearch(vault, "tur", { cache });
+	const decryptBytes = jest.spyOn(services.cryptography, "decryptBytes");
+
+	await runSearch(vault, "turb", { cache });
+
+	expect(decryptBytes).not.toHaveBeenCalled();
+});
+
+test("a second query sees an edit made since the first", async () => {
+	const { vault, controller } = await createTestProject({ text: "turbine" });
+	const cache = new WeakMap();
+	await runSearch(vault, "steam", { cache });
+
+	await controller.applyChange((transform) => transform.insert(1, bodySchema.text("steam ")));
+
+	expect(await searchTitles(vault, "steam", { cache })).toEqual(["Untitled"]);
+});
+
+test("searchVault writes nothing", async () => {
+	const { vault, device, controller } = await createTestProject({ text: "turbine" });
+	await controller.flushEdits();
+	const writeFile = jest.spyOn(device.disk, "writeFile");
+
+	await runSearch(vault, "turbine");
+
+	expect(writeFile).not.toHaveBeenCalled();
+});
+
+test("searchVault reports results before it has finished", async () => {
+	const { vault } = await createTestProject({ name: "Turbines", text: "turbine" });
+	const onProgress = jest.fn();
+
+	await runSearch(expireTimeSlices(vault), "turbine", { onProgress });
+
+	expect(onProgress.mock.calls.map(([{ results }]) => results.length)).toEqual([1, 2]);
+});
+
+test("searchVault stops when its signal aborts", async () => {
+	const { vault } = await createTestProject({ text: "turbine" });
+	const abortController = new AbortController();
+	const onProgress = jest.fn(() => abortController.abort());
+
+	const search = runSearch(expireTimeSlices(vault), "turbine", {
+		signal: abortController.signal,
+		onProgress,
+	});
+
+	await expect(search).rejects.toMatchObject({ code: "aborted" });
+	expect(onProgress).toHaveBeenCalledTimes(1);
+});
+
+async function selectFirstMatch(body, query) {
+	const { vault, controller, documentId } = await createTestProject({ body });
+	const { results } = await runSearch(vault, query);
+	await openDocumentAtMatch(vault, documentId, results[0].passages[0], query);
+	return controller.readState();
+}
+
+test.each([
+	["a later paragraph", createBodyFromText("ﬁrst 😀\nWe met Mr Dvořák there.")],
+	["a table cell", createBody([createTable([["Name"], ["Ask Mr Dvořák"]])])],
+	[
+		"text that a footnote interrupts",
+		createBody([
+			bodySchema.node(
+				"paragraph",
+				null,
+				createParagraph("Ask Mr", "Note").content.addToEnd(bodySchema.text(" Dvořák now")),
+			),
+		]),
+	],
+])("openDocumentAtMatch selects a match in %s", async (_name, documentBody) => {
+	const { body, selection } = await selectFirstMatch(documentBody, "mr dvorak");
+
+	expect(getPlainText(body, selection)).toBe("Mr Dvořák");
+});
+
+test("openDocumentAtMatch selects the footnote that holds the match", async () => {
+	const { body, selection } = await selectFirstMatch(
+		createBody([createParagraph("It was late.", "See clause 19.")]),
+		"clause",
+	);
+
+	expect(body.nodeAt(selection.from).type.name).toBe("footnote");
+});

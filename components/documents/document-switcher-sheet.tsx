@@ -1,6 +1,6 @@
-import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
+import { BottomSheetFlatList, type BottomSheetFlatListMethods } from "@gorhom/bottom-sheet";
 import { router } from "expo-router";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 import { useCurrentTime } from "@/components/projects/use-current-time";
@@ -47,12 +47,14 @@ function DocumentSwitcher({ controller, onClose }: DocumentSwitcherProps): React
 	const { records, unreadableCount, isLoading, failure } = useProjectDocuments(
 		controller.projectId,
 	);
+	const listRef = useRef<BottomSheetFlatListMethods>(null);
 	const [query, setQuery] = useState("");
-	const [movingId, setMovingId] = useState<string>();
+	const [movedDocument, setMovedDocument] = useState<DocumentRecord>();
+	const visibleDocuments = records.filter(({ title }) => containsQuery(title, query));
 	const menu = useSheet<DocumentRecord>();
 	const move = useAction(async (documentId: string, targetDocumentId: string) => {
 		await moveDocument(vault, documentId, targetDocumentId);
-		setMovingId(undefined);
+		setMovedDocument(undefined);
 	});
 
 	// Switching unmounts the editor page, so its pending steps are stored first.
@@ -66,6 +68,11 @@ function DocumentSwitcher({ controller, onClose }: DocumentSwitcherProps): React
 		router.setParams({ documentId });
 	}
 
+	function scrollToCurrentDocument(): void {
+		const index = visibleDocuments.findIndex(({ id }) => id === controller.documentId);
+		if (index > 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+	}
+
 	function openMenu(document: DocumentRecord): void {
 		void KeyboardController.dismiss();
 		menu.openSheet(document);
@@ -73,7 +80,7 @@ function DocumentSwitcher({ controller, onClose }: DocumentSwitcherProps): React
 
 	function startMove(): void {
 		setQuery("");
-		setMovingId(menu.value?.id);
+		setMovedDocument(menu.value);
 	}
 
 	if (isLoading) return null;
@@ -81,17 +88,21 @@ function DocumentSwitcher({ controller, onClose }: DocumentSwitcherProps): React
 		NON_LIST_HEIGHT * fontScale +
 		rowHeight * (records.length + (unreadableCount > 0 || failure ? 1 : 0));
 	const isOverflowing = height > windowHeight;
-	const anchorIndex = records.findIndex(({ id }) => id === (movingId ?? controller.documentId));
 	return (
-		<ListSheet label="Documents" height={height} onClose={onClose}>
+		<ListSheet
+			label="Documents"
+			height={height}
+			onOpened={scrollToCurrentDocument}
+			onClose={onClose}
+		>
 			<View>
-				<Text role="heading" aria-level={2} variant="title">
-					{movingId ? "Move document" : "Documents"}
+				<Text role="heading" aria-level={2} variant="title" numberOfLines={1}>
+					{movedDocument ? `Move “${movedDocument.title}”` : "Documents"}
 				</Text>
 				<Text aria-live="polite" variant="caption" color="textSecondary" numberOfLines={1}>
-					{movingId
+					{movedDocument
 						? "Tap the place where it should go."
-						: `${formatCount(records.length, "document")} in ${project?.name ?? "this project"}`}
+						: `${formatCount(records.length, "document")} · ${project?.name ?? ""}`}
 				</Text>
 			</View>
 			{(isOverflowing || query !== "") && (
@@ -100,11 +111,9 @@ function DocumentSwitcher({ controller, onClose }: DocumentSwitcherProps): React
 			<UnreadableBanner count={unreadableCount} />
 			<ErrorText message={failure && getFailureMessage(failure)} />
 			<BottomSheetFlatList
-				// `initialScrollIndex` applies only on mount.
-				key={query}
-				data={records.filter(({ title }) => containsQuery(title, query))}
+				ref={listRef}
+				data={visibleDocuments}
 				getItemLayout={(_data, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
-				initialScrollIndex={isOverflowing && query === "" ? Math.max(0, anchorIndex - 2) : 0}
 				windowSize={5}
 				keyboardShouldPersistTaps="handled"
 				ListEmptyComponent={
@@ -117,14 +126,16 @@ function DocumentSwitcher({ controller, onClose }: DocumentSwitcherProps): React
 						document={item}
 						currentTime={currentTime}
 						isCurrent={item.id === controller.documentId}
-						isMoving={item.id === movingId}
-						onPress={() => (movingId ? move.runAction(movingId, item.id) : switchDocument(item.id))}
-						onOpenMenu={movingId ? undefined : () => openMenu(item)}
+						isMoving={item.id === movedDocument?.id}
+						onPress={() =>
+							movedDocument ? move.runAction(movedDocument.id, item.id) : switchDocument(item.id)
+						}
+						onOpenMenu={movedDocument ? undefined : () => openMenu(item)}
 					/>
 				)}
 			/>
-			{movingId ? (
-				<Button label="Cancel" variant="secondary" onPress={() => setMovingId(undefined)} />
+			{movedDocument ? (
+				<Button label="Cancel" variant="secondary" onPress={() => setMovedDocument(undefined)} />
 			) : (
 				<NewDocumentButton projectId={controller.projectId} onCreated={switchDocument} />
 			)}

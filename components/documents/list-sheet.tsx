@@ -13,12 +13,20 @@ interface ListSheetProps extends PropsWithChildren {
 	label: string;
 	/** Excludes the bottom inset. The sheet is never taller than the screen. */
 	height: number;
+	/** The list cannot scroll before this is called. */
+	onOpened(): void;
 	/** Called when the sheet has slid away, and must unmount it. */
 	onClose(): void;
 }
 
 /** A sheet for a `BottomSheetFlatList`, which cannot be virtualized in the scroll view of `Sheet`. */
-export function ListSheet({ label, height, onClose, children }: ListSheetProps): ReactNode {
+export function ListSheet({
+	label,
+	height,
+	onOpened,
+	onClose,
+	children,
+}: ListSheetProps): ReactNode {
 	const { top, bottom } = useSafeAreaInsets();
 	const sheetRef = useRef<BottomSheet>(null);
 
@@ -44,6 +52,7 @@ export function ListSheet({ label, height, onClose, children }: ListSheetProps):
 					accessible={false}
 					accessibilityRole={null}
 					accessibilityLabel={null}
+					onChange={(index) => index === 0 && onOpened()}
 					onClose={onClose}
 					backdropComponent={DismissingBackdrop}
 					backgroundComponent={SheetBackground}

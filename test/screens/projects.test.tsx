@@ -56,3 +56,29 @@ test("a project is deleted only after its name is typed", async () => {
 
 	expect(await screen.findByText("Start your first project")).toBeOnTheScreen();
 });
+
+test("the document count follows a new document", async () => {
+	await renderUnlockedApp(await createTestProject());
+	await pressButton(/Case A/);
+	await pressButton(/^Untitled/);
+
+	await pressButton("New document");
+	await fillField("Title", "Reply");
+	await pressButton("Create");
+
+	expect(
+		await screen.findByText("Legal · 2 documents", { includeHiddenElements: true }),
+	).toBeOnTheScreen();
+});
+
+test("locking drops the search results", async () => {
+	await renderUnlockedApp(await createTestProject({ text: "The turbine was late." }));
+	await fillField("Search everything", "turbine");
+	await screen.findByText("The turbine was late.");
+
+	await pressButton("Lock now");
+
+	await waitFor(() =>
+		expect(screen.queryByText(/turbine/, { includeHiddenElements: true })).toBeNull(),
+	);
+});

@@ -1,4 +1,5 @@
 import type { VaultJobHandler } from "@/src/session/unlocked-vault";
+import { DOCUMENT_DELETION_HANDLER } from "./document-deletion-job";
 
 /** Every kind of job. A job whose handler is missing here never runs. */
-export const JOB_HANDLERS: readonly VaultJobHandler[] = [];
+export const JOB_HANDLERS: readonly VaultJobHandler[] = [DOCUMENT_DELETION_HANDLER];

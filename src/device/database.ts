@@ -1,0 +1,66 @@
+import { Mutex } from "async-mutex";
+import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+import type { Database, SqlStatement } from "@/src/services/database";
+import { runStorageOperation } from "./storage-error";
+
+const DATABASE_NAME = "carrel.db";
+
+const CONNECTION_PRAGMAS = `
+	PRAGMA journal_mode = WAL;
+	PRAGMA synchronous = FULL;
+	PRAGMA secure_delete = ON;
+	PRAGMA temp_store = MEMORY;
+`;
+
+async function openConnection(): Promise<SQLiteDatabase> {
+	const connection = await openDatabaseAsync(DATABASE_NAME);
+	await connection.execAsync(CONNECTION_PRAGMAS);
+	return connection;
+}
+
+/**
+ * Neither of expo-sqlite's helpers fits. `withExclusiveTransactionAsync` opens a connection without
+ * the pragmas. `withTransactionAsync` always runs ROLLBACK, which throws and replaces the original
+ * error when SQLite has already rolled back, as it does on a full disk.
+ */
+async function commitStatements(
+	connection: SQLiteDatabase,
+	statements: SqlStatement[],
+): Promise<void> {
+	try {
+		await connection.execAsync("BEGIN IMMEDIATE");
+		for (const { sql, params = [] } of statements) await connection.runAsync(sql, params);
+		await connection.execAsync("COMMIT");
+	} catch (error) {
+		if (await connection.isInTransactionAsync()) await connection.execAsync("ROLLBACK");
+		throw error;
+	}
+}
+
+export function createDatabase(): Database {
+	const mutex = new Mutex();
+	let cachedConnection: SQLiteDatabase | undefined;
+
+	function enqueueOperation<Result>(
+		operationName: string,
+		operation: (connection: SQLiteDatabase) => Promise<Result>,
+	): Promise<Result> {
+		return mutex.runExclusive(() =>
+			runStorageOperation(operationName, async () => {
+				cachedConnection ??= await openConnection();
+				return operation(cachedConnection);
+			}),
+		);
+	}
+
+	return {
+		queryRows: (sql, params = []) =>
+			enqueueOperation("queryRows", (connection) => connection.getAllAsync(sql, params)),
+		runTransaction: (statements) =>
+			enqueueOperation("runTransaction", (connection) => commitStatements(connection, statements)),
+		purgeDeletedPages: () =>
+			enqueueOperation("purgeDeletedPages", (connection) =>
+				connection.execAsync("PRAGMA wal_checkpoint(TRUNCATE)"),
+			),
+	};
+}

@@ -1,0 +1,38 @@
+import { systemClock } from "@/src/services/clock";
+import type { Services } from "@/src/services/services";
+import { observeIsAppActive } from "./app-state";
+import { biometrics } from "./biometrics";
+import { observeIsOnline } from "./connectivity";
+import { cryptography, installCryptoPolyfill } from "./cryptography";
+import { createDatabase } from "./database";
+import { createDocumentPicker } from "./document-picker";
+import { createFiles } from "./files";
+import { sendHttpRequest } from "./http-transport";
+import { createKeychain } from "./keychain";
+import { createLocalModelServices } from "./local-model/local-model-services";
+import { preferences } from "./preferences";
+import { systemUi } from "./system-ui";
+import { createTemporaryFiles } from "./temporary-files";
+import { WebViewHost } from "./webview-host";
+
+/** Call once per process: it installs a global polyfill and listeners that are never removed. */
+export function createDeviceServices(): Services {
+	installCryptoPolyfill();
+	const temporaryFiles = createTemporaryFiles();
+	return {
+		biometrics,
+		clock: systemClock,
+		cryptography,
+		database: createDatabase(),
+		documentPicker: createDocumentPicker(temporaryFiles),
+		files: createFiles(temporaryFiles),
+		httpTransport: sendHttpRequest,
+		isAppActive: observeIsAppActive(),
+		isOnline: observeIsOnline(),
+		keychain: createKeychain(),
+		localModel: createLocalModelServices(),
+		preferences,
+		systemUi,
+		WebViewHost,
+	};
+}

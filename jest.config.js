@@ -22,6 +22,33 @@ const sharedConfig = {
 	),
 };
 
+/** Runs the phone adapters and their libraries' JavaScript over fake native modules. */
+function createDeviceProject(platform) {
+	const [transformer, babelOptions] = babelTransform;
+	const transform = [
+		transformer,
+		{
+			...babelOptions,
+			caller: { ...babelOptions.caller, platform },
+			plugins: [require.resolve("./test/device/require-context-plugin.js")],
+		},
+	];
+	return {
+		...sharedConfig,
+		displayName: `device-${platform}`,
+		preset: "jest-expo",
+		haste: { defaultPlatform: platform, platforms: [platform, "native"] },
+		transform: { "\\.[jt]sx?$": transform, "\\.mjs$": transform },
+		testMatch: ["<rootDir>/test/device/**/*.test.ts?(x)"],
+		testPathIgnorePatterns: [platform === "ios" ? "-android\\.test" : "-ios\\.test"],
+		setupFiles: [
+			"<rootDir>/test/support/mock-ui-libraries.js",
+			"<rootDir>/test/device/native/install-native-modules.ts",
+		],
+		clearMocks: true,
+	};
+}
+
 module.exports = {
 	// Routes compile inside the first test that renders them.
 	testTimeout: 180_000,
@@ -40,5 +67,7 @@ module.exports = {
 			testMatch: ["<rootDir>/test/screens/**/*.test.tsx"],
 			setupFiles: ["<rootDir>/test/support/mock-ui-libraries.js"],
 		},
+		createDeviceProject("ios"),
+		createDeviceProject("android"),
 	],
 };

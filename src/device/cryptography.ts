@@ -9,6 +9,8 @@ import { pbkdf2 } from "react-native-quick-crypto";
 import { AppError } from "@/src/services/app-error";
 import { type Cryptography, KEY_BYTE_COUNT, NONCE_BYTE_COUNT } from "@/src/services/cryptography";
 
+const TAG_BYTE_COUNT = 16;
+
 /** expo-crypto's own `getRandomBytes` falls back to `Math.random` in debug builds. */
 function getRandomBytes(byteCount: number): Uint8Array {
 	return getRandomValues(new Uint8Array(byteCount));
@@ -36,9 +38,11 @@ export const cryptography: Cryptography = {
 	decryptBytes: async (key, ciphertext, associatedData) => {
 		const importedKey = await AESEncryptionKey.import(key);
 		try {
-			return await aesDecryptAsync(AESSealedData.fromCombined(ciphertext), importedKey, {
+			const plaintext = await aesDecryptAsync(AESSealedData.fromCombined(ciphertext), importedKey, {
 				additionalData: associatedData,
 			});
+			// Android returns a buffer of `Cipher.getOutputSize` bytes, which is only an upper bound.
+			return plaintext.subarray(0, ciphertext.length - NONCE_BYTE_COUNT - TAG_BYTE_COUNT);
 		} catch {
 			throw new AppError("decryptionFailed", "ciphertext failed AES-GCM authentication");
 		}

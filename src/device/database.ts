@@ -13,7 +13,8 @@ const CONNECTION_PRAGMAS = `
 `;
 
 async function openConnection(): Promise<SQLiteDatabase> {
-	const connection = await openDatabaseAsync(DATABASE_NAME);
+	// The default connection is shared, and debug builds expose it to Expo's developer tools.
+	const connection = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
 	await connection.execAsync(CONNECTION_PRAGMAS);
 	return connection;
 }

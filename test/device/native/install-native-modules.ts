@@ -1,0 +1,41 @@
+import { TurboModuleRegistry } from "react-native";
+import { nativeAes, nativeCrypto, nativePbkdf2 } from "./crypto-modules";
+import { nativeSqlite } from "./sqlite-module";
+import * as systemModules from "./system-modules";
+
+const EXPO_MODULES = {
+	CarrelSystem: systemModules.nativeCarrelSystem,
+	ExpoCrypto: nativeCrypto,
+	ExpoCryptoAES: nativeAes,
+	ExpoDocumentPicker: systemModules.nativeDocumentPicker,
+	ExpoLocalAuthentication: systemModules.nativeLocalAuthentication,
+	ExpoNetwork: systemModules.nativeNetwork,
+	ExpoScreenCapture: systemModules.nativeScreenCapture,
+	ExpoSecureStore: systemModules.nativeSecureStore,
+	ExpoSQLite: nativeSqlite,
+};
+
+const TURBO_MODULES = {
+	QuickBase64: {},
+	RNCWebViewModule: systemModules.nativeWebViewModule,
+	SourceCode: { getConstants: () => ({ scriptURL: "file:///main.jsbundle" }) },
+};
+
+// Modules that are not listed keep the fakes of jest-expo, such as its in-memory file system.
+const expoModulesCore = require("expo-modules-core");
+const { requireNativeModule } = expoModulesCore;
+expoModulesCore.requireNativeModule = (name) => EXPO_MODULES[name] ?? requireNativeModule(name);
+
+const { getEnforcing } = TurboModuleRegistry;
+TurboModuleRegistry.getEnforcing = (name) => TURBO_MODULES[name] ?? getEnforcing(name);
+
+jest.doMock("react-native-nitro-modules", () => ({
+	NitroModules: { createHybridObject: (name) => (name === "Pbkdf2" ? nativePbkdf2 : {}) },
+}));
+
+jest.doMock("@react-native-async-storage/async-storage", () =>
+	require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
+// Hermes has no global `crypto`.
+Object.defineProperty(globalThis, "crypto", { value: undefined, configurable: true });

@@ -1,0 +1,82 @@
+// Runs `expo prebuild` on a temporary copy of the project and checks the generated settings.
+import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join, resolve } from "node:path";
+import { AndroidConfig } from "expo/config-plugins";
+
+const { getMainApplicationMetaDataValue, getMainApplicationOrThrow, readAndroidManifestAsync } =
+	AndroidConfig.Manifest;
+
+const PREBUILD_INPUTS = ["app.json", "package.json", "assets", "modules", "patches", "plugins"];
+const EXPECTED_IOS_USAGE_KEYS = ["NSFaceIDUsageDescription", "NSLocalNetworkUsageDescription"];
+const EXPECTED_ANDROID_PERMISSIONS = {
+	INTERNET: "requested",
+	USE_BIOMETRIC: "requested",
+	USE_FINGERPRINT: "requested",
+	VIBRATE: "requested",
+	READ_EXTERNAL_STORAGE: "blocked",
+	READ_MEDIA_IMAGES: "blocked",
+	SYSTEM_ALERT_WINDOW: "blocked",
+	WRITE_EXTERNAL_STORAGE: "blocked",
+};
+
+function runPrebuild(projectRoot: string): void {
+	for (const path of PREBUILD_INPUTS) cpSync(path, join(projectRoot, path), { recursive: true });
+	symlinkSync(resolve("node_modules"), join(projectRoot, "node_modules"));
+	execFileSync("npx", ["expo", "prebuild", "--no-install"], { cwd: projectRoot, stdio: "inherit" });
+}
+
+function checkIosProject(directory: string): void {
+	const readFile = (path: string): string => readFileSync(join(directory, path), "utf8");
+	const infoPlist = readFile("Carrel/Info.plist");
+
+	assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g)?.sort(), EXPECTED_IOS_USAGE_KEYS);
+	assert.doesNotMatch(infoPlist, /Allow \$\(PRODUCT_NAME\)/, "Info.plist has default usage text");
+	assert.doesNotMatch(infoPlist, /UIBackgroundModes|UIFileSharingEnabled/);
+	assert.match(infoPlist, /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+	assert.match(infoPlist, /<key>NSAllowsLocalNetworking<\/key>\s*<true\/>/);
+	assert.match(readFile("Carrel/AppDelegate.swift"), /shouldAllowExtensionPointIdentifier/);
+	assert.match(readFile("Carrel.xcodeproj/project.pbxproj"), /TARGETED_DEVICE_FAMILY = "1,2"/);
+	assert.match(readFile("Podfile"), /^ENV\['RNLLAMA_BUILD_FROM_SOURCE'\] = '1'$/m);
+}
+
+async function checkAndroidProject(directory: string): Promise<void> {
+	const manifest = await readAndroidManifestAsync(
+		join(directory, "app/src/main/AndroidManifest.xml"),
+	);
+	const application = getMainApplicationOrThrow(manifest).$;
+	const getWebViewSetting = (name: string): string | null =>
+		getMainApplicationMetaDataValue(manifest, `android.webkit.WebView.${name}`);
+	const permissions = (manifest.manifest["uses-permission"] ?? []).map(({ $: attributes }) => [
+		attributes["android:name"].replace("android.permission.", ""),
+		attributes["tools:node"] === "remove" ? "blocked" : "requested",
+	]);
+
+	assert.deepEqual(Object.fromEntries(permissions), EXPECTED_ANDROID_PERMISSIONS);
+	assert.equal(application["android:allowBackup"], "false");
+	assert.equal(application["android:fullBackupContent"], "false");
+	assert.equal(application["android:dataExtractionRules"], "@xml/carrel_data_extraction_rules");
+	assert.equal(application["android:usesCleartextTraffic"], "true");
+	assert.equal(getWebViewSetting("MetricsOptOut"), "true");
+	assert.equal(getWebViewSetting("EnableSafeBrowsing"), "false");
+	assert.match(
+		readFileSync(join(directory, "gradle.properties"), "utf8"),
+		/^rnllamaBuildFromSource=true$/m,
+	);
+}
+
+async function checkNativeConfig(): Promise<void> {
+	const projectRoot = mkdtempSync(join(tmpdir(), "carrel-prebuild-"));
+	try {
+		runPrebuild(projectRoot);
+		checkIosProject(join(projectRoot, "ios"));
+		await checkAndroidProject(join(projectRoot, "android"));
+		console.log("The generated iOS and Android projects have the expected settings");
+	} finally {
+		rmSync(projectRoot, { recursive: true });
+	}
+}
+
+void checkNativeConfig();

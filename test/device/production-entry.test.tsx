@@ -3,6 +3,9 @@ import { AppRegistry, Platform } from "react-native";
 import { fillField, pressButton } from "../support/render-app";
 import { PASSPHRASE } from "../support/test-device";
 
+// With a cold cache, this test compiles every route and library for its platform.
+jest.setTimeout(600_000);
+
 async function launchProductionEntry() {
 	const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
 	require("@/index");

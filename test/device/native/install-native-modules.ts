@@ -16,6 +16,7 @@ const EXPO_MODULES = {
 };
 
 const TURBO_MODULES = {
+	DevSettings: { addListener: jest.fn(), removeListeners: jest.fn() },
 	QuickBase64: {},
 	RNCWebViewModule: systemModules.nativeWebViewModule,
 	SourceCode: { getConstants: () => ({ scriptURL: "file:///main.jsbundle" }) },

@@ -1,46 +1,56 @@
-import { Mutex } from "async-mutex";
-import { throwIfAborted } from "@/src/services/app-error";
 import type { ModelRoute } from "@/src/services/model-route";
 import type { Services } from "@/src/services/services";
-import { encodeUtf8 } from "@/src/services/text-encoding";
+import { GgufRunner } from "./gguf-runner";
+import {
+	createImportedRoute,
+	createSystemRoute,
+	type LocalModelContext,
+	type LocalRouteOptions,
+} from "./local-routes";
+import { ModelCatalog } from "./model-catalog";
+import { ModelImporter } from "./model-importer";
+import { ModelQueue } from "./model-queue";
+import { deleteAllFiles } from "./model-storage";
 
-const QUEUE_PRIORITIES = { background: 0, interactive: 1 };
-
-interface LocalRouteOptions {
-	/** The project whose text the route will receive. */
-	readonly projectId: string;
-	readonly priority: keyof typeof QUEUE_PRIORITIES;
-}
-
-/** Owns the on-device model and the queue that all calls to it share. It outlives a lock. */
+/** Owns the on-device models and the queue that all calls to them share. It outlives a lock. */
 export class LocalModelManager {
-	private readonly queue = new Mutex();
+	readonly catalog: ModelCatalog;
+	readonly importer: ModelImporter;
+	private readonly context: LocalModelContext;
 
-	constructor(private readonly services: Services) {}
-
-	/** Returns `undefined` if this device has no model. It loads nothing until the route is used. */
-	async getRoute({ priority }: LocalRouteOptions): Promise<ModelRoute | undefined> {
-		const { systemModel } = this.services.localModel;
-		const info = systemModel.getInfo();
-		if (!info) return undefined;
-		return {
-			kind: "local",
-			providerName: info.name,
-			contextTokenCount: info.contextTokenCount,
-			countTokens: async (text) => Math.ceil(encodeUtf8(text).length / 3),
-			generateText: (request) =>
-				this.queue.runExclusive(
-					() => {
-						throwIfAborted(request.signal);
-						return systemModel.generateText(request);
-					},
-					{ priority: QUEUE_PRIORITIES[priority] },
-				),
+	constructor(services: Services) {
+		this.catalog = new ModelCatalog(services);
+		this.context = {
+			services,
+			catalog: this.catalog,
+			queue: new ModelQueue(),
+			runner: new GgufRunner(services),
 		};
+		this.importer = new ModelImporter(this.context);
 	}
 
-	/** Frees the model and its cache, which holds prompt text. */
+	/** Returns `undefined` if this device has no model. It loads nothing until the route is used. */
+	async getRoute(options: LocalRouteOptions): Promise<ModelRoute | undefined> {
+		const { activeSource, importedModel, systemModel } = await this.catalog.loadStatus();
+		if (importedModel && activeSource === "imported") {
+			return createImportedRoute(this.context, importedModel, options);
+		}
+		return systemModel && createSystemRoute(this.context, systemModel, options);
+	}
+
+	/** Frees the model and its cache, which holds prompt text, after the calls already queued. */
 	releaseModel(): Promise<void> {
-		return this.queue.waitForUnlock();
+		const { queue, runner } = this.context;
+		// The task does not await the release, which a stalled model would never complete.
+		return new Promise((resolve) => {
+			void queue.runTask("background", async () => resolve(runner.unloadModel()));
+		});
+	}
+
+	/** A call that is using the model fails with `modelUnavailable`. */
+	async removeImportedModel(): Promise<void> {
+		await deleteAllFiles(this.context.services.localModel.files);
+		this.catalog.setImportedModel(undefined);
+		void this.context.runner.unloadModel();
 	}
 }

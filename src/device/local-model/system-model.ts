@@ -5,6 +5,7 @@ import type { SystemModel } from "@/src/services/local-model";
 export function createSystemModel(): SystemModel {
 	return {
 		getInfo: () => undefined,
+		subscribeToInfo: () => () => undefined,
 		generateText: () =>
 			Promise.reject(new AppError("noPermittedModel", "this platform has no system model")),
 	};

@@ -1,0 +1,16 @@
+import type { GenerationRequest } from "@/src/services/model-route";
+
+/** Greedy sampling would make small models loop, and make Retry repeat the same reply. */
+export const SAMPLING = { temperature: 0.7, topP: 0.9 };
+
+interface ChatMessage {
+	role: "system" | "user";
+	content: string;
+}
+
+export function createChatMessages(request: GenerationRequest): ChatMessage[] {
+	return [
+		{ role: "system", content: request.systemPrompt },
+		{ role: "user", content: request.userPrompt },
+	];
+}

@@ -1,0 +1,1 @@
+export { LocalModelScreen as default } from "@/components/local-model/local-model-screen";

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { TabHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
 import { ScrollArea } from "@/components/ui/scrolling";
+import { AiSection } from "./ai-section";
 import { AppearanceSection } from "./appearance-section";
 import { VaultSection } from "./vault-section";
 
@@ -10,6 +11,7 @@ export function SettingsScreen(): ReactNode {
 		<Screen isTab>
 			<TabHeader title="Settings" />
 			<ScrollArea>
+				<AiSection />
 				<VaultSection />
 				<AppearanceSection />
 			</ScrollArea>

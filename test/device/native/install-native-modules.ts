@@ -1,12 +1,15 @@
 import { TurboModuleRegistry } from "react-native";
+import * as modelModules from "../local-model/native-modules";
 import { nativeAes, nativeCrypto, nativePbkdf2 } from "./crypto-modules";
 import { nativeSqlite } from "./sqlite-module";
 import * as systemModules from "./system-modules";
 
 const EXPO_MODULES = {
+	CarrelMemory: modelModules.nativeCarrelMemory,
 	CarrelSystem: systemModules.nativeCarrelSystem,
 	ExpoCrypto: nativeCrypto,
 	ExpoCryptoAES: nativeAes,
+	ExpoDevice: modelModules.nativeDevice,
 	ExpoDocumentPicker: systemModules.nativeDocumentPicker,
 	ExpoLocalAuthentication: systemModules.nativeLocalAuthentication,
 	ExpoNetwork: systemModules.nativeNetwork,
@@ -16,6 +19,7 @@ const EXPO_MODULES = {
 };
 
 const TURBO_MODULES = {
+	...modelModules.APPLE_TURBO_MODULES,
 	DevSettings: { addListener: jest.fn(), removeListeners: jest.fn() },
 	QuickBase64: {},
 	RNCWebViewModule: systemModules.nativeWebViewModule,

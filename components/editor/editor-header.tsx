@@ -1,9 +1,12 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactNode } from "react";
 import { formatCount } from "@/components/ui/format";
 import { ScreenHeader } from "@/components/ui/headers";
+import { IconButton } from "@/components/ui/icon-button";
 import { useObservable } from "@/hooks/use-observable";
 import { useRecord } from "@/hooks/use-records";
-import type { DocumentController, SaveState } from "@/src/editor/document-controller";
+import type { SaveState } from "@/src/editor/document-controller";
+import type { EditorContext } from "./editor-tool";
 
 const SAVE_LABELS: Record<SaveState["status"], string> = {
 	saved: "Saved",
@@ -11,7 +14,8 @@ const SAVE_LABELS: Record<SaveState["status"], string> = {
 	failed: "Not saved",
 };
 
-export function EditorHeader({ controller }: { controller: DocumentController }): ReactNode {
+export function EditorHeader({ context }: { context: EditorContext }): ReactNode {
+	const { controller, openSheet } = context;
 	const { record: document } = useRecord("documents", controller.documentId);
 	const { record: project } = useRecord("projects", controller.projectId);
 	const { status } = useObservable(controller.saveState);
@@ -21,6 +25,10 @@ export function EditorHeader({ controller }: { controller: DocumentController })
 		SAVE_LABELS[status],
 	];
 	return (
-		<ScreenHeader title={document?.title ?? ""} subtitle={details.filter(Boolean).join(" · ")} />
+		<ScreenHeader
+			title={document?.title ?? ""}
+			subtitle={details.filter(Boolean).join(" · ")}
+			trailing={<IconButton icon={Ellipsis} label="More" onPress={() => openSheet("menu")} />}
+		/>
 	);
 }

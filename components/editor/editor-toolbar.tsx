@@ -1,35 +1,105 @@
-import Redo2 from "lucide-react-native/icons/redo-2";
-import Undo2 from "lucide-react-native/icons/undo-2";
+import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
-import type { DocumentController } from "@/src/editor/document-controller";
-import { RADII } from "@/theme/metrics";
-import { createStylesHook } from "@/theme/theme";
+import { useObservable } from "@/hooks/use-observable";
+import type { ToolbarState } from "@/src/editor/protocol";
+import type { BarName, EditorContext, EditorTool } from "./editor-tool";
+import {
+	FORMAT_TOOLS,
+	READING_TOOLS,
+	SELECTION_TOOLS,
+	TABLE_TOOLS,
+	TYPING_TOOLS,
+} from "./editor-tools";
+import { FloatingBar } from "./floating-bar";
+import { ToolPill } from "./tool-pill";
 
-export function EditorToolbar({ controller }: { controller: DocumentController }): ReactNode {
+const MIN_WIDTH_FOR_SHORTCUTS = 380;
+
+const TOOLS_BY_MODE = {
+	reading: READING_TOOLS,
+	typing: TYPING_TOOLS,
+	selection: SELECTION_TOOLS,
+	format: FORMAT_TOOLS,
+	table: TABLE_TOOLS,
+};
+
+const LOADING_STATE: ToolbarState = {
+	activeFormats: [],
+	canUndo: false,
+	canRedo: false,
+	hasFocus: false,
+	hasSelection: false,
+	isInTable: false,
+	matchCount: 0,
+	matchNumber: 0,
+};
+
+interface EditorToolbarProps {
+	context: EditorContext;
+	barName: BarName;
+}
+
+export function EditorToolbar({ context, barName }: EditorToolbarProps): ReactNode {
+	const state = useObservable(context.controller.toolbarState) ?? LOADING_STATE;
+	const hasShortcuts = useWindowDimensions().width >= MIN_WIDTH_FOR_SHORTCUTS;
+	const mode = getMode(state, barName);
+	const tools = TOOLS_BY_MODE[mode].filter(
+		(tool) => (hasShortcuts || !tool.isShortcut) && tool.isVisible?.(state) !== false,
+	);
 	return (
-		<View role="toolbar" style={useStyles().toolbar}>
-			<IconButton
-				icon={Undo2}
-				label="Undo"
-				onPress={() => controller.sendCommand({ type: "undo" })}
-			/>
-			<IconButton
-				icon={Redo2}
-				label="Redo"
-				onPress={() => controller.sendCommand({ type: "redo" })}
-			/>
-		</View>
+		<FloatingBar label="Tools">
+			<View style={styles.row}>
+				<ScrollView
+					key={mode}
+					horizontal
+					alwaysBounceHorizontal={false}
+					showsHorizontalScrollIndicator={false}
+					keyboardShouldPersistTaps="always"
+					contentContainerStyle={styles.tools}
+				>
+					{tools.map((tool) => (
+						<ToolButton key={tool.label} tool={tool} state={state} context={context} />
+					))}
+				</ScrollView>
+				{mode === barName && (
+					<IconButton
+						icon={X}
+						label="Back to main tools"
+						variant="secondary"
+						onPress={() => context.showBar("main")}
+					/>
+				)}
+			</View>
+		</FloatingBar>
 	);
 }
 
-const useStyles = createStylesHook((colors) => ({
-	toolbar: {
-		flexDirection: "row",
-		margin: 12,
-		padding: 5,
-		borderRadius: RADII.pill,
-		backgroundColor: colors.surface,
-	},
-}));
+interface ToolButtonProps {
+	tool: EditorTool;
+	state: ToolbarState;
+	context: EditorContext;
+}
+
+function ToolButton({ tool, state, context }: ToolButtonProps): ReactNode {
+	const props = {
+		icon: tool.icon,
+		label: tool.label,
+		isDisabled: tool.isEnabled?.(state) === false,
+		onPress: () => tool.onPress(context),
+	};
+	if (tool.pill) return <ToolPill {...props} isPrimary={tool.pill === "primary"} />;
+	return <IconButton {...props} isChecked={tool.isChecked?.(state)} />;
+}
+
+function getMode(state: ToolbarState, barName: BarName): keyof typeof TOOLS_BY_MODE {
+	if (!state.hasFocus) return "reading";
+	if (barName === "format" || (barName === "table" && state.isInTable)) return barName;
+	return state.hasSelection ? "selection" : "typing";
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", gap: 4 },
+	tools: { flexGrow: 1, justifyContent: "space-between" },
+});

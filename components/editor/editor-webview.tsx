@@ -3,21 +3,24 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useServices } from "@/contexts/services-context";
 import { useSession } from "@/contexts/session-context";
 import { useShowToast } from "@/contexts/toast-context";
-import type { DocumentController, PageLink } from "@/src/editor/document-controller";
+import type { PageLink } from "@/src/editor/document-controller";
 import { type EditorCommand, parsePageMessage } from "@/src/editor/protocol";
 import { getFailureMessage } from "@/src/services/app-error";
 import type { WebViewHandle } from "@/src/services/webview-host";
 import type { Colors } from "@/theme/colors";
 import { useColors } from "@/theme/theme";
 import editorPage from "@/webviews/generated/editor.json";
+import type { EditorContext } from "./editor-tool";
+import { useTextSize } from "./text-size-context";
 
 /** Hosts the editor page and relays messages between it and the controller. */
-export function EditorWebView({ controller }: { controller: DocumentController }): ReactNode {
+export function EditorWebView({ context }: { context: EditorContext }): ReactNode {
+	const { controller, openSheet } = context;
 	const { WebViewHost } = useServices();
 	const session = useSession();
 	const showToast = useShowToast();
 	const colors = useColors();
-	const { fontScale } = useWindowDimensions();
+	const fontSize = useTextSize().textSize * useWindowDimensions().fontScale;
 	const webViewRef = useRef<WebViewHandle>(null);
 	const pageLinkRef = useRef<PageLink>(null);
 
@@ -30,18 +33,18 @@ export function EditorWebView({ controller }: { controller: DocumentController }
 	}, [controller]);
 
 	useEffect(
-		() => controller.sendCommand(createAppearanceCommand(colors, fontScale)),
-		[controller, colors, fontScale],
+		() => controller.sendCommand(createAppearanceCommand(colors, fontSize)),
+		[controller, colors, fontSize],
 	);
 
 	function receiveMessage(json: string): void {
 		const message = parsePageMessage(json);
 		if (!message) return;
-		if (message.type === "ready")
-			controller.sendCommand(createAppearanceCommand(colors, fontScale));
+		if (message.type === "ready") controller.sendCommand(createAppearanceCommand(colors, fontSize));
 		if (message.type === "update" || message.type === "activity") session.recordActivity();
 		if (message.type === "wordLimitExceeded")
 			showToast({ message: getFailureMessage({ code: "documentTooLong", params: {} }) });
+		if (message.type === "nodeTapped") openSheet(message.nodeName);
 		void pageLinkRef.current?.receiveMessage(message);
 	}
 
@@ -57,8 +60,8 @@ export function EditorWebView({ controller }: { controller: DocumentController }
 	);
 }
 
-function createAppearanceCommand(colors: Colors, fontScale: number): EditorCommand {
-	return { type: "setAppearance", cssVariables: { ...colors, fontScale: String(fontScale) } };
+function createAppearanceCommand(colors: Colors, fontSize: number): EditorCommand {
+	return { type: "setAppearance", cssVariables: { ...colors, fontSize: `${fontSize}px` } };
 }
 
 const styles = StyleSheet.create({

@@ -116,6 +116,12 @@ export class DocumentController {
 		this.page?.sendCommand(command);
 	}
 
+	/** Selects `range` and scrolls to it. A page that loads later starts there. */
+	revealRange(range: BodyRange): void {
+		this.setSelection(range);
+		this.sendCommand({ type: "revealRange", range });
+	}
+
 	/** Stores everything typed so far, then stops. Later calls reject with `vaultLocked`. */
 	async closeForLock(): Promise<void> {
 		await this.page?.drainSteps();

@@ -1,38 +1,31 @@
 import { z } from "zod";
 import type { BodyJson, BodyRange } from "@/src/documents/body";
+import { FORMAT_NAMES, type FormatName } from "./format-names";
 
-export const FORMAT_NAMES = [
-	"heading1",
-	"heading2",
-	"heading3",
-	"bold",
-	"italic",
-	"underline",
-	"bulletList",
-	"orderedList",
-	"blockquote",
-] as const;
-export type FormatName = (typeof FORMAT_NAMES)[number];
+const countSchema = z.number().int().nonnegative();
 
 const toolbarStateSchema = z.object({
 	activeFormats: z.array(z.enum(FORMAT_NAMES)),
 	canUndo: z.boolean(),
 	canRedo: z.boolean(),
 	hasFocus: z.boolean(),
+	hasSelection: z.boolean(),
+	isInTable: z.boolean(),
+	matchCount: countSchema,
+	/** The one-based number of the selected search match, or 0 if none is selected. */
+	matchNumber: countSchema,
 });
 export type ToolbarState = z.infer<typeof toolbarStateSchema>;
-
-const positionSchema = z.number().int().nonnegative();
 
 const pageMessageSchema = z.discriminatedUnion("type", [
 	z.object({ type: z.literal("ready") }),
 	z.object({
 		type: z.literal("update"),
 		/** The number of confirmed steps since `load`. An update with an older count is ignored. */
-		baseStepCount: positionSchema,
+		baseStepCount: countSchema,
 		steps: z.array(z.unknown()),
 		/** The selection after `steps`. */
-		selection: z.object({ from: positionSchema, to: positionSchema }),
+		selection: z.object({ from: countSchema, to: countSchema }),
 		toolbarState: toolbarStateSchema,
 	}),
 	/** Answers `drain` once every step is confirmed. */
@@ -40,17 +33,43 @@ const pageMessageSchema = z.discriminatedUnion("type", [
 	/** The user touched or scrolled the page. */
 	z.object({ type: z.literal("activity") }),
 	z.object({ type: z.literal("wordLimitExceeded") }),
+	/** The user tapped an inline node, which is now the selection. */
+	z.object({ type: z.literal("nodeTapped"), nodeName: z.enum(["footnote", "citation"]) }),
 ]);
 
 /** A message from the editor page to the app. */
 export type PageMessage = z.infer<typeof pageMessageSchema>;
 export type PageUpdate = Extract<PageMessage, { type: "update" }>;
 
+/** The Tiptap commands that the UI runs without arguments. */
+export type EditName =
+	| "undo"
+	| "redo"
+	| "insertTable"
+	| "addRowAfter"
+	| "addColumnAfter"
+	| "deleteRow"
+	| "deleteColumn"
+	| "deleteTable"
+	| "setHorizontalRule";
+
+export interface SearchOptions {
+	/** An empty string ends the search. */
+	readonly searchText: string;
+	readonly replacementText: string;
+	readonly isCaseSensitive: boolean;
+}
+
+export type SearchActionName = "findNext" | "findPrevious" | "replaceMatch" | "replaceAll";
+
 /** A request that the UI sends to the page. Any resulting edit comes back as an `update`. */
 export type EditorCommand =
 	| { type: "toggleFormat"; format: FormatName }
-	| { type: "undo" }
-	| { type: "redo" }
+	| { type: "runEdit"; name: EditName }
+	| { type: "indentListItem" | "outdentListItem" }
+	| { type: "setSearch"; options: SearchOptions }
+	| { type: "runSearchAction"; name: SearchActionName }
+	| { type: "revealRange"; range: BodyRange }
 	| { type: "focus" }
 	| { type: "blur" }
 	| { type: "setAppearance"; cssVariables: Record<string, string> };

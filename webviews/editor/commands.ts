@@ -1,54 +1,43 @@
-import type { ChainedCommands, Editor } from "@tiptap/core";
+import type { Editor } from "@tiptap/core";
 import { redoDepth, undoDepth } from "@tiptap/pm/history";
-import {
-	type EditorCommand,
-	FORMAT_NAMES,
-	type FormatName,
-	type ToolbarState,
-} from "@/src/editor/protocol";
+import { isInTable } from "@tiptap/pm/tables";
+import type { EditorCommand, ToolbarState } from "@/src/editor/protocol";
+import { getActiveFormats, toggleFormat } from "./formats";
+import { getSearchProgress, runSearchAction, setSearch } from "./search";
+import { blurEditor, revealRange } from "./selection";
 
-interface Format {
-	readonly typeName: string;
-	readonly attributes?: Record<string, unknown>;
-	toggleFormat(chain: ChainedCommands): ChainedCommands;
-}
-
-function createHeadingFormat(level: 1 | 2 | 3): Format {
-	return {
-		typeName: "heading",
-		attributes: { level },
-		toggleFormat: (chain) => chain.toggleHeading({ level }),
-	};
-}
-
-const FORMATS: Record<FormatName, Format> = {
-	heading1: createHeadingFormat(1),
-	heading2: createHeadingFormat(2),
-	heading3: createHeadingFormat(3),
-	bold: { typeName: "bold", toggleFormat: (chain) => chain.toggleBold() },
-	italic: { typeName: "italic", toggleFormat: (chain) => chain.toggleItalic() },
-	underline: { typeName: "underline", toggleFormat: (chain) => chain.toggleUnderline() },
-	bulletList: { typeName: "bulletList", toggleFormat: (chain) => chain.toggleBulletList() },
-	orderedList: { typeName: "orderedList", toggleFormat: (chain) => chain.toggleOrderedList() },
-	blockquote: { typeName: "blockquote", toggleFormat: (chain) => chain.toggleBlockquote() },
-};
-
+/**
+ * WKWebView grants focus only to a touch inside the page, so no edit here asks for it or needs it:
+ * each acts on the editor state's selection. A native button leaves the focus where it is.
+ */
 export function runCommand(editor: Editor, command: EditorCommand): void {
 	switch (command.type) {
 		case "toggleFormat":
-			FORMATS[command.format].toggleFormat(editor.chain().focus()).run();
+			toggleFormat(editor, command.format);
 			break;
-		case "undo":
-			editor.chain().focus().undo().run();
+		case "runEdit":
+			editor.commands[command.name]();
 			break;
-		case "redo":
-			editor.chain().focus().redo().run();
+		case "indentListItem":
+			editor.commands.sinkListItem("listItem");
+			break;
+		case "outdentListItem":
+			editor.commands.liftListItem("listItem");
+			break;
+		case "setSearch":
+			setSearch(editor.view, command.options);
+			break;
+		case "runSearchAction":
+			runSearchAction(editor.view, command.name);
+			break;
+		case "revealRange":
+			revealRange(editor.view, command.range);
 			break;
 		case "focus":
-			editor.commands.focus();
+			editor.view.focus();
 			break;
 		case "blur":
-			editor.commands.blur();
+			blurEditor(editor.view);
 			break;
 	}
 }
@@ -59,12 +48,14 @@ export function applyAppearance(cssVariables: Record<string, string>): void {
 }
 
 export function getToolbarState(editor: Editor): ToolbarState {
+	const { state } = editor;
 	return {
-		activeFormats: FORMAT_NAMES.filter((name) =>
-			editor.isActive(FORMATS[name].typeName, FORMATS[name].attributes),
-		),
-		canUndo: undoDepth(editor.state) > 0,
-		canRedo: redoDepth(editor.state) > 0,
+		activeFormats: getActiveFormats(editor),
+		canUndo: undoDepth(state) > 0,
+		canRedo: redoDepth(state) > 0,
 		hasFocus: editor.isFocused,
+		hasSelection: !state.selection.empty,
+		isInTable: isInTable(state),
+		...getSearchProgress(state),
 	};
 }

@@ -3,6 +3,7 @@ import { ListKeymap } from "@tiptap/extension-list";
 import { Gapcursor, UndoRedo } from "@tiptap/extensions";
 import { Plugin, TextSelection } from "@tiptap/pm/state";
 import { collab } from "prosemirror-collab";
+import { search } from "prosemirror-search";
 import type { BodyJson, BodyRange } from "@/src/documents/body";
 import { BODY_EXTENSIONS } from "@/src/documents/schema/body-schema";
 import { countWords, MAX_DOCUMENT_WORD_COUNT } from "@/src/documents/word-count";
@@ -23,7 +24,7 @@ const wordLimitPlugin = new Plugin({
 
 const PagePlugins = Extension.create({
 	name: "pagePlugins",
-	addProseMirrorPlugins: () => [collab(), wordLimitPlugin],
+	addProseMirrorPlugins: () => [collab(), search(), wordLimitPlugin],
 });
 
 export function createEditor(body: BodyJson, { from, to }: BodyRange): Editor {

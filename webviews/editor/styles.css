@@ -17,7 +17,7 @@ html {
 	background: var(--background);
 	color: var(--text);
 	font:
-		calc(18px * var(--fontScale, 1)) / 1.61 Literata,
+		var(--fontSize, 18px) / 1.61 Literata,
 		Georgia,
 		serif;
 }

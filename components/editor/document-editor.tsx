@@ -1,0 +1,52 @@
+import { type ReactNode, useState } from "react";
+import { Keyboard, StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { Screen } from "@/components/ui/screen";
+import type { DocumentController } from "@/src/editor/document-controller";
+import { EditorHeader } from "./editor-header";
+import { EditorSheets, type SheetName } from "./editor-sheets";
+import type { BarName, EditorContext } from "./editor-tool";
+import { EditorToolbar } from "./editor-toolbar";
+import { EditorWebView } from "./editor-webview";
+import { FindBar } from "./find-bar";
+import { SaveFailureBanner } from "./save-failure-banner";
+import { TextSizeProvider } from "./text-size-context";
+
+/** The editor screen once its document is open. */
+export function DocumentEditor({ controller }: { controller: DocumentController }): ReactNode {
+	const [barName, showBar] = useState<BarName>("main");
+	const [sheetName, setSheetName] = useState<SheetName>();
+
+	function openSheet(name: SheetName): void {
+		controller.sendCommand({ type: "blur" });
+		Keyboard.dismiss();
+		setSheetName(name);
+	}
+
+	const context: EditorContext = { controller, openSheet, showBar };
+	return (
+		<Screen>
+			<EditorHeader context={context} />
+			<SaveFailureBanner controller={controller} />
+			<TextSizeProvider>
+				<KeyboardAvoidingView behavior="padding" style={styles.body}>
+					<EditorWebView context={context} />
+					{barName === "find" ? (
+						<FindBar context={context} />
+					) : (
+						<EditorToolbar context={context} barName={barName} />
+					)}
+				</KeyboardAvoidingView>
+				<EditorSheets
+					context={context}
+					openSheetName={sheetName}
+					onClose={() => setSheetName(undefined)}
+				/>
+			</TextSizeProvider>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	body: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import type { ComponentType, ReactNode } from "react";
+import { MenuSheet } from "@/components/ui/menu-sheet";
+import { useRecord } from "@/hooks/use-records";
+import { CitationSheet } from "./citation-sheet";
+import type { EditorSheetProps } from "./editor-sheet-props";
+import type { EditorContext } from "./editor-tool";
+import { MENU_TOOLS } from "./editor-tools";
+import { FootnoteSheet } from "./footnote-sheet";
+import { OutlineSheet } from "./outline-sheet";
+import { TextSizeSheet } from "./text-size-sheet";
+
+const SHEETS = {
+	citation: CitationSheet,
+	footnote: FootnoteSheet,
+	outline: OutlineSheet,
+	textSize: TextSizeSheet,
+} satisfies Record<string, ComponentType<EditorSheetProps>>;
+
+export type SheetName = keyof typeof SHEETS | "menu";
+
+interface EditorSheetsProps {
+	context: EditorContext;
+	openSheetName: SheetName | undefined;
+	onClose(): void;
+}
+
+export function EditorSheets({ context, openSheetName, onClose }: EditorSheetsProps): ReactNode {
+	const { controller } = context;
+	const { record: document } = useRecord("documents", controller.documentId);
+	return (
+		<>
+			<MenuSheet
+				title={document?.title ?? ""}
+				items={MENU_TOOLS.map((tool) => ({ ...tool, onPress: () => tool.onPress(context) }))}
+				isOpen={openSheetName === "menu"}
+				onClose={onClose}
+			/>
+			{Object.entries(SHEETS).map(([name, EditorSheet]) => (
+				<EditorSheet
+					key={name}
+					controller={controller}
+					isOpen={openSheetName === name}
+					onClose={onClose}
+				/>
+			))}
+		</>
+	);
+}

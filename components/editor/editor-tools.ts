@@ -1,0 +1,125 @@
+import ALargeSmall from "lucide-react-native/icons/a-large-small";
+import Asterisk from "lucide-react-native/icons/asterisk";
+import BetweenHorizontalStart from "lucide-react-native/icons/between-horizontal-start";
+import BetweenVerticalStart from "lucide-react-native/icons/between-vertical-start";
+import Bold from "lucide-react-native/icons/bold";
+import CaseSensitive from "lucide-react-native/icons/case-sensitive";
+import Columns3 from "lucide-react-native/icons/columns-3";
+import Heading1 from "lucide-react-native/icons/heading-1";
+import Heading2 from "lucide-react-native/icons/heading-2";
+import Heading3 from "lucide-react-native/icons/heading-3";
+import Italic from "lucide-react-native/icons/italic";
+import KeyboardOff from "lucide-react-native/icons/keyboard-off";
+import List from "lucide-react-native/icons/list";
+import ListIndentDecrease from "lucide-react-native/icons/list-indent-decrease";
+import ListIndentIncrease from "lucide-react-native/icons/list-indent-increase";
+import ListOrdered from "lucide-react-native/icons/list-ordered";
+import Minus from "lucide-react-native/icons/minus";
+import PilcrowLeft from "lucide-react-native/icons/pilcrow-left";
+import Redo2 from "lucide-react-native/icons/redo-2";
+import Rows3 from "lucide-react-native/icons/rows-3";
+import Strikethrough from "lucide-react-native/icons/strikethrough";
+import Subscript from "lucide-react-native/icons/subscript";
+import Superscript from "lucide-react-native/icons/superscript";
+import Table from "lucide-react-native/icons/table";
+import TableOfContents from "lucide-react-native/icons/table-of-contents";
+import TextQuote from "lucide-react-native/icons/text-quote";
+import TextSearch from "lucide-react-native/icons/text-search";
+import Trash from "lucide-react-native/icons/trash";
+import Underline from "lucide-react-native/icons/underline";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import type { ToolbarState } from "@/src/editor/protocol";
+import {
+	createBarTool,
+	createCommandTool,
+	createEditTool,
+	createFormatTool,
+	createSheetTool,
+	type EditorTool,
+} from "./editor-tool";
+
+const BOLD = createFormatTool("Bold", Bold, "bold");
+const ITALIC = createFormatTool("Italic", Italic, "italic");
+const FIND = createBarTool("Find and replace", TextSearch, "find");
+const FORMATTING = createBarTool("Formatting", CaseSensitive, "format");
+const FOOTNOTE = createSheetTool("Footnote", Asterisk, "footnote");
+const OUTLINE = createSheetTool("Outline", TableOfContents, "outline");
+const HIDE_KEYBOARD = createCommandTool("Hide keyboard", KeyboardOff, { type: "blur" });
+const EDIT_TABLE: EditorTool = {
+	...createBarTool("Edit table", Table, "table"),
+	isVisible: (state) => state.isInTable,
+};
+
+export const MENU_TOOLS: EditorTool[] = [
+	FIND,
+	OUTLINE,
+	createSheetTool("Text size", ALargeSmall, "textSize"),
+];
+
+/** The main bar while the keyboard is closed. */
+export const READING_TOOLS: EditorTool[] = [
+	{ ...OUTLINE, isShortcut: true },
+	{ ...FIND, isShortcut: true },
+];
+
+export const TYPING_TOOLS: EditorTool[] = [
+	{ ...createEditTool("Undo", Undo2, "undo"), isEnabled: (state) => state.canUndo },
+	{ ...createEditTool("Redo", Redo2, "redo"), isEnabled: (state) => state.canRedo },
+	{ ...FOOTNOTE, isShortcut: true, isVisible: (state) => !state.isInTable },
+	{ ...EDIT_TABLE, isShortcut: true },
+	FORMATTING,
+	HIDE_KEYBOARD,
+];
+
+export const SELECTION_TOOLS: EditorTool[] = [
+	{ ...BOLD, isShortcut: true },
+	{ ...ITALIC, isShortcut: true },
+	FORMATTING,
+	HIDE_KEYBOARD,
+];
+
+export const FORMAT_TOOLS: EditorTool[] = [
+	BOLD,
+	ITALIC,
+	createFormatTool("Underline", Underline, "underline"),
+	createFormatTool("Heading 1", Heading1, "heading1"),
+	createFormatTool("Heading 2", Heading2, "heading2"),
+	createFormatTool("Heading 3", Heading3, "heading3"),
+	createFormatTool("Bulleted list", List, "bulletList"),
+	createFormatTool("Numbered list", ListOrdered, "orderedList"),
+	{
+		...createCommandTool("Increase indent", ListIndentIncrease, { type: "indentListItem" }),
+		isVisible: isInList,
+	},
+	{
+		...createCommandTool("Decrease indent", ListIndentDecrease, { type: "outdentListItem" }),
+		isVisible: isInList,
+	},
+	createFormatTool("Quote", TextQuote, "blockquote"),
+	FOOTNOTE,
+	{
+		...createEditTool("Insert table", Table, "insertTable"),
+		isVisible: (state) => !state.isInTable && !state.hasSelection,
+	},
+	EDIT_TABLE,
+	createFormatTool("Strikethrough", Strikethrough, "strike"),
+	createFormatTool("Superscript", Superscript, "superscript"),
+	createFormatTool("Subscript", Subscript, "subscript"),
+	{
+		...createEditTool("Divider", Minus, "setHorizontalRule"),
+		isVisible: (state) => !state.hasSelection,
+	},
+	createFormatTool("Right to left", PilcrowLeft, "rightToLeft"),
+];
+
+export const TABLE_TOOLS: EditorTool[] = [
+	createEditTool("Add row", BetweenHorizontalStart, "addRowAfter"),
+	createEditTool("Add column", BetweenVerticalStart, "addColumnAfter"),
+	createEditTool("Delete row", Rows3, "deleteRow"),
+	createEditTool("Delete column", Columns3, "deleteColumn"),
+	createEditTool("Delete table", Trash, "deleteTable"),
+].map((tool) => ({ ...tool, pill: "plain" }));
+
+function isInList({ activeFormats }: ToolbarState): boolean {
+	return activeFormats.includes("bulletList") || activeFormats.includes("orderedList");
+}

@@ -1,0 +1,138 @@
+import CaseSensitive from "lucide-react-native/icons/case-sensitive";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import Replace from "lucide-react-native/icons/replace";
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, useEffect, useState } from "react";
+import { View } from "react-native";
+import { Chip } from "@/components/ui/chip";
+import { formatCount, formatNumber } from "@/components/ui/format";
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { TextInput } from "@/components/ui/text-input";
+import { useBackButton } from "@/hooks/use-back-button";
+import { useObservable } from "@/hooks/use-observable";
+import type { SearchActionName, SearchOptions } from "@/src/editor/protocol";
+import { MIN_TOUCH_SIZE, RADII } from "@/theme/metrics";
+import { createStylesHook } from "@/theme/theme";
+import type { EditorContext } from "./editor-tool";
+import { FloatingBar } from "./floating-bar";
+
+const EMPTY_SEARCH: SearchOptions = { searchText: "", replacementText: "", isCaseSensitive: false };
+
+export function FindBar({ context }: { context: EditorContext }): ReactNode {
+	const { controller, showBar } = context;
+	const styles = useStyles();
+	const [options, setOptions] = useState(EMPTY_SEARCH);
+	const [isReplacing, setIsReplacing] = useState(false);
+	const { matchCount = 0, matchNumber = 0 } = useObservable(controller.toolbarState) ?? {};
+
+	useBackButton(true, () => showBar("main"));
+	useEffect(() => controller.sendCommand({ type: "setSearch", options }), [controller, options]);
+	useEffect(
+		() => () => controller.sendCommand({ type: "setSearch", options: EMPTY_SEARCH }),
+		[controller],
+	);
+
+	function runAction(name: SearchActionName): void {
+		controller.sendCommand({ type: "runSearchAction", name });
+	}
+
+	return (
+		<FloatingBar label="Find and replace">
+			<View style={styles.row}>
+				<View style={styles.field}>
+					<TextInput
+						label="Find"
+						autoFocus
+						autoCapitalize="none"
+						autoCorrect={false}
+						returnKeyType="search"
+						submitBehavior="submit"
+						value={options.searchText}
+						onChangeText={(searchText) => setOptions({ ...options, searchText })}
+						onSubmitEditing={() => runAction("findNext")}
+						style={styles.input}
+					/>
+					<Text aria-live="polite" variant="caption" color="textSecondary">
+						{options.searchText && describeMatches(matchNumber, matchCount)}
+					</Text>
+				</View>
+				<IconButton icon={X} label="Close find" onPress={() => showBar("main")} />
+			</View>
+			{isReplacing && (
+				<View style={[styles.row, styles.laterRow]}>
+					<View style={styles.field}>
+						<TextInput
+							label="Replace with"
+							autoCapitalize="none"
+							autoCorrect={false}
+							value={options.replacementText}
+							onChangeText={(replacementText) => setOptions({ ...options, replacementText })}
+							style={styles.input}
+						/>
+					</View>
+					{matchCount > 0 && (
+						<>
+							<Chip label="Replace" isPrimary onPress={() => runAction("replaceMatch")} />
+							<Chip
+								label="All"
+								accessibilityLabel="Replace all"
+								onPress={() => runAction("replaceAll")}
+							/>
+						</>
+					)}
+				</View>
+			)}
+			<View style={[styles.row, styles.laterRow]}>
+				<IconButton
+					icon={Replace}
+					label="Show replace"
+					isChecked={isReplacing}
+					onPress={() => setIsReplacing(!isReplacing)}
+				/>
+				<IconButton
+					icon={CaseSensitive}
+					label="Match case"
+					isChecked={options.isCaseSensitive}
+					onPress={() => setOptions({ ...options, isCaseSensitive: !options.isCaseSensitive })}
+				/>
+				<View style={styles.spacer} />
+				<IconButton
+					icon={ChevronUp}
+					label="Previous match"
+					isDisabled={matchCount === 0}
+					onPress={() => runAction("findPrevious")}
+				/>
+				<IconButton
+					icon={ChevronDown}
+					label="Next match"
+					isDisabled={matchCount === 0}
+					onPress={() => runAction("findNext")}
+				/>
+			</View>
+		</FloatingBar>
+	);
+}
+
+function describeMatches(matchNumber: number, matchCount: number): string {
+	if (matchCount === 0) return "No matches";
+	if (matchNumber === 0) return formatCount(matchCount, "match", "matches");
+	return `${formatNumber(matchNumber)} of ${formatNumber(matchCount)}`;
+}
+
+const useStyles = createStylesHook((colors) => ({
+	row: { flexDirection: "row", alignItems: "center", gap: 4 },
+	laterRow: { marginTop: 4 },
+	field: {
+		flex: 1,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 8,
+		paddingHorizontal: 14,
+		borderRadius: RADII.pill,
+		backgroundColor: colors.surfaceRaised,
+	},
+	input: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+	spacer: { flex: 1 },
+}));

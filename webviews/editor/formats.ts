@@ -1,0 +1,69 @@
+import type { Editor } from "@tiptap/core";
+import { FORMAT_NAMES, type FormatName } from "@/src/editor/format-names";
+
+interface Format {
+	isActive(editor: Editor): boolean;
+	toggleFormat(editor: Editor): void;
+}
+
+/** Matches text that `dir="auto"` lays out from right to left. */
+const RIGHT_TO_LEFT_PATTERN = /^\P{L}*(?=\p{L})[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
+
+function createHeadingFormat(level: 1 | 2 | 3): Format {
+	return {
+		isActive: (editor) => editor.isActive("heading", { level }),
+		toggleFormat: (editor) => editor.commands.toggleHeading({ level }),
+	};
+}
+
+function createMarkFormat(markName: string): Format {
+	return {
+		isActive: (editor) => editor.isActive(markName),
+		toggleFormat: (editor) => editor.commands.toggleMark(markName),
+	};
+}
+
+function createListFormat(listName: string): Format {
+	return {
+		isActive: (editor) => editor.isActive(listName),
+		toggleFormat: (editor) => editor.commands.toggleList(listName, "listItem"),
+	};
+}
+
+function isRightToLeft({ state }: Editor): boolean {
+	const { attrs, isTextblock } = state.selection.$from.parent;
+	if (attrs.dir || !isTextblock) return attrs.dir === "rtl";
+	return RIGHT_TO_LEFT_PATTERN.test(state.selection.$from.parent.textContent);
+}
+
+function toggleDirection(editor: Editor): void {
+	const dir = isRightToLeft(editor) ? "ltr" : "rtl";
+	editor.chain().updateAttributes("paragraph", { dir }).updateAttributes("heading", { dir }).run();
+}
+
+const FORMATS: Record<FormatName, Format> = {
+	heading1: createHeadingFormat(1),
+	heading2: createHeadingFormat(2),
+	heading3: createHeadingFormat(3),
+	bold: createMarkFormat("bold"),
+	italic: createMarkFormat("italic"),
+	underline: createMarkFormat("underline"),
+	strike: createMarkFormat("strike"),
+	superscript: createMarkFormat("superscript"),
+	subscript: createMarkFormat("subscript"),
+	bulletList: createListFormat("bulletList"),
+	orderedList: createListFormat("orderedList"),
+	blockquote: {
+		isActive: (editor) => editor.isActive("blockquote"),
+		toggleFormat: (editor) => editor.commands.toggleBlockquote(),
+	},
+	rightToLeft: { isActive: isRightToLeft, toggleFormat: toggleDirection },
+};
+
+export function toggleFormat(editor: Editor, name: FormatName): void {
+	FORMATS[name].toggleFormat(editor);
+}
+
+export function getActiveFormats(editor: Editor): FormatName[] {
+	return FORMAT_NAMES.filter((name) => FORMATS[name].isActive(editor));
+}

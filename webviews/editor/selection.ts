@@ -1,0 +1,35 @@
+import { TextSelection } from "@tiptap/pm/state";
+import type { EditorView } from "@tiptap/pm/view";
+import type { BodyRange } from "@/src/documents/body";
+
+/** Where a revealed selection ends up, as a fraction of the viewport's height. */
+const REVEAL_OFFSET = 0.25;
+const VISIBLE_MARGIN = 24;
+/** Off-screen blocks have estimated heights, so the target moves while its neighbours are laid out. */
+const SCROLL_FRAME_COUNT = 4;
+
+export function revealRange(view: EditorView, { from, to }: BodyRange): void {
+	const { doc, tr } = view.state;
+	const { size } = doc.content;
+	const selection = TextSelection.between(
+		doc.resolve(Math.min(from, size)),
+		doc.resolve(Math.min(to, size)),
+	);
+	view.dispatch(tr.setSelection(selection));
+	scrollToSelection(view);
+}
+
+/** Unlike ProseMirror's `scrollIntoView`, this also works while the editor has no focus. */
+export function scrollToSelection(view: EditorView, frameCount = SCROLL_FRAME_COUNT): void {
+	if (frameCount === 0 || view.isDestroyed) return;
+	const { top, bottom } = view.coordsAtPos(view.state.selection.from);
+	if (top < VISIBLE_MARGIN || bottom > window.innerHeight - VISIBLE_MARGIN)
+		window.scrollBy(0, top - window.innerHeight * REVEAL_OFFSET);
+	requestAnimationFrame(() => scrollToSelection(view, frameCount - 1));
+}
+
+/** Also removes the system's selection handles and menu, which would float over a sheet. */
+export function blurEditor(view: EditorView): void {
+	view.dom.blur();
+	window.getSelection()?.removeAllRanges();
+}

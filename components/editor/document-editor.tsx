@@ -11,14 +11,18 @@ import { EditorWebView } from "./editor-webview";
 import { FindBar } from "./find-bar";
 import { SaveFailureBanner } from "./save-failure-banner";
 import { TextSizeProvider } from "./text-size-context";
+import { useLeaveGuard } from "./use-leave-guard";
 
 /** The editor screen once its document is open. */
 export function DocumentEditor({ controller }: { controller: DocumentController }): ReactNode {
 	const [barName, showBar] = useState<BarName>("main");
 	const [sheetName, setSheetName] = useState<SheetName>();
 
+	useLeaveGuard(controller);
+
 	function openSheet(name: SheetName): void {
 		controller.sendCommand({ type: "blur" });
+		controller.sendCommand({ type: "raiseSelection" });
 		Keyboard.dismiss();
 		setSheetName(name);
 	}

@@ -1,5 +1,6 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { formatCount } from "@/components/ui/format";
 import { ScreenHeader } from "@/components/ui/headers";
 import { IconButton } from "@/components/ui/icon-button";
@@ -7,6 +8,9 @@ import { useObservable } from "@/hooks/use-observable";
 import { useRecord } from "@/hooks/use-records";
 import type { SaveState } from "@/src/editor/document-controller";
 import type { EditorContext } from "./editor-tool";
+
+/** In a narrower header, three details would truncate the save state. */
+const MIN_WIDTH_FOR_ALL_DETAILS = 360;
 
 const SAVE_LABELS: Record<SaveState["status"], string> = {
 	saved: "Saved",
@@ -19,8 +23,9 @@ export function EditorHeader({ context }: { context: EditorContext }): ReactNode
 	const { record: document } = useRecord("documents", controller.documentId);
 	const { record: project } = useRecord("projects", controller.projectId);
 	const { status } = useObservable(controller.saveState);
+	const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_ALL_DETAILS;
 	const details = [
-		project?.privileged && "Privileged",
+		project?.privileged && isWide && "Privileged",
 		formatCount(document?.wordCount ?? 0, "word"),
 		SAVE_LABELS[status],
 	];

@@ -6,6 +6,7 @@ import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { openDocument } from "@/src/actions/documents";
 import { DocumentEditor } from "./document-editor";
+import { RecoveryOffer } from "./recovery-offer";
 
 export function EditorScreen({ documentId }: { documentId: string }): ReactNode {
 	const vault = useVault();
@@ -20,11 +21,9 @@ export function EditorScreen({ documentId }: { documentId: string }): ReactNode 
 		<Screen>
 			<ScreenHeader title="" />
 			{failure ? (
-				<ErrorState
-					title="This document cannot be opened"
-					failure={failure}
-					onRetry={reloadValue}
-				/>
+				<ErrorState title="This document cannot be opened" failure={failure} onRetry={reloadValue}>
+					{failure.code === "recordUnreadable" && <RecoveryOffer documentId={documentId} />}
+				</ErrorState>
 			) : (
 				<LoadingState />
 			)}

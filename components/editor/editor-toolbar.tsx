@@ -1,9 +1,10 @@
 import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { useObservable } from "@/hooks/use-observable";
 import type { ToolbarState } from "@/src/editor/protocol";
+import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 import type { BarName, EditorContext, EditorTool } from "./editor-tool";
 import {
 	FORMAT_TOOLS,
@@ -44,6 +45,7 @@ interface EditorToolbarProps {
 export function EditorToolbar({ context, barName }: EditorToolbarProps): ReactNode {
 	const state = useObservable(context.controller.toolbarState) ?? LOADING_STATE;
 	const hasShortcuts = useWindowDimensions().width >= MIN_WIDTH_FOR_SHORTCUTS;
+	const [visibleWidth, setVisibleWidth] = useState(0);
 	const mode = getMode(state, barName);
 	const tools = TOOLS_BY_MODE[mode].filter(
 		(tool) => (hasShortcuts || !tool.isShortcut) && tool.isVisible?.(state) !== false,
@@ -57,7 +59,11 @@ export function EditorToolbar({ context, barName }: EditorToolbarProps): ReactNo
 					alwaysBounceHorizontal={false}
 					showsHorizontalScrollIndicator={false}
 					keyboardShouldPersistTaps="always"
-					contentContainerStyle={styles.tools}
+					onLayout={({ nativeEvent }) => setVisibleWidth(nativeEvent.layout.width)}
+					contentContainerStyle={[
+						styles.tools,
+						mode === "format" && { gap: getOverflowGap(visibleWidth) },
+					]}
 				>
 					{tools.map((tool) => (
 						<ToolButton key={tool.label} tool={tool} state={state} context={context} />
@@ -97,6 +103,12 @@ function getMode(state: ToolbarState, barName: BarName): keyof typeof TOOLS_BY_M
 	if (!state.hasFocus) return "reading";
 	if (barName === "format" || (barName === "table" && state.isInTable)) return barName;
 	return state.hasSelection ? "selection" : "typing";
+}
+
+/** Spaces icon buttons so that the last visible one is cut in half, which shows that the row scrolls. */
+function getOverflowGap(visibleWidth: number): number {
+	const width = Math.max(visibleWidth - MIN_TOUCH_SIZE / 2, MIN_TOUCH_SIZE);
+	return width / Math.floor(width / MIN_TOUCH_SIZE) - MIN_TOUCH_SIZE;
 }
 
 const styles = StyleSheet.create({

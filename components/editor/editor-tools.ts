@@ -57,10 +57,7 @@ export const MENU_TOOLS: EditorTool[] = [
 ];
 
 /** The main bar while the keyboard is closed. */
-export const READING_TOOLS: EditorTool[] = [
-	{ ...OUTLINE, isShortcut: true },
-	{ ...FIND, isShortcut: true },
-];
+export const READING_TOOLS: EditorTool[] = [OUTLINE, { ...FIND, isShortcut: true }];
 
 export const TYPING_TOOLS: EditorTool[] = [
 	{ ...createEditTool("Undo", Undo2, "undo"), isEnabled: (state) => state.canUndo },

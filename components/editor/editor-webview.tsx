@@ -1,10 +1,10 @@
 import { type ReactNode, useEffect, useRef } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useServices } from "@/contexts/services-context";
 import { useSession } from "@/contexts/session-context";
 import { useShowToast } from "@/contexts/toast-context";
-import type { PageLink } from "@/src/editor/document-controller";
-import { type EditorCommand, parsePageMessage } from "@/src/editor/protocol";
+import type { PageLink } from "@/src/editor/page-connection";
+import { type HostMessage, type PageMessage, parsePageMessage } from "@/src/editor/protocol";
 import { getFailureMessage } from "@/src/services/app-error";
 import type { WebViewHandle } from "@/src/services/webview-host";
 import type { Colors } from "@/theme/colors";
@@ -15,7 +15,7 @@ import { useTextSize } from "./text-size-context";
 
 /** Hosts the editor page and relays messages between it and the controller. */
 export function EditorWebView({ context }: { context: EditorContext }): ReactNode {
-	const { controller, openSheet } = context;
+	const { controller, openSheet, showBar } = context;
 	const { WebViewHost } = useServices();
 	const session = useSession();
 	const showToast = useShowToast();
@@ -26,25 +26,53 @@ export function EditorWebView({ context }: { context: EditorContext }): ReactNod
 
 	useEffect(() => {
 		const pageLink = controller.connectPage((message) =>
-			webViewRef.current?.postMessage(JSON.stringify(message)),
+			postHostMessage(webViewRef.current, message),
 		);
 		pageLinkRef.current = pageLink;
 		return () => void pageLink.disconnectPage();
 	}, [controller]);
 
 	useEffect(
-		() => controller.sendCommand(createAppearanceCommand(colors, fontSize)),
-		[controller, colors, fontSize],
+		() => postHostMessage(webViewRef.current, createAppearanceMessage(colors, fontSize)),
+		[colors, fontSize],
 	);
+
+	// Android's back button hides the keyboard and leaves the page focused.
+	useEffect(() => {
+		if (Platform.OS !== "android") return;
+		const subscription = Keyboard.addListener("keyboardDidHide", () =>
+			controller.sendCommand({ type: "blur" }),
+		);
+		return () => subscription.remove();
+	}, [controller]);
+
+	function handleMessage(message: PageMessage): void {
+		switch (message.type) {
+			case "ready":
+				postHostMessage(webViewRef.current, createAppearanceMessage(colors, fontSize));
+				// A reloaded page has no search in progress.
+				showBar("main");
+				break;
+			case "update":
+			case "activity":
+				session.recordActivity();
+				break;
+			case "wordLimitExceeded":
+				showToast({ message: getFailureMessage({ code: "documentTooLong", params: {} }) });
+				break;
+			case "imagesOmitted":
+				showToast({ message: "Images were left out. A document holds text and tables." });
+				break;
+			case "nodeTapped":
+				openSheet(message.nodeName);
+				break;
+		}
+	}
 
 	function receiveMessage(json: string): void {
 		const message = parsePageMessage(json);
 		if (!message) return;
-		if (message.type === "ready") controller.sendCommand(createAppearanceCommand(colors, fontSize));
-		if (message.type === "update" || message.type === "activity") session.recordActivity();
-		if (message.type === "wordLimitExceeded")
-			showToast({ message: getFailureMessage({ code: "documentTooLong", params: {} }) });
-		if (message.type === "nodeTapped") openSheet(message.nodeName);
+		handleMessage(message);
 		void pageLinkRef.current?.receiveMessage(message);
 	}
 
@@ -60,7 +88,13 @@ export function EditorWebView({ context }: { context: EditorContext }): ReactNod
 	);
 }
 
-function createAppearanceCommand(colors: Colors, fontSize: number): EditorCommand {
+function postHostMessage(webView: WebViewHandle | null, message: HostMessage): void {
+	// A script can show the keyboard only while its WebView has the native focus.
+	if (message.type === "runCommand" && message.command.type === "focus") webView?.requestFocus();
+	webView?.postMessage(JSON.stringify(message));
+}
+
+function createAppearanceMessage(colors: Colors, fontSize: number): HostMessage {
 	return { type: "setAppearance", cssVariables: { ...colors, fontSize: `${fontSize}px` } };
 }
 

@@ -3,8 +3,8 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import Replace from "lucide-react-native/icons/replace";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useEffect, useState } from "react";
-import { View } from "react-native";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type TextInput as NativeTextInput, View } from "react-native";
 import { Chip } from "@/components/ui/chip";
 import { formatCount, formatNumber } from "@/components/ui/format";
 import { IconButton } from "@/components/ui/icon-button";
@@ -18,14 +18,23 @@ import { createStylesHook } from "@/theme/theme";
 import type { EditorContext } from "./editor-tool";
 import { FloatingBar } from "./floating-bar";
 
+/** The menu that opens this bar dismisses the keyboard as it closes, which would undo `autoFocus`. */
+const FOCUS_DELAY_MS = 100;
+
 const EMPTY_SEARCH: SearchOptions = { searchText: "", replacementText: "", isCaseSensitive: false };
 
 export function FindBar({ context }: { context: EditorContext }): ReactNode {
 	const { controller, showBar } = context;
 	const styles = useStyles();
+	const searchInputRef = useRef<NativeTextInput>(null);
 	const [options, setOptions] = useState(EMPTY_SEARCH);
 	const [isReplacing, setIsReplacing] = useState(false);
 	const { matchCount = 0, matchNumber = 0 } = useObservable(controller.toolbarState) ?? {};
+
+	useEffect(() => {
+		const timerId = setTimeout(() => searchInputRef.current?.focus(), FOCUS_DELAY_MS);
+		return () => clearTimeout(timerId);
+	}, []);
 
 	useBackButton(true, () => showBar("main"));
 	useEffect(() => controller.sendCommand({ type: "setSearch", options }), [controller, options]);
@@ -44,7 +53,7 @@ export function FindBar({ context }: { context: EditorContext }): ReactNode {
 				<View style={styles.field}>
 					<TextInput
 						label="Find"
-						autoFocus
+						ref={searchInputRef}
 						autoCapitalize="none"
 						autoCorrect={false}
 						returnKeyType="search"

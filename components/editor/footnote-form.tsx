@@ -54,7 +54,11 @@ export function FootnoteForm({
 	const [range, setRange] = useState(EMPTY_RANGE);
 	const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 	const text = getRunsText(runs);
-	const saving = useAction(() => saveFootnote(controller, runs).then(onClose), "inline");
+	const saving = useAction(async () => {
+		await saveFootnote(controller, runs);
+		onClose();
+		if (!storedRuns) controller.sendCommand({ type: "focus" });
+	}, "inline");
 	const deletion = useAction(async () => {
 		await deleteSelectedNode(controller, "footnote");
 		onClose();

@@ -13,6 +13,11 @@ export interface BodyRange {
 	readonly to: number;
 }
 
+export function clampRange(body: Body, { from, to }: BodyRange): BodyRange {
+	const { size } = body.content;
+	return { from: Math.min(from, size), to: Math.min(to, size) };
+}
+
 /** Creates one paragraph for each line of `text`. */
 export function createBodyFromText(text: string): Body {
 	const paragraphs = text

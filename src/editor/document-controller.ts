@@ -1,6 +1,6 @@
 import { Transform } from "@tiptap/pm/transform";
 import { Mutex } from "async-mutex";
-import type { Body, BodyRange } from "@/src/documents/body";
+import { type Body, type BodyRange, clampRange } from "@/src/documents/body";
 import { AppError, type Failure, toFailure } from "@/src/services/app-error";
 import type { Clock } from "@/src/services/clock";
 import { createObservable } from "@/src/services/observable";
@@ -9,17 +9,18 @@ import type { DocumentRecord } from "@/src/stores/schemas/document";
 import { AutosaveScheduler } from "./autosave-scheduler";
 import { assertWithinWordLimit, createCursorChanges } from "./document-storage";
 import { DocumentWriter, type WriteOptions } from "./document-writer";
-import { PageConnection } from "./page-connection";
+import { PageConnection, type PageLink } from "./page-connection";
 import type { EditorCommand, HostMessage, PageMessage, PageUpdate, ToolbarState } from "./protocol";
-import { applySerializedSteps, measureDeletedSize } from "./steps";
-
-/** Deleting this many characters at once adds a Version of the body as it was before. */
-const LARGE_DELETION_SIZE = 200;
+import { applySerializedSteps, isLargeDeletion } from "./steps";
 
 export type SaveState = { status: "saved" | "saving" } | { status: "failed"; failure: Failure };
 
 const SAVED: SaveState = { status: "saved" };
 const SAVING: SaveState = { status: "saving" };
+
+interface SaveOptions extends Pick<WriteOptions, "isLocking"> {
+	readonly addsVersion: boolean;
+}
 
 /** Adds steps to `transform`, which starts at the current body. It can throw to cancel the change. */
 type BodyEdit = (transform: Transform, selection: BodyRange) => void;
@@ -35,7 +36,8 @@ export class DocumentController {
 	private readonly mutex = new Mutex();
 	private readonly writer: DocumentWriter;
 	private readonly autosave: AutosaveScheduler;
-	private page?: PageConnection;
+	/** A document can be open on several stacked screens. Only the last page is active. */
+	private pages: PageConnection[] = [];
 	private isClosed = false;
 
 	constructor(
@@ -57,13 +59,13 @@ export class DocumentController {
 
 	/** Returns the body and the selection, including what was typed but has not arrived yet. */
 	async readState(): Promise<{ body: Body; selection: BodyRange }> {
-		await this.page?.drainSteps();
+		await this.drainPage();
 		return this.runExclusive(() => ({ body: this.body, selection: this.selection.getValue() }));
 	}
 
 	/** Like `readState`, and makes sure that a stored Version equals the body. */
 	async commitVersion(): Promise<{ versionId: string; body: Body; selection: BodyRange }> {
-		await this.page?.drainSteps();
+		await this.drainPage();
 		return this.runExclusive(async () => {
 			const versionId = this.writer.ensureVersion(this.body);
 			await this.writeBody(this.body, {});
@@ -79,10 +81,12 @@ export class DocumentController {
 		editBody: BodyEdit,
 		options: Pick<WriteOptions, "version" | "changes"> = {},
 	): Promise<void> {
-		await this.page?.drainSteps();
+		await this.drainPage();
 		await this.runExclusive(async () => {
 			const transform = new Transform(this.body);
 			editBody(transform, this.selection.getValue());
+			// A step does not validate the nodes inside its slice, and an invalid body would not reopen.
+			transform.doc.check();
 			assertWithinWordLimit(transform.doc);
 			const isReplacement = options.version && transform.docChanged;
 			if (isReplacement || isLargeDeletion(transform)) this.writer.preserveBody(this.body);
@@ -92,20 +96,27 @@ export class DocumentController {
 			const cursorPosition = transform.changedRange()?.to ?? this.selection.getValue().to;
 			this.body = transform.doc;
 			this.setSelection({ from: cursorPosition, to: cursorPosition });
-			this.page?.applySteps(transform.steps, cursorPosition);
+			for (const page of this.pages.slice(0, -1)) page.invalidateBody();
+			this.getActivePage()?.applySteps(transform.steps, cursorPosition);
 		});
 	}
 
 	/** Stores everything typed so far. A failure is reported through `saveState` and retried. */
 	async flushEdits(): Promise<void> {
-		await this.page?.drainSteps();
+		// In the background, the app can be suspended before the page answers or the timeout fires.
+		await Promise.all([this.saveReplica({ addsVersion: false }), this.drainPage()]);
 		await this.saveReplica({ addsVersion: true });
 	}
 
-	/** Attaches an editor page, replacing any other. */
+	/** Resolves once everything typed so far has left the page, which can then be unmounted. */
+	async drainPage(): Promise<void> {
+		await this.getActivePage()?.drainSteps();
+	}
+
+	/** Attaches an editor page. Any other page is inactive until this one disconnects. */
 	connectPage(postMessage: (message: HostMessage) => void): PageLink {
 		const page = new PageConnection(this.clock, postMessage);
-		this.page = page;
+		this.pages.push(page);
 		return {
 			receiveMessage: (message) => this.receivePageMessage(page, message),
 			disconnectPage: () => this.disconnectPage(page),
@@ -113,7 +124,7 @@ export class DocumentController {
 	}
 
 	sendCommand(command: EditorCommand): void {
-		this.page?.sendCommand(command);
+		this.getActivePage()?.sendCommand(command);
 	}
 
 	/** Selects `range` and scrolls to it. A page that loads later starts there. */
@@ -124,7 +135,9 @@ export class DocumentController {
 
 	/** Stores everything typed so far, then stops. Later calls reject with `vaultLocked`. */
 	async closeForLock(): Promise<void> {
-		await this.page?.drainSteps();
+		// Ends IME composition, and keeps further keystrokes from arriving after the last save.
+		this.sendCommand({ type: "blur" });
+		await this.drainPage();
 		await this.saveReplica({ addsVersion: true, isLocking: true });
 		this.closeWithoutSaving();
 	}
@@ -134,11 +147,17 @@ export class DocumentController {
 		this.autosave.cancelTimers();
 	}
 
+	private getActivePage(): PageConnection | undefined {
+		return this.pages.at(-1);
+	}
+
 	private receivePageMessage(page: PageConnection, message: PageMessage): Promise<void> {
+		// Decided on arrival, so that a page connecting meanwhile does not discard a waiting update.
+		const isActive = page === this.getActivePage();
 		return this.mutex.runExclusive(() => {
-			if (this.isClosed || page !== this.page) return;
+			if (this.isClosed || !isActive) return;
 			if (message.type === "ready") page.loadBody(this.body, this.selection.getValue());
-			if (message.type === "drained") page.resolveDrains();
+			if (message.type === "drained") page.completeDrain(message.revision);
 			if (message.type === "update" && page.isUpdateCurrent(message))
 				this.applyUpdate(page, message);
 		});
@@ -147,9 +166,11 @@ export class DocumentController {
 	private async disconnectPage(page: PageConnection): Promise<void> {
 		await this.mutex.runExclusive(() => {
 			page.resolveDrains();
-			if (page !== this.page) return;
-			this.page = undefined;
+			const wasActive = page === this.getActivePage();
+			this.pages = this.pages.filter((otherPage) => otherPage !== page);
+			if (!wasActive || this.isClosed) return;
 			this.toolbarState.setValue(undefined);
+			this.getActivePage()?.loadBody(this.body, this.selection.getValue());
 		});
 		await this.saveReplica({ addsVersion: true });
 	}
@@ -168,22 +189,16 @@ export class DocumentController {
 			this.autosave.scheduleAfterEdit();
 		}
 		this.setSelection(update.selection);
-		this.toolbarState.setValue(update.toolbarState);
+		if (JSON.stringify(update.toolbarState) !== JSON.stringify(this.toolbarState.getValue()))
+			this.toolbarState.setValue(update.toolbarState);
 		page.confirmUpdate(update);
 	}
 
-	private setSelection({ from, to }: BodyRange): void {
-		const { size } = this.body.content;
-		this.selection.setValue({ from: Math.min(from, size), to: Math.min(to, size) });
+	private setSelection(range: BodyRange): void {
+		this.selection.setValue(clampRange(this.body, range));
 	}
 
-	private saveReplica({
-		addsVersion,
-		isLocking,
-	}: {
-		addsVersion: boolean;
-		isLocking?: boolean;
-	}): Promise<void> {
+	private saveReplica({ addsVersion, isLocking }: SaveOptions): Promise<void> {
 		return this.mutex.runExclusive(async () => {
 			if (this.isClosed) return;
 			if (addsVersion) this.writer.preserveBody(this.body);
@@ -195,7 +210,9 @@ export class DocumentController {
 			try {
 				await this.writeBody(this.body, { changes, isLocking });
 			} catch (error) {
-				this.saveState.setValue({ status: "failed", failure: toFailure(error) });
+				// A pending cursor position or Version is retried without alarming the user.
+				if (!this.writer.isBodyStored(this.body))
+					this.saveState.setValue({ status: "failed", failure: toFailure(error) });
 				this.autosave.scheduleRetry();
 			}
 		});
@@ -212,14 +229,4 @@ export class DocumentController {
 			return operation();
 		});
 	}
-}
-
-export interface PageLink {
-	receiveMessage(message: PageMessage): Promise<void>;
-	/** Detaches the page, then saves the body and adds a Version if it was edited. */
-	disconnectPage(): Promise<void>;
-}
-
-function isLargeDeletion(transform: Transform): boolean {
-	return measureDeletedSize(transform) >= LARGE_DELETION_SIZE;
 }

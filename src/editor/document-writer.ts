@@ -54,6 +54,10 @@ export class DocumentWriter {
 		if (body !== this.blankBody) this.ensureVersion(body);
 	}
 
+	isBodyStored(body: Body): boolean {
+		return body === this.storedBody;
+	}
+
 	/** Stores `body` and the queued Versions in one transaction. If it rejects, they stay queued. */
 	async writeBody(body: Body, { version, changes = [], isLocking }: WriteOptions): Promise<void> {
 		const newVersions = version

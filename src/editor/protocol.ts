@@ -21,18 +21,21 @@ const pageMessageSchema = z.discriminatedUnion("type", [
 	z.object({ type: z.literal("ready") }),
 	z.object({
 		type: z.literal("update"),
-		/** The number of confirmed steps since `load`. An update with an older count is ignored. */
-		baseStepCount: countSchema,
+		/** The `revision` of the last `load` or `applySteps` that the page has received. */
+		revision: countSchema,
+		/** The steps since the previous update. */
 		steps: z.array(z.unknown()),
 		/** The selection after `steps`. */
 		selection: z.object({ from: countSchema, to: countSchema }),
 		toolbarState: toolbarStateSchema,
 	}),
-	/** Answers `drain` once every step is confirmed. */
-	z.object({ type: z.literal("drained") }),
+	/** Answers `drain` once every step has been sent. */
+	z.object({ type: z.literal("drained"), revision: countSchema }),
 	/** The user touched or scrolled the page. */
 	z.object({ type: z.literal("activity") }),
 	z.object({ type: z.literal("wordLimitExceeded") }),
+	/** Pasted content had images, which a body cannot hold. */
+	z.object({ type: z.literal("imagesOmitted") }),
 	/** The user tapped an inline node, which is now the selection. */
 	z.object({ type: z.literal("nodeTapped"), nodeName: z.enum(["footnote", "citation"]) }),
 ]);
@@ -72,14 +75,16 @@ export type EditorCommand =
 	| { type: "revealRange"; range: BodyRange }
 	| { type: "focus" }
 	| { type: "blur" }
-	| { type: "setAppearance"; cssVariables: Record<string, string> };
+	/** Scrolls selected content into the part of the page that a sheet leaves uncovered. */
+	| { type: "raiseSelection" };
 
 /** A message from the app to the editor page. */
 export type HostMessage =
-	| { type: "load"; body: BodyJson; selection: BodyRange }
-	/** The replica applied the steps of the page's last `update`. */
-	| { type: "confirmSteps" }
-	| { type: "applySteps"; steps: unknown[]; cursorPosition: number }
+	| { type: "setAppearance"; cssVariables: Record<string, string> }
+	| { type: "load"; revision: number; body: BodyJson; selection: BodyRange }
+	/** The replica applied the page's oldest `stepCount` unconfirmed steps. */
+	| { type: "confirmSteps"; stepCount: number }
+	| { type: "applySteps"; revision: number; steps: unknown[]; cursorPosition: number }
 	| { type: "drain" }
 	| { type: "runCommand"; command: EditorCommand };
 

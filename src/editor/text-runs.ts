@@ -23,7 +23,7 @@ export function createRuns(node: Node): TextRun[] {
 	return runs;
 }
 
-/** Applies one edit of a plain text field. Inserted text takes the formatting that it replaces or follows. */
+/** Applies one edit of a plain text field. The text around the edit keeps its formatting. */
 export function updateRunsText(runs: TextRun[], newText: string): TextRun[] {
 	const oldCharacters = [...getRunsText(runs)];
 	const newCharacters = [...newText];
@@ -32,13 +32,21 @@ export function updateRunsText(runs: TextRun[], newText: string): TextRun[] {
 		oldCharacters.slice(prefix.length).reverse(),
 		newCharacters.slice(prefix.length).reverse(),
 	);
-	const paragraph = createParagraph(runs);
 	const suffixLength = suffix.join("").length;
 	const from = prefix.join("").length;
-	const to = paragraph.content.size - suffixLength;
-	const insertedText = newText.slice(from, newText.length - suffixLength);
+	const to = getRunsText(runs).length - suffixLength;
+	return replaceRunsRange(runs, { from, to }, newText.slice(from, newText.length - suffixLength));
+}
+
+/** `range` holds offsets in the text. `text` takes the formatting that it replaces or follows. */
+export function replaceRunsRange(
+	runs: TextRun[],
+	{ from, to }: BodyRange,
+	text: string,
+): TextRun[] {
+	const paragraph = createParagraph(runs);
 	const marks = from < to ? paragraph.nodeAt(from)?.marks : paragraph.resolve(from).marks();
-	const content = insertedText ? bodySchema.text(insertedText, marks) : [];
+	const content = text ? bodySchema.text(text, marks) : [];
 	return createRuns(new Transform(paragraph).replaceWith(from, to, content).doc);
 }
 

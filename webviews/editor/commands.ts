@@ -4,7 +4,7 @@ import { isInTable } from "@tiptap/pm/tables";
 import type { EditorCommand, ToolbarState } from "@/src/editor/protocol";
 import { getActiveFormats, toggleFormat } from "./formats";
 import { getSearchProgress, runSearchAction, setSearch } from "./search";
-import { blurEditor, revealRange } from "./selection";
+import { blurEditor, raiseSelection, revealRange } from "./selection";
 
 /**
  * WKWebView grants focus only to a touch inside the page, so no edit here asks for it or needs it:
@@ -32,6 +32,9 @@ export function runCommand(editor: Editor, command: EditorCommand): void {
 			break;
 		case "revealRange":
 			revealRange(editor.view, command.range);
+			break;
+		case "raiseSelection":
+			raiseSelection(editor.view);
 			break;
 		case "focus":
 			editor.view.focus();

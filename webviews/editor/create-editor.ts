@@ -1,44 +1,63 @@
 import { Editor, Extension, type JSONContent } from "@tiptap/core";
 import { ListKeymap } from "@tiptap/extension-list";
-import { Gapcursor, UndoRedo } from "@tiptap/extensions";
-import { Plugin, TextSelection } from "@tiptap/pm/state";
+import {
+	closeDoubleQuote,
+	closeSingleQuote,
+	emDash,
+	openDoubleQuote,
+	openSingleQuote,
+} from "@tiptap/extension-typography";
+import { Gapcursor, Placeholder, Selection, UndoRedo } from "@tiptap/extensions";
 import { collab } from "prosemirror-collab";
 import { search } from "prosemirror-search";
 import type { BodyJson, BodyRange } from "@/src/documents/body";
 import { BODY_EXTENSIONS } from "@/src/documents/schema/body-schema";
-import { countWords, MAX_DOCUMENT_WORD_COUNT } from "@/src/documents/word-count";
-import type { PageMessage } from "@/src/editor/protocol";
-import { postToHost } from "../bridge";
-
-const wordLimitPlugin = new Plugin({
-	filterTransaction: ({ doc, docChanged }) => {
-		// A word takes at least one position, so a smaller body needs no count.
-		const isAllowed =
-			!docChanged ||
-			doc.content.size <= MAX_DOCUMENT_WORD_COUNT ||
-			countWords(doc) <= MAX_DOCUMENT_WORD_COUNT;
-		if (!isAllowed) postToHost({ type: "wordLimitExceeded" } satisfies PageMessage);
-		return isAllowed;
-	},
-});
+import { noteMarkersPlugin } from "./note-markers";
+import { normalizePastedHtml } from "./paste/normalize-html";
+import { revealRange } from "./selection";
+import { wordLimitPlugin } from "./word-limit";
 
 const PagePlugins = Extension.create({
 	name: "pagePlugins",
-	addProseMirrorPlugins: () => [collab(), search(), wordLimitPlugin],
+	addProseMirrorPlugins: () => [collab(), search(), noteMarkersPlugin, wordLimitPlugin],
 });
 
-export function createEditor(body: BodyJson, { from, to }: BodyRange): Editor {
+/** Omits the other Typography rules: "(c)", "1/2" and "2x3" are a subsection, a dose and a size. */
+const SmartPunctuation = Extension.create({
+	name: "smartPunctuation",
+	addInputRules: () => [
+		openDoubleQuote(),
+		closeDoubleQuote(),
+		openSingleQuote(),
+		closeSingleQuote(),
+		emDash(),
+	],
+});
+
+export function createEditor(body: BodyJson, selection: BodyRange): Editor {
 	const editor = new Editor({
 		element: document.body,
 		content: body as JSONContent,
-		extensions: [...BODY_EXTENSIONS, PagePlugins, Gapcursor, ListKeymap, UndoRedo],
+		extensions: [
+			...BODY_EXTENSIONS,
+			PagePlugins,
+			SmartPunctuation,
+			Gapcursor,
+			ListKeymap,
+			Placeholder.configure({ placeholder: "Start writing, or paste a draft." }),
+			Selection,
+			UndoRedo,
+		],
+		enablePasteRules: false,
+		// It compares every pair of steps to emit `delete` events, which nothing listens to.
+		enableCoreExtensions: { delete: false },
 		editorProps: {
 			attributes: { "aria-label": "Document", "aria-multiline": "true", role: "textbox" },
 			scrollMargin: 48,
 			scrollThreshold: 48,
+			transformPastedHTML: normalizePastedHtml,
 		},
 	});
-	const { doc, tr } = editor.state;
-	editor.view.dispatch(tr.setSelection(TextSelection.between(doc.resolve(from), doc.resolve(to))));
+	revealRange(editor.view, selection);
 	return editor;
 }

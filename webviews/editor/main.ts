@@ -1,7 +1,8 @@
-import type { HostMessage, PageMessage } from "@/src/editor/protocol";
-import { listenToHost, postToHost } from "../bridge";
+import type { HostMessage } from "@/src/editor/protocol";
+import { listenToHost } from "../bridge";
 import { applyAppearance, runCommand } from "./commands";
 import { createEditor } from "./create-editor";
+import { postPageMessage } from "./post-page-message";
 import { ReplicaClient } from "./replica-client";
 
 const ACTIVITY_INTERVAL_MS = 1_000;
@@ -11,22 +12,24 @@ let lastActivityTime = 0;
 
 function receiveMessage(message: HostMessage): void {
 	switch (message.type) {
+		case "setAppearance":
+			applyAppearance(message.cssVariables);
+			break;
 		case "load":
 			client?.editor.destroy();
-			client = new ReplicaClient(createEditor(message.body, message.selection));
+			client = new ReplicaClient(createEditor(message.body, message.selection), message.revision);
 			break;
 		case "confirmSteps":
-			client?.confirmSteps();
+			client?.confirmSteps(message.stepCount);
 			break;
 		case "applySteps":
-			client?.applyHostSteps(message.steps, message.cursorPosition);
+			client?.applyHostSteps(message);
 			break;
 		case "drain":
 			client?.drainSteps();
 			break;
 		case "runCommand":
-			if (message.command.type === "setAppearance") applyAppearance(message.command.cssVariables);
-			else if (client) runCommand(client.editor, message.command);
+			if (client) runCommand(client.editor, message.command);
 			break;
 	}
 }
@@ -34,10 +37,16 @@ function receiveMessage(message: HostMessage): void {
 function reportActivity({ timeStamp }: Event): void {
 	if (timeStamp - lastActivityTime < ACTIVITY_INTERVAL_MS) return;
 	lastActivityTime = timeStamp;
-	postToHost({ type: "activity" } satisfies PageMessage);
+	postPageMessage({ type: "activity" });
+}
+
+/** The keyboard shrinks the page after the tap that placed the cursor. */
+function keepCursorVisible(): void {
+	if (client?.editor.isFocused) client.editor.commands.scrollIntoView();
 }
 
 listenToHost(receiveMessage);
+window.addEventListener("resize", keepCursorVisible);
 window.addEventListener("pointerdown", reportActivity, { passive: true });
 window.addEventListener("scroll", reportActivity, { passive: true });
-postToHost({ type: "ready" } satisfies PageMessage);
+postPageMessage({ type: "ready" });

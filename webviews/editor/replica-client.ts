@@ -1,79 +1,98 @@
 import type { Editor } from "@tiptap/core";
 import { closeHistory } from "@tiptap/pm/history";
-import { Selection } from "@tiptap/pm/state";
-import { Step } from "@tiptap/pm/transform";
-import { getVersion, receiveTransaction, sendableSteps } from "prosemirror-collab";
-import type { PageMessage } from "@/src/editor/protocol";
-import { postToHost } from "../bridge";
+import { type EditorState, Selection } from "@tiptap/pm/state";
+import { ReplaceStep, Step } from "@tiptap/pm/transform";
+import { receiveTransaction, sendableSteps } from "prosemirror-collab";
+import type { HostMessage } from "@/src/editor/protocol";
 import { getToolbarState } from "./commands";
+import { postPageMessage } from "./post-page-message";
+import { scrollToSelection } from "./selection";
 
 const HOST_CLIENT_ID = "host";
+const CONFIRMATION_META = "isConfirmation";
+/** During IME composition, ProseMirror can wait 20 ms before it reads a change from the DOM. */
+const COMPOSITION_DELAY_MS = 50;
 
-/** Sends the editor's steps to the app's replica, one batch at a time, and applies the app's steps. */
+type HostSteps = Extract<HostMessage, { type: "applySteps" }>;
+
+/**
+ * Sends the editor's steps to the app's replica, and applies the app's steps. A step is sent without
+ * waiting for earlier ones to be confirmed, so the page never holds the only copy of a keystroke.
+ */
 export class ReplicaClient {
-	private unconfirmedBatch: ReturnType<typeof sendableSteps> = null;
-	private isDrainRequested = false;
+	/** How many of the unconfirmed steps were sent for the current revision. */
+	private sentStepCount = 0;
 
-	constructor(readonly editor: Editor) {
-		editor.on("transaction", () => this.sendUpdate());
+	constructor(
+		readonly editor: Editor,
+		private revision: number,
+	) {
+		editor.on("transaction", ({ transaction, appendedTransactions }) => {
+			if (!transaction.getMeta(CONFIRMATION_META) || appendedTransactions.length > 0)
+				this.sendUpdate();
+		});
 		this.sendUpdate();
 	}
 
-	confirmSteps(): void {
-		if (!this.unconfirmedBatch) return;
-		const { steps, clientID } = this.unconfirmedBatch;
-		this.unconfirmedBatch = null;
+	confirmSteps(stepCount: number): void {
 		const { state, view } = this.editor;
-		view.dispatch(
-			receiveTransaction(
-				state,
-				steps,
-				steps.map(() => clientID),
-			),
-		);
+		const unconfirmed = sendableSteps(state);
+		if (!unconfirmed) return;
+		const steps = unconfirmed.steps.slice(0, stepCount);
+		const clientIds = steps.map(() => unconfirmed.clientID);
+		this.sentStepCount -= stepCount;
+		view.dispatch(receiveTransaction(state, steps, clientIds).setMeta(CONFIRMATION_META, true));
 	}
 
-	/** The app has ignored any batch in flight. Its steps are rebased here and sent again. */
-	applyHostSteps(serializedSteps: unknown[], cursorPosition: number): void {
-		const { state, view } = this.editor;
+	/** The app has ignored any unconfirmed steps. They are rebased here and sent again. */
+	applyHostSteps({ revision, steps: serializedSteps, cursorPosition }: HostSteps): void {
+		const { state, view, isFocused } = this.editor;
 		const steps = serializedSteps.map((json) => Step.fromJSON(state.schema, json));
-		const transaction = receiveTransaction(
-			state,
-			steps,
-			steps.map(() => HOST_CLIENT_ID),
-		);
+		const clientIds = steps.map(() => HOST_CLIENT_ID);
+		const transaction = receiveTransaction(state, steps, clientIds);
 		if (!sendableSteps(state)) {
 			// Without a rebase, the transaction is exactly the app's change, so it can be one undo step.
-			closeHistory(transaction)
-				.setMeta("addToHistory", true)
-				.setSelection(Selection.near(transaction.doc.resolve(cursorPosition), -1))
-				.scrollIntoView();
+			closeHistory(transaction).setMeta("addToHistory", true);
+			if (!isFocused)
+				transaction.setSelection(Selection.near(transaction.doc.resolve(cursorPosition), -1));
 		}
-		this.unconfirmedBatch = null;
+		this.revision = revision;
+		this.sentStepCount = 0;
 		view.dispatch(transaction);
-		view.dispatch(closeHistory(view.state.tr));
+		const droppedText = getDroppedText(state, view.state);
+		const followUp = closeHistory(view.state.tr);
+		if (droppedText) followUp.insertText(droppedText, followUp.selection.to);
+		view.dispatch(followUp);
+		scrollToSelection(view);
 	}
 
 	drainSteps(): void {
-		this.isDrainRequested = true;
-		this.sendUpdate();
+		const answerDrain = (): void => postPageMessage({ type: "drained", revision: this.revision });
+		if (this.editor.view.composing) setTimeout(answerDrain, COMPOSITION_DELAY_MS);
+		else answerDrain();
 	}
 
 	private sendUpdate(): void {
-		if (this.unconfirmedBatch) return;
 		const { state } = this.editor;
-		this.unconfirmedBatch = sendableSteps(state);
-		postToHost({
+		const steps = sendableSteps(state)?.steps.slice(this.sentStepCount) ?? [];
+		this.sentStepCount += steps.length;
+		postPageMessage({
 			type: "update",
-			baseStepCount: getVersion(state),
-			steps: this.unconfirmedBatch?.steps.map((step) => step.toJSON()) ?? [],
+			revision: this.revision,
+			steps: steps.map((step) => step.toJSON()),
 			selection: { from: state.selection.from, to: state.selection.to },
 			toolbarState: getToolbarState(this.editor),
-		} satisfies PageMessage);
-
-		if (this.isDrainRequested && !this.unconfirmedBatch) {
-			this.isDrainRequested = false;
-			postToHost({ type: "drained" } satisfies PageMessage);
-		}
+		});
 	}
+}
+
+/** Returns what was typed inside a range that the app replaced, because rebasing drops those steps. */
+function getDroppedText(stateBefore: EditorState, stateAfter: EditorState): string {
+	const { steps = [], origins = [] } = sendableSteps(stateBefore) ?? {};
+	const keptOrigins = new Set<unknown>(sendableSteps(stateAfter)?.origins);
+	return steps
+		.filter((_step, index) => !keptOrigins.has(origins[index]))
+		.filter((step) => step instanceof ReplaceStep)
+		.map(({ slice: { content } }) => content.textBetween(0, content.size, " "))
+		.join("");
 }

@@ -7,10 +7,10 @@ import {
 	getMatchHighlights,
 	replaceAll,
 	replaceNext,
-	SearchQuery,
 	setSearchState,
 } from "prosemirror-search";
 import type { SearchActionName, SearchOptions, ToolbarState } from "@/src/editor/protocol";
+import { BodySearchQuery } from "./body-search-query";
 import { revealRange, scrollToSelection } from "./selection";
 
 const SEARCH_COMMANDS: Record<SearchActionName, Command> = {
@@ -22,7 +22,7 @@ const SEARCH_COMMANDS: Record<SearchActionName, Command> = {
 
 /** Highlights every match and selects the first one from the start of the selection. */
 export function setSearch(view: EditorView, options: SearchOptions): void {
-	const query = createQuery(options);
+	const query = new BodySearchQuery(options);
 	view.dispatch(setSearchState(view.state.tr, query));
 	if (!query.valid) return;
 	const { state } = view;
@@ -42,13 +42,4 @@ export function getSearchProgress(
 	const matches = getMatchHighlights(state).find();
 	const matchIndex = matches.findIndex((match) => match.from === from && match.to === to);
 	return { matchCount: matches.length, matchNumber: matchIndex + 1 };
-}
-
-function createQuery({ searchText, replacementText, isCaseSensitive }: SearchOptions): SearchQuery {
-	return new SearchQuery({
-		search: searchText,
-		replace: replacementText,
-		caseSensitive: isCaseSensitive,
-		literal: true,
-	});
 }

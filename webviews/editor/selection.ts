@@ -1,6 +1,6 @@
 import { TextSelection } from "@tiptap/pm/state";
 import type { EditorView } from "@tiptap/pm/view";
-import type { BodyRange } from "@/src/documents/body";
+import { type BodyRange, clampRange } from "@/src/documents/body";
 
 /** Where a revealed selection ends up, as a fraction of the viewport's height. */
 const REVEAL_OFFSET = 0.25;
@@ -8,14 +8,10 @@ const VISIBLE_MARGIN = 24;
 /** Off-screen blocks have estimated heights, so the target moves while its neighbours are laid out. */
 const SCROLL_FRAME_COUNT = 4;
 
-export function revealRange(view: EditorView, { from, to }: BodyRange): void {
+export function revealRange(view: EditorView, range: BodyRange): void {
 	const { doc, tr } = view.state;
-	const { size } = doc.content;
-	const selection = TextSelection.between(
-		doc.resolve(Math.min(from, size)),
-		doc.resolve(Math.min(to, size)),
-	);
-	view.dispatch(tr.setSelection(selection));
+	const { from, to } = clampRange(doc, range);
+	view.dispatch(tr.setSelection(TextSelection.between(doc.resolve(from), doc.resolve(to))));
 	scrollToSelection(view);
 }
 
@@ -26,6 +22,12 @@ export function scrollToSelection(view: EditorView, frameCount = SCROLL_FRAME_CO
 	if (top < VISIBLE_MARGIN || bottom > window.innerHeight - VISIBLE_MARGIN)
 		window.scrollBy(0, top - window.innerHeight * REVEAL_OFFSET);
 	requestAnimationFrame(() => scrollToSelection(view, frameCount - 1));
+}
+
+export function raiseSelection(view: EditorView): void {
+	const { empty, from } = view.state.selection;
+	const { top } = view.coordsAtPos(from);
+	if (!empty && top > window.innerHeight * REVEAL_OFFSET) window.scrollBy(0, top - VISIBLE_MARGIN);
 }
 
 /** Also removes the system's selection handles and menu, which would float over a sheet. */

@@ -1,25 +1,17 @@
-@font-face {
-	font-family: Literata;
-	src: url("@fontsource/literata/files/literata-latin-400-normal.woff2");
-}
-@font-face {
-	font-family: Literata;
-	font-style: italic;
-	src: url("@fontsource/literata/files/literata-latin-400-italic.woff2");
-}
-@font-face {
-	font-family: Literata;
-	font-weight: 600;
-	src: url("@fontsource/literata/files/literata-latin-600-normal.woff2");
-}
+@import "./fonts.css";
+@import "./blocks.css";
+@import "./decorations.css";
 
+/* Until the app sets the variables the page is transparent, so dark mode has no white flash. */
 html {
-	background: var(--background);
+	background: var(--background, transparent);
 	color: var(--text);
 	font:
 		var(--fontSize, 18px) / 1.61 Literata,
 		Georgia,
 		serif;
+	-webkit-text-size-adjust: none;
+	-webkit-tap-highlight-color: transparent;
 }
 body {
 	margin: 0;
@@ -29,12 +21,16 @@ body {
 	max-width: 724px;
 	min-height: 100vh;
 	margin: 0 auto;
-	padding: 22px;
+	padding: 22px 16px 56px;
 	outline: none;
 	caret-color: var(--success);
 }
-.ProseMirror > * {
+/* Skips the layout of off-screen blocks. It also clips them, so the padding is room for the caret. */
+:where(.ProseMirror > :not(.ProseMirror-gapcursor)) {
 	content-visibility: auto;
-	contain-intrinsic-size: auto 260px;
-	margin: 0 0 0.75em;
+	contain-intrinsic-block-size: auto 160px;
+	padding-inline: 6px;
+}
+.ProseMirror > :first-child {
+	margin-top: 0;
 }

@@ -1,6 +1,6 @@
 import { Node } from "@tiptap/core";
-import { z } from "zod";
-import { createJsonAttribute } from "./json-attribute";
+import * as z from "zod/mini";
+import { createJsonAttribute, createJsonParseRule } from "./json-attribute";
 
 /** A copy of the source's details, so that a citation stays readable after the source is deleted. */
 const citationSchema = z.object({
@@ -24,6 +24,6 @@ export const CitationNode = Node.create({
 	// Backspace beside a draggable inline node dismisses Android's keyboard.
 	draggable: false,
 	addAttributes: () => ({ citation: createJsonAttribute("citation", citationSchema) }),
-	parseHTML: () => [{ tag: "span[data-carrel-citation]" }],
+	parseHTML: () => [createJsonParseRule("citation", citationSchema)],
 	renderHTML: ({ node, HTMLAttributes }) => ["span", HTMLAttributes, node.attrs.citation.locator],
 });

@@ -1,6 +1,6 @@
 import { Node } from "@tiptap/core";
-import { z } from "zod";
-import { createJsonAttribute } from "./json-attribute";
+import * as z from "zod/mini";
+import { createJsonAttribute, createJsonParseRule } from "./json-attribute";
 
 export const MARK_NAMES = [
 	"bold",
@@ -16,6 +16,8 @@ export type MarkName = (typeof MARK_NAMES)[number];
 const textRunSchema = z.object({ text: z.string(), marks: z.array(z.enum(MARK_NAMES)) });
 export type TextRun = z.infer<typeof textRunSchema>;
 
+const runsSchema = z.array(textRunSchema);
+
 /** The text is an attribute, so that it does not interrupt the sentence that holds the footnote. */
 export const FootnoteNode = Node.create({
 	name: "footnote",
@@ -23,7 +25,7 @@ export const FootnoteNode = Node.create({
 	inline: true,
 	atom: true,
 	draggable: false,
-	addAttributes: () => ({ runs: createJsonAttribute("runs", z.array(textRunSchema)) }),
-	parseHTML: () => [{ tag: "span[data-carrel-runs]" }],
+	addAttributes: () => ({ runs: createJsonAttribute("runs", runsSchema) }),
+	parseHTML: () => [createJsonParseRule("runs", runsSchema)],
 	renderHTML: ({ HTMLAttributes }) => ["span", HTMLAttributes],
 });

@@ -1,0 +1,43 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Button } from "@/components/ui/button";
+import { formatCount, formatDay, formatTime } from "@/components/ui/format";
+import { Text } from "@/components/ui/text";
+import { useVault } from "@/contexts/vault-context";
+import { useAction } from "@/hooks/use-action";
+import { useAsyncValue } from "@/hooks/use-async-value";
+import { findRecoverableVersion, recoverDocument } from "@/src/actions/document-recovery";
+
+/** Offers the newest readable Version of a document whose body is unreadable. */
+export function RecoveryOffer({ documentId }: { documentId: string }): ReactNode {
+	const vault = useVault();
+	const { value: recoverable, isLoading } = useAsyncValue(documentId, () =>
+		findRecoverableVersion(vault, documentId),
+	);
+	const recovery = useAction(async () => {
+		if (recoverable) router.replace(`/documents/${await recoverDocument(vault, recoverable)}`);
+	});
+
+	if (isLoading) return null;
+	if (!recoverable) {
+		return (
+			<Text variant="caption" color="textSecondary" isCentered>
+				No earlier version can be recovered.
+			</Text>
+		);
+	}
+	const { createdAt, wordCount } = recoverable.version;
+	const day = formatDay(createdAt, vault.services.clock.getTime());
+	return (
+		<>
+			<Text variant="caption" color="textSecondary" isCentered>
+				{`Newest readable version\n${day}, ${formatTime(createdAt)} · ${formatCount(wordCount, "word")}`}
+			</Text>
+			<Button
+				label="Recover as a new document"
+				isPending={recovery.isPending}
+				onPress={recovery.runAction}
+			/>
+		</>
+	);
+}

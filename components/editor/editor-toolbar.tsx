@@ -16,7 +16,7 @@ import {
 import { FloatingBar } from "./floating-bar";
 import { ToolPill } from "./tool-pill";
 
-const MIN_WIDTH_FOR_SHORTCUTS = 380;
+const MIN_WIDTH_FOR_SHORTCUTS = 390;
 
 const TOOLS_BY_MODE = {
 	reading: READING_TOOLS,

@@ -1,14 +1,11 @@
-/** Apart from the protocol, so that the editor page can import it without zod. */
+import { MARK_NAMES } from "@/src/documents/schema/footnote";
+
+/** Apart from the protocol, so that the editor page can import it without the whole of zod. */
 export const FORMAT_NAMES = [
 	"heading1",
 	"heading2",
 	"heading3",
-	"bold",
-	"italic",
-	"underline",
-	"strike",
-	"superscript",
-	"subscript",
+	...MARK_NAMES,
 	"bulletList",
 	"orderedList",
 	"blockquote",

@@ -5,6 +5,7 @@ import Replace from "lucide-react-native/icons/replace";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { type TextInput as NativeTextInput, View } from "react-native";
+import { useDebouncedCallback } from "use-debounce";
 import { Chip } from "@/components/ui/chip";
 import { formatCount, formatNumber } from "@/components/ui/format";
 import { IconButton } from "@/components/ui/icon-button";
@@ -20,6 +21,8 @@ import { FloatingBar } from "./floating-bar";
 
 /** The menu that opens this bar dismisses the keyboard as it closes, which would undo `autoFocus`. */
 const FOCUS_DELAY_MS = 100;
+/** The first letters of a word can have tens of thousands of matches, which are slow to highlight. */
+const SEARCH_DELAY_MS = 300;
 
 const EMPTY_SEARCH: SearchOptions = { searchText: "", replacementText: "", isCaseSensitive: false };
 
@@ -30,6 +33,11 @@ export function FindBar({ context }: { context: EditorContext }): ReactNode {
 	const [options, setOptions] = useState(EMPTY_SEARCH);
 	const [isReplacing, setIsReplacing] = useState(false);
 	const { matchCount = 0, matchNumber = 0 } = useObservable(controller.toolbarState) ?? {};
+	const sendSearch = useDebouncedCallback(
+		(newOptions: SearchOptions) =>
+			controller.sendCommand({ type: "setSearch", options: newOptions }),
+		SEARCH_DELAY_MS,
+	);
 
 	useEffect(() => {
 		const timerId = setTimeout(() => searchInputRef.current?.focus(), FOCUS_DELAY_MS);
@@ -37,13 +45,19 @@ export function FindBar({ context }: { context: EditorContext }): ReactNode {
 	}, []);
 
 	useBackButton(true, () => showBar("main"));
-	useEffect(() => controller.sendCommand({ type: "setSearch", options }), [controller, options]);
 	useEffect(
 		() => () => controller.sendCommand({ type: "setSearch", options: EMPTY_SEARCH }),
 		[controller],
 	);
 
+	function changeOptions(changes: Partial<SearchOptions>): void {
+		const newOptions = { ...options, ...changes };
+		setOptions(newOptions);
+		sendSearch(newOptions);
+	}
+
 	function runAction(name: SearchActionName): void {
+		sendSearch.flush();
 		controller.sendCommand({ type: "runSearchAction", name });
 	}
 
@@ -59,7 +73,7 @@ export function FindBar({ context }: { context: EditorContext }): ReactNode {
 						returnKeyType="search"
 						submitBehavior="submit"
 						value={options.searchText}
-						onChangeText={(searchText) => setOptions({ ...options, searchText })}
+						onChangeText={(searchText) => changeOptions({ searchText })}
 						onSubmitEditing={() => runAction("findNext")}
 						style={styles.input}
 					/>
@@ -77,7 +91,7 @@ export function FindBar({ context }: { context: EditorContext }): ReactNode {
 							autoCapitalize="none"
 							autoCorrect={false}
 							value={options.replacementText}
-							onChangeText={(replacementText) => setOptions({ ...options, replacementText })}
+							onChangeText={(replacementText) => changeOptions({ replacementText })}
 							style={styles.input}
 						/>
 					</View>
@@ -104,7 +118,7 @@ export function FindBar({ context }: { context: EditorContext }): ReactNode {
 					icon={CaseSensitive}
 					label="Match case"
 					isChecked={options.isCaseSensitive}
-					onPress={() => setOptions({ ...options, isCaseSensitive: !options.isCaseSensitive })}
+					onPress={() => changeOptions({ isCaseSensitive: !options.isCaseSensitive })}
 				/>
 				<View style={styles.spacer} />
 				<IconButton

@@ -21,16 +21,17 @@ const TYPING_STEP = {
 /** Connects an editor page that holds the text "Typed" and sends it only when it is drained. */
 async function createProjectWithUnsentText() {
 	const app = await createTestProject();
+	const unsentSteps = [TYPING_STEP];
 	const link = app.controller.connectPage(({ type }) => {
 		if (type !== "drain") return;
 		void link.receiveMessage({
 			type: "update",
-			baseStepCount: 0,
-			steps: [TYPING_STEP],
+			revision: 1,
+			steps: unsentSteps.splice(0),
 			selection: { from: 6, to: 6 },
 			toolbarState: undefined,
 		});
-		void link.receiveMessage({ type: "drained" });
+		void link.receiveMessage({ type: "drained", revision: 1 });
 	});
 	await link.receiveMessage({ type: "ready" });
 	return app;

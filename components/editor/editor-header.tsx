@@ -33,6 +33,7 @@ export function EditorHeader({ context }: { context: EditorContext }): ReactNode
 		<ScreenHeader
 			title={document?.title ?? ""}
 			subtitle={details.filter(Boolean).join(" · ")}
+			onTitlePress={() => openSheet("documents")}
 			trailing={<IconButton icon={Ellipsis} label="More" onPress={() => openSheet("menu")} />}
 		/>
 	);

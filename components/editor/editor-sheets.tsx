@@ -1,4 +1,5 @@
 import type { ComponentType, ReactNode } from "react";
+import { DocumentSwitcherSheet } from "@/components/documents/document-switcher-sheet";
 import { MenuSheet } from "@/components/ui/menu-sheet";
 import { useRecord } from "@/hooks/use-records";
 import { CitationSheet } from "./citation-sheet";
@@ -11,6 +12,7 @@ import { TextSizeSheet } from "./text-size-sheet";
 
 const SHEETS = {
 	citation: CitationSheet,
+	documents: DocumentSwitcherSheet,
 	footnote: FootnoteSheet,
 	outline: OutlineSheet,
 	textSize: TextSizeSheet,

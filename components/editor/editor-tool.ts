@@ -1,3 +1,4 @@
+import { type Href, router } from "expo-router";
 import type { LucideIcon } from "lucide-react-native";
 import type { DocumentController } from "@/src/editor/document-controller";
 import type { FormatName } from "@/src/editor/format-names";
@@ -53,4 +54,12 @@ export function createSheetTool(label: string, icon: LucideIcon, name: SheetName
 
 export function createBarTool(label: string, icon: LucideIcon, name: BarName): EditorTool {
 	return { label, icon, onPress: ({ showBar }) => showBar(name) };
+}
+
+export function createRouteTool(
+	label: string,
+	icon: LucideIcon,
+	getHref: (controller: DocumentController) => Href,
+): EditorTool {
+	return { label, icon, onPress: ({ controller }) => router.push(getHref(controller)) };
 }

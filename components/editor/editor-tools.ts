@@ -18,6 +18,7 @@ import Minus from "lucide-react-native/icons/minus";
 import PilcrowLeft from "lucide-react-native/icons/pilcrow-left";
 import Redo2 from "lucide-react-native/icons/redo-2";
 import Rows3 from "lucide-react-native/icons/rows-3";
+import Settings2 from "lucide-react-native/icons/settings-2";
 import Strikethrough from "lucide-react-native/icons/strikethrough";
 import Subscript from "lucide-react-native/icons/subscript";
 import Superscript from "lucide-react-native/icons/superscript";
@@ -34,6 +35,7 @@ import {
 	createCommandTool,
 	createEditTool,
 	createFormatTool,
+	createRouteTool,
 	createSheetTool,
 	type EditorTool,
 } from "./editor-tool";
@@ -54,6 +56,11 @@ export const MENU_TOOLS: EditorTool[] = [
 	FIND,
 	OUTLINE,
 	createSheetTool("Text size", ALargeSmall, "textSize"),
+	createRouteTool(
+		"Project settings",
+		Settings2,
+		({ projectId }) => `/projects/${projectId}/settings`,
+	),
 ];
 
 /** The main bar while the keyboard is closed. */

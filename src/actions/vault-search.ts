@@ -98,7 +98,7 @@ export async function openDocumentAtMatch(
 	query: string,
 ): Promise<void> {
 	const controller = await openDocument(vault, documentId);
-	controller.selection.setValue(getMatchRange(passage, query));
+	controller.revealRange(getMatchRange(passage, query));
 }
 
 function getMatchRange({ text, position = 0, isFootnote }: Passage, query: string): BodyRange {

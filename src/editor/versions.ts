@@ -1,31 +1,102 @@
-import { type Body, parseBody, serializeBody } from "@/src/documents/body";
+import { type Body, parseBody } from "@/src/documents/body";
+import { applyDelta, createDelta } from "@/src/documents/version-delta";
+import { stringifyByBlock } from "@/src/documents/version-json";
+import { createVersionPreview } from "@/src/documents/version-preview";
 import { countWords } from "@/src/documents/word-count";
+import { AppError } from "@/src/services/app-error";
 import { type Change, insertRecord, writeContent } from "@/src/stores/changes";
 import type { RecordStore } from "@/src/stores/record-store";
 import type { DocumentRecord } from "@/src/stores/schemas/document";
-import type { Version } from "@/src/stores/schemas/version";
+import type { Version, VersionContent } from "@/src/stores/schemas/version";
 
 export interface NewVersion extends Pick<Version, "id" | "kind" | "label" | "createdAt"> {
 	readonly body: Body;
 }
 
+/** A Version's stored content with its body's JSON. A full copy is its own keyframe. */
+interface ResolvedVersion {
+	readonly content: VersionContent;
+	readonly json: string;
+	readonly keyframe: { id: string; json: string };
+}
+
 /** Returns the changes that append `newVersions`, in order, after the document's current Version. */
 export async function createVersionChanges(
-	_store: RecordStore,
+	store: RecordStore,
 	document: Pick<DocumentRecord, "id" | "currentVersionId">,
 	newVersions: NewVersion[],
 ): Promise<Change[]> {
-	return newVersions.flatMap(({ body, ...fields }, index) => [
-		insertRecord("versions", {
-			...fields,
-			documentId: document.id,
-			parentVersionId: newVersions[index - 1]?.id ?? document.currentVersionId,
-			wordCount: countWords(body),
-		}),
-		writeContent("versions", fields.id, { encoding: "full", body: serializeBody(body) }),
-	]);
+	const changes: Change[] = [];
+	let parentVersionId = document.currentVersionId;
+	// The keyframe is read for each save, so that no delta is written against a damaged one.
+	// If the read fails for any reason, the new Version is a full copy.
+	let parent = parentVersionId
+		? await resolveVersion(store, parentVersionId).catch(() => undefined)
+		: undefined;
+	for (const { body, ...fields } of newVersions) {
+		const json = stringifyByBlock(body);
+		const delta = parent && fields.kind === "edit" ? encodeDelta(parent, json) : undefined;
+		const version = delta ?? encodeFullCopy(fields.id, json);
+		// The difference from an unreadable parent is unknown, so the preview claims none.
+		const parentJson = parentVersionId ? (parent?.json ?? json) : "";
+		changes.push(
+			insertRecord("versions", {
+				...fields,
+				documentId: document.id,
+				parentVersionId,
+				wordCount: countWords(body),
+				preview: createVersionPreview(parentJson, json),
+			}),
+			writeContent("versions", fields.id, version.content),
+		);
+		parent = version;
+		parentVersionId = fields.id;
+	}
+	return changes;
 }
 
+/** Decrypts at most two contents. Rejects with `recordNotFound` or `recordUnreadable`. */
 export async function loadVersionBody(store: RecordStore, versionId: string): Promise<Body> {
-	return parseBody((await store.loadContent("versions", versionId)).body);
+	return parseBody(JSON.parse((await resolveVersion(store, versionId)).json));
+}
+
+async function resolveVersion(store: RecordStore, versionId: string): Promise<ResolvedVersion> {
+	const content = await store.loadContent("versions", versionId);
+	if (content.encoding === "full") return encodeFullCopy(versionId, content.json);
+	const { keyframeId, operations } = content;
+	const keyframe = await store.loadContent("versions", keyframeId);
+	if (keyframe.encoding !== "full")
+		throw new AppError("recordUnreadable", `keyframeId ${keyframeId} refers to a delta`);
+	return {
+		content,
+		json: applyDelta(keyframe.json, operations),
+		keyframe: { id: keyframeId, json: keyframe.json },
+	};
+}
+
+function encodeFullCopy(id: string, json: string): ResolvedVersion {
+	return { content: { encoding: "full", json }, json, keyframe: { id, json } };
+}
+
+/**
+ * Deltas grow as the body diverges from the keyframe. Returns `undefined` once a delta would raise
+ * the mean length of its group, which is when a new keyframe costs the least.
+ */
+function encodeDelta(
+	{ content, keyframe }: ResolvedVersion,
+	json: string,
+): ResolvedVersion | undefined {
+	const { versionCount, totalLength } =
+		content.encoding === "delta"
+			? content.group
+			: { versionCount: 1, totalLength: keyframe.json.length };
+	const operations = createDelta(keyframe.json, json);
+	const deltaLength = JSON.stringify(operations).length;
+	if (deltaLength > totalLength / versionCount) return undefined;
+	const group = { versionCount: versionCount + 1, totalLength: totalLength + deltaLength };
+	return {
+		content: { encoding: "delta", keyframeId: keyframe.id, operations, group },
+		json,
+		keyframe,
+	};
 }

@@ -1,0 +1,98 @@
+import { type DiffSegment, diffText } from "./text-diff";
+import { alignTokens, isChanged } from "./token-alignment";
+import { listBlockJson } from "./version-json";
+import { getComparedText } from "./version-text";
+import { countTextWords } from "./word-count";
+
+const CONTEXT_LENGTH = 24;
+const CHANGE_LENGTH = 64;
+const OPENING_LENGTH = 70;
+const OPENING_BLOCK_COUNT = 10;
+
+interface VersionPreview {
+	readonly change: "text" | "formatting" | "none";
+	/** The first change in context, or the opening words if no block changed. */
+	readonly segments: DiffSegment[];
+	readonly addedWordCount: number;
+	readonly removedWordCount: number;
+}
+
+/** Summarizes the difference between two results of `stringifyByBlock`. It parses only changed blocks. */
+export function createVersionPreview(parentJson: string, json: string): VersionPreview {
+	const blockLines = listBlockLines(json);
+	const segments = alignTokens(listBlockLines(parentJson), blockLines)
+		.filter(isChanged)
+		.flatMap(({ before, after }) => diffText(extractText(before), extractText(after)));
+	const changeIndex = segments.findIndex(({ kind, text }) => kind !== "equal" && text.trim());
+	if (changeIndex >= 0) {
+		return {
+			change: "text",
+			segments: excerptChange(segments, changeIndex),
+			addedWordCount: countSegmentWords(segments, "inserted"),
+			removedWordCount: countSegmentWords(segments, "deleted"),
+		};
+	}
+	const openingText = segments[0]?.text.trim() || extractOpeningText(blockLines);
+	return {
+		change: parentJson === json ? "none" : "formatting",
+		segments: toSingleLine([{ kind: "equal", text: truncateEnd(openingText, OPENING_LENGTH) }]),
+		addedWordCount: 0,
+		removedWordCount: 0,
+	};
+}
+
+function listBlockLines(json: string): string[] {
+	return listBlockJson(json).map((blockJson) => `${blockJson}\n`);
+}
+
+function extractText(blockLines: string): string {
+	return blockLines
+		.split("\n")
+		.map((line) => line && getComparedText(JSON.parse(line)))
+		.join("\n");
+}
+
+function extractOpeningText(blockLines: string[]): string {
+	return extractText(blockLines.slice(0, OPENING_BLOCK_COUNT).join("")).trim();
+}
+
+function excerptChange(segments: DiffSegment[], changeIndex: number): DiffSegment[] {
+	const isReplacement =
+		segments[changeIndex]?.kind === "deleted" && segments[changeIndex + 1]?.kind === "inserted";
+	const endIndex = changeIndex + (isReplacement ? 2 : 1);
+	const changes = segments.slice(changeIndex, endIndex).map(({ kind, text }) => ({
+		kind,
+		text: truncateEnd(text, CHANGE_LENGTH / (endIndex - changeIndex)),
+	}));
+	const precedingText = segments[changeIndex - 1]?.text.split("\n").at(-1) ?? "";
+	const isLineOpen = !/[…\n]$/.test(changes.at(-1)?.text ?? "");
+	const followingText = (isLineOpen && segments[endIndex]?.text.split("\n", 1)[0]) || "";
+	return toSingleLine([
+		{ kind: "equal", text: truncateStart(precedingText, CONTEXT_LENGTH) },
+		...changes,
+		{ kind: "equal", text: truncateEnd(followingText, CONTEXT_LENGTH) },
+	]);
+}
+
+function toSingleLine(segments: DiffSegment[]): DiffSegment[] {
+	return segments
+		.map(({ kind, text }) => ({ kind, text: text.replace(/\n+$/, "").replace(/\s+/g, " ") }))
+		.filter(({ text }) => text);
+}
+
+/** Cuts at a nearby space, and never inside a surrogate pair. */
+function truncateEnd(text: string, maxLength: number): string {
+	if (text.length <= maxLength) return text;
+	return `${text.slice(0, maxLength).replace(/\s\S{0,15}$|[\ud800-\udbff]$/, "")}…`;
+}
+
+function truncateStart(text: string, maxLength: number): string {
+	if (text.length <= maxLength) return text;
+	return `…${text.slice(-maxLength).replace(/^\S{0,15}\s|^[\udc00-\udfff]/, "")}`;
+}
+
+function countSegmentWords(segments: DiffSegment[], kind: DiffSegment["kind"]): number {
+	return segments
+		.filter((segment) => segment.kind === kind)
+		.reduce((sum, { text }) => sum + countTextWords(text.replace(/[\p{P}↵]/gu, "")), 0);
+}

@@ -1,0 +1,58 @@
+import BookmarkPlus from "lucide-react-native/icons/bookmark-plus";
+import { type ReactNode, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Chip, ChipBar } from "@/components/ui/chip";
+import { ScreenHeader } from "@/components/ui/headers";
+import { IconButton } from "@/components/ui/icon-button";
+import { Screen } from "@/components/ui/screen";
+import { useVault } from "@/contexts/vault-context";
+import { useRecord } from "@/hooks/use-records";
+import { useSheet } from "@/hooks/use-sheet";
+import { MAX_CONTENT_WIDTH } from "@/theme/metrics";
+import { HISTORY_FILTERS } from "./history-filters";
+import { SnapshotSheet } from "./snapshot-sheet";
+import { Timeline } from "./timeline";
+
+export function HistoryScreen({ documentId }: { documentId: string }): ReactNode {
+	const { documents } = useVault();
+	const { record: document } = useRecord("documents", documentId);
+	const [filter, setFilter] = useState(HISTORY_FILTERS[0]);
+	const snapshotSheet = useSheet();
+
+	// The editor stays mounted below this screen, so its latest typing has no Version yet.
+	useEffect(() => void documents.flushDocuments(), [documents]);
+
+	return (
+		<Screen>
+			<ScreenHeader
+				title="History"
+				subtitle={document?.title}
+				trailing={
+					<IconButton icon={BookmarkPlus} label="New snapshot" onPress={snapshotSheet.openSheet} />
+				}
+			/>
+			<View role="radiogroup" aria-label="Show" style={styles.filters}>
+				<ChipBar>
+					{HISTORY_FILTERS.map((option) => (
+						<Chip
+							key={option.label}
+							label={option.label}
+							isSelected={option === filter}
+							onPress={() => setFilter(option)}
+						/>
+					))}
+				</ChipBar>
+			</View>
+			<Timeline documentId={documentId} filter={filter} onTakeSnapshot={snapshotSheet.openSheet} />
+			<SnapshotSheet
+				controller={{ documentId }}
+				isOpen={snapshotSheet.isOpen}
+				onClose={snapshotSheet.closeSheet}
+			/>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	filters: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center", paddingTop: 8 },
+});

@@ -1,0 +1,81 @@
+import { createSnapshot, restoreVersion } from "@/src/actions/versions";
+import { getPlainText } from "@/src/documents/body";
+import { loadVersionBody } from "@/src/editor/versions";
+import { createTestProject, loadDocumentText } from "../support/test-vault";
+import { addVersion, corruptCiphertext } from "../support/version-fixtures";
+
+/** An unreadable Version has no `text`. */
+async function loadHistory({ vault: { store }, documentId }) {
+	const { records } = await store.loadRecords("versions", documentId);
+	return Promise.all(
+		records.map(async ({ id, kind, label }) => ({
+			kind,
+			label,
+			text: await loadVersionBody(store, id).then(getPlainText, () => undefined),
+		})),
+	);
+}
+
+test.each([
+	[" Before review ", "Before review"],
+	["  ", null],
+])("createSnapshot stores the name %j as the label %j", async (name, label) => {
+	const app = await createTestProject({ text: "Draft" });
+
+	await createSnapshot(app.vault, app.documentId, name);
+
+	expect(await loadHistory(app)).toEqual([{ kind: "snapshot", label, text: "Draft" }]);
+});
+
+test("restoreVersion replaces the document body", async () => {
+	const app = await createTestProject();
+	const versionId = await addVersion(app, "First");
+	await addVersion(app, "Second");
+
+	await restoreVersion(app.vault, versionId);
+
+	expect(await loadDocumentText(app.vault, app.documentId)).toBe("First");
+});
+
+test("restoreVersion keeps every Version and the unversioned edits", async () => {
+	const app = await createTestProject();
+	const versionId = await addVersion(app, "First draft", { kind: "snapshot", label: "Filed" });
+	await app.controller.applyChange((transform) => transform.delete(1, 7));
+
+	await restoreVersion(app.vault, versionId);
+
+	expect(await loadHistory(app)).toEqual([
+		{ kind: "snapshot", label: "Filed", text: "First draft" },
+		{ kind: "edit", label: null, text: "draft" },
+		{ kind: "restore", label: "Restored “Filed”", text: "First draft" },
+	]);
+});
+
+test("restoreVersion stores the replaced body again if its Version is unreadable", async () => {
+	const app = await createTestProject();
+	const versionId = await addVersion(app, "First");
+	await corruptCiphertext(app, "contents", await addVersion(app, "Second"));
+
+	await restoreVersion(app.vault, versionId);
+
+	expect((await loadHistory(app)).map(({ text }) => text)).toEqual([
+		"First",
+		undefined,
+		"Second",
+		"First",
+	]);
+});
+
+test.each([
+	["recordUnreadable", (app, versionId) => corruptCiphertext(app, "contents", versionId)],
+	["storageFull", (app) => app.device.conditions.setActive("diskFull", true)],
+])("a restore that fails with %s leaves the body unchanged", async (code, injectFault) => {
+	const app = await createTestProject();
+	const versionId = await addVersion(app, "First");
+	await addVersion(app, "Second");
+	await injectFault(app, versionId);
+
+	await expect(restoreVersion(app.vault, versionId)).rejects.toMatchObject({ code });
+
+	expect(getPlainText((await app.controller.readState()).body)).toBe("Second");
+});

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from "react";
 import { DocumentSwitcherSheet } from "@/components/documents/document-switcher-sheet";
+import { SnapshotSheet } from "@/components/history/snapshot-sheet";
 import { MenuSheet } from "@/components/ui/menu-sheet";
 import { useRecord } from "@/hooks/use-records";
 import { CitationSheet } from "./citation-sheet";
@@ -15,6 +16,7 @@ const SHEETS = {
 	documents: DocumentSwitcherSheet,
 	footnote: FootnoteSheet,
 	outline: OutlineSheet,
+	snapshot: SnapshotSheet,
 	textSize: TextSizeSheet,
 } satisfies Record<string, ComponentType<EditorSheetProps>>;
 

@@ -3,6 +3,7 @@ import Asterisk from "lucide-react-native/icons/asterisk";
 import BetweenHorizontalStart from "lucide-react-native/icons/between-horizontal-start";
 import BetweenVerticalStart from "lucide-react-native/icons/between-vertical-start";
 import Bold from "lucide-react-native/icons/bold";
+import Bookmark from "lucide-react-native/icons/bookmark";
 import CaseSensitive from "lucide-react-native/icons/case-sensitive";
 import Columns3 from "lucide-react-native/icons/columns-3";
 import Heading1 from "lucide-react-native/icons/heading-1";
@@ -17,6 +18,7 @@ import ListOrdered from "lucide-react-native/icons/list-ordered";
 import Minus from "lucide-react-native/icons/minus";
 import PilcrowLeft from "lucide-react-native/icons/pilcrow-left";
 import Redo2 from "lucide-react-native/icons/redo-2";
+import RotateCcwClock from "lucide-react-native/icons/rotate-ccw-clock";
 import Rows3 from "lucide-react-native/icons/rows-3";
 import Settings2 from "lucide-react-native/icons/settings-2";
 import Strikethrough from "lucide-react-native/icons/strikethrough";
@@ -64,7 +66,16 @@ export const MENU_TOOLS: EditorTool[] = [
 ];
 
 /** The main bar while the keyboard is closed. */
-export const READING_TOOLS: EditorTool[] = [OUTLINE, { ...FIND, isShortcut: true }];
+export const READING_TOOLS: EditorTool[] = [
+	createSheetTool("Snapshot", Bookmark, "snapshot"),
+	createRouteTool(
+		"History",
+		RotateCcwClock,
+		({ documentId }) => `/documents/${documentId}/history`,
+	),
+	OUTLINE,
+	{ ...FIND, isShortcut: true },
+];
 
 export const TYPING_TOOLS: EditorTool[] = [
 	{ ...createEditTool("Undo", Undo2, "undo"), isEnabled: (state) => state.canUndo },

@@ -12,6 +12,8 @@ export function DiffSpans({ segments }: { segments: readonly DiffSegment[] }): R
 	const ranges: HighlightRange[] = [];
 	let text = "";
 	for (const segment of segments) {
+		// A thin space keeps a replaced "4" and its replacement "9" from reading as "49".
+		if (segment.kind === "inserted" && ranges.at(-1)?.end === text.length) text += "\u2009";
 		const start = text.length;
 		text += segment.text;
 		if (segment.kind !== "equal")

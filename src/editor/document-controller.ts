@@ -89,7 +89,8 @@ export class DocumentController {
 			transform.doc.check();
 			assertWithinWordLimit(transform.doc);
 			const isReplacement = options.version && transform.docChanged;
-			if (isReplacement || isLargeDeletion(transform)) this.writer.preserveBody(this.body);
+			if (isReplacement || isLargeDeletion(transform))
+				await this.writer.preserveBodyForReplacement(this.body);
 			await this.writeBody(transform.doc, options);
 			if (!transform.docChanged) return;
 

@@ -5,7 +5,7 @@ import { type Change, updateRecord } from "@/src/stores/changes";
 import type { RecordStore } from "@/src/stores/record-store";
 import type { DocumentRecord } from "@/src/stores/schemas/document";
 import { createBodyChanges } from "./document-storage";
-import { createVersionChanges, type NewVersion } from "./versions";
+import { createVersionChanges, loadVersionBody, type NewVersion } from "./versions";
 
 export type VersionDescription = Pick<NewVersion, "kind" | "label">;
 
@@ -52,6 +52,16 @@ export class DocumentWriter {
 	/** Like `ensureVersion`, but skips a document that was never edited. */
 	preserveBody(body: Body): void {
 		if (body !== this.blankBody) this.ensureVersion(body);
+	}
+
+	/** Like `preserveBody`, but does not rely on a stored Version that can no longer be read. */
+	async preserveBodyForReplacement(body: Body): Promise<void> {
+		if (this.latestVersion && this.queuedVersions.length === 0) {
+			await loadVersionBody(this.store, this.latestVersion.id).catch(() => {
+				this.latestVersion = undefined;
+			});
+		}
+		this.preserveBody(body);
 	}
 
 	isBodyStored(body: Body): boolean {

@@ -2,26 +2,44 @@ import { z } from "zod";
 import { ROUTE_KINDS } from "@/src/services/model-route";
 import { countSchema, failureSchema, idSchema, timestampSchema } from "./fields";
 
+export const AI_ACTIONS = ["continue", "outline", "argue", "pressureTest"] as const;
+export type AiAction = (typeof AI_ACTIONS)[number];
+
+/** In the order in which they run. Each is named after the text that it produces. */
+export const STAGES = ["plan", "draft", "critique", "final"] as const;
+export type Stage = (typeof STAGES)[number];
+
 export const branchSchema = z.object({
 	id: idSchema,
 	documentId: idSchema,
 	baseVersionId: idSchema,
 	/** The positions in the base Version's body that Adopt replaces. */
 	range: z.object({ from: countSchema, to: countSchema }),
-	action: z.enum(["continue", "outline", "argue", "pressureTest"]),
+	/** A few words from the range or before it, so that a list decrypts no Version. */
+	excerpt: z.string(),
+	action: z.enum(AI_ACTIONS),
 	/** The user's optional direction. */
-	prompt: z.string(),
+	prompt: z.string().trim().max(500, "Use 500 characters or fewer."),
 	modelRoute: z.enum(ROUTE_KINDS).nullable(),
 	provider: z.string().nullable(),
 	state: z.enum(["running", "ready", "adopted", "discarded", "failed"]),
+	/** The stage that runs or ran last. Every earlier stage is complete. */
+	stage: z.enum(STAGES),
 	error: failureSchema.nullable(),
 	createdAt: timestampSchema,
+	/** The start of the latest attempt. */
+	startedAt: timestampSchema,
 });
 export type Branch = z.infer<typeof branchSchema>;
+export type BranchState = Branch["state"];
 
 export const branchContentSchema = z.object({
 	plan: z.string(),
 	draft: z.string(),
 	critique: z.string(),
+	/** It is empty in a ready branch that offers its draft. */
 	final: z.string(),
+	/** The stages whose reply ended at the token limit. */
+	truncatedStages: z.array(z.enum(STAGES)),
 });
+export type BranchContent = z.infer<typeof branchContentSchema>;

@@ -1,0 +1,80 @@
+import { createTransitionChange } from "@/src/ai/branch-state";
+import { replacePassage } from "@/src/ai/passage/replace-passage";
+import { getProposedStage } from "@/src/ai/pipeline";
+import {
+	addSurroundingText,
+	createMerge,
+	diffProposal,
+	type Merge,
+	type Proposal,
+} from "@/src/ai/proposal";
+import type { DiffSegment } from "@/src/documents/text-diff";
+import { loadVersionBody } from "@/src/editor/versions";
+import { AppError, hasErrorCode } from "@/src/services/app-error";
+import type { UnlockedVault } from "@/src/session/unlocked-vault";
+import type { AiAction, Branch } from "@/src/stores/schemas/branch";
+
+const VERSION_LABELS: Record<AiAction, string> = {
+	continue: "Adopted continuation",
+	outline: "Adopted draft from outline",
+	argue: "Adopted different argument",
+	pressureTest: "Adopted pressure-test",
+};
+
+/** Compares a finished branch with its passage. An insertion is shown with the text around it. */
+export async function loadBranchDiff(vault: UnlockedVault, branch: Branch): Promise<DiffSegment[]> {
+	const proposal = await loadProposal(vault, branch);
+	const segments = diffProposal(proposal);
+	return branch.action === "continue" ? addSurroundingText(proposal, segments) : segments;
+}
+
+/** Applies a ready branch, unless the body differs from that of its base Version. */
+export async function adoptBranch(
+	vault: UnlockedVault,
+	branch: Branch,
+): Promise<"adopted" | "mergeRequired"> {
+	try {
+		await adoptProposal(vault, branch, await loadProposal(vault, branch));
+		return "adopted";
+	} catch (error) {
+		if (hasErrorCode(error, "bodyChanged")) return "mergeRequired";
+		throw error;
+	}
+}
+
+export async function loadMerge(vault: UnlockedVault, branch: Branch): Promise<Merge> {
+	const controller = await vault.documents.openDocument(branch.documentId);
+	const { body } = await controller.readState();
+	return createMerge(await loadProposal(vault, branch), body);
+}
+
+/**
+ * Commits the new body, its Version and the branch's state together. Rejects with `bodyChanged` if
+ * the body is no longer `proposal.body`.
+ */
+export async function adoptProposal(
+	{ documents }: UnlockedVault,
+	branch: Branch,
+	proposal: Proposal,
+): Promise<void> {
+	const controller = await documents.openDocument(branch.documentId);
+	await controller.applyChange(
+		(transform) => {
+			if (!transform.doc.eq(proposal.body))
+				throw new AppError("bodyChanged", `body differs from the base of branch ${branch.id}`);
+			replacePassage(transform, proposal.range, proposal.markup);
+		},
+		{
+			version: { kind: "adopted", label: VERSION_LABELS[branch.action] },
+			changes: [createTransitionChange(branch.id, "adopt")],
+		},
+	);
+}
+
+async function loadProposal({ store }: UnlockedVault, branch: Branch): Promise<Proposal> {
+	const [body, content] = await Promise.all([
+		loadVersionBody(store, branch.baseVersionId),
+		store.loadContent("branches", branch.id),
+	]);
+	return { body, range: branch.range, markup: content[getProposedStage(content)] };
+}

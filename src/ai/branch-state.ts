@@ -1,0 +1,31 @@
+import { AppError } from "@/src/services/app-error";
+import { type Change, updateRecord } from "@/src/stores/changes";
+import { type Branch, type BranchState, STAGES, type Stage } from "@/src/stores/schemas/branch";
+
+type BranchEvent = "complete" | "fail" | "retry" | "offerDraft" | "adopt" | "discard" | "reopen";
+
+const TRANSITIONS: Record<BranchState, Partial<Record<BranchEvent, BranchState>>> = {
+	running: { complete: "ready", fail: "failed" },
+	ready: { adopt: "adopted", discard: "discarded" },
+	failed: { retry: "running", offerDraft: "ready", discard: "discarded" },
+	discarded: { reopen: "ready" },
+	adopted: {},
+};
+
+/** The change cancels its commit with `branchStateChanged` if the state does not allow `event`. */
+export function createTransitionChange(
+	branchId: string,
+	event: BranchEvent,
+	patch: Partial<Pick<Branch, "error" | "startedAt">> = {},
+): Change {
+	return updateRecord("branches", branchId, (branch) => {
+		const state = TRANSITIONS[branch.state][event];
+		if (state) return { ...patch, state };
+		throw new AppError("branchStateChanged", `state ${branch.state} has no event ${event}`);
+	});
+}
+
+export function isStageComplete(branch: Branch, stage: Stage): boolean {
+	const isRunComplete = branch.state !== "running" && !branch.error;
+	return isRunComplete || STAGES.indexOf(stage) < STAGES.indexOf(branch.stage);
+}

@@ -1,0 +1,109 @@
+import { Fragment, type Node, type ResolvedPos, Slice } from "@tiptap/pm/model";
+import type { Transform } from "@tiptap/pm/transform";
+import type { BodyRange } from "@/src/documents/body";
+import { bodySchema } from "@/src/documents/schema/body-schema";
+import { parseMarkup } from "./parse-markup";
+import { type Passage, readPassage } from "./passage";
+import { restoreMarkers } from "./reference-markers";
+import { serializeMarkup } from "./serialize-markup";
+import { isList } from "./target-range";
+
+/** Chinese and Japanese, in U+3000 to U+9FFF and the full-width forms, have no spaces. */
+const NO_SPACE_AFTER_PATTERN = /[\s([“‘—/\u3000-\u9fff\uff00-\uffef-]$/;
+const NO_SPACE_BEFORE_PATTERN = /^[\s.,;:!?)\]”’—\u3000-\u9fff\uff00-\uffef]/;
+
+/** Converts a rewrite into blocks that hold every citation and footnote of `passage`. */
+export function createReplacement(markup: string, passage: Passage): Node[] {
+	return parseMarkup(restoreMarkers(markup, serializeMarkup(passage)), passage);
+}
+
+/** Replaces `range` with `markup`. The text and structure around the range keep their formatting. */
+export function replacePassage(transform: Transform, range: BodyRange, markup: string): void {
+	const blocks = createReplacement(markup, readPassage(transform.doc, range));
+	const start = transform.doc.resolve(range.from);
+	const end = transform.doc.resolve(range.to);
+	if (start.sameParent(end) && start.parent.isTextblock)
+		replaceInTextblock(transform, start, end, blocks);
+	else replaceAcrossBlocks(transform, start, end, blocks);
+}
+
+/** A first or last paragraph joins the text beside it. A heading or list is a block of its own. */
+function replaceInTextblock(
+	transform: Transform,
+	start: ResolvedPos,
+	end: ResolvedPos,
+	blocks: Node[],
+): void {
+	const joinsStart = blocks[0]?.type.name === "paragraph";
+	const joinsEnd = blocks.at(-1)?.type.name === "paragraph";
+	const content = Fragment.from(start.pos === end.pos ? addSpaces(blocks, start) : blocks);
+	transform.replace(
+		joinsStart || start.nodeBefore ? start.pos : start.before(),
+		joinsEnd || end.nodeAfter ? end.pos : end.after(),
+		new Slice(content, Number(joinsStart), Number(joinsEnd)),
+	);
+}
+
+function replaceAcrossBlocks(
+	transform: Transform,
+	start: ResolvedPos,
+	end: ResolvedPos,
+	blocks: Node[],
+): void {
+	let depth = start.sharedDepth(end.pos);
+	let content = Fragment.from(blocks);
+	if (isList(start.node(depth))) {
+		// A list's items replace the selected items. Any other content interrupts the list.
+		if (content.childCount === 1 && isList(content.child(0))) content = content.child(0).content;
+		else depth -= 1;
+	}
+	const { openStart, openEnd } = Slice.maxOpen(content);
+	const joinsStart = start.nodeBefore && getEdgeBlock(content, 0)?.type === start.parent.type;
+	const joinsEnd = end.nodeAfter && getEdgeBlock(content, -1)?.type === end.parent.type;
+	transform.replace(
+		expandStart(start, depth),
+		expandEnd(end, depth),
+		new Slice(
+			content,
+			joinsStart && openStart === start.depth - depth ? openStart : 0,
+			joinsEnd && openEnd === end.depth - depth ? openEnd : 0,
+		),
+	);
+}
+
+/** Moves out of each node below `minDepth` that starts at `position`, so that none is left empty. */
+function expandStart(position: ResolvedPos, minDepth: number): number {
+	if (position.depth <= minDepth || position.nodeBefore) return position.pos;
+	return expandStart(position.doc.resolve(position.before()), minDepth);
+}
+
+function expandEnd(position: ResolvedPos, minDepth: number): number {
+	if (position.depth <= minDepth || position.nodeAfter) return position.pos;
+	return expandEnd(position.doc.resolve(position.after()), minDepth);
+}
+
+/** Returns the first (`index` 0) or last (`index` -1) text block. */
+function getEdgeBlock(fragment: Fragment, index: 0 | -1): Node | undefined {
+	const node = fragment.content.at(index);
+	return !node || node.isTextblock ? node : getEdgeBlock(node.content, index);
+}
+
+/** Separates inserted text from the words on either side of `position`. */
+function addSpaces(blocks: Node[], { nodeBefore, nodeAfter }: ResolvedPos): Node[] {
+	const space = Fragment.from(bodySchema.text(" "));
+	return blocks.map((block, index) => {
+		if (block.type.name !== "paragraph") return block;
+		let { content } = block;
+		if (index === 0 && needsSpace(nodeBefore, block.firstChild)) content = space.append(content);
+		if (index === blocks.length - 1 && needsSpace(block.lastChild, nodeAfter))
+			content = content.append(space);
+		return block.copy(content);
+	});
+}
+
+function needsSpace(left: Node | null, right: Node | null): boolean {
+	if (!left || left.type.name === "hardBreak" || !right?.text) return false;
+	return (
+		!NO_SPACE_AFTER_PATTERN.test(left.textContent) && !NO_SPACE_BEFORE_PATTERN.test(right.text)
+	);
+}

@@ -1,0 +1,68 @@
+import { AppError, throwIfAborted } from "@/src/services/app-error";
+import type { ModelRoute } from "@/src/services/model-route";
+import { type BranchContent, STAGES, type Stage } from "@/src/stores/schemas/branch";
+import type { PromptInput } from "./prompts";
+import { cleanReply, isReplyUsable } from "./reply-cleanup";
+import { createTokenBudget, fitPrompt } from "./token-budget";
+
+export const EMPTY_CONTENT: BranchContent = {
+	plan: "",
+	draft: "",
+	critique: "",
+	final: "",
+	truncatedStages: [],
+};
+
+interface PipelineOptions {
+	readonly route: ModelRoute;
+	readonly input: PromptInput;
+	readonly firstStage: Stage;
+	/** Holds the text of the stages before `firstStage`. */
+	readonly initialContent: BranchContent;
+	readonly signal: AbortSignal;
+	onStageStart(stage: Stage, content: BranchContent): Promise<void>;
+	/** `content[stage]` is the reply so far. */
+	onStageProgress(stage: Stage, content: BranchContent): void;
+}
+
+/** Runs the stages from `firstStage` on, with one streamed request each. */
+export async function runPipeline(options: PipelineOptions): Promise<BranchContent> {
+	const { route, input, signal } = options;
+	const budget = await createTokenBudget(route, input);
+	let content = options.initialContent;
+	for (const stage of STAGES.slice(STAGES.indexOf(options.firstStage))) {
+		throwIfAborted(signal);
+		await options.onStageStart(stage, content);
+		let streamedText = "";
+		const { text, isTruncated } = await route.generateText({
+			...(await fitPrompt(route, budget, stage, content)),
+			maxOutputTokenCount: budget.outputTokenCounts[stage],
+			signal,
+			onTextDelta: (textDelta) => {
+				streamedText += textDelta;
+				const partialText = cleanReply(streamedText, input.passage);
+				options.onStageProgress(stage, { ...content, [stage]: partialText });
+			},
+		});
+		content = {
+			...content,
+			[stage]: validateReply(stage, cleanReply(text, input.passage), content),
+			truncatedStages: isTruncated ? [...content.truncatedStages, stage] : content.truncatedStages,
+		};
+		options.onStageProgress(stage, content);
+	}
+	return content;
+}
+
+/** Returns the stage whose text a ready branch proposes. */
+export function getProposedStage(content: BranchContent): Stage {
+	return content.final ? "final" : "draft";
+}
+
+/** An unusable draft fails the run. An unusable revision is dropped, which leaves the draft. */
+function validateReply(stage: Stage, text: string, content: BranchContent): string {
+	if (stage === "draft" && !isReplyUsable(text))
+		throw new AppError("replyUnusable", `draft of length ${text.length} is unusable`);
+	if (stage === "final" && (!isReplyUsable(text) || text === content.critique)) return "";
+	return text;
+}

@@ -1,0 +1,72 @@
+import type { Node } from "@tiptap/pm/model";
+import type { Body, BodyRange } from "@/src/documents/body";
+import { type DiffSegment, diffText } from "@/src/documents/text-diff";
+import { mapRange } from "./passage/map-range";
+import { readPassage } from "./passage/passage";
+import { renumberMarkers, restoreMarkers } from "./passage/reference-markers";
+import { createReplacement } from "./passage/replace-passage";
+import { formatDisplayText, serializeMarkup } from "./passage/serialize-markup";
+import { getSurroundingText } from "./text-excerpt";
+
+const SURROUNDING_TEXT_LENGTH = 110;
+
+/** A replacement of `range` in `body` with `markup` that has not been applied. */
+export interface Proposal {
+	readonly body: Body;
+	readonly range: BodyRange;
+	readonly markup: string;
+}
+
+/** A proposal that was moved onto a body edited since the branch began. */
+export interface Merge extends Proposal {
+	readonly isPassageUnchanged: boolean;
+	/** The present content of `range`. */
+	readonly passageMarkup: string;
+	/** The user's own edits to the passage. */
+	readonly editSegments: DiffSegment[];
+}
+
+export function diffProposal({ body, range, markup }: Proposal): DiffSegment[] {
+	const passage = readPassage(body, range);
+	return diffBlocks(passage.blocks, createReplacement(markup, passage));
+}
+
+/** Puts the unchanged text on both sides of the proposal's range around `segments`. */
+export function addSurroundingText(
+	{ body, range }: Proposal,
+	segments: DiffSegment[],
+): DiffSegment[] {
+	const { textBefore, textAfter } = getSurroundingText(body, range, SURROUNDING_TEXT_LENGTH);
+	const inlineGap = range.from === range.to ? " " : "";
+	const before = textBefore + (body.resolve(range.from).nodeBefore?.isInline ? inlineGap : "\n");
+	const after = (body.resolve(range.to).nodeAfter?.isInline ? inlineGap : "\n") + textAfter;
+	return [
+		{ kind: "equal", text: before.trimStart().replace(/\n+/g, "\n\n") },
+		...segments,
+		{ kind: "equal", text: after.trimEnd().replace(/\n+/g, "\n\n") },
+	];
+}
+
+export function createMerge(proposal: Proposal, body: Body): Merge {
+	const { range, isTextUnchanged } = mapRange(proposal.body, body, proposal.range);
+	const basePassage = readPassage(proposal.body, proposal.range);
+	const baseMarkup = serializeMarkup(basePassage);
+	const passage = readPassage(body, range);
+	const passageMarkup = serializeMarkup(passage);
+	const isPassageUnchanged = isTextUnchanged && passageMarkup === baseMarkup;
+	const markup = restoreMarkers(proposal.markup, baseMarkup);
+	return {
+		body,
+		range,
+		markup: isPassageUnchanged
+			? markup
+			: renumberMarkers(markup, basePassage.references, passage.references),
+		isPassageUnchanged,
+		passageMarkup,
+		editSegments: diffBlocks(basePassage.blocks, passage.blocks),
+	};
+}
+
+function diffBlocks(before: readonly Node[], after: readonly Node[]): DiffSegment[] {
+	return diffText(formatDisplayText(before), formatDisplayText(after));
+}

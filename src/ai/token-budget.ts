@@ -1,0 +1,136 @@
+import { countTextWords } from "@/src/documents/word-count";
+import { AppError } from "@/src/services/app-error";
+import type { ModelRoute } from "@/src/services/model-route";
+import { type AiAction, STAGES, type Stage } from "@/src/stores/schemas/branch";
+import { createPrompt, type Prompt, type PromptInput, type StageTexts } from "./prompts";
+import { takeEnd, takeStart } from "./text-excerpt";
+
+/** Covers the chat template and the tags around earlier replies. */
+const OVERHEAD_TOKEN_COUNT = 64;
+const NOTE_TOKEN_COUNT = 160;
+const MIN_DRAFT_TOKEN_COUNT = 128;
+const DEFAULT_DRAFT_TOKEN_COUNT = 400;
+/** A phone reads a prompt slowly, so a larger context is not filled. */
+const MAX_SURROUNDING_TOKEN_COUNT = 900;
+/** `countTokens` can overestimate, so a reply can count for more than its limit in a later prompt. */
+const RECOUNT_FACTOR = 1.5;
+/** The last stage holds the draft in its prompt and writes it again. */
+const DRAFT_COST_FACTOR = RECOUNT_FACTOR + 1;
+/** The length of a draft relative to its passage. */
+const MIN_GROWTH_FACTOR = 1.2;
+const GROWTH_FACTORS: Record<AiAction, number> = {
+	continue: 0,
+	outline: 5,
+	argue: 1.6,
+	pressureTest: 1.6,
+};
+/** The share of the free tokens that a draft takes before the surrounding text gets the rest. */
+const DRAFT_SHARE = 0.7;
+const TEXT_AFTER_SHARE = 0.25;
+
+interface TokenBudget {
+	/** Its surrounding text is shortened once, so that every stage has the same prefix. */
+	readonly input: PromptInput;
+	readonly outputTokenCounts: Record<Stage, number>;
+}
+
+/** Divides the route's context. Rejects with `passageTooLong` rather than shorten the passage. */
+export async function createTokenBudget(
+	route: ModelRoute,
+	input: PromptInput,
+): Promise<TokenBudget> {
+	const capacity = await measureCapacity(route, input);
+	const passageTokenCount = await route.countTokens(input.passage);
+	const freeTokenCount = capacity - passageTokenCount;
+	const maxDraftTokenCount = freeTokenCount / DRAFT_COST_FACTOR;
+	const minDraftTokenCount = passageTokenCount * MIN_GROWTH_FACTOR;
+	if (minDraftTokenCount > maxDraftTokenCount)
+		throw createTooLongError(input.passage, passageTokenCount, capacity);
+
+	const preferredTokenCount = Math.max(
+		DEFAULT_DRAFT_TOKEN_COUNT,
+		passageTokenCount * GROWTH_FACTORS[input.action],
+	);
+	const draftTokenCount = Math.floor(
+		Math.max(minDraftTokenCount, Math.min(preferredTokenCount, maxDraftTokenCount * DRAFT_SHARE)),
+	);
+	const surroundingTokenCount = Math.min(
+		MAX_SURROUNDING_TOKEN_COUNT,
+		freeTokenCount - draftTokenCount * DRAFT_COST_FACTOR,
+	);
+	const afterTokenCount = input.textAfter ? surroundingTokenCount * TEXT_AFTER_SHARE : 0;
+	const beforeTokenCount = surroundingTokenCount - afterTokenCount;
+	return {
+		input: {
+			...input,
+			textBefore: await shortenText(route, input.textBefore, beforeTokenCount, takeEnd),
+			textAfter: await shortenText(route, input.textAfter, afterTokenCount, takeStart),
+		},
+		outputTokenCounts: {
+			plan: NOTE_TOKEN_COUNT,
+			draft: draftTokenCount,
+			critique: NOTE_TOKEN_COUNT,
+			final: draftTokenCount,
+		},
+	};
+}
+
+/**
+ * Returns a prompt that fits together with the stage's output. Earlier replies can exceed their
+ * share, as after a change of model. The surrounding text and the plan are then left out.
+ */
+export async function fitPrompt(
+	route: ModelRoute,
+	{ input, outputTokenCounts }: TokenBudget,
+	stage: Stage,
+	stageTexts: StageTexts,
+): Promise<Prompt> {
+	const maxTokenCount = route.contextTokenCount - outputTokenCounts[stage];
+	const prompts = [
+		createPrompt(input, stage, stageTexts),
+		createPrompt({ ...input, textBefore: "", textAfter: "" }, stage, { ...stageTexts, plan: "" }),
+	];
+	for (const prompt of prompts) {
+		if ((await countPromptTokens(route, prompt)) <= maxTokenCount) return prompt;
+	}
+	throw new AppError("contextTooSmall", `prompt of stage ${stage} exceeds ${maxTokenCount} tokens`);
+}
+
+/** Returns the number of tokens that the passage, its drafts and the surrounding text share. */
+async function measureCapacity(route: ModelRoute, input: PromptInput): Promise<number> {
+	const emptyInput = { ...input, passage: "", textBefore: "", textAfter: "" };
+	const instructionTokenCounts = await Promise.all(
+		STAGES.map((stage) => countPromptTokens(route, createPrompt(emptyInput, stage, {}))),
+	);
+	const notesTokenCount = 2 * NOTE_TOKEN_COUNT * RECOUNT_FACTOR;
+	const capacity = route.contextTokenCount - Math.max(...instructionTokenCounts) - notesTokenCount;
+	if (capacity >= MIN_DRAFT_TOKEN_COUNT * DRAFT_COST_FACTOR) return capacity;
+	throw new AppError("contextTooSmall", `contextTokenCount ${route.contextTokenCount} is too low`);
+}
+
+async function countPromptTokens(route: ModelRoute, prompt: Prompt): Promise<number> {
+	const text = `${prompt.systemPrompt}\n${prompt.userPrompt}`;
+	return (await route.countTokens(text)) + OVERHEAD_TOKEN_COUNT;
+}
+
+async function shortenText(
+	route: ModelRoute,
+	text: string,
+	maxTokenCount: number,
+	takeText: typeof takeStart,
+): Promise<string> {
+	const tokenCount = text ? await route.countTokens(text) : 0;
+	if (!text || tokenCount <= maxTokenCount) return text;
+	const maxLength = Math.floor((text.length * maxTokenCount) / tokenCount);
+	return shortenText(route, takeText(text, maxLength), maxTokenCount, takeText);
+}
+
+function createTooLongError(passage: string, tokenCount: number, capacity: number): AppError {
+	const maxTokenCount = Math.floor(capacity / (1 + MIN_GROWTH_FACTOR * DRAFT_COST_FACTOR));
+	const wordCount = countTextWords(passage);
+	return new AppError(
+		"passageTooLong",
+		`passage must have at most ${maxTokenCount} tokens, received ${tokenCount}`,
+		{ wordCount, maxWordCount: Math.floor((wordCount * maxTokenCount) / tokenCount) },
+	);
+}

@@ -1,0 +1,122 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { router } from "expo-router";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { type ReactNode, useEffect } from "react";
+import { type UseFormReturn, useForm } from "react-hook-form";
+import { Banner } from "@/components/ui/banner";
+import { FormField } from "@/components/ui/form-field";
+import { IconTile } from "@/components/ui/icon-tile";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { Sheet, type SheetControlProps } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { ErrorText } from "@/components/ui/text-field";
+import { useVault } from "@/contexts/vault-context";
+import { useAction } from "@/hooks/use-action";
+import { useAsyncValue } from "@/hooks/use-async-value";
+import { useFormDraft } from "@/hooks/use-form-draft";
+import { previewBranch, startBranch } from "@/src/actions/branches";
+import type { DocumentController } from "@/src/editor/document-controller";
+import { AI_ACTIONS, type AiAction, branchSchema } from "@/src/stores/schemas/branch";
+import { ACTION_LABELS } from "./branch-labels";
+import { RouteBadge } from "./route-badge";
+
+const directionSchema = branchSchema.pick({ prompt: true });
+
+interface AiActionSheetProps extends SheetControlProps {
+	controller: DocumentController;
+}
+
+export function AiActionSheet({ controller, isOpen, onClose }: AiActionSheetProps): ReactNode {
+	const vault = useVault();
+	const { value: preview } = useAsyncValue(`${controller.documentId}/${isOpen}`, () =>
+		previewBranch(vault, controller),
+	);
+	// The form is outside the sheet, so a direction is still there after the sheet is dismissed.
+	const form = useForm({ resolver: zodResolver(directionSchema), defaultValues: { prompt: "" } });
+
+	useFormDraft({
+		ownerId: controller.documentId,
+		formName: "aiDirection",
+		getUnsavedValues: () => (form.getValues("prompt") ? form.getValues() : undefined),
+		restoreValues: (values) => form.reset(values),
+	});
+
+	useEffect(() => {
+		// The page's keyboard would cover the sheet.
+		if (isOpen) controller.sendCommand({ type: "blur" });
+	}, [controller, isOpen]);
+
+	function openModelSettings(): void {
+		onClose();
+		router.push("/settings/model");
+	}
+
+	return (
+		<Sheet
+			isOpen={isOpen}
+			onClose={onClose}
+			title="Co-author"
+			trailing={preview && <RouteBadge modelRoute={preview.modelRoute} provider={null} />}
+		>
+			{preview?.excerpt ? (
+				<Text variant="excerpt" color="textSecondary" numberOfLines={1}>
+					“{preview.excerpt}”
+				</Text>
+			) : null}
+			{preview?.modelRoute === null && (
+				<Banner
+					tone="warning"
+					icon={TriangleAlert}
+					message="This device has no model yet."
+					action={{ label: "Set up", onPress: openModelSettings }}
+				/>
+			)}
+			<ActionForm controller={controller} form={form} onClose={onClose} />
+			{preview?.provider ? (
+				<Text variant="caption" color="textSecondary" isCentered>
+					{preview.provider} · Nothing changes until you adopt
+				</Text>
+			) : null}
+		</Sheet>
+	);
+}
+
+interface ActionFormProps extends Omit<AiActionSheetProps, "isOpen"> {
+	form: UseFormReturn<{ prompt: string }>;
+}
+
+function ActionForm({ controller, form, onClose }: ActionFormProps): ReactNode {
+	const vault = useVault();
+	const start = useAction(async (action: AiAction, prompt: string) => {
+		const branchId = await startBranch(vault, controller, { action, prompt });
+		form.reset({ prompt: "" });
+		onClose();
+		router.push(`/branches/${branchId}`);
+	}, "inline");
+
+	return (
+		<>
+			<FormField
+				control={form.control}
+				name="prompt"
+				label="Direction"
+				placeholder="Add a direction (optional)"
+				returnKeyType="done"
+			/>
+			<ErrorText message={start.errorMessage} />
+			<ListGroup>
+				{AI_ACTIONS.map((action) => (
+					<ListRow
+						key={action}
+						title={ACTION_LABELS[action].title}
+						description={ACTION_LABELS[action].description}
+						leading={<IconTile icon={ACTION_LABELS[action].icon} />}
+						isDisabled={start.isPending}
+						onPress={form.handleSubmit(({ prompt }) => start.runAction(action, prompt))}
+					/>
+				))}
+			</ListGroup>
+		</>
+	);
+}

@@ -1,0 +1,58 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Badge } from "@/components/ui/badge";
+import { Card } from "@/components/ui/card";
+import { formatRelativeTime } from "@/components/ui/format";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Text } from "@/components/ui/text";
+import { useServices } from "@/contexts/services-context";
+import type { Branch, BranchState } from "@/src/stores/schemas/branch";
+import type { Tone } from "@/theme/colors";
+import { ACTION_LABELS } from "./branch-labels";
+import { formatRoute } from "./route-badge";
+
+const STATE_BADGES: Record<BranchState, { label: string; tone?: Tone }> = {
+	running: { label: "Writing", tone: "accent" },
+	ready: { label: "Ready", tone: "accent" },
+	adopted: { label: "Adopted", tone: "success" },
+	discarded: { label: "Discarded" },
+	failed: { label: "Failed", tone: "error" },
+};
+
+export function BranchCard({ branch }: { branch: Branch }): ReactNode {
+	const { clock } = useServices();
+	const [currentTime] = useState(() => clock.getTime());
+	const { title, icon } = ACTION_LABELS[branch.action];
+	const isStopped = branch.state === "failed" && branch.error?.code === "aborted";
+	const summary = branch.excerpt || branch.prompt;
+	return (
+		<Card onPress={() => router.push(`/branches/${branch.id}`)}>
+			<View style={styles.header}>
+				<IconTile icon={icon} />
+				<View style={styles.titles}>
+					<Text variant="button">{title}</Text>
+					<Text variant="caption" color="textSecondary">
+						{formatRelativeTime(branch.createdAt, currentTime)}
+					</Text>
+				</View>
+				{isStopped ? <Badge label="Stopped" /> : <Badge {...STATE_BADGES[branch.state]} />}
+			</View>
+			{summary ? (
+				<Text variant="excerpt" numberOfLines={2}>
+					{summary}
+				</Text>
+			) : null}
+			{branch.modelRoute && (
+				<Text variant="caption" color="textSecondary" numberOfLines={1}>
+					{formatRoute(branch)}
+				</Text>
+			)}
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: { flexDirection: "row", alignItems: "center", gap: 12 },
+	titles: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Card } from "@/components/ui/card";
+import { DiffSpans } from "@/components/ui/diff-spans";
+import { Section } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
+import type { DiffSegment } from "@/src/documents/text-diff";
+
+/** In points at normal text size. Narrower columns would break words, so they are stacked. */
+const MIN_SIDE_BY_SIDE_WIDTH = 290;
+
+interface DiffCardProps {
+	label: string;
+	segments: readonly DiffSegment[];
+	footnote?: string;
+}
+
+export function DiffCard({ label, segments, footnote }: DiffCardProps): ReactNode {
+	return (
+		<Section label={label} footnote={footnote}>
+			<Card style={styles.card}>
+				{segments.some(({ text }) => text) ? (
+					<Text variant="excerpt">
+						<DiffSpans segments={segments} />
+					</Text>
+				) : (
+					<Text variant="callout" color="textSecondary">
+						No text
+					</Text>
+				)}
+			</Card>
+		</Section>
+	);
+}
+
+export function SideBySideDiff({ segments }: Pick<DiffCardProps, "segments">): ReactNode {
+	const { width, fontScale } = useWindowDimensions();
+	const isSideBySide = width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
+	return (
+		<View style={isSideBySide ? styles.columns : styles.stack}>
+			<View style={isSideBySide && styles.column}>
+				<DiffCard label="Your page" segments={segments.filter(({ kind }) => kind !== "inserted")} />
+			</View>
+			<View style={isSideBySide && styles.column}>
+				<DiffCard label="Branch" segments={segments.filter(({ kind }) => kind !== "deleted")} />
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { paddingHorizontal: 14 },
+	columns: { flexDirection: "row", gap: 8 },
+	column: { flex: 1 },
+	stack: { gap: 20 },
+});

@@ -1,0 +1,19 @@
+import { router } from "expo-router";
+import { useServices } from "@/contexts/services-context";
+import { useShowToast } from "@/contexts/toast-context";
+import type { Branch } from "@/src/stores/schemas/branch";
+
+export function returnToEditor({ documentId }: Branch): void {
+	router.dismissTo(`/documents/${documentId}`);
+}
+
+/** Returns a function that confirms an adoption to the user and shows the changed page. */
+export function useFinishAdoption(branch: Branch): () => void {
+	const { systemUi } = useServices();
+	const showToast = useShowToast();
+	return () => {
+		systemUi.playHaptic("light");
+		showToast({ message: "Adopted. The earlier text is in History." });
+		returnToEditor(branch);
+	};
+}

@@ -1,0 +1,135 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "expo-router";
+import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
+import Check from "lucide-react-native/icons/check";
+import Plus from "lucide-react-native/icons/plus";
+import { type ReactNode, useRef, useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { z } from "zod";
+import { Button, ButtonRow } from "@/components/ui/button";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { FormField } from "@/components/ui/form-field";
+import { ScreenFooter } from "@/components/ui/screen";
+import { ScrollArea } from "@/components/ui/scrolling";
+import { Section } from "@/components/ui/section";
+import { ErrorText } from "@/components/ui/text-field";
+import { useVault } from "@/contexts/vault-context";
+import { useAction } from "@/hooks/use-action";
+import { useFormDraft } from "@/hooks/use-form-draft";
+import { useSheet } from "@/hooks/use-sheet";
+import { adoptProposal } from "@/src/actions/branches-review";
+import type { Merge } from "@/src/ai/proposal";
+import { hasErrorCode } from "@/src/services/app-error";
+import type { Branch } from "@/src/stores/schemas/branch";
+import { TEXT_STYLES } from "@/theme/typography";
+import { useFinishAdoption } from "./editor-navigation";
+import { MergeSummary } from "./merge-summary";
+
+const mergeSchema = z.object({ markup: z.string().trim().min(1, "Write the text to adopt.") });
+
+interface MergeFormProps {
+	branch: Branch;
+	merge: Merge;
+	/** Called if the body is no longer the one that `merge` was made for. */
+	onBodyChanged(): void;
+}
+
+export function MergeForm({ branch, merge, onBodyChanged }: MergeFormProps): ReactNode {
+	const vault = useVault();
+	const navigation = useNavigation();
+	const finishAdoption = useFinishAdoption(branch);
+	const leaveSheet = useSheet<NavigationAction>();
+	const isAdoptedRef = useRef(false);
+	const [isEditing, setIsEditing] = useState(!merge.isPassageUnchanged);
+	const form = useForm({
+		resolver: zodResolver(mergeSchema),
+		defaultValues: { markup: merge.markup },
+	});
+	const markup = useWatch({ control: form.control, name: "markup" });
+	const isEdited = markup !== merge.markup;
+
+	const adoption = useAction(async (values: { markup: string }) => {
+		await adoptProposal(vault, branch, { ...merge, ...values }).catch((error) => {
+			if (hasErrorCode(error, "bodyChanged")) onBodyChanged();
+			throw error;
+		});
+		isAdoptedRef.current = true;
+		finishAdoption();
+	}, "inline");
+
+	useFormDraft({
+		ownerId: branch.id,
+		formName: "merge",
+		getUnsavedValues: () => (isEdited ? { markup } : undefined),
+		restoreValues: (values) => {
+			form.reset(values);
+			setIsEditing(true);
+		},
+	});
+
+	usePreventRemove(isEdited, ({ data }) => {
+		if (isAdoptedRef.current) navigation.dispatch(data.action);
+		else leaveSheet.openSheet(data.action);
+	});
+
+	return (
+		<>
+			<ScrollArea>
+				<MergeSummary merge={merge} />
+				{isEditing && (
+					<Section
+						label="Text to adopt"
+						footnote="Asterisks mark *italic* and **bold**. [^1] stands for a citation or footnote."
+					>
+						<FormField
+							control={form.control}
+							name="markup"
+							label="Text to adopt"
+							multiline
+							style={styles.input}
+						/>
+						{!markup.includes(merge.passageMarkup) && (
+							<ChipGroup>
+								<Chip
+									label="Add my passage"
+									icon={Plus}
+									onPress={() => form.setValue("markup", `${merge.passageMarkup}\n\n${markup}`)}
+								/>
+							</ChipGroup>
+						)}
+					</Section>
+				)}
+			</ScrollArea>
+			<ScreenFooter>
+				<ErrorText message={adoption.errorMessage} />
+				<ButtonRow>
+					{!isEditing && (
+						<Button label="Edit first" variant="secondary" onPress={() => setIsEditing(true)} />
+					)}
+					<Button
+						label="Merge"
+						icon={Check}
+						isPending={adoption.isPending}
+						onPress={form.handleSubmit((values) => adoption.runAction(values))}
+					/>
+				</ButtonRow>
+			</ScreenFooter>
+			<ConfirmSheet
+				isOpen={leaveSheet.isOpen}
+				onClose={leaveSheet.closeSheet}
+				title="Leave without merging?"
+				message="What you typed here will be lost. The branch and your page stay as they are."
+				cancelLabel="Keep editing"
+				confirmLabel="Leave"
+				isDestructive
+				onConfirm={async () => leaveSheet.value && navigation.dispatch(leaveSheet.value)}
+			/>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	input: { ...TEXT_STYLES.excerpt, minHeight: 170 },
+});

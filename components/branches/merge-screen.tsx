@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { ScreenHeader } from "@/components/ui/headers";
+import { Screen } from "@/components/ui/screen";
+import { ErrorState, LoadingState } from "@/components/ui/states";
+import { useVault } from "@/contexts/vault-context";
+import { useAsyncValue } from "@/hooks/use-async-value";
+import { loadMerge } from "@/src/actions/branches-review";
+import { ACTION_LABELS } from "./branch-labels";
+import { MergeForm } from "./merge-form";
+
+export function MergeScreen({ branchId }: { branchId: string }): ReactNode {
+	const vault = useVault();
+	const { value, failure, reloadValue } = useAsyncValue(branchId, async () => {
+		const branch = await vault.store.loadRecord("branches", branchId);
+		return { branch, merge: await loadMerge(vault, branch) };
+	});
+	return (
+		<Screen>
+			<ScreenHeader
+				title="Merge by hand"
+				subtitle={value && ACTION_LABELS[value.branch.action].title}
+			/>
+			{value && <MergeForm {...value} onBodyChanged={reloadValue} />}
+			{failure && (
+				<ErrorState title="This branch cannot be merged" failure={failure} onRetry={reloadValue} />
+			)}
+			{!value && !failure && <LoadingState />}
+		</Screen>
+	);
+}

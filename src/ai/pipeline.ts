@@ -2,7 +2,7 @@ import { AppError, throwIfAborted } from "@/src/services/app-error";
 import type { ModelRoute } from "@/src/services/model-route";
 import { type BranchContent, STAGES, type Stage } from "@/src/stores/schemas/branch";
 import type { PromptInput } from "./prompts";
-import { cleanReply, isReplyUsable } from "./reply-cleanup";
+import { cleanReply, isReplyUsable, removeEcho } from "./reply-cleanup";
 import { createTokenBudget, fitPrompt } from "./token-budget";
 
 export const EMPTY_CONTENT: BranchContent = {
@@ -41,12 +41,16 @@ export async function runPipeline(options: PipelineOptions): Promise<BranchConte
 			onTextDelta: (textDelta) => {
 				streamedText += textDelta;
 				const partialText = cleanReply(streamedText, input.passage);
-				options.onStageProgress(stage, { ...content, [stage]: partialText });
+				if (partialText) options.onStageProgress(stage, { ...content, [stage]: partialText });
 			},
 		});
 		content = {
 			...content,
-			[stage]: validateReply(stage, cleanReply(text, input.passage), content),
+			[stage]: validateReply(
+				stage,
+				removeEcho(cleanReply(text, input.passage), input.textBefore),
+				content,
+			),
 			truncatedStages: isTruncated ? [...content.truncatedStages, stage] : content.truncatedStages,
 		};
 		options.onStageProgress(stage, content);

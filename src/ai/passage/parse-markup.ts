@@ -21,8 +21,10 @@ function createBlocks(tokens: Token[], passage: Passage): Node[] {
 				const content = createInlineNodes(children, passage.commonMarks);
 				return bodySchema.node("heading", { level: token.depth }, content);
 			}
-			case "blockquote":
-				return createContainer("blockquote", createBlocks(children, passage));
+			case "blockquote": {
+				const content = createBlocks(children, passage);
+				return content.length > 0 ? bodySchema.node("blockquote", null, content) : [];
+			}
 			case "list":
 				return createList(token, passage);
 			default:
@@ -33,20 +35,20 @@ function createBlocks(tokens: Token[], passage: Passage): Node[] {
 
 function createList({ items, ordered, start }: Tokens.Generic, passage: Passage): Node {
 	const content = items.map((item: Tokens.ListItem) =>
-		createContainer("listItem", createBlocks(item.tokens, passage)),
+		createListItem(createBlocks(item.tokens, passage)),
 	);
 	return ordered
 		? bodySchema.node("orderedList", { start }, content)
 		: bodySchema.node("bulletList", null, content);
 }
 
-/** A container cannot be empty, and a list item must start with a paragraph. */
-function createContainer(typeName: "blockquote" | "listItem", blocks: Node[]): Node {
+/** A list item must start with a paragraph. */
+export function createListItem(blocks: Node[]): Node {
 	const [first, ...rest] = blocks;
 	const content = first?.isTextblock
 		? [bodySchema.node("paragraph", null, first.content), ...rest]
 		: [bodySchema.node("paragraph"), ...blocks];
-	return bodySchema.node(typeName, null, typeName === "blockquote" && first ? blocks : content);
+	return bodySchema.node("listItem", null, content);
 }
 
 /** Small models separate paragraphs with one newline, so it is a break only if `passage` has any. */

@@ -2,7 +2,7 @@ import { Fragment, type Node, type ResolvedPos, Slice } from "@tiptap/pm/model";
 import type { Transform } from "@tiptap/pm/transform";
 import type { BodyRange } from "@/src/documents/body";
 import { bodySchema } from "@/src/documents/schema/body-schema";
-import { parseMarkup } from "./parse-markup";
+import { createListItem, parseMarkup } from "./parse-markup";
 import { type Passage, readPassage } from "./passage";
 import { restoreMarkers } from "./reference-markers";
 import { serializeMarkup } from "./serialize-markup";
@@ -22,9 +22,31 @@ export function replacePassage(transform: Transform, range: BodyRange, markup: s
 	const blocks = createReplacement(markup, readPassage(transform.doc, range));
 	const start = transform.doc.resolve(range.from);
 	const end = transform.doc.resolve(range.to);
-	if (start.sameParent(end) && start.parent.isTextblock)
-		replaceInTextblock(transform, start, end, blocks);
-	else replaceAcrossBlocks(transform, start, end, blocks);
+	const isInTextblock = start.sameParent(end) && start.parent.isTextblock;
+	const depth = start.sharedDepth(end.pos);
+	const listDepth = findListDepth(start, end);
+	if (isInTextblock && start.parent.type.name === "heading")
+		replaceInTextblock(transform, start, end, [joinTextblocks(blocks)]);
+	else if (listDepth !== undefined && !(isInTextblock && blocks[0]?.type.name === "paragraph"))
+		replaceListItems(transform, start, end, listDepth, blocks);
+	else if (isInTextblock) replaceInTextblock(transform, start, end, blocks);
+	else replaceChildren(transform, start, end, depth, Fragment.from(blocks));
+}
+
+/** Returns the depth of the list if the range covers one whole item of it, or touches several. */
+function findListDepth(start: ResolvedPos, end: ResolvedPos): number | undefined {
+	const listRange = start.pos < end.pos && start.blockRange(end, isList);
+	if (!listRange) return undefined;
+	const { depth } = listRange;
+	return depth === start.sharedDepth(end.pos) || coversNode(start, end, depth + 1)
+		? depth
+		: undefined;
+}
+
+function coversNode(start: ResolvedPos, end: ResolvedPos, depth: number): boolean {
+	return (
+		expandStart(start, depth) === start.start(depth) && expandEnd(end, depth) === end.end(depth)
+	);
 }
 
 /** A first or last paragraph joins the text beside it. A heading or list is a block of its own. */
@@ -44,19 +66,32 @@ function replaceInTextblock(
 	);
 }
 
-function replaceAcrossBlocks(
+/** Prose can replace a whole list. In part of one it becomes items, so that the numbering goes on. */
+function replaceListItems(
 	transform: Transform,
 	start: ResolvedPos,
 	end: ResolvedPos,
+	listDepth: number,
 	blocks: Node[],
 ): void {
-	let depth = start.sharedDepth(end.pos);
-	let content = Fragment.from(blocks);
-	if (isList(start.node(depth))) {
-		// A list's items replace the selected items. Any other content interrupts the list.
-		if (content.childCount === 1 && isList(content.child(0))) content = content.child(0).content;
-		else depth -= 1;
+	if (coversNode(start, end, listDepth)) {
+		replaceChildren(transform, start, end, listDepth - 1, Fragment.from(blocks));
+		return;
 	}
+	const items = blocks.flatMap((block) =>
+		isList(block) ? block.children : createListItem([block]),
+	);
+	replaceChildren(transform, start, end, listDepth, Fragment.from(items));
+}
+
+/** `content` holds children for the node at `depth`. It joins a partly covered block of its kind. */
+function replaceChildren(
+	transform: Transform,
+	start: ResolvedPos,
+	end: ResolvedPos,
+	depth: number,
+	content: Fragment,
+): void {
 	const { openStart, openEnd } = Slice.maxOpen(content);
 	const joinsStart = start.nodeBefore && getEdgeBlock(content, 0)?.type === start.parent.type;
 	const joinsEnd = end.nodeAfter && getEdgeBlock(content, -1)?.type === end.parent.type;
@@ -86,6 +121,14 @@ function expandEnd(position: ResolvedPos, minDepth: number): number {
 function getEdgeBlock(fragment: Fragment, index: 0 | -1): Node | undefined {
 	const node = fragment.content.at(index);
 	return !node || node.isTextblock ? node : getEdgeBlock(node.content, index);
+}
+
+function joinTextblocks(blocks: Node[]): Node {
+	const nodes: Node[] = [];
+	Fragment.from(blocks).descendants((node) => {
+		if (node.isTextblock) nodes.push(bodySchema.text(" "), ...node.children);
+	});
+	return bodySchema.node("paragraph", null, nodes.slice(1));
 }
 
 /** Separates inserted text from the words on either side of `position`. */

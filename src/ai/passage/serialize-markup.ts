@@ -7,7 +7,7 @@ import { formatMarker } from "./reference-markers";
 import { isList } from "./target-range";
 
 const EMPHASIS_DELIMITERS: Partial<Record<MarkName, string>> = { bold: "**", italic: "*" };
-const SYNTAX_PATTERN = /[\\*_<]|\[(?=\^)/g;
+const SYNTAX_PATTERN = /[\\*_<]|\[(?=\^)|^(?:[-+>]|#(?=#* ))/g;
 
 interface BlockFormat {
 	readonly bullet: string;
@@ -95,9 +95,9 @@ function wrapInMarks(
 		node.marks.some((mark) => mark.type.name === name && !mark.isInSet(commonMarks)),
 	);
 	return markNames.reduce((markup, name) => {
-		const opening = delimiters[name] ?? `<${MARK_TAGS[name]}>`;
-		const closing = delimiters[name] ?? `</${MARK_TAGS[name]}>`;
+		const delimiter = delimiters[name];
+		if (!delimiter) return `<${MARK_TAGS[name]}>${markup}</${MARK_TAGS[name]}>`;
 		// Emphasis cannot start or end with white space.
-		return markup.replace(/\S(?:[\s\S]*\S)?/, `${opening}$&${closing}`);
+		return markup.replace(/\S(?:[\s\S]*\S)?/, `${delimiter}$&${delimiter}`);
 	}, text);
 }

@@ -4,6 +4,9 @@ import type { Body, BodyRange } from "@/src/documents/body";
 import { AppError } from "@/src/services/app-error";
 import type { AiAction } from "@/src/stores/schemas/branch";
 
+/** Matches from the character before a cursor. Chinese and Japanese text can be split anywhere. */
+const WORD_END_PATTERN = /^\S([^\s\u3000-\u9fff]*)/;
+
 export function isList(node: Node): boolean {
 	return node.type.isInGroup("list");
 }
@@ -68,7 +71,14 @@ function findInsertionPosition(body: Body, cursorPosition: number): number {
 		return body.lastChild?.type.name === "paragraph" ? size - 1 : size;
 	}
 	const cursor = body.resolve(cursorPosition);
-	return cursor.parent.type.name === "heading" ? cursor.after() : cursorPosition;
+	if (!cursor.parent.isTextblock) return cursorPosition;
+	if (cursor.parent.type.name === "heading") return cursor.after();
+	// An insertion must not split a word, or separate it from its citation or footnote.
+	const text = body.textBetween(cursor.start(), cursor.end(), "", (leaf) =>
+		leaf.type.name === "hardBreak" ? "\n" : "\ufffc",
+	);
+	const wordEnd = WORD_END_PATTERN.exec(` ${text}`.slice(cursor.parentOffset))?.[1] ?? "";
+	return cursorPosition + wordEnd.length;
 }
 
 /** From a heading it looks forward for a paragraph with text, and from an empty line backward. */

@@ -6,7 +6,7 @@ export const AI_MESSAGES = {
 	nothingToContinue: "There is nothing to continue yet. Write a few words, or add a direction.",
 	passageCrossesTable: "Select text inside one table cell, or outside the table.",
 	passageTooLong: ({ wordCount, maxWordCount }) =>
-		`This passage has ${wordCount} words, and this model can rework about ${maxWordCount} at a time. Select a shorter passage.`,
+		`This passage has ${wordCount?.toLocaleString("en-GB")} words, and this model can rework about ${maxWordCount?.toLocaleString("en-GB")} at a time. Select a shorter passage.`,
 	contextTooSmall: "This model cannot hold enough text for this step. Try a larger model.",
 	replyUnusable: "The model returned nothing usable. Retry, or give it a direction.",
 	branchStateChanged: "This branch has already been dealt with.",

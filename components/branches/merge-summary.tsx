@@ -14,12 +14,13 @@ export function MergeSummary({ merge }: { merge: Merge }): ReactNode {
 					tone="warning"
 					icon={GitMerge}
 					title="You have edited this passage"
-					message="The branch does not have your edits. Bring in those you want to keep."
+					message="The text below will replace it, so bring in the edits that you want to keep."
 				/>
-				<DiffCard label="Your edits" segments={addSurroundingText(merge, merge.editSegments)} />
+				<DiffCard label="Your edits" segments={merge.editSegments} />
 			</>
 		);
 	}
+	const mergedSegments = diffProposal(merge).filter(({ kind }) => kind !== "deleted");
 	return (
 		<>
 			<Notice
@@ -32,7 +33,7 @@ export function MergeSummary({ merge }: { merge: Merge }): ReactNode {
 						: "The text at this point is different now, so the branch will be added and nothing replaced."
 				}
 			/>
-			<DiffCard label="With the branch" segments={addSurroundingText(merge, diffProposal(merge))} />
+			<DiffCard label="With the branch" segments={addSurroundingText(merge, mergedSegments)} />
 		</>
 	);
 }

@@ -8,7 +8,7 @@ import { createReplacement } from "./passage/replace-passage";
 import { formatDisplayText, serializeMarkup } from "./passage/serialize-markup";
 import { getSurroundingText } from "./text-excerpt";
 
-const SURROUNDING_TEXT_LENGTH = 110;
+const SURROUNDING_TEXT_LENGTH = 64;
 
 /** A replacement of `range` in `body` with `markup` that has not been applied. */
 export interface Proposal {

@@ -1,4 +1,12 @@
-import { getButton, getEditor, openProject, openSampleVault, toggleCondition } from "./support/app";
+import {
+	createVault,
+	getButton,
+	getEditor,
+	openProject,
+	openSampleVault,
+	toggleCondition,
+} from "./support/app";
+import { createProject } from "./support/projects";
 import { expect, test } from "./support/test";
 
 const WEAK_SENTENCE = "Harlow Mills clearly never waived the deadline";
@@ -24,6 +32,20 @@ test("acceptance 2: a privileged project without a local model fails the branch"
 	await startAiAction(page, "Continue");
 
 	await expect(page.getByText("No permitted model available", { exact: true })).toBeVisible();
+});
+
+test("acceptance 3: discarding a branch leaves the body identical", async ({ page }) => {
+	await createVault(page);
+	await createProject(page, { name: "Case B", register: "legal", privileged: false });
+	await getEditor(page).click();
+	await page.keyboard.insertText(WEAK_SENTENCE);
+	await startAiAction(page, "Pressure-test");
+
+	await getButton(page, "Discard").click();
+
+	await expect(getEditor(page)).toHaveText(WEAK_SENTENCE);
+	await getButton(page, "Branches").click();
+	await expect(page.getByRole("button", { name: "Pressure-test" })).toContainText("Discarded");
 });
 
 test("acceptance 4: adopting a branch updates the body and adds a Version", async ({ page }) => {

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { type UseFormReturn, useForm } from "react-hook-form";
 import { Banner } from "@/components/ui/banner";
 import { FormField } from "@/components/ui/form-field";
@@ -41,11 +41,6 @@ export function AiActionSheet({ controller, isOpen, onClose }: AiActionSheetProp
 		getUnsavedValues: () => (form.getValues("prompt") ? form.getValues() : undefined),
 		restoreValues: (values) => form.reset(values),
 	});
-
-	useEffect(() => {
-		// The page's keyboard would cover the sheet.
-		if (isOpen) controller.sendCommand({ type: "blur" });
-	}, [controller, isOpen]);
 
 	function openModelSettings(): void {
 		onClose();

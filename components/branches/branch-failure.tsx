@@ -12,7 +12,7 @@ import { useAction } from "@/hooks/use-action";
 import { offerBranchDraft, retryBranch } from "@/src/actions/branches";
 import { isStageComplete } from "@/src/ai/branch-state";
 import { type ErrorCode, type Failure, getFailureMessage } from "@/src/services/app-error";
-import type { Branch, BranchContent } from "@/src/stores/schemas/branch";
+import { type Branch, type BranchContent, STAGES } from "@/src/stores/schemas/branch";
 import { STAGE_LABELS } from "./branch-labels";
 import { DiscardButton } from "./discard-button";
 import { RouteBadge } from "./route-badge";
@@ -29,12 +29,14 @@ interface BranchFailureProps {
 
 /** A branch that did not finish, before or after it is discarded. */
 export function BranchFailure(props: BranchFailureProps): ReactNode {
-	const { branch, failure } = props;
+	const { branch, content, failure } = props;
 	const vault = useVault();
 	const retry = useAction(() => retryBranch(vault, branch.id));
+	const hasStarted =
+		STAGES.some((stage) => content[stage]) || INTERRUPTION_CODES.includes(failure.code);
 	return (
 		<>
-			{branch.modelRoute ? (
+			{hasStarted ? (
 				<PartialRun {...props} />
 			) : (
 				<ErrorState title="The co-author could not start" failure={failure}>

@@ -35,6 +35,9 @@ async function runBranchJob(
 	const project = await store.loadRecord("projects", projectId);
 	const route = await selectRoute(localModel, project);
 	if (!route) throw new AppError("noPermittedModel", `project ${projectId} has no route`);
+	await store.commitChanges([
+		updateRecord("branches", branch.id, { modelRoute: route.kind, provider: route.providerName }),
+	]);
 
 	const finalContent = await runPipeline({
 		route,
@@ -45,11 +48,7 @@ async function runBranchJob(
 		onStageStart: async (stage, content) => {
 			await store.commitChanges([
 				writeContent("branches", branch.id, content),
-				updateRecord("branches", branch.id, {
-					stage,
-					modelRoute: route.kind,
-					provider: route.providerName,
-				}),
+				updateRecord("branches", branch.id, { stage }),
 			]);
 			execution.reportProgress({});
 		},

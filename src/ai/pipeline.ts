@@ -28,14 +28,14 @@ interface PipelineOptions {
 /** Runs the stages from `firstStage` on, with one streamed request each. */
 export async function runPipeline(options: PipelineOptions): Promise<BranchContent> {
 	const { route, input, signal } = options;
-	const budget = await createTokenBudget(route, input);
+	const budget = await rejectOnAbort(createTokenBudget(route, input), signal);
 	let content = options.initialContent;
 	for (const stage of STAGES.slice(STAGES.indexOf(options.firstStage))) {
 		throwIfAborted(signal);
 		await options.onStageStart(stage, content);
 		let streamedText = "";
 		const { text, isTruncated } = await route.generateText({
-			...(await fitPrompt(route, budget, stage, content)),
+			...(await rejectOnAbort(fitPrompt(route, budget, stage, content), signal)),
 			maxOutputTokenCount: budget.outputTokenCounts[stage],
 			signal,
 			onTextDelta: (textDelta) => {
@@ -61,6 +61,16 @@ export async function runPipeline(options: PipelineOptions): Promise<BranchConte
 /** Returns the stage whose text a ready branch proposes. */
 export function getProposedStage(content: BranchContent): Stage {
 	return content.final ? "final" : "draft";
+}
+
+/** Counting tokens takes no signal and can wait for a model to load, which Stop and lock must not. */
+function rejectOnAbort<Value>(promise: Promise<Value>, signal: AbortSignal): Promise<Value> {
+	return new Promise((resolve, reject) => {
+		const rejectAsAborted = (): void => reject(new AppError("aborted", "signal was aborted"));
+		if (signal.aborted) rejectAsAborted();
+		signal.addEventListener("abort", rejectAsAborted);
+		promise.then(resolve, reject);
+	});
 }
 
 /** An unusable draft fails the run. An unusable revision is dropped, which leaves the draft. */

@@ -121,3 +121,13 @@ test("every stage receives the direction", async () => {
 
 	expect(requests.filter(({ userPrompt }) => userPrompt.includes("Be brief."))).toHaveLength(4);
 });
+
+test("an abort does not wait for a stalled token count", async () => {
+	const abortController = new AbortController();
+	const route = { countTokens: () => new Promise(() => undefined) };
+	const run = collectRequests({}, 4_096, { route, signal: abortController.signal });
+
+	abortController.abort();
+
+	await expect(run).rejects.toMatchObject({ code: "aborted" });
+});

@@ -8,6 +8,8 @@ import { crossesTable, trimRange } from "./target-range";
 const TOKEN_PATTERNS = [/[^\n]*\n+/g, /[\p{L}\p{N}]+|[\s\S]/gu];
 /** Bounds the time of one diff. Beyond it, the whole text counts as replaced. */
 const MAX_EDIT_LENGTH = 600;
+/** Changed blocks with more characters than this are not compared word by word. */
+const MAX_REFINED_LENGTH = 40_000;
 /** A range that grew by more positions than this is no longer the same passage. */
 const MAX_GROWTH_SIZE = 2_000;
 
@@ -89,9 +91,8 @@ function mapPosition(
 	if (position > hunk.oldEnd) return position + hunk.newEnd - hunk.oldEnd;
 	const oldPart = oldText.slice(hunk.oldStart, hunk.oldEnd);
 	const newPart = newText.slice(hunk.newStart, hunk.newEnd);
-	return (
-		hunk.newStart + mapPosition(oldPart, newPart, position - hunk.oldStart, bias, finerPatterns)
-	);
+	const patterns = oldPart.length + newPart.length > MAX_REFINED_LENGTH ? [] : finerPatterns;
+	return hunk.newStart + mapPosition(oldPart, newPart, position - hunk.oldStart, bias, patterns);
 }
 
 function findHunks(oldText: string, newText: string, tokenPattern: RegExp): Hunk[] {

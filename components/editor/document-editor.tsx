@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { BranchStatusPill } from "@/components/branches/branch-status-pill";
 import { Screen } from "@/components/ui/screen";
 import type { DocumentController } from "@/src/editor/document-controller";
 import { EditorHeader } from "./editor-header";
@@ -35,6 +36,7 @@ export function DocumentEditor({ controller }: { controller: DocumentController 
 			<TextSizeProvider>
 				<KeyboardAvoidingView behavior="padding" style={styles.body}>
 					<EditorWebView context={context} />
+					<BranchStatusPill documentId={controller.documentId} />
 					{barName === "find" ? (
 						<FindBar context={context} />
 					) : (

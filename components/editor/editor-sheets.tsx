@@ -1,4 +1,5 @@
 import type { ComponentType, ReactNode } from "react";
+import { AiActionSheet } from "@/components/branches/ai-action-sheet";
 import { DocumentSwitcherSheet } from "@/components/documents/document-switcher-sheet";
 import { SnapshotSheet } from "@/components/history/snapshot-sheet";
 import { MenuSheet } from "@/components/ui/menu-sheet";
@@ -12,6 +13,7 @@ import { OutlineSheet } from "./outline-sheet";
 import { TextSizeSheet } from "./text-size-sheet";
 
 const SHEETS = {
+	ai: AiActionSheet,
 	citation: CitationSheet,
 	documents: DocumentSwitcherSheet,
 	footnote: FootnoteSheet,

@@ -6,6 +6,7 @@ import Bold from "lucide-react-native/icons/bold";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import CaseSensitive from "lucide-react-native/icons/case-sensitive";
 import Columns3 from "lucide-react-native/icons/columns-3";
+import GitBranch from "lucide-react-native/icons/git-branch";
 import Heading1 from "lucide-react-native/icons/heading-1";
 import Heading2 from "lucide-react-native/icons/heading-2";
 import Heading3 from "lucide-react-native/icons/heading-3";
@@ -21,6 +22,7 @@ import Redo2 from "lucide-react-native/icons/redo-2";
 import RotateCcwClock from "lucide-react-native/icons/rotate-ccw-clock";
 import Rows3 from "lucide-react-native/icons/rows-3";
 import Settings2 from "lucide-react-native/icons/settings-2";
+import Sparkles from "lucide-react-native/icons/sparkles";
 import Strikethrough from "lucide-react-native/icons/strikethrough";
 import Subscript from "lucide-react-native/icons/subscript";
 import Superscript from "lucide-react-native/icons/superscript";
@@ -42,6 +44,7 @@ import {
 	type EditorTool,
 } from "./editor-tool";
 
+const AI: EditorTool = { ...createSheetTool("AI", Sparkles, "ai"), pill: "primary" };
 const BOLD = createFormatTool("Bold", Bold, "bold");
 const ITALIC = createFormatTool("Italic", Italic, "italic");
 const FIND = createBarTool("Find and replace", TextSearch, "find");
@@ -67,6 +70,7 @@ export const MENU_TOOLS: EditorTool[] = [
 
 /** The main bar while the keyboard is closed. */
 export const READING_TOOLS: EditorTool[] = [
+	AI,
 	createSheetTool("Snapshot", Bookmark, "snapshot"),
 	createRouteTool(
 		"History",
@@ -78,6 +82,7 @@ export const READING_TOOLS: EditorTool[] = [
 ];
 
 export const TYPING_TOOLS: EditorTool[] = [
+	AI,
 	{ ...createEditTool("Undo", Undo2, "undo"), isEnabled: (state) => state.canUndo },
 	{ ...createEditTool("Redo", Redo2, "redo"), isEnabled: (state) => state.canRedo },
 	{ ...FOOTNOTE, isShortcut: true, isVisible: (state) => !state.isInTable },
@@ -87,6 +92,7 @@ export const TYPING_TOOLS: EditorTool[] = [
 ];
 
 export const SELECTION_TOOLS: EditorTool[] = [
+	AI,
 	{ ...BOLD, isShortcut: true },
 	{ ...ITALIC, isShortcut: true },
 	FORMATTING,

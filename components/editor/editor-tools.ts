@@ -77,6 +77,7 @@ export const READING_TOOLS: EditorTool[] = [
 		RotateCcwClock,
 		({ documentId }) => `/documents/${documentId}/history`,
 	),
+	createRouteTool("Branches", GitBranch, ({ documentId }) => `/documents/${documentId}/branches`),
 	OUTLINE,
 	{ ...FIND, isShortcut: true },
 ];

@@ -1,4 +1,4 @@
-import { renameProject } from "@/src/actions/projects";
+import { updateProject } from "@/src/actions/projects";
 import { getErrorMessage } from "@/src/services/app-error";
 import { getSettings } from "@/src/stores/settings";
 import { ROOT_ID } from "@/src/stores/tables";
@@ -44,7 +44,9 @@ describe("corruption", () => {
 		const expectedCiphertext = await corruptCiphertext(database, "records", projectId);
 		const { services, vault } = await restartAndUnlock(device);
 
-		const message = await renameProject(vault, projectId, "Renamed").catch(getErrorMessage);
+		const message = await updateProject(vault, projectId, { name: "Renamed" }).catch(
+			getErrorMessage,
+		);
 
 		expect(message).toBe("This item is damaged and cannot be read. It has been kept as it is.");
 		expect(await readCiphertext(services.database, "records", projectId)).toEqual(
@@ -136,7 +138,9 @@ describe("a full disk", () => {
 		const { device, vault, projectId } = await createTestProject({ name: "Case A" });
 		device.conditions.setActive("diskFull", true);
 
-		const message = await renameProject(vault, projectId, "Renamed").catch(getErrorMessage);
+		const message = await updateProject(vault, projectId, { name: "Renamed" }).catch(
+			getErrorMessage,
+		);
 
 		expect(message).toBe("This device is out of storage. Free some space, then try again.");
 		expect(vault.store.getRecord("projects", projectId).name).toBe("Case A");

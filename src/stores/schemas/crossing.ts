@@ -14,4 +14,8 @@ export const crossingSchema = z.object({
 });
 export type Crossing = z.infer<typeof crossingSchema>;
 
-export const crossingContentSchema = z.object({ payload: z.string() });
+export const crossingContentSchema = z.object({
+	payload: z.string(),
+	/** The exact bytes of a response that is not valid UTF-8, which `payload` only approximates. */
+	bytesBase64: z.string().optional(),
+});

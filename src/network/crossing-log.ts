@@ -1,0 +1,106 @@
+import { base64 } from "@scure/base";
+import { v4 as createId } from "uuid";
+import type { OutboundText } from "@/src/screening/screened-payload";
+import { decodeUtf8 } from "@/src/services/text-encoding";
+import { insertRecord, updateRecord, writeContent } from "@/src/stores/changes";
+import type { Crossing } from "@/src/stores/schemas/crossing";
+import type { NetworkChannel } from "./channel-policy";
+import type { GatewayContext } from "./gateway-context";
+import type { GatewayResponse } from "./http-exchange";
+
+const MAX_PREVIEW_LENGTH = 200;
+
+export interface CrossingTarget {
+	readonly channel: NetworkChannel;
+	/** A host or a display name. It never holds a path or a credential. */
+	readonly destination: string;
+}
+
+interface InboundDetails {
+	readonly projectId: string;
+	readonly response: GatewayResponse;
+	readonly isPartial: boolean;
+	readonly secret: string | undefined;
+	describeResponse?(bodyText: string): string | undefined;
+}
+
+function createCrossing(
+	{ services }: GatewayContext,
+	fields: Omit<Crossing, "id" | "at">,
+): Crossing {
+	const preview = fields.preview.trimStart().slice(0, MAX_PREVIEW_LENGTH).replace(/\s+/g, " ");
+	return { ...fields, preview, id: createId(), at: services.clock.getTime() };
+}
+
+/** `assertSendable` runs inside the commit, after every earlier write. If it throws, nothing is stored. */
+export function logSentText(
+	context: GatewayContext,
+	{ projectId, text, isEdited }: OutboundText,
+	target: CrossingTarget,
+	assertSendable: () => void,
+): Promise<void> {
+	const screenResult = isEdited ? "edited" : "clean";
+	const crossing = createCrossing(context, {
+		...target,
+		projectId,
+		direction: "out",
+		screenResult,
+		preview: text,
+	});
+	return context.store.commitChanges([
+		insertRecord("crossings", crossing),
+		writeContent("crossings", crossing.id, { payload: text }),
+		updateRecord("crossings", crossing.id, () => {
+			assertSendable();
+			return {};
+		}),
+	]);
+}
+
+export function logBlockedText(
+	context: GatewayContext,
+	{ projectId, text }: OutboundText,
+	target: CrossingTarget,
+): Promise<void> {
+	const crossing = createCrossing(context, {
+		...target,
+		projectId,
+		direction: "out",
+		screenResult: "blocked",
+		preview: text,
+	});
+	return context.store.commitChangesWithRetry([
+		insertRecord("crossings", crossing),
+		writeContent("crossings", crossing.id, { payload: text }),
+	]);
+}
+
+/** The response has already arrived, so a failed write is retried instead of reported. */
+export function logResponse(
+	context: GatewayContext,
+	target: CrossingTarget,
+	{ projectId, response, isPartial, secret, describeResponse }: InboundDetails,
+): Promise<void> {
+	const bodyText = decodeUtf8(response.body);
+	const payload = secret ? bodyText.replaceAll(secret, "[key removed]") : bodyText;
+	const needsBytes = payload === bodyText && bodyText.includes("\ufffd");
+	const preview = [
+		isPartial && "Incomplete reply",
+		response.status >= 300 && `Status ${response.status}`,
+		describeResponse?.(payload) ?? (payload || "No content"),
+	]
+		.filter(Boolean)
+		.join(": ");
+	const crossing = createCrossing(context, {
+		...target,
+		projectId,
+		direction: "in",
+		screenResult: "clean",
+		preview,
+	});
+	const bytesBase64 = needsBytes ? base64.encode(response.body) : undefined;
+	return context.store.commitChangesWithRetry([
+		insertRecord("crossings", crossing),
+		writeContent("crossings", crossing.id, { payload, bytesBase64 }),
+	]);
+}

@@ -1,14 +1,17 @@
 import type { HttpTransport } from "@/src/services/http";
 import type { Conditions } from "./conditions";
+import { createSampleSearchResponse, SAMPLE_SEARCH_SERVICE_URL } from "./http-search-service";
 
 const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];
 
-/** Reaches servers on this computer only. Any other host is unreachable. */
+/** Reaches the in-process sample search service and servers on this computer, and no other host. */
 export function createFakeHttpTransport(conditions: Conditions): HttpTransport {
 	return async (url, init) => {
-		const isReachable =
-			!conditions.isActive("offline") && LOOPBACK_HOSTNAMES.includes(new URL(url).hostname);
-		if (!isReachable) throw new TypeError("Network request failed");
-		return fetch(url, init);
+		if (!conditions.isActive("offline")) {
+			if (url === `${SAMPLE_SEARCH_SERVICE_URL}/search`)
+				return createSampleSearchResponse(init.body);
+			if (LOOPBACK_HOSTNAMES.includes(new URL(url).hostname)) return fetch(url, init);
+		}
+		throw new TypeError("Network request failed");
 	};
 }

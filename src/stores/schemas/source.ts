@@ -1,11 +1,17 @@
 import { z } from "zod";
 import { countSchema, failureSchema, idSchema, timestampSchema } from "./fields";
 
+export const MAX_SOURCE_TITLE_LENGTH = 300;
+
 export const sourceSchema = z.object({
 	id: idSchema,
 	projectId: idSchema,
 	kind: z.enum(["link", "pdf", "note", "audio"]),
-	title: z.string(),
+	title: z
+		.string()
+		.trim()
+		.min(1, "Enter a title.")
+		.max(MAX_SOURCE_TITLE_LENGTH, `Use ${MAX_SOURCE_TITLE_LENGTH} characters or fewer.`),
 	/** The URL or file name that the source came from, or an empty string. */
 	origin: z.string(),
 	author: z.string(),

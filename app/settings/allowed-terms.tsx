@@ -1,0 +1,1 @@
+export { AllowedTermsScreen as default } from "@/components/outbound-review/allowed-terms-screen";

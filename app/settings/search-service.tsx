@@ -1,0 +1,1 @@
+export { SearchServiceScreen as default } from "@/components/web-search/search-service-screen";

@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { z } from "zod";
+import { SourceScreen } from "@/components/sources/source-screen";
+
+const indexSchema = z.coerce.number().int().nonnegative();
+const matchSchema = z.object({
+	segmentIndex: indexSchema,
+	offset: indexSchema,
+	length: indexSchema,
+});
+
+export default function SourceRoute(): ReactNode {
+	const { sourceId, ...params } = useLocalSearchParams<{ sourceId: string }>();
+	return (
+		<SourceScreen key={sourceId} sourceId={sourceId} match={matchSchema.safeParse(params).data} />
+	);
+}

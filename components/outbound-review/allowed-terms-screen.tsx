@@ -1,0 +1,69 @@
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import type { ReactNode } from "react";
+import { Chip } from "@/components/ui/chip";
+import { ScreenHeader } from "@/components/ui/headers";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { Screen } from "@/components/ui/screen";
+import { VirtualList } from "@/components/ui/scrolling";
+import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
+import { UnreadableBanner } from "@/components/ui/unreadable-banner";
+import { useVault } from "@/contexts/vault-context";
+import { useAction } from "@/hooks/use-action";
+import { useRecords } from "@/hooks/use-records";
+import { deleteAllowedTerm } from "@/src/actions/outbound-review";
+import { ANY_PARENT_ID } from "@/src/stores/record-cache";
+import { ROOT_ID } from "@/src/stores/tables";
+
+/** Lists the terms kept with "Keep for this project", so that the choice can be undone. */
+export function AllowedTermsScreen(): ReactNode {
+	const vault = useVault();
+	const terms = useRecords("allowedTerms", ANY_PARENT_ID);
+	const projects = useRecords("projects", ROOT_ID);
+	const deletion = useAction((termId: string) => deleteAllowedTerm(vault, termId));
+
+	function renderEmptyState(): ReactNode {
+		if (terms.isLoading) return <LoadingState />;
+		if (terms.failure)
+			return (
+				<ErrorState
+					title="Kept words could not be loaded"
+					failure={terms.failure}
+					onRetry={terms.reloadRecords}
+				/>
+			);
+		return (
+			<EmptyState
+				icon={ShieldCheck}
+				title="No kept words"
+				message="When you choose “Keep for this project” before sending, Carrel stops asking about that word and lists it here."
+			/>
+		);
+	}
+
+	return (
+		<Screen>
+			<ScreenHeader title="Kept words" subtitle="Sent without a second question" />
+			<VirtualList
+				data={terms.records}
+				ListHeaderComponent={<UnreadableBanner count={terms.unreadableCount} />}
+				ListEmptyComponent={renderEmptyState}
+				renderItem={({ item: { id, projectId, text } }) => (
+					<ListGroup>
+						<ListRow
+							title={text}
+							description={projects.records.find((project) => project.id === projectId)?.name}
+							trailing={
+								<Chip
+									label="Ask again"
+									accessibilityLabel={`Ask again about ${text}`}
+									onPress={() => deletion.runAction(id)}
+								/>
+							}
+						/>
+					</ListGroup>
+				)}
+			/>
+		</Screen>
+	);
+}

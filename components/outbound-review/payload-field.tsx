@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+import { Text as NativeText, View } from "react-native";
+import { TextInput } from "@/components/ui/text-input";
+import type { ProtectedMatch } from "@/src/screening/outbound/protected-match";
+import { GUTTER, RADII } from "@/theme/metrics";
+import { createStylesHook, useColors } from "@/theme/theme";
+import { FONTS } from "@/theme/typography";
+
+interface PayloadFieldProps {
+	text: string;
+	/** They may come from an earlier `text`. Those that no longer fit are not drawn. */
+	matches: readonly ProtectedMatch[];
+	onChangeText(text: string): void;
+}
+
+/**
+ * The highlights belong to an invisible copy of the text behind a plain input, so that restyling
+ * never disturbs the caret or the keyboard's composition. The copy also gives the field its height.
+ */
+export function PayloadField({ text, matches, onChangeText }: PayloadFieldProps): ReactNode {
+	const styles = useStyles();
+	const colors = useColors();
+	const ranges = matches.filter((match) => text.startsWith(match.text, match.start));
+	const matchColor = matches.some(({ certainty }) => certainty === "exact")
+		? colors.error
+		: colors.warning;
+	return (
+		<View style={[styles.frame, matches.length > 0 && { borderColor: matchColor }]}>
+			<NativeText aria-hidden textBreakStrategy="simple" style={[styles.text, styles.copy]}>
+				{ranges.flatMap((range, index) => [
+					text.slice(ranges[index - 1]?.end ?? 0, range.start),
+					<NativeText key={range.start} testID="highlighted-term" style={styles[range.certainty]}>
+						{range.text}
+					</NativeText>,
+				])}
+				{/* The space gives a final empty line its height. */}
+				{`${text.slice(ranges.at(-1)?.end ?? 0)} `}
+			</NativeText>
+			<TextInput
+				label="Words to send"
+				multiline
+				scrollEnabled={false}
+				textBreakStrategy="simple"
+				autoCapitalize="none"
+				autoCorrect={false}
+				spellCheck={false}
+				value={text}
+				onChangeText={onChangeText}
+				style={[styles.text, styles.input]}
+			/>
+		</View>
+	);
+}
+
+const useStyles = createStylesHook((colors) => ({
+	frame: {
+		borderWidth: 1.5,
+		borderColor: colors.outline,
+		borderRadius: RADII.card,
+		backgroundColor: colors.surface,
+	},
+	text: {
+		// iOS gives a multiline input its own top padding unless `paddingTop` is set.
+		paddingTop: GUTTER,
+		padding: GUTTER,
+		fontFamily: FONTS.regular,
+		fontSize: 19,
+		lineHeight: 28,
+		includeFontPadding: false,
+	},
+	copy: { minHeight: 92, color: "transparent" },
+	input: { position: "absolute", width: "100%", height: "100%", textAlignVertical: "top" },
+	exact: { backgroundColor: `${colors.error}4D`, borderRadius: 5 },
+	probable: { backgroundColor: `${colors.warning}4D`, borderRadius: 5 },
+}));

@@ -1,0 +1,76 @@
+import { router } from "expo-router";
+import Search from "lucide-react-native/icons/search";
+import Trash from "lucide-react-native/icons/trash";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import type { ReactNode } from "react";
+import { Badge } from "@/components/ui/badge";
+import { Banner } from "@/components/ui/banner";
+import { formatCount } from "@/components/ui/format";
+import { IconTile } from "@/components/ui/icon-tile";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { SwipeRow } from "@/components/ui/swipe-row";
+import { UnreadableBanner } from "@/components/ui/unreadable-banner";
+import { useVault } from "@/contexts/vault-context";
+import { useAction } from "@/hooks/use-action";
+import { useObservable } from "@/hooks/use-observable";
+import { useRecords } from "@/hooks/use-records";
+import { deleteWebSearch } from "@/src/actions/web-search";
+import { getFailureMessage } from "@/src/services/app-error";
+import type { SearchRequest } from "@/src/stores/schemas/search";
+
+/** The offline banner, and the project's searches that have no results yet. */
+export function PendingSearches({ projectId }: { projectId: string }): ReactNode {
+	const isOnline = useObservable(useVault().services.isOnline);
+	const { records, unreadableCount } = useRecords("searchRequests", projectId);
+	const requests = records.filter(({ state }) => state !== "done").reverse();
+	const queuedCount = requests.filter(({ state }) => state === "queued").length;
+	const queueStatus =
+		queuedCount > 0
+			? `${formatCount(queuedCount, "search is", "searches are")} waiting.`
+			: "New searches will wait.";
+	return (
+		<>
+			{!isOnline && (
+				<Banner tone="warning" icon={WifiOff} message={`You are offline. ${queueStatus}`} />
+			)}
+			<UnreadableBanner count={unreadableCount} />
+			{requests.map((request) => (
+				<RequestRow key={request.id} request={request} isOnline={isOnline} />
+			))}
+		</>
+	);
+}
+
+interface RequestProps {
+	request: SearchRequest;
+	isOnline: boolean;
+}
+
+function RequestRow({ request, isOnline }: RequestProps): ReactNode {
+	const vault = useVault();
+	const deletion = useAction(() => deleteWebSearch(vault, request.id));
+	const title = request.query || "New search";
+	return (
+		<SwipeRow
+			title={title}
+			actions={[{ label: "Delete", icon: Trash, isDestructive: true, onPress: deletion.runAction }]}
+			onPress={() => router.push(`/searches/${request.id}`)}
+		>
+			<ListGroup>
+				<ListRow
+					leading={<IconTile icon={Search} />}
+					title={title}
+					description={request.error ? getFailureMessage(request.error) : "Web search"}
+					trailing={<RequestBadge request={request} isOnline={isOnline} />}
+				/>
+			</ListGroup>
+		</SwipeRow>
+	);
+}
+
+function RequestBadge({ request, isOnline }: RequestProps): ReactNode {
+	if (request.state === "draft") return <Badge label="Not sent" />;
+	if (request.state === "failed") return <Badge label="Review" tone="error" />;
+	return isOnline ? <Badge label="Searching" tone="accent" /> : <Badge label="Queued" />;
+}

@@ -1,0 +1,73 @@
+import { router, Stack } from "expo-router";
+import SearchX from "lucide-react-native/icons/search-x";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import type { ReactNode } from "react";
+import { SourceRow } from "@/components/sources/source-row";
+import { Button } from "@/components/ui/button";
+import { formatCount } from "@/components/ui/format";
+import { ScreenHeader } from "@/components/ui/headers";
+import { Screen, ScreenFooter } from "@/components/ui/screen";
+import { VirtualList } from "@/components/ui/scrolling";
+import { SectionLabel } from "@/components/ui/section";
+import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
+import { useVault } from "@/contexts/vault-context";
+import { useObservable } from "@/hooks/use-observable";
+import { useRecords } from "@/hooks/use-records";
+import type { SearchRequest } from "@/src/stores/schemas/search";
+
+/** Follows a search from Send to its results. Leaving does not stop it. */
+export function SearchResults({ request }: { request: SearchRequest }): ReactNode {
+	return (
+		<Screen>
+			<Stack.Screen options={{ gestureEnabled: true }} />
+			<ScreenHeader title="Web search" subtitle={request.query} />
+			{request.state === "done" ? <ResultList request={request} /> : <QueuedState />}
+			<ScreenFooter>
+				<Button label="Done" onPress={router.back} />
+			</ScreenFooter>
+		</Screen>
+	);
+}
+
+function QueuedState(): ReactNode {
+	const isOnline = useObservable(useVault().services.isOnline);
+	if (isOnline) return <LoadingState />;
+	return (
+		<EmptyState
+			icon={WifiOff}
+			tone="warning"
+			title="Waiting for a connection"
+			message="This search will be checked again and sent when you are back online. Its results will appear in Research."
+		/>
+	);
+}
+
+function ResultList({ request }: { request: SearchRequest }): ReactNode {
+	const { records, isLoading, failure, reloadRecords } = useRecords("sources", request.projectId);
+	const notes = request.sourceIds.flatMap(
+		(sourceId) => records.find(({ id }) => id === sourceId) ?? [],
+	);
+	if (isLoading) return <LoadingState />;
+	if (failure)
+		return (
+			<ErrorState
+				title="The results could not be loaded"
+				failure={failure}
+				onRetry={reloadRecords}
+			/>
+		);
+	if (notes.length === 0) {
+		return (
+			<EmptyState icon={SearchX} title="No results" message="Try fewer or more general words." />
+		);
+	}
+	return (
+		<VirtualList
+			data={notes}
+			ListHeaderComponent={
+				<SectionLabel label={`${formatCount(notes.length, "cited note")} in Research`} />
+			}
+			renderItem={({ item }) => <SourceRow source={item} />}
+		/>
+	);
+}

@@ -1,0 +1,41 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { ScreenHeader } from "@/components/ui/headers";
+import { Screen } from "@/components/ui/screen";
+import { ErrorState, LoadingState } from "@/components/ui/states";
+import { useRecord, useRecords } from "@/hooks/use-records";
+import { ROOT_ID } from "@/src/stores/tables";
+import { SearchResults } from "./search-results";
+import { SearchReview } from "./search-review";
+
+/** Shows one search. A search that fails or is stopped by the gateway returns to its review. */
+export function SearchScreen({ requestId }: { requestId: string }): ReactNode {
+	const { record: request, failure } = useRecord("searchRequests", requestId);
+	const project = useRecords("projects", ROOT_ID).records.find(
+		({ id }) => id === request?.projectId,
+	);
+	const [isClosing, setIsClosing] = useState(false);
+
+	function closeScreen(): void {
+		setIsClosing(true);
+		router.back();
+	}
+
+	// Closing deletes the request, which must not show as an error while the screen slides away.
+	if (isClosing) return <Screen />;
+	if (!request || !project) {
+		return (
+			<Screen>
+				<ScreenHeader title="Web search" />
+				{failure ? (
+					<ErrorState title="This search cannot be opened" failure={failure} />
+				) : (
+					<LoadingState />
+				)}
+			</Screen>
+		);
+	}
+	if (request.state === "queued" || request.state === "done")
+		return <SearchResults request={request} />;
+	return <SearchReview project={project} request={request} onClose={closeScreen} />;
+}

@@ -1,5 +1,5 @@
 import ShieldCheck from "lucide-react-native/icons/shield-check";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Chip } from "@/components/ui/chip";
 import { ScreenHeader } from "@/components/ui/headers";
 import { ListGroup } from "@/components/ui/list-group";
@@ -22,7 +22,7 @@ export function AllowedTermsScreen(): ReactNode {
 	const projects = useRecords("projects", ROOT_ID);
 	const deletion = useAction((termId: string) => deleteAllowedTerm(vault, termId));
 
-	function renderEmptyState(): ReactNode {
+	function renderEmptyState(): ReactElement {
 		if (terms.isLoading) return <LoadingState />;
 		if (terms.failure)
 			return (
@@ -47,7 +47,7 @@ export function AllowedTermsScreen(): ReactNode {
 			<VirtualList
 				data={terms.records}
 				ListHeaderComponent={<UnreadableBanner count={terms.unreadableCount} />}
-				ListEmptyComponent={renderEmptyState}
+				ListEmptyComponent={renderEmptyState()}
 				renderItem={({ item: { id, projectId, text } }) => (
 					<ListGroup>
 						<ListRow

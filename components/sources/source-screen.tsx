@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ScreenHeader } from "@/components/ui/headers";
 import { HighlightedSpans, type HighlightRange } from "@/components/ui/highlight";
@@ -75,7 +75,7 @@ function SourceContent({ source, match }: { source: Source; match?: SourceMatch 
 		return [{ start: match.offset, end: match.offset + match.length, tone: "info" }];
 	}
 
-	function renderEmptyState(): ReactNode {
+	function renderEmptyState(): ReactElement {
 		if (content.isLoading) return <LoadingState />;
 		if (!content.failure) return <Section footnote="This source has a citation but no text." />;
 		return (
@@ -92,7 +92,7 @@ function SourceContent({ source, match }: { source: Source; match?: SourceMatch 
 			data={content.value?.segments}
 			contentContainerStyle={styles.list}
 			ListHeaderComponent={<CitationCard source={source} />}
-			ListEmptyComponent={renderEmptyState}
+			ListEmptyComponent={renderEmptyState()}
 			renderItem={({ item, index }) => (
 				<Section label={item.locator || "Text"}>
 					<Text selectable variant="prose" style={styles.text}>

@@ -1,5 +1,5 @@
 import Library from "lucide-react-native/icons/library";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ProjectTabScreen } from "@/components/projects/project-tab-screen";
 import { VirtualList } from "@/components/ui/scrolling";
@@ -28,7 +28,7 @@ function SourceList({ project }: { project: Project }): ReactNode {
 	const sources = usePagedRecords("sources", project.id);
 	const canSearch = !isResearchKeptLocal(useSettings(), project);
 
-	function renderEmptyState(): ReactNode {
+	function renderEmptyState(): ReactElement {
 		if (sources.isLoading) return <LoadingState />;
 		if (sources.failure)
 			return (
@@ -57,7 +57,7 @@ function SourceList({ project }: { project: Project }): ReactNode {
 			renderItem={({ item }) => <SourceRow source={item} />}
 			onEndReached={sources.loadMore}
 			contentContainerStyle={styles.list}
-			ListEmptyComponent={renderEmptyState}
+			ListEmptyComponent={renderEmptyState()}
 			ListHeaderComponent={
 				<View style={styles.header}>
 					{canSearch && <SearchBar projectId={project.id} />}

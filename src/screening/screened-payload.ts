@@ -20,7 +20,7 @@ class ScreenedPayload {
 	readonly #content: OutboundText;
 
 	constructor({ projectId, text, isEdited, keptTermKeys }: OutboundText) {
-		this.#content = { projectId, text, isEdited, keptTermKeys: [...keptTermKeys] };
+		this.#content = Object.freeze({ projectId, text, isEdited, keptTermKeys: [...keptTermKeys] });
 	}
 
 	get content(): OutboundText {

@@ -1,9 +1,12 @@
-import { updateSettings } from "@/src/actions/settings";
 import { deleteWebSearch } from "@/src/actions/web-search";
 import { setSearchPaused } from "@/src/actions/web-search-guard";
 import { saveSearchService } from "@/src/actions/web-search-service";
-import { updateRecord } from "@/src/stores/changes";
-import { addProtectedEntity, loadCrossings } from "../network/gateway-fixture";
+import {
+	addProtectedEntity,
+	keepProjectResearchLocal,
+	keepVaultResearchLocal,
+	loadCrossings,
+} from "../network/gateway-fixture";
 import { restartAndUnlock } from "../support/test-vault";
 import { createSearchProject, runSearch } from "./web-search-fixture";
 
@@ -46,17 +49,8 @@ test("a term kept once stays kept in the queue", async () => {
 });
 
 test.each([
-	[
-		"the global switch",
-		"researchKeptLocal",
-		({ vault }) => updateSettings(vault, { keepResearchLocal: true }),
-	],
-	[
-		"the project's switch",
-		"researchKeptLocal",
-		({ vault, projectId }) =>
-			vault.store.commitChanges([updateRecord("projects", projectId, { keepResearchLocal: true })]),
-	],
+	["the global switch", "researchKeptLocal", keepVaultResearchLocal],
+	["the project's switch", "researchKeptLocal", keepProjectResearchLocal],
 	["a pause", "searchPaused", ({ vault, projectId }) => setSearchPaused(vault, projectId, true)],
 	["a removed address", "searchServiceChanged", ({ vault }) => saveSearchService(vault, "")],
 ])("%s refuses a queued search without a Crossing", async (_cause, code, applyCause) => {

@@ -1,7 +1,8 @@
 import { v4 as createId } from "uuid";
+import { updateSettings } from "@/src/actions/settings";
 import { sendScreenedRequest } from "@/src/network/gateway";
 import { screenOutboundText } from "@/src/screening/screened-payload";
-import { insertRecord } from "@/src/stores/changes";
+import { insertRecord, updateRecord } from "@/src/stores/changes";
 import { buildEntity } from "../entities/entity-fixture";
 
 export async function addProtectedEntity({ vault, projectId }, name, overrides = {}) {
@@ -38,4 +39,14 @@ export async function loadCrossings({ vault: { store }, projectId }) {
 			...(await store.loadContent("crossings", record.id)),
 		})),
 	);
+}
+
+export function keepVaultResearchLocal({ vault }) {
+	return updateSettings(vault, { keepResearchLocal: true });
+}
+
+export function keepProjectResearchLocal({ vault, projectId }) {
+	return vault.store.commitChanges([
+		updateRecord("projects", projectId, { keepResearchLocal: true }),
+	]);
 }

@@ -1,9 +1,14 @@
 import { inspect } from "node:util";
-import { updateSettings } from "@/src/actions/settings";
 import { sendControlRequest } from "@/src/network/gateway";
-import { updateRecord } from "@/src/stores/changes";
 import { createTestProject, restartAndUnlock } from "../support/test-vault";
-import { addProtectedEntity, loadCrossings, screenText, sendPayload } from "./gateway-fixture";
+import {
+	addProtectedEntity,
+	keepProjectResearchLocal,
+	keepVaultResearchLocal,
+	loadCrossings,
+	screenText,
+	sendPayload,
+} from "./gateway-fixture";
 import { startLoopbackServer } from "./loopback-server";
 
 const TEXT = "Harlow Mills contract breach";
@@ -66,17 +71,8 @@ test("an unreadable entity stops the request", async () => {
 test.each([
 	["a full disk", "storageFull", ({ device }) => device.conditions.setActive("diskFull", true)],
 	["being offline", "offline", ({ device }) => device.conditions.setActive("offline", true)],
-	[
-		"the global switch",
-		"researchKeptLocal",
-		({ vault }) => updateSettings(vault, { keepResearchLocal: true }),
-	],
-	[
-		"the project's switch",
-		"researchKeptLocal",
-		({ vault, projectId }) =>
-			vault.store.commitChanges([updateRecord("projects", projectId, { keepResearchLocal: true })]),
-	],
+	["the global switch", "researchKeptLocal", keepVaultResearchLocal],
+	["the project's switch", "researchKeptLocal", keepProjectResearchLocal],
 ])("%s stops the request without a Crossing", async (_cause, code, applyCause) => {
 	const { app, server, payload } = await prepareRequest();
 	await applyCause(app);

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Text as NativeText, View } from "react-native";
 import { TextInput } from "@/components/ui/text-input";
 import type { ProtectedMatch } from "@/src/screening/outbound/protected-match";
+import { DARK_COLORS } from "@/theme/colors";
 import { GUTTER, RADII } from "@/theme/metrics";
 import { createStylesHook, useColors } from "@/theme/theme";
 import { FONTS } from "@/theme/typography";
@@ -70,6 +71,7 @@ const useStyles = createStylesHook((colors) => ({
 	},
 	copy: { minHeight: 92, color: "transparent" },
 	input: { position: "absolute", width: "100%", height: "100%", textAlignVertical: "top" },
-	exact: { backgroundColor: `${colors.error}4D`, borderRadius: 5 },
-	probable: { backgroundColor: `${colors.warning}4D`, borderRadius: 5 },
+	// The bright tones of the dark palette, made translucent, stand out in both schemes.
+	exact: { backgroundColor: `${DARK_COLORS.error}70`, borderRadius: 5 },
+	probable: { backgroundColor: `${DARK_COLORS.warning}70`, borderRadius: 5 },
 }));

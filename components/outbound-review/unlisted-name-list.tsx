@@ -30,7 +30,7 @@ export function UnlistedNameList({
 					key={unlistedName.name}
 					leading={<IconTile icon={Sparkles} tone="accent" />}
 					title={unlistedName.name}
-					description="Not in your knowledge base yet"
+					description="Not in your knowledge base"
 					trailing={
 						<Chip
 							label="Protect"

@@ -1,6 +1,8 @@
 import { Fragment, type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Chip, ChipGroup } from "@/components/ui/chip";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { FONTS } from "@/theme/typography";
@@ -49,18 +51,23 @@ export function GuardNotice({
 				<Chip label="Pause" onPress={onPause} />
 			</ChipGroup>
 			{needsConsent && isGeneralising && (
-				<>
+				<View style={styles.suggestions}>
 					<Text aria-live="polite" variant="caption">
 						{broaderQueries.length > 0
 							? "Search without the words that link them:"
 							: "Every word here is part of the pattern. Reword it above to ask about the general principle."}
 					</Text>
-					<ChipGroup>
+					<ListGroup>
 						{broaderQueries.map((query) => (
-							<Chip key={query} label={`Use “${query}”`} onPress={() => onReplaceQuery(query)} />
+							<ListRow
+								key={query}
+								title={query}
+								value="Use"
+								onPress={() => onReplaceQuery(query)}
+							/>
 						))}
-					</ChipGroup>
-				</>
+					</ListGroup>
+				</View>
 			)}
 		</Notice>
 	);
@@ -83,5 +90,6 @@ function WordList({ words }: { words: readonly string[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+	suggestions: { gap: 8 },
 	word: { fontFamily: FONTS.bold },
 });

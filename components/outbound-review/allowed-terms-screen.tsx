@@ -43,7 +43,7 @@ export function AllowedTermsScreen(): ReactNode {
 
 	return (
 		<Screen>
-			<ScreenHeader title="Kept words" subtitle="Sent without a second question" />
+			<ScreenHeader title="Kept words" subtitle="Sent without asking" />
 			<VirtualList
 				data={terms.records}
 				ListHeaderComponent={<UnreadableBanner count={terms.unreadableCount} />}

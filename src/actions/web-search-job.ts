@@ -8,7 +8,7 @@ import { getSettings } from "@/src/stores/settings";
 import { assertSearchNotPaused } from "./web-search-guard";
 import { saveSearchResults } from "./web-search-notes";
 
-export const WEB_SEARCH_JOB: VaultJobHandler = {
+export const WEB_SEARCH_HANDLER: VaultJobHandler = {
 	kind: "webSearch",
 	isResumable: true,
 	requiresNetwork: true,

@@ -6,7 +6,7 @@ import type { ScreenedPayload } from "@/src/screening/screened-payload";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { type Change, deleteRecord, insertRecord, updateRecord } from "@/src/stores/changes";
 import { admitQuery, assertSearchNotPaused } from "./web-search-guard";
-import { WEB_SEARCH_JOB } from "./web-search-job";
+import { WEB_SEARCH_HANDLER } from "./web-search-job";
 
 interface ReviewedSearch {
 	readonly requestId: string;
@@ -52,7 +52,7 @@ export async function sendWebSearch(
 	serviceUrl: string,
 ): Promise<void> {
 	const { text, keptTermKeys } = search.payload.content;
-	await vault.jobs.startJob(WEB_SEARCH_JOB, search.requestId, [
+	await vault.jobs.startJob(WEB_SEARCH_HANDLER, search.requestId, [
 		...(await admitSearch(vault, search)),
 		updateRecord("searchRequests", search.requestId, {
 			query: text,

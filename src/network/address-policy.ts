@@ -4,7 +4,7 @@ import { AppError } from "@/src/services/app-error";
 const PRIVATE_RANGES = ["loopback", "private", "uniqueLocal"];
 
 /** `hostname` is that of a parsed `URL`. A `.local` name resolves only on the local network. */
-export function isPrivateHostname(hostname: string): boolean {
+function isPrivateHostname(hostname: string): boolean {
 	const address = hostname.replace(/^\[|\]$/g, "");
 	if (ipaddr.isValid(address)) return PRIVATE_RANGES.includes(ipaddr.process(address).range());
 	return hostname === "localhost" || hostname.endsWith(".local");

@@ -3,6 +3,8 @@ import { Keyboard, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { BranchStatusPill } from "@/components/branches/branch-status-pill";
 import { Screen } from "@/components/ui/screen";
+import { useStartWebSearch } from "@/components/web-search/use-start-web-search";
+import { getPlainText } from "@/src/documents/body";
 import type { DocumentController } from "@/src/editor/document-controller";
 import { EditorHeader } from "./editor-header";
 import { EditorSheets, type SheetName } from "./editor-sheets";
@@ -18,6 +20,7 @@ import { useLeaveGuard } from "./use-leave-guard";
 export function DocumentEditor({ controller }: { controller: DocumentController }): ReactNode {
 	const [barName, showBar] = useState<BarName>("main");
 	const [sheetName, setSheetName] = useState<SheetName>();
+	const startWebSearch = useStartWebSearch();
 
 	useLeaveGuard(controller);
 
@@ -28,7 +31,13 @@ export function DocumentEditor({ controller }: { controller: DocumentController 
 		setSheetName(name);
 	}
 
-	const context: EditorContext = { controller, openSheet, showBar };
+	async function searchSelection(): Promise<void> {
+		const { body, selection } = await controller.readState();
+		controller.sendCommand({ type: "blur" });
+		await startWebSearch(controller.projectId, getPlainText(body, selection));
+	}
+
+	const context: EditorContext = { controller, openSheet, showBar, searchSelection };
 	return (
 		<Screen>
 			<EditorHeader context={context} />

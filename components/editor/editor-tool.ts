@@ -13,6 +13,7 @@ export interface EditorContext {
 	/** Closes the keyboard first. The page goes on showing its selection. */
 	openSheet(name: SheetName): void;
 	showBar(name: BarName): void;
+	searchSelection(): void;
 }
 
 /** One item of the bottom bar or of the header's menu. */

@@ -7,6 +7,7 @@ import Bookmark from "lucide-react-native/icons/bookmark";
 import CaseSensitive from "lucide-react-native/icons/case-sensitive";
 import Columns3 from "lucide-react-native/icons/columns-3";
 import GitBranch from "lucide-react-native/icons/git-branch";
+import Globe from "lucide-react-native/icons/globe";
 import Heading1 from "lucide-react-native/icons/heading-1";
 import Heading2 from "lucide-react-native/icons/heading-2";
 import Heading3 from "lucide-react-native/icons/heading-3";
@@ -94,6 +95,12 @@ export const TYPING_TOOLS: EditorTool[] = [
 
 export const SELECTION_TOOLS: EditorTool[] = [
 	AI,
+	{
+		label: "Search",
+		icon: Globe,
+		pill: "plain",
+		onPress: ({ searchSelection }) => searchSelection(),
+	},
 	{ ...BOLD, isShortcut: true },
 	{ ...ITALIC, isShortcut: true },
 	FORMATTING,

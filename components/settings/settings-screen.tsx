@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { TabHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
 import { ScrollArea } from "@/components/ui/scrolling";
+import { ResearchSettingsSection } from "@/components/web-search/research-settings-section";
 import { AiSection } from "./ai-section";
 import { AppearanceSection } from "./appearance-section";
 import { VaultSection } from "./vault-section";
@@ -12,6 +13,7 @@ export function SettingsScreen(): ReactNode {
 			<TabHeader title="Settings" />
 			<ScrollArea>
 				<AiSection />
+				<ResearchSettingsSection />
 				<VaultSection />
 				<AppearanceSection />
 			</ScrollArea>

@@ -1,10 +1,13 @@
 import { JOB_HANDLERS } from "@/src/actions/job-handlers";
+import { protectUnlistedName } from "@/src/actions/unlisted-names";
+import { saveSearchService } from "@/src/actions/web-search-service";
 import { VaultSession } from "@/src/session/vault-session";
 import { enableBiometricUnlock } from "@/src/vault/biometric-key";
 import { createConditions } from "../fakes/conditions";
 import { createMemoryDisk } from "../fakes/disk";
 import type { FakeDevice } from "../fakes/fake-device";
 import { createFakeServices } from "../fakes/fake-services";
+import { SAMPLE_SEARCH_SERVICE_URL } from "../fakes/http-search-service";
 import { ManualClock } from "../fakes/manual-clock";
 import { CLINICAL_PROJECT } from "./clinical-project";
 import { FICTION_PROJECT } from "./fiction-project";
@@ -31,7 +34,13 @@ export async function createSampleVault(device: FakeDevice): Promise<void> {
 	await addSampleProject(vault, clock, FICTION_PROJECT);
 	await addSampleProject(vault, clock, JOURNALISM_PROJECT);
 	await addSampleProject(vault, clock, CLINICAL_PROJECT);
-	await addSampleProject(vault, clock, LEGAL_PROJECT);
+	const legalProject = await addSampleProject(vault, clock, LEGAL_PROJECT);
+	await saveSearchService(vault, SAMPLE_SEARCH_SERVICE_URL);
+	await protectUnlistedName(vault, legalProject.id, {
+		name: "Harlow Mills",
+		kind: "organisation",
+		count: 1,
+	});
 
 	await session.lockVault();
 	for (const path of await disk.listPaths()) {

@@ -34,6 +34,12 @@ export function createFakeDatabase(disk: Disk | undefined, conditions: Condition
 				runStatements(connection, statements);
 				await disk?.writeFile(DATABASE_PATH, connection.export());
 			}),
+		deleteDatabase: () =>
+			mutex.runExclusive(async () => {
+				connection?.close();
+				connection = undefined;
+				await disk?.deleteFile(DATABASE_PATH);
+			}),
 		// This build has no write-ahead log, and `secure_delete` has already cleared the pages.
 		purgeDeletedPages: () => mutex.waitForUnlock(),
 	};

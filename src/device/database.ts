@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 import type { Database, SqlStatement } from "@/src/services/database";
 import { runStorageOperation } from "./storage-error";
 
@@ -15,8 +15,14 @@ const CONNECTION_PRAGMAS = `
 async function openConnection(): Promise<SQLiteDatabase> {
 	// The default connection is shared, and debug builds expose it to Expo's developer tools.
 	const connection = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
-	await connection.execAsync(CONNECTION_PRAGMAS);
-	return connection;
+	try {
+		await connection.execAsync(CONNECTION_PRAGMAS);
+		return connection;
+	} catch (error) {
+		// A corrupt file fails here, and cannot be deleted while a connection is open.
+		await connection.closeAsync();
+		throw error;
+	}
 }
 
 /**
@@ -59,6 +65,14 @@ export function createDatabase(): Database {
 			enqueueOperation("queryRows", (connection) => connection.getAllAsync(sql, params)),
 		runTransaction: (statements) =>
 			enqueueOperation("runTransaction", (connection) => commitStatements(connection, statements)),
+		deleteDatabase: () =>
+			mutex.runExclusive(() =>
+				runStorageOperation("deleteDatabase", async () => {
+					await cachedConnection?.closeAsync();
+					cachedConnection = undefined;
+					await deleteDatabaseAsync(DATABASE_NAME);
+				}),
+			),
 		purgeDeletedPages: () =>
 			enqueueOperation("purgeDeletedPages", (connection) =>
 				connection.execAsync("PRAGMA wal_checkpoint(TRUNCATE)"),

@@ -15,4 +15,6 @@ export interface Database {
 	runTransaction(statements: SqlStatement[]): Promise<void>;
 	/** Removes the pages of deleted rows from the write-ahead log. */
 	purgeDeletedPages(): Promise<void>;
+	/** Deletes the file, even a corrupt one. The next call opens an empty database. */
+	deleteDatabase(): Promise<void>;
 }

@@ -30,14 +30,3 @@ export function createVaultTables(database: Database, header: VaultHeader): Prom
 		createFormatVersionStatement(VAULT_FORMAT_VERSION),
 	]);
 }
-
-/** Drops every table, including those of a newer format. */
-export async function dropVaultTables(database: Database): Promise<void> {
-	const tables = await database.queryRows<{ name: string }>(
-		"SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
-	);
-	await database.runTransaction([
-		...tables.map(({ name }) => ({ sql: `DROP TABLE "${name}"` })),
-		createFormatVersionStatement(0),
-	]);
-}

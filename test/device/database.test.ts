@@ -79,3 +79,12 @@ test("purgeDeletedPages empties the write-ahead log", async () => {
 
 	expect(await database.queryRows("PRAGMA wal_checkpoint")).toMatchObject([{ log: 0 }]);
 });
+
+test("deleteDatabase deletes the file, and the next call opens an empty database", async () => {
+	const database = await createTestDatabase();
+
+	await database.deleteDatabase();
+
+	expect(nativeSqlite.deleteDatabaseAsync).toHaveBeenCalledWith("/mock/document/SQLite/carrel.db");
+	expect(await database.queryRows("SELECT name FROM sqlite_master")).toEqual([]);
+});

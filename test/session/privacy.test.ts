@@ -83,9 +83,7 @@ test("eraseVault leaves no record, blob or key", async () => {
 
 	await session.eraseVault();
 
-	expect(await device.disk.listPaths()).toEqual(["vault.db"]);
-	expect(await findMarkerPaths(device, projectId)).toEqual([]);
-	expect(await findMarkerPaths(device, "wrappedDataKey")).toEqual([]);
+	expect(await device.disk.listPaths()).toEqual([]);
 });
 
 test("a vault created after an erase does not inherit the lockout", async () => {

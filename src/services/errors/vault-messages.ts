@@ -9,7 +9,6 @@ export const VAULT_MESSAGES = {
 	vaultFormatTooNew:
 		"This vault was saved by a newer version of Carrel. Update the app to open it. Nothing has been changed.",
 	vaultHeaderUnreadable: "The vault’s key is damaged and cannot be read. Nothing has been changed.",
-	eraseFailed: "This vault could not be erased. To start over, delete Carrel and install it again.",
 	biometricsCancelled: "That was cancelled. Your passphrase always works.",
 	biometricsFailed: "That did not work. Use your passphrase instead.",
 	biometricKeyInvalid:

@@ -31,6 +31,10 @@ class NativeDatabase {
 		this.database = new (await initSqlJs()).Database();
 	}
 
+	async closeAsync() {
+		this.database.close();
+	}
+
 	async execAsync(sql) {
 		this.database.exec(sql);
 	}
@@ -52,6 +56,7 @@ class NativeDatabase {
 
 export const nativeSqlite = {
 	defaultDatabaseDirectory: "/mock/document/SQLite",
+	deleteDatabaseAsync: jest.fn(),
 	ensureDatabasePathExistsAsync: jest.fn(),
 	NativeDatabase,
 	NativeStatement,

@@ -1,0 +1,16 @@
+import { ManualClock } from "@/dev/fakes/manual-clock";
+import { createTimeSlicer } from "@/src/services/time-slicing";
+
+test.each([
+	[15, 0],
+	[16, 1],
+])("after %d ms of work a task has yielded %d times", async (elapsedMs, expectedCount) => {
+	const clock = new ManualClock(0);
+	const onYield = jest.fn();
+	const yieldIfDue = createTimeSlicer(clock, new AbortController().signal, onYield);
+	clock.setTime(elapsedMs);
+
+	await Promise.all([yieldIfDue(), clock.advanceTime(1)]);
+
+	expect(onYield).toHaveBeenCalledTimes(expectedCount);
+});

@@ -1,0 +1,27 @@
+import { v4 as createId } from "uuid";
+import type { EntityValues } from "@/src/entities/entity-form";
+import type { UnlockedVault } from "@/src/session/unlocked-vault";
+import { deleteRecord, insertRecord, updateRecord } from "@/src/stores/changes";
+
+export async function createEntity(
+	{ store }: UnlockedVault,
+	projectId: string,
+	values: EntityValues,
+): Promise<string> {
+	const id = createId();
+	await store.commitChanges([insertRecord("entities", { ...values, id, projectId })]);
+	return id;
+}
+
+/** `values.fields` replaces the stored fields, so it must include those that the form hides. */
+export function updateEntity(
+	{ store }: UnlockedVault,
+	entityId: string,
+	values: EntityValues,
+): Promise<void> {
+	return store.commitChanges([updateRecord("entities", entityId, values)]);
+}
+
+export function deleteEntity({ store }: UnlockedVault, entityId: string): Promise<void> {
+	return store.commitChanges([deleteRecord(entityId)]);
+}

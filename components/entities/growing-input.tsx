@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "@/components/ui/text";
+import { TextInput, type TextInputProps } from "@/components/ui/text-input";
+import { TEXT_STYLES, type TextVariant } from "@/theme/typography";
+
+/** An unframed input that is as tall as its text. An invisible copy of the text sets the height. */
+export function GrowingInput({
+	variant = "body",
+	style,
+	...props
+}: TextInputProps & { variant?: TextVariant }): ReactNode {
+	return (
+		<View>
+			<Text aria-hidden variant={variant} style={[style, styles.copy]}>
+				{`${props.value}\u200b`}
+			</Text>
+			<TextInput
+				{...props}
+				multiline
+				scrollEnabled={false}
+				style={[TEXT_STYLES[variant], StyleSheet.absoluteFill, styles.input, style]}
+			/>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	copy: { opacity: 0 },
+	input: { textAlignVertical: "top" },
+});

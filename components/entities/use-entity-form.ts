@@ -1,0 +1,93 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { router } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect, useState } from "react";
+import { type UseFormReturn, useForm, useWatch } from "react-hook-form";
+import { Keyboard } from "react-native";
+import type { SheetControlProps } from "@/components/ui/sheet";
+import { useVault } from "@/contexts/vault-context";
+import { useAction } from "@/hooks/use-action";
+import { useFormDraft } from "@/hooks/use-form-draft";
+import { useSheet } from "@/hooks/use-sheet";
+import { createEntity, updateEntity } from "@/src/actions/entities";
+import {
+	type EntityFormValues,
+	type EntityValues,
+	entityFormSchema,
+	hasUnsavedChanges,
+	normalizeFormValues,
+} from "@/src/entities/entity-form";
+import type { Entity } from "@/src/stores/schemas/entity";
+import type { Project } from "@/src/stores/schemas/project";
+
+export interface EntityFormProps {
+	project: Project;
+	/** Omitted for a new entity. */
+	entity?: Entity;
+	initialValues: EntityValues;
+}
+
+interface EntityFormState {
+	readonly form: UseFormReturn<EntityFormValues>;
+	/** Opens when the user goes back with unsaved changes. */
+	readonly unsavedSheet: SheetControlProps;
+	/** Leaves the screen once the values are valid and stored. */
+	submitForm(): void;
+	/** Leaves the screen without saving or asking. */
+	closeForm(): void;
+}
+
+export function useEntityForm({
+	project,
+	entity,
+	initialValues,
+}: EntityFormProps): EntityFormState {
+	const vault = useVault();
+	const defaultValues = { ...initialValues, pendingAlias: "" };
+	const form = useForm<EntityFormValues>({
+		resolver: zodResolver(entityFormSchema),
+		defaultValues,
+	});
+	const [isClosing, setIsClosing] = useState(false);
+	const sheet = useSheet();
+	const isEdited = useWatch({
+		control: form.control,
+		compute: (values: EntityFormValues) => hasUnsavedChanges(values, defaultValues),
+	});
+	const isUnsaved = isEdited && !isClosing;
+
+	function closeForm(): void {
+		setIsClosing(true);
+	}
+
+	const saving = useAction(async (values: EntityValues) => {
+		if (entity) await updateEntity(vault, entity.id, values);
+		else await createEntity(vault, project.id, values);
+		closeForm();
+	});
+	const saveForm = form.handleSubmit((values) => saving.runAction(normalizeFormValues(values)));
+
+	useFormDraft<EntityFormValues>({
+		ownerId: entity?.id ?? project.id,
+		formName: "entity",
+		getUnsavedValues: () => (isUnsaved ? form.getValues() : undefined),
+		restoreValues: (values) => form.reset(values),
+	});
+
+	usePreventRemove(isUnsaved, () => {
+		Keyboard.dismiss();
+		sheet.openSheet();
+	});
+
+	// Navigation has to wait for the render that turns `usePreventRemove` off.
+	useEffect(() => {
+		if (isClosing) router.back();
+	}, [isClosing]);
+
+	return {
+		form,
+		unsavedSheet: { isOpen: sheet.isOpen, onClose: sheet.closeSheet },
+		submitForm: isUnsaved ? saveForm : closeForm,
+		closeForm,
+	};
+}

@@ -1,0 +1,63 @@
+import { fireEventAsync } from "@testing-library/react-native";
+import { screen } from "expo-router/testing-library";
+import { createEntity } from "@/src/actions/entities";
+import { buildEntity } from "../entities/entity-fixture";
+import { fillField, pressButton, renderUnlockedApp } from "../support/render-app";
+import { PASSPHRASE } from "../support/test-device";
+import { createTestProject, restartAndUnlock } from "../support/test-vault";
+
+async function renderKnowledgeTab(projectFields = {}) {
+	const app = await createTestProject(projectFields);
+	const values = buildEntity("Harlow Mills", { fields: { counsel: "Reyes & Whitlock" } });
+	const entityId = await createEntity(app.vault, app.projectId, values);
+	await renderUnlockedApp(app, "/knowledge");
+	return { ...app, entityId };
+}
+
+test("a change of type keeps the hidden fields and the protection", async () => {
+	const { device, entityId } = await renderKnowledgeTab();
+	await pressButton(/Harlow Mills/);
+
+	await pressButton("Party");
+	await fireEventAsync.press(await screen.findByRole("radio", { name: "Issue" }));
+	await pressButton("Done");
+
+	await screen.findByText("Issues");
+	const { vault } = await restartAndUnlock(device);
+	expect(await vault.store.loadRecord("entities", entityId)).toMatchObject({
+		protected: true,
+		fields: { counsel: "Reyes & Whitlock" },
+	});
+});
+
+test("a lock keeps the text typed in the form", async () => {
+	const { device } = await renderKnowledgeTab();
+	await pressButton(/Harlow Mills/);
+	await fillField("Role", "Claimant");
+
+	await device.clock.advanceTime(6 * 60_000);
+	await fillField("Passphrase", PASSPHRASE);
+	await pressButton("Unlock");
+
+	expect(await screen.findByDisplayValue("Claimant")).toBeOnTheScreen();
+});
+
+test("an entry cannot be saved without a name", async () => {
+	await renderKnowledgeTab();
+	await pressButton(/Harlow Mills/);
+
+	await fillField("Name", " ");
+	await pressButton("Done");
+
+	expect(await screen.findByText("Enter a name.")).toBeOnTheScreen();
+});
+
+test("an entry of another register is listed only on request", async () => {
+	await renderKnowledgeTab({ register: "fiction" });
+	await screen.findByText(/Protected names are still screened/);
+	expect(screen.queryByText("Harlow Mills")).toBeNull();
+
+	await pressButton(/Show/);
+
+	expect(await screen.findByText("Harlow Mills")).toBeOnTheScreen();
+});

@@ -1,0 +1,96 @@
+import { format } from "date-fns/format";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { formatCount } from "@/components/ui/format";
+import { ListGroup } from "@/components/ui/list-group";
+import { Screen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import { ErrorState, LoadingState } from "@/components/ui/states";
+import { Text } from "@/components/ui/text";
+import { useVault } from "@/contexts/vault-context";
+import { useAsyncValue } from "@/hooks/use-async-value";
+import { useRecord } from "@/hooks/use-records";
+import { getCrossingStatus } from "@/src/actions/crossings";
+import type { Crossing } from "@/src/stores/schemas/crossing";
+import type { ContentTypes } from "@/src/stores/tables";
+import { CHANNEL_LABELS, RESULT_BADGES, STATUSES } from "./crossing-labels";
+import { PayloadList } from "./payload-list";
+import { PayloadMatches } from "./payload-matches";
+import { SearchableHeader } from "./searchable-header";
+
+const BINARY_NOTE =
+	"Parts of this reply are not text and appear as \ufffd. The exact bytes are stored.";
+
+export function CrossingScreen({ crossingId }: { crossingId: string }): ReactNode {
+	const { store } = useVault();
+	const { record: crossing, failure: recordFailure } = useRecord("crossings", crossingId);
+	const content = useAsyncValue(crossingId, () => store.loadContent("crossings", crossingId));
+	const [query, setQuery] = useState("");
+	const failure = recordFailure ?? content.failure;
+
+	function renderContent(): ReactNode {
+		if (failure) return <ErrorState title="This entry cannot be opened" failure={failure} />;
+		if (!crossing || !content.value) return <LoadingState />;
+		if (query) return <PayloadMatches payload={content.value.payload} query={query} />;
+		return (
+			<PayloadList
+				label={STATUSES[getCrossingStatus(crossing)].payloadLabel}
+				payload={content.value.payload}
+				header={<CrossingSummary crossing={crossing} content={content.value} />}
+			/>
+		);
+	}
+
+	return (
+		<Screen>
+			<SearchableHeader
+				title={crossing ? STATUSES[getCrossingStatus(crossing)].label : "Data flow"}
+				searchLabel="Find in this text"
+				canSearch={Boolean(content.value?.payload)}
+				onQueryChange={setQuery}
+			/>
+			{renderContent()}
+		</Screen>
+	);
+}
+
+function CrossingSummary({
+	crossing,
+	content,
+}: {
+	crossing: Crossing;
+	content: ContentTypes["crossings"];
+}): ReactNode {
+	return (
+		<Section footnote={content.bytesBase64 === undefined ? undefined : BINARY_NOTE}>
+			<ListGroup>
+				<SummaryRow
+					label={STATUSES[getCrossingStatus(crossing)].destinationLabel}
+					value={crossing.destination}
+				/>
+				<SummaryRow label="Channel" value={CHANNEL_LABELS[crossing.channel]} />
+				<SummaryRow label="Result" value={RESULT_BADGES[crossing.screenResult].label} />
+				<SummaryRow label="Time" value={format(crossing.at, "d MMM yyyy, HH:mm:ss")} />
+				<SummaryRow label="Length" value={formatCount(content.payload.length, "character")} />
+			</ListGroup>
+		</Section>
+	);
+}
+
+function SummaryRow({ label, value }: { label: string; value: string }): ReactNode {
+	return (
+		<View accessible style={styles.row}>
+			<Text variant="callout" color="textSecondary">
+				{label}
+			</Text>
+			<Text variant="callout" style={styles.value}>
+				{value}
+			</Text>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", gap: 12, paddingVertical: 13 },
+	value: { flex: 1, textAlign: "right" },
+});

@@ -29,12 +29,23 @@ test("acceptance 5: a protected name blocks Send until the query is edited", asy
 	await getButton(page, "Send").click();
 
 	await expect(page.getByText("Company contract breach: an overview")).toBeVisible();
+
+	await getButton(page, "Done").click();
+	await getButton(page, "More").click();
+	await getButton(page, "Data flow").click();
+
+	await expect(
+		page.getByRole("button", { name: "Edited a company contract breach" }),
+	).toBeVisible();
 });
 
 test("acceptance 6: a seventh related search shows the guard warning", async ({ page }) => {
 	const warning = page.getByText("Your searches are forming a pattern");
 	await openSampleVault(page);
 	await openTab(page, "Research");
+	// This sample project has no earlier searches.
+	await page.getByRole("button", { name: "Switch project" }).click();
+	await page.getByRole("radio", { name: "The Salt Year" }).click();
 	for (const topic of ["damages", "waiver", "notice", "delay", "remedies", "termination"]) {
 		await reviewSearch(page, `contract ${topic}`);
 		await expect(getButton(page, "Send")).toBeEnabled();

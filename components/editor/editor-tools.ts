@@ -1,4 +1,5 @@
 import ALargeSmall from "lucide-react-native/icons/a-large-small";
+import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
 import Asterisk from "lucide-react-native/icons/asterisk";
 import BetweenHorizontalStart from "lucide-react-native/icons/between-horizontal-start";
 import BetweenVerticalStart from "lucide-react-native/icons/between-vertical-start";
@@ -62,6 +63,7 @@ export const MENU_TOOLS: EditorTool[] = [
 	FIND,
 	OUTLINE,
 	createSheetTool("Text size", ALargeSmall, "textSize"),
+	createRouteTool("Data flow", ArrowDownUp, ({ projectId }) => `/projects/${projectId}/crossings`),
 	createRouteTool(
 		"Project settings",
 		Settings2,

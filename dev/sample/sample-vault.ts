@@ -1,5 +1,4 @@
 import { JOB_HANDLERS } from "@/src/actions/job-handlers";
-import { protectUnlistedName } from "@/src/actions/unlisted-names";
 import { saveSearchService } from "@/src/actions/web-search-service";
 import { VaultSession } from "@/src/session/vault-session";
 import { enableBiometricUnlock } from "@/src/vault/biometric-key";
@@ -13,6 +12,7 @@ import { CLINICAL_PROJECT } from "./clinical-project";
 import { FICTION_PROJECT } from "./fiction-project";
 import { JOURNALISM_PROJECT } from "./journalism-project";
 import { LEGAL_PROJECT } from "./legal-project";
+import { addSampleKnowledge } from "./sample-knowledge";
 import { SAMPLE_PASSPHRASE } from "./sample-passphrase";
 import { addSampleProject } from "./sample-project";
 
@@ -34,13 +34,9 @@ export async function createSampleVault(device: FakeDevice): Promise<void> {
 	await addSampleProject(vault, clock, FICTION_PROJECT);
 	await addSampleProject(vault, clock, JOURNALISM_PROJECT);
 	await addSampleProject(vault, clock, CLINICAL_PROJECT);
-	const legalProject = await addSampleProject(vault, clock, LEGAL_PROJECT);
+	await addSampleProject(vault, clock, LEGAL_PROJECT);
 	await saveSearchService(vault, SAMPLE_SEARCH_SERVICE_URL);
-	await protectUnlistedName(vault, legalProject.id, {
-		name: "Harlow Mills",
-		kind: "organisation",
-		count: 1,
-	});
+	await addSampleKnowledge(vault, clock);
 
 	await session.lockVault();
 	for (const path of await disk.listPaths()) {

@@ -20,11 +20,13 @@ export interface UnlistedName {
 	readonly count: number;
 }
 
-interface Candidate {
+export interface NameCandidate {
 	readonly name: string;
 	readonly kind: UnlistedName["kind"] | undefined;
 	readonly coreKeys: readonly string[];
 }
+
+type ListedName = Pick<Entity, "name" | "aliases">;
 
 const MAX_PERSON_TOKEN_COUNT = 5;
 const MAX_ORGANISATION_TOKEN_COUNT = 8;
@@ -40,7 +42,7 @@ function isOrganisationName(keys: readonly string[]): boolean {
 	return keys.some((key) => isProperNoun(key) && (isCompany || !hasNationalityEnding(key)));
 }
 
-function guessKind(keys: readonly string[], isCased: boolean): Candidate["kind"] {
+function guessKind(keys: readonly string[], isCased: boolean): NameCandidate["kind"] {
 	const isGeneric = keys.every((key) => TITLES.has(key) || COMPANY_SUFFIXES.has(key));
 	if (keys.length < 2 || isGeneric || (!isCased && !keys.some(isProperNoun))) return undefined;
 	if (TITLES.has(keys[0] ?? "") && keys.length <= MAX_PERSON_TOKEN_COUNT + 1) return "person";
@@ -63,7 +65,7 @@ function dropSentenceOpener(text: string, phrase: readonly Token[]): readonly To
 	return isOpener && isCommonWord(first.key) && isProperNoun(second.key) ? phrase.slice(1) : phrase;
 }
 
-function findCandidates(text: string): Candidate[] {
+export function findNameCandidates(text: string): NameCandidate[] {
 	// A phone keyboard capitalizes the first letter of a query by itself.
 	const isCased = text.slice(1) !== text.slice(1).toLowerCase();
 	return findNamePhrases(text, isCased).map((phrase) => {
@@ -82,7 +84,7 @@ function joinKeys(keys: readonly string[]): string {
 	return keys.filter((key) => key !== "and").join("");
 }
 
-function collectListedKeys(entities: readonly Entity[]): Set<string> {
+function collectListedKeys(entities: readonly ListedName[]): Set<string> {
 	const listedNames = entities
 		.flatMap((entity) => [entity.name, ...entity.aliases])
 		.map((name) => stripNameAffixes(getTokenKeys(name)));
@@ -90,8 +92,8 @@ function collectListedKeys(entities: readonly Entity[]): Set<string> {
 }
 
 /** Maps each first and last name to a full name that contains it. */
-function indexFullNames(candidates: readonly Candidate[]): Map<string, Candidate> {
-	const fullNames = new Map<string, Candidate>();
+function indexFullNames(candidates: readonly NameCandidate[]): Map<string, NameCandidate> {
+	const fullNames = new Map<string, NameCandidate>();
 	for (const candidate of candidates) {
 		if (candidate.kind !== "person" || candidate.coreKeys.length < 2) continue;
 		for (const key of [candidate.coreKeys[0], candidate.coreKeys.at(-1)]) {
@@ -103,10 +105,16 @@ function indexFullNames(candidates: readonly Candidate[]): Map<string, Candidate
 
 /** Returns the people and organisations in `text` that no entity lists, most frequent first. */
 export function findUnlistedNames(text: string, entities: readonly Entity[]): UnlistedName[] {
+	return selectUnlistedNames(findNameCandidates(text), entities);
+}
+
+/** The second half of `findUnlistedNames`, for candidates that were collected from several texts. */
+export function selectUnlistedNames(
+	allCandidates: readonly NameCandidate[],
+	entities: readonly ListedName[],
+): UnlistedName[] {
 	const listedKeys = collectListedKeys(entities);
-	const candidates = findCandidates(text).filter(
-		({ coreKeys }) => !listedKeys.has(joinKeys(coreKeys)),
-	);
+	const candidates = allCandidates.filter(({ coreKeys }) => !listedKeys.has(joinKeys(coreKeys)));
 	const fullNames = indexFullNames(candidates);
 	const names = new Map<string, UnlistedName>();
 	for (const candidate of candidates) {

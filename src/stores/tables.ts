@@ -3,6 +3,7 @@ import { allowedTermSchema } from "./schemas/allowed-term";
 import { branchContentSchema, branchSchema } from "./schemas/branch";
 import { conversationSchema, messageSchema } from "./schemas/conversation";
 import { crossingContentSchema, crossingSchema } from "./schemas/crossing";
+import { dismissedNameSchema } from "./schemas/dismissed-name";
 import { bodyJsonSchema, cursorPositionSchema, documentSchema } from "./schemas/document";
 import { entitySchema } from "./schemas/entity";
 import { extractionContentSchema, extractionSchema } from "./schemas/extraction";
@@ -26,6 +27,7 @@ const RECORD_SCHEMAS = {
 	conversations: conversationSchema,
 	crossings: crossingSchema,
 	cursorPositions: cursorPositionSchema,
+	dismissedNames: dismissedNameSchema,
 	documents: documentSchema,
 	entities: entitySchema,
 	extractions: extractionSchema,
@@ -67,6 +69,7 @@ const PARENT_ID_GETTERS: { [Table in TableName]: (record: RecordTypes[Table]) =>
 	conversations: ({ projectId }) => projectId,
 	crossings: ({ projectId }) => projectId,
 	cursorPositions: ({ documentId }) => documentId,
+	dismissedNames: ({ projectId }) => projectId,
 	documents: ({ projectId }) => projectId,
 	entities: ({ projectId }) => projectId,
 	extractions: ({ documentId }) => documentId,

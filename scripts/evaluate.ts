@@ -2,9 +2,11 @@ import { writeFile } from "node:fs/promises";
 import { parseArgs } from "node:util";
 import { printMetrics } from "@/benchmarks/metric";
 import type { Evaluator } from "./evaluate/evaluator";
+import { evaluateHtml } from "./evaluate/html";
 import { evaluateScreening } from "./evaluate/screening";
 
 const SUBCOMMANDS: Record<string, Evaluator> = {
+	html: evaluateHtml,
 	screening: evaluateScreening,
 };
 

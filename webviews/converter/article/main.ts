@@ -1,0 +1,4 @@
+import { serveConversion } from "../serve-conversion";
+import { convertArticle } from "./convert-article";
+
+serveConversion(convertArticle);

@@ -36,8 +36,8 @@ export function RemovedContentRow({ text, hiddenTexts = [] }: RemovedContentRowP
 		return (
 			<ListRow
 				icon={ShieldCheck}
-				title="Nothing kept from the co-author"
-				description="Carrel found no hidden text or instructions."
+				title="Nothing was removed"
+				description="Carrel found no hidden text or instructions to an AI."
 			/>
 		);
 	}
@@ -45,7 +45,7 @@ export function RemovedContentRow({ text, hiddenTexts = [] }: RemovedContentRowP
 		<>
 			<ListRow
 				icon={ShieldMinus}
-				title={`Kept from the co-author · ${formatNumber(removals.length)}`}
+				title={`Kept from the co-author\u00a0·\u00a0${formatNumber(removals.length)}`}
 				onPress={() => sheet.openSheet()}
 			/>
 			<RemovedContentSheet isOpen={sheet.isOpen} onClose={sheet.closeSheet} removals={removals} />

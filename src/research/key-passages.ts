@@ -1,9 +1,12 @@
 import { countTextWords } from "@/src/documents/word-count";
 import { type Candidate, listCandidates } from "./passage-candidates";
 
-const TYPICAL_PASSAGE_WORD_COUNT = 35;
+/** A key sentence is typically this much longer than the mean sentence. */
+const PASSAGE_LENGTH_FACTOR = 1.2;
 /** A passage may take this multiple of its section's share of the remaining words. */
 const MAX_SHARE_FACTOR = 1.5;
+/** An opening sentence is often long, and says the most. */
+const LEAD_SHARE = 0.5;
 const USED_TERM_FACTOR = 0.5;
 const MAX_SHARED_TERM_SHARE = 0.65;
 const MAX_EXTRA_PASSAGE_COUNT = 8;
@@ -12,14 +15,15 @@ const LEAD_FACTORS = [2, 1.3, 1.15];
 /** Wording that makes a sentence more or less useful when it is read on its own. */
 const WORDING_FACTORS: readonly (readonly [RegExp, number])[] = [
 	[
-		/\b(?:conclu(?:de|sion)|(?:held|holds|found|finds|show(?:s|ed)?|suggests?|ruled) that|alleged|complained|dismissed|upheld|quashed|convicted|violation|significantly|announced|confirmed|in summary)/i,
+		/\b(?:conclu(?:de|sion)|(?:held|holds|found|finds|show(?:s|ed)?|suggests?|ruled) that|alleged|complained|dismissed|upheld|quashed|convicted|sentenced|awarded|diagnosed|violation|significantly|announced|confirmed|in summary)/i,
 		1.35,
 	],
 	[
 		/^\W?(?:He|She|It|They|This|That|These|Those|Such|His|Her|Their|Its|But|And|Or|So|Then|Also|However|Instead|For (?:example|instance))\b/,
 		0.65,
 	],
-	[/^["“‘a-z]|^[^“]*”/, 0.7],
+	[/^["“‘a-z]/, 0.7],
+	[/^[^“]*”|“[^“”]*$/, 0.6],
 	[/[?？]\W?$/, 0.5],
 ];
 
@@ -104,16 +108,18 @@ export function selectKeyPassages(text: string, maxWordCount: number): string[] 
 	if (!firstCandidate || maxWordCount < 1) return [];
 
 	const selection = new PassageSelection(weighTerms(candidates), maxWordCount);
-	const passageCount = Math.max(1, Math.floor(maxWordCount / TYPICAL_PASSAGE_WORD_COUNT));
+	const totalWordCount = candidates.reduce((sum, { wordCount }) => sum + wordCount, 0);
+	const passageWordCount = (PASSAGE_LENGTH_FACTOR * totalWordCount) / candidates.length;
+	const passageCount = Math.max(1, Math.floor(maxWordCount / passageWordCount));
 	const sections = splitIntoSections(candidates, Math.min(passageCount, candidates.length));
 	sections.forEach((section, index) => {
-		const share = Math.min(1, MAX_SHARE_FACTOR / (sections.length - index));
+		const minShare = index === 0 ? LEAD_SHARE : 0;
+		const share = Math.min(1, Math.max(minShare, MAX_SHARE_FACTOR / (sections.length - index)));
 		selection.addBestPassage(section, share * selection.remainingWordCount);
 	});
 	for (let count = 0; count < MAX_EXTRA_PASSAGE_COUNT; count++) {
 		// The last few words would admit only a sentence that is short, not one that matters.
-		if (selection.remainingWordCount < Math.min(TYPICAL_PASSAGE_WORD_COUNT, maxWordCount) / 2)
-			break;
+		if (selection.remainingWordCount < Math.min(passageWordCount, maxWordCount) / 2) break;
 		selection.addBestPassage(candidates, selection.remainingWordCount);
 	}
 

@@ -48,7 +48,9 @@ function trimSentence(sentence: string): string {
 function isProse({ text, wordCount }: Candidate): boolean {
 	if (wordCount < MIN_PROSE_WORD_COUNT || !SENTENCE_END_PATTERN.test(text.slice(-24))) return false;
 	const labelCount = text.match(/ [([]?[A-Z\d§|]/g)?.length ?? 0;
+	const isTitleCase = labelCount >= 0.4 * wordCount && !/ [a-z]{4}/.test(text);
 	return (
+		!isTitleCase &&
 		labelCount < 0.6 * wordCount &&
 		!/[{}]/.test(text) &&
 		!REFERENCE_PATTERN.test(text) &&

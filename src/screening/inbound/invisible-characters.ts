@@ -11,7 +11,7 @@ const INVISIBLE_RUN_PATTERN = new RegExp(`[${INVISIBLE_RANGES.join("")}]{1,4096}
 
 const TAG_OFFSET = 0xe0000;
 const FLAG_TAG_LENGTH = 12;
-const EMOJI_END_PATTERN = /[\p{Extended_Pictographic}\u{1f3fb}-\u{1f3ff}]$/u;
+const EMOJI_END_PATTERN = /[\p{Extended_Pictographic}\p{Emoji_Modifier}]$/u;
 /** Hebrew, Arabic, Indic and South-East Asian scripts, which are spelt with joiners and marks. */
 const JOINING_SCRIPT_PATTERN = /[\u0590-\u109f\u1780-\u18af\ufb1d-\ufdff\ufe70-\ufefc]/;
 

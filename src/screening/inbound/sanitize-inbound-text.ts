@@ -20,7 +20,7 @@ function findBlockEnd(text: string, start: number): number {
 /** Yields after each short step. The texts of the steps, joined, are the sanitized text. */
 function* sanitizeInSteps(inboundText: string): Generator<SanitizedText> {
 	let text = inboundText;
-	for (const removeContent of [removeInvisibleCharacters, removeHiddenMarkup, removeRoleMarkers]) {
+	for (const removeContent of [removeInvisibleCharacters, removeHiddenMarkup]) {
 		const result = removeContent(text);
 		text = result.text;
 		yield { text: "", removals: result.removals };
@@ -28,7 +28,9 @@ function* sanitizeInSteps(inboundText: string): Generator<SanitizedText> {
 	let start = 0;
 	while (start < text.length) {
 		const end = findBlockEnd(text, start);
-		yield removeInstructions(text.slice(start, end));
+		const block = removeRoleMarkers(text.slice(start, end));
+		const result = removeInstructions(block.text);
+		yield { text: result.text, removals: [...block.removals, ...result.removals] };
 		start = end;
 	}
 }

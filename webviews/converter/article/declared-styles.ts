@@ -1,5 +1,7 @@
 import { isBoxHidden, isTextHidden, type Style } from "@/src/screening/inbound/hidden-style";
 
+const IMPORTANT_SPECIFICITY = 1_000_000;
+
 interface StyleRule {
 	readonly selector: string;
 	readonly style: Style;
@@ -27,9 +29,17 @@ function listRules(rules: CSSRuleList, media: string): StyleRule[] {
 		const style = readDeclarations(rule.style);
 		if (isConditional && (isBoxHidden(style) || isTextHidden(style) || /color-scheme/.test(media)))
 			return [];
+		const isImportant = ["display", "visibility"].some((name) =>
+			rule.style.getPropertyPriority(name),
+		);
+		const baseSpecificity = isImportant ? IMPORTANT_SPECIFICITY : 0;
 		return rule.selectorText
 			.split(/,(?![^(]*\))/)
-			.map((selector) => ({ selector, style, specificity: estimateSpecificity(selector) }));
+			.map((selector) => ({
+				selector,
+				style,
+				specificity: baseSpecificity + estimateSpecificity(selector),
+			}));
 	});
 }
 
@@ -56,8 +66,6 @@ export function collectDeclaredStyles(page: Document): ReadonlyMap<Element, Styl
 		element.style.color ||= element.getAttribute("color") ?? "";
 		element.style.backgroundColor ||= element.getAttribute("bgcolor") ?? "";
 	}
-	for (const element of page.querySelectorAll("[hidden]:not([hidden=until-found])"))
-		applyStyle(element, { display: "none" });
 
 	const rules = [...page.querySelectorAll("style")].flatMap((element) => {
 		if (element.closest("noscript")) return [];
@@ -73,5 +81,7 @@ export function collectDeclaredStyles(page: Document): ReadonlyMap<Element, Styl
 
 	for (const element of page.querySelectorAll<HTMLElement>("[style]:not(math, math *)"))
 		applyStyle(element, readDeclarations(element.style));
+	for (const element of page.querySelectorAll("[hidden]:not([hidden=until-found])"))
+		applyStyle(element, { display: "none" });
 	return styles;
 }

@@ -33,13 +33,11 @@ function listRules(rules: CSSRuleList, media: string): StyleRule[] {
 			rule.style.getPropertyPriority(name),
 		);
 		const baseSpecificity = isImportant ? IMPORTANT_SPECIFICITY : 0;
-		return rule.selectorText
-			.split(/,(?![^(]*\))/)
-			.map((selector) => ({
-				selector,
-				style,
-				specificity: baseSpecificity + estimateSpecificity(selector),
-			}));
+		return rule.selectorText.split(/,(?![^(]*\))/).map((selector) => ({
+			selector,
+			style,
+			specificity: baseSpecificity + estimateSpecificity(selector),
+		}));
 	});
 }
 

@@ -3,6 +3,12 @@ const expoPreset = require("jest-expo/jest-preset");
 const ES_MODULE_PACKAGES = [
 	"@gorhom",
 	"@scure",
+	"dom-serializer",
+	"domelementtype",
+	"domhandler",
+	"domutils",
+	"entities",
+	"htmlparser2",
 	"llama.rn",
 	"lucide-react-native",
 	"marked",

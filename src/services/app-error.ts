@@ -1,4 +1,5 @@
 import { AI_MESSAGES } from "./errors/ai-messages";
+import { ARTICLE_MESSAGES } from "./errors/article-messages";
 import { DOCUMENT_MESSAGES } from "./errors/document-messages";
 import { GENERAL_MESSAGES } from "./errors/general-messages";
 import type { ErrorParams } from "./errors/message-table";
@@ -13,6 +14,7 @@ const MESSAGES = {
 	...AI_MESSAGES,
 	...MODEL_MESSAGES,
 	...NETWORK_MESSAGES,
+	...ARTICLE_MESSAGES,
 };
 
 export type ErrorCode = keyof typeof MESSAGES;

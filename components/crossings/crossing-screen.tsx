@@ -1,6 +1,7 @@
 import { format } from "date-fns/format";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { RemovedContentRow } from "@/components/inbound/removed-content-row";
 import { formatCount } from "@/components/ui/format";
 import { ListGroup } from "@/components/ui/list-group";
 import { Screen } from "@/components/ui/screen";
@@ -72,6 +73,9 @@ function CrossingSummary({
 				<SummaryRow label="Result" value={RESULT_BADGES[crossing.screenResult].label} />
 				<SummaryRow label="Time" value={format(crossing.at, "d MMM yyyy, HH:mm:ss")} />
 				<SummaryRow label="Length" value={formatCount(content.payload.length, "character")} />
+				{crossing.direction === "in" && !content.bytesBase64 && (
+					<RemovedContentRow text={content.payload} />
+				)}
 			</ListGroup>
 		</Section>
 	);

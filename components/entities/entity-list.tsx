@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { VirtualList } from "@/components/ui/scrolling";
 import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
-import { UnreadableBanner } from "@/components/ui/unreadable-banner";
 import { useRecords } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
 import { filterEntities, groupEntities, isHiddenByRegister } from "@/src/entities/entity-list";
@@ -14,6 +13,7 @@ import type { Project } from "@/src/stores/schemas/project";
 import { DeleteEntitySheet } from "./delete-entity-sheet";
 import { HiddenEntitiesNote, SuggestionsBanner } from "./entity-list-notices";
 import { EntityRow } from "./entity-row";
+import { UnreadableEntitiesNotice } from "./unreadable-entities-notice";
 
 interface EntityListProps {
 	project: Project;
@@ -54,7 +54,11 @@ export function EntityList({ project, query, onAdd }: EntityListProps): ReactNod
 				contentContainerStyle={styles.list}
 				ListHeaderComponent={
 					<View style={styles.notices}>
-						<UnreadableBanner count={unreadableCount} />
+						<UnreadableEntitiesNotice
+							projectId={project.id}
+							count={unreadableCount}
+							onDeleted={reloadRecords}
+						/>
 						<SuggestionsBanner projectId={project.id} isHidden={isSearching} />
 						<HiddenEntitiesNote
 							entities={hiddenEntities}

@@ -5,13 +5,13 @@ import Library from "lucide-react-native/icons/library";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatCount } from "@/components/ui/format";
-import { HighlightedSpans } from "@/components/ui/highlight";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListGroup } from "@/components/ui/list-group";
+import { MatchSpans } from "@/components/ui/match-spans";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { SearchResult } from "@/src/actions/vault-search";
-import { createExcerpt, type Excerpt, findMatches } from "@/src/documents/text-search";
+import { createExcerpt, findMatches } from "@/src/documents/text-search";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 import { useOpenResult } from "./use-open-result";
 
@@ -73,15 +73,6 @@ export function SearchResultCard({
 				</Touchable>
 			)}
 		</ListGroup>
-	);
-}
-
-function MatchSpans({ text, matches }: Excerpt): ReactNode {
-	return (
-		<HighlightedSpans
-			text={text}
-			ranges={matches.map((match) => ({ ...match, tone: "warning" }))}
-		/>
 	);
 }
 

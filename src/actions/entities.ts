@@ -25,3 +25,14 @@ export function updateEntity(
 export function deleteEntity({ store }: UnlockedVault, entityId: string): Promise<void> {
 	return store.commitChanges([deleteRecord(entityId)]);
 }
+
+/** A corrupt entity stops all sending, because its names cannot be screened, until it is deleted. */
+export async function deleteUnreadableEntities(
+	{ store }: UnlockedVault,
+	projectId: string,
+): Promise<void> {
+	const entityIds = await store.listRecordIds("entities", projectId);
+	await store.loadRecords("entities", projectId);
+	const unreadableIds = entityIds.filter((id) => !store.getRecord("entities", id));
+	await store.commitChanges(unreadableIds.map(deleteRecord));
+}

@@ -1,6 +1,7 @@
 import type { BodyRange } from "@/src/documents/body";
 import { findMatches, foldText } from "@/src/documents/text-search";
-import { hasErrorCode, throwIfAborted } from "@/src/services/app-error";
+import { hasErrorCode } from "@/src/services/app-error";
+import { createTimeSlicer } from "@/src/services/time-slicing";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { ignoreUnreadableRecord } from "@/src/stores/record-reader";
 import { ROOT_ID } from "@/src/stores/tables";
@@ -9,8 +10,6 @@ import { sortProjectsByLastEdit } from "./projects";
 import { createProjectItem, loadChildItems, type SearchItem } from "./vault-search-items";
 import type { Passage } from "./vault-search-passages";
 
-/** The search yields to the UI when it has run for this long. */
-const TIME_SLICE_MS = 16;
 /** The number of contents that are decrypted concurrently. */
 const BATCH_SIZE = 8;
 
@@ -47,16 +46,11 @@ export async function searchVault(
 	const foldedQuery = foldText(query).trim();
 	const results: SearchResult[] = [];
 	let unreadableCount = 0;
-	let sliceStartTime = clock.getTime();
 	if (foldedQuery === "") return { results, unreadableCount };
 
-	async function yieldIfDue(): Promise<void> {
-		throwIfAborted(signal);
-		if (clock.getTime() - sliceStartTime < TIME_SLICE_MS) return;
-		onProgress({ results: [...results], unreadableCount });
-		await new Promise<void>((resolve) => clock.startTimer(resolve, 0));
-		sliceStartTime = clock.getTime();
-	}
+	const yieldIfDue = createTimeSlicer(clock, signal, () =>
+		onProgress({ results: [...results], unreadableCount }),
+	);
 
 	async function scanItems(items: SearchItem[]): Promise<void> {
 		const titleMatches = new Set(

@@ -4,7 +4,7 @@ export const NETWORK_MESSAGES = {
 	offline: "You are offline.",
 	protectedTermFound: "This has a protected name or detail in it, so it was not sent.",
 	entityUnreadable:
-		"A knowledge base entry is damaged, so Carrel cannot check for its names. Nothing was sent.",
+		"A knowledge base entry is damaged, so Carrel cannot check for its names. Nothing was sent. Its project’s Knowledge tab can delete it.",
 	researchKeptLocal: "“Keep research on this device” is on, so searches and links are not sent.",
 	cloudForbidden: "A privileged project can never use a cloud model.",
 	addressInvalid: "Use a web address that starts with https:// and has no password in it.",

@@ -1,6 +1,7 @@
 import { AI_MESSAGES } from "./errors/ai-messages";
 import { ARTICLE_MESSAGES } from "./errors/article-messages";
 import { DOCUMENT_MESSAGES } from "./errors/document-messages";
+import { EXPORT_MESSAGES } from "./errors/export-messages";
 import { GENERAL_MESSAGES } from "./errors/general-messages";
 import type { ErrorParams } from "./errors/message-table";
 import { MODEL_MESSAGES } from "./errors/model-messages";
@@ -11,6 +12,7 @@ const MESSAGES = {
 	...GENERAL_MESSAGES,
 	...VAULT_MESSAGES,
 	...DOCUMENT_MESSAGES,
+	...EXPORT_MESSAGES,
 	...AI_MESSAGES,
 	...MODEL_MESSAGES,
 	...NETWORK_MESSAGES,

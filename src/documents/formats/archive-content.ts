@@ -1,0 +1,57 @@
+import { z } from "zod";
+import { AppError } from "@/src/services/app-error";
+import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
+import { type Body, parseBody, serializeBody } from "../body";
+
+const MAX_CELL_SPAN = 1_000;
+
+const documentJsonSchema = z.object({
+	kind: z.literal("document"),
+	title: z.string(),
+	body: z.object({ type: z.literal("doc"), content: z.array(z.unknown()) }),
+});
+
+const noteSchema = z.object({
+	kind: z.literal("note"),
+	title: z.string(),
+	author: z.string(),
+	publicationDate: z.string(),
+	reference: z.string(),
+	text: z.string(),
+});
+
+const contentJsonSchema = z.discriminatedUnion("kind", [documentJsonSchema, noteSchema]);
+
+/** The rich-text schema accepts any value here, and a table's memory grows with its spans. */
+const nodeAttributesSchema = z
+	.object({
+		level: z.int().min(1).max(6),
+		start: z.int(),
+		colspan: z.int().min(1).max(MAX_CELL_SPAN),
+		rowspan: z.int().min(1).max(MAX_CELL_SPAN),
+	})
+	.partial();
+
+/** A document's citations are nodes of its body, and each holds its source's details. */
+export type ArchiveContent =
+	| { readonly kind: "document"; readonly title: string; readonly body: Body }
+	| z.infer<typeof noteSchema>;
+
+export function serializeArchiveContent(content: ArchiveContent): Uint8Array {
+	const json =
+		content.kind === "document" ? { ...content, body: serializeBody(content.body) } : content;
+	return encodeUtf8(JSON.stringify(contentJsonSchema.parse(json)));
+}
+
+/** Throws `archiveDamaged`. The sender chose `bytes`, so authentication does not make them valid. */
+export function parseArchiveContent(bytes: Uint8Array): ArchiveContent {
+	try {
+		const json = contentJsonSchema.parse(JSON.parse(decodeUtf8(bytes)));
+		if (json.kind === "note") return json;
+		const body = parseBody(json.body);
+		body.descendants((node) => void nodeAttributesSchema.parse(node.attrs));
+		return { ...json, body };
+	} catch {
+		throw new AppError("archiveDamaged", "the plaintext does not match the archive schema");
+	}
+}

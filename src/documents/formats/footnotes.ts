@@ -1,0 +1,63 @@
+import type { Node } from "@tiptap/pm/model";
+import { Transform } from "@tiptap/pm/transform";
+import type { Body } from "../body";
+import { bodySchema } from "../schema/body-schema";
+import type { Citation } from "../schema/citation";
+import type { TextRun } from "../schema/footnote";
+
+/** A citation is exported as a footnote. */
+export function isFootnoteOrCitation({ type }: Node): boolean {
+	return type.name === "footnote" || type.name === "citation";
+}
+
+/** Omits the origin of a file, which is its name on this device. */
+function formatCitation(citation: Citation): string {
+	const { author, title, reference, publicationDate, locator, origin, sourceKind } = citation;
+	const url = sourceKind === "link" && origin !== title ? origin : "";
+	const details = [author, title, reference, publicationDate, locator, url];
+	return details.filter((detail) => detail.trim()).join(", ");
+}
+
+/** Returns the text of a footnote or citation node as paragraph nodes. */
+export function getFootnoteParagraphs({ type, attrs }: Node): Node[] {
+	const runs: TextRun[] =
+		type.name === "citation" ? [{ text: formatCitation(attrs.citation), marks: [] }] : attrs.runs;
+	const lines: Node[][] = [[]];
+	for (const run of runs) {
+		const marks = run.marks.map((name) => bodySchema.mark(name));
+		for (const [index, text] of run.text.split("\n").entries()) {
+			if (index > 0) lines.push([]);
+			if (text) lines.at(-1)?.push(bodySchema.text(text, marks));
+		}
+	}
+	return lines.map((line) => bodySchema.node("paragraph", null, line));
+}
+
+/** Finds the citations of recordings and notes, whose details can identify a confidential source. */
+export function findConfidentialCitations(body: Body): { position: number; citation: Citation }[] {
+	const results: { position: number; citation: Citation }[] = [];
+	body.descendants((node, position) => {
+		const citation: Citation | undefined = node.attrs.citation;
+		if (citation?.sourceKind === "audio" || citation?.sourceKind === "note")
+			results.push({ position, citation });
+	});
+	return results;
+}
+
+export function removeConfidentialCitations(body: Body): Body {
+	const transform = new Transform(body);
+	for (const { position } of findConfidentialCitations(body).reverse())
+		transform.delete(position, position + 1);
+	return transform.doc;
+}
+
+/** Returns the text of each footnote and citation, in order. */
+export function listFootnoteTexts(body: Body): string[] {
+	const texts: string[] = [];
+	body.descendants((node) => {
+		if (!isFootnoteOrCitation(node)) return;
+		const lines = getFootnoteParagraphs(node).map((paragraph) => paragraph.textContent);
+		texts.push(lines.join("\n"));
+	});
+	return texts;
+}

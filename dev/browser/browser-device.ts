@@ -4,7 +4,9 @@ import { createObservable } from "@/src/services/observable";
 import { createConditions } from "../fakes/conditions";
 import type { ChooseFile } from "../fakes/document-picker";
 import type { FakeDevice } from "../fakes/fake-device";
+import { downloadFile } from "./download-file";
 import { IframeHost } from "./iframe-host";
+import { printHtml } from "./print-html";
 
 const CONDITIONS_KEY = "conditions";
 const TOKEN_INTERVAL_MS = 20;
@@ -24,6 +26,8 @@ export function createBrowserDevice(): FakeDevice {
 		conditions,
 		disk: { listPaths: keys<string>, readFile: get, writeFile: set, deleteFile: del },
 		isAppActive,
+		pdfPrinter: { printHtml },
+		receiveFile: downloadFile,
 		systemUi: {
 			copyText: (text) => navigator.clipboard.writeText(text),
 			// Stands for a visit to the system settings in which the user grants the permission.

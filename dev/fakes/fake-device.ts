@@ -1,10 +1,12 @@
 import type { Clock } from "@/src/services/clock";
 import type { Observable } from "@/src/services/observable";
+import type { PdfPrinter } from "@/src/services/pdf-printer";
 import type { SystemUi } from "@/src/services/services";
 import type { WebViewHost } from "@/src/services/webview-host";
 import type { Conditions } from "./conditions";
 import type { Disk } from "./disk";
 import type { ChooseFile } from "./document-picker";
+import type { ReceiveFile } from "./share-sheet";
 
 /** The parts of the fake device that differ between the browser preview and Jest. */
 export interface FakeDevice {
@@ -13,6 +15,8 @@ export interface FakeDevice {
 	readonly conditions: Conditions;
 	readonly disk: Disk;
 	readonly isAppActive: Observable<boolean>;
+	readonly pdfPrinter: PdfPrinter;
+	readonly receiveFile: ReceiveFile;
 	readonly systemUi: SystemUi;
 	/** Paces the sample model. */
 	readonly waitForToken: () => Promise<void>;

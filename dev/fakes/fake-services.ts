@@ -10,6 +10,7 @@ import type { FakeDevice } from "./fake-device";
 import { createFakeFiles } from "./files";
 import { createFakeHttpTransport } from "./http";
 import { createFakeLocalModel } from "./local-model";
+import { createFakeShareSheet } from "./share-sheet";
 
 /** Builds the services of one app launch. Calling it again with the same `device` is a restart. */
 export function createFakeServices(device: FakeDevice): Services {
@@ -28,7 +29,9 @@ export function createFakeServices(device: FakeDevice): Services {
 		isOnline,
 		keychain: createFakeKeychain(disk, conditions),
 		localModel: createFakeLocalModel(device),
+		pdfPrinter: device.pdfPrinter,
 		preferences: createFakePreferences(disk),
+		shareSheet: createFakeShareSheet(disk, conditions, device.receiveFile),
 		systemUi,
 		WebViewHost,
 	};

@@ -10,7 +10,9 @@ import { createFiles } from "./files";
 import { sendHttpRequest } from "./http-transport";
 import { createKeychain } from "./keychain";
 import { createLocalModelServices } from "./local-model/local-model-services";
+import { createPdfPrinter } from "./pdf-printer";
 import { preferences } from "./preferences";
+import { createShareSheet } from "./share-sheet";
 import { systemUi } from "./system-ui";
 import { createTemporaryFiles } from "./temporary-files";
 import { WebViewHost } from "./webview-host";
@@ -31,7 +33,9 @@ export function createDeviceServices(): Services {
 		isOnline: observeIsOnline(),
 		keychain: createKeychain(),
 		localModel: createLocalModelServices(),
+		pdfPrinter: createPdfPrinter(temporaryFiles),
 		preferences,
+		shareSheet: createShareSheet(temporaryFiles, systemClock),
 		systemUi,
 		WebViewHost,
 	};

@@ -6,7 +6,7 @@ import { runStorageOperation } from "./storage-error";
 import type { TemporaryFiles } from "./temporary-files";
 
 /** `File.write` ignores a short write on Android; a handle writes every byte or throws. */
-function appendBytes(file: File, bytes: Uint8Array): void {
+export function appendBytes(file: File, bytes: Uint8Array): void {
 	if (!file.exists) file.create({ intermediates: true });
 	const handle = file.open(FileMode.Append);
 	try {

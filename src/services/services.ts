@@ -8,6 +8,8 @@ import type { HttpTransport } from "./http";
 import type { Keychain } from "./keychain";
 import type { LocalModelServices } from "./local-model";
 import type { ReadonlyObservable } from "./observable";
+import type { PdfPrinter } from "./pdf-printer";
+import type { ShareSheet } from "./share-sheet";
 import type { WebViewHost } from "./webview-host";
 
 /** Unencrypted storage for settings that apply before unlock, such as appearance. Never rejects. */
@@ -41,7 +43,9 @@ export interface Services {
 	readonly isOnline: ReadonlyObservable<boolean>;
 	readonly keychain: Keychain;
 	readonly localModel: LocalModelServices;
+	readonly pdfPrinter: PdfPrinter;
 	readonly preferences: Preferences;
+	readonly shareSheet: ShareSheet;
 	readonly systemUi: SystemUi;
 	readonly WebViewHost: WebViewHost;
 }

@@ -13,6 +13,8 @@ export function createTestDevice(overrides = {}) {
 		conditions: createConditions(),
 		disk: createMemoryDisk(),
 		isAppActive: createObservable(true),
+		pdfPrinter: { printHtml: jest.fn() },
+		receiveFile: jest.fn(),
 		systemUi: {
 			copyText: jest.fn(async () => undefined),
 			enableScreenPrivacy: jest.fn(async () => undefined),

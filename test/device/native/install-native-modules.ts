@@ -13,8 +13,10 @@ const EXPO_MODULES = {
 	ExpoDocumentPicker: systemModules.nativeDocumentPicker,
 	ExpoLocalAuthentication: systemModules.nativeLocalAuthentication,
 	ExpoNetwork: systemModules.nativeNetwork,
+	ExpoPrint: systemModules.nativePrint,
 	ExpoScreenCapture: systemModules.nativeScreenCapture,
 	ExpoSecureStore: systemModules.nativeSecureStore,
+	ExpoSharing: systemModules.nativeSharing,
 	ExpoSQLite: nativeSqlite,
 };
 

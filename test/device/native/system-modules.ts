@@ -18,6 +18,8 @@ export const nativeNetwork = {
 	getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
 };
 
+export const nativePrint = { printToFileAsync: jest.fn() };
+
 export const nativeScreenCapture = {
 	preventScreenCapture: jest.fn(),
 	enableAppSwitcherProtection: isIos ? jest.fn() : undefined,
@@ -36,5 +38,7 @@ export const nativeSecureStore = {
 		keychainItems.delete(`${options.keychainService}/${key}`),
 	),
 };
+
+export const nativeSharing = { shareAsync: jest.fn() };
 
 export const nativeWebViewModule = { shouldStartLoadWithLockIdentifier: jest.fn() };

@@ -10,6 +10,11 @@ export function isFootnoteOrCitation({ type }: Node): boolean {
 	return type.name === "footnote" || type.name === "citation";
 }
 
+/** Without a separator, the adjacent references 1 and 2 would read as 12. */
+export function needsFootnoteSeparator(siblings: readonly Node[], index: number): boolean {
+	return index > 0 && siblings.slice(index - 1, index + 1).every(isFootnoteOrCitation);
+}
+
 /** Omits the origin of a file, which is its name on this device. */
 function formatCitation(citation: Citation): string {
 	const { author, title, reference, publicationDate, locator, origin, sourceKind } = citation;

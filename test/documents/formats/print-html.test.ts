@@ -1,0 +1,43 @@
+import { writePrintHtml } from "@/src/documents/formats/print-html";
+import {
+	createBody,
+	createCitation,
+	createFootnote,
+	createListItem,
+	createNode,
+	createParagraph,
+} from "./body-builders";
+
+const MARKUP = '"><img src=x>';
+
+test.each([
+	["a paragraph", createParagraph(MARKUP)],
+	["a footnote", createParagraph(createFootnote(MARKUP))],
+	["a citation", createParagraph(createCitation({ title: MARKUP }))],
+	["a list attribute", createNode("orderedList", { type: MARKUP }, createListItem("A"))],
+])("markup in %s is escaped", (_location, block) => {
+	expect(writePrintHtml(createBody(block))).toContain("&#34;&#62;&#60;img src=x&#62;");
+});
+
+test("footnotes and citations are listed after the text, in order", () => {
+	const body = createBody(createParagraph("A", createFootnote("Ibid."), "B", createCitation()));
+
+	expect(writePrintHtml(body)).toMatch(
+		/A<sup>1<\/sup>B<sup>2<\/sup>.*<li>.*Ibid.*<li>.*Supply agreement/,
+	);
+});
+
+test("adjacent references are separated by a comma", () => {
+	const body = createBody(createParagraph(createFootnote("A"), createFootnote("B")));
+
+	expect(writePrintHtml(body)).toContain("<sup>1</sup><sup>,</sup><sup>2</sup>");
+});
+
+test.each([
+	["link", true],
+	["pdf", false],
+])("whether a %s citation shows its origin is %s", (sourceKind, isOriginExpected) => {
+	const body = createBody(createParagraph(createCitation({ sourceKind, origin: "ORIGIN" })));
+
+	expect(writePrintHtml(body).includes("ORIGIN")).toBe(isOriginExpected);
+});

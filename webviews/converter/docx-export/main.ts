@@ -1,0 +1,4 @@
+import { serveConversion } from "../serve-conversion";
+import { exportDocx } from "./export-docx";
+
+serveConversion(exportDocx);

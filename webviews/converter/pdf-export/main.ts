@@ -1,0 +1,4 @@
+import { serveConversion } from "../serve-conversion";
+import { finalizePdf } from "./finalize-pdf";
+
+serveConversion(finalizePdf);

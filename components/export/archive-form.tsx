@@ -1,0 +1,63 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import Share from "lucide-react-native/icons/share";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { Button } from "@/components/ui/button";
+import { FormField } from "@/components/ui/form-field";
+import type { SheetControlProps } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { ErrorText } from "@/components/ui/text-field";
+import { useVault } from "@/contexts/vault-context";
+import { exportArchive } from "@/src/actions/export";
+import { countConfidentialCitations, type ExportItem } from "@/src/actions/export-items";
+import {
+	archivePasswordFormSchema,
+	MIN_ARCHIVE_PASSWORD_LENGTH,
+} from "@/src/actions/export-password";
+import { useExportAction } from "./use-export-action";
+
+interface ArchiveFormProps extends SheetControlProps {
+	item: ExportItem;
+}
+
+/** It keeps no form draft, because an archive's password is never stored. */
+export function ArchiveForm({ item, ...sheet }: ArchiveFormProps): ReactNode {
+	const vault = useVault();
+	const form = useForm({
+		resolver: zodResolver(archivePasswordFormSchema),
+		defaultValues: { password: "", confirmation: "" },
+	});
+	const { runAction, isPending, errorMessage } = useExportAction(sheet, (signal) =>
+		exportArchive(vault, item, form.getValues("password"), signal),
+	);
+	const submitForm = form.handleSubmit(() => runAction());
+
+	return (
+		<>
+			<Text variant="callout" color="textSecondary">
+				It opens only in Carrel, and only with this password. Use at least{" "}
+				{MIN_ARCHIVE_PASSWORD_LENGTH} characters, and not your passphrase.
+				{countConfidentialCitations(item) > 0 && " Citations of recordings and notes are included."}
+			</Text>
+			<FormField
+				control={form.control}
+				name="password"
+				label="Archive password"
+				isSecret
+				returnKeyType="next"
+				submitBehavior="submit"
+				onSubmitEditing={() => form.setFocus("confirmation")}
+			/>
+			<FormField
+				control={form.control}
+				name="confirmation"
+				label="Type it again"
+				isSecret
+				returnKeyType="done"
+				onSubmitEditing={() => submitForm()}
+			/>
+			<ErrorText message={errorMessage} />
+			<Button label="Encrypt and share" icon={Share} isPending={isPending} onPress={submitForm} />
+		</>
+	);
+}

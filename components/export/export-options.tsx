@@ -1,0 +1,71 @@
+import Lock from "lucide-react-native/icons/lock";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Chip, ChipBar, ChipGroup } from "@/components/ui/chip";
+import { Notice } from "@/components/ui/notice";
+import type { SheetControlProps } from "@/components/ui/sheet";
+import { LoadingState } from "@/components/ui/states";
+import { useAsyncValue } from "@/hooks/use-async-value";
+import {
+	PLAIN_FORMAT_NAMES,
+	PLAIN_FORMATS,
+	type PlainFormatName,
+} from "@/src/actions/export-formats";
+import type { ExportItem } from "@/src/actions/export-items";
+import { getFailureMessage } from "@/src/services/app-error";
+import { GUTTER } from "@/theme/metrics";
+import { ArchiveForm } from "./archive-form";
+import { PlainFileForm } from "./plain-file-form";
+
+interface ExportOptionsProps extends SheetControlProps {
+	itemId: string;
+	loadItem(): Promise<ExportItem>;
+}
+
+/** The content of an export sheet. It mounts, and so loads its item, each time the sheet opens. */
+export function ExportOptions({ itemId, loadItem, ...sheet }: ExportOptionsProps): ReactNode {
+	const { value: item, failure, reloadValue } = useAsyncValue(itemId, loadItem);
+	const [formatName, setFormatName] = useState<"archive" | PlainFormatName>("archive");
+
+	if (failure) {
+		return (
+			<Notice tone="error" title="This cannot be exported" message={getFailureMessage(failure)}>
+				<ChipGroup>
+					<Chip label="Try again" onPress={reloadValue} />
+				</ChipGroup>
+			</Notice>
+		);
+	}
+	if (!item) return <LoadingState />;
+	return (
+		<>
+			<View role="radiogroup" aria-label="Format" style={styles.formats}>
+				<ChipBar>
+					<Chip
+						label="Protected archive"
+						icon={Lock}
+						isSelected={formatName === "archive"}
+						onPress={() => setFormatName("archive")}
+					/>
+					{PLAIN_FORMAT_NAMES.map((name) => (
+						<Chip
+							key={name}
+							label={PLAIN_FORMATS[name].label}
+							isSelected={formatName === name}
+							onPress={() => setFormatName(name)}
+						/>
+					))}
+				</ChipBar>
+			</View>
+			{formatName === "archive" ? (
+				<ArchiveForm {...sheet} item={item} />
+			) : (
+				<PlainFileForm {...sheet} item={item} formatName={formatName} />
+			)}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	formats: { marginHorizontal: -GUTTER },
+});

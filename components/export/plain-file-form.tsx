@@ -1,0 +1,79 @@
+import Share from "lucide-react-native/icons/share";
+import { type ReactNode, useState } from "react";
+import { Button } from "@/components/ui/button";
+import { formatCount } from "@/components/ui/format";
+import { ListGroup } from "@/components/ui/list-group";
+import { SwitchRow } from "@/components/ui/list-row";
+import type { SheetControlProps } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { ErrorText } from "@/components/ui/text-field";
+import { useVault } from "@/contexts/vault-context";
+import { useAsyncValue } from "@/hooks/use-async-value";
+import { exportPlainFile } from "@/src/actions/export";
+import { PLAIN_FORMATS, type PlainFormatName } from "@/src/actions/export-formats";
+import {
+	countConfidentialCitations,
+	type ExportItem,
+	listProtectedNames,
+} from "@/src/actions/export-items";
+import { getDefaultPaperSize } from "@/src/documents/formats/page-layouts";
+import { PaperSizeRow } from "./paper-size-row";
+import { PlaintextNotice } from "./plaintext-notice";
+import { useExportAction } from "./use-export-action";
+
+const DESCRIPTIONS: Record<PlainFormatName, string> = {
+	word: "Keeps headings, tables and footnotes, with no author or device details.",
+	pdf: "Numbered pages with the footnotes at the end, and no author or device details.",
+	markdown: "Plain text that keeps headings, simple tables and footnotes.",
+};
+
+interface PlainFileFormProps extends SheetControlProps {
+	item: ExportItem;
+	formatName: PlainFormatName;
+}
+
+export function PlainFileForm({ item, formatName, ...sheet }: PlainFileFormProps): ReactNode {
+	const vault = useVault();
+	const [paperSize, setPaperSize] = useState(() =>
+		getDefaultPaperSize(new Intl.DateTimeFormat().resolvedOptions().locale),
+	);
+	const [includesConfidentialCitations, setIncludesConfidentialCitations] = useState(false);
+	const names = useAsyncValue(String(includesConfidentialCitations), () =>
+		listProtectedNames(vault, item, includesConfidentialCitations),
+	);
+	const { runAction, isPending, errorMessage } = useExportAction(sheet, (signal) =>
+		exportPlainFile(vault, item, { formatName, paperSize, includesConfidentialCitations }, signal),
+	);
+	const citationCount = countConfidentialCitations(item);
+	const hasPages = formatName !== "markdown";
+
+	return (
+		<>
+			<Text variant="callout" color="textSecondary">
+				{DESCRIPTIONS[formatName]}
+			</Text>
+			<PlaintextNotice protectedNames={names.value} isChecking={names.isLoading} />
+			{(hasPages || citationCount > 0) && (
+				<ListGroup>
+					{hasPages && <PaperSizeRow paperSize={paperSize} onChange={setPaperSize} />}
+					{citationCount > 0 && (
+						<SwitchRow
+							title="Cite recordings and notes"
+							description={`${formatCount(citationCount, "citation")} could identify a confidential source.`}
+							isOn={includesConfidentialCitations}
+							isDisabled={isPending}
+							onChange={setIncludesConfidentialCitations}
+						/>
+					)}
+				</ListGroup>
+			)}
+			<ErrorText message={errorMessage} />
+			<Button
+				label={`Share ${PLAIN_FORMATS[formatName].label} file`}
+				icon={Share}
+				isPending={isPending || names.isLoading}
+				onPress={() => runAction()}
+			/>
+		</>
+	);
+}

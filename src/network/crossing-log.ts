@@ -36,7 +36,7 @@ function createCrossing(
 export function logSentText(
 	context: GatewayContext,
 	{ projectId, text, isEdited }: OutboundText,
-	target: CrossingTarget,
+	target: Pick<Crossing, "channel" | "destination">,
 	assertSendable: () => void,
 ): Promise<void> {
 	const screenResult = isEdited ? "edited" : "clean";

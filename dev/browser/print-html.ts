@@ -1,4 +1,5 @@
-import { PDFDocument } from "pdf-lib";
+// Metro cannot load the tslib version that the ES module build imports.
+import { PDFDocument } from "pdf-lib/cjs";
 import type { PageLayout } from "@/src/services/pdf-printer";
 
 const CSS_PIXELS_PER_POINT = 96 / 72;

@@ -1,8 +1,11 @@
 import { File } from "expo-file-system";
 import { ManualClock } from "@/dev/fakes/manual-clock";
+import { installCryptoPolyfill } from "@/src/device/cryptography";
 import { createShareSheet } from "@/src/device/share-sheet";
 import { createTemporaryFiles } from "@/src/device/temporary-files";
 import { nativeSharing } from "./native/system-modules";
+
+installCryptoPolyfill();
 
 /** Shares the bytes 1 to 3, and calls `whileOpen` before the system's sheet closes. */
 export async function shareTestFile(whileOpen = jest.fn()) {

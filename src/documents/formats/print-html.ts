@@ -1,5 +1,6 @@
 import type { Node } from "@tiptap/pm/model";
 import type { Body } from "../body";
+import { bodySchema } from "../schema/body-schema";
 import { isRightToLeft } from "../text-direction";
 import { getFootnoteParagraphs, isFootnoteOrCitation, needsFootnoteSeparator } from "./footnotes";
 import { MARK_TAG_NAMES } from "./mark-tag-names";
@@ -16,7 +17,8 @@ h3 { font-size: 13pt; }
 body > :first-child { margin-top: 0; }
 sup, sub { line-height: 0; font-size: 0.7em; }
 blockquote { margin: 0 36pt; }
-ul, ol { margin: 0 0 8pt; padding-inline-start: 36pt; }
+ul, ol { margin: 0 0 8pt; padding: 0; }
+li { margin-inline-start: 36pt; }
 li p { margin-bottom: 4pt; }
 hr { margin: 12pt 0; border: 0; border-top: 0.5pt solid black; }
 table { width: 100%; margin: 0 0 10pt; border-collapse: collapse; table-layout: fixed; }
@@ -25,7 +27,7 @@ th, td { padding: 2pt 5pt; border: 0.5pt solid black; text-align: start; vertica
 th p, td p { margin: 2pt 0; }
 footer { margin-top: 24pt; font-size: 10pt; }
 footer hr { width: 144pt; margin: 0 0 8pt; break-after: avoid; }
-footer ol { padding-inline-start: 24pt; }`;
+footer li { margin-inline-start: 24pt; }`;
 
 const BLOCK_TAG_NAMES: Record<string, string> = {
 	paragraph: "p",
@@ -68,7 +70,8 @@ function renderNode(node: Node, footnotes: Node[]): string {
 				escapeHtml(node.textContent),
 			);
 	}
-	if (isFootnoteOrCitation(node)) return `<sup>${footnotes.push(node)}</sup>`;
+	// In right-to-left text, a number that is not isolated would join a number before it.
+	if (isFootnoteOrCitation(node)) return `<sup><bdi>${footnotes.push(node)}</bdi></sup>`;
 	if (node.type.name === "hardBreak") return "<br>";
 	if (node.type.name === "horizontalRule") return "<hr>";
 	const tagName =
@@ -93,8 +96,10 @@ function renderNodes(nodes: readonly Node[], footnotes: Node[]): string {
 export function writePrintHtml(body: Body): string {
 	const footnotes: Node[] = [];
 	const content = renderNodes(body.children, footnotes);
-	const items = footnotes.map((node) => `<li>${renderNodes(getFootnoteParagraphs(node), [])}</li>`);
-	const footer = `<footer${renderAttributes(body)}><hr><ol>${items.join("")}</ol></footer>`;
+	const items = footnotes.map((node) =>
+		bodySchema.node("listItem", null, getFootnoteParagraphs(node)),
+	);
+	const footer = `<footer${renderAttributes(body)}><hr><ol>${renderNodes(items, [])}</ol></footer>`;
 	return `<!doctype html><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <style>${STYLE_SHEET}</style><body>${content}${items.length > 0 ? footer : ""}`;

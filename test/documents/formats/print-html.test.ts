@@ -23,14 +23,14 @@ test("footnotes and citations are listed after the text, in order", () => {
 	const body = createBody(createParagraph("A", createFootnote("Ibid."), "B", createCitation()));
 
 	expect(writePrintHtml(body)).toMatch(
-		/A<sup>1<\/sup>B<sup>2<\/sup>.*<li>.*Ibid.*<li>.*Supply agreement/,
+		/A<sup><bdi>1<.*B<sup><bdi>2<.*<li>.*Ibid.*<li>.*Supply agreement/,
 	);
 });
 
 test("adjacent references are separated by a comma", () => {
 	const body = createBody(createParagraph(createFootnote("A"), createFootnote("B")));
 
-	expect(writePrintHtml(body)).toContain("<sup>1</sup><sup>,</sup><sup>2</sup>");
+	expect(writePrintHtml(body)).toContain("1</bdi></sup><sup>,</sup><sup><bdi>2");
 });
 
 test.each([

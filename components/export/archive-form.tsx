@@ -1,9 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import Check from "lucide-react-native/icons/check";
 import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { FormField } from "@/components/ui/form-field";
+import { Icon } from "@/components/ui/icon";
 import type { SheetControlProps } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { ErrorText } from "@/components/ui/text-field";
@@ -30,6 +33,9 @@ export function ArchiveForm({ item, ...sheet }: ArchiveFormProps): ReactNode {
 	const { runAction, isPending, errorMessage } = useExportAction(sheet, (signal) =>
 		exportArchive(vault, item, form.getValues("password"), signal),
 	);
+	const isConfirmed = archivePasswordFormSchema.safeParse(
+		useWatch({ control: form.control }),
+	).success;
 	const submitForm = form.handleSubmit(() => runAction());
 
 	return (
@@ -52,7 +58,10 @@ export function ArchiveForm({ item, ...sheet }: ArchiveFormProps): ReactNode {
 				control={form.control}
 				name="confirmation"
 				label="Type it again"
-				isSecret
+				secureTextEntry
+				autoCapitalize="none"
+				autoCorrect={false}
+				trailing={isConfirmed && <MatchIndicator />}
 				returnKeyType="done"
 				onSubmitEditing={() => submitForm()}
 			/>
@@ -61,3 +70,15 @@ export function ArchiveForm({ item, ...sheet }: ArchiveFormProps): ReactNode {
 		</>
 	);
 }
+
+function MatchIndicator(): ReactNode {
+	return (
+		<View accessible role="img" aria-label="The passwords match" style={styles.indicator}>
+			<Icon icon={Check} color="success" />
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	indicator: { padding: 12 },
+});

@@ -27,7 +27,7 @@ export function PlaintextNotice(props: PlaintextNoticeProps): ReactNode {
 			tone="warning"
 			icon={LockOpen}
 			title="This file is not encrypted"
-			message={`Anyone who gets it can read it. ${describeCheck(props)}`}
+			message={`Anyone who gets it can read it.\n${describeCheck(props)}`}
 		>
 			{protectedNames.length > 0 && (
 				<Text variant="caption" style={styles.names}>

@@ -23,7 +23,7 @@ test("footnotes and citations are listed after the text, in order", () => {
 	const body = createBody(createParagraph("A", createFootnote("Ibid."), "B", createCitation()));
 
 	expect(writePrintHtml(body)).toMatch(
-		/A<sup><bdi>1<.*B<sup><bdi>2<.*<li>.*Ibid.*<li>.*Supply agreement/,
+		/A<sup><bdi>1<.*B<sup><bdi>2<.*<li .*Ibid.*<li .*Supply agreement/,
 	);
 });
 

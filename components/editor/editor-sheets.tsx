@@ -1,6 +1,7 @@
 import type { ComponentType, ReactNode } from "react";
 import { AiActionSheet } from "@/components/branches/ai-action-sheet";
 import { DocumentSwitcherSheet } from "@/components/documents/document-switcher-sheet";
+import { ExportSheet } from "@/components/export/export-sheet";
 import { SnapshotSheet } from "@/components/history/snapshot-sheet";
 import { MenuSheet } from "@/components/ui/menu-sheet";
 import { useRecord } from "@/hooks/use-records";
@@ -16,6 +17,7 @@ const SHEETS = {
 	ai: AiActionSheet,
 	citation: CitationSheet,
 	documents: DocumentSwitcherSheet,
+	export: ExportSheet,
 	footnote: FootnoteSheet,
 	outline: OutlineSheet,
 	snapshot: SnapshotSheet,

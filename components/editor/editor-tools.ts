@@ -24,6 +24,7 @@ import Redo2 from "lucide-react-native/icons/redo-2";
 import RotateCcwClock from "lucide-react-native/icons/rotate-ccw-clock";
 import Rows3 from "lucide-react-native/icons/rows-3";
 import Settings2 from "lucide-react-native/icons/settings-2";
+import Share from "lucide-react-native/icons/share";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import Strikethrough from "lucide-react-native/icons/strikethrough";
 import Subscript from "lucide-react-native/icons/subscript";
@@ -64,6 +65,7 @@ export const MENU_TOOLS: EditorTool[] = [
 	OUTLINE,
 	createSheetTool("Text size", ALargeSmall, "textSize"),
 	createRouteTool("Data flow", ArrowDownUp, ({ projectId }) => `/projects/${projectId}/crossings`),
+	createSheetTool("Export", Share, "export"),
 	createRouteTool(
 		"Project settings",
 		Settings2,

@@ -11,7 +11,7 @@ import { type CrossingMatch, getCrossingStatus } from "@/src/actions/crossings";
 import type { Crossing } from "@/src/stores/schemas/crossing";
 import { RADII } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
-import { CHANNEL_LABELS, RESULT_BADGES, STATUSES } from "./crossing-labels";
+import { CHANNEL_LABELS, isScreened, RESULT_BADGES, STATUSES } from "./crossing-labels";
 
 export function CrossingCard({ crossing, excerpt }: CrossingMatch): ReactNode {
 	const styles = useStyles();
@@ -44,7 +44,7 @@ function CrossingHeading({ crossing }: { crossing: Crossing }): ReactNode {
 					{CHANNEL_LABELS[crossing.channel]} · {formatTime(crossing.at)}
 				</Text>
 			</View>
-			<Badge {...RESULT_BADGES[crossing.screenResult]} />
+			{isScreened(crossing) && <Badge {...RESULT_BADGES[crossing.screenResult]} />}
 		</View>
 	);
 }

@@ -67,3 +67,8 @@ export const FILTERS: readonly { id: CrossingFilter; label: string }[] = [
 export function matchesFilter(crossing: Crossing, filter: CrossingFilter): boolean {
 	return filter === "all" || filter === crossing.channel || filter === getCrossingStatus(crossing);
 }
+
+/** An export may hold protected names on purpose, so "Clean" would mislead. */
+export function isScreened({ channel }: Crossing): boolean {
+	return channel !== "export";
+}

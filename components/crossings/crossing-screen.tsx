@@ -14,7 +14,7 @@ import { useRecord } from "@/hooks/use-records";
 import { getCrossingStatus } from "@/src/actions/crossings";
 import type { Crossing } from "@/src/stores/schemas/crossing";
 import type { ContentTypes } from "@/src/stores/tables";
-import { CHANNEL_LABELS, RESULT_BADGES, STATUSES } from "./crossing-labels";
+import { CHANNEL_LABELS, isScreened, RESULT_BADGES, STATUSES } from "./crossing-labels";
 import { PayloadList } from "./payload-list";
 import { PayloadMatches } from "./payload-matches";
 import { SearchableHeader } from "./searchable-header";
@@ -70,7 +70,9 @@ function CrossingSummary({
 					value={crossing.destination}
 				/>
 				<SummaryRow label="Channel" value={CHANNEL_LABELS[crossing.channel]} />
-				<SummaryRow label="Result" value={RESULT_BADGES[crossing.screenResult].label} />
+				{isScreened(crossing) && (
+					<SummaryRow label="Result" value={RESULT_BADGES[crossing.screenResult].label} />
+				)}
 				<SummaryRow label="Time" value={format(crossing.at, "d MMM yyyy, HH:mm:ss")} />
 				<SummaryRow label="Length" value={formatCount(content.payload.length, "character")} />
 				{crossing.direction === "in" && !content.bytesBase64 && (

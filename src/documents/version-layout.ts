@@ -1,6 +1,7 @@
 import type { Node } from "@tiptap/pm/model";
 import type { Body } from "./body";
 import { MARK_NAMES, type TextRun } from "./schema/footnote";
+import { isRightToLeft } from "./text-direction";
 import { formatCitationLabel } from "./version-text";
 
 export interface LayoutRun extends TextRun {
@@ -34,9 +35,6 @@ export interface LayoutBlock extends Nesting {
 }
 
 const TOP_LEVEL: Nesting = { listDepth: 0, isQuoted: false };
-
-/** Matches a text whose first letter is in a right-to-left script, such as Hebrew or Arabic. */
-const RIGHT_TO_LEFT_PATTERN = /^\P{L}*[\u0590-\u08ff]/u;
 
 /** Flattens a body for a virtualized list: each paragraph, list item and table row is a block. */
 export function layOutBody(body: Body): LayoutBlock[] {
@@ -108,8 +106,12 @@ class LayoutBuilder {
 			const marks = MARK_NAMES.filter((name) => node.marks.some(({ type }) => type.name === name));
 			return { text: node.text ?? "\n", marks };
 		});
-		const { dir, level } = block.attrs;
-		const isRightToLeft = dir ? dir === "rtl" : RIGHT_TO_LEFT_PATTERN.test(block.textContent);
-		return { type: "text", runs, footnotes, headingLevel: level, isRightToLeft };
+		return {
+			type: "text",
+			runs,
+			footnotes,
+			headingLevel: block.attrs.level,
+			isRightToLeft: isRightToLeft(block),
+		};
 	}
 }

@@ -1,13 +1,11 @@
 import type { Editor } from "@tiptap/core";
+import { isRightToLeft } from "@/src/documents/text-direction";
 import { FORMAT_NAMES, type FormatName } from "@/src/editor/format-names";
 
 interface Format {
 	isActive(editor: Editor): boolean;
 	toggleFormat(editor: Editor): void;
 }
-
-/** Matches text that `dir="auto"` lays out from right to left. */
-const RIGHT_TO_LEFT_PATTERN = /^\P{L}*(?=\p{L})[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
 
 function createHeadingFormat(level: 1 | 2 | 3): Format {
 	return {
@@ -30,14 +28,13 @@ function createListFormat(listName: string): Format {
 	};
 }
 
-function isRightToLeft({ state }: Editor): boolean {
-	const { attrs, isTextblock } = state.selection.$from.parent;
-	if (attrs.dir || !isTextblock) return attrs.dir === "rtl";
-	return RIGHT_TO_LEFT_PATTERN.test(state.selection.$from.parent.textContent);
+function isSelectionRightToLeft({ state }: Editor): boolean {
+	const { parent } = state.selection.$from;
+	return parent.isTextblock && isRightToLeft(parent);
 }
 
 function toggleDirection(editor: Editor): void {
-	const dir = isRightToLeft(editor) ? "ltr" : "rtl";
+	const dir = isSelectionRightToLeft(editor) ? "ltr" : "rtl";
 	editor.chain().updateAttributes("paragraph", { dir }).updateAttributes("heading", { dir }).run();
 }
 
@@ -57,7 +54,7 @@ const FORMATS: Record<FormatName, Format> = {
 		isActive: (editor) => editor.isActive("blockquote"),
 		toggleFormat: (editor) => editor.commands.toggleBlockquote(),
 	},
-	rightToLeft: { isActive: isRightToLeft, toggleFormat: toggleDirection },
+	rightToLeft: { isActive: isSelectionRightToLeft, toggleFormat: toggleDirection },
 };
 
 export function toggleFormat(editor: Editor, name: FormatName): void {

@@ -1,10 +1,10 @@
 import { takeStart } from "@/src/ai/text-excerpt";
 import { REGISTERS } from "@/src/entities/registers";
-import { getTokenKeys } from "@/src/entities/tokenizer";
 import { createTimeSlicer } from "@/src/services/time-slicing";
 import type { Entity } from "@/src/stores/schemas/entity";
 import type { RegisterId } from "@/src/stores/schemas/project";
 import { Bm25Ranker, takeWithinBudget } from "./bm25";
+import { formatKeyPhrase } from "./key-phrase";
 import type { RetrievalContext, RetrievalRequest } from "./retrieval-request";
 
 const MAX_DESCRIPTION_LENGTH = 600;
@@ -25,14 +25,16 @@ export async function rankEntities(
 	const { register } = await store.loadRecord("projects", request.projectId);
 	const { records } = await store.loadRecords("entities", request.projectId);
 	const entityIds = new Set(request.entityIds);
-	const queryPhrase = formatPhrase(request.query);
+	const queryPhrase = formatKeyPhrase(request.query);
 	const namedEntities = new Set<RankedEntity>();
 
 	for (const entity of records.filter(({ id }) => entityIds.has(id))) {
 		const description = describeEntity(entity, register);
 		const item = { entity, text: takeStart(description, MAX_DESCRIPTION_LENGTH) };
 		ranker.addItem(item, description);
-		if ([entity.name, ...entity.aliases].some((name) => queryPhrase.includes(formatPhrase(name))))
+		if (
+			[entity.name, ...entity.aliases].some((name) => queryPhrase.includes(formatKeyPhrase(name)))
+		)
 			namedEntities.add(item);
 		await yieldIfDue();
 	}
@@ -42,10 +44,6 @@ export async function rankEntities(
 		[...ranking.filter((item) => namedEntities.has(item)), ...namedEntities, ...ranking],
 		request.maxLength,
 	);
-}
-
-function formatPhrase(text: string): string {
-	return ` ${getTokenKeys(text).join(" ")} `;
 }
 
 function describeEntity(

@@ -1,0 +1,49 @@
+const SMALL_NUMBERS =
+	"zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen";
+const TENS = "twenty thirty forty fifty sixty seventy eighty ninety";
+
+export const VALUES_BY_WORD: ReadonlyMap<string, number> = new Map([
+	...SMALL_NUMBERS.split(" ").map((word, index) => [word, index] as const),
+	...TENS.split(" ").map((word, index) => [word, 20 + 10 * index] as const),
+]);
+
+export const SCALES_BY_WORD: ReadonlyMap<string, number> = new Map([
+	["hundred", 1e2],
+	["thousand", 1e3],
+	["k", 1e3],
+	["million", 1e6],
+	["m", 1e6],
+	["billion", 1e9],
+	["bn", 1e9],
+	["trillion", 1e12],
+]);
+
+export const CURRENCY_CODES = "GBP USD EUR CHF JPY CAD AUD NOK SEK DKK PLN TRY TRL INR".split(" ");
+
+/** Each entry lists the spellings of one unit. A spelling can take a plural "s". */
+const UNIT_SPELLINGS = [
+	"percentage point",
+	"%,percent,per cent",
+	"£,gbp,pound",
+	"$,usd,us$,dollar",
+	"€,eur,euro",
+	"mcg,µg,μg,microgram",
+	"mg,milligram",
+	"g,gram",
+	"kg,kilogram",
+	"ml,millilitre,milliliter",
+	"l,litre,liter",
+	"mm,millimetre,millimeter",
+	"cm,centimetre,centimeter",
+	"m,metre,meter",
+	"km,kilometre,kilometer",
+	"minute,min",
+	"hour,hr",
+	"week,wk",
+	"year,yr",
+	..."day month second mile tonne mmol mmhg bpm iu unit °c °f kw mw".split(" "),
+].map((spellings) => spellings.split(","));
+
+export const UNITS_BY_SPELLING: ReadonlyMap<string, string | undefined> = new Map(
+	UNIT_SPELLINGS.flatMap((spellings) => spellings.map((spelling) => [spelling, spellings[0]])),
+);

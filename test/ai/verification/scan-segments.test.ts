@@ -1,0 +1,112 @@
+import { findChecks } from "@/src/ai/verification/find-checks";
+import { createSegmentScanner } from "@/src/ai/verification/scan-segments";
+
+function findTextChecks(text) {
+	return findChecks({ kind: "paragraph", position: 0, text, annotations: [] });
+}
+
+/** Returns the occurrences in `pages` of the only statement in `text`. */
+async function findOccurrences(text, ...pages) {
+	const checks = findTextChecks(text);
+	expect(checks).toHaveLength(1);
+	const segments = pages.map((page, index) => ({ locator: `p. ${index + 1}`, text: page }));
+	return (await createSegmentScanner(checks, async () => undefined)(segments)).get(checks[0]) ?? [];
+}
+
+test.each([
+	['"the buyer\'s risk"', "It is at the buyer’s risk."],
+	["‘the buyer’s risk’", "It is at the buyer's risk."],
+	["‘the parties’ own risk’", "It is at the parties' own risk."],
+	["„final offer“", "A ﬁnal offer."],
+	["“Dates are firm … in writing.”", "Dates are firm and may be varied only in writing."],
+	["“Dates . . . may be varied”", "Dates are firm and may be varied."],
+	["“[D]ates are firm”", "All dates are firm."],
+	["“if [Ostrava] is late”", "if the supplier is late"],
+	["“we deliver[ed] late”", "we deliver late"],
+	["“we recieve [sic] it”", "we recieve it"],
+	["“delivery is non-binding”", "deliv-\nery is non-\nbinding"],
+	["“契約は有効”", "この契約は有効です。"],
+	["£1.1m", "GBP 1,100,000"],
+	["€7,500", "7500 euros"],
+	["12.50%", "12.5 per cent"],
+	["eleven weeks", "an 11-week delay"],
+	["250 mg", "two hundred and fifty milligrams"],
+	["30 days", "thirty (30) days"],
+	["We enrolled 12 patients.", "Twelve elderly patients took part."],
+	["1 March 2024", "March 1st, 2024"],
+	["1 March", "2024-03-01"],
+	["March 2024", "01/03/2024"],
+	["25 Dec 2024", "12/25/2024"],
+	["Roe v. Wade, 410 U.S. 113 (1973)", "ROE ET AL. v. WADE\n410 U. S. 113"],
+	["section 13 of the Equality Act 2010", "Equality Act 2010, s 13"],
+	["https://example.org/report", "See www.example.org/report."],
+])("finds %s in %j", async (text, page) => {
+	expect(await findOccurrences(text, page)).toHaveLength(1);
+});
+
+test.each([
+	["“Dates are fixed”", "Dates are firm."],
+	["“is liable”", "He is not liable."],
+	["“is … liable”", "He is not liable."],
+	["“is [not] liable”", "He is liable."],
+	["“we can”", "we can’t"],
+	["“compliant goods”", "non-compliant goods"],
+	["“he will resign”", "he will re-sign"],
+	["“lawful act”", "an unlawful act"],
+	["“[un]lawful act”", "a lawful act"],
+	["“a dose of 2”", "a dose of 2.5"],
+	["“paid £40”", "paid $40"],
+	["“within [30] days”", "within 10 days"],
+	["“in writing … dates are firm”", "Dates are firm unless varied in writing."],
+	["£184,000", "£184,500"],
+	["£184,000", "£1,184,000"],
+	["£184,000", "$184,000"],
+	["£2", "£2 million"],
+	["5 mg", "0.5 mg"],
+	["5 mg", ".5 mg"],
+	["5 mg", "5 mcg"],
+	["5 mg", "5 mg/kg"],
+	["3%", "a change of -3%"],
+	["five days", "twenty-five days"],
+	["We enrolled 12 patients.", "The lift stops at floor 12."],
+	["1 March 2024", "11 March 2024"],
+	["1 March 2024", "1 March 2023"],
+	["1 March 2024", "1 March"],
+	["3 January 2024", "01/03/2024"],
+	["Smith v Jones [2018] UKSC 24", "Rock v MWB [2018] UKSC 24"],
+	["[2018] UKSC 2", "[2018] UKSC 24"],
+	["section 14 of the Equality Act 2010", "Equality Act 2010, s 13"],
+	["(Rao, 2019)", "Rao (2018) disagrees."],
+	["https://example.org/report", "https://example.org/report-2"],
+])("does not find %s in %j", async (text, page) => {
+	expect(await findOccurrences(text, page)).toEqual([]);
+});
+
+test.each([
+	"12. One of the three reasons is in paragraph 4.",
+	"The parties' lawyers didn't ask for the sellers' view.",
+	"It binds Ostrava (“the Supplier”).",
+	"Clause 3 may apply.",
+])("has nothing to check in %s", (text) => {
+	expect(findTextChecks(text)).toEqual([]);
+});
+
+test("finds a quotation that runs over a page break", async () => {
+	const occurrences = await findOccurrences("“dates are firm”", "Intro.", "All dates", "are firm.");
+
+	expect(occurrences).toMatchObject([
+		{ match: { segmentIndex: 1, offset: 4, length: 5 }, locators: ["p. 2", "p. 3"] },
+	]);
+});
+
+test.each([11_590, 11_995, 12_000, 12_395])(
+	"finds a quotation at offset %d of a long page",
+	async (offset) => {
+		const occurrences = await findOccurrences(
+			"“dates are firm”",
+			`${" ".repeat(offset)}Dates are firm.`,
+		);
+
+		expect(occurrences).toMatchObject([{ match: { offset, length: 14 } }]);
+	},
+);

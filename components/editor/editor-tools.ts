@@ -15,6 +15,7 @@ import Heading3 from "lucide-react-native/icons/heading-3";
 import Italic from "lucide-react-native/icons/italic";
 import KeyboardOff from "lucide-react-native/icons/keyboard-off";
 import List from "lucide-react-native/icons/list";
+import ListChecks from "lucide-react-native/icons/list-checks";
 import ListIndentDecrease from "lucide-react-native/icons/list-indent-decrease";
 import ListIndentIncrease from "lucide-react-native/icons/list-indent-increase";
 import ListOrdered from "lucide-react-native/icons/list-ordered";
@@ -23,6 +24,7 @@ import PilcrowLeft from "lucide-react-native/icons/pilcrow-left";
 import Redo2 from "lucide-react-native/icons/redo-2";
 import RotateCcwClock from "lucide-react-native/icons/rotate-ccw-clock";
 import Rows3 from "lucide-react-native/icons/rows-3";
+import SearchCheck from "lucide-react-native/icons/search-check";
 import Settings2 from "lucide-react-native/icons/settings-2";
 import Share from "lucide-react-native/icons/share";
 import Sparkles from "lucide-react-native/icons/sparkles";
@@ -63,6 +65,11 @@ const EDIT_TABLE: EditorTool = {
 export const MENU_TOOLS: EditorTool[] = [
 	FIND,
 	OUTLINE,
+	createRouteTool(
+		"Check against my sources",
+		SearchCheck,
+		({ documentId }) => `/documents/${documentId}/checks`,
+	),
 	createSheetTool("Text size", ALargeSmall, "textSize"),
 	createRouteTool("Data flow", ArrowDownUp, ({ projectId }) => `/projects/${projectId}/crossings`),
 	createSheetTool("Export", Share, "export"),
@@ -83,6 +90,7 @@ export const READING_TOOLS: EditorTool[] = [
 		({ documentId }) => `/documents/${documentId}/history`,
 	),
 	createRouteTool("Branches", GitBranch, ({ documentId }) => `/documents/${documentId}/branches`),
+	createRouteTool("Extract", ListChecks, ({ documentId }) => `/documents/${documentId}/extraction`),
 	OUTLINE,
 	{ ...FIND, isShortcut: true },
 ];

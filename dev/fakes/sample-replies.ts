@@ -1,6 +1,8 @@
 import { ACTION_INSTRUCTIONS, STAGE_INSTRUCTIONS } from "@/src/ai/prompts";
+import { EXTRACTION_INSTRUCTION } from "@/src/research/extraction/model-prompt";
 import type { GenerationRequest } from "@/src/services/model-route";
 import { AI_ACTIONS, type AiAction, STAGES, type Stage } from "@/src/stores/schemas/branch";
+import { createSampleExtractionReply } from "./sample-extraction-reply";
 
 type StageReplies = Record<Stage, string>;
 
@@ -17,6 +19,7 @@ const REPLY_FACTORIES: Record<AiAction, (text: string) => StageReplies> = {
 
 /** Returns the text that the sample model streams for `request`, built from the prompt's own words. */
 export function createSampleReply({ userPrompt }: GenerationRequest): string {
+	if (userPrompt.endsWith(EXTRACTION_INSTRUCTION)) return createSampleExtractionReply(userPrompt);
 	const action = AI_ACTIONS.find((name) => userPrompt.includes(ACTION_INSTRUCTIONS[name]));
 	const stage = STAGES.find((name) => userPrompt.endsWith(STAGE_INSTRUCTIONS[name]));
 	if (!action || !stage)

@@ -1,11 +1,13 @@
 import type { VaultJobHandler } from "@/src/session/unlocked-vault";
 import { BRANCH_JOB_HANDLER } from "./branches-job";
 import { DOCUMENT_DELETION_HANDLER } from "./document-deletion-job";
+import { EXTRACTION_HANDLER } from "./extraction-job";
 import { WEB_SEARCH_HANDLER } from "./web-search-job";
 
 /** Every kind of job. A job whose handler is missing here never runs. */
 export const JOB_HANDLERS: readonly VaultJobHandler[] = [
 	BRANCH_JOB_HANDLER,
 	DOCUMENT_DELETION_HANDLER,
+	EXTRACTION_HANDLER,
 	WEB_SEARCH_HANDLER,
 ];

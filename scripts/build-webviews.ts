@@ -1,9 +1,12 @@
 import { createHash } from "node:crypto";
 import { existsSync, mkdirSync, readdirSync, writeFileSync } from "node:fs";
 import { buildSync } from "esbuild";
+import { CONVERTER_PAGE_OPTIONS, createAssetElement, type PageOptions } from "./webview-assets";
 
 const CONVERTER_DIRECTORY = "webviews/converter";
 const OUTPUT_DIRECTORY = "webviews/generated";
+/** An Android WebView refuses to load a longer HTML string. */
+const MAX_PAGE_BYTE_COUNT = 15_000_000;
 
 function bundleFile(entryPath: string): string {
 	const { outputFiles } = buildSync({
@@ -18,11 +21,15 @@ function bundleFile(entryPath: string): string {
 }
 
 /** The policy permits the page's own script and embedded fonts, and no request of any kind. */
-function createPageHtml(script: string, styleSheet: string): string {
+function createPageHtml(entryPath: string, options: PageOptions = {}): string {
+	const script = bundleFile(entryPath);
+	const styleSheet = options.styleSheetPath ? bundleFile(options.styleSheetPath) : "";
+	const assets = options.assetPaths?.map(createAssetElement).join("") ?? "";
 	const scriptHash = createHash("sha256").update(script).digest("base64");
 	const policy = [
 		"default-src 'none'",
-		`script-src 'sha256-${scriptHash}'`,
+		`script-src 'sha256-${scriptHash}'${options.allowsWebAssembly ? " 'wasm-unsafe-eval'" : ""}`,
+		`worker-src ${options.allowsBlobWorkers ? "blob:" : "'none'"}`,
 		"style-src 'unsafe-inline'",
 		"font-src data:",
 		"base-uri 'none'",
@@ -31,10 +38,13 @@ function createPageHtml(script: string, styleSheet: string): string {
 	return `<!doctype html><html><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${policy}">
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
-<style>${styleSheet}</style></head><body><script>${script}</script></body></html>`;
+<style>${styleSheet}</style></head><body>${assets}<script>${script}</script></body></html>`;
 }
 
 function writePage(pageName: string, html: string): void {
+	const byteCount = Buffer.byteLength(html);
+	if (byteCount > MAX_PAGE_BYTE_COUNT)
+		throw new RangeError(`page ${pageName} has ${byteCount} bytes, above ${MAX_PAGE_BYTE_COUNT}`);
 	mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 	writeFileSync(`${OUTPUT_DIRECTORY}/${pageName}.json`, JSON.stringify({ html }));
 }
@@ -45,7 +55,10 @@ function writeConverterPages(): void {
 		existsSync(`${CONVERTER_DIRECTORY}/${name}/main.ts`),
 	);
 	for (const name of pageNames)
-		writePage(name, createPageHtml(bundleFile(`${CONVERTER_DIRECTORY}/${name}/main.ts`), ""));
+		writePage(
+			name,
+			createPageHtml(`${CONVERTER_DIRECTORY}/${name}/main.ts`, CONVERTER_PAGE_OPTIONS[name]),
+		);
 	const lines = [
 		"export async function loadConverterPage(pageName: string): Promise<string> {",
 		...pageNames.map(
@@ -59,6 +72,6 @@ function writeConverterPages(): void {
 
 writePage(
 	"editor",
-	createPageHtml(bundleFile("webviews/editor/main.ts"), bundleFile("webviews/editor/styles.css")),
+	createPageHtml("webviews/editor/main.ts", { styleSheetPath: "webviews/editor/styles.css" }),
 );
 writeConverterPages();

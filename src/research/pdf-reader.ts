@@ -1,0 +1,58 @@
+import type { ByteSource } from "@/src/converter/conversion";
+import type { Converter } from "@/src/converter/converter";
+import { AppError } from "@/src/services/app-error";
+import { assertPdfByteCount } from "./pdf-limits";
+import {
+	type PdfMetadata,
+	type PdfPage,
+	type ReaderArgs,
+	type ReaderResult,
+	readerEventSchema,
+	readerResultSchema,
+} from "./pdf-protocol";
+
+export interface ReadPdfOptions {
+	readonly input: ByteSource;
+	readonly password?: string;
+	/** The index after the last checkpointed page. */
+	readonly firstPageIndex?: number;
+	readonly signal?: AbortSignal;
+	/** Called once, before the first page. */
+	onMetadata?(metadata: PdfMetadata): void | Promise<void>;
+	/** Called in page order. The next call waits until this one resolves. */
+	onPage(page: PdfPage): void | Promise<void>;
+}
+
+/**
+ * Extracts the text of each page. The text and metadata are untrusted and not yet screened.
+ * Rejects with a code of `PDF_MESSAGES`, a failure of the conversion, or a callback's error.
+ */
+export async function readPdf(
+	converter: Converter,
+	{ input, password, firstPageIndex = 0, signal, onMetadata, onPage }: ReadPdfOptions,
+): Promise<void> {
+	assertPdfByteCount(input.byteCount);
+	let hasMetadata = false;
+	let hasIntactPage = firstPageIndex > 0;
+
+	async function receiveEvent(value: unknown): Promise<void> {
+		const event = readerEventSchema.parse(value);
+		if (event.type === "page") {
+			hasIntactPage ||= event.page.kind !== "damaged";
+			await onPage(event.page);
+		} else if (event.type === "metadata" && !hasMetadata) {
+			hasMetadata = true;
+			await onMetadata?.(event.metadata);
+		}
+	}
+
+	async function runReader(pageName: string, pageIndex: number): Promise<ReaderResult> {
+		const args: ReaderArgs = { operation: "read", password, firstPageIndex: pageIndex };
+		const request = { pageName, args, input, signal, onEvent: receiveEvent };
+		return readerResultSchema.parse((await converter.runConversion(request)).result);
+	}
+
+	const { scannedPageIndex } = await runReader("pdf", firstPageIndex);
+	if (scannedPageIndex !== null) await runReader("pdf-ocr", scannedPageIndex);
+	if (!hasIntactPage) throw new AppError("pdfDamaged", "every page failed to parse");
+}

@@ -1,0 +1,56 @@
+import { createWorker, OEM, PSM, type Worker } from "tesseract.js";
+import { AppError } from "@/src/services/app-error";
+import { decodeUtf8 } from "@/src/services/text-encoding";
+import { getEncodedAsset, readAsset } from "../pdf/assets";
+import type { RecognizePage } from "../pdf/read-pages";
+import { releaseCanvas, renderPage } from "../pdf/render-page";
+import { mergeRecognizedText } from "./recognized-text";
+
+const PIXELS_PER_POINT = 200 / 72;
+
+/** The engine starts with the first page and ends with the WebView. */
+export function createPageRecognizer(onProgress: () => void): RecognizePage {
+	let worker: Worker | undefined;
+	return async (page, layerText) => {
+		try {
+			worker ??= await startWorker(onProgress);
+			// The print intent waits for no animation frames, which a hidden WebView may not get.
+			const canvas = await renderPage(page, PIXELS_PER_POINT, "print");
+			page.cleanup();
+			const { data } = await worker.recognize(canvas, { rotateAuto: true }, { blocks: true });
+			releaseCanvas(canvas);
+			return mergeRecognizedText(
+				layerText,
+				data.blocks?.flatMap((block) => block.paragraphs) ?? [],
+			);
+		} catch {
+			throw new AppError("pdfOcrFailed", `OCR failed for pageNumber ${page.pageNumber}`);
+		}
+	};
+}
+
+async function startWorker(onProgress: () => void): Promise<Worker> {
+	const worker = await createWorker("eng", OEM.LSTM_ONLY, {
+		workerPath: URL.createObjectURL(new Blob([createWorkerScript()], { type: "text/javascript" })),
+		workerBlobURL: false,
+		langPath: "file:///embedded",
+		cacheMethod: "none",
+		logger: onProgress,
+	});
+	// The default mode reads across columns.
+	await worker.setParameters({ tessedit_pageseg_mode: PSM.AUTO, debug_file: "/dev/null" });
+	return worker;
+}
+
+/**
+ * tesseract.js 7.0 fails to initialize a language that is passed as bytes, and the content security
+ * policy permits no request, so the worker gets a `fetch` that returns the embedded language data.
+ */
+function createWorkerScript(): string {
+	const languageData = getEncodedAsset("eng.traineddata.gz");
+	return [
+		`self.fetch = async () => new Response(Uint8Array.from(atob("${languageData}"), (character) => character.charCodeAt(0)))`,
+		decodeUtf8(readAsset("tesseract-core-simd-lstm.wasm.js")),
+		decodeUtf8(readAsset("worker.min.js")),
+	].join("\n;");
+}

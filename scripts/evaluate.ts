@@ -3,10 +3,12 @@ import { parseArgs } from "node:util";
 import { printMetrics } from "@/benchmarks/metric";
 import type { Evaluator } from "./evaluate/evaluator";
 import { evaluateHtml } from "./evaluate/html";
+import { evaluatePdf } from "./evaluate/pdf";
 import { evaluateScreening } from "./evaluate/screening";
 
 const SUBCOMMANDS: Record<string, Evaluator> = {
 	html: evaluateHtml,
+	pdf: evaluatePdf,
 	screening: evaluateScreening,
 };
 

@@ -6,6 +6,7 @@ import { GENERAL_MESSAGES } from "./errors/general-messages";
 import type { ErrorParams } from "./errors/message-table";
 import { MODEL_MESSAGES } from "./errors/model-messages";
 import { NETWORK_MESSAGES } from "./errors/network-messages";
+import { PDF_MESSAGES } from "./errors/pdf-messages";
 import { VAULT_MESSAGES } from "./errors/vault-messages";
 
 const MESSAGES = {
@@ -17,6 +18,7 @@ const MESSAGES = {
 	...MODEL_MESSAGES,
 	...NETWORK_MESSAGES,
 	...ARTICLE_MESSAGES,
+	...PDF_MESSAGES,
 };
 
 export type ErrorCode = keyof typeof MESSAGES;

@@ -51,6 +51,21 @@ test("readPdf delivers no page after a checkpoint fails", async ({ readPages }) 
 	expect(pageIndexes).toEqual([0, 1]);
 });
 
+test("readPdf delivers no page after signal is aborted", async ({ readPages }) => {
+	const controller = new AbortController();
+	const pageIndexes = [];
+	function onPage({ pageIndex }) {
+		pageIndexes.push(pageIndex);
+		if (pageIndex === 12) controller.abort();
+	}
+
+	await expect(
+		readPages(createProsePdf(25), { onPage, signal: controller.signal }),
+	).rejects.toMatchObject({ code: "aborted" });
+
+	expect(pageIndexes).toEqual([...Array(13).keys()]);
+});
+
 test("readPdf recognizes scanned pages, with or without a stamped header", async ({
 	readPages,
 }) => {

@@ -27,7 +27,7 @@ export interface ReaderArgs {
 
 export const readerEventSchema = z.discriminatedUnion("type", [
 	z.object({ type: z.literal("metadata"), metadata: metadataSchema }),
-	z.object({ type: z.literal("page"), page: pageSchema }),
+	z.object({ type: z.literal("pages"), pages: z.array(pageSchema) }),
 	// Restarts the conversion's stall timer while OCR makes progress.
 	z.object({ type: z.literal("heartbeat") }),
 ]);

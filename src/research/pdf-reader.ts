@@ -1,6 +1,6 @@
 import type { ByteSource } from "@/src/converter/conversion";
 import type { Converter } from "@/src/converter/converter";
-import { AppError } from "@/src/services/app-error";
+import { AppError, throwIfAborted } from "@/src/services/app-error";
 import { assertPdfByteCount } from "./pdf-limits";
 import {
 	type PdfMetadata,
@@ -32,14 +32,19 @@ export async function readPdf(
 	{ input, password, firstPageIndex = 0, signal, onMetadata, onPage }: ReadPdfOptions,
 ): Promise<void> {
 	assertPdfByteCount(input.byteCount);
+	let isSettled = false;
 	let hasMetadata = false;
 	let hasIntactPage = firstPageIndex > 0;
 
 	async function receiveEvent(value: unknown): Promise<void> {
 		const event = readerEventSchema.parse(value);
-		if (event.type === "page") {
-			hasIntactPage ||= event.page.kind !== "damaged";
-			await onPage(event.page);
+		if (event.type === "pages") {
+			for (const page of event.pages) {
+				if (isSettled) return;
+				if (signal) throwIfAborted(signal);
+				hasIntactPage ||= page.kind !== "damaged";
+				await onPage(page);
+			}
 		} else if (event.type === "metadata" && !hasMetadata) {
 			hasMetadata = true;
 			await onMetadata?.(event.metadata);
@@ -52,7 +57,12 @@ export async function readPdf(
 		return readerResultSchema.parse((await converter.runConversion(request)).result);
 	}
 
-	const { scannedPageIndex } = await runReader("pdf", firstPageIndex);
-	if (scannedPageIndex !== null) await runReader("pdf-ocr", scannedPageIndex);
+	try {
+		const { scannedPageIndex } = await runReader("pdf", firstPageIndex);
+		if (scannedPageIndex !== null) await runReader("pdf-ocr", scannedPageIndex);
+	} finally {
+		// A lock can end the conversion in the middle of a batch of pages.
+		isSettled = true;
+	}
 	if (!hasIntactPage) throw new AppError("pdfDamaged", "every page failed to parse");
 }

@@ -6,6 +6,9 @@ import { openPdf } from "./open-pdf";
 import { isScannedPage } from "./scan-detection";
 import { extractPageText } from "./text/page-text";
 
+/** A round trip to the app can take longer than extracting one page. */
+const BATCH_PAGE_COUNT = 10;
+
 /** Returns the whole text of a scanned page, including `layerText`. */
 export type RecognizePage = (page: PDFPageProxy, layerText: string) => Promise<string>;
 
@@ -17,20 +20,44 @@ export async function readPages(
 ): Promise<ReaderResult> {
 	const pdf = await openPdf(input, password);
 	const metadata = { pageCount: pdf.numPages, ...parseMetadata(await pdf.getMetadata()) };
-	// Each page is extracted while the app stores the previous one.
 	let acknowledgement = emitEvent({ type: "metadata", metadata } satisfies ReaderEvent);
 
-	for (let pageIndex = firstPageIndex; pageIndex < pdf.numPages; pageIndex++) {
-		const page = await readTextLayer(pdf, pageIndex);
+	/** Returns once `pages` are sent, so that extraction continues while the app stores them. */
+	async function emitPages(pages: PdfPage[]): Promise<void> {
 		await acknowledgement;
-		if (page.kind === "scanned") {
-			if (!recognizePage) return { scannedPageIndex: pageIndex };
-			page.text = await recognizePage(await pdf.getPage(pageIndex + 1), page.text);
+		acknowledgement = emitEvent({ type: "pages", pages } satisfies ReaderEvent);
+	}
+
+	let scannedPageIndex: number | null = null;
+	for (let pageIndex = firstPageIndex; pageIndex < pdf.numPages && scannedPageIndex === null;) {
+		const pages = await readBatch(pdf, pageIndex);
+		pageIndex += pages.length;
+		const scannedPage = pages.find((page) => page.kind === "scanned");
+		if (scannedPage && recognizePage) {
+			scannedPage.text = await recognizePage(
+				await pdf.getPage(scannedPage.pageIndex + 1),
+				scannedPage.text,
+			);
+		} else if (scannedPage) {
+			scannedPageIndex = scannedPage.pageIndex;
+			pages.pop();
 		}
-		acknowledgement = emitEvent({ type: "page", page } satisfies ReaderEvent);
+		await emitPages(pages);
 	}
 	await acknowledgement;
-	return { scannedPageIndex: null };
+	return { scannedPageIndex };
+}
+
+/** Reads text layers from `firstPageIndex`. A scanned page is the last of its batch. */
+async function readBatch(pdf: PDFDocumentProxy, firstPageIndex: number): Promise<PdfPage[]> {
+	const endIndex = Math.min(firstPageIndex + BATCH_PAGE_COUNT, pdf.numPages);
+	const pages: PdfPage[] = [];
+	for (let pageIndex = firstPageIndex; pageIndex < endIndex; pageIndex++) {
+		const page = await readTextLayer(pdf, pageIndex);
+		pages.push(page);
+		if (page.kind === "scanned") break;
+	}
+	return pages;
 }
 
 async function readTextLayer(pdf: PDFDocumentProxy, pageIndex: number): Promise<PdfPage> {

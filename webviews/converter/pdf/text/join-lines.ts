@@ -2,6 +2,7 @@ import { isEnglishWord } from "./dictionary";
 import { isUnspacedBoundary } from "./scripts";
 
 const SOFT_HYPHEN = "\u00AD";
+const TRAILING_DASH_OR_SOFT_HYPHEN = /.[\u2013\u2014\u00AD]$/;
 const COMPOUND_PREFIX = /^(?:anti|co|ex|multi|neo|non|pre|pseudo|quasi|semi)$/;
 const CONJUNCTION = /^(?:and|or|to|und|oder) /;
 const ADDRESS = /:\/\/|^www\.|@/;
@@ -36,7 +37,7 @@ function terminateLine(
 ): string {
 	if (nextLine === undefined || isUnspacedBoundary(line, nextLine)) return line;
 	const lastToken = line.slice(line.lastIndexOf(" ") + 1);
-	if (/.[–—\u00AD]$/.test(lastToken)) return line;
+	if (TRAILING_DASH_OR_SOFT_HYPHEN.test(lastToken)) return line;
 	if (!/.[-\u2010]$/.test(lastToken)) return isSplitWord(lastToken, nextLine) ? line : `${line} `;
 
 	const head = /\p{L}+(?=.$)/u.exec(lastToken)?.[0];

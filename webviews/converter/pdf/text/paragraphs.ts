@@ -9,9 +9,10 @@ const MAX_LINE_ADVANCE_RATIO = 1.25;
 const MIN_INDENT_EM = 0.7;
 const MIN_WRAPPED_WIDTH_EM = 10;
 const RAGGED_MARGIN_EM = 2;
-const SENTENCE_END = /[.!?:。！？؟]["'”’)\]」]*\d*$/u;
-const BULLET = /^[•◦▪■●‣☐☒]/u;
-const LIST_NUMBER = /^(?:\d{1,3}[.)]|\(\w{1,4}\)|[-–*]) /u;
+// esbuild does not escape patterns, and Hermes stores a page with any non-ASCII character as UTF-16.
+const SENTENCE_END = /[.!?:\u3002\uFF01\uFF1F\u061F]["'\u201D\u2019)\]\u300D]*\d*$/u;
+const BULLET = /^[\u2022\u25E6\u25AA\u25A0\u25CF\u2023\u2610\u2612]/u;
+const LIST_NUMBER = /^(?:\d{1,3}[.)]|\(\w{1,4}\)|[-\u2013*]) /u;
 
 /** Groups lines, which are in reading order, into the texts of each paragraph's lines. */
 export function groupParagraphs(lines: readonly TextRun[]): string[][] {

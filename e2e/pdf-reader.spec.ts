@@ -4,7 +4,7 @@ import { createPdf, createProsePdf, drawLines } from "../benchmarks/pdf-generato
 import { readPdfPages } from "../benchmarks/pdf-pages";
 import { createChromiumConverter } from "../scripts/chromium-converter";
 
-/** A text page, a CCITT scan of FIXTURE_TEXT, and the same scan under a stamped header. */
+/** A text page, an upside-down CCITT scan of FIXTURE_TEXT, and an upright one with a stamp. */
 const SCANNED_PDF = readFileSync("e2e/fixtures/pdf/scanned-exhibit.pdf");
 const PROTECTED_PDF = readFileSync("e2e/fixtures/pdf/protected.pdf");
 const FIXTURE_TEXT =
@@ -66,9 +66,7 @@ test("readPdf delivers no page after signal is aborted", async ({ readPages }) =
 	expect(pageIndexes).toEqual([...Array(13).keys()]);
 });
 
-test("readPdf recognizes scanned pages, with or without a stamped header", async ({
-	readPages,
-}) => {
+test("readPdf recognizes upside-down and stamped scans", async ({ readPages }) => {
 	const stamp = "Case 1:27-cv-00142 Document 12 Filed 01/04/27 Page 3 of 3";
 
 	expect(await readPages(SCANNED_PDF)).toEqual([

@@ -1,4 +1,5 @@
-import { createWorker, OEM, PSM, type Worker } from "tesseract.js";
+import type { PDFPageProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
+import { createWorker, OEM, PSM, type Page as Recognition, type Worker } from "tesseract.js";
 import { AppError } from "@/src/services/app-error";
 import { decodeUtf8 } from "@/src/services/text-encoding";
 import { getEncodedAsset, readAsset } from "../pdf/assets";
@@ -7,6 +8,8 @@ import { releaseCanvas, renderPage } from "../pdf/render-page";
 import { mergeRecognizedText } from "./recognized-text";
 
 const PIXELS_PER_POINT = 200 / 72;
+/** Out of 100. Text that is upside down or sideways scores well below this. */
+const MIN_UPRIGHT_CONFIDENCE = 65;
 
 /** The engine starts with the first page and ends with the WebView. */
 export function createPageRecognizer(onProgress: () => void): RecognizePage {
@@ -14,19 +17,36 @@ export function createPageRecognizer(onProgress: () => void): RecognizePage {
 	return async (page, layerText) => {
 		try {
 			worker ??= await startWorker(onProgress);
-			// The print intent waits for no animation frames, which a hidden WebView may not get.
-			const canvas = await renderPage(page, PIXELS_PER_POINT, "print");
+			const { blocks } = await recognizeUpright(worker, page);
 			page.cleanup();
-			const { data } = await worker.recognize(canvas, { rotateAuto: true }, { blocks: true });
-			releaseCanvas(canvas);
-			return mergeRecognizedText(
-				layerText,
-				data.blocks?.flatMap((block) => block.paragraphs) ?? [],
-			);
+			return mergeRecognizedText(layerText, blocks?.flatMap((block) => block.paragraphs) ?? []);
 		} catch {
 			throw new AppError("pdfOcrFailed", `OCR failed for pageNumber ${page.pageNumber}`);
 		}
 	};
+}
+
+/** Tries other orientations while the result is illegible, and returns the most confident one. */
+async function recognizeUpright(worker: Worker, page: PDFPageProxy): Promise<Recognition> {
+	let best = await recognizeRotated(worker, page, 0);
+	for (const rotation of [90, 180, 270]) {
+		if (best.confidence >= MIN_UPRIGHT_CONFIDENCE || best.text.trim() === "") break;
+		const candidate = await recognizeRotated(worker, page, rotation);
+		if (candidate.text.trim() !== "" && candidate.confidence > best.confidence) best = candidate;
+	}
+	return best;
+}
+
+async function recognizeRotated(
+	worker: Worker,
+	page: PDFPageProxy,
+	rotation: number,
+): Promise<Recognition> {
+	// The print intent waits for no animation frames, which a hidden WebView may not get.
+	const canvas = await renderPage(page, PIXELS_PER_POINT, "print", rotation);
+	const { data } = await worker.recognize(canvas, { rotateAuto: true }, { blocks: true });
+	releaseCanvas(canvas);
+	return data;
 }
 
 async function startWorker(onProgress: () => void): Promise<Worker> {

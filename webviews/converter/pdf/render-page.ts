@@ -8,10 +8,14 @@ export async function renderPage(
 	page: PDFPageProxy,
 	scale: number,
 	intent: "display" | "print",
+	addedRotation = 0,
 ): Promise<HTMLCanvasElement> {
 	const { width, height } = page.getViewport({ scale: 1 });
 	const maxScale = Math.sqrt(MAX_PIXEL_COUNT / (width * height));
-	const viewport = page.getViewport({ scale: Math.min(scale, maxScale) });
+	const viewport = page.getViewport({
+		scale: Math.min(scale, maxScale),
+		rotation: page.rotate + addedRotation,
+	});
 	const canvas = document.createElement("canvas");
 	canvas.width = Math.ceil(viewport.width);
 	canvas.height = Math.ceil(viewport.height);

@@ -85,6 +85,16 @@ test("a table keeps its rows", async () => {
 	expect(await extractText(items)).toBe("rent £100\n\nfees £200\n\ncosts £300");
 });
 
+test("a wide gap after a sentence does not make a table row", async () => {
+	const text = await extractText([
+		["He left.", 72, 700],
+		["The court made an", 150, 700],
+		["order.", 72, 688],
+	]);
+
+	expect(text).toBe("He left. The court made an order.");
+});
+
 test("a right-to-left line is in logical order around a left-to-right phrase", async () => {
 	const items = [
 		["בירושלים", 72, 700],

@@ -3,6 +3,7 @@ import { ARTICLE_MESSAGES } from "./errors/article-messages";
 import { DOCUMENT_MESSAGES } from "./errors/document-messages";
 import { EXPORT_MESSAGES } from "./errors/export-messages";
 import { GENERAL_MESSAGES } from "./errors/general-messages";
+import { IMPORT_MESSAGES } from "./errors/import-messages";
 import type { ErrorParams } from "./errors/message-table";
 import { MODEL_MESSAGES } from "./errors/model-messages";
 import { NETWORK_MESSAGES } from "./errors/network-messages";
@@ -19,6 +20,7 @@ const MESSAGES = {
 	...NETWORK_MESSAGES,
 	...ARTICLE_MESSAGES,
 	...PDF_MESSAGES,
+	...IMPORT_MESSAGES,
 };
 
 export type ErrorCode = keyof typeof MESSAGES;

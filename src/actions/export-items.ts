@@ -22,7 +22,8 @@ export async function loadDocumentItem(
 ): Promise<ExportItem> {
 	const { body } = await controller.readState();
 	const { projectId, title } = await store.loadRecord("documents", controller.documentId);
-	return { projectId, content: { kind: "document", title, body } };
+	const { privileged } = await store.loadRecord("projects", projectId);
+	return { projectId, content: { kind: "document", title, privileged, body } };
 }
 
 export async function loadNoteItem(
@@ -33,7 +34,11 @@ export async function loadNoteItem(
 	const { projectId, title, author, publicationDate, reference } = source;
 	const { segments } = await store.loadContent("sources", sourceId);
 	const text = segments.map((segment) => segment.text).join("\n");
-	return { projectId, content: { kind: "note", title, author, publicationDate, reference, text } };
+	const { privileged } = await store.loadRecord("projects", projectId);
+	return {
+		projectId,
+		content: { kind: "note", title, privileged, author, publicationDate, reference, text },
+	};
 }
 
 export function countConfidentialCitations({ content }: ExportItem): number {

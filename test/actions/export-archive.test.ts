@@ -41,6 +41,7 @@ test("a note's archive holds its text and its details", async () => {
 
 	expect(await decodeArchive(services.cryptography, bytes, PASSWORD)).toEqual({
 		...details,
+		privileged: false,
 		text: "First\nSecond",
 	});
 });

@@ -8,12 +8,14 @@ const MAX_CELL_SPAN = 1_000;
 const documentJsonSchema = z.object({
 	kind: z.literal("document"),
 	title: z.string(),
+	privileged: z.boolean().optional(),
 	body: z.object({ type: z.literal("doc"), content: z.array(z.unknown()) }),
 });
 
 const noteSchema = z.object({
 	kind: z.literal("note"),
 	title: z.string(),
+	privileged: z.boolean().optional(),
 	author: z.string(),
 	publicationDate: z.string(),
 	reference: z.string(),
@@ -34,7 +36,12 @@ const nodeAttributesSchema = z
 
 /** A document's citations are nodes of its body, and each holds its source's details. */
 export type ArchiveContent =
-	| { readonly kind: "document"; readonly title: string; readonly body: Body }
+	| {
+			readonly kind: "document";
+			readonly title: string;
+			readonly privileged?: boolean;
+			readonly body: Body;
+	  }
 	| z.infer<typeof noteSchema>;
 
 export function serializeArchiveContent(content: ArchiveContent): Uint8Array {

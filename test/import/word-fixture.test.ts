@@ -1,0 +1,114 @@
+import { readFileSync } from "node:fs";
+import { serializeBody } from "@/src/documents/body";
+import { PAGE_LAYOUTS } from "@/src/documents/formats/page-layouts";
+import {
+	createBody,
+	createCell,
+	createFootnote,
+	createListItem,
+	createNode,
+	createParagraph,
+	createTable,
+	createText,
+} from "@/test/documents/formats/body-builders";
+import { exportDocx } from "@/webviews/converter/docx-export/export-docx";
+import { convertFile } from "./convert-file";
+
+function convertFixture() {
+	return convertFile("brief.docx", readFileSync("test/fixtures/brief.docx"));
+}
+
+const CASE_FOOTNOTE = createNode("footnote", {
+	runs: [
+		{ text: "See ", marks: [] },
+		{ text: "Marsh v Tolland", marks: ["italic"] },
+		{ text: " at [14].", marks: [] },
+	],
+});
+
+const EXPECTED_BODY = createBody(
+	createNode("heading", { level: 1 }, "Skeleton argument"),
+	createParagraph(
+		"The claimant seeks ",
+		createText("summary judgment", "bold"),
+		".",
+		CASE_FOOTNOTE,
+		" The rules allow it.",
+	),
+	createNode("heading", { level: 2 }, "The facts"),
+	createNode(
+		"orderedList",
+		null,
+		createListItem(
+			"Delivery was eleven weeks late.",
+			createParagraph("1.1 Notice was given:"),
+			createParagraph("(a) by letter; and"),
+			createParagraph("(b) by email."),
+		),
+		createListItem("The agreement provides:"),
+	),
+	createNode("blockquote", null, createParagraph("Time is of the essence.")),
+	createNode("heading", { level: 2 }, "The loss"),
+	createNode(
+		"orderedList",
+		{ start: 3 },
+		createNode(
+			"listItem",
+			null,
+			createParagraph("The loss is not disputed.", createFootnote("Defence, § 9.\nReply, § 2.")),
+		),
+	),
+	createTable(
+		[
+			createCell("Head of loss", { colspan: 2 }, "tableHeader"),
+			createCell("Amount", null, "tableHeader"),
+		],
+		[
+			createCell("Storage", { rowspan: 2 }),
+			createCell("March"),
+			createNode("tableCell", null, createParagraph("£4,200", createFootnote("Net of tax."))),
+		],
+		[createCell("April"), createCell("£3,900")],
+	),
+	createNode("heading", { level: 2 }, "Relief"),
+	createNode(
+		"bulletList",
+		null,
+		createListItem("Damages", createNode("bulletList", null, createListItem("with interest"))),
+		createListItem("Costs"),
+	),
+	createNode("paragraph", { dir: "rtl" }, "ההסכם נחתם בחיפה."),
+	createParagraph("Served on the defendant."),
+	createParagraph("Time estimate: one day"),
+);
+
+test("a brief saved by LibreOffice keeps its text and structure", async () => {
+	const { body } = await convertFixture();
+
+	expect(body.toJSON()).toEqual(EXPECTED_BODY.toJSON());
+});
+
+test("everything that the brief loses or changes is counted", async () => {
+	const { noticeCounts } = await convertFixture();
+
+	expect(noticeCounts).toEqual({
+		comment: 1,
+		endnote: 1,
+		fixedNumber: 3,
+		headerOrFooter: 1,
+		linkAddress: 1,
+		pageLayout: 1,
+		textBox: 1,
+		trackedChange: 2,
+	});
+});
+
+test("the brief is unchanged after an export to Word and a second import", async () => {
+	const { body } = await convertFixture();
+	const writeOutput = jest.fn();
+	await exportDocx({ body: serializeBody(body), layout: PAGE_LAYOUTS.A4 }, { writeOutput });
+
+	const { body: reimportedBody } = await convertFile("brief.docx", writeOutput.mock.calls[0][0]);
+
+	expect(reimportedBody.toJSON()).toEqual(EXPECTED_BODY.toJSON());
+});

@@ -1,0 +1,4 @@
+import { serveConversion } from "../serve-conversion";
+import { convertDocument } from "./convert-document";
+
+serveConversion(convertDocument);

@@ -1,0 +1,65 @@
+import { z } from "zod";
+import type { Converter } from "@/src/converter/converter";
+import { parseBody } from "@/src/documents/body";
+import { ARCHIVE_EXTENSION, hasArchiveSignature } from "@/src/documents/formats/archive";
+import type { ArchiveContent } from "@/src/documents/formats/archive-content";
+import {
+	CONVERSION_KINDS,
+	type NoticeCounts,
+	OMISSION_KINDS,
+} from "@/src/documents/formats/import-notices";
+import { AppError } from "@/src/services/app-error";
+import { MEGABYTE } from "@/src/services/byte-count";
+import type { PickedFile } from "@/src/services/document-picker";
+import { decodeUtf8 } from "@/src/services/text-encoding";
+import { bodyJsonSchema } from "@/src/stores/schemas/document";
+import { countSchema } from "@/src/stores/schemas/fields";
+
+const MAX_DOCUMENT_BYTE_COUNT = 50 * MEGABYTE;
+const SIGNATURE_BYTE_COUNT = 16;
+const EXTENSION_PATTERN = /\.(do[ct][xm]?|md|markdown|mdown|mkd|te?xt)$/i;
+
+const noticeCountsSchema = z.partialRecord(
+	z.enum([...OMISSION_KINDS, ...CONVERSION_KINDS]),
+	countSchema,
+);
+
+type ReadableFile = Pick<PickedFile, "name" | "byteCount" | "readRange">;
+
+/** A file that has been read but not stored. */
+export interface ImportDraft {
+	readonly content: ArchiveContent;
+	readonly noticeCounts: NoticeCounts;
+}
+
+export async function isArchiveFile({ name, readRange }: ReadableFile): Promise<boolean> {
+	if (name.toLowerCase().endsWith(`.${ARCHIVE_EXTENSION}`)) return true;
+	return hasArchiveSignature(await readRange(0, SIGNATURE_BYTE_COUNT));
+}
+
+export function assertFileSize({ byteCount }: ReadableFile, maxByteCount: number): void {
+	if (byteCount === 0) throw new AppError("importEmpty", "byteCount is 0");
+	if (byteCount > maxByteCount)
+		throw new AppError("importTooLarge", `byteCount ${byteCount} exceeds ${maxByteCount}`);
+}
+
+/** Converts a Word, Markdown or plain text file. */
+export async function readDocumentFile(
+	converter: Converter,
+	file: ReadableFile,
+	signal?: AbortSignal,
+): Promise<ImportDraft> {
+	assertFileSize(file, MAX_DOCUMENT_BYTE_COUNT);
+	const { result, outputBytes } = await converter.runConversion({
+		pageName: "document-import",
+		args: { fileName: file.name },
+		input: file,
+		signal,
+	});
+	const body = parseBody(bodyJsonSchema.parse(JSON.parse(decodeUtf8(outputBytes))));
+	const title = file.name.replace(EXTENSION_PATTERN, "");
+	return {
+		content: { kind: "document", title, body },
+		noticeCounts: noticeCountsSchema.parse(result),
+	};
+}

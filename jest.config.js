@@ -13,6 +13,7 @@ const ES_MODULE_PACKAGES = [
 	"domutils",
 	"entities",
 	"escape-string-regexp",
+	"fault",
 	"htmlparser2",
 	"llama.rn",
 	"longest-streak",

@@ -10,6 +10,7 @@ import { createStylesHook } from "@/theme/theme";
 import { FONT_ASSETS } from "@/theme/typography";
 import { ConverterWebViews } from "./converter-webviews";
 import { ErrorBoundary } from "./error-boundary";
+import { ImportFlowProvider } from "./import/import-flow-context";
 import { StackNavigator } from "./navigation/stack-navigator";
 import { VaultGate } from "./vault/vault-gate";
 
@@ -26,7 +27,9 @@ export function RootLayout(): ReactNode {
 					<ConverterWebViews />
 					<ErrorBoundary>
 						<VaultGate>
-							<StackNavigator />
+							<ImportFlowProvider>
+								<StackNavigator />
+							</ImportFlowProvider>
 						</VaultGate>
 					</ErrorBoundary>
 				</RootView>

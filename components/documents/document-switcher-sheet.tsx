@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
+import { useImportFile } from "@/components/import/use-import-file";
 import { useCurrentTime } from "@/components/projects/use-current-time";
 import { Button } from "@/components/ui/button";
 import { formatCount } from "@/components/ui/format";
@@ -26,8 +27,8 @@ import { ListSheet } from "./list-sheet";
 import { NewDocumentButton } from "./new-document-button";
 import { useProjectDocuments } from "./use-project-documents";
 
-/** The height of the handle, the titles and the button at the default text size. */
-const NON_LIST_HEIGHT = 164;
+/** The height of the handle, the titles and the buttons at the default text size. */
+const NON_LIST_HEIGHT = 212;
 
 interface DocumentSwitcherProps extends SheetControlProps {
 	controller: DocumentController;
@@ -52,6 +53,7 @@ function DocumentSwitcher({ controller, onClose }: DocumentSwitcherProps): React
 	const [movedDocument, setMovedDocument] = useState<DocumentRecord>();
 	const visibleDocuments = records.filter(({ title }) => containsQuery(title, query));
 	const menu = useSheet<DocumentRecord>();
+	const importFile = useImportFile(controller.projectId);
 	const move = useAction(async (documentId: string, targetDocumentId: string) => {
 		await moveDocument(vault, documentId, targetDocumentId);
 		setMovedDocument(undefined);
@@ -76,6 +78,11 @@ function DocumentSwitcher({ controller, onClose }: DocumentSwitcherProps): React
 	function openMenu(document: DocumentRecord): void {
 		void KeyboardController.dismiss();
 		menu.openSheet(document);
+	}
+
+	function startImport(): void {
+		onClose();
+		void importFile();
 	}
 
 	function startMove(): void {
@@ -137,7 +144,10 @@ function DocumentSwitcher({ controller, onClose }: DocumentSwitcherProps): React
 			{movedDocument ? (
 				<Button label="Cancel" variant="secondary" onPress={() => setMovedDocument(undefined)} />
 			) : (
-				<NewDocumentButton projectId={controller.projectId} onCreated={switchDocument} />
+				<View>
+					<NewDocumentButton projectId={controller.projectId} onCreated={switchDocument} />
+					<Button label="Import a file" variant="plain" onPress={startImport} />
+				</View>
 			)}
 			{menu.value && (
 				<DocumentMenu

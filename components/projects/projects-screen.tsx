@@ -1,8 +1,11 @@
 import { router } from "expo-router";
+import FileDown from "lucide-react-native/icons/file-down";
 import Lock from "lucide-react-native/icons/lock";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useImportFile } from "@/components/import/use-import-file";
 import { Button } from "@/components/ui/button";
 import { TabHeader } from "@/components/ui/headers";
 import { IconButton } from "@/components/ui/icon-button";
@@ -24,6 +27,7 @@ export function ProjectsScreen(): ReactNode {
 		ROOT_ID,
 	);
 	const newProjectSheet = useSheet();
+	const importFile = useImportFile();
 	const [query, setQuery] = useState("");
 
 	function renderContent(): ReactNode {
@@ -44,6 +48,7 @@ export function ProjectsScreen(): ReactNode {
 					message="A project keeps drafts, research and people together, encrypted on this device."
 				>
 					{newProjectButton}
+					<Button label="Import a file" variant="plain" onPress={importFile} />
 				</EmptyState>
 			);
 		}
@@ -60,13 +65,24 @@ export function ProjectsScreen(): ReactNode {
 			<TabHeader
 				title="Projects"
 				trailing={
-					<IconButton
-						icon={Lock}
-						label="Lock now"
-						variant="secondary"
-						color="textSecondary"
-						onPress={() => session.lockVault()}
-					/>
+					<View style={styles.headerButtons}>
+						{records.length > 0 && (
+							<IconButton
+								icon={FileDown}
+								label="Import a file"
+								variant="secondary"
+								color="textSecondary"
+								onPress={importFile}
+							/>
+						)}
+						<IconButton
+							icon={Lock}
+							label="Lock now"
+							variant="secondary"
+							color="textSecondary"
+							onPress={() => session.lockVault()}
+						/>
+					</View>
 				}
 			>
 				{records.length > 0 && (
@@ -82,3 +98,7 @@ export function ProjectsScreen(): ReactNode {
 		</Screen>
 	);
 }
+
+const styles = StyleSheet.create({
+	headerButtons: { flexDirection: "row", gap: 8 },
+});

@@ -1,6 +1,8 @@
 import Pencil from "lucide-react-native/icons/pencil";
+import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
+import { ExportSheet } from "@/components/export/export-sheet";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import type { MenuItem } from "@/components/ui/menu-sheet";
 import { PromptSheet } from "@/components/ui/prompt-sheet";
@@ -17,9 +19,12 @@ export function useSourceActions(
 	const vault = useVault();
 	const renameSheet = useSheet();
 	const deleteSheet = useSheet();
+	const exportSheet = useSheet();
+	const exportItem = { label: "Export", icon: Share, onPress: exportSheet.openSheet };
 	return {
 		menuItems: [
 			{ label: "Rename", icon: Pencil, onPress: renameSheet.openSheet },
+			...(source.kind === "note" ? [exportItem] : []),
 			{ label: "Delete", icon: Trash, isDestructive: true, onPress: deleteSheet.openSheet },
 		],
 		sheets: (
@@ -35,6 +40,7 @@ export function useSourceActions(
 					draftKey={{ ownerId: source.id, formName: "renameSource" }}
 					onSubmit={(title) => renameSource(vault, source.id, title)}
 				/>
+				<ExportSheet isOpen={exportSheet.isOpen} onClose={exportSheet.closeSheet} note={source} />
 				<ConfirmSheet
 					isOpen={deleteSheet.isOpen}
 					onClose={deleteSheet.closeSheet}

@@ -14,7 +14,13 @@ import { projectSchema } from "./schemas/project";
 import { providerSchema } from "./schemas/provider";
 import { searchGuardStateSchema, searchRequestSchema } from "./schemas/search";
 import { settingsSchema } from "./schemas/settings";
-import { clipSchema, sourceContentSchema, sourceSchema } from "./schemas/source";
+import {
+	clipSchema,
+	linkRequestSchema,
+	sourceCheckpointSchema,
+	sourceContentSchema,
+	sourceSchema,
+} from "./schemas/source";
 import { versionContentSchema, versionSchema } from "./schemas/version";
 
 /** The parent id of a record that belongs to no other record. */
@@ -33,6 +39,7 @@ const RECORD_SCHEMAS = {
 	extractions: extractionSchema,
 	formDrafts: formDraftSchema,
 	jobs: jobSchema,
+	linkRequests: linkRequestSchema,
 	messages: messageSchema,
 	pairedDevices: pairedDeviceSchema,
 	projects: projectSchema,
@@ -40,6 +47,7 @@ const RECORD_SCHEMAS = {
 	searchGuardStates: searchGuardStateSchema,
 	searchRequests: searchRequestSchema,
 	settings: settingsSchema,
+	sourceCheckpoints: sourceCheckpointSchema,
 	sources: sourceSchema,
 	versions: versionSchema,
 };
@@ -75,6 +83,7 @@ const PARENT_ID_GETTERS: { [Table in TableName]: (record: RecordTypes[Table]) =>
 	extractions: ({ documentId }) => documentId,
 	formDrafts: ({ ownerId }) => ownerId,
 	jobs: ({ targetId }) => targetId,
+	linkRequests: ({ projectId }) => projectId,
 	messages: ({ conversationId }) => conversationId,
 	pairedDevices: () => ROOT_ID,
 	projects: () => ROOT_ID,
@@ -82,6 +91,7 @@ const PARENT_ID_GETTERS: { [Table in TableName]: (record: RecordTypes[Table]) =>
 	searchGuardStates: ({ projectId }) => projectId,
 	searchRequests: ({ projectId }) => projectId,
 	settings: () => ROOT_ID,
+	sourceCheckpoints: ({ sourceId }) => sourceId,
 	sources: ({ projectId }) => projectId,
 	versions: ({ documentId }) => documentId,
 };

@@ -4,6 +4,7 @@ import { createObservable } from "@/src/services/observable";
 import { createConditions } from "../fakes/conditions";
 import type { ChooseFile } from "../fakes/document-picker";
 import type { FakeDevice } from "../fakes/fake-device";
+import { dialogBrowser } from "./dialog-browser";
 import { downloadFile } from "./download-file";
 import { IframeHost } from "./iframe-host";
 import { printHtml } from "./print-html";
@@ -21,6 +22,7 @@ export function createBrowserDevice(): FakeDevice {
 	document.addEventListener("visibilitychange", () => isAppActive.setValue(!document.hidden));
 
 	return {
+		browser: dialogBrowser,
 		chooseFile,
 		clock: systemClock,
 		conditions,

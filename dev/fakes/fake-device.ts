@@ -1,3 +1,4 @@
+import type { Browser } from "@/src/services/browser";
 import type { Clock } from "@/src/services/clock";
 import type { Observable } from "@/src/services/observable";
 import type { PdfPrinter } from "@/src/services/pdf-printer";
@@ -10,6 +11,7 @@ import type { ReceiveFile } from "./share-sheet";
 
 /** The parts of the fake device that differ between the browser preview and Jest. */
 export interface FakeDevice {
+	readonly browser: Browser;
 	readonly chooseFile: ChooseFile;
 	readonly clock: Clock;
 	readonly conditions: Conditions;

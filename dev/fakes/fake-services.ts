@@ -19,6 +19,7 @@ export function createFakeServices(device: FakeDevice): Services {
 	conditions.activeNames.subscribe(() => isOnline.setValue(!conditions.isActive("offline")));
 	return {
 		biometrics: createFakeBiometrics(conditions),
+		browser: device.browser,
 		clock,
 		cryptography: createWebCryptography(),
 		database: createFakeDatabase(disk, conditions),

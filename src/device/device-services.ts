@@ -2,6 +2,7 @@ import { systemClock } from "@/src/services/clock";
 import type { Services } from "@/src/services/services";
 import { observeIsAppActive } from "./app-state";
 import { biometrics } from "./biometrics";
+import { browser } from "./browser";
 import { observeIsOnline } from "./connectivity";
 import { cryptography, installCryptoPolyfill } from "./cryptography";
 import { createDatabase } from "./database";
@@ -23,6 +24,7 @@ export function createDeviceServices(): Services {
 	const temporaryFiles = createTemporaryFiles();
 	return {
 		biometrics,
+		browser,
 		clock: systemClock,
 		cryptography,
 		database: createDatabase(),

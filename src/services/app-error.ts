@@ -1,5 +1,6 @@
 import { AI_MESSAGES } from "./errors/ai-messages";
 import { ARTICLE_MESSAGES } from "./errors/article-messages";
+import { CAPTURE_MESSAGES } from "./errors/capture-messages";
 import { DOCUMENT_MESSAGES } from "./errors/document-messages";
 import { EXPORT_MESSAGES } from "./errors/export-messages";
 import { GENERAL_MESSAGES } from "./errors/general-messages";
@@ -16,6 +17,7 @@ const MESSAGES = {
 	...DOCUMENT_MESSAGES,
 	...EXPORT_MESSAGES,
 	...AI_MESSAGES,
+	...CAPTURE_MESSAGES,
 	...MODEL_MESSAGES,
 	...NETWORK_MESSAGES,
 	...ARTICLE_MESSAGES,

@@ -1,4 +1,5 @@
 import type { Biometrics } from "./biometrics";
+import type { Browser } from "./browser";
 import type { Clock } from "./clock";
 import type { Cryptography } from "./cryptography";
 import type { Database } from "./database";
@@ -32,6 +33,7 @@ export interface SystemUi {
 /** Everything that needs a device or the network. An entry point builds it once. */
 export interface Services {
 	readonly biometrics: Biometrics;
+	readonly browser: Browser;
 	readonly clock: Clock;
 	readonly cryptography: Cryptography;
 	readonly database: Database;

@@ -8,6 +8,7 @@ export const PASSPHRASE = "correct horse battery";
 
 export function createTestDevice(overrides = {}) {
 	return {
+		browser: { openUrl: jest.fn(async (_url, _signal) => undefined) },
 		chooseFile: jest.fn(),
 		clock: new ManualClock(new Date(2027, 0, 11, 12).getTime()),
 		conditions: createConditions(),

@@ -18,6 +18,7 @@ const EXPO_MODULES = {
 	ExpoSecureStore: systemModules.nativeSecureStore,
 	ExpoSharing: systemModules.nativeSharing,
 	ExpoSQLite: nativeSqlite,
+	ExpoWebBrowser: systemModules.nativeWebBrowser,
 };
 
 const TURBO_MODULES = {

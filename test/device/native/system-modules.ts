@@ -42,3 +42,8 @@ export const nativeSecureStore = {
 export const nativeSharing = { shareAsync: jest.fn() };
 
 export const nativeWebViewModule = { shouldStartLoadWithLockIdentifier: jest.fn() };
+
+export const nativeWebBrowser = {
+	openBrowserAsync: jest.fn(async () => ({ type: isIos ? "cancel" : "opened" })),
+	dismissBrowser: isIos ? jest.fn(async () => ({ type: "dismiss" })) : undefined,
+};

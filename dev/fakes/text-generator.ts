@@ -1,3 +1,4 @@
+import { SUMMARY_SYSTEM_PROMPT } from "@/src/research/model-summary";
 import { AppError, throwIfAborted } from "@/src/services/app-error";
 import type { GenerationRequest, GenerationResult } from "@/src/services/model-route";
 import type { Conditions } from "./conditions";
@@ -14,6 +15,9 @@ export function createFakeTextGenerator(
 	waitForToken: () => Promise<void>,
 ): GenerateText {
 	return async (request) => {
+		// Failing makes the app show a source's real key passages instead of sample text.
+		if (request.systemPrompt === SUMMARY_SYSTEM_PROMPT)
+			throw new AppError("modelFailed", "the sample model cannot summarize");
 		const text = createSampleReply(request);
 		for (const [index, word] of text.split(/(?<=\s)/).entries()) {
 			await waitForToken();

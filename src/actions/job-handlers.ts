@@ -1,5 +1,8 @@
 import type { VaultJobHandler } from "@/src/session/unlocked-vault";
 import { BRANCH_JOB_HANDLER } from "./branches-job";
+import { SOURCE_PROCESSING_HANDLER } from "./capture-job";
+import { LINK_FETCH_HANDLER } from "./capture-link-job";
+import { PDF_COPY_HANDLER } from "./capture-pdf";
 import { DOCUMENT_DELETION_HANDLER } from "./document-deletion-job";
 import { EXTRACTION_HANDLER } from "./extraction-job";
 import { WEB_SEARCH_HANDLER } from "./web-search-job";
@@ -9,5 +12,8 @@ export const JOB_HANDLERS: readonly VaultJobHandler[] = [
 	BRANCH_JOB_HANDLER,
 	DOCUMENT_DELETION_HANDLER,
 	EXTRACTION_HANDLER,
+	LINK_FETCH_HANDLER,
+	PDF_COPY_HANDLER,
+	SOURCE_PROCESSING_HANDLER,
 	WEB_SEARCH_HANDLER,
 ];

@@ -1,0 +1,51 @@
+import type { JobExecution } from "@/src/jobs/job-handler";
+import { deleteCheckpointLogs } from "@/src/research/checkpoint-log";
+import { readPdfSource } from "@/src/research/source-pdf";
+import { summarizeSource } from "@/src/research/source-summary";
+import { hasErrorCode } from "@/src/services/app-error";
+import type { UnlockedVault } from "@/src/session/unlocked-vault";
+import { type Change, updateRecord } from "@/src/stores/changes";
+import type { Source } from "@/src/stores/schemas/source";
+import { createQueuedHandler } from "./capture-queue";
+
+/** Reads a stored original, unless the source has its text already, and summarizes the text. */
+export const SOURCE_PROCESSING_HANDLER = createQueuedHandler({
+	kind: "sourceProcessing",
+	requiresNetwork: false,
+	runJob: async (vault, execution) => {
+		const source = await vault.store.loadRecord("sources", execution.targetId);
+		const { segments } = await vault.store
+			.loadContent("sources", source.id)
+			.catch(async (error) => {
+				if (!hasErrorCode(error, "recordNotFound")) throw error;
+				await startStage(vault, execution, "reading");
+				return readPdfSource(vault, source, execution);
+			});
+		await startStage(vault, execution, "summarising");
+		const text = segments.map((segment) => segment.text).join("\n\n");
+		const summary = await summarizeSource(vault, source, text, execution);
+		await deleteCheckpointLogs(vault, source.id);
+		return [updateRecord("sources", source.id, { ...summary, state: "ready" })];
+	},
+});
+
+/** Commits `changes`, which must give the source its original or its text, and queues it. */
+export function queueSource(
+	{ jobs }: UnlockedVault,
+	sourceId: string,
+	changes: Change[],
+): Promise<void> {
+	return jobs.startJob(SOURCE_PROCESSING_HANDLER, sourceId, [
+		...changes,
+		updateRecord("sources", sourceId, { state: "queued", error: null }),
+	]);
+}
+
+export function startStage(
+	{ store }: UnlockedVault,
+	{ targetId, reportProgress }: JobExecution,
+	state: Source["state"],
+): Promise<void> {
+	reportProgress({ fraction: 0 });
+	return store.commitChanges([updateRecord("sources", targetId, { state })]);
+}

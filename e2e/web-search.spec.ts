@@ -9,8 +9,8 @@ import {
 import { expect, test } from "./support/test";
 
 async function reviewSearch(page, query) {
-	await getField(page, "Search the web").fill(query);
-	await getButton(page, "Review search").click();
+	await getField(page, "Link, note or web search").fill(query);
+	await getButton(page, "Search the web").click();
 }
 
 test("acceptance 5: a protected name blocks Send until the query is edited", async ({ page }) => {

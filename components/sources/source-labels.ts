@@ -1,3 +1,9 @@
+import type { LucideIcon } from "lucide-react-native";
+import AudioLines from "lucide-react-native/icons/audio-lines";
+import FileText from "lucide-react-native/icons/file-text";
+import Link from "lucide-react-native/icons/link";
+import StickyNote from "lucide-react-native/icons/sticky-note";
+import { formatCount } from "@/components/ui/format";
 import { parseWebUrl } from "@/src/network/address-policy";
 import type { Source } from "@/src/stores/schemas/source";
 
@@ -8,8 +14,21 @@ const KIND_LABELS: Record<Source["kind"], string> = {
 	audio: "Recording",
 };
 
-/** For example "Note · law.example.org". */
-export function describeSource({ kind, origin }: Source): string {
-	const hostname = parseWebUrl(origin)?.hostname.replace(/^www\./, "");
-	return hostname ? `${KIND_LABELS[kind]} · ${hostname}` : KIND_LABELS[kind];
+export const SOURCE_ICONS: Record<Source["kind"], LucideIcon> = {
+	link: Link,
+	pdf: FileText,
+	note: StickyNote,
+	audio: AudioLines,
+};
+
+/** For example "Note · law.example.org" or "PDF · 32 pages · 3 clips". */
+export function describeSource({ kind, origin, pageCount }: Source, clipCount = 0): string {
+	return [
+		KIND_LABELS[kind],
+		parseWebUrl(origin)?.hostname.replace(/^www\./, ""),
+		pageCount && formatCount(pageCount, "page"),
+		clipCount && formatCount(clipCount, "clip"),
+	]
+		.filter(Boolean)
+		.join(" · ");
 }

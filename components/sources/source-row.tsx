@@ -1,47 +1,60 @@
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import FileText from "lucide-react-native/icons/file-text";
+import Eye from "lucide-react-native/icons/eye";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useSourceRecovery } from "@/components/capture/use-source-recovery";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
-import { ListRow } from "@/components/ui/list-row";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
+import { useRecords } from "@/hooks/use-records";
 import type { Source } from "@/src/stores/schemas/source";
-import { describeSource } from "./source-labels";
+import { describeSource, SOURCE_ICONS } from "./source-labels";
+import { SourceRowBody, SourceStateBadge } from "./source-row-status";
 import { useSourceActions } from "./use-source-actions";
 
+/** Pressing it opens the source, or takes the step that a failed source's button names. */
 export function SourceRow({ source }: { source: Source }): ReactNode {
 	const { menuItems, sheets } = useSourceActions(source);
+	const recovery = useSourceRecovery(source);
+	const clipCount = useRecords("clips", source.id).records.length;
+	const openSource = (): void => router.push(`/sources/${source.id}`);
+	const openItem = { label: "Open", icon: Eye, onPress: openSource };
 	return (
 		<>
 			<SwipeRow
 				title={source.title}
-				actions={menuItems}
-				onPress={() => router.push(`/sources/${source.id}`)}
+				actions={recovery.action ? [openItem, ...menuItems] : menuItems}
+				onPress={recovery.action?.onPress ?? openSource}
 			>
-				<Card style={styles.card}>
-					<ListRow
-						leading={<IconTile icon={FileText} />}
-						title={source.title}
-						description={describeSource(source)}
-						trailing={<Icon icon={ChevronRight} size={18} color="textSecondary" />}
-					/>
-					{source.summary !== "" && (
-						<Text variant="callout" color="textSecondary" numberOfLines={2} style={styles.summary}>
-							{source.summary}
-						</Text>
-					)}
+				<Card>
+					<View style={styles.header}>
+						<IconTile icon={SOURCE_ICONS[source.kind]} />
+						<View style={styles.labels}>
+							<Text variant="rowTitle" numberOfLines={source.pendingLink ? 1 : 2}>
+								{source.title}
+							</Text>
+							<Text variant="caption" color="textSecondary" numberOfLines={1}>
+								{describeSource(source, clipCount)}
+							</Text>
+						</View>
+						<SourceStateBadge source={source} />
+						{source.state === "ready" && (
+							<Icon icon={ChevronRight} size={18} color="textSecondary" />
+						)}
+					</View>
+					<SourceRowBody source={source} recoveryLabel={recovery.action?.label} />
 				</Card>
 			</SwipeRow>
 			{sheets}
+			{recovery.sheet}
 		</>
 	);
 }
 
 const styles = StyleSheet.create({
-	card: { gap: 0, paddingVertical: 5 },
-	summary: { marginBottom: 11 },
+	header: { flexDirection: "row", alignItems: "center", gap: 12 },
+	labels: { flex: 1, gap: 1 },
 });

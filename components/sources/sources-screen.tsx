@@ -1,31 +1,52 @@
 import Library from "lucide-react-native/icons/library";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { CaptureBar } from "@/components/capture/capture-bar";
+import { OfflineBanner } from "@/components/capture/offline-banner";
 import { ProjectTabScreen } from "@/components/projects/project-tab-screen";
 import { VirtualList } from "@/components/ui/scrolling";
 import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
 import { PendingSearches } from "@/components/web-search/pending-searches";
-import { SearchBar } from "@/components/web-search/search-bar";
 import { SearchPolicyBanner } from "@/components/web-search/search-policy-banner";
+import { useVault } from "@/contexts/vault-context";
+import { useFormDraft } from "@/hooks/use-form-draft";
+import { useObservable } from "@/hooks/use-observable";
 import { usePagedRecords, useSettings } from "@/hooks/use-records";
 import { isResearchKeptLocal } from "@/src/network/channel-policy";
 import type { Project } from "@/src/stores/schemas/project";
+import { ROOT_ID } from "@/src/stores/tables";
 import { SourceRow } from "./source-row";
 
 export function SourcesScreen(): ReactNode {
+	// Held above the project's content, so that choosing another project keeps it.
+	const [text, setText] = useState("");
+
+	useFormDraft({
+		ownerId: ROOT_ID,
+		formName: "captureBar",
+		getUnsavedValues: () => (text === "" ? undefined : { text }),
+		restoreValues: (values) => setText(values.text),
+	});
+
 	return (
 		<ProjectTabScreen
 			title="Research"
 			icon={Library}
 			noProjectMessage="Each project keeps its own sources and notes, encrypted on this device."
-			renderContent={(project) => <SourceList project={project} />}
+			renderContent={(project) => (
+				<>
+					<CaptureBar project={project} text={text} onChangeText={setText} />
+					<SourceList project={project} />
+				</>
+			)}
 		/>
 	);
 }
 
 function SourceList({ project }: { project: Project }): ReactNode {
 	const sources = usePagedRecords("sources", project.id);
+	const isOnline = useObservable(useVault().services.isOnline);
 	const canSearch = !isResearchKeptLocal(useSettings(), project);
 
 	function renderEmptyState(): ReactElement {
@@ -44,8 +65,8 @@ function SourceList({ project }: { project: Project }): ReactNode {
 				title="No research yet"
 				message={
 					canSearch
-						? "Search above, or select a phrase in your draft. You check every word before it leaves, and results are kept here as cited notes."
-						: "When web search is on, its results are kept here as cited notes."
+						? "Add a link, a PDF or a note above, or search the web. Each source is read, summarised and encrypted on this device."
+						: "Add a PDF or a note above. Each source is read, summarised and encrypted on this device."
 				}
 			/>
 		);
@@ -55,12 +76,13 @@ function SourceList({ project }: { project: Project }): ReactNode {
 		<VirtualList
 			data={sources.records}
 			renderItem={({ item }) => <SourceRow source={item} />}
+			keyboardDismissMode="interactive"
 			onEndReached={sources.loadMore}
 			contentContainerStyle={styles.list}
 			ListEmptyComponent={renderEmptyState()}
 			ListHeaderComponent={
 				<View style={styles.header}>
-					{canSearch && <SearchBar projectId={project.id} />}
+					{canSearch && !isOnline && <OfflineBanner projectId={project.id} />}
 					<SearchPolicyBanner project={project} />
 					<UnreadableBanner count={sources.unreadableCount} />
 					<PendingSearches projectId={project.id} />
@@ -71,6 +93,6 @@ function SourceList({ project }: { project: Project }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	list: { paddingTop: 8 },
+	list: { paddingTop: 0 },
 	header: { gap: 10 },
 });

@@ -1,11 +1,8 @@
 import { router } from "expo-router";
 import Search from "lucide-react-native/icons/search";
 import Trash from "lucide-react-native/icons/trash";
-import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 import { Badge } from "@/components/ui/badge";
-import { Banner } from "@/components/ui/banner";
-import { formatCount } from "@/components/ui/format";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
@@ -19,21 +16,13 @@ import { deleteWebSearch } from "@/src/actions/web-search";
 import { getFailureMessage } from "@/src/services/app-error";
 import type { SearchRequest } from "@/src/stores/schemas/search";
 
-/** The offline banner, and the project's searches that have no results yet. */
+/** The project's searches that have no results yet. */
 export function PendingSearches({ projectId }: { projectId: string }): ReactNode {
 	const isOnline = useObservable(useVault().services.isOnline);
 	const { records, unreadableCount } = useRecords("searchRequests", projectId);
 	const requests = records.filter(({ state }) => state !== "done").reverse();
-	const queuedCount = requests.filter(({ state }) => state === "queued").length;
-	const queueStatus =
-		queuedCount > 0
-			? `${formatCount(queuedCount, "search is", "searches are")} waiting.`
-			: "New searches will wait.";
 	return (
 		<>
-			{!isOnline && (
-				<Banner tone="warning" icon={WifiOff} message={`You are offline. ${queueStatus}`} />
-			)}
 			<UnreadableBanner count={unreadableCount} />
 			{requests.map((request) => (
 				<RequestRow key={request.id} request={request} isOnline={isOnline} />

@@ -1,0 +1,129 @@
+import Globe from "lucide-react-native/icons/globe";
+import Link from "lucide-react-native/icons/link";
+import Paperclip from "lucide-react-native/icons/paperclip";
+import StickyNote from "lucide-react-native/icons/sticky-note";
+import type { ReactNode } from "react";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import { IconButton } from "@/components/ui/icon-button";
+import { TextField } from "@/components/ui/text-field";
+import { useStartWebSearch } from "@/components/web-search/use-start-web-search";
+import { useSession } from "@/contexts/session-context";
+import { useVault } from "@/contexts/vault-context";
+import { useAction } from "@/hooks/use-action";
+import { useSettings } from "@/hooks/use-records";
+import { captureNote } from "@/src/actions/capture";
+import { capturePdf } from "@/src/actions/capture-pdf";
+import { isResearchKeptLocal } from "@/src/network/channel-policy";
+import { isLinkText } from "@/src/network/link-address";
+import type { Project } from "@/src/stores/schemas/project";
+import { GUTTER, MAX_CONTENT_WIDTH } from "@/theme/metrics";
+import { showLinkReview } from "./link-navigation";
+
+const LINE_HEIGHT = 21;
+/** The top and bottom padding of a multiline `TextField`. */
+const PADDING_HEIGHT = 24;
+const MAX_LINE_COUNT = 5;
+
+const LINK_REFUSAL =
+	"“Keep research on this device” is on, so this link cannot be fetched. You can keep it as a note, or add the page as a PDF.";
+
+interface CaptureBarProps {
+	project: Project;
+	text: string;
+	onChangeText(text: string): void;
+}
+
+/** Takes a link, a PDF, a note or a search. A link or a search opens its review, and sends nothing. */
+export function CaptureBar({ project, text, onChangeText }: CaptureBarProps): ReactNode {
+	const session = useSession();
+	const vault = useVault();
+	const { fontScale } = useWindowDimensions();
+	const isKeptLocal = isResearchKeptLocal(useSettings(), project);
+	const isLink = isLinkText(text);
+	const canAddLink = isLink && !isKeptLocal;
+	// A bare name with a dot, such as "node.js", may be a query.
+	const canSearch = !isKeptLocal && !(isLink && text.includes("/"));
+
+	function clearText(): void {
+		onChangeText("");
+		Keyboard.dismiss();
+	}
+
+	const startWebSearch = useStartWebSearch(clearText);
+	const pdfCapture = useAction(() => capturePdf(session, project.id));
+	const noteCapture = useAction(() => captureNote(vault, project.id, text).then(clearText));
+	const linkCapture = useAction(() =>
+		showLinkReview(vault, { projectId: project.id, purpose: "capture", url: text }).then(clearText),
+	);
+
+	return (
+		<View style={styles.bar}>
+			<View style={styles.controls}>
+				<View style={styles.field}>
+					<TextField
+						label="Link, note or web search"
+						multiline
+						autoCorrect={!isLink}
+						value={text}
+						onChangeText={onChangeText}
+						errorMessage={isLink && isKeptLocal ? LINK_REFUSAL : undefined}
+						style={[
+							styles.input,
+							text === "" && { height: LINE_HEIGHT * fontScale + PADDING_HEIGHT },
+						]}
+						trailing={
+							<IconButton
+								icon={Paperclip}
+								label="Add a PDF"
+								color="textSecondary"
+								isDisabled={pdfCapture.isPending}
+								onPress={pdfCapture.runAction}
+							/>
+						}
+					/>
+				</View>
+			</View>
+			{text.trim() !== "" && (
+				<ChipGroup>
+					{canAddLink && (
+						<Chip label="Add link" icon={Link} isPrimary onPress={linkCapture.runAction} />
+					)}
+					<Chip
+						label="Save note"
+						icon={StickyNote}
+						isPrimary={!canAddLink}
+						onPress={noteCapture.runAction}
+					/>
+					{canSearch && (
+						<Chip
+							label="Search the web"
+							icon={Globe}
+							onPress={() => startWebSearch(project.id, text)}
+						/>
+					)}
+				</ChipGroup>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	bar: {
+		width: "100%",
+		maxWidth: MAX_CONTENT_WIDTH,
+		alignSelf: "center",
+		gap: 4,
+		paddingHorizontal: GUTTER,
+		paddingVertical: 8,
+	},
+	controls: { flexDirection: "row", alignItems: "flex-start", gap: 8 },
+	field: { flex: 1 },
+	input: {
+		lineHeight: LINE_HEIGHT,
+		minHeight: LINE_HEIGHT + PADDING_HEIGHT,
+		maxHeight: MAX_LINE_COUNT * LINE_HEIGHT + PADDING_HEIGHT,
+		// iOS gives a multiline input its own top padding unless `paddingTop` is set.
+		paddingTop: PADDING_HEIGHT / 2,
+	},
+});

@@ -1,0 +1,35 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { ScreenHeader } from "@/components/ui/headers";
+import { Screen } from "@/components/ui/screen";
+import { ErrorState, LoadingState } from "@/components/ui/states";
+import { useVault } from "@/contexts/vault-context";
+import { useAsyncValue } from "@/hooks/use-async-value";
+import { LinkReview } from "./link-review";
+
+export function LinkScreen({ requestId }: { requestId: string }): ReactNode {
+	const { store } = useVault();
+	// Loaded once, because Send and Cancel delete the request before the screen closes.
+	const { value: request, failure } = useAsyncValue(requestId, () =>
+		store.loadRecord("linkRequests", requestId),
+	);
+	const [isClosing, setIsClosing] = useState(false);
+
+	function closeScreen(): void {
+		setIsClosing(true);
+		router.back();
+	}
+
+	if (isClosing) return <Screen />;
+	if (request) return <LinkReview request={request} onClose={closeScreen} />;
+	return (
+		<Screen>
+			<ScreenHeader title="Before it leaves" />
+			{failure ? (
+				<ErrorState title="This link cannot be opened" failure={failure} />
+			) : (
+				<LoadingState />
+			)}
+		</Screen>
+	);
+}

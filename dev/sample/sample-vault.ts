@@ -15,6 +15,7 @@ import { LEGAL_PROJECT } from "./legal-project";
 import { addSampleKnowledge } from "./sample-knowledge";
 import { SAMPLE_PASSPHRASE } from "./sample-passphrase";
 import { addSampleProject } from "./sample-project";
+import { addSampleSources } from "./sample-sources";
 
 /** Builds the sample vault in memory with the app's own actions, then copies it to the device. */
 export async function createSampleVault(device: FakeDevice): Promise<void> {
@@ -34,9 +35,10 @@ export async function createSampleVault(device: FakeDevice): Promise<void> {
 	await addSampleProject(vault, clock, FICTION_PROJECT);
 	await addSampleProject(vault, clock, JOURNALISM_PROJECT);
 	await addSampleProject(vault, clock, CLINICAL_PROJECT);
-	await addSampleProject(vault, clock, LEGAL_PROJECT);
+	const legalProject = await addSampleProject(vault, clock, LEGAL_PROJECT);
 	await saveSearchService(vault, SAMPLE_SEARCH_SERVICE_URL);
 	await addSampleKnowledge(vault, clock);
+	await addSampleSources(vault, legalProject.id);
 
 	await session.lockVault();
 	for (const path of await disk.listPaths()) {

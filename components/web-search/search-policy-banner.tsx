@@ -18,7 +18,7 @@ export function SearchPolicyBanner({ project }: { project: Project }): ReactNode
 
 	if (isResearchKeptLocal(settings, project)) {
 		const settingLocation = settings.keepResearchLocal ? "Settings" : "this project’s settings";
-		const message = `Research stays on this device, so web search is off. You can change that in ${settingLocation}.`;
+		const message = `Research stays on this device, so links and web search are off. You can change that in ${settingLocation}.`;
 		return <Banner tone="success" icon={ShieldCheck} message={message} />;
 	}
 	if (!guardState?.isPaused) return null;

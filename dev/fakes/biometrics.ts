@@ -1,6 +1,7 @@
 import { AppError } from "@/src/services/app-error";
 import type { Biometrics } from "@/src/services/biometrics";
 import type { Keychain } from "@/src/services/keychain";
+import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
 import type { Conditions } from "./conditions";
 import type { Disk } from "./disk";
 
@@ -25,6 +26,13 @@ export function createFakeKeychain(disk: Disk, conditions: Conditions): Keychain
 		},
 		writeBiometricKey: (key) => disk.writeFile(BIOMETRIC_KEY_PATH, key),
 		deleteBiometricKey: () => disk.deleteFile(BIOMETRIC_KEY_PATH),
+		readProviderKey: async (providerId) => {
+			const bytes = await disk.readFile(`keychain/${providerId}`);
+			return bytes && decodeUtf8(bytes);
+		},
+		writeProviderKey: (providerId, key) =>
+			disk.writeFile(`keychain/${providerId}`, encodeUtf8(key)),
+		deleteProviderKey: (providerId) => disk.deleteFile(`keychain/${providerId}`),
 	};
 }
 

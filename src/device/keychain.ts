@@ -6,6 +6,7 @@ import {
 	type SecureStoreOptions,
 	setItemAsync,
 	WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
+	WHEN_UNLOCKED_THIS_DEVICE_ONLY,
 } from "expo-secure-store";
 import { AppError } from "@/src/services/app-error";
 import type { Keychain } from "@/src/services/keychain";
@@ -20,6 +21,11 @@ const BIOMETRIC_ITEM_OPTIONS: SecureStoreOptions = {
 	authenticationPrompt: "Unlock Carrel",
 };
 
+const PROVIDER_ITEM_OPTIONS: SecureStoreOptions = {
+	keychainService: "carrel.providers",
+	keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+};
+
 /** expo-secure-store has no error code for cancellation; both platforms use this wording. */
 const CANCELLATION_PATTERN = /User canceled/;
 
@@ -27,6 +33,10 @@ function throwPromptError(error: unknown): never {
 	throw CANCELLATION_PATTERN.test(String(error))
 		? new AppError("biometricsCancelled", "keychain prompt was cancelled")
 		: new AppError("biometricsFailed", "keychain authentication failed");
+}
+
+function throwKeychainError(): never {
+	throw new AppError("keychainFailed", "keychain operation failed");
 }
 
 export function createKeychain(): Keychain {
@@ -59,8 +69,18 @@ export function createKeychain(): Keychain {
 		deleteBiometricKey: () =>
 			mutex
 				.runExclusive(() => deleteItemAsync(BIOMETRIC_ITEM_NAME, BIOMETRIC_ITEM_OPTIONS))
-				.catch(() => {
-					throw new AppError("keychainFailed", "deleteBiometricKey failed");
-				}),
+				.catch(throwKeychainError),
+
+		readProviderKey: (providerId) =>
+			getItemAsync(providerId, PROVIDER_ITEM_OPTIONS).then(
+				(key) => key ?? undefined,
+				throwKeychainError,
+			),
+
+		writeProviderKey: (providerId, key) =>
+			setItemAsync(providerId, key, PROVIDER_ITEM_OPTIONS).catch(throwKeychainError),
+
+		deleteProviderKey: (providerId) =>
+			deleteItemAsync(providerId, PROVIDER_ITEM_OPTIONS).catch(throwKeychainError),
 	};
 }

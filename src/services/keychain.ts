@@ -1,3 +1,6 @@
+export const PROVIDER_IDS = ["openai", "anthropic", "ollama"] as const;
+export type ProviderId = (typeof PROVIDER_IDS)[number];
+
 /** Items never leave this device, by backup or otherwise. */
 export interface Keychain {
 	/**
@@ -9,4 +12,18 @@ export interface Keychain {
 	writeBiometricKey(key: Uint8Array): Promise<void>;
 	/** Rejects with `keychainFailed`. */
 	deleteBiometricKey(): Promise<void>;
+	/** Shows no prompt. Rejects with `keychainFailed`. */
+	readProviderKey(providerId: ProviderId): Promise<string | undefined>;
+	/** Rejects with `keychainFailed`. */
+	writeProviderKey(providerId: ProviderId, key: string): Promise<void>;
+	/** Rejects with `keychainFailed`. */
+	deleteProviderKey(providerId: ProviderId): Promise<void>;
+}
+
+/** Deletes every item that can be deleted. It never rejects. */
+export async function clearKeychain(keychain: Keychain): Promise<void> {
+	await Promise.allSettled([
+		keychain.deleteBiometricKey(),
+		...PROVIDER_IDS.map((providerId) => keychain.deleteProviderKey(providerId)),
+	]);
 }

@@ -1,3 +1,4 @@
+import { clearKeychain } from "@/src/services/keychain";
 import type { SessionResources } from "./unlocked-vault";
 
 /** Deletes every record, file and key of a closed vault. If it rejects, nothing was deleted. */
@@ -7,7 +8,7 @@ export async function eraseStorage({ services, writeQueue }: SessionResources): 
 	writeQueue.clearPendingStatements();
 	// The vault is already unrecoverable, so a failed cleanup must not report a failed erase.
 	await Promise.allSettled([
-		keychain.deleteBiometricKey(),
+		clearKeychain(keychain),
 		files.deleteTemporaryFiles(),
 		files.listBlobIds().then((blobIds) => Promise.all(blobIds.map((id) => files.deleteBlob(id)))),
 	]);

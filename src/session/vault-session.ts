@@ -2,6 +2,7 @@ import { Mutex } from "async-mutex";
 import { LocalModelManager } from "@/src/ai/local/local-model-manager";
 import { Converter } from "@/src/converter/converter";
 import { AppError, toFailure } from "@/src/services/app-error";
+import { clearKeychain } from "@/src/services/keychain";
 import { createObservable } from "@/src/services/observable";
 import type { Services } from "@/src/services/services";
 import { createVaultTables } from "@/src/stores/database-schema";
@@ -73,7 +74,7 @@ export class VaultSession {
 		await createVaultTables(this.services.database, header);
 		try {
 			// An iOS keychain item survives reinstalling the app.
-			await Promise.allSettled([this.services.keychain.deleteBiometricKey()]);
+			await clearKeychain(this.services.keychain);
 			await this.resources.lockout.loadState();
 			return await this.unlockVault(async () => dataKey);
 		} catch (error) {

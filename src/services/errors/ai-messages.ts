@@ -1,4 +1,8 @@
-import type { MessageTable } from "./message-table";
+import type { ErrorParams, MessageTable } from "./message-table";
+
+function addProviderMessage(sentence: string, { providerMessage }: ErrorParams): string {
+	return providerMessage ? `${sentence} It said: “${providerMessage}”` : sentence;
+}
 
 export const AI_MESSAGES = {
 	noPermittedModel: "No permitted model available",
@@ -11,4 +15,23 @@ export const AI_MESSAGES = {
 	replyUnusable: "The model returned nothing usable. Retry, or give it a direction.",
 	branchStateChanged: "This branch has already been dealt with.",
 	bodyChanged: "Your page has changed again. Check the text, then adopt it.",
+	cloudNotAllowed: "“Allow cloud” is off, so nothing is sent to a cloud model.",
+	placeholderInvented: "The model used a placeholder that stands for nothing you sent.",
+	providerAddressIncomplete: "Enter the whole address, such as http://192.168.1.20:11434.",
+	providerAddressChanged: ({ providerName }) =>
+		`${providerName}’s address changed after you reviewed this. Retry to review it again.`,
+	providerKeyMissing: ({ providerName }) => `Add your ${providerName} key first.`,
+	providerKeyRefused: (params) =>
+		addProviderMessage(`${params.providerName} did not accept the key (401).`, params),
+	providerRateLimited: (params) =>
+		addProviderMessage(`${params.providerName} is limiting your requests (429).`, params),
+	providerFailed: (params) =>
+		addProviderMessage(`${params.providerName} answered with an error (${params.status}).`, params),
+	providerStreamFailed: (params) =>
+		addProviderMessage(`${params.providerName} stopped before the end of its reply.`, params),
+	providerRefused: ({ providerName }) => `${providerName} declined to write this.`,
+	providerRedirected: ({ providerName }) =>
+		`${providerName} pointed to another address, which Carrel does not follow.`,
+	providerResponseInvalid: ({ providerName }) =>
+		`The answer did not look like one from ${providerName}. Check your connection and its settings.`,
 } satisfies MessageTable;

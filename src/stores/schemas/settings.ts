@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { idSchema } from "./fields";
+import { providerIdSchema } from "./provider";
 
 export const MIN_AUTO_LOCK_MINUTES = 1;
 export const MAX_AUTO_LOCK_MINUTES = 30;
@@ -8,13 +9,17 @@ export const MAX_AUTO_LOCK_MINUTES = 30;
 export const settingsSchema = z.object({
 	id: idSchema,
 	activeProjectId: idSchema.nullable().default(null),
+	allowCloud: z.boolean().default(false),
 	autoLockMinutes: z
 		.number()
 		.int()
 		.min(MIN_AUTO_LOCK_MINUTES)
 		.max(MAX_AUTO_LOCK_MINUTES)
 		.default(5),
+	/** The provider of new cloud runs. */
+	cloudProviderId: providerIdSchema.nullable().default(null),
 	keepResearchLocal: z.boolean().default(false),
+	preferOnDevice: z.boolean().default(true),
 	searchServiceUrl: z.string().nullable().default(null),
 });
 export type Settings = z.infer<typeof settingsSchema>;

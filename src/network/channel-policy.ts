@@ -11,7 +11,10 @@ export function isResearchKeptLocal(settings: Settings, project: Project): boole
 	return settings.keepResearchLocal || project.keepResearchLocal;
 }
 
-/** Throws `cloudForbidden` or `researchKeptLocal`. A project that is not loaded permits nothing. */
+/**
+ * Throws `cloudForbidden`, `cloudNotAllowed` or `researchKeptLocal`. A project that is not loaded
+ * permits nothing.
+ */
 export function assertChannelPermitted(
 	store: RecordStore,
 	projectId: string,
@@ -21,6 +24,9 @@ export function assertChannelPermitted(
 	if (!project) throw new AppError("recordNotFound", `project ${projectId} is not loaded`);
 	if (channel === "ai" && project.privileged) {
 		throw new AppError("cloudForbidden", `project ${projectId} is privileged`);
+	}
+	if (channel === "ai" && !getSettings(store).allowCloud) {
+		throw new AppError("cloudNotAllowed", "allowCloud is false");
 	}
 	if (channel !== "ai" && isResearchKeptLocal(getSettings(store), project)) {
 		throw new AppError("researchKeptLocal", `keepResearchLocal forbids channel ${channel}`);

@@ -101,7 +101,7 @@ export function screenUnattendedText(
 	);
 }
 
-/** Rejects with `researchKeptLocal` or `cloudForbidden`. A refusal by policy writes no Crossing. */
+/** Rejects where `assertChannelPermitted` throws. A refusal by policy writes no Crossing. */
 export async function checkChannelPolicy(
 	{ store }: GatewayContext,
 	projectId: string,

@@ -11,6 +11,7 @@ interface PayloadFieldProps {
 	text: string;
 	/** They may come from an earlier `text`. Those that no longer fit are not drawn. */
 	matches: readonly ProtectedMatch[];
+	isLongText?: boolean;
 	onChangeText(text: string): void;
 }
 
@@ -18,16 +19,22 @@ interface PayloadFieldProps {
  * The highlights belong to an invisible copy of the text behind a plain input, so that restyling
  * never disturbs the caret or the keyboard's composition. The copy also gives the field its height.
  */
-export function PayloadField({ text, matches, onChangeText }: PayloadFieldProps): ReactNode {
+export function PayloadField({
+	text,
+	matches,
+	isLongText,
+	onChangeText,
+}: PayloadFieldProps): ReactNode {
 	const styles = useStyles();
 	const colors = useColors();
+	const textStyle = [styles.text, isLongText && styles.longText];
 	const ranges = matches.filter((match) => text.startsWith(match.text, match.start));
 	const matchColor = matches.some(({ certainty }) => certainty === "exact")
 		? colors.error
 		: colors.warning;
 	return (
 		<View style={[styles.frame, matches.length > 0 && { borderColor: matchColor }]}>
-			<NativeText aria-hidden textBreakStrategy="simple" style={[styles.text, styles.copy]}>
+			<NativeText aria-hidden textBreakStrategy="simple" style={[textStyle, styles.copy]}>
 				{ranges.flatMap((range, index) => [
 					text.slice(ranges[index - 1]?.end ?? 0, range.start),
 					<NativeText key={range.start} testID="highlighted-term" style={styles[range.certainty]}>
@@ -47,7 +54,7 @@ export function PayloadField({ text, matches, onChangeText }: PayloadFieldProps)
 				spellCheck={false}
 				value={text}
 				onChangeText={onChangeText}
-				style={[styles.text, styles.input]}
+				style={[textStyle, styles.input]}
 			/>
 		</View>
 	);
@@ -69,6 +76,7 @@ const useStyles = createStylesHook((colors) => ({
 		lineHeight: 28,
 		includeFontPadding: false,
 	},
+	longText: { fontSize: 15, lineHeight: 22 },
 	copy: { minHeight: 92, color: "transparent" },
 	input: { position: "absolute", width: "100%", height: "100%", textAlignVertical: "top" },
 	// The bright tones of the dark palette, made translucent, stand out in both schemes.

@@ -1,5 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
@@ -28,6 +29,12 @@ import type { ReviewState } from "./use-outbound-review";
 /** Its children are the channel's own notices, which follow the findings. */
 export interface ReviewFormProps extends PropsWithChildren {
 	review: ReviewState;
+	/** Shown above the text. */
+	summary?: ReactNode;
+	/** Sets the text in smaller type. */
+	isLongText?: boolean;
+	/** Adds a button that is shown while matches block the text. */
+	onInsertPlaceholders?(): void;
 	/** Disables Send and says why. */
 	blockReason?: string;
 	sendButton?: { label: string; icon: LucideIcon };
@@ -40,6 +47,9 @@ const SEND_BUTTON = { label: "Send", icon: ArrowUpRight };
 export function ReviewForm({
 	project,
 	review,
+	summary,
+	isLongText,
+	onInsertPlaceholders,
 	blockReason,
 	sendButton = SEND_BUTTON,
 	onSend,
@@ -63,10 +73,12 @@ export function ReviewForm({
 	return (
 		<>
 			<ScrollArea contentStyle={styles.content}>
+				{summary}
 				<Section label="These exact words will be sent">
 					<PayloadField
 						text={review.text}
 						matches={blockingMatches}
+						isLongText={isLongText}
 						onChangeText={review.typeText}
 					/>
 				</Section>
@@ -80,6 +92,14 @@ export function ReviewForm({
 				{children}
 			</ScrollArea>
 			<ScreenFooter hint={hint}>
+				{isBlocked && onInsertPlaceholders && (
+					<Button
+						label="Use placeholders"
+						variant="secondary"
+						icon={ShieldCheck}
+						onPress={onInsertPlaceholders}
+					/>
+				)}
 				<View style={styles.buttons}>
 					<View style={styles.button}>
 						<Button label="Cancel" variant="secondary" onPress={onCancel} />

@@ -1,8 +1,10 @@
 import { v4 as createId } from "uuid";
 import { createTransitionChange } from "@/src/ai/branch-state";
+import { listInventedPlaceholders } from "@/src/ai/cloud/branch-content";
+import { isReviewOutdated } from "@/src/ai/cloud/cloud-prompt";
 import { findPassageRange, resolveTargetRange } from "@/src/ai/passage/target-range";
 import { EMPTY_CONTENT } from "@/src/ai/pipeline";
-import { selectRoute } from "@/src/ai/routing";
+import { listPermittedRoutes, listRouteOptions, type RouteOption } from "@/src/ai/routing";
 import { getExcerpt } from "@/src/ai/text-excerpt";
 import { countWords } from "@/src/documents/word-count";
 import type { DocumentController } from "@/src/editor/document-controller";
@@ -10,73 +12,76 @@ import { AppError } from "@/src/services/app-error";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { insertRecord, writeContent } from "@/src/stores/changes";
 import type { Branch } from "@/src/stores/schemas/branch";
-import { BRANCH_JOB_HANDLER } from "./branches-job";
+import { BRANCH_JOB_HANDLER, createInventedPlaceholderChange } from "./branches-job";
 
-type BranchRequest = Pick<
-	Branch,
-	"documentId" | "baseVersionId" | "range" | "excerpt" | "action" | "prompt"
->;
+interface RunRequest extends Pick<Branch, "action" | "prompt"> {
+	/** The route that the user saw or chose. Without one, the first that is offered applies. */
+	readonly modelRoute?: Branch["modelRoute"];
+}
 
-/** Returns the passage and the route that a run would use if it started now. */
+type BranchRequest = RunRequest &
+	Pick<Branch, "documentId" | "baseVersionId" | "range" | "excerpt">;
+
+/** Returns the passage and the routes that a run could use if it started now. */
 export async function previewBranch(
-	{ store, localModel }: UnlockedVault,
+	vault: UnlockedVault,
 	controller: DocumentController,
-): Promise<Pick<Branch, "excerpt" | "modelRoute" | "provider">> {
+): Promise<{ excerpt: string; routeOptions: RouteOption[] }> {
 	const { body, selection } = await controller.readState();
 	const range = findPassageRange(body, selection);
-	const project = await store.loadRecord("projects", controller.projectId);
-	const route = await selectRoute(localModel, project);
 	return {
 		excerpt: range ? getExcerpt(body, range) : "",
-		modelRoute: route?.kind ?? null,
-		provider: route?.providerName ?? null,
+		routeOptions: await listRouteOptions(vault, controller.projectId),
 	};
 }
 
-/** Starts a run on the document's selection, and returns the branch's id before the run ends. */
+/** Creates a branch on the document's selection, and returns its id before any run ends. */
 export async function startBranch(
 	vault: UnlockedVault,
 	controller: DocumentController,
-	{ action, prompt }: Pick<Branch, "action" | "prompt">,
+	request: RunRequest,
 ): Promise<string> {
 	const { versionId, body, selection } = await controller.commitVersion();
-	if (action === "continue" && countWords(body) === 0 && !prompt.trim()) {
+	if (request.action === "continue" && countWords(body) === 0 && !request.prompt.trim()) {
 		// Without a route, the failed branch reports the problem that must be solved first.
-		const { modelRoute } = await previewBranch(vault, controller);
-		if (modelRoute) throw new AppError("nothingToContinue", "body and prompt are both empty");
+		const [route] = await listRouteOptions(vault, controller.projectId);
+		if (route) throw new AppError("nothingToContinue", "body and prompt are both empty");
 	}
-	const range = resolveTargetRange(body, selection, action);
+	const range = resolveTargetRange(body, selection, request.action);
 	return createBranch(vault, {
+		...request,
 		documentId: controller.documentId,
 		baseVersionId: versionId,
 		range,
 		excerpt: getExcerpt(body, range),
-		action,
-		prompt,
 	});
 }
 
-/** Starts a new branch and returns its id. Passing an existing branch repeats its request. */
-export async function createBranch(
-	{ jobs, services }: UnlockedVault,
-	request: BranchRequest,
-): Promise<string> {
+/**
+ * Creates a branch and returns its id. A cloud branch waits for review, and any other starts to run.
+ * Passing an existing branch repeats its request.
+ */
+export async function createBranch(vault: UnlockedVault, request: BranchRequest): Promise<string> {
+	const route = await selectRouteOption(vault, request);
 	const id = createId();
-	const createdAt = services.clock.getTime();
-	await jobs.startJob(BRANCH_JOB_HANDLER, id, [
+	const createdAt = vault.services.clock.getTime();
+	const state = route?.kind === "cloud" ? "unsent" : "running";
+	const changes = [
 		insertRecord("branches", {
 			...request,
 			id,
-			modelRoute: null,
-			provider: null,
-			state: "running",
+			modelRoute: route?.kind ?? null,
+			provider: route?.providerName ?? null,
+			state,
 			stage: "plan",
 			error: null,
 			createdAt,
 			startedAt: createdAt,
 		}),
 		writeContent("branches", id, EMPTY_CONTENT),
-	]);
+	];
+	if (state === "unsent") await vault.store.commitChanges(changes);
+	else await vault.jobs.startJob(BRANCH_JOB_HANDLER, id, changes);
 	return id;
 }
 
@@ -85,19 +90,29 @@ export function stopBranch({ jobs }: UnlockedVault, branchId: string): Promise<v
 	return jobs.stopJobs(branchId);
 }
 
-/** Runs a failed branch again from the stage that failed. */
-export function retryBranch({ jobs, services }: UnlockedVault, branchId: string): Promise<void> {
-	return jobs.startJob(BRANCH_JOB_HANDLER, branchId, [
+/**
+ * Runs a failed branch again from the stage that failed, on the same route and provider. It returns
+ * to review instead if that would send anything that the user has not approved.
+ */
+export async function retryBranch(vault: UnlockedVault, branchId: string): Promise<void> {
+	const { store, jobs, services } = vault;
+	if (await isReviewRequired(vault, branchId)) {
+		await store.commitChanges([createTransitionChange(branchId, "review")]);
+		return;
+	}
+	await jobs.startJob(BRANCH_JOB_HANDLER, branchId, [
 		createTransitionChange(branchId, "retry", { error: null, startedAt: services.clock.getTime() }),
 	]);
 }
 
 /** Makes a branch that failed after drafting ready, with the draft as its text. */
 export async function offerBranchDraft({ store }: UnlockedVault, branchId: string): Promise<void> {
-	const content = await store.loadContent("branches", branchId);
+	const content = { ...(await store.loadContent("branches", branchId)), final: "" };
 	await store.commitChanges([
-		writeContent("branches", branchId, { ...content, final: "" }),
-		createTransitionChange(branchId, "offerDraft", { error: null }),
+		writeContent("branches", branchId, content),
+		listInventedPlaceholders(content).length > 0
+			? createInventedPlaceholderChange(branchId)
+			: createTransitionChange(branchId, "offerDraft", { error: null }),
 	]);
 }
 
@@ -108,4 +123,24 @@ export function discardBranch({ store }: UnlockedVault, branchId: string): Promi
 /** Undoes the discarding of a ready branch. */
 export function reopenBranch({ store }: UnlockedVault, branchId: string): Promise<void> {
 	return store.commitChanges([createTransitionChange(branchId, "reopen")]);
+}
+
+/** Rejects with `noPermittedModel` rather than replace the route that `request` names. */
+async function selectRouteOption(
+	vault: UnlockedVault,
+	{ documentId, modelRoute }: BranchRequest,
+): Promise<RouteOption | undefined> {
+	const { projectId } = await vault.store.loadRecord("documents", documentId);
+	const options = await listPermittedRoutes(vault, projectId);
+	if (!modelRoute) return options[0];
+	const option = options.find(({ kind }) => kind === modelRoute);
+	if (!option) throw new AppError("noPermittedModel", `route ${modelRoute} is not available`);
+	return option;
+}
+
+async function isReviewRequired(vault: UnlockedVault, branchId: string): Promise<boolean> {
+	const branch = await vault.store.loadRecord("branches", branchId);
+	if (!branch.modelRoute) return (await selectRouteOption(vault, branch))?.kind === "cloud";
+	const { cloud } = await vault.store.loadContent("branches", branchId);
+	return cloud !== undefined && isReviewOutdated(vault, cloud.approvedPrompt);
 }

@@ -2,12 +2,32 @@ import { AppError } from "@/src/services/app-error";
 import { type Change, updateRecord } from "@/src/stores/changes";
 import { type Branch, type BranchState, STAGES, type Stage } from "@/src/stores/schemas/branch";
 
-type BranchEvent = "complete" | "fail" | "retry" | "offerDraft" | "adopt" | "discard" | "reopen";
+type BranchEvent =
+	| "send"
+	| "cancel"
+	| "complete"
+	| "fail"
+	| "withhold"
+	| "fill"
+	| "retry"
+	| "review"
+	| "offerDraft"
+	| "adopt"
+	| "discard"
+	| "reopen";
 
 const TRANSITIONS: Record<BranchState, Partial<Record<BranchEvent, BranchState>>> = {
-	running: { complete: "ready", fail: "failed" },
+	unsent: { send: "running", cancel: "failed" },
+	running: { complete: "ready", fail: "failed", withhold: "failed" },
 	ready: { adopt: "adopted", discard: "discarded" },
-	failed: { retry: "running", offerDraft: "ready", discard: "discarded" },
+	failed: {
+		retry: "running",
+		review: "unsent",
+		offerDraft: "ready",
+		withhold: "failed",
+		fill: "ready",
+		discard: "discarded",
+	},
 	discarded: { reopen: "ready" },
 	adopted: {},
 };

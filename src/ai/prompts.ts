@@ -12,6 +12,8 @@ export interface PromptInput {
 	readonly hasMarkers: boolean;
 	readonly textBefore: string;
 	readonly textAfter: string;
+	/** The shared prompt as the user approved it. No other field is then part of a prompt. */
+	readonly approvedText?: string;
 }
 
 export type Prompt = Pick<GenerationRequest, "systemPrompt" | "userPrompt">;
@@ -40,21 +42,41 @@ export const STAGE_INSTRUCTIONS: Record<Stage, string> = {
  * its cached prefix, and a small model reads last what it must do.
  */
 export function createPrompt(input: PromptInput, stage: Stage, stageTexts: StageTexts): Prompt {
+	const { systemPrompt, userPrompt } = createSharedPrompt(input);
 	const earlierStages = STAGES.slice(0, STAGES.indexOf(stage));
-	const sections = [
-		createSection("before", input.textBefore),
-		createSection("passage", input.passage),
-		createSection("after", input.textAfter),
-		`Task: ${ACTION_INSTRUCTIONS[input.action]}`,
-		input.hasMarkers && "Keep each marker, such as [^1], after the claim that it supports.",
-		input.direction && `The author's direction: ${input.direction}`,
-		...earlierStages.map((name) => createSection(name, stageTexts[name])),
-		STAGE_INSTRUCTIONS[stage],
-	];
+	return {
+		systemPrompt,
+		userPrompt: joinSections([
+			userPrompt,
+			...earlierStages.map((name) => createSection(name, stageTexts[name])),
+			STAGE_INSTRUCTIONS[stage],
+		]),
+	};
+}
+
+/** Returns the prefix of every stage's prompt. It holds all the project text of a run. */
+export function createSharedPrompt(input: PromptInput): Prompt {
+	if (input.approvedText !== undefined) return { systemPrompt: "", userPrompt: input.approvedText };
 	return {
 		systemPrompt: createSystemPrompt(input.register),
-		userPrompt: sections.filter(Boolean).join("\n\n"),
+		userPrompt: joinSections([
+			createSection("before", input.textBefore),
+			createSection("passage", input.passage),
+			createSection("after", input.textAfter),
+			`Task: ${ACTION_INSTRUCTIONS[input.action]}`,
+			input.hasMarkers && "Keep each marker, such as [^1], after the claim that it supports.",
+			input.direction && `The author's direction: ${input.direction}`,
+		]),
 	};
+}
+
+/** Returns both parts of `prompt` as one text. */
+export function formatPrompt({ systemPrompt, userPrompt }: Prompt): string {
+	return joinSections([systemPrompt, userPrompt]);
+}
+
+function joinSections(sections: readonly (string | false)[]): string {
+	return sections.filter(Boolean).join("\n\n");
 }
 
 function createSystemPrompt(register: RegisterId): string {

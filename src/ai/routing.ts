@@ -1,11 +1,48 @@
 import type { ModelRoute } from "@/src/services/model-route";
-import type { Project } from "@/src/stores/schemas/project";
+import type { RecordStore } from "@/src/stores/record-store";
+import { getSettings } from "@/src/stores/settings";
+import { findCloudModel } from "./cloud/providers";
 import type { LocalModelManager } from "./local/local-model-manager";
 
-/** Returns the route that a run in `project` uses, or `undefined` if none is permitted. */
-export function selectRoute(
-	localModel: LocalModelManager,
-	project: Project,
+interface RoutingContext {
+	readonly store: RecordStore;
+	readonly localModel: LocalModelManager;
+}
+
+/** Describes a route without constructing it. */
+export type RouteOption = Pick<ModelRoute, "kind" | "providerName">;
+
+/** Returns the routes that the user is offered. With `preferOnDevice`, that is only the first. */
+export async function listRouteOptions(
+	context: RoutingContext,
+	projectId: string,
+): Promise<RouteOption[]> {
+	const options = await listPermittedRoutes(context, projectId);
+	return getSettings(context.store).preferOnDevice ? options.slice(0, 1) : options;
+}
+
+/** Returns the routes that the project can use, in the order local, cloud. */
+export async function listPermittedRoutes(
+	context: RoutingContext,
+	projectId: string,
+): Promise<RouteOption[]> {
+	const { store } = context;
+	const options: RouteOption[] = [];
+	const localRoute = await findLocalRoute(context, projectId);
+	if (localRoute) options.push({ kind: "local", providerName: localRoute.providerName });
+
+	const { privileged } = await store.loadRecord("projects", projectId);
+	const { allowCloud, cloudProviderId } = getSettings(store);
+	if (!privileged && allowCloud && cloudProviderId) {
+		const cloudModel = await findCloudModel(store, cloudProviderId);
+		if (cloudModel) options.push({ kind: "cloud", providerName: cloudModel.displayName });
+	}
+	return options;
+}
+
+export function findLocalRoute(
+	{ localModel }: RoutingContext,
+	projectId: string,
 ): Promise<ModelRoute | undefined> {
-	return localModel.getRoute({ projectId: project.id, priority: "interactive" });
+	return localModel.getRoute({ projectId, priority: "interactive" });
 }

@@ -28,6 +28,8 @@ const GROWTH_FACTORS: Record<AiAction, number> = {
 const DRAFT_SHARE = 0.7;
 const TEXT_AFTER_SHARE = 0.25;
 
+export type ContextWindow = Pick<ModelRoute, "contextTokenCount" | "countTokens">;
+
 interface TokenBudget {
 	/** Its surrounding text is shortened once, so that every stage has the same prefix. */
 	readonly input: PromptInput;
@@ -36,7 +38,7 @@ interface TokenBudget {
 
 /** Divides the route's context. Rejects with `passageTooLong` rather than shorten the passage. */
 export async function createTokenBudget(
-	route: ModelRoute,
+	route: ContextWindow,
 	input: PromptInput,
 ): Promise<TokenBudget> {
 	const capacity = await measureCapacity(route, input);
@@ -80,7 +82,7 @@ export async function createTokenBudget(
  * share, as after a change of model. The surrounding text and the plan are then left out.
  */
 export async function fitPrompt(
-	route: ModelRoute,
+	route: ContextWindow,
 	{ input, outputTokenCounts }: TokenBudget,
 	stage: Stage,
 	stageTexts: StageTexts,
@@ -97,8 +99,14 @@ export async function fitPrompt(
 }
 
 /** Returns the number of tokens that the passage, its drafts and the surrounding text share. */
-async function measureCapacity(route: ModelRoute, input: PromptInput): Promise<number> {
-	const emptyInput = { ...input, passage: "", textBefore: "", textAfter: "" };
+async function measureCapacity(route: ContextWindow, input: PromptInput): Promise<number> {
+	const emptyInput = {
+		...input,
+		passage: "",
+		textBefore: "",
+		textAfter: "",
+		approvedText: undefined,
+	};
 	const instructionTokenCounts = await Promise.all(
 		STAGES.map((stage) => countPromptTokens(route, createPrompt(emptyInput, stage, {}))),
 	);
@@ -108,13 +116,13 @@ async function measureCapacity(route: ModelRoute, input: PromptInput): Promise<n
 	throw new AppError("contextTooSmall", `contextTokenCount ${route.contextTokenCount} is too low`);
 }
 
-async function countPromptTokens(route: ModelRoute, prompt: Prompt): Promise<number> {
+async function countPromptTokens(route: ContextWindow, prompt: Prompt): Promise<number> {
 	const text = `${prompt.systemPrompt}\n${prompt.userPrompt}`;
 	return (await route.countTokens(text)) + OVERHEAD_TOKEN_COUNT;
 }
 
 async function shortenText(
-	route: ModelRoute,
+	route: ContextWindow,
 	text: string,
 	maxTokenCount: number,
 	takeText: typeof takeStart,

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { ROUTE_KINDS } from "@/src/services/model-route";
+import { cloudPromptSchema } from "./cloud-prompt";
 import { countSchema, failureSchema, idSchema, timestampSchema } from "./fields";
 
 export const AI_ACTIONS = ["continue", "outline", "argue", "pressureTest"] as const;
@@ -22,7 +23,8 @@ export const branchSchema = z.object({
 	prompt: z.string().trim().max(500, "Use 500 characters or fewer."),
 	modelRoute: z.enum(ROUTE_KINDS).nullable(),
 	provider: z.string().nullable(),
-	state: z.enum(["running", "ready", "adopted", "discarded", "failed"]),
+	/** An `unsent` branch waits for the user to review its prompt. */
+	state: z.enum(["unsent", "running", "ready", "adopted", "discarded", "failed"]),
 	/** The stage that runs or ran last. Every earlier stage is complete. */
 	stage: z.enum(STAGES),
 	error: failureSchema.nullable(),
@@ -41,5 +43,18 @@ export const branchContentSchema = z.object({
 	final: z.string(),
 	/** The stages whose reply ended at the token limit. */
 	truncatedStages: z.array(z.enum(STAGES)),
+	/** Present once the user has approved a cloud run. */
+	cloud: z
+		.object({
+			approvedPrompt: cloudPromptSchema,
+			/** Each stage's text with its placeholders. Later stages read these, never the texts above. */
+			maskedReplies: z.object({
+				plan: z.string(),
+				draft: z.string(),
+				critique: z.string(),
+				final: z.string(),
+			}),
+		})
+		.optional(),
 });
 export type BranchContent = z.infer<typeof branchContentSchema>;

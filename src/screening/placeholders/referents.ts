@@ -1,0 +1,41 @@
+import { REGISTERS } from "@/src/entities/registers";
+import type { MatchReason, ProtectedMatch } from "@/src/screening/outbound/protected-match";
+import type { RegisterId } from "@/src/stores/schemas/project";
+
+/** What a match refers to. */
+export interface Referent {
+	/** The word of its label, which tells a model what kind of thing is withheld. */
+	readonly noun: string;
+	readonly key: string;
+}
+
+const NOUNS_BY_REASON: Partial<Record<MatchReason, string>> = {
+	identifyingFact: "Detail",
+	emailAddress: "Email",
+	phoneNumber: "Phone",
+	referenceNumber: "Identifier",
+	otherProject: "Name",
+};
+
+export function getReferent(match: ProtectedMatch, registerId: RegisterId): Referent {
+	const { entity, otherEntities, reason, termKey } = match;
+	const noun = NOUNS_BY_REASON[reason];
+	if (noun || !entity) return { noun: noun ?? "Name", key: termKey };
+	return {
+		noun: getEntityNoun(entity.type, registerId),
+		// A shared surname must not be presented as one particular person.
+		key: otherEntities.length > 0 ? termKey : entity.id,
+	};
+}
+
+/** For a term that a model wrote. Its entity's label would confirm a name that the model guessed. */
+export function getUnlinkedReferent({ termKey }: ProtectedMatch): Referent {
+	return { noun: "Term", key: `unlinked/${termKey}` };
+}
+
+/** Other types' labels would read as ordinary prose, as in "Section 1" or "Place 1 tablet". */
+function getEntityNoun(typeId: string, registerId: RegisterId): string {
+	const type = REGISTERS[registerId].entityTypes.find(({ id }) => id === typeId);
+	if (type?.isProtectedByDefault) return type.label;
+	return typeId === "place" ? "Location" : "Name";
+}

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { type UseFormReturn, useForm } from "react-hook-form";
 import { Banner } from "@/components/ui/banner";
 import { FormField } from "@/components/ui/form-field";
@@ -17,9 +17,11 @@ import { useAsyncValue } from "@/hooks/use-async-value";
 import { useFormDraft } from "@/hooks/use-form-draft";
 import { previewBranch, startBranch } from "@/src/actions/branches";
 import type { DocumentController } from "@/src/editor/document-controller";
+import type { RouteKind } from "@/src/services/model-route";
 import { AI_ACTIONS, type AiAction, branchSchema } from "@/src/stores/schemas/branch";
 import { ACTION_LABELS } from "./branch-labels";
 import { RouteBadge } from "./route-badge";
+import { RoutePicker } from "./route-picker";
 
 const directionSchema = branchSchema.pick({ prompt: true });
 
@@ -32,6 +34,9 @@ export function AiActionSheet({ controller, isOpen, onClose }: AiActionSheetProp
 	const { value: preview } = useAsyncValue(`${controller.documentId}/${isOpen}`, () =>
 		previewBranch(vault, controller),
 	);
+	const [selectedKind, setSelectedKind] = useState<RouteKind>();
+	const routeOptions = preview?.routeOptions ?? [];
+	const route = routeOptions.find(({ kind }) => kind === selectedKind) ?? routeOptions[0];
 	// The form is outside the sheet, so a direction is still there after the sheet is dismissed.
 	const form = useForm({ resolver: zodResolver(directionSchema), defaultValues: { prompt: "" } });
 
@@ -52,14 +57,14 @@ export function AiActionSheet({ controller, isOpen, onClose }: AiActionSheetProp
 			isOpen={isOpen}
 			onClose={onClose}
 			title="Co-author"
-			trailing={preview && <RouteBadge modelRoute={preview.modelRoute} provider={null} />}
+			trailing={route && <RouteBadge modelRoute={route.kind} provider={null} />}
 		>
 			{preview?.excerpt ? (
 				<Text variant="excerpt" color="textSecondary" numberOfLines={1}>
 					“{preview.excerpt}”
 				</Text>
 			) : null}
-			{preview?.modelRoute === null && (
+			{preview && !route && (
 				<Banner
 					tone="warning"
 					icon={TriangleAlert}
@@ -67,24 +72,26 @@ export function AiActionSheet({ controller, isOpen, onClose }: AiActionSheetProp
 					action={{ label: "Set up", onPress: openModelSettings }}
 				/>
 			)}
-			<ActionForm controller={controller} form={form} onClose={onClose} />
-			{preview?.provider ? (
+			<RoutePicker options={routeOptions} selectedKind={route?.kind} onSelect={setSelectedKind} />
+			<ActionForm controller={controller} form={form} modelRoute={route?.kind} onClose={onClose} />
+			{route && (
 				<Text variant="caption" color="textSecondary" isCentered>
-					{preview.provider} · Nothing changes until you adopt
+					{route.providerName} · Nothing changes until you adopt
 				</Text>
-			) : null}
+			)}
 		</Sheet>
 	);
 }
 
 interface ActionFormProps extends Omit<AiActionSheetProps, "isOpen"> {
 	form: UseFormReturn<{ prompt: string }>;
+	modelRoute: RouteKind | undefined;
 }
 
-function ActionForm({ controller, form, onClose }: ActionFormProps): ReactNode {
+function ActionForm({ controller, form, modelRoute, onClose }: ActionFormProps): ReactNode {
 	const vault = useVault();
 	const start = useAction(async (action: AiAction, prompt: string) => {
-		const branchId = await startBranch(vault, controller, { action, prompt });
+		const branchId = await startBranch(vault, controller, { action, prompt, modelRoute });
 		form.reset({ prompt: "" });
 		onClose();
 		router.push(`/branches/${branchId}`);

@@ -7,12 +7,24 @@ import { formatRelativeTime } from "@/components/ui/format";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { useServices } from "@/contexts/services-context";
+import type { ErrorCode } from "@/src/services/app-error";
 import type { Branch, BranchState } from "@/src/stores/schemas/branch";
 import type { Tone } from "@/theme/colors";
 import { ACTION_LABELS } from "./branch-labels";
 import { formatRoute } from "./route-badge";
 
-const STATE_BADGES: Record<BranchState, { label: string; tone?: Tone }> = {
+interface StatusBadge {
+	readonly label: string;
+	readonly tone?: Tone;
+}
+
+const FAILURE_BADGES: Partial<Record<ErrorCode, StatusBadge>> = {
+	aborted: { label: "Stopped" },
+	placeholderInvented: { label: "Has a gap", tone: "warning" },
+};
+
+const STATE_BADGES: Record<BranchState, StatusBadge> = {
+	unsent: { label: "Not sent", tone: "warning" },
 	running: { label: "Writing", tone: "accent" },
 	ready: { label: "Ready", tone: "accent" },
 	adopted: { label: "Adopted", tone: "success" },
@@ -24,7 +36,8 @@ export function BranchCard({ branch }: { branch: Branch }): ReactNode {
 	const { clock } = useServices();
 	const [currentTime] = useState(() => clock.getTime());
 	const { title, icon } = ACTION_LABELS[branch.action];
-	const isStopped = branch.state === "failed" && branch.error?.code === "aborted";
+	const failureBadge =
+		branch.state === "failed" && branch.error && FAILURE_BADGES[branch.error.code];
 	const summary = branch.excerpt || branch.prompt;
 	return (
 		<Card onPress={() => router.push(`/branches/${branch.id}`)}>
@@ -36,7 +49,7 @@ export function BranchCard({ branch }: { branch: Branch }): ReactNode {
 						{formatRelativeTime(branch.createdAt, currentTime)}
 					</Text>
 				</View>
-				{isStopped ? <Badge label="Stopped" /> : <Badge {...STATE_BADGES[branch.state]} />}
+				<Badge {...(failureBadge || STATE_BADGES[branch.state])} />
 			</View>
 			{summary ? (
 				<Text variant="excerpt" numberOfLines={2}>

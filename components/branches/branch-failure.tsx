@@ -9,6 +9,7 @@ import { ScrollArea } from "@/components/ui/scrolling";
 import { ErrorState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
+import { useRecord, useStoreSnapshot } from "@/hooks/use-records";
 import { offerBranchDraft, retryBranch } from "@/src/actions/branches";
 import { isStageComplete } from "@/src/ai/branch-state";
 import { type ErrorCode, type Failure, getFailureMessage } from "@/src/services/app-error";
@@ -21,6 +22,14 @@ import { StageTimeline } from "./stage-timeline";
 /** The failures that no other model would have avoided. */
 const INTERRUPTION_CODES: ErrorCode[] = ["aborted", "vaultLocked", "jobInterrupted"];
 
+interface SettingsLink {
+	readonly label: string;
+	onPress(): void;
+}
+
+const MODEL_LINK = { label: "Model settings", onPress: () => router.push("/settings/model") };
+const CLOUD_LINK = { label: "Cloud settings", onPress: () => router.push("/settings/cloud") };
+
 interface BranchFailureProps {
 	branch: Branch;
 	content: BranchContent;
@@ -32,6 +41,7 @@ export function BranchFailure(props: BranchFailureProps): ReactNode {
 	const { branch, content, failure } = props;
 	const vault = useVault();
 	const retry = useAction(() => retryBranch(vault, branch.id));
+	const settingsLinks = useSettingsLinks(branch, failure);
 	const hasStarted =
 		STAGES.some((stage) => content[stage]) || INTERRUPTION_CODES.includes(failure.code);
 	return (
@@ -40,7 +50,9 @@ export function BranchFailure(props: BranchFailureProps): ReactNode {
 				<PartialRun {...props} />
 			) : (
 				<ErrorState title="The co-author could not start" failure={failure}>
-					<Button label="Model settings" variant="secondary" onPress={openModelSettings} />
+					{settingsLinks.map((link) => (
+						<Button key={link.label} {...link} variant="secondary" />
+					))}
 				</ErrorState>
 			)}
 			{branch.state === "failed" ? (
@@ -65,6 +77,7 @@ export function BranchFailure(props: BranchFailureProps): ReactNode {
 function PartialRun({ branch, content, failure }: BranchFailureProps): ReactNode {
 	const vault = useVault();
 	const offerDraft = useAction(() => offerBranchDraft(vault, branch.id));
+	const settingsLinks = useSettingsLinks(branch, failure);
 	const message =
 		failure.code === "vaultLocked"
 			? "Carrel locked while it was running."
@@ -77,9 +90,9 @@ function PartialRun({ branch, content, failure }: BranchFailureProps): ReactNode
 						{isStageComplete(branch, "draft") && (
 							<Chip label="Review the draft" onPress={offerDraft.runAction} />
 						)}
-						{!INTERRUPTION_CODES.includes(failure.code) && (
-							<Chip label="Model settings" onPress={openModelSettings} />
-						)}
+						{settingsLinks.map((link) => (
+							<Chip key={link.label} {...link} />
+						))}
 					</ChipGroup>
 				)}
 			</Notice>
@@ -91,6 +104,15 @@ function PartialRun({ branch, content, failure }: BranchFailureProps): ReactNode
 	);
 }
 
-function openModelSettings(): void {
-	router.push("/settings/model");
+/** Returns the settings that can fix `failure`. A privileged project is never led to the cloud's. */
+function useSettingsLinks({ documentId, modelRoute }: Branch, failure: Failure): SettingsLink[] {
+	const { record: document } = useRecord("documents", documentId);
+	const project = useStoreSnapshot(
+		"projects",
+		(store) => document && store.getRecord("projects", document.projectId),
+	);
+	if (INTERRUPTION_CODES.includes(failure.code)) return [];
+	const cloudLinks = project && !project.privileged ? [CLOUD_LINK] : [];
+	if (modelRoute === "cloud") return cloudLinks;
+	return modelRoute ? [MODEL_LINK] : [MODEL_LINK, ...cloudLinks];
 }

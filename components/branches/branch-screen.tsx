@@ -15,7 +15,9 @@ import { BranchFailure } from "./branch-failure";
 import { ACTION_LABELS } from "./branch-labels";
 import { BranchReview } from "./branch-review";
 import { BranchRun } from "./branch-run";
+import { InventedPlaceholderForm } from "./invented-placeholder-form";
 import { formatRoute } from "./route-badge";
+import { UnsentBranch } from "./unsent-branch";
 
 export function BranchScreen({ branchId }: { branchId: string }): ReactNode {
 	const { store } = useVault();
@@ -26,6 +28,7 @@ export function BranchScreen({ branchId }: { branchId: string }): ReactNode {
 		content: await store.loadContent("branches", branchId),
 	}));
 
+	if (value?.branch.state === "unsent") return <UnsentBranch branch={value.branch} />;
 	return (
 		<Screen>
 			{value ? <BranchHeader branch={value.branch} /> : <ScreenHeader title="Branch" />}
@@ -57,6 +60,8 @@ function BranchHeader({ branch }: { branch: Branch }): ReactNode {
 
 function BranchBody({ branch, content }: { branch: Branch; content: BranchContent }): ReactNode {
 	if (branch.state === "running") return <BranchRun branch={branch} content={content} />;
+	if (branch.state === "failed" && branch.error?.code === "placeholderInvented")
+		return <InventedPlaceholderForm branch={branch} content={content} />;
 	if (branch.error)
 		return <BranchFailure branch={branch} content={content} failure={branch.error} />;
 	return <BranchReview branch={branch} content={content} />;

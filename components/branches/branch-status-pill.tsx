@@ -11,7 +11,7 @@ import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 import { STAGE_LABELS } from "./branch-labels";
 
 /** The pill reports the first of these states that a branch is in. */
-const REPORTED_STATES = ["running", "ready", "failed"] as const;
+const REPORTED_STATES = ["running", "ready", "unsent", "failed"] as const;
 
 /** Leads to the document's open branches. It renders nothing when there are none. */
 export function BranchStatusPill({ documentId }: { documentId: string }): ReactNode {
@@ -43,6 +43,7 @@ export function BranchStatusPill({ documentId }: { documentId: string }): ReactN
 function formatStatus({ state, stage }: Branch, branchCount: number): string {
 	const subject = formatCount(branchCount, "branch", "branches");
 	if (state === "ready") return `${subject} ready to review`;
+	if (state === "unsent") return `${subject} not sent yet`;
 	if (state === "failed") return `${subject} did not finish`;
 	if (branchCount > 1) return `${subject} being written`;
 	return `Co-author is ${STAGE_LABELS[stage].toLowerCase()}…`;

@@ -7,6 +7,11 @@ export function returnToEditor({ documentId }: Branch): void {
 	router.dismissTo(`/documents/${documentId}`);
 }
 
+export function leaveBranch(branch: Branch): void {
+	if (router.canGoBack()) router.back();
+	else returnToEditor(branch);
+}
+
 /** Returns a function that confirms an adoption to the user and shows the changed page. */
 export function useFinishAdoption(branch: Branch): () => void {
 	const { systemUi } = useServices();

@@ -8,7 +8,7 @@ import type { RouteKind } from "@/src/services/model-route";
 import type { Branch } from "@/src/stores/schemas/branch";
 import type { Tone } from "@/theme/colors";
 
-const ROUTE_BADGES: Record<RouteKind, { label: string; tone: Tone; icon: LucideIcon }> = {
+export const ROUTE_BADGES: Record<RouteKind, { label: string; tone: Tone; icon: LucideIcon }> = {
 	local: { label: "On this device", tone: "success", icon: Smartphone },
 	nearby: { label: "Nearby", tone: "info", icon: Laptop },
 	cloud: { label: "Cloud", tone: "warning", icon: Cloud },

@@ -25,7 +25,7 @@ export function createFakeServices(device: FakeDevice): Services {
 		database: createFakeDatabase(disk, conditions),
 		documentPicker: createFakeDocumentPicker(disk, chooseFile),
 		files: createFakeFiles(disk, conditions),
-		httpTransport: createFakeHttpTransport(conditions),
+		httpTransport: createFakeHttpTransport(device),
 		isAppActive,
 		isOnline,
 		keychain: createFakeKeychain(disk, conditions),

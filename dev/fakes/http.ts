@@ -1,14 +1,20 @@
 import type { HttpTransport } from "@/src/services/http";
-import type { Conditions } from "./conditions";
+import { PROVIDER_IDS } from "@/src/services/keychain";
+import type { FakeDevice } from "./fake-device";
+import { createSampleProviderResponse, SAMPLE_PROVIDER_URLS } from "./http-cloud-provider";
 import { createSamplePageResponse } from "./http-sample-pages";
 import { createSampleSearchResponse, SAMPLE_SEARCH_SERVICE_URL } from "./http-search-service";
 
 const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];
 
-/** Reaches the in-process sample sites and servers on this computer, and no other host. */
-export function createFakeHttpTransport(conditions: Conditions): HttpTransport {
+/** Reaches the in-process sample services and servers on this computer, and no other host. */
+export function createFakeHttpTransport(device: FakeDevice): HttpTransport {
 	return async (url, init) => {
-		if (!conditions.isActive("offline")) {
+		if (!device.conditions.isActive("offline")) {
+			const providerId = PROVIDER_IDS.find(
+				(id) => SAMPLE_PROVIDER_URLS[id] === new URL(url).origin,
+			);
+			if (providerId) return createSampleProviderResponse(device, providerId, init);
 			if (url === `${SAMPLE_SEARCH_SERVICE_URL}/search`)
 				return createSampleSearchResponse(init.body);
 			if (init.method === "GET" && /(?:^|\.)example\.org$/.test(new URL(url).hostname))

@@ -18,7 +18,7 @@ const REPLY_FACTORIES: Record<AiAction, (text: string) => StageReplies> = {
 };
 
 /** Returns the text that the sample model streams for `request`, built from the prompt's own words. */
-export function createSampleReply({ userPrompt }: GenerationRequest): string {
+export function createSampleReply({ userPrompt }: Pick<GenerationRequest, "userPrompt">): string {
 	if (userPrompt.endsWith(EXTRACTION_INSTRUCTION)) return createSampleExtractionReply(userPrompt);
 	const action = AI_ACTIONS.find((name) => userPrompt.includes(ACTION_INSTRUCTIONS[name]));
 	const stage = STAGES.find((name) => userPrompt.endsWith(STAGE_INSTRUCTIONS[name]));

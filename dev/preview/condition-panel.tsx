@@ -12,6 +12,7 @@ import { useObservable } from "@/hooks/use-observable";
 import { GUTTER } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
 import { CONDITION_LABELS, type ConditionName, type Conditions } from "../fakes/conditions";
+import { SAMPLE_PROVIDER_KEY, SAMPLE_PROVIDER_URLS } from "../fakes/http-cloud-provider";
 import { SAMPLE_PASSPHRASE } from "../sample/sample-passphrase";
 
 const CONDITION_NAMES = Object.keys(CONDITION_LABELS) as ConditionName[];
@@ -57,8 +58,12 @@ export function ConditionPanel({
 						))}
 						<Chip label="Reset preview" icon={RotateCcw} onPress={onReset} />
 					</ChipGroup>
+					<Text selectable variant="caption" color="textSecondary" style={styles.hint}>
+						The sample cloud key is “{SAMPLE_PROVIDER_KEY}”, and the sample Ollama address is “
+						{SAMPLE_PROVIDER_URLS.ollama}”.
+					</Text>
 					{isSampleVault && (
-						<Text selectable variant="caption" color="textSecondary" style={styles.passphrase}>
+						<Text selectable variant="caption" color="textSecondary" style={styles.hint}>
 							The sample vault’s passphrase is “{SAMPLE_PASSPHRASE}”.
 						</Text>
 					)}
@@ -77,5 +82,5 @@ const useStyles = createStylesHook((colors) => ({
 		justifyContent: "center",
 		gap: 4,
 	},
-	passphrase: { paddingBottom: 8 },
+	hint: { paddingBottom: 8 },
 }));

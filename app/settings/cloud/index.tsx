@@ -1,0 +1,1 @@
+export { ProvidersScreen as default } from "@/components/cloud/providers-screen";

@@ -1,0 +1,69 @@
+import { type ReactNode, useState } from "react";
+import { OutboundReview } from "@/components/outbound-review/outbound-review";
+import { useOutboundReview } from "@/components/outbound-review/use-outbound-review";
+import { useVault } from "@/contexts/vault-context";
+import { useAction } from "@/hooks/use-action";
+import { useFormDraft } from "@/hooks/use-form-draft";
+import { useObservable } from "@/hooks/use-observable";
+import { refreshCloudPrompt } from "@/src/ai/cloud/cloud-prompt";
+import { formatPlaceholder } from "@/src/screening/placeholders/label-syntax";
+import type { CloudPrompt } from "@/src/stores/schemas/cloud-prompt";
+import { PlaceholderSummary } from "./placeholder-summary";
+
+interface CloudReviewProps {
+	/** The record that keeps the edits across a lock. */
+	ownerId: string;
+	prompt: CloudPrompt;
+	/** Receives the argument for `createCloudRoute`. */
+	onApprove(approvedPrompt: CloudPrompt): Promise<unknown>;
+	onCancel(): Promise<unknown>;
+}
+
+/** The screen on which the user reads, edits and approves a prompt for a cloud model. */
+export function CloudReview({ ownerId, prompt, onApprove, onCancel }: CloudReviewProps): ReactNode {
+	const vault = useVault();
+	const isOnline = useObservable(vault.services.isOnline);
+	const [placeholders, setPlaceholders] = useState(prompt.placeholders);
+	const review = useOutboundReview({
+		projectId: prompt.projectId,
+		originalText: prompt.text,
+		draftKey: { ownerId, formName: "cloudPrompt" },
+	});
+	const { text, outbound } = review;
+	const masking = useAction(async () => {
+		const maskedPrompt = await refreshCloudPrompt(vault, { ...prompt, ...outbound, placeholders });
+		setPlaceholders(maskedPrompt.placeholders);
+		review.replaceText(maskedPrompt.text);
+	});
+
+	useFormDraft({
+		ownerId,
+		formName: "cloudPlaceholders",
+		getUnsavedValues: () => placeholders,
+		restoreValues: setPlaceholders,
+	});
+
+	return (
+		<OutboundReview
+			review={review}
+			target={{ channel: "ai", destination: prompt.destination }}
+			isLongText
+			summary={
+				<PlaceholderSummary
+					entries={placeholders.entries.filter(({ label }) =>
+						text.includes(formatPlaceholder(label)),
+					)}
+				/>
+			}
+			blockReason={getBlockReason(outbound.text, isOnline)}
+			onInsertPlaceholders={masking.runAction}
+			onSend={({ content }) => onApprove({ ...prompt, ...content, placeholders })}
+			onCancel={onCancel}
+		/>
+	);
+}
+
+function getBlockReason(text: string, isOnline: boolean): string | undefined {
+	if (text === "") return "There is nothing to send.";
+	return isOnline ? undefined : "You are offline. Reconnect to send.";
+}

@@ -1,0 +1,119 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { router, useNavigation } from "expo-router";
+import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Globe from "lucide-react-native/icons/globe";
+import KeyRound from "lucide-react-native/icons/key-round";
+import { type ReactNode, useState } from "react";
+import { useForm, useFormState } from "react-hook-form";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { FormField } from "@/components/ui/form-field";
+import { Notice } from "@/components/ui/notice";
+import { Section } from "@/components/ui/section";
+import { useVault } from "@/contexts/vault-context";
+import { useAction } from "@/hooks/use-action";
+import { useFormDraft } from "@/hooks/use-form-draft";
+import { useSheet } from "@/hooks/use-sheet";
+import { type Credentials, connectProvider, credentialsSchema } from "@/src/actions/providers";
+import { PROVIDER_APIS } from "@/src/ai/cloud/providers";
+import type { ProviderId } from "@/src/services/keychain";
+import type { Provider } from "@/src/stores/schemas/provider";
+import { ROOT_ID } from "@/src/stores/tables";
+
+interface CredentialsFormProps {
+	providerId: ProviderId;
+	provider: Provider | undefined;
+}
+
+/** A stored key is never read back into the form. */
+export function CredentialsForm({ providerId, provider }: CredentialsFormProps): ReactNode {
+	const vault = useVault();
+	const navigation = useNavigation();
+	const discardSheet = useSheet<NavigationAction>();
+	const hasAddress = PROVIDER_APIS[providerId].baseUrl === null;
+	const [hasConnected, setHasConnected] = useState(false);
+	const form = useForm({
+		resolver: zodResolver(credentialsSchema),
+		defaultValues: { address: provider?.endpoint ?? "", key: "" },
+	});
+	const { isDirty } = useFormState({ control: form.control });
+	const isSaved = provider !== undefined && !isDirty;
+
+	const connection = useAction(async (credentials: Credentials) => {
+		setHasConnected(false);
+		await connectProvider(vault, providerId, credentials);
+		form.reset({ ...credentials, key: "" });
+		setHasConnected(true);
+		if (!provider?.modelName && navigation.isFocused())
+			router.push(`/settings/cloud/${providerId}/model`);
+	}, "inline");
+	const submitForm = form.handleSubmit((credentials) => connection.runAction(credentials));
+
+	usePreventRemove(isDirty, ({ data }) => discardSheet.openSheet(data.action));
+	useFormDraft({
+		ownerId: ROOT_ID,
+		formName: `provider/${providerId}`,
+		getUnsavedValues: () => (isDirty ? { address: form.getValues("address") } : undefined),
+		restoreValues: ({ address }) => form.setValue("address", address, { shouldDirty: true }),
+	});
+
+	return (
+		<>
+			{hasAddress && (
+				<Section label="Address">
+					<FormField
+						control={form.control}
+						name="address"
+						label="Server address"
+						placeholder="http://192.168.1.20:11434"
+						icon={Globe}
+						inputMode="url"
+						autoCapitalize="none"
+						autoCorrect={false}
+						onSubmitEditing={submitForm}
+					/>
+				</Section>
+			)}
+			<Section
+				label={hasAddress ? "API key (optional)" : "API key"}
+				footnote="Kept only in this device’s keychain."
+			>
+				<FormField
+					control={form.control}
+					name="key"
+					label="API key"
+					placeholder={provider?.hasKey ? "Saved. Paste to replace" : "Paste your key"}
+					icon={KeyRound}
+					isSecret
+					onSubmitEditing={submitForm}
+				/>
+			</Section>
+			{connection.errorMessage && (
+				<Notice tone="error" title="Could not connect" message={connection.errorMessage} />
+			)}
+			{hasConnected && isSaved && (
+				<Banner tone="success" icon={CircleCheck} message="The connection works." />
+			)}
+			<Section footnote="This asks for the list of models. Nothing from your projects is sent.">
+				<Button
+					label={isSaved ? "Test connection" : "Test and save"}
+					variant={isSaved ? "secondary" : "primary"}
+					isPending={connection.isPending}
+					onPress={submitForm}
+				/>
+			</Section>
+			<ConfirmSheet
+				isOpen={discardSheet.isOpen}
+				onClose={discardSheet.closeSheet}
+				title="Discard this change?"
+				message="What you typed has not been saved."
+				confirmLabel="Discard"
+				cancelLabel="Keep editing"
+				isDestructive
+				onConfirm={async () => discardSheet.value && navigation.dispatch(discardSheet.value)}
+			/>
+		</>
+	);
+}

@@ -1,0 +1,54 @@
+import { ANTHROPIC_API } from "@/src/ai/cloud/anthropic-api";
+import { OPENAI_API } from "@/src/ai/cloud/openai-api";
+import { throwIfAborted } from "@/src/services/app-error";
+import type { HttpRequestInit } from "@/src/services/http";
+import type { ProviderId } from "@/src/services/keychain";
+import { encodeUtf8 } from "@/src/services/text-encoding";
+import { PROVIDER_FORMATS } from "./cloud-provider-formats";
+import type { FakeDevice } from "./fake-device";
+import { createSampleReply } from "./sample-replies";
+
+export const SAMPLE_PROVIDER_KEY = "sk-carrel-sample";
+
+export const SAMPLE_PROVIDER_URLS: Record<ProviderId, string | null> = {
+	openai: OPENAI_API.baseUrl,
+	anthropic: ANTHROPIC_API.baseUrl,
+	ollama: "https://ollama.example.org",
+};
+
+const MODEL_NAMES = ["sample-large", "sample-medium", "sample-small"];
+/** With the `modelFailure` condition, a reply fails after this many words. */
+const WORD_COUNT_BEFORE_FAILURE = 6;
+
+/** Answers in the provider's wire format with the sample model's replies. */
+export function createSampleProviderResponse(
+	{ conditions, waitForToken }: Pick<FakeDevice, "conditions" | "waitForToken">,
+	providerId: ProviderId,
+	{ headers, body, signal }: HttpRequestInit,
+): Response {
+	const format = PROVIDER_FORMATS[providerId];
+	const isAuthorized =
+		new Headers(headers).get("Authorization") === `Bearer ${SAMPLE_PROVIDER_KEY}`;
+	if (!isAuthorized && providerId !== "ollama") {
+		const error = format.createError("Use the sample key from the preview panel.");
+		return Response.json(error, { status: 401 });
+	}
+	if (!body) return Response.json(format.createModelList(MODEL_NAMES));
+
+	const reply = createSampleReply({ userPrompt: JSON.parse(body).messages[0].content });
+	const deltas = reply.split(/(?<=\s)/).map(format.encodeDelta);
+	const events = conditions.isActive("modelFailure")
+		? [...deltas.slice(0, WORD_COUNT_BEFORE_FAILURE), format.encodeError("Overloaded")]
+		: [...deltas, format.encodeEnd()];
+	return new Response(
+		new ReadableStream({
+			pull: async (controller) => {
+				await waitForToken();
+				if (signal) throwIfAborted(signal);
+				const event = events.shift();
+				if (event) controller.enqueue(encodeUtf8(event));
+				else controller.close();
+			},
+		}),
+	);
+}

@@ -1,7 +1,7 @@
 import { v4 as createId } from "uuid";
 import { z } from "zod";
 import type { ProviderConnection } from "@/src/ai/cloud/provider-api";
-import { fetchModelNames } from "@/src/ai/cloud/provider-client";
+import { requestModelNames } from "@/src/ai/cloud/provider-client";
 import { loadProvider, PROVIDER_APIS } from "@/src/ai/cloud/providers";
 import { parseRequestUrl } from "@/src/network/address-policy";
 import { AppError } from "@/src/services/app-error";
@@ -30,7 +30,7 @@ export async function connectProvider(
 ): Promise<void> {
 	const { store, services } = vault;
 	const connection = await createConnection(vault, providerId, credentials);
-	await fetchModelNames(vault, connection);
+	await requestModelNames(vault, connection);
 
 	const { api, baseUrl, key } = connection;
 	const provider = await loadProvider(store, providerId);
@@ -64,7 +64,7 @@ export async function loadModelList(
 	if (!provider) throw new AppError("recordNotFound", `provider ${providerId} is not connected`);
 	const credentials = { address: provider.endpoint ?? "", key: "" };
 	const connection = await createConnection(vault, providerId, credentials);
-	return { provider, modelNames: await fetchModelNames(vault, connection) };
+	return { provider, modelNames: await requestModelNames(vault, connection) };
 }
 
 /** Also makes the provider the one in use, if none is. */

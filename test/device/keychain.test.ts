@@ -48,3 +48,22 @@ test("a failed deletion rejects with keychainFailed", async () => {
 
 	await expect(keychain.deleteBiometricKey()).rejects.toMatchObject({ code: "keychainFailed" });
 });
+
+test("a provider key is bound to this device and needs no authentication", async () => {
+	await keychain.writeProviderKey("openai", "test-key");
+
+	expect(nativeSecureStore.setValueWithKeyAsync.mock.lastCall?.[2]).toEqual({
+		keychainService: "carrel.providers",
+		keychainAccessible: nativeSecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+	});
+});
+
+test("deleting one provider's key keeps another's", async () => {
+	await keychain.writeProviderKey("openai", "first-key");
+	await keychain.writeProviderKey("anthropic", "second-key");
+
+	await keychain.deleteProviderKey("openai");
+
+	expect(await keychain.readProviderKey("openai")).toBeUndefined();
+	expect(await keychain.readProviderKey("anthropic")).toBe("second-key");
+});

@@ -56,7 +56,7 @@ export async function streamReply(
 }
 
 /** Returns the provider's model names in order. The request holds no project text. */
-export async function fetchModelNames(
+export async function requestModelNames(
 	context: GatewayContext,
 	connection: ProviderConnection,
 ): Promise<string[]> {

@@ -6,12 +6,18 @@ const ARRAY_TYPE = 9;
 const TOKEN_TYPES = { normal: 1, unknown: 2, control: 3, byte: 6 };
 const WORDS = ["the", "court", "held", "that", "a", "note", "was", "filed", "café", "文書"];
 
-const VALUE_FORMATS = {
-	uint32: { typeId: 4, encodeValue: encodeUint32 },
-	int32: { typeId: 5, encodeValue: encodeUint32 },
-	float32: { typeId: 6, encodeValue: (value) => Buffer.from(Float32Array.of(value).buffer) },
-	string: { typeId: 8, encodeValue: encodeString },
+interface ValueFormat<Value> {
+	typeId: number;
+	encodeValue(value: Value): Buffer;
+}
+
+const UINT32 = { typeId: 4, encodeValue: encodeUint32 };
+const INT32 = { typeId: 5, encodeValue: encodeUint32 };
+const FLOAT32 = {
+	typeId: 6,
+	encodeValue: (value: number) => Buffer.from(Float32Array.of(value).buffer),
 };
+const STRING = { typeId: 8, encodeValue: encodeString };
 
 const VOCABULARY = [
 	{ text: "<unk>", type: TOKEN_TYPES.unknown },
@@ -30,27 +36,27 @@ const VOCABULARY = [
  */
 export function createRandomModel({ emitsRawBytes = false } = {}) {
 	const entries = [
-		encodeEntry("general.architecture", "string", "llama"),
-		encodeEntry("llama.context_length", "uint32", 16_384),
-		encodeEntry("llama.embedding_length", "uint32", EMBEDDING_LENGTH),
-		encodeEntry("llama.feed_forward_length", "uint32", EMBEDDING_LENGTH),
-		encodeEntry("llama.block_count", "uint32", 1),
-		encodeEntry("llama.attention.head_count", "uint32", 1),
-		encodeEntry("llama.attention.layer_norm_rms_epsilon", "float32", 1e-5),
-		encodeEntry("tokenizer.ggml.model", "string", "llama"),
+		encodeEntry("general.architecture", STRING, "llama"),
+		encodeEntry("llama.context_length", UINT32, 16_384),
+		encodeEntry("llama.embedding_length", UINT32, EMBEDDING_LENGTH),
+		encodeEntry("llama.feed_forward_length", UINT32, EMBEDDING_LENGTH),
+		encodeEntry("llama.block_count", UINT32, 1),
+		encodeEntry("llama.attention.head_count", UINT32, 1),
+		encodeEntry("llama.attention.layer_norm_rms_epsilon", FLOAT32, 1e-5),
+		encodeEntry("tokenizer.ggml.model", STRING, "llama"),
 		encodeEntry(
 			"tokenizer.ggml.tokens",
-			"string",
+			STRING,
 			VOCABULARY.map(({ text }) => text),
 		),
 		encodeEntry(
 			"tokenizer.ggml.scores",
-			"float32",
+			FLOAT32,
 			VOCABULARY.map(() => 0),
 		),
 		encodeEntry(
 			"tokenizer.ggml.token_type",
-			"int32",
+			INT32,
 			VOCABULARY.map(({ type }) => type),
 		),
 	];
@@ -78,11 +84,11 @@ export function createRandomModel({ emitsRawBytes = false } = {}) {
 }
 
 /** Dimension 0 of every embedding is positive, so a negative output weight on it suppresses a token. */
-function createTensors(emitsRawBytes) {
+function createTensors(emitsRawBytes: boolean) {
 	const firstWordIndex = VOCABULARY.length - WORDS.length;
 	let seed = 42;
 
-	function generateWeight(scale) {
+	function generateWeight(scale: number) {
 		seed = (seed * 48_271) % 2_147_483_647;
 		return (seed / 2_147_483_647 - 0.5) * scale;
 	}
@@ -93,7 +99,7 @@ function createTensors(emitsRawBytes) {
 		),
 		createTensor("output", VOCABULARY.length, (row, column) => {
 			const isEmitted = emitsRawBytes
-				? VOCABULARY[row].type === TOKEN_TYPES.byte
+				? VOCABULARY[row]?.type === TOKEN_TYPES.byte
 				: row >= firstWordIndex;
 			return column === 0 && !isEmitted ? -20 : generateWeight(0.5);
 		}),
@@ -106,7 +112,11 @@ function createTensors(emitsRawBytes) {
 	];
 }
 
-function createTensor(name, rowCount, getWeight) {
+function createTensor(
+	name: string,
+	rowCount: number,
+	getWeight: (row: number, column: number) => number,
+) {
 	const weights = Float32Array.from({ length: rowCount * EMBEDDING_LENGTH }, (_, index) =>
 		getWeight(Math.floor(index / EMBEDDING_LENGTH), index % EMBEDDING_LENGTH),
 	);
@@ -114,26 +124,30 @@ function createTensor(name, rowCount, getWeight) {
 	return { name, shape, data: Buffer.from(weights.buffer) };
 }
 
-function encodeEntry(key, formatName, value) {
-	const { typeId, encodeValue } = VALUE_FORMATS[formatName];
-	const prefix = Array.isArray(value)
-		? [encodeUint32(ARRAY_TYPE), encodeUint32(typeId), encodeUint64(value.length)]
-		: [encodeUint32(typeId)];
-	return Buffer.concat([
-		encodeString(key),
-		...prefix,
-		...[value].flat().map((item) => encodeValue(item)),
-	]);
+function encodeEntry<Value>(
+	key: string,
+	{ typeId, encodeValue }: ValueFormat<Value>,
+	value: Value | Value[],
+) {
+	const parts = Array.isArray(value)
+		? [
+				encodeUint32(ARRAY_TYPE),
+				encodeUint32(typeId),
+				encodeUint64(value.length),
+				...value.map(encodeValue),
+			]
+		: [encodeUint32(typeId), encodeValue(value)];
+	return Buffer.concat([encodeString(key), ...parts]);
 }
 
-function encodeString(text) {
+function encodeString(text: string) {
 	return Buffer.concat([encodeUint64(Buffer.byteLength(text)), Buffer.from(text)]);
 }
 
-function encodeUint32(value) {
+function encodeUint32(value: number) {
 	return Buffer.from(Uint32Array.of(value).buffer);
 }
 
-function encodeUint64(value) {
+function encodeUint64(value: number) {
 	return Buffer.from(BigUint64Array.of(BigInt(value)).buffer);
 }

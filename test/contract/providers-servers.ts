@@ -5,9 +5,11 @@ import { createRandomModel } from "./providers-model";
 import { startServerProcess } from "./server-process";
 
 const MODEL_NAME = "tiny";
+/** Ollama ignores `max_completion_tokens`, so the model needs a limit of its own. */
+const MODELFILE = "FROM ./model.gguf\nPARAMETER num_thread 1\nPARAMETER num_predict 32\n";
 
 /** Starts llama.cpp's `llama-server` from the PATH, with a random-weight model. */
-export function startLlamaServer(extraArguments = [], modelOptions = {}) {
+export function startLlamaServer(extraArguments: string[] = [], modelOptions = {}) {
 	return startServerProcess("llama-server", "/health", (directory, port) => {
 		const modelPath = join(directory, "model.gguf");
 		writeFileSync(modelPath, createRandomModel(modelOptions));
@@ -30,7 +32,7 @@ export async function startOllamaServer() {
 	}));
 	const { directory, port } = server;
 	writeFileSync(join(directory, "model.gguf"), createRandomModel());
-	writeFileSync(join(directory, "Modelfile"), "FROM ./model.gguf\nPARAMETER num_thread 1\n");
+	writeFileSync(join(directory, "Modelfile"), MODELFILE);
 	try {
 		execFileSync("ollama", ["create", MODEL_NAME], {
 			cwd: directory,
@@ -44,6 +46,6 @@ export async function startOllamaServer() {
 	return server;
 }
 
-function createOllamaEnvironment(directory, port) {
+function createOllamaEnvironment(directory: string, port: number) {
 	return { HOME: directory, OLLAMA_HOST: `127.0.0.1:${port}`, OLLAMA_NO_CLOUD: "1" };
 }

@@ -14,6 +14,7 @@ afterAll(() => Promise.all(Object.values(servers).map((server) => server.stopSer
 
 describe.each([
 	["openai", "llama"],
+	["openai", "ollama"],
 	["anthropic", "llama"],
 	["anthropic", "ollama"],
 	["ollama", "ollama"],

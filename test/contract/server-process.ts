@@ -7,6 +7,11 @@ import { join } from "node:path";
 import { text } from "node:stream/consumers";
 import { waitUntil } from "../support/wait-until";
 
+interface LaunchOptions {
+	args: string[];
+	env?: Record<string, string>;
+}
+
 async function findFreePort() {
 	const server = createServer().listen(0, "127.0.0.1");
 	await once(server, "listening");
@@ -17,9 +22,13 @@ async function findFreePort() {
 
 /**
  * Runs `command` on loopback and waits until `readinessPath` answers. `prepareLaunch` receives a
- * temporary directory and a free port, and returns `{ args, env }`.
+ * temporary directory and a free port.
  */
-export async function startServerProcess(command, readinessPath, prepareLaunch) {
+export async function startServerProcess(
+	command: string,
+	readinessPath: string,
+	prepareLaunch: (directory: string, port: number) => LaunchOptions,
+) {
 	const directory = mkdtempSync(join(tmpdir(), "carrel-contract-"));
 	const port = await findFreePort();
 	const { args, env } = prepareLaunch(directory, port);

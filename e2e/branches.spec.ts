@@ -1,3 +1,5 @@
+import { SAMPLE_PROVIDER_KEY } from "@/dev/fakes/http-cloud-provider";
+import { openDataFlow, setUpProvider, startAiAction } from "./support/ai";
 import {
 	createVault,
 	getButton,
@@ -18,20 +20,21 @@ async function openSamplePassage(page) {
 	await getEditor(page).getByText(WEAK_SENTENCE).click();
 }
 
-async function startAiAction(page, title) {
-	await getButton(page, "AI").click();
-	await page.getByRole("dialog").getByRole("button", { name: title }).click();
-}
-
-test("acceptance 2: a privileged project without a local model fails the branch", async ({
+test("acceptance 2: a privileged project with a cloud key and no local model sends nothing", async ({
 	page,
 }) => {
-	await openSamplePassage(page);
+	await createVault(page);
 	await toggleCondition(page, "No model");
+	await setUpProvider(page, "OpenAI", { "API key": SAMPLE_PROVIDER_KEY });
+	await createProject(page, { name: "Case A", register: "legal", privileged: true });
+	await getEditor(page).fill(WEAK_SENTENCE);
 
 	await startAiAction(page, "Continue");
 
 	await expect(page.getByText("No permitted model available", { exact: true })).toBeVisible();
+	await getButton(page, "Back").click();
+	await openDataFlow(page);
+	await expect(page.getByText("Nothing has left this device")).toBeVisible();
 });
 
 test("acceptance 3: discarding a branch leaves the body identical", async ({ page }) => {

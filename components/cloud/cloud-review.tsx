@@ -40,7 +40,7 @@ export function CloudReview({ ownerId, prompt, onApprove, onCancel }: CloudRevie
 		ownerId,
 		formName: "cloudPlaceholders",
 		getUnsavedValues: () => placeholders,
-		restoreValues: setPlaceholders,
+		restoreValues: (values) => setPlaceholders(values),
 	});
 
 	return (

@@ -27,6 +27,7 @@ export const nativeScreenCapture = {
 
 export const nativeSecureStore = {
 	WHEN_PASSCODE_SET_THIS_DEVICE_ONLY: isIos ? 3 : undefined,
+	WHEN_UNLOCKED_THIS_DEVICE_ONLY: isIos ? 6 : undefined,
 	canUseBiometricAuthentication: jest.fn(() => false),
 	getValueWithKeyAsync: jest.fn(
 		async (key, options) => keychainItems.get(`${options.keychainService}/${key}`) ?? null,

@@ -7,11 +7,16 @@ import { GUTTER, RADII } from "@/theme/metrics";
 import { createStylesHook, useColors } from "@/theme/theme";
 import { FONTS } from "@/theme/typography";
 
-interface PayloadFieldProps {
+export interface PayloadAppearance {
+	/** Sets the text in smaller type. */
+	isLongText?: boolean;
+	placeholderRanges?: readonly { start: number; end: number }[];
+}
+
+interface PayloadFieldProps extends PayloadAppearance {
 	text: string;
 	/** They may come from an earlier `text`. Those that no longer fit are not drawn. */
 	matches: readonly ProtectedMatch[];
-	isLongText?: boolean;
 	onChangeText(text: string): void;
 }
 
@@ -23,12 +28,23 @@ export function PayloadField({
 	text,
 	matches,
 	isLongText,
+	placeholderRanges = [],
 	onChangeText,
 }: PayloadFieldProps): ReactNode {
 	const styles = useStyles();
 	const colors = useColors();
 	const textStyle = [styles.text, isLongText && styles.longText];
-	const ranges = matches.filter((match) => text.startsWith(match.text, match.start));
+	const matchRanges = matches
+		.filter((match) => text.startsWith(match.text, match.start))
+		.map(({ start, end, certainty }) => ({ start, end, style: styles[certainty] }));
+	const ranges = [
+		...matchRanges,
+		...placeholderRanges
+			.filter(
+				({ start, end }) => !matchRanges.some((match) => match.start < end && start < match.end),
+			)
+			.map((range) => ({ ...range, style: styles.placeholder })),
+	].sort((left, right) => left.start - right.start);
 	const matchColor = matches.some(({ certainty }) => certainty === "exact")
 		? colors.error
 		: colors.warning;
@@ -37,8 +53,8 @@ export function PayloadField({
 			<NativeText aria-hidden textBreakStrategy="simple" style={[textStyle, styles.copy]}>
 				{ranges.flatMap((range, index) => [
 					text.slice(ranges[index - 1]?.end ?? 0, range.start),
-					<NativeText key={range.start} testID="highlighted-term" style={styles[range.certainty]}>
-						{range.text}
+					<NativeText key={range.start} testID="highlighted-term" style={range.style}>
+						{text.slice(range.start, range.end)}
 					</NativeText>,
 				])}
 				{/* The space gives a final empty line its height. */}
@@ -81,5 +97,6 @@ const useStyles = createStylesHook((colors) => ({
 	input: { position: "absolute", width: "100%", height: "100%", textAlignVertical: "top" },
 	// The bright tones of the dark palette, made translucent, stand out in both schemes.
 	exact: { backgroundColor: `${DARK_COLORS.error}70`, borderRadius: 5 },
+	placeholder: { backgroundColor: `${DARK_COLORS.success}50`, borderRadius: 5 },
 	probable: { backgroundColor: `${DARK_COLORS.warning}70`, borderRadius: 5 },
 }));

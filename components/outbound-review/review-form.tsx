@@ -21,7 +21,7 @@ import {
 } from "@/src/screening/screened-payload";
 import { getTermIndex } from "@/src/screening/term-index-cache";
 import type { Project } from "@/src/stores/schemas/project";
-import { PayloadField } from "./payload-field";
+import { type PayloadAppearance, PayloadField } from "./payload-field";
 import { TermList } from "./term-list";
 import { UnlistedNameList } from "./unlisted-name-list";
 import type { ReviewState } from "./use-outbound-review";
@@ -31,8 +31,7 @@ export interface ReviewFormProps extends PropsWithChildren {
 	review: ReviewState;
 	/** Shown above the text. */
 	summary?: ReactNode;
-	/** Sets the text in smaller type. */
-	isLongText?: boolean;
+	appearance?: PayloadAppearance;
 	/** Adds a button that is shown while matches block the text. */
 	onInsertPlaceholders?(): void;
 	/** Disables Send and says why. */
@@ -48,7 +47,7 @@ export function ReviewForm({
 	project,
 	review,
 	summary,
-	isLongText,
+	appearance,
 	onInsertPlaceholders,
 	blockReason,
 	sendButton = SEND_BUTTON,
@@ -78,7 +77,7 @@ export function ReviewForm({
 					<PayloadField
 						text={review.text}
 						matches={blockingMatches}
-						isLongText={isLongText}
+						{...appearance}
 						onChangeText={review.typeText}
 					/>
 				</Section>

@@ -1,5 +1,8 @@
 import { REGISTERS } from "@/src/entities/registers";
+import { matchProtectedTerms } from "@/src/screening/outbound/match-protected-terms";
 import type { MatchReason, ProtectedMatch } from "@/src/screening/outbound/protected-match";
+import { createProtectedTermIndex } from "@/src/screening/outbound/protected-term-index";
+import type { Entity } from "@/src/stores/schemas/entity";
 import type { RegisterId } from "@/src/stores/schemas/project";
 
 /** What a match refers to. */
@@ -20,7 +23,8 @@ const NOUNS_BY_REASON: Partial<Record<MatchReason, string>> = {
 export function getReferent(match: ProtectedMatch, registerId: RegisterId): Referent {
 	const { entity, otherEntities, reason, termKey } = match;
 	const noun = NOUNS_BY_REASON[reason];
-	if (noun || !entity) return { noun: noun ?? "Name", key: termKey };
+	if (noun) return { noun, key: termKey };
+	if (!entity || !isFormOfName(match, entity)) return { noun: "Name", key: termKey };
 	return {
 		noun: getEntityNoun(entity.type, registerId),
 		// A shared surname must not be presented as one particular person.
@@ -31,6 +35,17 @@ export function getReferent(match: ProtectedMatch, registerId: RegisterId): Refe
 /** For a term that a model wrote. Its entity's label would confirm a name that the model guessed. */
 export function getUnlinkedReferent({ termKey }: ProtectedMatch): Referent {
 	return { noun: "Term", key: `unlinked/${termKey}` };
+}
+
+/** A probable match can also be part of an entity's fact, such as its employer. */
+function isFormOfName({ certainty, text }: ProtectedMatch, entity: Entity): boolean {
+	if (certainty === "exact") return true;
+	const nameIndex = createProtectedTermIndex({
+		projectId: entity.projectId,
+		entities: [{ ...entity, fields: {} }],
+		allowedTerms: [],
+	});
+	return matchProtectedTerms(nameIndex, text).length > 0;
 }
 
 /** Other types' labels would read as ordinary prose, as in "Section 1" or "Place 1 tablet". */

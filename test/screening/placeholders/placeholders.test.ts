@@ -97,6 +97,16 @@ test("a later text keeps the labels of an earlier one", () => {
 	expect(maskText("Dana Okafor replied.", PLACEHOLDERS).text).toBe("[Party 2] replied.");
 });
 
+test("part of an entity's fact is not labelled as a form of its name", () => {
+	const index = createIndex([
+		buildEntity("Dana Okafor", { fields: { counsel: "Priya Whitlock" } }),
+	]);
+
+	expect(maskText("Okafor asked Whitlock.", EMPTY_PLACEHOLDERS, index).text).toBe(
+		"[Party 1] asked [Name 1].",
+	);
+});
+
 test("a label that is itself a protected name is not used", () => {
 	const index = createIndex([buildEntity("Harlow Mills"), buildEntity("Party 1")]);
 

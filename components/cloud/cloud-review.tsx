@@ -7,6 +7,7 @@ import { useFormDraft } from "@/hooks/use-form-draft";
 import { useObservable } from "@/hooks/use-observable";
 import { refreshCloudPrompt } from "@/src/ai/cloud/cloud-prompt";
 import { formatPlaceholder } from "@/src/screening/placeholders/label-syntax";
+import { findPlaceholderRanges } from "@/src/screening/placeholders/restore-placeholders";
 import type { CloudPrompt } from "@/src/stores/schemas/cloud-prompt";
 import { PlaceholderSummary } from "./placeholder-summary";
 
@@ -47,7 +48,10 @@ export function CloudReview({ ownerId, prompt, onApprove, onCancel }: CloudRevie
 		<OutboundReview
 			review={review}
 			target={{ channel: "ai", destination: prompt.destination }}
-			isLongText
+			appearance={{
+				isLongText: true,
+				placeholderRanges: findPlaceholderRanges(text, placeholders),
+			}}
 			summary={
 				<PlaceholderSummary
 					entries={placeholders.entries.filter(({ label }) =>

@@ -1,9 +1,11 @@
 import { router } from "expo-router";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { Divider } from "react-native-paper";
 import { Button } from "@/components/ui/button";
+import { CardSegment } from "@/components/ui/card-segment";
 import { ScreenHeader } from "@/components/ui/headers";
-import { ListGroup } from "@/components/ui/list-group";
 import { RadioRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { VirtualList } from "@/components/ui/scrolling";
@@ -15,6 +17,7 @@ import { useAsyncValue } from "@/hooks/use-async-value";
 import { loadModelList, type ModelList, selectProviderModel } from "@/src/actions/providers";
 import { PROVIDER_APIS } from "@/src/ai/cloud/providers";
 import type { ProviderId } from "@/src/services/keychain";
+import { GUTTER } from "@/theme/metrics";
 
 export function ModelPickerScreen({ providerId }: { providerId: ProviderId }): ReactNode {
 	return (
@@ -53,9 +56,14 @@ function ModelPicker({ provider, modelNames }: ModelList): ReactNode {
 	const selection = useAction((modelName: string) =>
 		selectProviderModel(vault, provider, modelName).then(router.back),
 	);
+	const names = modelNames.filter((name) =>
+		name.toLowerCase().includes(query.trim().toLowerCase()),
+	);
 	return (
 		<VirtualList
-			data={modelNames.filter((name) => name.toLowerCase().includes(query.trim().toLowerCase()))}
+			data={names}
+			contentContainerStyle={styles.list}
+			ListHeaderComponentStyle={styles.header}
 			keyExtractor={(name) => name}
 			ListHeaderComponent={
 				<SearchField
@@ -68,15 +76,22 @@ function ModelPicker({ provider, modelNames }: ModelList): ReactNode {
 			ListEmptyComponent={
 				<EmptyState icon={Sparkles} title="No model matches" message="Try part of its name." />
 			}
-			renderItem={({ item: name }) => (
-				<ListGroup>
+			renderItem={({ item: name, index }) => (
+				<CardSegment isFirst={index === 0} isLast={index === names.length - 1}>
+					{index > 0 && <Divider />}
 					<RadioRow
+						icon={Sparkles}
 						title={name}
 						isSelected={name === provider.modelName}
 						onPress={() => selection.runAction(name)}
 					/>
-				</ListGroup>
+				</CardSegment>
 			)}
 		/>
 	);
 }
+
+const styles = StyleSheet.create({
+	list: { gap: 0 },
+	header: { paddingBottom: GUTTER },
+});

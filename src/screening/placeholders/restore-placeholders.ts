@@ -26,6 +26,17 @@ export function restorePartialText(text: string, placeholders: PlaceholderTable)
 	return restorePlaceholders(text.replace(INCOMPLETE_LABEL_PATTERN, ""), placeholders);
 }
 
+/** Returns where `text` has a placeholder that can be restored, in order. */
+export function findPlaceholderRanges(
+	text: string,
+	{ entries }: PlaceholderTable,
+): { start: number; end: number }[] {
+	const keys = new Set(entries.map(({ label }) => getLabelKey(label)));
+	return [...text.matchAll(LABEL_PATTERN)]
+		.filter(([label]) => keys.has(getLabelKey(label)))
+		.map(({ 0: label, index }) => ({ start: index, end: index + label.length }));
+}
+
 /** Returns each distinct placeholder in `restoredText` that the user did not write. */
 export function findInventedPlaceholders(
 	restoredText: string,

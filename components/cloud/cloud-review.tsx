@@ -61,7 +61,14 @@ export function CloudReview({ ownerId, prompt, onApprove, onCancel }: CloudRevie
 			}
 			blockReason={getBlockReason(outbound.text, isOnline)}
 			onInsertPlaceholders={masking.runAction}
-			onSend={({ content }) => onApprove({ ...prompt, ...content, placeholders })}
+			onSend={({ content }) =>
+				onApprove({
+					...prompt,
+					...content,
+					placeholders,
+					isEdited: prompt.isEdited || content.isEdited,
+				})
+			}
 			onCancel={onCancel}
 		/>
 	);

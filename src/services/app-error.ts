@@ -9,6 +9,7 @@ import type { ErrorParams } from "./errors/message-table";
 import { MODEL_MESSAGES } from "./errors/model-messages";
 import { NETWORK_MESSAGES } from "./errors/network-messages";
 import { PDF_MESSAGES } from "./errors/pdf-messages";
+import { SPEECH_MESSAGES } from "./errors/speech-messages";
 import { VAULT_MESSAGES } from "./errors/vault-messages";
 
 const MESSAGES = {
@@ -23,6 +24,7 @@ const MESSAGES = {
 	...ARTICLE_MESSAGES,
 	...PDF_MESSAGES,
 	...IMPORT_MESSAGES,
+	...SPEECH_MESSAGES,
 };
 
 export type ErrorCode = keyof typeof MESSAGES;

@@ -21,5 +21,7 @@ export const settingsSchema = z.object({
 	keepResearchLocal: z.boolean().default(false),
 	preferOnDevice: z.boolean().default(true),
 	searchServiceUrl: z.string().nullable().default(null),
+	/** The language of dictation and transcription. `null` selects the language of the device. */
+	speechLocale: z.string().nullable().default(null),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -11,6 +11,7 @@ import { createFakeFiles } from "./files";
 import { createFakeHttpTransport } from "./http";
 import { createFakeLocalModel } from "./local-model";
 import { createFakeShareSheet } from "./share-sheet";
+import { createFakeSpeechRecognition } from "./speech-recognition";
 
 /** Builds the services of one app launch. Calling it again with the same `device` is a restart. */
 export function createFakeServices(device: FakeDevice): Services {
@@ -33,6 +34,7 @@ export function createFakeServices(device: FakeDevice): Services {
 		pdfPrinter: device.pdfPrinter,
 		preferences: createFakePreferences(disk),
 		shareSheet: createFakeShareSheet(disk, conditions, device.receiveFile),
+		speechRecognition: createFakeSpeechRecognition(device),
 		systemUi,
 		WebViewHost,
 	};

@@ -11,6 +11,7 @@ import type { LocalModelServices } from "./local-model";
 import type { ReadonlyObservable } from "./observable";
 import type { PdfPrinter } from "./pdf-printer";
 import type { ShareSheet } from "./share-sheet";
+import type { SpeechRecognition } from "./speech-recognition";
 import type { WebViewHost } from "./webview-host";
 
 /** Unencrypted storage for settings that apply before unlock, such as appearance. Never rejects. */
@@ -48,6 +49,7 @@ export interface Services {
 	readonly pdfPrinter: PdfPrinter;
 	readonly preferences: Preferences;
 	readonly shareSheet: ShareSheet;
+	readonly speechRecognition: SpeechRecognition;
 	readonly systemUi: SystemUi;
 	readonly WebViewHost: WebViewHost;
 }

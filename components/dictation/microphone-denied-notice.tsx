@@ -1,6 +1,6 @@
 import MicOff from "lucide-react-native/icons/mic-off";
 import type { ReactNode } from "react";
-import { Chip, ChipRow } from "@/components/ui/chip";
+import { Chip, ChipGroup } from "@/components/ui/chip";
 import { Notice } from "@/components/ui/notice";
 import { useServices } from "@/contexts/services-context";
 import { getFailureMessage } from "@/src/services/app-error";
@@ -14,9 +14,9 @@ export function MicrophoneDeniedNotice(): ReactNode {
 			title="The microphone is off for Carrel"
 			message={getFailureMessage({ code: "microphoneDenied", params: {} })}
 		>
-			<ChipRow>
+			<ChipGroup>
 				<Chip label="Open settings" onPress={() => void systemUi.openSettings()} />
-			</ChipRow>
+			</ChipGroup>
 		</Notice>
 	);
 }

@@ -48,7 +48,7 @@ export interface SegmentTranscript {
  * `speechInterrupted` or `speechFailed`.
  */
 export interface SpeechRecognition {
-	/** Tells the user where speech is recognized, such as "On this device". */
+	/** Tells the user where speech is recognized, such as "Nothing is uploaded". */
 	readonly label: string;
 	listLanguages(): Promise<SpeechLanguage[]>;
 	/** Asks the system for a language that is not installed. The download may finish later. */

@@ -10,9 +10,16 @@ const { getMainApplicationMetaDataValue, getMainApplicationOrThrow, readAndroidM
 	AndroidConfig.Manifest;
 
 const PREBUILD_INPUTS = ["app.json", "package.json", "assets", "modules", "patches", "plugins"];
-const EXPECTED_IOS_USAGE_KEYS = ["NSFaceIDUsageDescription", "NSLocalNetworkUsageDescription"];
+const EXPECTED_IOS_USAGE_KEYS = [
+	"NSFaceIDUsageDescription",
+	"NSLocalNetworkUsageDescription",
+	"NSMicrophoneUsageDescription",
+	"NSSpeechRecognitionUsageDescription",
+];
 const EXPECTED_ANDROID_PERMISSIONS = {
 	INTERNET: "requested",
+	MODIFY_AUDIO_SETTINGS: "requested",
+	RECORD_AUDIO: "requested",
 	USE_BIOMETRIC: "requested",
 	USE_FINGERPRINT: "requested",
 	VIBRATE: "requested",
@@ -46,7 +53,7 @@ async function checkAndroidProject(directory: string): Promise<void> {
 	const manifest = await readAndroidManifestAsync(
 		join(directory, "app/src/main/AndroidManifest.xml"),
 	);
-	const application = getMainApplicationOrThrow(manifest).$;
+	const { $: application, service: services = [] } = getMainApplicationOrThrow(manifest);
 	const getWebViewSetting = (name: string): string | null =>
 		getMainApplicationMetaDataValue(manifest, `android.webkit.WebView.${name}`);
 	const permissions = (manifest.manifest["uses-permission"] ?? []).map(({ $: attributes }) => [
@@ -55,6 +62,7 @@ async function checkAndroidProject(directory: string): Promise<void> {
 	]);
 
 	assert.deepEqual(Object.fromEntries(permissions), EXPECTED_ANDROID_PERMISSIONS);
+	assert.deepEqual(services, [], "AndroidManifest.xml declares a service");
 	assert.equal(application["android:allowBackup"], "false");
 	assert.equal(application["android:fullBackupContent"], "false");
 	assert.equal(application["android:dataExtractionRules"], "@xml/carrel_data_extraction_rules");

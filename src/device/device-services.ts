@@ -14,6 +14,7 @@ import { createLocalModelServices } from "./local-model/local-model-services";
 import { createPdfPrinter } from "./pdf-printer";
 import { preferences } from "./preferences";
 import { createShareSheet } from "./share-sheet";
+import { createSpeechRecognition } from "./speech-recognition/speech-recognition";
 import { systemUi } from "./system-ui";
 import { createTemporaryFiles } from "./temporary-files";
 import { WebViewHost } from "./webview-host";
@@ -38,6 +39,7 @@ export function createDeviceServices(): Services {
 		pdfPrinter: createPdfPrinter(temporaryFiles),
 		preferences,
 		shareSheet: createShareSheet(temporaryFiles, systemClock),
+		speechRecognition: createSpeechRecognition(systemClock),
 		systemUi,
 		WebViewHost,
 	};

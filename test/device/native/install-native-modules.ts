@@ -1,5 +1,6 @@
 import { TurboModuleRegistry } from "react-native";
 import * as modelModules from "../local-model/native-modules";
+import { nativeSpeechRecognition } from "../speech-recognition/native-module";
 import { nativeAes, nativeCrypto, nativePbkdf2 } from "./crypto-modules";
 import { nativeSqlite } from "./sqlite-module";
 import * as systemModules from "./system-modules";
@@ -17,6 +18,7 @@ const EXPO_MODULES = {
 	ExpoScreenCapture: systemModules.nativeScreenCapture,
 	ExpoSecureStore: systemModules.nativeSecureStore,
 	ExpoSharing: systemModules.nativeSharing,
+	ExpoSpeechRecognition: nativeSpeechRecognition,
 	ExpoSQLite: nativeSqlite,
 	ExpoWebBrowser: systemModules.nativeWebBrowser,
 };

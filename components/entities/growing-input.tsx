@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { DICTATION_BUTTON_WIDTH, DictationInput } from "@/components/dictation/dictation-input";
 import { Text } from "@/components/ui/text";
-import { TextInput, type TextInputProps } from "@/components/ui/text-input";
+import type { TextInputProps } from "@/components/ui/text-input";
 import { TEXT_STYLES, type TextVariant } from "@/theme/typography";
 
 /** An unframed input that is as tall as its text. An invisible copy of the text sets the height. */
@@ -11,11 +12,11 @@ export function GrowingInput({
 	...props
 }: TextInputProps & { variant?: TextVariant }): ReactNode {
 	return (
-		<View>
+		<View style={styles.row}>
 			<Text aria-hidden variant={variant} style={[style, styles.copy]}>
 				{`${props.value}\u200b`}
 			</Text>
-			<TextInput
+			<DictationInput
 				{...props}
 				multiline
 				scrollEnabled={false}
@@ -26,6 +27,7 @@ export function GrowingInput({
 }
 
 const styles = StyleSheet.create({
-	copy: { opacity: 0 },
-	input: { textAlignVertical: "top" },
+	row: { flexDirection: "row", alignItems: "center" },
+	copy: { flex: 1, opacity: 0 },
+	input: { right: DICTATION_BUTTON_WIDTH, textAlignVertical: "top" },
 });

@@ -47,6 +47,7 @@ function ConfirmForm({
 					<TextField
 						label="Confirmation"
 						placeholder=""
+						hasDictation={false}
 						autoCapitalize="none"
 						autoCorrect={false}
 						value={typedText}

@@ -12,6 +12,7 @@ export function SecretField(props: TextFieldProps): ReactNode {
 			autoCorrect={false}
 			spellCheck={false}
 			{...props}
+			hasDictation={false}
 			secureTextEntry={!isVisible}
 			trailing={
 				<IconButton

@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { DictationInput } from "@/components/dictation/dictation-input";
 import { CONTROL_HEIGHT, GUTTER } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
 import { Icon } from "./icon";
@@ -13,12 +14,15 @@ export interface TextFieldProps extends TextInputProps {
 	icon?: LucideIcon;
 	/** An `IconButton` at the end of the field. */
 	trailing?: ReactNode;
+	/** On by default for editable words. Pass `false` outside the unlocked vault. */
+	hasDictation?: boolean;
 }
 
 export function TextField({
 	errorMessage,
 	icon,
 	trailing,
+	hasDictation = true,
 	onFocus,
 	onBlur,
 	style,
@@ -27,18 +31,20 @@ export function TextField({
 	const styles = useStyles();
 	const backgroundColor = useSurfaceColor();
 	const [isFocused, setIsFocused] = useState(false);
+	const Input = hasDictation && acceptsWords(props) ? DictationInput : TextInput;
 	return (
 		<View style={styles.field}>
 			<View
 				style={[
 					styles.frame,
 					{ backgroundColor },
+					props.multiline && styles.multilineFrame,
 					isFocused && styles.focused,
 					errorMessage !== undefined && styles.invalid,
 				]}
 			>
 				{icon && <Icon icon={icon} color="textSecondary" />}
-				<TextInput
+				<Input
 					{...props}
 					onFocus={(event) => {
 						setIsFocused(true);
@@ -55,6 +61,15 @@ export function TextField({
 			<ErrorText message={errorMessage} />
 		</View>
 	);
+}
+
+/** A field with a special keyboard holds an address or a number. */
+function acceptsWords({
+	editable = true,
+	inputMode = "text",
+	keyboardType,
+}: TextInputProps): boolean {
+	return editable && ["text", "search"].includes(inputMode) && keyboardType === undefined;
 }
 
 /** Shows why a field or an action failed. It renders nothing without a message. */
@@ -81,6 +96,7 @@ const useStyles = createStylesHook((colors) => ({
 		borderColor: "transparent",
 		borderRadius: CONTROL_HEIGHT / 2,
 	},
+	multilineFrame: { alignItems: "flex-start" },
 	focused: { borderColor: colors.primary },
 	invalid: { borderColor: colors.error },
 	input: { flex: 1, minHeight: CONTROL_HEIGHT - 2 * BORDER_WIDTH },

@@ -1,0 +1,1 @@
+export { SpeechLanguageScreen as default } from "@/components/dictation/speech-language-screen";

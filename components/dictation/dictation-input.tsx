@@ -1,0 +1,70 @@
+import { usePathname } from "expo-router";
+import Mic from "lucide-react-native/icons/mic";
+import { type ReactNode, useRef, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { IconButton } from "@/components/ui/icon-button";
+import { TextInput, type TextInputProps } from "@/components/ui/text-input";
+import { useActiveProject } from "@/hooks/use-active-project";
+import { useSheet } from "@/hooks/use-sheet";
+import { type FieldSelection, insertIntoField } from "@/src/speech/dictation/insertion";
+import { ROOT_ID } from "@/src/stores/tables";
+import { MIN_TOUCH_SIZE } from "@/theme/metrics";
+import { DictationSheet } from "./dictation-sheet";
+
+/** The button extends into its parent's padding, so that its icon aligns with the content. */
+const BUTTON_OVERHANG = 12;
+export const DICTATION_BUTTON_WIDTH = MIN_TOUCH_SIZE - BUTTON_OVERHANG;
+
+/** An input followed by its microphone button. It needs a row as its parent, and an open vault. */
+export function DictationInput({ onSelectionChange, ...props }: TextInputProps): ReactNode {
+	const { label, value = "", multiline = false, submitBehavior = "newline", onChangeText } = props;
+	const { project } = useActiveProject();
+	// The pathname changes when another screen covers this one, and the draft's key must not.
+	const [pathname] = useState(usePathname());
+	const selectionRef = useRef<FieldSelection>(undefined);
+	const sheet = useSheet<FieldSelection | undefined>();
+
+	function openSheet(): void {
+		sheet.openSheet(selectionRef.current);
+		Keyboard.dismiss();
+	}
+
+	async function insertText(text: string): Promise<void> {
+		const selection = sheet.value ?? { start: value.length, end: value.length };
+		const isMultiline = multiline && submitBehavior === "newline";
+		const content = insertIntoField({ value, selection }, text, isMultiline);
+		selectionRef.current = content.selection;
+		onChangeText?.(content.value);
+	}
+
+	return (
+		<>
+			<TextInput
+				{...props}
+				onSelectionChange={(event) => {
+					selectionRef.current = event.nativeEvent.selection;
+					onSelectionChange?.(event);
+				}}
+			/>
+			<View style={styles.button}>
+				<IconButton
+					icon={Mic}
+					label={`Dictate: ${label}`}
+					color="textSecondary"
+					onPress={openSheet}
+				/>
+			</View>
+			<DictationSheet
+				isOpen={sheet.isOpen}
+				onClose={sheet.closeSheet}
+				draftKey={{ ownerId: project?.id ?? ROOT_ID, formName: `dictation${pathname}/${label}` }}
+				projectId={project?.id}
+				onInsert={insertText}
+			/>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	button: { marginRight: -BUTTON_OVERHANG },
+});

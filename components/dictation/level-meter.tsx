@@ -1,0 +1,77 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { Text } from "@/components/ui/text";
+import type { Dictation } from "@/src/speech/dictation/dictation";
+import { MAX_CONTENT_WIDTH } from "@/theme/metrics";
+import { useColors } from "@/theme/theme";
+
+const SAMPLE_INTERVAL_MS = 100;
+const HEIGHT = 32;
+const BAR_WIDTH = 3;
+const BAR_SPACING = 7;
+const MAX_BAR_COUNT = Math.floor(MAX_CONTENT_WIDTH / BAR_SPACING);
+
+interface LevelMeterProps {
+	dictation: Dictation;
+	isListening: boolean;
+}
+
+/** The time spent listening, and the recent input levels with the newest on the right. */
+export function LevelMeter({ dictation, isListening }: LevelMeterProps): ReactNode {
+	const colors = useColors();
+	const [width, setWidth] = useState(0);
+	const [levels, setLevels] = useState<number[]>([]);
+	const [durationMs, setDurationMs] = useState(0);
+
+	useEffect(() => {
+		if (!isListening) return;
+		const timerId = setInterval(() => {
+			const level = dictation.getLevel();
+			setLevels((previousLevels) => [level, ...previousLevels].slice(0, MAX_BAR_COUNT));
+			setDurationMs(dictation.getDurationMs());
+		}, SAMPLE_INTERVAL_MS);
+		return () => clearInterval(timerId);
+	}, [dictation, isListening]);
+
+	return (
+		<>
+			<Text role="timer" variant="caption" color="textSecondary" style={styles.duration}>
+				{formatDuration(durationMs)}
+			</Text>
+			<View
+				aria-hidden
+				style={styles.bars}
+				onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+			>
+				<Svg width="100%" height={HEIGHT}>
+					<Path
+						d={createBarPath(levels, width)}
+						stroke={isListening ? colors.success : colors.switchOff}
+						strokeWidth={BAR_WIDTH}
+						strokeLinecap="round"
+					/>
+				</Svg>
+			</View>
+		</>
+	);
+}
+
+/** `levels` starts with the newest level. */
+function createBarPath(levels: number[], width: number): string {
+	return Array.from({ length: Math.floor(width / BAR_SPACING) }, (_, index) => {
+		// Squaring flattens background noise, which the logarithmic level exaggerates.
+		const length = Math.max(1, (levels[index] ?? 0) ** 2 * (HEIGHT - BAR_WIDTH));
+		return `M${width - (index + 0.5) * BAR_SPACING} ${(HEIGHT - length) / 2}v${length}`;
+	}).join("");
+}
+
+function formatDuration(durationMs: number): string {
+	const secondCount = Math.floor(durationMs / 1000);
+	return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, "0")}`;
+}
+
+const styles = StyleSheet.create({
+	duration: { marginStart: 8, fontVariant: ["tabular-nums"] },
+	bars: { flex: 1 },
+});

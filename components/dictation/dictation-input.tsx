@@ -15,8 +15,16 @@ import { DictationSheet } from "./dictation-sheet";
 const BUTTON_OVERHANG = 12;
 export const DICTATION_BUTTON_WIDTH = MIN_TOUCH_SIZE - BUTTON_OVERHANG;
 
+interface DictationInputProps extends TextInputProps {
+	isButtonHidden?: boolean;
+}
+
 /** An input followed by its microphone button. It needs a row as its parent, and an open vault. */
-export function DictationInput({ onSelectionChange, ...props }: TextInputProps): ReactNode {
+export function DictationInput({
+	isButtonHidden,
+	onSelectionChange,
+	...props
+}: DictationInputProps): ReactNode {
 	const { label, value = "", multiline = false, submitBehavior = "newline", onChangeText } = props;
 	const { project } = useActiveProject();
 	// The pathname changes when another screen covers this one, and the draft's key must not.
@@ -46,14 +54,16 @@ export function DictationInput({ onSelectionChange, ...props }: TextInputProps):
 					onSelectionChange?.(event);
 				}}
 			/>
-			<View style={styles.button}>
-				<IconButton
-					icon={Mic}
-					label={`Dictate: ${label}`}
-					color="textSecondary"
-					onPress={openSheet}
-				/>
-			</View>
+			{!isButtonHidden && (
+				<View style={styles.button}>
+					<IconButton
+						icon={Mic}
+						label={`Dictate: ${label}`}
+						color="textSecondary"
+						onPress={openSheet}
+					/>
+				</View>
+			)}
 			<DictationSheet
 				isOpen={sheet.isOpen}
 				onClose={sheet.closeSheet}

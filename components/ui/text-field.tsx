@@ -12,7 +12,7 @@ import { TextInput, type TextInputProps } from "./text-input";
 export interface TextFieldProps extends TextInputProps {
 	errorMessage?: string;
 	icon?: LucideIcon;
-	/** An `IconButton` at the end of the field. */
+	/** An `IconButton` at the end of the field. Beside text, it replaces the microphone. */
 	trailing?: ReactNode;
 	/** On by default for editable words. Pass `false` outside the unlocked vault. */
 	hasDictation?: boolean;
@@ -31,7 +31,18 @@ export function TextField({
 	const styles = useStyles();
 	const backgroundColor = useSurfaceColor();
 	const [isFocused, setIsFocused] = useState(false);
-	const Input = hasDictation && acceptsWords(props) ? DictationInput : TextInput;
+	const inputProps: TextInputProps = {
+		...props,
+		onFocus: (event) => {
+			setIsFocused(true);
+			onFocus?.(event);
+		},
+		onBlur: (event) => {
+			setIsFocused(false);
+			onBlur?.(event);
+		},
+		style: [styles.input, props.multiline && styles.multilineInput, style],
+	};
 	return (
 		<View style={styles.field}>
 			<View
@@ -44,18 +55,11 @@ export function TextField({
 				]}
 			>
 				{icon && <Icon icon={icon} color="textSecondary" />}
-				<Input
-					{...props}
-					onFocus={(event) => {
-						setIsFocused(true);
-						onFocus?.(event);
-					}}
-					onBlur={(event) => {
-						setIsFocused(false);
-						onBlur?.(event);
-					}}
-					style={[styles.input, props.multiline && styles.multilineInput, style]}
-				/>
+				{hasDictation && acceptsWords(props) ? (
+					<DictationInput {...inputProps} isButtonHidden={Boolean(trailing && props.value)} />
+				) : (
+					<TextInput {...inputProps} />
+				)}
 				{trailing && <View style={styles.trailing}>{trailing}</View>}
 			</View>
 			<ErrorText message={errorMessage} />

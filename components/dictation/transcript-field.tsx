@@ -72,5 +72,6 @@ const useStyles = createStylesHook((colors) => ({
 	frame: { flexGrow: 0, borderRadius: RADII.card, backgroundColor: colors.surface },
 	content: { flexGrow: 1 },
 	text: { ...TEXT_STYLES.prose, padding: GUTTER, paddingTop: GUTTER, textAlignVertical: "top" },
-	invisible: { color: "transparent" },
+	// Android reads "transparent", whose value is 0, as an unset colour.
+	invisible: { color: "#ffffff00" },
 }));

@@ -68,12 +68,10 @@ export function TextField({
 }
 
 /** A field with a special keyboard holds an address or a number. */
-function acceptsWords({
-	editable = true,
-	inputMode = "text",
-	keyboardType,
-}: TextInputProps): boolean {
-	return editable && ["text", "search"].includes(inputMode) && keyboardType === undefined;
+function acceptsWords(props: TextInputProps): boolean {
+	const { editable = true, inputMode = "text", keyboardType, secureTextEntry } = props;
+	const hasPlainKeyboard = ["text", "search"].includes(inputMode) && keyboardType === undefined;
+	return editable && !secureTextEntry && hasPlainKeyboard;
 }
 
 /** Shows why a field or an action failed. It renders nothing without a message. */

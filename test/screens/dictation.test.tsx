@@ -107,6 +107,15 @@ test.each([
 	expect(screen.queryByRole("button", { name: /Dictate/ })).toBeNull();
 });
 
+test("neither archive password field offers dictation", async () => {
+	await openEditor();
+	for (const label of ["More", "Export"]) await pressButton(label);
+
+	await screen.findByLabelText("Type it again");
+
+	expect(screen.queryByRole("button", { name: /Dictate: / })).toBeNull();
+});
+
 test("a downloaded language becomes the chosen one", async () => {
 	await renderUnlockedApp(await createTestProject(), "/settings/speech-language");
 

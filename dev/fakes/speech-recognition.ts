@@ -13,7 +13,7 @@ export const SAMPLE_UTTERANCES = [
 	"Nobody from the site office was present, and the log was left unsigned.",
 	"New paragraph we asked for a copy twice and have had no reply.",
 ];
-export const SAMPLE_TRANSCRIPT =
+const SAMPLE_TRANSCRIPT =
 	"I started on the night shift in the autumn. We reported the fault three times before anyone came to look at it. After that the inspections were moved to the mornings.";
 /** The recognizer ends by itself after this much silence. */
 export const SILENCE_TIMEOUT_MS = 10_000;

@@ -12,7 +12,7 @@ import { TextInput, type TextInputProps } from "./text-input";
 export interface TextFieldProps extends TextInputProps {
 	errorMessage?: string;
 	icon?: LucideIcon;
-	/** An `IconButton` at the end of the field. Beside text, it replaces the microphone. */
+	/** An `IconButton` at the end of the field. Beside one line of text, it replaces the microphone. */
 	trailing?: ReactNode;
 	/** On by default for editable words. Pass `false` outside the unlocked vault. */
 	hasDictation?: boolean;
@@ -56,7 +56,10 @@ export function TextField({
 			>
 				{icon && <Icon icon={icon} color="textSecondary" />}
 				{hasDictation && acceptsWords(props) ? (
-					<DictationInput {...inputProps} isButtonHidden={Boolean(trailing && props.value)} />
+					<DictationInput
+						{...inputProps}
+						isButtonHidden={Boolean(trailing && props.value) && !props.multiline}
+					/>
 				) : (
 					<TextInput {...inputProps} />
 				)}

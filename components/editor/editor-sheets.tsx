@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from "react";
 import { AiActionSheet } from "@/components/branches/ai-action-sheet";
+import { EditorDictationSheet } from "@/components/dictation/editor-dictation-sheet";
 import { DocumentSwitcherSheet } from "@/components/documents/document-switcher-sheet";
 import { ExportSheet } from "@/components/export/export-sheet";
 import { SnapshotSheet } from "@/components/history/snapshot-sheet";
@@ -16,6 +17,7 @@ import { TextSizeSheet } from "./text-size-sheet";
 const SHEETS = {
 	ai: AiActionSheet,
 	citation: CitationSheet,
+	dictation: EditorDictationSheet,
 	documents: DocumentSwitcherSheet,
 	export: ExportSheet,
 	footnote: FootnoteSheet,

@@ -19,6 +19,7 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import ListIndentDecrease from "lucide-react-native/icons/list-indent-decrease";
 import ListIndentIncrease from "lucide-react-native/icons/list-indent-increase";
 import ListOrdered from "lucide-react-native/icons/list-ordered";
+import Mic from "lucide-react-native/icons/mic";
 import Minus from "lucide-react-native/icons/minus";
 import PilcrowLeft from "lucide-react-native/icons/pilcrow-left";
 import Redo2 from "lucide-react-native/icons/redo-2";
@@ -50,6 +51,7 @@ import {
 } from "./editor-tool";
 
 const AI: EditorTool = { ...createSheetTool("AI", Sparkles, "ai"), pill: "primary" };
+const DICTATE = createSheetTool("Dictate", Mic, "dictation");
 const BOLD = createFormatTool("Bold", Bold, "bold");
 const ITALIC = createFormatTool("Italic", Italic, "italic");
 const FIND = createBarTool("Find and replace", TextSearch, "find");
@@ -83,6 +85,7 @@ export const MENU_TOOLS: EditorTool[] = [
 /** The main bar while the keyboard is closed. */
 export const READING_TOOLS: EditorTool[] = [
 	AI,
+	DICTATE,
 	createSheetTool("Snapshot", Bookmark, "snapshot"),
 	createRouteTool(
 		"History",
@@ -97,6 +100,7 @@ export const READING_TOOLS: EditorTool[] = [
 
 export const TYPING_TOOLS: EditorTool[] = [
 	AI,
+	DICTATE,
 	{ ...createEditTool("Undo", Undo2, "undo"), isEnabled: (state) => state.canUndo },
 	{ ...createEditTool("Redo", Redo2, "redo"), isEnabled: (state) => state.canRedo },
 	{ ...FOOTNOTE, isShortcut: true, isVisible: (state) => !state.isInTable },

@@ -6,11 +6,11 @@ import X from "lucide-react-native/icons/x";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { type TextInput as NativeTextInput, View } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
+import { DictationInput } from "@/components/dictation/dictation-input";
 import { Chip } from "@/components/ui/chip";
 import { formatCount, formatNumber } from "@/components/ui/format";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
-import { TextInput } from "@/components/ui/text-input";
 import { useBackButton } from "@/hooks/use-back-button";
 import { useObservable } from "@/hooks/use-observable";
 import type { SearchActionName, SearchOptions } from "@/src/editor/protocol";
@@ -65,7 +65,7 @@ export function FindBar({ context }: { context: EditorContext }): ReactNode {
 		<FloatingBar label="Find and replace">
 			<View style={styles.row}>
 				<View style={styles.field}>
-					<TextInput
+					<DictationInput
 						label="Find"
 						ref={searchInputRef}
 						autoCapitalize="none"
@@ -86,7 +86,7 @@ export function FindBar({ context }: { context: EditorContext }): ReactNode {
 			{isReplacing && (
 				<View style={[styles.row, styles.laterRow]}>
 					<View style={styles.field}>
-						<TextInput
+						<DictationInput
 							label="Replace with"
 							autoCapitalize="none"
 							autoCorrect={false}

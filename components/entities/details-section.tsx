@@ -2,6 +2,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactNode } from "react";
 import { type Control, useController, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
+import { DICTATION_BUTTON_WIDTH } from "@/components/dictation/dictation-input";
 import { FormField } from "@/components/ui/form-field";
 import { Icon } from "@/components/ui/icon";
 import { ListGroup } from "@/components/ui/list-group";
@@ -137,6 +138,7 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		gap: 4,
 		paddingTop: 11,
+		paddingRight: DICTATION_BUTTON_WIDTH,
 		marginBottom: -LABEL_OVERLAP,
 	},
 	label: { flex: 1 },

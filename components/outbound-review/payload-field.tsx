@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, View } from "react-native";
-import { TextInput } from "@/components/ui/text-input";
+import { DICTATION_BUTTON_WIDTH, DictationInput } from "@/components/dictation/dictation-input";
 import type { ProtectedMatch } from "@/src/screening/outbound/protected-match";
 import { DARK_COLORS } from "@/theme/colors";
 import { GUTTER, RADII } from "@/theme/metrics";
@@ -60,7 +60,7 @@ export function PayloadField({
 				{/* The space gives a final empty line its height. */}
 				{`${text.slice(ranges.at(-1)?.end ?? 0)} `}
 			</NativeText>
-			<TextInput
+			<DictationInput
 				label="Words to send"
 				multiline
 				scrollEnabled={false}
@@ -78,6 +78,9 @@ export function PayloadField({
 
 const useStyles = createStylesHook((colors) => ({
 	frame: {
+		flexDirection: "row",
+		alignItems: "center",
+		paddingRight: GUTTER,
 		borderWidth: 1.5,
 		borderColor: colors.outline,
 		borderRadius: RADII.card,
@@ -87,14 +90,22 @@ const useStyles = createStylesHook((colors) => ({
 		// iOS gives a multiline input its own top padding unless `paddingTop` is set.
 		paddingTop: GUTTER,
 		padding: GUTTER,
+		paddingRight: 0,
 		fontFamily: FONTS.regular,
 		fontSize: 19,
 		lineHeight: 28,
 		includeFontPadding: false,
 	},
 	longText: { fontSize: 15, lineHeight: 22 },
-	copy: { minHeight: 92, color: "transparent" },
-	input: { position: "absolute", width: "100%", height: "100%", textAlignVertical: "top" },
+	copy: { flex: 1, minHeight: 92, color: "#ffffff00" },
+	input: {
+		position: "absolute",
+		top: 0,
+		right: GUTTER + DICTATION_BUTTON_WIDTH,
+		bottom: 0,
+		left: 0,
+		textAlignVertical: "top",
+	},
 	// The bright tones of the dark palette, made translucent, stand out in both schemes.
 	exact: { backgroundColor: `${DARK_COLORS.error}70`, borderRadius: 5 },
 	placeholder: { backgroundColor: `${DARK_COLORS.success}50`, borderRadius: 5 },

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { VoiceSettingsSection } from "@/components/dictation/voice-settings-section";
 import { TabHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
 import { ScrollArea } from "@/components/ui/scrolling";
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactNode {
 			<ScrollArea>
 				<AiSection />
 				<ResearchSettingsSection />
+				<VoiceSettingsSection />
 				<VaultSection />
 				<AppearanceSection />
 			</ScrollArea>

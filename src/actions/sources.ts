@@ -1,14 +1,94 @@
+import { z } from "zod";
+import { createFileName } from "@/src/documents/formats/file-name";
+import { SourceText } from "@/src/research/source-text";
+import { hasErrorCode } from "@/src/services/app-error";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
+import { deleteOrphanedBlobs } from "@/src/stores/blobs";
 import { deleteRecord, updateRecord } from "@/src/stores/changes";
+import { openBlob } from "@/src/stores/encrypted-blob";
+import { createNotFoundError } from "@/src/stores/record-reader";
+import { MAX_SOURCE_TITLE_LENGTH, type Source, sourceSchema } from "@/src/stores/schemas/source";
+import { refreshCitations } from "./clips-citations";
+import { logAndShareFile } from "./export";
 
-export function renameSource(
+const detailSchema = z
+	.string()
+	.trim()
+	.max(MAX_SOURCE_TITLE_LENGTH, `Use ${MAX_SOURCE_TITLE_LENGTH} characters or fewer.`);
+
+export const sourceDetailsSchema = z.object({
+	title: sourceSchema.shape.title,
+	author: detailSchema,
+	publicationDate: detailSchema,
+	reference: detailSchema,
+});
+export type SourceDetails = z.infer<typeof sourceDetailsSchema>;
+
+/** Returns `undefined` for a source that has not been read yet. */
+export async function loadSourceText(
 	{ store }: UnlockedVault,
 	sourceId: string,
-	title: string,
-): Promise<void> {
-	return store.commitChanges([updateRecord("sources", sourceId, { title })]);
+): Promise<SourceText | undefined> {
+	try {
+		return new SourceText(await store.loadContent("sources", sourceId));
+	} catch (error) {
+		if (hasErrorCode(error, "recordNotFound")) return undefined;
+		throw error;
+	}
 }
 
-export function deleteSource({ store }: UnlockedVault, sourceId: string): Promise<void> {
-	return store.commitChanges([deleteRecord(sourceId)]);
+/** Updates the source, then its citations. After a rejection, another call completes the change. */
+export async function updateSourceDetails(
+	vault: UnlockedVault,
+	sourceId: string,
+	details: Partial<SourceDetails>,
+): Promise<void> {
+	await vault.store.commitChanges([updateRecord("sources", sourceId, details)]);
+	await refreshCitations(vault, await vault.store.loadRecord("sources", sourceId));
+}
+
+export function renameSource(vault: UnlockedVault, sourceId: string, title: string): Promise<void> {
+	return updateSourceDetails(vault, sourceId, { title });
+}
+
+/** Deletes the source with its text, clips and original. Its citations stay in the documents. */
+export async function deleteSource(
+	{ store, services }: UnlockedVault,
+	sourceId: string,
+): Promise<void> {
+	await store.commitChanges([deleteRecord(sourceId)]);
+	// The deletion is committed, so a failed cleanup must not report that it failed.
+	await Promise.allSettled([deleteOrphanedBlobs(services), services.database.purgeDeletedPages()]);
+}
+
+export function hasOriginalPdf({ kind, blobRef }: Source): boolean {
+	return kind === "pdf" && blobRef !== null;
+}
+
+/** Rejects with `recordNotFound` if the source has no original, or with `recordUnreadable`. */
+export async function openOriginal(
+	{ services }: UnlockedVault,
+	{ id, blobRef }: Source,
+): ReturnType<typeof openBlob> {
+	if (!blobRef) throw createNotFoundError(id);
+	return openBlob(services, id, blobRef);
+}
+
+/** Logs the PDF's name and text, then hands the file, as it was imported, to the share sheet. */
+export async function exportOriginalPdf(
+	vault: UnlockedVault,
+	source: Source,
+	signal: AbortSignal,
+): Promise<void> {
+	const original = await openOriginal(vault, source);
+	const bytes = await original.readRange(0, original.byteCount);
+	const name = createFileName(source.title.replace(/\.pdf$/i, ""), "pdf");
+	const segments = (await loadSourceText(vault, source.id))?.segments ?? [];
+	const preparedExport = {
+		projectId: source.projectId,
+		file: { name, mimeType: "application/pdf", bytes },
+		destination: "Original PDF, not encrypted",
+		text: [name, ...segments.map(({ text }) => text)].join("\n\n"),
+	};
+	await logAndShareFile(vault, preparedExport, signal);
 }

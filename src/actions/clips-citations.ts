@@ -1,0 +1,143 @@
+import { z } from "zod";
+import { type Body, getPlainText } from "@/src/documents/body";
+import { splitQuote } from "@/src/documents/quotation";
+import type { Citation } from "@/src/documents/schema/citation";
+import type { DocumentController } from "@/src/editor/document-controller";
+import { loadDocumentBody } from "@/src/editor/document-storage";
+import { findSelectedNode } from "@/src/editor/inline-nodes";
+import { type Quotation, type SegmentRange, SourceText } from "@/src/research/source-text";
+import { hasErrorCode } from "@/src/services/app-error";
+import type { UnlockedVault } from "@/src/session/unlocked-vault";
+import { updateRecord } from "@/src/stores/changes";
+import type { DocumentRecord } from "@/src/stores/schemas/document";
+import type { Source } from "@/src/stores/schemas/source";
+import { getOrderedDocuments } from "./documents";
+
+const MAX_LOCATOR_LENGTH = 30;
+
+export const locatorSchema = z
+	.string()
+	.trim()
+	.max(MAX_LOCATOR_LENGTH, `Use ${MAX_LOCATOR_LENGTH} characters or fewer.`);
+
+export interface SelectedCitation {
+	readonly citation: Citation;
+	readonly position: number;
+	/** The text of the citation's block, up to the citation. */
+	readonly precedingText: string;
+	readonly isSourceDeleted: boolean;
+}
+
+export function createCitation(source: Source, locator: string): Citation {
+	const { id, kind, title, author, publicationDate, reference, origin } = source;
+	return {
+		sourceId: id,
+		sourceKind: kind,
+		title,
+		author,
+		publicationDate,
+		reference,
+		origin,
+		locator,
+	};
+}
+
+/** Returns `undefined` unless the selection is one citation. */
+export async function loadSelectedCitation(
+	{ store }: UnlockedVault,
+	controller: DocumentController,
+): Promise<SelectedCitation | undefined> {
+	const { body, selection } = await controller.readState();
+	const node = findSelectedNode(body, selection, "citation");
+	if (!node) return undefined;
+	const citation: Citation = node.attrs.citation;
+	const position = selection.from;
+	const precedingText = getPlainText(body, { from: body.resolve(position).start(), to: position });
+	const isSourceDeleted = await store.loadRecord("sources", citation.sourceId).then(
+		() => false,
+		(error) => hasErrorCode(error, "recordNotFound"),
+	);
+	return { citation, position, precedingText, isSourceDeleted };
+}
+
+/** Returns the clipped passage that a citation follows, or else the start of the page that it names. */
+export async function findCitedRange(
+	{ store }: UnlockedVault,
+	{ citation: { sourceId, locator }, precedingText }: SelectedCitation,
+): Promise<SegmentRange | undefined> {
+	const sourceText = new SourceText(await store.loadContent("sources", sourceId));
+	const { records: clips } = await store.loadRecords("clips", sourceId);
+	const quotation = findLastQuotation(clips, precedingText) ?? { quote: "", locator };
+	const range = sourceText.findQuotation(quotation);
+	return range && sourceText.toSegmentRange(range);
+}
+
+/** Returns the longest of `quotations` with which `text` ends, ignoring final punctuation. */
+function findLastQuotation(quotations: Quotation[], text: string): Quotation | undefined {
+	const textEnd = getLastLine(text);
+	return quotations
+		.filter(({ quote }) => textEnd.endsWith(getLastLine(quote)))
+		.sort((first, second) => second.quote.length - first.quote.length)[0];
+}
+
+function getLastLine(text: string): string {
+	return splitQuote(text.replace(/[\p{P}\s]+$/u, "")).at(-1) ?? text;
+}
+
+export function setCitationLocator(
+	controller: DocumentController,
+	position: number,
+	locator: string,
+): Promise<void> {
+	return controller.applyChange((transform) => {
+		const citation: Citation | undefined = transform.doc.nodeAt(position)?.attrs.citation;
+		if (!citation) return;
+		transform.setNodeAttribute(position, "citation", {
+			...citation,
+			locator: locatorSchema.parse(locator),
+		});
+	});
+}
+
+/** Lists the documents of the source's project that cite it now. It omits unreadable ones. */
+export async function listCitingDocuments(
+	{ store, documents }: UnlockedVault,
+	{ id: sourceId, projectId }: Source,
+): Promise<DocumentRecord[]> {
+	await documents.flushDocuments();
+	await store.loadRecords("documents", projectId);
+	const citingDocuments: DocumentRecord[] = [];
+	for (const document of getOrderedDocuments(store, projectId)) {
+		const body = await loadDocumentBody(store, document.id).catch((error) => {
+			if (!hasErrorCode(error, "recordUnreadable")) throw error;
+		});
+		if (body && findCitations(body, sourceId).size > 0) citingDocuments.push(document);
+	}
+	return citingDocuments;
+}
+
+/** Copies the details of `source` into each of its citations. */
+export async function refreshCitations(vault: UnlockedVault, source: Source): Promise<void> {
+	const { store, documents } = vault;
+	const citingDocuments = await listCitingDocuments(vault, source);
+	if (citingDocuments.length === 0) return;
+	const { lastEditedDocumentId } = await store.loadRecord("projects", source.projectId);
+	for (const { id } of citingDocuments) {
+		const controller = await documents.openDocument(id);
+		await controller.applyChange((transform) => {
+			for (const [position, { locator }] of findCitations(transform.doc, source.id))
+				transform.setNodeAttribute(position, "citation", createCitation(source, locator));
+		});
+	}
+	// The project must still open, and clip to, the document that the user was writing.
+	await store.commitChanges([updateRecord("projects", source.projectId, { lastEditedDocumentId })]);
+}
+
+/** Returns a source's citations by their positions. */
+function findCitations(body: Body, sourceId: string): Map<number, Citation> {
+	const citations = new Map<number, Citation>();
+	body.descendants(({ attrs }, position) => {
+		if (attrs.citation?.sourceId === sourceId) citations.set(position, attrs.citation);
+	});
+	return citations;
+}

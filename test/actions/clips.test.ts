@@ -1,0 +1,111 @@
+import { adoptBranch } from "@/src/actions/branches-review";
+import { clipSelectionToNote } from "@/src/actions/clips";
+import {
+	findCitedRange,
+	loadSelectedCitation,
+	setCitationLocator,
+} from "@/src/actions/clips-citations";
+import { exportPlainFile } from "@/src/actions/export";
+import { loadDocumentItem } from "@/src/actions/export-items";
+import { deleteSource } from "@/src/actions/sources";
+import { restoreVersion } from "@/src/actions/versions";
+import { deleteSelectedNode } from "@/src/editor/inline-nodes";
+import { decodeUtf8 } from "@/src/services/text-encoding";
+import { insertText, loadBranch, mockReplies, startTestBranch } from "../support/test-branch";
+import { createTestProject, loadDocumentText, restartAndUnlock } from "../support/test-vault";
+import { createCitedProject, createSourceProject, listCitations, QUOTE } from "./clips-fixture";
+
+async function findSelectedRange({ vault, controller }) {
+	return findCitedRange(vault, await loadSelectedCitation(vault, controller));
+}
+
+test("a clip and its quotation survive a restart", async () => {
+	const { device, source, documentId } = await createCitedProject();
+
+	const { vault } = await restartAndUnlock(device);
+
+	expect(await loadDocumentText(vault, documentId)).toBe(`The date was binding.\n“${QUOTE}”\n`);
+	const { records } = await vault.store.loadRecords("clips", source.id);
+	expect(records).toMatchObject([{ documentId, quote: QUOTE, locator: "p. 2" }]);
+});
+
+test("on a full disk, neither the quotation nor the clip is stored", async () => {
+	const app = await createSourceProject();
+	app.device.conditions.setActive("diskFull", true);
+
+	await expect(app.clipQuote()).rejects.toMatchObject({ code: "storageFull" });
+
+	expect(await listCitations(app)).toEqual([]);
+	expect(await app.vault.store.listRecordIds("clips", app.source.id)).toEqual([]);
+});
+
+test("a citation finds its passage, also after its locator is edited", async () => {
+	const app = await createCitedProject();
+	await app.clipQuote("No delay is a waiver.");
+
+	await setCitationLocator(app.controller, app.position, "cl. 9.2");
+	app.controller.selection.setValue({ from: app.position, to: app.position + 1 });
+
+	expect(await findSelectedRange(app)).toEqual({
+		segmentIndex: 1,
+		offset: 4,
+		length: QUOTE.length,
+	});
+});
+
+test("a citation whose quotation was reworded finds its page", async () => {
+	const app = await createCitedProject();
+
+	await insertText(app, app.position, " or so");
+	app.controller.selection.setValue({ from: app.position + 6, to: app.position + 7 });
+
+	expect(await findSelectedRange(app)).toEqual({ segmentIndex: 1, offset: 0, length: 0 });
+});
+
+test("a citation returns with a restored Version", async () => {
+	const app = await createCitedProject();
+	const expectedCitations = await listCitations(app);
+	const { versionId } = await app.controller.commitVersion();
+	await deleteSelectedNode(app.controller, "citation");
+	expect(await listCitations(app)).toEqual([]);
+
+	await restoreVersion(app.vault, versionId);
+
+	expect(await listCitations(app)).toEqual(expectedCitations);
+});
+
+test("a citation is exported, also after its source is deleted", async () => {
+	const { vault, device, controller, source } = await createCitedProject();
+	await deleteSource(vault, source.id);
+
+	await exportPlainFile(
+		vault,
+		await loadDocumentItem(vault, controller),
+		{ formatName: "markdown", paperSize: "A4", includesConfidentialCitations: false },
+		new AbortController().signal,
+	);
+
+	expect(decodeUtf8(device.receiveFile.mock.lastCall[0].bytes)).toContain("Supply agreement, p. 2");
+});
+
+test("a citation survives a co-author rewrite that omits it", async () => {
+	const app = await createCitedProject();
+	mockReplies(app, ["The plan.", "The draft.", "The critique.", "The dates cannot move."]);
+	app.controller.selection.setValue({ from: app.position - 1, to: app.position - 1 });
+	const { branch } = await loadBranch(app.vault, await startTestBranch(app));
+
+	await adoptBranch(app.vault, branch);
+
+	expect(await loadDocumentText(app.vault, app.documentId)).toContain("The dates cannot move.");
+	expect(await listCitations(app)).toMatchObject([{ sourceId: app.source.id, locator: "p. 2" }]);
+});
+
+test("clipSelectionToNote saves exactly the selected text", async () => {
+	const { vault, controller } = await createTestProject({ text: "One two.\nThree four." });
+	controller.selection.setValue({ from: 5, to: 16 });
+
+	const sourceId = await clipSelectionToNote(vault, controller);
+
+	const { segments } = await vault.store.loadContent("sources", sourceId);
+	expect(segments).toEqual([{ locator: "", text: "two.\nThree" }]);
+});

@@ -2,6 +2,7 @@ import { format } from "date-fns/format";
 import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 import Copy from "lucide-react-native/icons/copy";
+import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { Card } from "@/components/ui/card";
 import { Chip, ChipGroup } from "@/components/ui/chip";
@@ -13,13 +14,15 @@ import type { Source } from "@/src/stores/schemas/source";
 
 const DATE_FORMAT = "d MMMM yyyy";
 
-export function CitationCard({ source }: { source: Source }): ReactNode {
+export function CitationCard({ source, onEdit }: { source: Source; onEdit(): void }): ReactNode {
 	const { systemUi } = useVault().services;
 	const showToast = useShowToast();
-	const { title, origin } = source;
+	const { title, author, reference, origin } = source;
+	const byline = [author, reference].filter(Boolean).join(" · ");
 	const dates = describeDates(source);
 	const copying = useAction(async () => {
-		await systemUi.copyText(`${title}. ${dates} ${origin}`.trim());
+		const details = [author, title, reference].filter(Boolean).join(", ");
+		await systemUi.copyText(`${details}. ${dates} ${origin}`.trim());
 		showToast({ message: "Citation copied." });
 	});
 	return (
@@ -27,11 +30,10 @@ export function CitationCard({ source }: { source: Source }): ReactNode {
 			<Text variant="overline" color="textSecondary">
 				Citation
 			</Text>
-			<Text selectable variant="headline">
-				{title}
-			</Text>
+			<Text variant="headline">{title}</Text>
+			{byline !== "" && <Text variant="callout">{byline}</Text>}
 			{origin !== "" && (
-				<Text selectable variant="code" color="textSecondary">
+				<Text variant="code" color="textSecondary">
 					{origin}
 				</Text>
 			)}
@@ -39,6 +41,7 @@ export function CitationCard({ source }: { source: Source }): ReactNode {
 				{dates}
 			</Text>
 			<ChipGroup>
+				<Chip label="Edit details" icon={Pencil} onPress={onEdit} />
 				<Chip label="Copy citation" icon={Copy} onPress={copying.runAction} />
 			</ChipGroup>
 		</Card>
@@ -47,6 +50,8 @@ export function CitationCard({ source }: { source: Source }): ReactNode {
 
 function describeDates({ publicationDate, importedAt }: Source): string {
 	const retrieval = `Retrieved ${format(importedAt, DATE_FORMAT)}.`;
-	const date = parseISO(publicationDate);
-	return isValid(date) ? `Published ${format(date, DATE_FORMAT)}. ${retrieval}` : retrieval;
+	if (publicationDate === "") return retrieval;
+	// A year alone also parses, and must not become 1 January.
+	const date = parseISO(/^\d{4}-\d\d-\d\d/.exec(publicationDate)?.[0] ?? "");
+	return `Published ${isValid(date) ? format(date, DATE_FORMAT) : publicationDate}. ${retrieval}`;
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { z } from "zod";
-import { SourceScreen } from "@/components/sources/source-screen";
+import { SourceScreen } from "@/components/source-detail/source-screen";
 
 const indexSchema = z.coerce.number().int().nonnegative();
 const matchSchema = z.object({
@@ -11,8 +11,16 @@ const matchSchema = z.object({
 });
 
 export default function SourceRoute(): ReactNode {
-	const { sourceId, ...params } = useLocalSearchParams<{ sourceId: string }>();
+	const { sourceId, documentId, ...params } = useLocalSearchParams<{
+		sourceId: string;
+		documentId?: string;
+	}>();
 	return (
-		<SourceScreen key={sourceId} sourceId={sourceId} match={matchSchema.safeParse(params).data} />
+		<SourceScreen
+			key={sourceId}
+			sourceId={sourceId}
+			documentId={documentId}
+			match={matchSchema.safeParse(params).data}
+		/>
 	);
 }

@@ -1,0 +1,122 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
+import { useForm } from "react-hook-form";
+import { Button, ButtonRow } from "@/components/ui/button";
+import { FormField } from "@/components/ui/form-field";
+import { Section } from "@/components/ui/section";
+import { Sheet, type SheetControlProps } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { ErrorText } from "@/components/ui/text-field";
+import { useVault } from "@/contexts/vault-context";
+import { useAction } from "@/hooks/use-action";
+import { useFormDraft } from "@/hooks/use-form-draft";
+import {
+	type SourceDetails,
+	sourceDetailsSchema,
+	updateSourceDetails,
+} from "@/src/actions/sources";
+import type { Source } from "@/src/stores/schemas/source";
+
+const FIELDS: { name: keyof SourceDetails; label: string; placeholder: string }[] = [
+	{ name: "title", label: "Title", placeholder: "Title" },
+	{ name: "author", label: "Author", placeholder: "A person or an organisation" },
+	{ name: "publicationDate", label: "Date", placeholder: "A year or a full date" },
+	{ name: "reference", label: "Reference", placeholder: "Exhibit, case citation or DOI" },
+];
+
+interface DetailsFormHandle {
+	/** Asks first if there are unsaved changes. */
+	requestClose(): void;
+}
+
+export function DetailsSheet({
+	source,
+	isOpen,
+	onClose,
+}: SheetControlProps & { source: Source }): ReactNode {
+	const formRef = useRef<DetailsFormHandle>(null);
+	return (
+		<Sheet
+			title="Edit details"
+			isOpen={isOpen}
+			isDismissible={false}
+			onClose={() => formRef.current?.requestClose()}
+		>
+			<DetailsForm ref={formRef} source={source} onClose={onClose} />
+		</Sheet>
+	);
+}
+
+interface DetailsFormProps {
+	ref: Ref<DetailsFormHandle>;
+	source: Source;
+	onClose(): void;
+}
+
+function DetailsForm({ ref, source, onClose }: DetailsFormProps): ReactNode {
+	const vault = useVault();
+	const { id, title, author, publicationDate, reference } = source;
+	const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+	const form = useForm({
+		resolver: zodResolver(sourceDetailsSchema),
+		defaultValues: { title, author, publicationDate, reference },
+	});
+	const saving = useAction(
+		(details: SourceDetails) => updateSourceDetails(vault, id, details).then(onClose),
+		"inline",
+	);
+	const submitForm = form.handleSubmit((details) => saving.runAction(details));
+
+	function hasChanges(): boolean {
+		return FIELDS.some(({ name }) => form.getValues(name) !== source[name]);
+	}
+
+	function requestClose(): void {
+		if (hasChanges()) setIsConfirmingDiscard(true);
+		else onClose();
+	}
+
+	useImperativeHandle(ref, () => ({ requestClose }));
+	useFormDraft({
+		ownerId: id,
+		formName: "sourceDetails",
+		getUnsavedValues: () => (hasChanges() ? form.getValues() : undefined),
+		restoreValues: (values) => form.reset(values),
+	});
+
+	return (
+		<>
+			{FIELDS.map((field) => (
+				<Section key={field.name} label={field.label}>
+					<FormField control={form.control} {...field} />
+				</Section>
+			))}
+			<ErrorText message={saving.errorMessage} />
+			<Text
+				aria-live="polite"
+				variant="caption"
+				color={isConfirmingDiscard ? "text" : "textSecondary"}
+				isCentered
+			>
+				{isConfirmingDiscard
+					? "Discard your changes to these details?"
+					: "Citations of this source change to match."}
+			</Text>
+			{isConfirmingDiscard ? (
+				<ButtonRow>
+					<Button
+						label="Keep editing"
+						variant="secondary"
+						onPress={() => setIsConfirmingDiscard(false)}
+					/>
+					<Button label="Discard" variant="destructive" onPress={onClose} />
+				</ButtonRow>
+			) : (
+				<ButtonRow>
+					<Button label="Cancel" variant="secondary" onPress={requestClose} />
+					<Button label="Save" isPending={saving.isPending} onPress={submitForm} />
+				</ButtonRow>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,56 @@
+import Search from "lucide-react-native/icons/search";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import { formatNumber } from "@/components/ui/format";
+import { IconButton } from "@/components/ui/icon-button";
+import { useRecords } from "@/hooks/use-records";
+import type { Source } from "@/src/stores/schemas/source";
+
+export type TabName = "text" | "clips" | "original";
+
+interface SourceTabsProps {
+	source: Source;
+	tabName: TabName;
+	onSelect(name: TabName): void;
+	/** It is `undefined` while there is no text to search. */
+	onSearch?(): void;
+}
+
+export function SourceTabs({ source, tabName, onSelect, onSearch }: SourceTabsProps): ReactNode {
+	const clipCount = useRecords("clips", source.id).records.length;
+	const tabs: { name: TabName; label: string }[] = [
+		{ name: "text", label: "Text" },
+		{ name: "clips", label: clipCount > 0 ? `Clips · ${formatNumber(clipCount)}` : "Clips" },
+		{ name: "original", label: source.blobRef || source.origin ? "Original" : "Details" },
+	];
+	return (
+		<View style={styles.bar}>
+			<View style={styles.tabs}>
+				<ChipGroup>
+					{tabs.map(({ name, label }) => (
+						<Chip
+							key={name}
+							label={label}
+							isSelected={name === tabName}
+							onPress={() => onSelect(name)}
+						/>
+					))}
+				</ChipGroup>
+			</View>
+			{onSearch && (
+				<IconButton
+					icon={Search}
+					label="Search this source"
+					color="textSecondary"
+					onPress={onSearch}
+				/>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	bar: { flexDirection: "row", marginRight: -8 },
+	tabs: { flex: 1 },
+});

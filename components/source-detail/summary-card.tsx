@@ -1,0 +1,101 @@
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { RouteBadge } from "@/components/branches/route-badge";
+import { useSourceRecovery } from "@/components/capture/use-source-recovery";
+import { SourceRowBody, SourceStateBadge } from "@/components/sources/source-row-status";
+import { Card } from "@/components/ui/card";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import { Notice } from "@/components/ui/notice";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { useSheet } from "@/hooks/use-sheet";
+import { getFailureMessage } from "@/src/services/app-error";
+import type { Source } from "@/src/stores/schemas/source";
+
+/** In a shorter window, a preview of several lines would leave too little room for the text. */
+const MIN_HEIGHT_FOR_PREVIEW = 640;
+
+const SUMMARY_METHODS = {
+	model: {
+		title: "Summary",
+		explanation:
+			"Written by the model on this device. It can be wrong, so check it against the text.",
+	},
+	keyPassages: {
+		title: "Key passages",
+		explanation: "The source’s own sentences, chosen on this device without a model.",
+	},
+};
+
+/** Shows the summary or, until there is one, the source's progress or the cause of its failure. */
+export function SummaryCard({ source }: { source: Source }): ReactNode {
+	const { state, summary, summaryMethod } = source;
+	if (state === "failed") return <FailureNotice source={source} />;
+	if (state === "ready")
+		return summaryMethod && <Summary text={summary} {...SUMMARY_METHODS[summaryMethod]} />;
+	return (
+		<Card>
+			<CardHeading title="Summary" badge={<SourceStateBadge source={source} />} />
+			<SourceRowBody source={source} />
+		</Card>
+	);
+}
+
+function FailureNotice({ source }: { source: Source }): ReactNode {
+	const { action, sheet } = useSourceRecovery(source);
+	return (
+		<>
+			<Notice
+				tone="error"
+				title="This source is not ready"
+				message={source.error && getFailureMessage(source.error)}
+			>
+				<ChipGroup>{action && <Chip {...action} />}</ChipGroup>
+			</Notice>
+			{sheet}
+		</>
+	);
+}
+
+interface SummaryProps {
+	text: string;
+	title: string;
+	explanation: string;
+}
+
+function Summary({ text, title, explanation }: SummaryProps): ReactNode {
+	const { isOpen, openSheet, closeSheet } = useSheet();
+	const { height, fontScale } = useWindowDimensions();
+	const badge = <RouteBadge modelRoute="local" provider={null} />;
+	return (
+		<>
+			<Card onPress={openSheet}>
+				<CardHeading title={title} badge={badge} />
+				<Text variant="callout" numberOfLines={height / fontScale < MIN_HEIGHT_FOR_PREVIEW ? 1 : 3}>
+					{text.replace(/\s+/g, " ")}
+				</Text>
+			</Card>
+			<Sheet title={title} trailing={badge} isOpen={isOpen} onClose={closeSheet}>
+				<Text>{text}</Text>
+				<Text variant="caption" color="textSecondary">
+					{explanation}
+				</Text>
+			</Sheet>
+		</>
+	);
+}
+
+function CardHeading({ title, badge }: { title: string; badge: ReactNode }): ReactNode {
+	return (
+		<View style={styles.heading}>
+			<Text variant="overline" color="textSecondary">
+				{title}
+			</Text>
+			{badge}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	heading: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: 8 },
+});

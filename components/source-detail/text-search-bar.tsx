@@ -1,0 +1,62 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { formatNumber } from "@/components/ui/format";
+import { IconButton } from "@/components/ui/icon-button";
+import { SearchField } from "@/components/ui/search-field";
+import { Text } from "@/components/ui/text";
+import { useBackButton } from "@/hooks/use-back-button";
+import type { TextSearch } from "./use-text-search";
+
+export function TextSearchBar({ search }: { search: TextSearch }): ReactNode {
+	const { typedText = "", matchCount, setTypedText, moveToMatch } = search;
+	const closeSearch = (): void => setTypedText(undefined);
+
+	useBackButton(true, closeSearch);
+
+	return (
+		<View style={styles.bar}>
+			<View style={styles.field}>
+				<SearchField
+					label="Find"
+					icon={undefined}
+					autoFocus
+					value={typedText}
+					onChangeText={setTypedText}
+					trailing={
+						<Text aria-live="polite" variant="caption" color="textSecondary" style={styles.count}>
+							{describeMatches(search)}
+						</Text>
+					}
+				/>
+			</View>
+			<IconButton
+				icon={ChevronUp}
+				label="Previous match"
+				isDisabled={!matchCount}
+				onPress={() => moveToMatch(-1)}
+			/>
+			<IconButton
+				icon={ChevronDown}
+				label="Next match"
+				isDisabled={!matchCount}
+				onPress={() => moveToMatch(1)}
+			/>
+			<IconButton icon={X} label="Close search" onPress={closeSearch} />
+		</View>
+	);
+}
+
+function describeMatches({ query, matchCount, activeIndex }: TextSearch): string {
+	if (matchCount === undefined) return query && "Searching…";
+	if (matchCount === 0) return "No matches";
+	return `${formatNumber(activeIndex + 1)} of ${formatNumber(matchCount)}`;
+}
+
+const styles = StyleSheet.create({
+	bar: { flexDirection: "row", alignItems: "center", marginRight: -8 },
+	field: { flex: 1 },
+	count: { paddingRight: 12 },
+});

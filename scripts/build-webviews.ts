@@ -74,4 +74,8 @@ writePage(
 	"editor",
 	createPageHtml("webviews/editor/main.ts", { styleSheetPath: "webviews/editor/styles.css" }),
 );
+writePage(
+	"reader",
+	createPageHtml("webviews/reader/main.ts", { styleSheetPath: "webviews/reader/styles.css" }),
+);
 writeConverterPages();

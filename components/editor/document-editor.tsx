@@ -14,6 +14,7 @@ import { EditorWebView } from "./editor-webview";
 import { FindBar } from "./find-bar";
 import { SaveFailureBanner } from "./save-failure-banner";
 import { TextSizeProvider } from "./text-size-context";
+import { useClipSelection } from "./use-clip-selection";
 import { useLeaveGuard } from "./use-leave-guard";
 
 /** The editor screen once its document is open. */
@@ -21,6 +22,7 @@ export function DocumentEditor({ controller }: { controller: DocumentController 
 	const [barName, showBar] = useState<BarName>("main");
 	const [sheetName, setSheetName] = useState<SheetName>();
 	const startWebSearch = useStartWebSearch();
+	const clipSelection = useClipSelection(controller);
 
 	useLeaveGuard(controller);
 
@@ -37,7 +39,7 @@ export function DocumentEditor({ controller }: { controller: DocumentController 
 		await startWebSearch(controller.projectId, getPlainText(body, selection));
 	}
 
-	const context: EditorContext = { controller, openSheet, showBar, searchSelection };
+	const context: EditorContext = { controller, openSheet, showBar, searchSelection, clipSelection };
 	return (
 		<Screen>
 			<EditorHeader context={context} />

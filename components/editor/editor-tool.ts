@@ -14,6 +14,7 @@ export interface EditorContext {
 	openSheet(name: SheetName): void;
 	showBar(name: BarName): void;
 	searchSelection(): void;
+	clipSelection(): void;
 }
 
 /** One item of the bottom bar or of the header's menu. */

@@ -25,6 +25,7 @@ import PilcrowLeft from "lucide-react-native/icons/pilcrow-left";
 import Redo2 from "lucide-react-native/icons/redo-2";
 import RotateCcwClock from "lucide-react-native/icons/rotate-ccw-clock";
 import Rows3 from "lucide-react-native/icons/rows-3";
+import Scissors from "lucide-react-native/icons/scissors";
 import SearchCheck from "lucide-react-native/icons/search-check";
 import Settings2 from "lucide-react-native/icons/settings-2";
 import Share from "lucide-react-native/icons/share";
@@ -117,8 +118,7 @@ export const SELECTION_TOOLS: EditorTool[] = [
 		pill: "plain",
 		onPress: ({ searchSelection }) => searchSelection(),
 	},
-	{ ...BOLD, isShortcut: true },
-	{ ...ITALIC, isShortcut: true },
+	{ label: "Clip", icon: Scissors, pill: "plain", onPress: ({ clipSelection }) => clipSelection() },
 	FORMATTING,
 	HIDE_KEYBOARD,
 ];

@@ -12,6 +12,7 @@ import { CLINICAL_PROJECT } from "./clinical-project";
 import { FICTION_PROJECT } from "./fiction-project";
 import { JOURNALISM_PROJECT } from "./journalism-project";
 import { LEGAL_PROJECT } from "./legal-project";
+import { addSampleClip } from "./sample-clips";
 import { addSampleKnowledge } from "./sample-knowledge";
 import { SAMPLE_PASSPHRASE } from "./sample-passphrase";
 import { addSampleProject } from "./sample-project";
@@ -39,6 +40,7 @@ export async function createSampleVault(device: FakeDevice): Promise<void> {
 	await saveSearchService(vault, SAMPLE_SEARCH_SERVICE_URL);
 	await addSampleKnowledge(vault, clock);
 	await addSampleSources(vault, legalProject.id);
+	await addSampleClip(vault, legalProject.id);
 
 	await session.lockVault();
 	for (const path of await disk.listPaths()) {

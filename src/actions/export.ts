@@ -26,7 +26,7 @@ interface PreparedExport {
 }
 
 /** The share sheet opens only after the Crossing is stored. */
-async function logAndShareFile(
+export async function logAndShareFile(
 	vault: UnlockedVault,
 	{ projectId, file, destination, text }: PreparedExport,
 	signal: AbortSignal,

@@ -45,11 +45,6 @@ export function runCommand(editor: Editor, command: EditorCommand): void {
 	}
 }
 
-export function applyAppearance(cssVariables: Record<string, string>): void {
-	for (const [name, value] of Object.entries(cssVariables))
-		document.documentElement.style.setProperty(`--${name}`, value);
-}
-
 export function getToolbarState(editor: Editor): ToolbarState {
 	const { state } = editor;
 	return {

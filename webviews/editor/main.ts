@@ -1,14 +1,12 @@
 import type { HostMessage } from "@/src/editor/protocol";
 import { listenToHost } from "../bridge";
-import { applyAppearance, runCommand } from "./commands";
+import { applyAppearance, listenToActivity } from "../visible-page";
+import { runCommand } from "./commands";
 import { createEditor } from "./create-editor";
 import { postPageMessage } from "./post-page-message";
 import { ReplicaClient } from "./replica-client";
 
-const ACTIVITY_INTERVAL_MS = 1_000;
-
 let client: ReplicaClient | undefined;
-let lastActivityTime = 0;
 
 function receiveMessage(message: HostMessage): void {
 	switch (message.type) {
@@ -34,12 +32,6 @@ function receiveMessage(message: HostMessage): void {
 	}
 }
 
-function reportActivity({ timeStamp }: Event): void {
-	if (timeStamp - lastActivityTime < ACTIVITY_INTERVAL_MS) return;
-	lastActivityTime = timeStamp;
-	postPageMessage({ type: "activity" });
-}
-
 /** The keyboard shrinks the page after the tap that placed the cursor. */
 function keepCursorVisible(): void {
 	if (client?.editor.isFocused) client.editor.commands.scrollIntoView();
@@ -47,6 +39,5 @@ function keepCursorVisible(): void {
 
 listenToHost(receiveMessage);
 window.addEventListener("resize", keepCursorVisible);
-window.addEventListener("pointerdown", reportActivity, { passive: true });
-window.addEventListener("scroll", reportActivity, { passive: true });
+listenToActivity(() => postPageMessage({ type: "activity" }));
 postPageMessage({ type: "ready" });

@@ -73,6 +73,8 @@ export type EditorCommand =
 	| { type: "setSearch"; options: SearchOptions }
 	| { type: "runSearchAction"; name: SearchActionName }
 	| { type: "revealRange"; range: BodyRange }
+	/** Marks the sentence that is being read aloud and keeps it in view. `null` removes the mark. */
+	| { type: "highlightSentence"; range: BodyRange | null }
 	| { type: "focus" }
 	| { type: "blur" }
 	/** Scrolls selected content into the part of the page that a sheet leaves uncovered. */

@@ -5,6 +5,7 @@ import type { EditorCommand, ToolbarState } from "@/src/editor/protocol";
 import { getActiveFormats, toggleFormat } from "./formats";
 import { getSearchProgress, runSearchAction, setSearch } from "./search";
 import { blurEditor, raiseSelection, revealRange } from "./selection";
+import { highlightSentence } from "./sentence-highlight";
 
 /**
  * WKWebView grants focus only to a touch inside the page, so no edit here asks for it or needs it:
@@ -32,6 +33,9 @@ export function runCommand(editor: Editor, command: EditorCommand): void {
 			break;
 		case "revealRange":
 			revealRange(editor.view, command.range);
+			break;
+		case "highlightSentence":
+			highlightSentence(editor.view, command.range);
 			break;
 		case "raiseSelection":
 			raiseSelection(editor.view);

@@ -15,11 +15,18 @@ import { BODY_EXTENSIONS } from "@/src/documents/schema/body-schema";
 import { noteMarkersPlugin } from "./note-markers";
 import { normalizePastedHtml } from "./paste/normalize-html";
 import { revealRange } from "./selection";
+import { sentenceHighlightPlugin } from "./sentence-highlight";
 import { wordLimitPlugin } from "./word-limit";
 
 const PagePlugins = Extension.create({
 	name: "pagePlugins",
-	addProseMirrorPlugins: () => [collab(), search(), noteMarkersPlugin, wordLimitPlugin],
+	addProseMirrorPlugins: () => [
+		collab(),
+		search(),
+		noteMarkersPlugin,
+		sentenceHighlightPlugin,
+		wordLimitPlugin,
+	],
 });
 
 /** Omits the other Typography rules: "(c)", "1/2" and "2x3" are a subsection, a dose and a size. */

@@ -63,3 +63,10 @@
 	background: var(--warning);
 	color: var(--background);
 }
+
+.spoken-sentence {
+	border-radius: 3px;
+	background: color-mix(in srgb, var(--success) 14%, var(--successContainer));
+	-webkit-box-decoration-break: clone;
+	box-decoration-break: clone;
+}

@@ -16,12 +16,23 @@ export function revealRange(view: EditorView, range: BodyRange): void {
 }
 
 /** Unlike ProseMirror's `scrollIntoView`, this also works while the editor has no focus. */
-export function scrollToSelection(view: EditorView, frameCount = SCROLL_FRAME_COUNT): void {
+export function scrollToSelection(view: EditorView): void {
+	scrollToRange(view, () => ({ from: view.state.selection.from, to: view.state.selection.from }));
+}
+
+/** Calls `getRange` in each frame, because the body can change between frames. */
+export function scrollToRange(
+	view: EditorView,
+	getRange: () => BodyRange,
+	frameCount = SCROLL_FRAME_COUNT,
+): void {
 	if (frameCount === 0 || view.isDestroyed) return;
-	const { top, bottom } = view.coordsAtPos(view.state.selection.from);
+	const { from, to } = getRange();
+	const { top } = view.coordsAtPos(from);
+	const { bottom } = view.coordsAtPos(to);
 	if (top < VISIBLE_MARGIN || bottom > window.innerHeight - VISIBLE_MARGIN)
 		window.scrollBy(0, top - window.innerHeight * REVEAL_OFFSET);
-	requestAnimationFrame(() => scrollToSelection(view, frameCount - 1));
+	requestAnimationFrame(() => scrollToRange(view, getRange, frameCount - 1));
 }
 
 export function raiseSelection(view: EditorView): void {

@@ -10,20 +10,27 @@ const START_TIMEOUT_MS = 10_000;
 /** On iOS, the rates from 1 to 2 span about one to four times the normal speed. */
 const IOS_SPEED_PER_RATE = 3;
 
+/**
+ * Unpatched, expo-speech on Android replaces an unknown voice with the default, which may be
+ * remote. Its patch also refuses a voice that was removed after the catalog was loaded.
+ */
 export function createTextToSpeech(clock: Clock): TextToSpeech {
+	let offlineVoices: Voice[] = [];
 	return {
-		loadVoiceCatalog: async () => ({
-			voices: await listOfflineVoices(),
-			deviceLocale: CarrelVoices.getDeviceLocale(),
-			personalVoiceAccess: CarrelVoices.getPersonalVoiceAccess(),
-		}),
+		async loadVoiceCatalog() {
+			offlineVoices = await listOfflineVoices();
+			return {
+				voices: offlineVoices,
+				deviceLocale: CarrelVoices.getDeviceLocale(),
+				personalVoiceAccess: CarrelVoices.getPersonalVoiceAccess(),
+			};
+		},
 		requestPersonalVoiceAccess: async () => CarrelVoices.requestPersonalVoiceAccessAsync?.(),
 		async speakUtterance(utterance, signal) {
-			// Android replaces an unknown voice with its default, which may send the text to a server.
-			const voices = await listOfflineVoices();
+			const { voiceId } = utterance;
 			throwIfAborted(signal);
-			if (!voices.some(({ id }) => id === utterance.voiceId))
-				throw new AppError("voiceUnavailable", `voiceId ${utterance.voiceId} is not offline`);
+			if (!offlineVoices.some(({ id }) => id === voiceId))
+				throw new AppError("voiceUnavailable", `voiceId ${voiceId} is not an offline voice`);
 			await runUtterance(clock, utterance, signal);
 		},
 	};

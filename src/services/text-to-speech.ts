@@ -40,7 +40,7 @@ export interface TextToSpeech {
 	requestPersonalVoiceAccess(): Promise<void>;
 	/**
 	 * Resolves once the text has been spoken. Rejects with `voiceUnavailable` unless the voice is in
-	 * the current catalog, and otherwise with `aborted`, `textToSpeechInterrupted` or
+	 * the latest catalog, and otherwise with `aborted`, `textToSpeechInterrupted` or
 	 * `textToSpeechFailed`.
 	 */
 	speakUtterance(utterance: Utterance, signal: AbortSignal): Promise<void>;

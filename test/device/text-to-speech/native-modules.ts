@@ -1,0 +1,16 @@
+import { EventEmitter } from "node:events";
+
+const isIos = process.env.EXPO_OS === "ios";
+
+export const nativeCarrelVoices = {
+	getVoicesAsync: jest.fn(async () => []),
+	getDeviceLocale: () => "en-GB",
+	getPersonalVoiceAccess: jest.fn(() => (isIos ? "undetermined" : "unsupported")),
+	requestPersonalVoiceAccessAsync: isIos ? jest.fn() : undefined,
+};
+
+export const nativeSpeech = Object.assign(new EventEmitter(), {
+	getVoices: jest.fn(async () => []),
+	speak: jest.fn(),
+	stop: jest.fn(),
+});

@@ -1,0 +1,66 @@
+import { findPlaybackStart } from "@/src/speech/text-to-speech/sentence-sequence";
+import {
+	bulletList,
+	cell,
+	citation,
+	doc,
+	extractRange,
+	footnote,
+	heading,
+	item,
+	paragraph,
+	table,
+} from "../../support/tagged-body";
+
+function listSentences(taggedBody) {
+	const { body, range } = extractRange(taggedBody);
+	const start = findPlaybackStart(body, range);
+	const sentences = [];
+	for (let next = start?.sentence; next; next = start.sequence.findSentenceFrom(next.to))
+		sentences.push(next);
+	return sentences;
+}
+
+function listTexts(taggedBody) {
+	return listSentences(taggedBody).map(({ text }) => text);
+}
+
+test.each([
+	["One. Tw‸o. Three.", ["Two.", "Three."]],
+	["One.‸ Two.", ["Two."]],
+	["One. Two.‸", ["One.", "Two."]],
+	["One «more. Two» more. Three.", ["more.", "Two"]],
+	["One.« »Two. Three.", ["Two.", "Three."]],
+	["Dr. Okafor saw Harlow v. Ostrava. Two.", ["Dr. Okafor saw Harlow v. Ostrava.", "Two."]],
+	["* * *", []],
+])("%p is read as %j", (text, expectedTexts) => {
+	expect(listTexts(doc(text))).toEqual(expectedTexts);
+});
+
+test("a selection excludes the blocks around it", () => {
+	expect(listTexts(doc("One.", "«Two.", "Three.»", "Four."))).toEqual(["Two.", "Three."]);
+});
+
+test("headings, list items and cells are read in order", () => {
+	const body = doc(heading("Facts"), paragraph(), bulletList(item("Late")), table(cell("£40")));
+
+	expect(listTexts(body)).toEqual(["Facts", "Late", "£40"]);
+});
+
+test("footnotes and citations are neither read nor shift a range", () => {
+	const body = doc(paragraph("Late", footnote("Note"), ".", citation("p. 4"), " Very late."));
+
+	const [first, second] = listSentences(body);
+
+	expect(first.text).toBe("Late.");
+	expect(body.textBetween(second.from, second.to)).toBe("Very late.");
+});
+
+test("a sentence beyond Android's input limit is split without loss", () => {
+	const text = "and so on ".repeat(900).trim();
+
+	const texts = listTexts(doc(text));
+
+	expect(Math.max(...texts.map(({ length }) => length))).toBeLessThanOrEqual(500);
+	expect(texts.join(" ")).toBe(text);
+});

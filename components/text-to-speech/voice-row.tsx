@@ -1,5 +1,5 @@
 import Play from "lucide-react-native/icons/play";
-import Square from "lucide-react-native/icons/square";
+import Volume2 from "lucide-react-native/icons/volume-2";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
@@ -30,7 +30,7 @@ export function VoiceRow({
 	return (
 		<View style={styles.row}>
 			<IconButton
-				icon={isPlaying ? Square : Play}
+				icon={isPlaying ? Volume2 : Play}
 				label={isPlaying ? "Stop the sample" : `Hear ${voice.name}`}
 				variant="secondary"
 				color={isPlaying ? "success" : "text"}

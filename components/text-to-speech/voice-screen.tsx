@@ -21,7 +21,8 @@ const GROUP_LABELS: Record<VoiceGroup, string> = {
 	otherLanguage: "Other languages",
 };
 
-const SYSTEM_PAGE_NAME = Platform.OS === "android" ? "Text-to-speech output" : "Spoken Content";
+const SYSTEM_PAGE_NAME =
+	Platform.OS === "android" ? "Text-to-speech output" : "Read & Speak (or Spoken Content)";
 const DOWNLOAD_HINT = `Carrel never uses a voice that needs the internet. Download voices in your device’s settings, under Accessibility, then ${SYSTEM_PAGE_NAME}.`;
 
 export function VoiceScreen(): ReactNode {

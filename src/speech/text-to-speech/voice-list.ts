@@ -39,14 +39,16 @@ export function listVoiceEntries({ voices, deviceLocale }: VoiceCatalog): VoiceE
 	);
 }
 
-/** Returns the chosen voice, or else the first one that is not a Personal Voice. */
+/** Returns the chosen voice, or else the entry that best suits the device's language. */
 export function findActiveVoice(
 	entries: readonly VoiceEntry[],
 	chosenVoiceId: string | null,
 ): VoiceEntry | undefined {
 	return (
 		entries.find(({ variantIds }) => variantIds.some((id) => id === chosenVoiceId)) ??
-		entries.find(({ isPersonal }) => !isPersonal)
+		entries.find(({ group }) => group === "deviceLanguage") ??
+		entries.find(({ isDefault }) => isDefault) ??
+		entries[0]
 	);
 }
 

@@ -63,3 +63,11 @@ test("the system's default is selected among voices of equal quality", () => {
 
 	expect(findActiveVoice(entries, null).id).toBe(DANIEL.id);
 });
+
+test("the system's default is selected if no voice has the device's language", () => {
+	const thomas = { ...createFakeVoice("Thomas", "fr-FR"), isDefault: true };
+
+	const entries = listEntries(createFakeVoice("Sara", "da-DK"), thomas);
+
+	expect(findActiveVoice(entries, null).id).toBe(thomas.id);
+});

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import Mic from "lucide-react-native/icons/mic";
 import type { ReactNode } from "react";
+import { VoiceSettingsRow } from "@/components/text-to-speech/voice-settings-row";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
@@ -18,6 +19,7 @@ export function VoiceSettingsSection(): ReactNode {
 					value={speechLocale ? getLanguageName(speechLocale) : "Device"}
 					onPress={() => router.push("/settings/speech-language")}
 				/>
+				<VoiceSettingsRow />
 			</ListGroup>
 		</Section>
 	);

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { BranchStatusPill } from "@/components/branches/branch-status-pill";
+import { PlayerBar } from "@/components/text-to-speech/player-bar";
 import { Screen } from "@/components/ui/screen";
 import { useStartWebSearch } from "@/components/web-search/use-start-web-search";
 import { getPlainText } from "@/src/documents/body";
@@ -30,6 +31,7 @@ export function DocumentEditor({ controller }: { controller: DocumentController 
 		controller.sendCommand({ type: "blur" });
 		controller.sendCommand({ type: "raiseSelection" });
 		Keyboard.dismiss();
+		if (barName === "textToSpeech") showBar("main");
 		setSheetName(name);
 	}
 
@@ -48,11 +50,7 @@ export function DocumentEditor({ controller }: { controller: DocumentController 
 				<KeyboardAvoidingView behavior="padding" style={styles.body}>
 					<EditorWebView context={context} />
 					<BranchStatusPill documentId={controller.documentId} />
-					{barName === "find" ? (
-						<FindBar context={context} />
-					) : (
-						<EditorToolbar context={context} barName={barName} />
-					)}
+					<BottomBar context={context} barName={barName} />
 				</KeyboardAvoidingView>
 				<EditorSheets
 					context={context}
@@ -62,6 +60,12 @@ export function DocumentEditor({ controller }: { controller: DocumentController 
 			</TextSizeProvider>
 		</Screen>
 	);
+}
+
+function BottomBar({ context, barName }: { context: EditorContext; barName: BarName }): ReactNode {
+	if (barName === "find") return <FindBar context={context} />;
+	if (barName === "textToSpeech") return <PlayerBar context={context} />;
+	return <EditorToolbar context={context} barName={barName} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,11 +6,11 @@ import type { EditName, EditorCommand, ToolbarState } from "@/src/editor/protoco
 import type { SheetName } from "./editor-sheets";
 
 /** The bar below the page. "main" follows the keyboard and the selection. */
-export type BarName = "main" | "format" | "table" | "find";
+export type BarName = "main" | "format" | "table" | "find" | "textToSpeech";
 
 export interface EditorContext {
 	readonly controller: DocumentController;
-	/** Closes the keyboard first. The page goes on showing its selection. */
+	/** Closes the keyboard and the player first. The page goes on showing its selection. */
 	openSheet(name: SheetName): void;
 	showBar(name: BarName): void;
 	searchSelection(): void;

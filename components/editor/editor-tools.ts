@@ -40,6 +40,7 @@ import TextSearch from "lucide-react-native/icons/text-search";
 import Trash from "lucide-react-native/icons/trash";
 import Underline from "lucide-react-native/icons/underline";
 import Undo2 from "lucide-react-native/icons/undo-2";
+import Volume2 from "lucide-react-native/icons/volume-2";
 import type { ToolbarState } from "@/src/editor/protocol";
 import {
 	createBarTool,
@@ -59,6 +60,7 @@ const FIND = createBarTool("Find and replace", TextSearch, "find");
 const FORMATTING = createBarTool("Formatting", CaseSensitive, "format");
 const FOOTNOTE = createSheetTool("Footnote", Asterisk, "footnote");
 const OUTLINE = createSheetTool("Outline", TableOfContents, "outline");
+const TEXT_TO_SPEECH = createBarTool("Read aloud", Volume2, "textToSpeech");
 const HIDE_KEYBOARD = createCommandTool("Hide keyboard", KeyboardOff, { type: "blur" });
 const EDIT_TABLE: EditorTool = {
 	...createBarTool("Edit table", Table, "table"),
@@ -68,6 +70,7 @@ const EDIT_TABLE: EditorTool = {
 export const MENU_TOOLS: EditorTool[] = [
 	FIND,
 	OUTLINE,
+	TEXT_TO_SPEECH,
 	createRouteTool(
 		"Check against my sources",
 		SearchCheck,
@@ -95,8 +98,7 @@ export const READING_TOOLS: EditorTool[] = [
 	),
 	createRouteTool("Branches", GitBranch, ({ documentId }) => `/documents/${documentId}/branches`),
 	createRouteTool("Extract", ListChecks, ({ documentId }) => `/documents/${documentId}/extraction`),
-	OUTLINE,
-	{ ...FIND, isShortcut: true },
+	TEXT_TO_SPEECH,
 ];
 
 export const TYPING_TOOLS: EditorTool[] = [

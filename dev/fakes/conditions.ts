@@ -7,6 +7,7 @@ export const CONDITION_LABELS = {
 	offline: "Offline",
 	permissionDenied: "Permission denied",
 	noBiometrics: "No biometrics",
+	noVoices: "No offline voice",
 	diskFull: "Disk full",
 };
 

@@ -12,6 +12,7 @@ import { createFakeHttpTransport } from "./http";
 import { createFakeLocalModel } from "./local-model";
 import { createFakeShareSheet } from "./share-sheet";
 import { createFakeSpeechRecognition } from "./speech-recognition";
+import { createFakeTextToSpeech } from "./text-to-speech";
 
 /** Builds the services of one app launch. Calling it again with the same `device` is a restart. */
 export function createFakeServices(device: FakeDevice): Services {
@@ -36,6 +37,7 @@ export function createFakeServices(device: FakeDevice): Services {
 		shareSheet: createFakeShareSheet(disk, conditions, device.receiveFile),
 		speechRecognition: createFakeSpeechRecognition(device),
 		systemUi,
+		textToSpeech: createFakeTextToSpeech(clock, conditions),
 		WebViewHost,
 	};
 }

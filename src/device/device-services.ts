@@ -17,6 +17,7 @@ import { createShareSheet } from "./share-sheet";
 import { createSpeechRecognition } from "./speech-recognition/speech-recognition";
 import { systemUi } from "./system-ui";
 import { createTemporaryFiles } from "./temporary-files";
+import { createTextToSpeech } from "./text-to-speech";
 import { WebViewHost } from "./webview-host";
 
 /** Call once per process: it installs a global polyfill and listeners that are never removed. */
@@ -41,6 +42,7 @@ export function createDeviceServices(): Services {
 		shareSheet: createShareSheet(temporaryFiles, systemClock),
 		speechRecognition: createSpeechRecognition(systemClock),
 		systemUi,
+		textToSpeech: createTextToSpeech(systemClock),
 		WebViewHost,
 	};
 }

@@ -10,6 +10,7 @@ import { MODEL_MESSAGES } from "./errors/model-messages";
 import { NETWORK_MESSAGES } from "./errors/network-messages";
 import { PDF_MESSAGES } from "./errors/pdf-messages";
 import { SPEECH_MESSAGES } from "./errors/speech-messages";
+import { TEXT_TO_SPEECH_MESSAGES } from "./errors/text-to-speech-messages";
 import { VAULT_MESSAGES } from "./errors/vault-messages";
 
 const MESSAGES = {
@@ -17,6 +18,7 @@ const MESSAGES = {
 	...VAULT_MESSAGES,
 	...DOCUMENT_MESSAGES,
 	...EXPORT_MESSAGES,
+	...TEXT_TO_SPEECH_MESSAGES,
 	...AI_MESSAGES,
 	...CAPTURE_MESSAGES,
 	...MODEL_MESSAGES,

@@ -12,6 +12,7 @@ import type { ReadonlyObservable } from "./observable";
 import type { PdfPrinter } from "./pdf-printer";
 import type { ShareSheet } from "./share-sheet";
 import type { SpeechRecognition } from "./speech-recognition";
+import type { TextToSpeech } from "./text-to-speech";
 import type { WebViewHost } from "./webview-host";
 
 /** Unencrypted storage for settings that apply before unlock, such as appearance. Never rejects. */
@@ -51,5 +52,6 @@ export interface Services {
 	readonly shareSheet: ShareSheet;
 	readonly speechRecognition: SpeechRecognition;
 	readonly systemUi: SystemUi;
+	readonly textToSpeech: TextToSpeech;
 	readonly WebViewHost: WebViewHost;
 }

@@ -23,5 +23,8 @@ export const settingsSchema = z.object({
 	searchServiceUrl: z.string().nullable().default(null),
 	/** The language of dictation and transcription. `null` selects the language of the device. */
 	speechLocale: z.string().nullable().default(null),
+	textToSpeechSpeed: z.number().positive().default(1),
+	/** `null` selects the best voice for the language of the device. */
+	textToSpeechVoiceId: z.string().nullable().default(null),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,6 +1,7 @@
 import { TurboModuleRegistry } from "react-native";
 import * as modelModules from "../local-model/native-modules";
 import { nativeSpeechRecognition } from "../speech-recognition/native-module";
+import { nativeCarrelVoices, nativeSpeech } from "../text-to-speech/native-modules";
 import { nativeAes, nativeCrypto, nativePbkdf2 } from "./crypto-modules";
 import { nativeSqlite } from "./sqlite-module";
 import * as systemModules from "./system-modules";
@@ -8,6 +9,7 @@ import * as systemModules from "./system-modules";
 const EXPO_MODULES = {
 	CarrelMemory: modelModules.nativeCarrelMemory,
 	CarrelSystem: systemModules.nativeCarrelSystem,
+	CarrelVoices: nativeCarrelVoices,
 	ExpoCrypto: nativeCrypto,
 	ExpoCryptoAES: nativeAes,
 	ExpoDevice: modelModules.nativeDevice,
@@ -18,6 +20,7 @@ const EXPO_MODULES = {
 	ExpoScreenCapture: systemModules.nativeScreenCapture,
 	ExpoSecureStore: systemModules.nativeSecureStore,
 	ExpoSharing: systemModules.nativeSharing,
+	ExpoSpeech: nativeSpeech,
 	ExpoSpeechRecognition: nativeSpeechRecognition,
 	ExpoSQLite: nativeSqlite,
 	ExpoWebBrowser: systemModules.nativeWebBrowser,

@@ -1,7 +1,7 @@
 import { test as baseTest, expect } from "@playwright/test";
 import { createProsePdf } from "../benchmarks/pdf-generator";
-import { createByteSource } from "../benchmarks/pdf-pages";
 import { createChromiumConverter } from "../scripts/chromium-converter";
+import { createByteSource } from "../src/converter/conversion";
 
 /** Opens a document of 60 pages at page 30. */
 const test = baseTest.extend({

@@ -1,3 +1,4 @@
+import { createByteSource } from "@/src/converter/conversion";
 import type { JobExecution } from "@/src/jobs/job-handler";
 import { type DownloadedLink, downloadLink } from "@/src/network/link-download";
 import { readArticle } from "@/src/research/article-reader";
@@ -63,9 +64,7 @@ async function storeLinkedPdf(
 	{ bytes }: DownloadedLink,
 	execution: JobExecution,
 ): Promise<Change[]> {
-	const readRange = async (offset: number, byteCount: number): Promise<Uint8Array> =>
-		bytes.subarray(offset, offset + byteCount);
-	const blobRef = await storePdf(vault, { byteCount: bytes.length, readRange }, execution);
+	const blobRef = await storePdf(vault, createByteSource(bytes), execution);
 	return [updateRecord("sources", execution.targetId, { kind: "pdf", blobRef })];
 }
 

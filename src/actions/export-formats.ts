@@ -1,3 +1,4 @@
+import { createByteSource } from "@/src/converter/conversion";
 import { type Body, serializeBody } from "@/src/documents/body";
 import { writeMarkdown } from "@/src/documents/formats/markdown-writer";
 import { writePrintHtml } from "@/src/documents/formats/print-html";
@@ -39,10 +40,7 @@ async function encodePdf(
 	const { outputBytes } = await converter.runConversion({
 		pageName: "pdf-export",
 		args: layout,
-		input: {
-			byteCount: bytes.length,
-			readRange: async (offset, byteCount) => bytes.subarray(offset, offset + byteCount),
-		},
+		input: createByteSource(bytes),
 		signal,
 	});
 	return outputBytes;

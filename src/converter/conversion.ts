@@ -19,6 +19,13 @@ export interface ByteSource {
 	readRange(offset: number, byteCount: number): Promise<Uint8Array>;
 }
 
+export function createByteSource(bytes: Uint8Array): ByteSource {
+	return {
+		byteCount: bytes.length,
+		readRange: async (offset, byteCount) => bytes.subarray(offset, offset + byteCount),
+	};
+}
+
 export interface ConversionRequest {
 	/** The name of a directory in `webviews/converter/`. */
 	readonly pageName: string;

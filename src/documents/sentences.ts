@@ -1,3 +1,5 @@
+import { createWordSet } from "./words";
+
 export interface SentenceRange {
 	readonly start: number;
 	/** Exclusive. */
@@ -13,10 +15,6 @@ const MIN_WRAPPED_LINE_LENGTH = 45;
 const LIST_MARKER_PATTERN = /^(?:[-*•–#>]+|\(?(?:\d{1,3}|[a-z]|[ivx]{2,4})\)|\d{1,3}\.)\s/;
 const ITEM_NUMBER_PATTERN = /^(?:\d{1,3}(?:\.\d{1,3})*|[a-z]|[ivx]+)$/i;
 const INITIALS_PATTERN = /^(?:\p{L}{1,2}\.)*[\p{Lu}\p{Ll}]$/u;
-
-function createWordSet(words: string): ReadonlySet<string> {
-	return new Set(words.split(/\s+/));
-}
 
 /** These precede a name or an example, so they never end a sentence. */
 const PREFIX_ABBREVIATIONS = createWordSet(`Mr Mrs Ms Mx Messrs Dr Drs Prof Hon Rt Rev Gen Col Capt

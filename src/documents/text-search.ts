@@ -1,3 +1,5 @@
+import { LETTER_FOLDINGS } from "./words";
+
 /** UTF-16 offsets in the original text, with `end` exclusive. */
 export interface TextMatch {
 	readonly start: number;
@@ -19,17 +21,7 @@ const IGNORED_CHARACTER = /(?=\p{M})[\u0300-\u06ff]|\p{Cf}/gu;
 
 /** Equivalents that Unicode decomposition does not give. */
 const SUBSTITUTIONS: Record<string, string> = {
-	ß: "ss",
-	æ: "ae",
-	œ: "oe",
-	ø: "o",
-	ł: "l",
-	đ: "d",
-	ð: "d",
-	þ: "th",
-	ħ: "h",
-	ı: "i",
-	ς: "σ",
+	...LETTER_FOLDINGS,
 	"‘": "'",
 	"’": "'",
 	"“": '"',

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { collapseWhitespace } from "@/src/documents/words";
 import { type Entity, entitySchema } from "@/src/stores/schemas/entity";
 import type { EntityType } from "./registers";
 
@@ -50,8 +51,4 @@ export function hasUnsavedChanges(values: EntityFormValues, initial: EntityFormV
 	return (
 		JSON.stringify(normalizeFormValues(values)) !== JSON.stringify(normalizeFormValues(initial))
 	);
-}
-
-function collapseWhitespace(text: string): string {
-	return text.replace(/\s+/g, " ").trim();
 }

@@ -1,6 +1,4 @@
-function createWordSet(words: string): ReadonlySet<string> {
-	return new Set(words.split(/\s+/));
-}
+import { createWordSet } from "@/src/documents/words";
 
 export const TITLES = createWordSet(
 	`mr mrs ms miss mx dr doctor prof professor sir dame lord lady rev reverend fr rabbi imam hon

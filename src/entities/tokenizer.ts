@@ -1,3 +1,5 @@
+import { LETTER_FOLDINGS } from "@/src/documents/words";
+
 /** A run of letters, a run of digits, or one character of a script that has no word spacing. */
 export interface Token {
 	readonly text: string;
@@ -37,20 +39,6 @@ const TOKEN_PATTERN = new RegExp(
 const UNSPACED_SCRIPT_PATTERN = new RegExp(`[${UNSPACED_SCRIPTS}]`, "u");
 const IGNORED_MARK_PATTERN = /\p{Script=Inherited}|[\u0591-\u05c7]|\u00ad|\u0640/gu;
 
-/** Letters that have no Unicode decomposition. */
-const LETTER_FOLDINGS: Record<string, string> = {
-	ß: "ss",
-	æ: "ae",
-	œ: "oe",
-	ø: "o",
-	ł: "l",
-	đ: "d",
-	ð: "d",
-	þ: "th",
-	ħ: "h",
-	ı: "i",
-	ς: "σ",
-};
 const FOLDED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_FOLDINGS).join("")}]`, "g");
 
 function normalizeWord(word: string): string {

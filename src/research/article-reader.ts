@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createByteSource } from "@/src/converter/conversion";
 import type { Converter } from "@/src/converter/converter";
 import { AppError } from "@/src/services/app-error";
 
@@ -35,10 +36,7 @@ export async function readArticle(
 	const { result } = await converter.runConversion({
 		pageName: "article",
 		args: { contentType, url } satisfies ArticleArgs,
-		input: {
-			byteCount: bytes.length,
-			readRange: async (offset, byteCount) => bytes.subarray(offset, offset + byteCount),
-		},
+		input: createByteSource(bytes),
 		signal,
 	});
 	const article = articleSchema.parse(result);

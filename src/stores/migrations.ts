@@ -3,7 +3,7 @@ import type { Database, SqlStatement } from "@/src/services/database";
 import type { RecordCipher } from "./record-cipher";
 
 /** Returns the statements that upgrade a vault by one format version. It must not write. */
-export type Migration = (database: Database, cipher: RecordCipher) => Promise<SqlStatement[]>;
+type Migration = (database: Database, cipher: RecordCipher) => Promise<SqlStatement[]>;
 
 /** The migration at index `n` upgrades format `n + 1`. Never change a released migration. */
 const MIGRATIONS: readonly Migration[] = [];

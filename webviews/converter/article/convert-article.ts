@@ -1,5 +1,6 @@
 import { Readability } from "@mozilla/readability";
 import { getEncoding } from "encoding-sniffer/sniffer";
+import { collapseWhitespace } from "@/src/documents/words";
 import type { Article, ArticleArgs } from "@/src/research/article-reader";
 import type { ConversionContext } from "../serve-conversion";
 import { removeBoilerplate } from "./boilerplate";
@@ -11,7 +12,7 @@ import {
 	listHeadings,
 	selectTitle,
 } from "./metadata";
-import { collapseWhitespace, listParagraphs } from "./paragraphs";
+import { listParagraphs } from "./paragraphs";
 
 const SNIFFED_BYTE_COUNT = 65_536;
 

@@ -1,4 +1,4 @@
-import { collapseWhitespace } from "./paragraphs";
+import { collapseWhitespace, listLowerCaseWords } from "@/src/documents/words";
 
 const MIN_SHARED_WORD_SHARE = 0.6;
 const MAX_AUTHOR_LENGTH = 200;
@@ -19,10 +19,6 @@ export function listHeadings(page: Document): string[] {
 	);
 }
 
-function listWords(text: string): string[] {
-	return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
-}
-
 /** Prefers the visible headline to `pageTitle`, which is often reworded or names the site. */
 export function selectTitle(
 	pageTitle: string,
@@ -33,9 +29,9 @@ export function selectTitle(
 	const parts = pageTitle.split(TITLE_SEPARATOR_PATTERN);
 	const ownParts = parts.filter((part) => part.toLowerCase() !== siteName.toLowerCase());
 	const [longestPart = pageTitle] = [...ownParts].sort((left, right) => right.length - left.length);
-	const titleWords = new Set(listWords(longestPart));
+	const titleWords = new Set(listLowerCaseWords(longestPart));
 	const headline = headings.find((heading) => {
-		const words = new Set(listWords(heading));
+		const words = new Set(listLowerCaseWords(heading));
 		const sharedCount = [...words].filter((word) => titleWords.has(word)).length;
 		return sharedCount > MIN_SHARED_WORD_SHARE * titleWords.size && sharedCount >= words.size / 3;
 	});

@@ -14,10 +14,6 @@ interface Block {
 	linkText: string;
 }
 
-export function collapseWhitespace(text: string): string {
-	return text.replace(/\s+/g, " ").trim();
-}
-
 function isContent({ text, linkText }: Block): boolean {
 	const content = text.trim();
 	if (content === "" || LABEL_PATTERN.test(content)) return false;

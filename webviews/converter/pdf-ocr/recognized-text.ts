@@ -1,3 +1,5 @@
+import { listLowerCaseWords } from "@/src/documents/words";
+
 import { joinParagraphs } from "../pdf/text/join-lines";
 
 /** Out of 100. Lines below this are pictures or specks that were read as letters. */
@@ -28,12 +30,10 @@ export function mergeRecognizedText(
 
 /** Compares pairs of words, so that neither a misread word nor shared vocabulary decides. */
 function hasNewWords(line: string, layerText: string): boolean {
-	const layerWords = ` ${splitWords(layerText).join(" ")} `;
-	const pairs = splitWords(line).map((_, index, words) => words.slice(index, index + 2).join(" "));
+	const layerWords = ` ${listLowerCaseWords(layerText).join(" ")} `;
+	const pairs = listLowerCaseWords(line).map((_, index, words) =>
+		words.slice(index, index + 2).join(" "),
+	);
 	const duplicateCount = pairs.filter((pair) => layerWords.includes(` ${pair} `)).length;
 	return duplicateCount < MIN_DUPLICATE_RATIO * pairs.length;
-}
-
-function splitWords(text: string): string[] {
-	return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
 }

@@ -1,7 +1,9 @@
+import { ANSWER_INSTRUCTION } from "@/src/ai/conversation/answer-prompt";
 import { ACTION_INSTRUCTIONS, STAGE_INSTRUCTIONS } from "@/src/ai/prompts";
 import { EXTRACTION_INSTRUCTION } from "@/src/research/extraction/model-prompt";
 import type { GenerationRequest } from "@/src/services/model-route";
 import { AI_ACTIONS, type AiAction, STAGES, type Stage } from "@/src/stores/schemas/branch";
+import { createSampleAnswer } from "./sample-answer";
 import { createSampleExtractionReply } from "./sample-extraction-reply";
 
 type StageReplies = Record<Stage, string>;
@@ -20,6 +22,7 @@ const REPLY_FACTORIES: Record<AiAction, (text: string) => StageReplies> = {
 /** Returns the text that the sample model streams for `request`, built from the prompt's own words. */
 export function createSampleReply({ userPrompt }: Pick<GenerationRequest, "userPrompt">): string {
 	if (userPrompt.endsWith(EXTRACTION_INSTRUCTION)) return createSampleExtractionReply(userPrompt);
+	if (userPrompt.includes(ANSWER_INSTRUCTION)) return createSampleAnswer(userPrompt);
 	const action = AI_ACTIONS.find((name) => userPrompt.includes(ACTION_INSTRUCTIONS[name]));
 	const stage = STAGES.find((name) => userPrompt.endsWith(STAGE_INSTRUCTIONS[name]));
 	if (!action || !stage)

@@ -1,16 +1,21 @@
 import { createTransitionChange } from "@/src/ai/branch-state";
 import { listInventedPlaceholders, restoreContent } from "@/src/ai/cloud/branch-content";
 import { createCloudRoute } from "@/src/ai/cloud/cloud-route";
+import { verifyAgainstPrompt } from "@/src/ai/grounding/verify-against-prompt";
 import { runPipeline } from "@/src/ai/pipeline";
 import type { PromptInput } from "@/src/ai/prompts";
 import { findLocalRoute } from "@/src/ai/routing";
+import type { Finding } from "@/src/ai/verification/check";
 import type { JobExecution } from "@/src/jobs/job-handler";
 import { AppError } from "@/src/services/app-error";
 import type { ModelRoute } from "@/src/services/model-route";
+import { createTimeSlicer } from "@/src/services/time-slicing";
 import type { UnlockedVault, VaultJobHandler } from "@/src/session/unlocked-vault";
 import { type Change, updateRecord, writeContent } from "@/src/stores/changes";
 import type { Branch, BranchContent, Stage } from "@/src/stores/schemas/branch";
-import { loadPromptInput } from "./branches-prompt";
+import { addGrounding, loadPromptInput } from "./branches-prompt";
+import { loadProposedText } from "./branches-review";
+import { verifyProposedText } from "./verification";
 
 /** Runs the pipeline of a branch from its `stage`, and stores each stage before the next starts. */
 export const BRANCH_JOB_HANDLER: VaultJobHandler = {
@@ -25,6 +30,7 @@ interface RunSetup {
 	readonly route: ModelRoute;
 	readonly input: PromptInput;
 	readonly initialContent: BranchContent;
+	verifyDraft(draft: string): Promise<readonly Finding[]>;
 	/** Converts the texts that the model reads into those that the user reads. */
 	toStoredContent(content: BranchContent, streamingStage?: Stage): BranchContent;
 }
@@ -32,16 +38,15 @@ interface RunSetup {
 async function runBranchJob(vault: UnlockedVault, execution: JobExecution): Promise<Change[]> {
 	const { store } = vault;
 	const branch = await store.loadRecord("branches", execution.targetId);
-	const { route, input, initialContent, toStoredContent } = await loadRunSetup(vault, branch);
+	const { route, toStoredContent, ...setup } = await loadRunSetup(vault, branch, execution.signal);
 	await store.commitChanges([
 		updateRecord("branches", branch.id, { modelRoute: route.kind, provider: route.providerName }),
 	]);
 
 	const replies = await runPipeline({
+		...setup,
 		route,
-		input,
 		firstStage: branch.stage,
-		initialContent,
 		signal: execution.signal,
 		onStageStart: async (stage, content) => {
 			await store.commitChanges([
@@ -74,7 +79,11 @@ export function createInventedPlaceholderChange(branchId: string): Change {
 }
 
 /** Only a prompt that the user approved leads to the cloud route. */
-async function loadRunSetup(vault: UnlockedVault, branch: Branch): Promise<RunSetup> {
+async function loadRunSetup(
+	vault: UnlockedVault,
+	branch: Branch,
+	signal: AbortSignal,
+): Promise<RunSetup> {
 	const input = await loadPromptInput(vault, branch);
 	const { cloud, ...initialContent } = await vault.store.loadContent("branches", branch.id);
 	if (cloud) {
@@ -83,7 +92,13 @@ async function loadRunSetup(vault: UnlockedVault, branch: Branch): Promise<RunSe
 		return {
 			route,
 			input: { ...input, approvedText: approvedPrompt.text },
-			initialContent: { ...initialContent, ...maskedReplies },
+			initialContent: { ...initialContent, ...maskedReplies, grounding: approvedPrompt.grounding },
+			verifyDraft: (draft) =>
+				verifyAgainstPrompt(
+					draft,
+					approvedPrompt.text,
+					createTimeSlicer(vault.services.clock, signal),
+				),
 			toStoredContent: (content, streamingStage) =>
 				restoreContent(
 					content,
@@ -95,5 +110,15 @@ async function loadRunSetup(vault: UnlockedVault, branch: Branch): Promise<RunSe
 	const { projectId } = await vault.store.loadRecord("documents", branch.documentId);
 	const route = await findLocalRoute(vault, projectId);
 	if (!route) throw new AppError("noPermittedModel", `project ${projectId} has no route`);
-	return { route, input, initialContent, toStoredContent: (content) => content };
+	const scope = { projectId, ownerId: branch.documentId, isRemote: false };
+	return {
+		route,
+		input: await addGrounding(vault, input, scope, signal),
+		initialContent,
+		verifyDraft: async (text) => {
+			const proposedText = { ...(await loadProposedText(vault, branch)), text };
+			return (await verifyProposedText(vault, proposedText, { signal })).findings;
+		},
+		toStoredContent: (content) => content,
+	};
 }

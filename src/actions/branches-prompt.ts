@@ -4,14 +4,16 @@ import {
 	refreshCloudPrompt,
 } from "@/src/ai/cloud/cloud-prompt";
 import { getContextWindow } from "@/src/ai/cloud/cloud-route";
+import { listReferences } from "@/src/ai/grounding/grounding-prompt";
+import { retrieveGrounding } from "@/src/ai/grounding/retrieve-grounding";
+import type { GroundingScope } from "@/src/ai/grounding/selection";
+import { sliceWholeTerms } from "@/src/ai/grounding/whole-terms";
 import { readPassage } from "@/src/ai/passage/passage";
 import { serializeMarkup } from "@/src/ai/passage/serialize-markup";
 import { createSharedPrompt, formatPrompt, type PromptInput } from "@/src/ai/prompts";
-import { getSurroundingText } from "@/src/ai/text-excerpt";
+import { getSurroundingText, takeEnd } from "@/src/ai/text-excerpt";
 import { createTokenBudget } from "@/src/ai/token-budget";
 import { loadVersionBody } from "@/src/editor/versions";
-import { matchProtectedTerms } from "@/src/screening/outbound/match-protected-terms";
-import type { ProtectedMatch } from "@/src/screening/outbound/protected-match";
 import type { ProtectedTermIndex } from "@/src/screening/outbound/protected-term-index";
 import { getTermIndex, loadScreeningRecords } from "@/src/screening/term-index-cache";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
@@ -20,6 +22,8 @@ import type { CloudPrompt } from "@/src/stores/schemas/cloud-prompt";
 
 /** More than the token budget ever keeps. */
 const SURROUNDING_TEXT_LENGTH = 5_000;
+/** The length of the text before a continuation that its grounding is ranked by. */
+const QUERY_LENGTH = 600;
 
 export async function loadPromptInput(
 	{ store }: UnlockedVault,
@@ -41,6 +45,16 @@ export async function loadPromptInput(
 	};
 }
 
+export async function addGrounding(
+	vault: UnlockedVault,
+	input: PromptInput,
+	scope: GroundingScope,
+	signal: AbortSignal,
+): Promise<PromptInput> {
+	const query = `${input.direction}\n${input.passage || takeEnd(input.textBefore, QUERY_LENGTH)}`;
+	return { ...input, groundingItems: await retrieveGrounding(vault, { ...scope, query, signal }) };
+}
+
 /** Returns the prompt that the user reviews before an unsent branch runs. */
 export async function loadPromptForReview(
 	vault: UnlockedVault,
@@ -51,11 +65,17 @@ export async function loadPromptForReview(
 	if (cloud) return refreshCloudPrompt(vault, cloud.approvedPrompt);
 
 	const { projectId } = await store.loadRecord("documents", branch.documentId);
-	const fullInput = await loadPromptInput(vault, branch);
+	const fullInput = await addGrounding(
+		vault,
+		await loadPromptInput(vault, branch),
+		{ projectId, ownerId: branch.documentId, isRemote: true },
+		new AbortController().signal,
+	);
 	const budget = await createTokenBudget(getContextWindow(getActiveProviderId(store)), fullInput);
 	await loadScreeningRecords(store, projectId);
 	const input = completeSplitTerms(getTermIndex(store, projectId), fullInput, budget.input);
-	return createCloudPrompt(vault, projectId, formatPrompt(createSharedPrompt(input)));
+	const prompt = await createCloudPrompt(vault, projectId, formatPrompt(createSharedPrompt(input)));
+	return { ...prompt, grounding: listReferences(input.groundingItems) };
 }
 
 /** Shortening can cut a protected term and leave a part that no longer matches. */
@@ -64,17 +84,11 @@ function completeSplitTerms(
 	{ textBefore, textAfter }: PromptInput,
 	shortenedInput: PromptInput,
 ): PromptInput {
-	function findMatchAround(text: string, offset: number): ProtectedMatch | undefined {
-		return matchProtectedTerms(index, text).find(
-			({ start, end }) => start < offset && offset < end,
-		);
-	}
-
 	const start = textBefore.length - shortenedInput.textBefore.length;
 	const end = shortenedInput.textAfter.length;
 	return {
 		...shortenedInput,
-		textBefore: textBefore.slice(findMatchAround(textBefore, start)?.start ?? start),
-		textAfter: textAfter.slice(0, findMatchAround(textAfter, end)?.end ?? end),
+		textBefore: sliceWholeTerms(index, textBefore, { start, end: textBefore.length }),
+		textAfter: sliceWholeTerms(index, textAfter, { start: 0, end }),
 	};
 }

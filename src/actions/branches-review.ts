@@ -1,8 +1,12 @@
 import { createTransitionChange } from "@/src/ai/branch-state";
+import { readPassage } from "@/src/ai/passage/passage";
+import { restoreMarkers } from "@/src/ai/passage/reference-markers";
 import { replacePassage } from "@/src/ai/passage/replace-passage";
+import { serializeMarkup } from "@/src/ai/passage/serialize-markup";
 import { getProposedStage } from "@/src/ai/pipeline";
 import {
 	addSurroundingText,
+	createCitationNodes,
 	createMerge,
 	diffProposal,
 	type Merge,
@@ -13,6 +17,7 @@ import { loadVersionBody } from "@/src/editor/versions";
 import { AppError, hasErrorCode } from "@/src/services/app-error";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import type { AiAction, Branch } from "@/src/stores/schemas/branch";
+import type { ProposedText } from "./verification";
 
 const VERSION_LABELS: Record<AiAction, string> = {
 	continue: "Adopted continuation",
@@ -26,6 +31,22 @@ export async function loadBranchDiff(vault: UnlockedVault, branch: Branch): Prom
 	const proposal = await loadProposal(vault, branch);
 	const segments = diffProposal(proposal);
 	return branch.action === "continue" ? addSurroundingText(proposal, segments) : segments;
+}
+
+/** Describes for verification the text that Adopt would write. */
+export async function loadProposedText(
+	vault: UnlockedVault,
+	branch: Branch,
+): Promise<ProposedText> {
+	const { body, range, markup, addedReferences } = await loadProposal(vault, branch);
+	const passage = readPassage(body, range, addedReferences);
+	const baseText = serializeMarkup(passage);
+	return {
+		documentId: branch.documentId,
+		baseText,
+		text: restoreMarkers(markup, baseText),
+		references: passage.references,
+	};
 }
 
 /** Applies a ready branch, unless the body differs from that of its base Version. */
@@ -62,10 +83,13 @@ export async function adoptProposal(
 		(transform) => {
 			if (!transform.doc.eq(proposal.body))
 				throw new AppError("bodyChanged", `body differs from the base of branch ${branch.id}`);
-			replacePassage(transform, proposal.range, proposal.markup);
+			replacePassage(transform, proposal.range, proposal.markup, proposal.addedReferences);
 		},
 		{
-			version: { kind: "adopted", label: VERSION_LABELS[branch.action] },
+			version: {
+				kind: "adopted",
+				label: branch.isAnswer ? "Adopted answer" : VERSION_LABELS[branch.action],
+			},
 			changes: [createTransitionChange(branch.id, "adopt")],
 		},
 	);
@@ -76,5 +100,10 @@ async function loadProposal({ store }: UnlockedVault, branch: Branch): Promise<P
 		loadVersionBody(store, branch.baseVersionId),
 		store.loadContent("branches", branch.id),
 	]);
-	return { body, range: branch.range, markup: content[getProposedStage(content)] };
+	return {
+		body,
+		range: branch.range,
+		markup: content[getProposedStage(content)],
+		addedReferences: createCitationNodes(content.citations ?? []),
+	};
 }

@@ -4,7 +4,7 @@ import { listInventedPlaceholders } from "@/src/ai/cloud/branch-content";
 import { isReviewOutdated } from "@/src/ai/cloud/cloud-prompt";
 import { findPassageRange, resolveTargetRange } from "@/src/ai/passage/target-range";
 import { EMPTY_CONTENT } from "@/src/ai/pipeline";
-import { listPermittedRoutes, listRouteOptions, type RouteOption } from "@/src/ai/routing";
+import { listRouteOptions, type RouteOption, selectRouteOption } from "@/src/ai/routing";
 import { getExcerpt } from "@/src/ai/text-excerpt";
 import { countWords } from "@/src/documents/word-count";
 import type { DocumentController } from "@/src/editor/document-controller";
@@ -62,7 +62,7 @@ export async function startBranch(
  * Passing an existing branch repeats its request.
  */
 export async function createBranch(vault: UnlockedVault, request: BranchRequest): Promise<string> {
-	const route = await selectRouteOption(vault, request);
+	const route = await selectBranchRoute(vault, request);
 	const id = createId();
 	const createdAt = vault.services.clock.getTime();
 	const state = route?.kind === "cloud" ? "unsent" : "running";
@@ -126,21 +126,17 @@ export function reopenBranch({ store }: UnlockedVault, branchId: string): Promis
 }
 
 /** Rejects with `noPermittedModel` rather than replace the route that `request` names. */
-async function selectRouteOption(
+async function selectBranchRoute(
 	vault: UnlockedVault,
 	{ documentId, modelRoute }: BranchRequest,
 ): Promise<RouteOption | undefined> {
 	const { projectId } = await vault.store.loadRecord("documents", documentId);
-	const options = await listPermittedRoutes(vault, projectId);
-	if (!modelRoute) return options[0];
-	const option = options.find(({ kind }) => kind === modelRoute);
-	if (!option) throw new AppError("noPermittedModel", `route ${modelRoute} is not available`);
-	return option;
+	return selectRouteOption(vault, projectId, modelRoute);
 }
 
 async function isReviewRequired(vault: UnlockedVault, branchId: string): Promise<boolean> {
 	const branch = await vault.store.loadRecord("branches", branchId);
-	if (!branch.modelRoute) return (await selectRouteOption(vault, branch))?.kind === "cloud";
+	if (!branch.modelRoute) return (await selectBranchRoute(vault, branch))?.kind === "cloud";
 	const { cloud } = await vault.store.loadContent("branches", branchId);
 	return cloud !== undefined && isReviewOutdated(vault, cloud.approvedPrompt);
 }

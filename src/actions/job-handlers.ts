@@ -3,12 +3,14 @@ import { BRANCH_JOB_HANDLER } from "./branches-job";
 import { SOURCE_PROCESSING_HANDLER } from "./capture-job";
 import { LINK_FETCH_HANDLER } from "./capture-link-job";
 import { PDF_COPY_HANDLER } from "./capture-pdf";
+import { ANSWER_JOB_HANDLER } from "./conversation-job";
 import { DOCUMENT_DELETION_HANDLER } from "./document-deletion-job";
 import { EXTRACTION_HANDLER } from "./extraction-job";
 import { WEB_SEARCH_HANDLER } from "./web-search-job";
 
 /** Every kind of job. A job whose handler is missing here never runs. */
 export const JOB_HANDLERS: readonly VaultJobHandler[] = [
+	ANSWER_JOB_HANDLER,
 	BRANCH_JOB_HANDLER,
 	DOCUMENT_DELETION_HANDLER,
 	EXTRACTION_HANDLER,

@@ -1,9 +1,13 @@
 import { AppError, throwIfAborted } from "@/src/services/app-error";
 import type { ModelRoute } from "@/src/services/model-route";
 import { type BranchContent, STAGES, type Stage } from "@/src/stores/schemas/branch";
+import { listReferences } from "./grounding/grounding-prompt";
+import { removeDuplicateReferences } from "./grounding/references";
 import type { PromptInput } from "./prompts";
 import { cleanReply, isReplyUsable, removeEcho } from "./reply-cleanup";
 import { createTokenBudget, fitPrompt } from "./token-budget";
+import type { Finding } from "./verification/check";
+import { describeFindingsForPrompt } from "./verification/describe-findings";
 
 export const EMPTY_CONTENT: BranchContent = {
 	plan: "",
@@ -20,6 +24,8 @@ interface PipelineOptions {
 	/** Holds the text of the stages before `firstStage`. */
 	readonly initialContent: BranchContent;
 	readonly signal: AbortSignal;
+	/** The problems among its findings are part of the prompts after the draft. */
+	verifyDraft?(draft: string): Promise<readonly Finding[]>;
 	onStageStart(stage: Stage, content: BranchContent): Promise<void>;
 	/** `content[stage]` is the reply so far. */
 	onStageProgress(stage: Stage, content: BranchContent): void;
@@ -29,13 +35,23 @@ interface PipelineOptions {
 export async function runPipeline(options: PipelineOptions): Promise<BranchContent> {
 	const { route, input, signal } = options;
 	const budget = await rejectOnAbort(createTokenBudget(route, input), signal);
-	let content = options.initialContent;
+	const { grounding = [] } = options.initialContent;
+	let content: BranchContent = {
+		...options.initialContent,
+		grounding: removeDuplicateReferences([
+			...grounding,
+			...listReferences(budget.input.groundingItems),
+		]),
+	};
+	let findings: string | undefined;
 	for (const stage of STAGES.slice(STAGES.indexOf(options.firstStage))) {
 		throwIfAborted(signal);
 		await options.onStageStart(stage, content);
+		if (options.verifyDraft && (stage === "critique" || stage === "final"))
+			findings ??= describeFindingsForPrompt(await options.verifyDraft(content.draft));
 		let streamedText = "";
 		const { text, isTruncated } = await route.generateText({
-			...(await rejectOnAbort(fitPrompt(route, budget, stage, content), signal)),
+			...(await rejectOnAbort(fitPrompt(route, budget, stage, { ...content, findings }), signal)),
 			maxOutputTokenCount: budget.outputTokenCounts[stage],
 			signal,
 			onTextDelta: (textDelta) => {
@@ -64,7 +80,7 @@ export function getProposedStage(content: BranchContent): Stage {
 }
 
 /** Counting tokens takes no signal and can wait for a model to load, which Stop and lock must not. */
-function rejectOnAbort<Value>(promise: Promise<Value>, signal: AbortSignal): Promise<Value> {
+export function rejectOnAbort<Value>(promise: Promise<Value>, signal: AbortSignal): Promise<Value> {
 	return new Promise((resolve, reject) => {
 		const rejectAsAborted = (): void => reject(new AppError("aborted", "signal was aborted"));
 		if (signal.aborted) rejectAsAborted();

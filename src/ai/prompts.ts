@@ -1,7 +1,8 @@
 import { REGISTERS } from "@/src/entities/registers";
 import type { GenerationRequest } from "@/src/services/model-route";
-import { type AiAction, STAGES, type Stage } from "@/src/stores/schemas/branch";
+import type { AiAction, Stage } from "@/src/stores/schemas/branch";
 import type { RegisterId } from "@/src/stores/schemas/project";
+import { formatGrounding, type GroundingItem } from "./grounding/grounding-prompt";
 
 export interface PromptInput {
 	readonly register: RegisterId;
@@ -12,12 +13,20 @@ export interface PromptInput {
 	readonly hasMarkers: boolean;
 	readonly textBefore: string;
 	readonly textAfter: string;
+	/** Best first. */
+	readonly groundingItems?: readonly GroundingItem[];
 	/** The shared prompt as the user approved it. No other field is then part of a prompt. */
 	readonly approvedText?: string;
 }
 
 export type Prompt = Pick<GenerationRequest, "systemPrompt" | "userPrompt">;
-export type StageTexts = Partial<Record<Stage, string>>;
+/** `findings` describes what verification found wrong with the draft. */
+export type StageTexts = Partial<Record<Stage | "findings", string>>;
+
+const SECTION_NAMES = ["plan", "draft", "findings", "critique", "final"] as const;
+
+const GROUNDING_INSTRUCTION =
+	"From the author's research. Use what is relevant, and invent no quotation or source.";
 
 export const ACTION_INSTRUCTIONS: Record<AiAction, string> = {
 	continue:
@@ -43,12 +52,12 @@ export const STAGE_INSTRUCTIONS: Record<Stage, string> = {
  */
 export function createPrompt(input: PromptInput, stage: Stage, stageTexts: StageTexts): Prompt {
 	const { systemPrompt, userPrompt } = createSharedPrompt(input);
-	const earlierStages = STAGES.slice(0, STAGES.indexOf(stage));
+	const sectionNames = SECTION_NAMES.slice(0, SECTION_NAMES.indexOf(stage));
 	return {
 		systemPrompt,
 		userPrompt: joinSections([
 			userPrompt,
-			...earlierStages.map((name) => createSection(name, stageTexts[name])),
+			...sectionNames.map((name) => createSection(name, stageTexts[name])),
 			STAGE_INSTRUCTIONS[stage],
 		]),
 	};
@@ -57,9 +66,12 @@ export function createPrompt(input: PromptInput, stage: Stage, stageTexts: Stage
 /** Returns the prefix of every stage's prompt. It holds all the project text of a run. */
 export function createSharedPrompt(input: PromptInput): Prompt {
 	if (input.approvedText !== undefined) return { systemPrompt: "", userPrompt: input.approvedText };
+	const grounding = formatGrounding(input.groundingItems ?? []);
 	return {
 		systemPrompt: createSystemPrompt(input.register),
 		userPrompt: joinSections([
+			grounding && GROUNDING_INSTRUCTION,
+			grounding,
 			createSection("before", input.textBefore),
 			createSection("passage", input.passage),
 			createSection("after", input.textAfter),
@@ -75,7 +87,7 @@ export function formatPrompt({ systemPrompt, userPrompt }: Prompt): string {
 	return joinSections([systemPrompt, userPrompt]);
 }
 
-function joinSections(sections: readonly (string | false)[]): string {
+export function joinSections(sections: readonly (string | false)[]): string {
 	return sections.filter(Boolean).join("\n\n");
 }
 
@@ -91,6 +103,6 @@ function createSystemPrompt(register: RegisterId): string {
 	].join(" ");
 }
 
-function createSection(tagName: string, text: string | undefined): string {
+export function createSection(tagName: string, text: string | undefined): string {
 	return text ? `<${tagName}>\n${text}\n</${tagName}>` : "";
 }

@@ -1,5 +1,7 @@
 import type { Node } from "@tiptap/pm/model";
 import type { Body, BodyRange } from "@/src/documents/body";
+import { bodySchema } from "@/src/documents/schema/body-schema";
+import type { Citation } from "@/src/documents/schema/citation";
 import { type DiffSegment, diffText } from "@/src/documents/text-diff";
 import { mapRange } from "./passage/map-range";
 import { readPassage } from "./passage/passage";
@@ -15,6 +17,8 @@ export interface Proposal {
 	readonly body: Body;
 	readonly range: BodyRange;
 	readonly markup: string;
+	/** The nodes that the markers of an insertion stand for. */
+	readonly addedReferences?: readonly Node[];
 }
 
 /** A proposal that was moved onto a body edited since the branch began. */
@@ -26,8 +30,12 @@ export interface Merge extends Proposal {
 	readonly editSegments: DiffSegment[];
 }
 
-export function diffProposal({ body, range, markup }: Proposal): DiffSegment[] {
-	const passage = readPassage(body, range);
+export function createCitationNodes(citations: readonly Citation[]): Node[] {
+	return citations.map((citation) => bodySchema.node("citation", { citation }));
+}
+
+export function diffProposal({ body, range, markup, addedReferences }: Proposal): DiffSegment[] {
+	const passage = readPassage(body, range, addedReferences);
 	return diffBlocks(passage.blocks, createReplacement(markup, passage));
 }
 
@@ -56,6 +64,7 @@ export function createMerge(proposal: Proposal, body: Body): Merge {
 	const isPassageUnchanged = isTextUnchanged && passageMarkup === baseMarkup;
 	const markup = restoreMarkers(proposal.markup, baseMarkup);
 	return {
+		...proposal,
 		body,
 		range,
 		markup: isPassageUnchanged

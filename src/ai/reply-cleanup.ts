@@ -4,7 +4,8 @@ const REASONING_PATTERNS = [
 	// Some chat templates put the opening tag in the prompt.
 	new RegExp(`^[^]*</${REASONING_TAG}>`, "i"),
 ];
-const PROMPT_TAG_PATTERN = /<\/?(?:before|passage|after|plan|draft|critique|final)>|<\|\w+\|>/g;
+const PROMPT_TAG_PATTERN =
+	/<\/?(?:before|passage|after|plan|draft|findings|critique|final|(?:earlier_)?(?:question|answer))>|<\|\w+\|>/g;
 const CODE_FENCE_PATTERN = /^ *(?:`{3,}|~{3,})[\w-]* *$|^`{3}|`{3}$/gm;
 /** The model never sees what a marker stands for, so its definition of one is invented. */
 const MARKER_DEFINITION_PATTERN = /^\[\^\d+\]: .*$/gm;

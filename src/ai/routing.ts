@@ -1,4 +1,5 @@
-import type { ModelRoute } from "@/src/services/model-route";
+import { AppError } from "@/src/services/app-error";
+import type { ModelRoute, RouteKind } from "@/src/services/model-route";
 import type { RecordStore } from "@/src/stores/record-store";
 import { getSettings } from "@/src/stores/settings";
 import { findCloudModel } from "./cloud/providers";
@@ -22,7 +23,7 @@ export async function listRouteOptions(
 }
 
 /** Returns the routes that the project can use, in the order local, cloud. */
-export async function listPermittedRoutes(
+async function listPermittedRoutes(
 	context: RoutingContext,
 	projectId: string,
 ): Promise<RouteOption[]> {
@@ -38,6 +39,19 @@ export async function listPermittedRoutes(
 		if (cloudModel) options.push({ kind: "cloud", providerName: cloudModel.displayName });
 	}
 	return options;
+}
+
+/** Returns the route of `kind`, or without one the first. It rejects rather than replace `kind`. */
+export async function selectRouteOption(
+	context: RoutingContext,
+	projectId: string,
+	kind: RouteKind | null | undefined,
+): Promise<RouteOption | undefined> {
+	const options = await listPermittedRoutes(context, projectId);
+	if (!kind) return options[0];
+	const option = options.find((candidate) => candidate.kind === kind);
+	if (!option) throw new AppError("noPermittedModel", `route ${kind} is not available`);
+	return option;
 }
 
 export function findLocalRoute(

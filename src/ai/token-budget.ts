@@ -2,6 +2,7 @@ import { countTextWords } from "@/src/documents/word-count";
 import { AppError } from "@/src/services/app-error";
 import type { ModelRoute } from "@/src/services/model-route";
 import { type AiAction, STAGES, type Stage } from "@/src/stores/schemas/branch";
+import { fitGrounding } from "./grounding/grounding-prompt";
 import { createPrompt, type Prompt, type PromptInput, type StageTexts } from "./prompts";
 import { takeEnd, takeStart } from "./text-excerpt";
 
@@ -26,12 +27,14 @@ const GROWTH_FACTORS: Record<AiAction, number> = {
 };
 /** The share of the free tokens that a draft takes before the surrounding text gets the rest. */
 const DRAFT_SHARE = 0.7;
+/** The share of that rest which grounding can take from the surrounding text. */
+const GROUNDING_SHARE = 0.6;
 const TEXT_AFTER_SHARE = 0.25;
 
 export type ContextWindow = Pick<ModelRoute, "contextTokenCount" | "countTokens">;
 
 interface TokenBudget {
-	/** Its surrounding text is shortened once, so that every stage has the same prefix. */
+	/** Its grounding and surrounding text are shortened once, so that every stage has the same prefix. */
 	readonly input: PromptInput;
 	readonly outputTokenCounts: Record<Stage, number>;
 }
@@ -56,15 +59,22 @@ export async function createTokenBudget(
 	const draftTokenCount = Math.floor(
 		Math.max(minDraftTokenCount, Math.min(preferredTokenCount, maxDraftTokenCount * DRAFT_SHARE)),
 	);
+	const spareTokenCount = freeTokenCount - draftTokenCount * DRAFT_COST_FACTOR;
+	const grounding = await fitGrounding(
+		route,
+		input.groundingItems ?? [],
+		spareTokenCount * GROUNDING_SHARE,
+	);
 	const surroundingTokenCount = Math.min(
 		MAX_SURROUNDING_TOKEN_COUNT,
-		freeTokenCount - draftTokenCount * DRAFT_COST_FACTOR,
+		spareTokenCount - grounding.tokenCount,
 	);
 	const afterTokenCount = input.textAfter ? surroundingTokenCount * TEXT_AFTER_SHARE : 0;
 	const beforeTokenCount = surroundingTokenCount - afterTokenCount;
 	return {
 		input: {
 			...input,
+			groundingItems: grounding.items,
 			textBefore: await shortenText(route, input.textBefore, beforeTokenCount, takeEnd),
 			textAfter: await shortenText(route, input.textAfter, afterTokenCount, takeStart),
 		},
@@ -79,7 +89,8 @@ export async function createTokenBudget(
 
 /**
  * Returns a prompt that fits together with the stage's output. Earlier replies can exceed their
- * share, as after a change of model. The surrounding text and the plan are then left out.
+ * share, as after a change of model. The grounding, the surrounding text and the plan are then
+ * left out, and after them the findings.
  */
 export async function fitPrompt(
 	route: ContextWindow,
@@ -88,9 +99,11 @@ export async function fitPrompt(
 	stageTexts: StageTexts,
 ): Promise<Prompt> {
 	const maxTokenCount = route.contextTokenCount - outputTokenCounts[stage];
+	const shortInput = { ...input, groundingItems: [], textBefore: "", textAfter: "" };
 	const prompts = [
 		createPrompt(input, stage, stageTexts),
-		createPrompt({ ...input, textBefore: "", textAfter: "" }, stage, { ...stageTexts, plan: "" }),
+		createPrompt(shortInput, stage, { ...stageTexts, plan: "" }),
+		createPrompt(shortInput, stage, { ...stageTexts, plan: "", findings: "" }),
 	];
 	for (const prompt of prompts) {
 		if ((await countPromptTokens(route, prompt)) <= maxTokenCount) return prompt;
@@ -105,6 +118,7 @@ async function measureCapacity(route: ContextWindow, input: PromptInput): Promis
 		passage: "",
 		textBefore: "",
 		textAfter: "",
+		groundingItems: [],
 		approvedText: undefined,
 	};
 	const instructionTokenCounts = await Promise.all(
@@ -116,7 +130,7 @@ async function measureCapacity(route: ContextWindow, input: PromptInput): Promis
 	throw new AppError("contextTooSmall", `contextTokenCount ${route.contextTokenCount} is too low`);
 }
 
-async function countPromptTokens(route: ContextWindow, prompt: Prompt): Promise<number> {
+export async function countPromptTokens(route: ContextWindow, prompt: Prompt): Promise<number> {
 	const text = `${prompt.systemPrompt}\n${prompt.userPrompt}`;
 	return (await route.countTokens(text)) + OVERHEAD_TOKEN_COUNT;
 }

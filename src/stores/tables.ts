@@ -8,6 +8,7 @@ import { bodyJsonSchema, cursorPositionSchema, documentSchema } from "./schemas/
 import { entitySchema } from "./schemas/entity";
 import { extractionContentSchema, extractionSchema } from "./schemas/extraction";
 import { formDraftSchema } from "./schemas/form-draft";
+import { groundingSelectionSchema } from "./schemas/grounding";
 import { jobSchema } from "./schemas/job";
 import { pairedDeviceSchema } from "./schemas/paired-device";
 import { projectSchema } from "./schemas/project";
@@ -38,6 +39,7 @@ const RECORD_SCHEMAS = {
 	entities: entitySchema,
 	extractions: extractionSchema,
 	formDrafts: formDraftSchema,
+	groundingSelections: groundingSelectionSchema,
 	jobs: jobSchema,
 	linkRequests: linkRequestSchema,
 	messages: messageSchema,
@@ -82,6 +84,7 @@ const PARENT_ID_GETTERS: { [Table in TableName]: (record: RecordTypes[Table]) =>
 	entities: ({ projectId }) => projectId,
 	extractions: ({ documentId }) => documentId,
 	formDrafts: ({ ownerId }) => ownerId,
+	groundingSelections: ({ ownerId }) => ownerId,
 	jobs: ({ targetId }) => targetId,
 	linkRequests: ({ projectId }) => projectId,
 	messages: ({ conversationId }) => conversationId,

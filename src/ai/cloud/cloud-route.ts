@@ -1,3 +1,4 @@
+import { hasLocalOnlySources } from "@/src/ai/grounding/references";
 import { estimateTokenCount } from "@/src/ai/local/token-estimate";
 import { formatPrompt } from "@/src/ai/prompts";
 import type { ContextWindow } from "@/src/ai/token-budget";
@@ -72,6 +73,8 @@ export async function createCloudRoute(
 		const key = await services.keychain.readProviderKey(providerId);
 		if (!key && model.api.baseUrl)
 			throw new AppError("providerKeyMissing", `keychain has no ${providerId} key`, errorParams);
+		if (await hasLocalOnlySources(store, approvedPrompt))
+			throw new AppError("sourcesKeptLocal", "keepResearchLocal forbids source passages");
 
 		const payload = await screenPrompt(formatPrompt(request));
 		const reply = await streamReply(context, { ...model, key }, { ...request, modelName, payload });

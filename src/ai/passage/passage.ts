@@ -18,14 +18,21 @@ export interface Passage {
 
 export const TYPED_NUMBER_PATTERN = /^\s*\d+[.)]\s/;
 
-export function readPassage(body: Body, range: BodyRange): Passage {
+/** `addedReferences` are nodes that a rewrite can cite besides those in `range`. */
+export function readPassage(
+	body: Body,
+	range: BodyRange,
+	addedReferences: readonly Node[] = [],
+): Passage {
 	const blocks = sliceBlocks(body, range);
 	const nodes: Node[] = [];
 	blocks.descendants((node) => void nodes.push(node));
 	const textNodes = nodes.filter((node) => node.isText);
 	return {
 		blocks: blocks.content,
-		references: nodes.filter(({ type }) => type.name === "citation" || type.name === "footnote"),
+		references: nodes
+			.filter(({ type }) => type.name === "citation" || type.name === "footnote")
+			.concat(addedReferences),
 		commonMarks: (textNodes[0]?.marks ?? []).filter((mark) =>
 			textNodes.every((node) => mark.isInSet(node.marks)),
 		),

@@ -18,8 +18,13 @@ export function createReplacement(markup: string, passage: Passage): Node[] {
 }
 
 /** Replaces `range` with `markup`. The text and structure around the range keep their formatting. */
-export function replacePassage(transform: Transform, range: BodyRange, markup: string): void {
-	const blocks = createReplacement(markup, readPassage(transform.doc, range));
+export function replacePassage(
+	transform: Transform,
+	range: BodyRange,
+	markup: string,
+	addedReferences?: readonly Node[],
+): void {
+	const blocks = createReplacement(markup, readPassage(transform.doc, range, addedReferences));
 	const start = transform.doc.resolve(range.from);
 	const end = transform.doc.resolve(range.to);
 	const isInTextblock = start.sameParent(end) && start.parent.isTextblock;

@@ -46,7 +46,7 @@ export async function rankEntities(
 	);
 }
 
-function describeEntity(
+export function describeEntity(
 	{ type, name, aliases, fields, notes }: Entity,
 	register: RegisterId,
 ): string {

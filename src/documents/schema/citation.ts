@@ -3,7 +3,7 @@ import * as z from "zod/mini";
 import { createJsonAttribute, createJsonParseRule } from "./json-attribute";
 
 /** A copy of the source's details, so that a citation stays readable after the source is deleted. */
-const citationSchema = z.object({
+export const citationSchema = z.object({
 	sourceId: z.string(),
 	sourceKind: z.enum(["link", "pdf", "note", "audio"]),
 	title: z.string(),

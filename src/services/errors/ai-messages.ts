@@ -15,6 +15,11 @@ export const AI_MESSAGES = {
 	replyUnusable: "The model returned nothing usable. Retry, or give it a direction.",
 	branchStateChanged: "This branch has already been dealt with.",
 	bodyChanged: "Your page has changed again. Check the text, then adopt it.",
+	questionTooLong: "This question is too long for this model. Ask a shorter one.",
+	answerEmpty: "The model returned nothing. Retry, or ask it another way.",
+	answerStateChanged: "This question has already been dealt with.",
+	sourcesKeptLocal:
+		"“Keep research on this device” is on, and this request quotes your sources. Ask again to leave them out.",
 	cloudNotAllowed: "“Allow cloud” is off, so nothing is sent to a cloud model.",
 	placeholderInvented: "The model used a placeholder that stands for nothing you sent.",
 	providerAddressIncomplete: "Enter the whole address, such as http://192.168.1.20:11434.",

@@ -1,7 +1,9 @@
 import { z } from "zod";
+import { citationSchema } from "@/src/documents/schema/citation";
 import { ROUTE_KINDS } from "@/src/services/model-route";
 import { cloudPromptSchema } from "./cloud-prompt";
 import { countSchema, failureSchema, idSchema, timestampSchema } from "./fields";
+import { groundingReferenceSchema } from "./grounding";
 
 export const AI_ACTIONS = ["continue", "outline", "argue", "pressureTest"] as const;
 export type AiAction = (typeof AI_ACTIONS)[number];
@@ -19,6 +21,8 @@ export const branchSchema = z.object({
 	/** A few words from the range or before it, so that a list decrypts no Version. */
 	excerpt: z.string(),
 	action: z.enum(AI_ACTIONS),
+	/** True if its text is a conversation's answer, so that no stage ran. */
+	isAnswer: z.boolean().optional(),
 	/** The user's optional direction. */
 	prompt: z.string().trim().max(500, "Use 500 characters or fewer."),
 	modelRoute: z.enum(ROUTE_KINDS).nullable(),
@@ -43,6 +47,10 @@ export const branchContentSchema = z.object({
 	final: z.string(),
 	/** The stages whose reply ended at the token limit. */
 	truncatedStages: z.array(z.enum(STAGES)),
+	/** What the prompts of all its attempts included. */
+	grounding: z.array(groundingReferenceSchema).optional(),
+	/** The citations that its text adds. Their markers follow those of the passage. */
+	citations: z.array(citationSchema).optional(),
 	/** Present once the user has approved a cloud run. */
 	cloud: z
 		.object({

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { idSchema } from "./fields";
+import { groundingReferenceSchema } from "./grounding";
 import { providerIdSchema } from "./provider";
 
 const placeholderSchema = z.object({
@@ -29,5 +30,7 @@ export const cloudPromptSchema = z.object({
 	isEdited: z.boolean(),
 	keptTermKeys: z.array(z.string()).readonly(),
 	placeholders: placeholderTableSchema,
+	/** What `text` included before the user edited it. */
+	grounding: z.array(groundingReferenceSchema).optional(),
 });
 export type CloudPrompt = z.infer<typeof cloudPromptSchema>;

@@ -1,8 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { type ReactNode, useState } from "react";
 import { type UseFormReturn, useForm } from "react-hook-form";
+import { GroundingSummary } from "@/components/grounding/grounding-summary";
 import { Banner } from "@/components/ui/banner";
 import { FormField } from "@/components/ui/form-field";
 import { IconTile } from "@/components/ui/icon-tile";
@@ -16,6 +17,7 @@ import { useAction } from "@/hooks/use-action";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { useFormDraft } from "@/hooks/use-form-draft";
 import { previewBranch, startBranch } from "@/src/actions/branches";
+import { isRemoteRoute } from "@/src/ai/grounding/selection";
 import type { DocumentController } from "@/src/editor/document-controller";
 import type { RouteKind } from "@/src/services/model-route";
 import { AI_ACTIONS, type AiAction, branchSchema } from "@/src/stores/schemas/branch";
@@ -31,6 +33,8 @@ interface AiActionSheetProps extends SheetControlProps {
 
 export function AiActionSheet({ controller, isOpen, onClose }: AiActionSheetProps): ReactNode {
 	const vault = useVault();
+	// The sheet gives way to the grounding screen, and returns after it.
+	const isFocused = useIsFocused();
 	const { value: preview } = useAsyncValue(`${controller.documentId}/${isOpen}`, () =>
 		previewBranch(vault, controller),
 	);
@@ -54,7 +58,7 @@ export function AiActionSheet({ controller, isOpen, onClose }: AiActionSheetProp
 
 	return (
 		<Sheet
-			isOpen={isOpen}
+			isOpen={isOpen && isFocused}
 			onClose={onClose}
 			title="Co-author"
 			trailing={route && <RouteBadge modelRoute={route.kind} provider={null} />}
@@ -74,6 +78,15 @@ export function AiActionSheet({ controller, isOpen, onClose }: AiActionSheetProp
 			)}
 			<RoutePicker options={routeOptions} selectedKind={route?.kind} onSelect={setSelectedKind} />
 			<ActionForm controller={controller} form={form} modelRoute={route?.kind} onClose={onClose} />
+			{route && (
+				<GroundingSummary
+					scope={{
+						projectId: controller.projectId,
+						ownerId: controller.documentId,
+						isRemote: isRemoteRoute(route.kind),
+					}}
+				/>
+			)}
 			{route && (
 				<Text variant="caption" color="textSecondary" isCentered>
 					{route.providerName} · Nothing changes until you adopt

@@ -10,7 +10,7 @@ import { useServices } from "@/contexts/services-context";
 import type { ErrorCode } from "@/src/services/app-error";
 import type { Branch, BranchState } from "@/src/stores/schemas/branch";
 import type { Tone } from "@/theme/colors";
-import { ACTION_LABELS } from "./branch-labels";
+import { getBranchLabel } from "./branch-labels";
 import { formatRoute } from "./route-badge";
 
 interface StatusBadge {
@@ -35,7 +35,7 @@ const STATE_BADGES: Record<BranchState, StatusBadge> = {
 export function BranchCard({ branch }: { branch: Branch }): ReactNode {
 	const { clock } = useServices();
 	const [currentTime] = useState(() => clock.getTime());
-	const { title, icon } = ACTION_LABELS[branch.action];
+	const { title, icon } = getBranchLabel(branch);
 	const failureBadge =
 		branch.state === "failed" && branch.error && FAILURE_BADGES[branch.error.code];
 	const summary = branch.excerpt || branch.prompt;

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import type { ReactNode } from "react";
 import { Button, ButtonRow } from "@/components/ui/button";
@@ -12,23 +11,13 @@ import { useAction } from "@/hooks/use-action";
 import { useRecord, useStoreSnapshot } from "@/hooks/use-records";
 import { offerBranchDraft, retryBranch } from "@/src/actions/branches";
 import { isStageComplete } from "@/src/ai/branch-state";
-import { type ErrorCode, type Failure, getFailureMessage } from "@/src/services/app-error";
+import { type Failure, getFailureMessage } from "@/src/services/app-error";
 import { type Branch, type BranchContent, STAGES } from "@/src/stores/schemas/branch";
 import { STAGE_LABELS } from "./branch-labels";
 import { DiscardButton } from "./discard-button";
 import { RouteBadge } from "./route-badge";
+import { isInterruption, listSettingsLinks, type SettingsLink } from "./settings-links";
 import { StageTimeline } from "./stage-timeline";
-
-/** The failures that no other model would have avoided. */
-const INTERRUPTION_CODES: ErrorCode[] = ["aborted", "vaultLocked", "jobInterrupted"];
-
-interface SettingsLink {
-	readonly label: string;
-	onPress(): void;
-}
-
-const MODEL_LINK = { label: "Model settings", onPress: () => router.push("/settings/model") };
-const CLOUD_LINK = { label: "Cloud settings", onPress: () => router.push("/settings/cloud") };
 
 interface BranchFailureProps {
 	branch: Branch;
@@ -42,8 +31,7 @@ export function BranchFailure(props: BranchFailureProps): ReactNode {
 	const vault = useVault();
 	const retry = useAction(() => retryBranch(vault, branch.id));
 	const settingsLinks = useSettingsLinks(branch, failure);
-	const hasStarted =
-		STAGES.some((stage) => content[stage]) || INTERRUPTION_CODES.includes(failure.code);
+	const hasStarted = STAGES.some((stage) => content[stage]) || isInterruption(failure);
 	return (
 		<>
 			{hasStarted ? (
@@ -104,15 +92,11 @@ function PartialRun({ branch, content, failure }: BranchFailureProps): ReactNode
 	);
 }
 
-/** Returns the settings that can fix `failure`. A privileged project is never led to the cloud's. */
 function useSettingsLinks({ documentId, modelRoute }: Branch, failure: Failure): SettingsLink[] {
 	const { record: document } = useRecord("documents", documentId);
 	const project = useStoreSnapshot(
 		"projects",
 		(store) => document && store.getRecord("projects", document.projectId),
 	);
-	if (INTERRUPTION_CODES.includes(failure.code)) return [];
-	const cloudLinks = project && !project.privileged ? [CLOUD_LINK] : [];
-	if (modelRoute === "cloud") return cloudLinks;
-	return modelRoute ? [MODEL_LINK] : [MODEL_LINK, ...cloudLinks];
+	return listSettingsLinks(failure, modelRoute, project);
 }

@@ -1,9 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
 import Hammer from "lucide-react-native/icons/hammer";
 import ListTree from "lucide-react-native/icons/list-tree";
+import MessageCircle from "lucide-react-native/icons/message-circle";
 import PenLine from "lucide-react-native/icons/pen-line";
 import Repeat2 from "lucide-react-native/icons/repeat-2";
-import type { AiAction, Stage } from "@/src/stores/schemas/branch";
+import type { AiAction, Branch, Stage } from "@/src/stores/schemas/branch";
 
 interface ActionLabel {
 	readonly title: string;
@@ -29,6 +30,10 @@ export const ACTION_LABELS: Record<AiAction, ActionLabel> = {
 		icon: Hammer,
 	},
 };
+
+export function getBranchLabel({ action, isAnswer }: Branch): Pick<ActionLabel, "title" | "icon"> {
+	return isAnswer ? { title: "Answer", icon: MessageCircle } : ACTION_LABELS[action];
+}
 
 export const STAGE_LABELS: Record<Stage, string> = {
 	plan: "Planning",

@@ -2,7 +2,6 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { Sheet } from "@/components/ui/sheet";
@@ -27,14 +26,12 @@ export function BranchNotes({
 	const sheet = useSheet();
 	return (
 		<>
-			<ListGroup>
-				<ListRow
-					icon={ListChecks}
-					title="Plan and critique"
-					description="See how this branch was written"
-					onPress={sheet.openSheet}
-				/>
-			</ListGroup>
+			<ListRow
+				icon={ListChecks}
+				title="Plan and critique"
+				description="See how this branch was written"
+				onPress={sheet.openSheet}
+			/>
 			<Sheet title="Plan and critique" isOpen={sheet.isOpen} onClose={sheet.closeSheet}>
 				<Note label="Your direction" text={direction} />
 				{NOTE_STAGES.map(({ stage, label }) => (

@@ -1,19 +1,25 @@
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import FileText from "lucide-react-native/icons/file-text";
 import Info from "lucide-react-native/icons/info";
 import Scissors from "lucide-react-native/icons/scissors";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
+import { GroundingReferences } from "@/components/grounding/grounding-references";
 import { Banner } from "@/components/ui/banner";
 import { Button, ButtonRow } from "@/components/ui/button";
+import { formatCount } from "@/components/ui/format";
 import { Notice } from "@/components/ui/notice";
 import { ScreenFooter } from "@/components/ui/screen";
 import { ScrollArea } from "@/components/ui/scrolling";
 import { ErrorState, LoadingState } from "@/components/ui/states";
+import { VerificationSection } from "@/components/verification/verification-section";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useAsyncValue } from "@/hooks/use-async-value";
+import { useRecord } from "@/hooks/use-records";
 import { reopenBranch } from "@/src/actions/branches";
-import { adoptBranch, loadBranchDiff } from "@/src/actions/branches-review";
+import { adoptBranch, loadBranchDiff, loadProposedText } from "@/src/actions/branches-review";
 import { getProposedStage } from "@/src/ai/pipeline";
 import type { Branch, BranchContent } from "@/src/stores/schemas/branch";
 import { BranchNotes } from "./branch-notes";
@@ -30,27 +36,39 @@ export function BranchReview({
 	content: BranchContent;
 }): ReactNode {
 	const vault = useVault();
-	const diff = useAsyncValue(branch.id, () => loadBranchDiff(vault, branch));
+	const comparison = useAsyncValue(branch.id, async () => ({
+		segments: await loadBranchDiff(vault, branch),
+		proposedText: await loadProposedText(vault, branch),
+	}));
+	const { record: document } = useRecord("documents", branch.documentId);
+	const [problemCount, setProblemCount] = useState(0);
 	const reopen = useAction(() => reopenBranch(vault, branch.id));
 	const proposedStage = getProposedStage(content);
 
-	if (diff.failure) {
+	if (comparison.failure) {
 		return (
 			<ErrorState
 				title="This branch cannot be compared"
-				failure={diff.failure}
-				onRetry={diff.reloadValue}
+				failure={comparison.failure}
+				onRetry={comparison.reloadValue}
 			>
 				{branch.state === "ready" && <DiscardButton branch={branch} />}
 			</ErrorState>
 		);
 	}
-	if (!diff.value) return <LoadingState />;
+	if (!comparison.value) return <LoadingState />;
 	return (
 		<>
 			<ScrollArea>
 				{branch.state === "adopted" && (
 					<Banner tone="success" icon={Check} message="You adopted this branch." />
+				)}
+				{branch.isAnswer && branch.state === "ready" && document && (
+					<Banner
+						tone="accent"
+						icon={FileText}
+						message={`Adopt adds this to “${document.title}”.`}
+					/>
 				)}
 				{content.truncatedStages.includes(proposedStage) && (
 					<Notice
@@ -68,10 +86,16 @@ export function BranchReview({
 						message="Revising gave nothing usable, so the critique has not been applied."
 					/>
 				)}
-				<SideBySideDiff segments={diff.value} />
-				<BranchNotes direction={branch.prompt} content={content} />
+				<SideBySideDiff segments={comparison.value.segments} />
+				<VerificationSection {...comparison.value.proposedText} onVerified={setProblemCount}>
+					{!branch.isAnswer && <BranchNotes direction={branch.prompt} content={content} />}
+				</VerificationSection>
+				<GroundingReferences
+					references={content.grounding ?? []}
+					isEdited={content.cloud?.approvedPrompt.isEdited}
+				/>
 			</ScrollArea>
-			{branch.state === "ready" && <DecisionFooter branch={branch} />}
+			{branch.state === "ready" && <DecisionFooter branch={branch} problemCount={problemCount} />}
 			{branch.state === "discarded" && (
 				<ScreenFooter hint="You discarded this branch.">
 					<Button label="Bring it back" variant="secondary" onPress={reopen.runAction} />
@@ -81,7 +105,14 @@ export function BranchReview({
 	);
 }
 
-function DecisionFooter({ branch }: { branch: Branch }): ReactNode {
+/** It repeats the number of problems, because a long branch pushes the Checks card out of view. */
+function DecisionFooter({
+	branch,
+	problemCount,
+}: {
+	branch: Branch;
+	problemCount: number;
+}): ReactNode {
 	const vault = useVault();
 	const finishAdoption = useFinishAdoption(branch);
 	const adopt = useAction(async () => {
@@ -90,6 +121,13 @@ function DecisionFooter({ branch }: { branch: Branch }): ReactNode {
 	});
 	return (
 		<ScreenFooter>
+			{problemCount > 0 && (
+				<Banner
+					tone="warning"
+					icon={CircleAlert}
+					message={`${formatCount(problemCount, "check")} failed. Read Checks before you adopt.`}
+				/>
+			)}
 			<ButtonRow>
 				<DiscardButton branch={branch} />
 				<Button label="Adopt" icon={Check} isPending={adopt.isPending} onPress={adopt.runAction} />

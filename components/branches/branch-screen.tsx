@@ -12,7 +12,7 @@ import { useRecord } from "@/hooks/use-records";
 import { createBranch } from "@/src/actions/branches";
 import type { Branch, BranchContent } from "@/src/stores/schemas/branch";
 import { BranchFailure } from "./branch-failure";
-import { ACTION_LABELS } from "./branch-labels";
+import { getBranchLabel } from "./branch-labels";
 import { BranchReview } from "./branch-review";
 import { BranchRun } from "./branch-run";
 import { InventedPlaceholderForm } from "./invented-placeholder-form";
@@ -46,14 +46,18 @@ function BranchHeader({ branch }: { branch: Branch }): ReactNode {
 	const repeat = useAction(async () =>
 		router.replace(`/branches/${await createBranch(vault, branch)}`),
 	);
-	const { title } = ACTION_LABELS[branch.action];
+	const { title } = getBranchLabel(branch);
 	if (branch.state === "running" || branch.error)
 		return <ScreenHeader title={title} subtitle="Your page stays as it is" />;
 	return (
 		<ScreenHeader
 			title={title}
 			subtitle={formatRoute(branch)}
-			trailing={<IconButton icon={RotateCw} label="Write another" onPress={repeat.runAction} />}
+			trailing={
+				!branch.isAnswer && (
+					<IconButton icon={RotateCw} label="Write another" onPress={repeat.runAction} />
+				)
+			}
 		/>
 	);
 }

@@ -5,7 +5,7 @@ import { ErrorState, LoadingState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { loadMerge } from "@/src/actions/branches-review";
-import { ACTION_LABELS } from "./branch-labels";
+import { getBranchLabel } from "./branch-labels";
 import { MergeForm } from "./merge-form";
 
 export function MergeScreen({ branchId }: { branchId: string }): ReactNode {
@@ -16,10 +16,7 @@ export function MergeScreen({ branchId }: { branchId: string }): ReactNode {
 	});
 	return (
 		<Screen>
-			<ScreenHeader
-				title="Merge by hand"
-				subtitle={value && ACTION_LABELS[value.branch.action].title}
-			/>
+			<ScreenHeader title="Merge by hand" subtitle={value && getBranchLabel(value.branch).title} />
 			{value && <MergeForm {...value} onBodyChanged={reloadValue} />}
 			{failure && (
 				<ErrorState title="This branch cannot be merged" failure={failure} onRetry={reloadValue} />

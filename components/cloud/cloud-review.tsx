@@ -11,7 +11,7 @@ import { findPlaceholderRanges } from "@/src/screening/placeholders/restore-plac
 import type { CloudPrompt } from "@/src/stores/schemas/cloud-prompt";
 import { PlaceholderSummary } from "./placeholder-summary";
 
-interface CloudReviewProps {
+export interface CloudReviewProps {
 	/** The record that keeps the edits across a lock. */
 	ownerId: string;
 	prompt: CloudPrompt;

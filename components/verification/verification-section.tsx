@@ -18,16 +18,25 @@ import { useVerification } from "./use-verification";
 /** Problems are always shown, however many there are. */
 const COLLAPSED_ROW_COUNT = 4;
 
+interface VerificationSectionProps extends PropsWithChildren<ProposedText> {
+	onVerified?(problemCount: number): void;
+}
+
 /** The "Checks" card for what `text` adds to `baseText`. Its children are further rows of the card. */
 export function VerificationSection({
 	children,
+	onVerified,
 	...proposal
-}: PropsWithChildren<ProposedText>): ReactNode {
+}: VerificationSectionProps): ReactNode {
 	const vault = useVault();
 	const [isExpanded, setIsExpanded] = useState(false);
 	const { report, failure, restartVerification } = useVerification(
 		JSON.stringify(proposal),
-		(options) => verifyProposedText(vault, proposal, options),
+		async (options) => {
+			const result = await verifyProposedText(vault, proposal, options);
+			onVerified?.(result.findings.filter(isProblem).length);
+			return result;
+		},
 	);
 	const findings = report?.findings ?? [];
 	const problems = findings.filter(isProblem);

@@ -1,0 +1,67 @@
+import { screen } from "expo-router/testing-library";
+import { createScriptedProject } from "../ai/cloud/cloud-fixture";
+import { fillField, pressButton, renderUnlockedApp } from "../support/render-app";
+import { createFinishedBranch, mockReplies } from "../support/test-branch";
+import {
+	askTestQuestion,
+	CLAUSE,
+	createResearchProject,
+	QUESTION,
+} from "../support/test-conversation";
+
+function renderConversation(app) {
+	return renderUnlockedApp(app, `/projects/${app.projectId}/conversation`);
+}
+
+async function renderAnswer(reply) {
+	const app = await createResearchProject();
+	mockReplies(app, [reply]);
+	await askTestQuestion(app);
+	await renderConversation(app);
+}
+
+async function submitQuestionWithoutLocalModel(app) {
+	app.device.conditions.setActive("noModel", true);
+	await renderConversation(app);
+	await fillField("Question", QUESTION);
+	await pressButton("Ask");
+}
+
+test("a citation opens its passage", async () => {
+	await renderAnswer("In writing.[^1]");
+
+	await pressButton(/Supply agreement/);
+
+	expect(await screen.findByText(CLAUSE)).toBeOnTheScreen();
+});
+
+test("an invented quotation is flagged without a tap", async () => {
+	await renderAnswer("It says “time is of the essence”.[^1]");
+
+	expect(await screen.findByText("Quotation not in your sources")).toBeOnTheScreen();
+});
+
+test("a branch with an invented quotation warns beside Adopt", async () => {
+	const text = "It says “time is of the essence”.";
+	const app = await createFinishedBranch(["Plan.", text, "Critique.", text]);
+
+	await renderUnlockedApp(app, `/branches/${app.branch.id}`);
+
+	expect(await screen.findByText(/^1 check failed/)).toBeOnTheScreen();
+	expect(screen.getByText("Quotation not in your sources")).toBeOnTheScreen();
+});
+
+test("a question without a model leads to the model settings", async () => {
+	await submitQuestionWithoutLocalModel(await createResearchProject());
+
+	expect(await screen.findByText("No permitted model available")).toBeOnTheScreen();
+	expect(screen.getByRole("button", { name: "Model settings" })).toBeOnTheScreen();
+});
+
+test("cancelling the review puts the question back in the field", async () => {
+	await submitQuestionWithoutLocalModel(await createScriptedProject([]));
+
+	await pressButton("Close");
+
+	expect(await screen.findByDisplayValue(QUESTION)).toBeOnTheScreen();
+});

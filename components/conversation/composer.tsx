@@ -3,10 +3,10 @@ import Square from "lucide-react-native/icons/square";
 import type { ReactNode } from "react";
 import { type Control, useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
+import { DICTATION_BUTTON_WIDTH, DictationInput } from "@/components/dictation/dictation-input";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { ErrorText } from "@/components/ui/text-field";
-import { TextInput } from "@/components/ui/text-input";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { stopAnswer } from "@/src/actions/conversation";
@@ -40,7 +40,7 @@ export function Composer({ control, runningAnswerId, onSubmit }: ComposerProps):
 					<Text aria-hidden numberOfLines={MAX_LINE_COUNT} style={styles.sizer}>
 						{`${field.value}\u200b`}
 					</Text>
-					<TextInput
+					<DictationInput
 						label="Question"
 						placeholder="Ask a question"
 						multiline
@@ -81,7 +81,19 @@ const useStyles = createStylesHook((colors) => ({
 		borderRadius: RADII.card + 2,
 		backgroundColor: colors.surface,
 	},
-	field: { flex: 1 },
-	sizer: { marginVertical: 13, opacity: 0 },
-	input: { ...TEXT_STYLES.body, paddingTop: 13, paddingBottom: 13, textAlignVertical: "top" },
+	field: {
+		flex: 1,
+		flexDirection: "row",
+		alignItems: "flex-end",
+		marginRight: 4,
+		paddingVertical: 2,
+	},
+	sizer: { flex: 1, marginVertical: 11, opacity: 0 },
+	input: {
+		...TEXT_STYLES.body,
+		right: DICTATION_BUTTON_WIDTH,
+		paddingTop: 13,
+		paddingBottom: 13,
+		textAlignVertical: "top",
+	},
 }));

@@ -19,6 +19,7 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import ListIndentDecrease from "lucide-react-native/icons/list-indent-decrease";
 import ListIndentIncrease from "lucide-react-native/icons/list-indent-increase";
 import ListOrdered from "lucide-react-native/icons/list-ordered";
+import MessageCircle from "lucide-react-native/icons/message-circle";
 import Mic from "lucide-react-native/icons/mic";
 import Minus from "lucide-react-native/icons/minus";
 import PilcrowLeft from "lucide-react-native/icons/pilcrow-left";
@@ -71,6 +72,11 @@ export const MENU_TOOLS: EditorTool[] = [
 	FIND,
 	OUTLINE,
 	TEXT_TO_SPEECH,
+	createRouteTool(
+		"Ask this project",
+		MessageCircle,
+		({ projectId }) => `/projects/${projectId}/conversation`,
+	),
 	createRouteTool(
 		"Check against my sources",
 		SearchCheck,

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { CaptureBar } from "@/components/capture/capture-bar";
 import { OfflineBanner } from "@/components/capture/offline-banner";
+import { ConversationLink } from "@/components/conversation/conversation-link";
 import { ProjectTabScreen } from "@/components/projects/project-tab-screen";
 import { VirtualList } from "@/components/ui/scrolling";
 import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
@@ -85,6 +86,7 @@ function SourceList({ project }: { project: Project }): ReactNode {
 					{canSearch && !isOnline && <OfflineBanner projectId={project.id} />}
 					<SearchPolicyBanner project={project} />
 					<UnreadableBanner count={sources.unreadableCount} />
+					{sources.records.length > 0 && <ConversationLink projectId={project.id} />}
 					<PendingSearches projectId={project.id} />
 				</View>
 			}

@@ -1,5 +1,5 @@
 import { v4 as createId } from "uuid";
-import { createCitation } from "@/src/actions/clips-citations";
+import { createCitation } from "@/src/ai/grounding/references";
 import { bodySchema } from "@/src/documents/schema/body-schema";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { insertRecord } from "@/src/stores/changes";

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createCitation } from "@/src/ai/grounding/references";
 import { type Body, getPlainText } from "@/src/documents/body";
 import { splitQuote } from "@/src/documents/quotation";
 import type { Citation } from "@/src/documents/schema/citation";
@@ -26,20 +27,6 @@ export interface SelectedCitation {
 	/** The text of the citation's block, up to the citation. */
 	readonly precedingText: string;
 	readonly isSourceDeleted: boolean;
-}
-
-export function createCitation(source: Source, locator: string): Citation {
-	const { id, kind, title, author, publicationDate, reference, origin } = source;
-	return {
-		sourceId: id,
-		sourceKind: kind,
-		title,
-		author,
-		publicationDate,
-		reference,
-		origin,
-		locator,
-	};
 }
 
 /** Returns `undefined` unless the selection is one citation. */

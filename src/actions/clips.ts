@@ -1,4 +1,5 @@
 import { v4 as createId } from "uuid";
+import { createCitation } from "@/src/ai/grounding/references";
 import { getPlainText } from "@/src/documents/body";
 import { insertQuotation } from "@/src/documents/quotation";
 import type { DocumentController } from "@/src/editor/document-controller";
@@ -6,7 +7,6 @@ import type { Quotation } from "@/src/research/source-text";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { deleteRecord, insertRecord } from "@/src/stores/changes";
 import { captureNote } from "./capture";
-import { createCitation } from "./clips-citations";
 import { openDocument } from "./documents";
 
 interface NewClip extends Quotation {

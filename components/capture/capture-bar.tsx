@@ -2,8 +2,11 @@ import Globe from "lucide-react-native/icons/globe";
 import Link from "lucide-react-native/icons/link";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import StickyNote from "lucide-react-native/icons/sticky-note";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { RecordButton } from "@/components/recording/record-button";
+import { RecordingPanel } from "@/components/recording/recording-panel";
+import { useActiveRecording } from "@/components/recording/use-active-recording";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
 import { TextField } from "@/components/ui/text-field";
@@ -24,6 +27,9 @@ const LINE_HEIGHT = 21;
 /** The top and bottom padding of a multiline `TextField`. */
 const PADDING_HEIGHT = 24;
 const MAX_LINE_COUNT = 5;
+const LABEL = "Link, note or web search";
+/** In a narrower window, the label would wrap beside the three buttons. */
+const MIN_WIDTH_FOR_LABEL = 390;
 
 const LINK_REFUSAL =
 	"“Keep research on this device” is on, so this link cannot be fetched. You can keep it as a note, or add the page as a PDF.";
@@ -34,11 +40,13 @@ interface CaptureBarProps {
 	onChangeText(text: string): void;
 }
 
-/** Takes a link, a PDF, a note or a search. A link or a search opens its review, and sends nothing. */
+/** Takes any kind of source, or a search. A link or a search opens its review, and sends nothing. */
 export function CaptureBar({ project, text, onChangeText }: CaptureBarProps): ReactNode {
 	const session = useSession();
 	const vault = useVault();
-	const { fontScale } = useWindowDimensions();
+	const { width, fontScale } = useWindowDimensions();
+	const recording = useActiveRecording();
+	const [isRecordButtonHeld, setIsRecordButtonHeld] = useState(false);
 	const isKeptLocal = isResearchKeptLocal(useSettings(), project);
 	const isLink = isLinkText(text);
 	const canAddLink = isLink && !isKeptLocal;
@@ -62,7 +70,8 @@ export function CaptureBar({ project, text, onChangeText }: CaptureBarProps): Re
 			<View style={styles.controls}>
 				<View style={styles.field}>
 					<TextField
-						label="Link, note or web search"
+						label={LABEL}
+						placeholder={width / fontScale < MIN_WIDTH_FOR_LABEL ? "Link or note" : LABEL}
 						multiline
 						autoCorrect={!isLink}
 						value={text}
@@ -83,6 +92,7 @@ export function CaptureBar({ project, text, onChangeText }: CaptureBarProps): Re
 						}
 					/>
 				</View>
+				<RecordButton projectId={project.id} onHoldChange={setIsRecordButtonHeld} />
 			</View>
 			{text.trim() !== "" && (
 				<ChipGroup>
@@ -104,6 +114,7 @@ export function CaptureBar({ project, text, onChangeText }: CaptureBarProps): Re
 					)}
 				</ChipGroup>
 			)}
+			{recording && <RecordingPanel recording={recording} isHeld={isRecordButtonHeld} />}
 		</View>
 	);
 }

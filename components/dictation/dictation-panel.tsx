@@ -6,6 +6,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { Badge } from "@/components/ui/badge";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
+import { LevelMeter } from "@/components/ui/level-meter";
 import { Sheet, type SheetControlProps } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useServices } from "@/contexts/services-context";
@@ -13,7 +14,6 @@ import { useAction } from "@/hooks/use-action";
 import { useObservable, useObservableSelector } from "@/hooks/use-observable";
 import type { Dictation, DictationState } from "@/src/speech/dictation/dictation";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
-import { LevelMeter } from "./level-meter";
 import { SpeechFailureNotice } from "./speech-failure-notice";
 import { TranscriptField } from "./transcript-field";
 
@@ -98,7 +98,7 @@ export function DictationPanel({
 			) : (
 				<>
 					<View style={styles.controls}>
-						<LevelMeter dictation={dictation} isListening={status === "listening"} />
+						<LevelMeter input={dictation} color="success" isActive={status === "listening"} />
 						<IconButton
 							icon={status === "paused" ? Mic : Pause}
 							label={status === "paused" ? "Resume" : "Pause"}

@@ -4,7 +4,7 @@ import { useSession } from "@/contexts/session-context";
 import { useVault } from "@/contexts/vault-context";
 import { useFormDraft } from "@/hooks/use-form-draft";
 import { useSheet } from "@/hooks/use-sheet";
-import { loadRecognitionOptions, saveDictationDraft } from "@/src/actions/dictation";
+import { prepareDictation, saveDictationDraft } from "@/src/actions/dictation";
 import type { FormKey } from "@/src/session/form-drafts";
 import { Dictation } from "@/src/speech/dictation/dictation";
 import { DictationPanel } from "./dictation-panel";
@@ -35,7 +35,7 @@ export function DictationSheet({
 		const dictation = new Dictation({
 			services: vault.services,
 			initialText,
-			loadRecognitionOptions: () => loadRecognitionOptions(vault, projectId),
+			loadRecognitionOptions: () => prepareDictation(vault, projectId),
 			onSpeech: () => session.recordActivity(),
 		});
 		panel.openSheet(dictation);

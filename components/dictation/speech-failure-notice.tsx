@@ -8,6 +8,7 @@ import { LanguageList } from "./language-list";
 import { MicrophoneDeniedNotice } from "./microphone-denied-notice";
 
 const TITLES: Partial<Record<ErrorCode, string>> = {
+	recordingInProgress: "The microphone is in use",
 	speechInterrupted: "Your words are kept",
 	speechLanguageNotInstalled: "Language not downloaded",
 	speechLanguageUnsupported: "Language not available",

@@ -5,9 +5,11 @@ import Library from "lucide-react-native/icons/library";
 import Settings from "lucide-react-native/icons/settings";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useActiveRecording } from "@/components/recording/use-active-recording";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { RADII } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
 
 const TABS = [
@@ -19,20 +21,26 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 	const styles = useStyles();
+	const recording = useActiveRecording();
 	return (
 		<View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
 			{TABS.map(({ routeName, label, icon }) => {
 				const isSelected = state.routes[state.index]?.name === routeName;
+				const isRecording = routeName === "research" && recording !== undefined;
 				const color = isSelected ? "text" : "textSecondary";
 				return (
 					<Touchable
 						key={routeName}
 						role="tab"
+						aria-label={isRecording ? `${label}, recording` : undefined}
 						aria-selected={isSelected}
 						onPress={() => navigation.navigate(routeName)}
 						style={styles.tab}
 					>
-						<Icon icon={icon} size={23} color={color} />
+						<View>
+							<Icon icon={icon} size={23} color={color} />
+							{isRecording && <View style={styles.recordingDot} />}
+						</View>
 						<Text
 							variant="label"
 							color={color}
@@ -57,4 +65,13 @@ const useStyles = createStylesHook((colors) => ({
 	},
 	tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: 9, paddingBottom: 6 },
 	label: { fontSize: 11 },
+	recordingDot: {
+		position: "absolute",
+		top: -2,
+		end: -8,
+		width: 9,
+		height: 9,
+		borderRadius: RADII.pill,
+		backgroundColor: colors.error,
+	},
 }));

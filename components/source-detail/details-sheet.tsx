@@ -1,11 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
+import { type ReactNode, type Ref, useRef } from "react";
 import { useForm } from "react-hook-form";
-import { Button, ButtonRow } from "@/components/ui/button";
 import { FormField } from "@/components/ui/form-field";
 import { Section } from "@/components/ui/section";
 import { Sheet, type SheetControlProps } from "@/components/ui/sheet";
-import { Text } from "@/components/ui/text";
+import { SheetFormFooter, type SheetFormHandle } from "@/components/ui/sheet-form-footer";
 import { ErrorText } from "@/components/ui/text-field";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
@@ -24,17 +23,12 @@ const FIELDS: { name: keyof SourceDetails; label: string; placeholder: string }[
 	{ name: "reference", label: "Reference", placeholder: "Exhibit, case citation or DOI" },
 ];
 
-interface DetailsFormHandle {
-	/** Asks first if there are unsaved changes. */
-	requestClose(): void;
-}
-
 export function DetailsSheet({
 	source,
 	isOpen,
 	onClose,
 }: SheetControlProps & { source: Source }): ReactNode {
-	const formRef = useRef<DetailsFormHandle>(null);
+	const formRef = useRef<SheetFormHandle>(null);
 	return (
 		<Sheet
 			title="Edit details"
@@ -48,7 +42,7 @@ export function DetailsSheet({
 }
 
 interface DetailsFormProps {
-	ref: Ref<DetailsFormHandle>;
+	ref: Ref<SheetFormHandle>;
 	source: Source;
 	onClose(): void;
 }
@@ -56,7 +50,6 @@ interface DetailsFormProps {
 function DetailsForm({ ref, source, onClose }: DetailsFormProps): ReactNode {
 	const vault = useVault();
 	const { id, title, author, publicationDate, reference } = source;
-	const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 	const form = useForm({
 		resolver: zodResolver(sourceDetailsSchema),
 		defaultValues: { title, author, publicationDate, reference },
@@ -71,12 +64,6 @@ function DetailsForm({ ref, source, onClose }: DetailsFormProps): ReactNode {
 		return FIELDS.some(({ name }) => form.getValues(name) !== source[name]);
 	}
 
-	function requestClose(): void {
-		if (hasChanges()) setIsConfirmingDiscard(true);
-		else onClose();
-	}
-
-	useImperativeHandle(ref, () => ({ requestClose }));
 	useFormDraft({
 		ownerId: id,
 		formName: "sourceDetails",
@@ -92,31 +79,15 @@ function DetailsForm({ ref, source, onClose }: DetailsFormProps): ReactNode {
 				</Section>
 			))}
 			<ErrorText message={saving.errorMessage} />
-			<Text
-				aria-live="polite"
-				variant="caption"
-				color={isConfirmingDiscard ? "text" : "textSecondary"}
-				isCentered
-			>
-				{isConfirmingDiscard
-					? "Discard your changes to these details?"
-					: "Citations of this source change to match."}
-			</Text>
-			{isConfirmingDiscard ? (
-				<ButtonRow>
-					<Button
-						label="Keep editing"
-						variant="secondary"
-						onPress={() => setIsConfirmingDiscard(false)}
-					/>
-					<Button label="Discard" variant="destructive" onPress={onClose} />
-				</ButtonRow>
-			) : (
-				<ButtonRow>
-					<Button label="Cancel" variant="secondary" onPress={requestClose} />
-					<Button label="Save" isPending={saving.isPending} onPress={submitForm} />
-				</ButtonRow>
-			)}
+			<SheetFormFooter
+				ref={ref}
+				hint="Citations of this source change to match."
+				discardQuestion="Discard your changes to these details?"
+				isPending={saving.isPending}
+				hasChanges={hasChanges}
+				onSave={submitForm}
+				onClose={onClose}
+			/>
 		</>
 	);
 }

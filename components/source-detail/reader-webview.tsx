@@ -53,10 +53,10 @@ export function ReaderWebView(props: ReaderWebViewProps): ReactNode {
 	}, [hasSelection]);
 
 	function loadPage(webView: WebViewHandle | null): void {
-		const segments = sourceText.segments.map(({ start, end, locator }) => ({
+		const segments = sourceText.segments.map(({ start, end, locator, isAfterGap }) => ({
 			start,
 			end,
-			heading: formatLocatorHeading(locator),
+			heading: formatLocatorHeading(locator) + (isAfterGap ? " · After a gap" : ""),
 		}));
 		postHostMessage(webView, { type: "setAppearance", cssVariables: { ...colors, fontSize } });
 		postHostMessage(webView, { type: "load", segments });

@@ -1,11 +1,17 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { TextSizeProvider } from "@/components/editor/text-size-context";
+import { CorrectionButton } from "@/components/recording/correction-button";
+import { InterruptionBanner } from "@/components/recording/interruption-banner";
+import { PlaybackBar } from "@/components/recording/playback-bar";
 import { Banner } from "@/components/ui/banner";
 import { formatCount } from "@/components/ui/format";
+import { getRecordingDurationMs } from "@/src/actions/recordings";
 import type { TextMatch } from "@/src/documents/text-search";
+import { parseSeconds } from "@/src/documents/timestamps";
 import type { Quotation, SegmentRange, SourceText } from "@/src/research/source-text";
+import type { Playback } from "@/src/speech/recording/playback";
 import type { Source } from "@/src/stores/schemas/source";
 import { GUTTER, MAX_CONTENT_WIDTH } from "@/theme/metrics";
 import { ClipFooter } from "./clip-footer";
@@ -29,12 +35,14 @@ interface SourceContentProps extends SourceRouteOptions {
 	sourceText: SourceText | undefined;
 	/** Fills the Text tab while there is no `sourceText`. */
 	textFallback: ReactNode;
+	onTextChange(): void;
 }
 
 export function SourceContent({
 	source,
 	sourceText,
 	textFallback,
+	onTextChange,
 	match,
 	documentId,
 }: SourceContentProps): ReactNode {
@@ -44,6 +52,16 @@ export function SourceContent({
 	const [selection, setSelection] = useState<TextMatch>();
 	const search = useTextSearch(sourceText, () => setPassage(undefined));
 	const range = selection ?? passage;
+	const playbackRef = useRef<Playback>(null);
+
+	const seekToPassage = useEffectEvent((newPassage: TextMatch) => {
+		const segment = sourceText?.segments[sourceText.toSegmentRange(newPassage).segmentIndex];
+		playbackRef.current?.setPosition(1000 * (parseSeconds(segment?.locator ?? "") ?? 0));
+	});
+
+	useEffect(() => {
+		if (passage) seekToPassage(passage);
+	}, [passage]);
 
 	function showPassage(newPassage: TextMatch | undefined): void {
 		setSelection(undefined);
@@ -55,6 +73,12 @@ export function SourceContent({
 		Keyboard.dismiss();
 		const isCurrent = sentence.start === passage?.start && sentence.end === passage.end;
 		setPassage(isCurrent ? undefined : sentence);
+	}
+
+	function showCorrection(correctedRange: TextMatch): void {
+		showPassage(correctedRange);
+		search.setTypedText(undefined);
+		onTextChange();
 	}
 
 	function openSearch(): void {
@@ -69,6 +93,19 @@ export function SourceContent({
 	return (
 		<>
 			<View style={styles.header}>
+				{getRecordingDurationMs(source) !== undefined && (
+					<PlaybackBar ref={playbackRef} source={source}>
+						{sourceText && (
+							<CorrectionButton
+								sourceId={source.id}
+								sourceText={sourceText}
+								range={range}
+								onOpen={() => playbackRef.current?.pausePlayback()}
+								onCorrected={showCorrection}
+							/>
+						)}
+					</PlaybackBar>
+				)}
 				{search.typedText === undefined ? (
 					<>
 						<SummaryCard source={source} />
@@ -79,6 +116,10 @@ export function SourceContent({
 								message={`${formatCount(damagedPageCount, "damaged page")} could not be read.`}
 							/>
 						)}
+						<InterruptionBanner
+							interruptions={source.interruptions ?? []}
+							onSeek={(positionMs) => playbackRef.current?.setPosition(positionMs)}
+						/>
 						<SourceTabs
 							source={source}
 							tabName={tabName}
@@ -99,6 +140,8 @@ export function SourceContent({
 					{sourceText ? (
 						<TextSizeProvider>
 							<ReaderWebView
+								// The page keeps the text that it has received, so a correction reloads it.
+								key={sourceText.text}
 								sourceText={sourceText}
 								query={search.query}
 								activeMatch={search.activeMatch}

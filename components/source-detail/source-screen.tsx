@@ -44,6 +44,7 @@ function SourceTextLoader(props: SourceRouteOptions & { source: Source }): React
 		<SourceContent
 			{...props}
 			sourceText={value?.sourceText}
+			onTextChange={reloadValue}
 			textFallback={
 				failure ? (
 					<ErrorState

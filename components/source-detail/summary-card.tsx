@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { RouteBadge } from "@/components/branches/route-badge";
 import { useSourceRecovery } from "@/components/capture/use-source-recovery";
+import { SpeechFailureNotice } from "@/components/dictation/speech-failure-notice";
 import { SourceRowBody, SourceStateBadge } from "@/components/sources/source-row-status";
 import { Card } from "@/components/ui/card";
 import { Chip, ChipGroup } from "@/components/ui/chip";
@@ -9,11 +10,18 @@ import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useSheet } from "@/hooks/use-sheet";
-import { getFailureMessage } from "@/src/services/app-error";
+import { getRecordingDurationMs } from "@/src/actions/recordings";
+import { type ErrorCode, getFailureMessage } from "@/src/services/app-error";
 import type { Source } from "@/src/stores/schemas/source";
 
 /** In a shorter window, a preview of several lines would leave too little room for the text. */
 const MIN_HEIGHT_FOR_PREVIEW = 640;
+const PLAYBACK_BAR_HEIGHT = 74;
+
+const LANGUAGE_ERROR_CODES: ErrorCode[] = [
+	"speechLanguageNotInstalled",
+	"speechLanguageUnsupported",
+];
 
 const SUMMARY_METHODS = {
 	model: {
@@ -32,7 +40,15 @@ export function SummaryCard({ source }: { source: Source }): ReactNode {
 	const { state, summary, summaryMethod } = source;
 	if (state === "failed") return <FailureNotice source={source} />;
 	if (state === "ready")
-		return summaryMethod && <Summary text={summary} {...SUMMARY_METHODS[summaryMethod]} />;
+		return (
+			summaryMethod && (
+				<Summary
+					text={summary}
+					hasPlaybackBar={getRecordingDurationMs(source) !== undefined}
+					{...SUMMARY_METHODS[summaryMethod]}
+				/>
+			)
+		);
 	return (
 		<Card>
 			<CardHeading title="Summary" badge={<SourceStateBadge source={source} />} />
@@ -43,11 +59,17 @@ export function SummaryCard({ source }: { source: Source }): ReactNode {
 
 function FailureNotice({ source }: { source: Source }): ReactNode {
 	const { action, sheet } = useSourceRecovery(source);
+	if (action && source.error && LANGUAGE_ERROR_CODES.includes(source.error.code))
+		return <SpeechFailureNotice failure={source.error} onLanguageSelected={action.onPress} />;
 	return (
 		<>
 			<Notice
 				tone="error"
-				title="This source is not ready"
+				title={
+					getRecordingDurationMs(source)
+						? "Not transcribed. The audio is kept."
+						: "This source is not ready"
+				}
 				message={source.error && getFailureMessage(source.error)}
 			>
 				<ChipGroup>{action && <Chip {...action} />}</ChipGroup>
@@ -61,17 +83,22 @@ interface SummaryProps {
 	text: string;
 	title: string;
 	explanation: string;
+	hasPlaybackBar: boolean;
 }
 
-function Summary({ text, title, explanation }: SummaryProps): ReactNode {
+function Summary({ text, title, explanation, hasPlaybackBar }: SummaryProps): ReactNode {
 	const { isOpen, openSheet, closeSheet } = useSheet();
 	const { height, fontScale } = useWindowDimensions();
+	const availableHeight = height - (hasPlaybackBar ? PLAYBACK_BAR_HEIGHT : 0);
 	const badge = <RouteBadge modelRoute="local" provider={null} />;
 	return (
 		<>
 			<Card onPress={openSheet}>
 				<CardHeading title={title} badge={badge} />
-				<Text variant="callout" numberOfLines={height / fontScale < MIN_HEIGHT_FOR_PREVIEW ? 1 : 3}>
+				<Text
+					variant="callout"
+					numberOfLines={availableHeight / fontScale < MIN_HEIGHT_FOR_PREVIEW ? 1 : 3}
+				>
 					{text.replace(/\s+/g, " ")}
 				</Text>
 			</Card>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { describeInterruptions } from "@/components/recording/interruption-banner";
 import { Badge } from "@/components/ui/badge";
 import { formatCount } from "@/components/ui/format";
 import { ProgressBar } from "@/components/ui/progress-bar";
@@ -37,7 +38,7 @@ export function SourceRowBody({
 	source: Source;
 	recoveryLabel?: string;
 }): ReactNode {
-	const { error, summary, summaryMethod, damagedPageCount = 0 } = source;
+	const { error, summary, summaryMethod, damagedPageCount = 0, interruptions = [] } = source;
 	const label = getActivityLabel(source);
 	if (label) return <SourceProgress sourceId={source.id} label={label} />;
 	if (error) return <SourceFailure failure={error} recoveryLabel={recoveryLabel} />;
@@ -47,6 +48,11 @@ export function SourceRowBody({
 				<Text variant="callout" color="textSecondary" numberOfLines={3}>
 					{summaryMethod === "keyPassages" && <Text variant="callout">Key passages: </Text>}
 					{summary.replace(/\s+/g, " ")}
+				</Text>
+			)}
+			{interruptions.length > 0 && (
+				<Text variant="caption" color="warning">
+					{describeInterruptions(interruptions)}
 				</Text>
 			)}
 			{damagedPageCount > 0 && (
@@ -86,7 +92,8 @@ function SourceProgress({ sourceId, label }: { sourceId: string; label: string }
 	return <ProgressBar label={label} fraction={percent / 100} />;
 }
 
-function getActivityLabel({ kind, blobRef, state }: Source): string | undefined {
+function getActivityLabel({ kind, blobRef, pendingBlobKey, state }: Source): string | undefined {
+	if (state === "queued" && pendingBlobKey) return "Recording";
 	const isCopying = state === "queued" && kind === "pdf" && !blobRef;
 	return isCopying ? "Encrypting" : ACTIVE_STATE_LABELS[state];
 }

@@ -10,6 +10,7 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
 import { useRecords } from "@/hooks/use-records";
+import { getRecordingDurationMs } from "@/src/actions/recordings";
 import type { Source } from "@/src/stores/schemas/source";
 import { describeSource, SOURCE_ICONS } from "./source-labels";
 import { SourceRowBody, SourceStateBadge } from "./source-row-status";
@@ -19,6 +20,9 @@ import { useSourceActions } from "./use-source-actions";
 export function SourceRow({ source }: { source: Source }): ReactNode {
 	const { menuItems, sheets } = useSourceActions(source);
 	const recovery = useSourceRecovery(source);
+	// A recording can be played even if its transcription failed.
+	const hasAudio = getRecordingDurationMs(source) !== undefined;
+	const action = hasAudio ? undefined : recovery.action;
 	const clipCount = useRecords("clips", source.id).records.length;
 	const openSource = (): void => router.push(`/sources/${source.id}`);
 	const openItem = { label: "Open", icon: Eye, onPress: openSource };
@@ -26,8 +30,8 @@ export function SourceRow({ source }: { source: Source }): ReactNode {
 		<>
 			<SwipeRow
 				title={source.title}
-				actions={recovery.action ? [openItem, ...menuItems] : menuItems}
-				onPress={recovery.action?.onPress ?? openSource}
+				actions={action ? [openItem, ...menuItems] : menuItems}
+				onPress={(action ?? openItem).onPress}
 			>
 				<Card>
 					<View style={styles.header}>
@@ -45,7 +49,7 @@ export function SourceRow({ source }: { source: Source }): ReactNode {
 							<Icon icon={ChevronRight} size={18} color="textSecondary" />
 						)}
 					</View>
-					<SourceRowBody source={source} recoveryLabel={recovery.action?.label} />
+					<SourceRowBody source={source} recoveryLabel={(action ?? openItem).label} />
 				</Card>
 			</SwipeRow>
 			{sheets}

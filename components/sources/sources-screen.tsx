@@ -5,6 +5,7 @@ import { CaptureBar } from "@/components/capture/capture-bar";
 import { OfflineBanner } from "@/components/capture/offline-banner";
 import { ConversationLink } from "@/components/conversation/conversation-link";
 import { ProjectTabScreen } from "@/components/projects/project-tab-screen";
+import { useActiveRecording } from "@/components/recording/use-active-recording";
 import { VirtualList } from "@/components/ui/scrolling";
 import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
@@ -47,6 +48,7 @@ export function SourcesScreen(): ReactNode {
 
 function SourceList({ project }: { project: Project }): ReactNode {
 	const sources = usePagedRecords("sources", project.id);
+	const recording = useActiveRecording();
 	const isOnline = useObservable(useVault().services.isOnline);
 	const canSearch = !isResearchKeptLocal(useSettings(), project);
 
@@ -66,8 +68,8 @@ function SourceList({ project }: { project: Project }): ReactNode {
 				title="No research yet"
 				message={
 					canSearch
-						? "Add a link, a PDF or a note above, or search the web. Each source is read, summarised and encrypted on this device."
-						: "Add a PDF or a note above. Each source is read, summarised and encrypted on this device."
+						? "Add a link, a PDF, a note or a recording above, or search the web. Each source is read, summarised and encrypted on this device."
+						: "Add a PDF, a note or a recording above. Each source is read, summarised and encrypted on this device."
 				}
 			/>
 		);
@@ -75,12 +77,12 @@ function SourceList({ project }: { project: Project }): ReactNode {
 
 	return (
 		<VirtualList
-			data={sources.records}
+			data={sources.records.filter(({ id }) => id !== recording?.sourceId)}
 			renderItem={({ item }) => <SourceRow source={item} />}
 			keyboardDismissMode="interactive"
 			onEndReached={sources.loadMore}
 			contentContainerStyle={styles.list}
-			ListEmptyComponent={renderEmptyState()}
+			ListEmptyComponent={recording ? null : renderEmptyState()}
 			ListHeaderComponent={
 				<View style={styles.header}>
 					{canSearch && !isOnline && <OfflineBanner projectId={project.id} />}

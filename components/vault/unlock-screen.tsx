@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { LockedRecordingCard } from "@/components/recording/locked-recording-card";
 import { Button } from "@/components/ui/button";
 import { formatCount } from "@/components/ui/format";
 import { Logo } from "@/components/ui/logo";
@@ -38,6 +39,7 @@ export function UnlockScreen({ reason }: { reason: LockReason }): ReactNode {
 					message={`${getFailureMessage(pendingFailure)} Do not quit Carrel: it holds them encrypted and saves them as soon as it can.`}
 				/>
 			)}
+			<LockedRecordingCard />
 			<PassphraseUnlock />
 			<BiometricUnlock canAutoPrompt={reason.type !== "manual"} />
 			<Button label="Forgot your passphrase?" variant="plain" onPress={eraseSheet.openSheet} />

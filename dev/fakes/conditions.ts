@@ -6,6 +6,7 @@ export const CONDITION_LABELS = {
 	modelFailure: "Model failure",
 	offline: "Offline",
 	permissionDenied: "Permission denied",
+	phoneCall: "Phone call",
 	noBiometrics: "No biometrics",
 	noVoices: "No offline voice",
 	diskFull: "Disk full",

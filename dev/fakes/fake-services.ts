@@ -1,6 +1,7 @@
 import { createObservable } from "@/src/services/observable";
 import type { Preferences, Services } from "@/src/services/services";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
+import { createFakeAudioPlayer, createFakeAudioRecorder } from "./audio";
 import { createFakeBiometrics, createFakeKeychain } from "./biometrics";
 import { createWebCryptography } from "./cryptography";
 import { createFakeDatabase } from "./database";
@@ -20,6 +21,8 @@ export function createFakeServices(device: FakeDevice): Services {
 	const isOnline = createObservable(!conditions.isActive("offline"));
 	conditions.activeNames.subscribe(() => isOnline.setValue(!conditions.isActive("offline")));
 	return {
+		audioPlayer: createFakeAudioPlayer(device),
+		audioRecorder: createFakeAudioRecorder(device),
 		biometrics: createFakeBiometrics(conditions),
 		browser: device.browser,
 		clock,

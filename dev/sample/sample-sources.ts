@@ -58,7 +58,7 @@ export async function addSampleSources(vault: UnlockedVault, projectId: string):
 	]);
 }
 
-function insertReadySource(source: Source, content: ContentTypes["sources"]): Change[] {
+export function insertReadySource(source: Source, content: ContentTypes["sources"]): Change[] {
 	const text = content.segments.map((segment) => segment.text).join("\n\n");
 	const summary = selectKeyPassages(text, KEY_PASSAGE_WORD_COUNT).join("\n\n");
 	return [

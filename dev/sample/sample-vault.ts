@@ -16,6 +16,7 @@ import { addSampleClip } from "./sample-clips";
 import { addSampleKnowledge } from "./sample-knowledge";
 import { SAMPLE_PASSPHRASE } from "./sample-passphrase";
 import { addSampleProject } from "./sample-project";
+import { addSampleRecording } from "./sample-recording";
 import { addSampleSources } from "./sample-sources";
 
 /** Builds the sample vault in memory with the app's own actions, then copies it to the device. */
@@ -39,6 +40,7 @@ export async function createSampleVault(device: FakeDevice): Promise<void> {
 	const legalProject = await addSampleProject(vault, clock, LEGAL_PROJECT);
 	await saveSearchService(vault, SAMPLE_SEARCH_SERVICE_URL);
 	await addSampleKnowledge(vault, clock);
+	await addSampleRecording(vault, legalProject.id);
 	await addSampleSources(vault, legalProject.id);
 	await addSampleClip(vault, legalProject.id);
 

@@ -4,9 +4,12 @@ import { readPdfSource } from "@/src/research/source-pdf";
 import { summarizeSource } from "@/src/research/source-summary";
 import { hasErrorCode } from "@/src/services/app-error";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
+import { transcribeRecording } from "@/src/speech/recording/transcription";
 import { type Change, updateRecord } from "@/src/stores/changes";
 import type { Source } from "@/src/stores/schemas/source";
+import type { ContentTypes } from "@/src/stores/tables";
 import { createQueuedHandler } from "./capture-queue";
+import { loadRecognitionOptions } from "./dictation";
 
 /** Reads a stored original, unless the source has its text already, and summarizes the text. */
 export const SOURCE_PROCESSING_HANDLER = createQueuedHandler({
@@ -14,13 +17,10 @@ export const SOURCE_PROCESSING_HANDLER = createQueuedHandler({
 	requiresNetwork: false,
 	runJob: async (vault, execution) => {
 		const source = await vault.store.loadRecord("sources", execution.targetId);
-		const { segments } = await vault.store
-			.loadContent("sources", source.id)
-			.catch(async (error) => {
-				if (!hasErrorCode(error, "recordNotFound")) throw error;
-				await startStage(vault, execution, "reading");
-				return readPdfSource(vault, source, execution);
-			});
+		const { segments } = await vault.store.loadContent("sources", source.id).catch((error) => {
+			if (!hasErrorCode(error, "recordNotFound")) throw error;
+			return readOriginal(vault, source, execution);
+		});
 		await startStage(vault, execution, "summarising");
 		const text = segments.map((segment) => segment.text).join("\n\n");
 		const summary = await summarizeSource(vault, source, text, execution);
@@ -28,6 +28,20 @@ export const SOURCE_PROCESSING_HANDLER = createQueuedHandler({
 		return [updateRecord("sources", source.id, { ...summary, state: "ready" })];
 	},
 });
+
+async function readOriginal(
+	vault: UnlockedVault,
+	source: Source,
+	execution: JobExecution,
+): Promise<ContentTypes["sources"]> {
+	if (source.kind === "audio") {
+		await startStage(vault, execution, "transcribing");
+		const options = await loadRecognitionOptions(vault, source.projectId);
+		return transcribeRecording(vault, source, options, execution);
+	}
+	await startStage(vault, execution, "reading");
+	return readPdfSource(vault, source, execution);
+}
 
 /** Commits `changes`, which must give the source its original or its text, and queues it. */
 export function queueSource(

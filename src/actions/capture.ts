@@ -6,6 +6,7 @@ import { insertRecord, updateRecord, writeContent } from "@/src/stores/changes";
 import type { Source } from "@/src/stores/schemas/source";
 import { queueSource } from "./capture-job";
 import { queueLink } from "./capture-link-job";
+import { recoverRecording } from "./capture-recording";
 
 const NOTE_TITLE_LENGTH = 70;
 /** A note up to this length is no longer than its summary would be. */
@@ -45,6 +46,9 @@ export function getRecoveryStep({ kind, blobRef, error }: Source): RecoveryStep 
 			return "enterPassword";
 		case "protectedTermFound":
 			return "review";
+		case "microphoneUnavailable":
+		case "recordingEmpty":
+			return "dismiss";
 		default:
 			return kind === "pdf" && !blobRef ? "dismiss" : "retry";
 	}
@@ -58,6 +62,7 @@ export async function retrySource(
 ): Promise<void> {
 	const source = await vault.store.loadRecord("sources", sourceId);
 	if (source.state !== "failed") return;
+	if (source.pendingBlobKey) return recoverRecording(vault, source);
 	if (source.pendingLink) {
 		await checkChannelPolicy(vault, source.projectId, "fetch");
 		return queueLink(vault, sourceId, []);

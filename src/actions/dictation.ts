@@ -23,6 +23,15 @@ export async function loadRecognitionOptions(
 	return { locale: getSettings(store).speechLocale, hints: [...hints].slice(0, MAX_HINT_COUNT) };
 }
 
+/** Pauses playback and returns the options to listen with. Rejects with `recordingInProgress`. */
+export async function prepareDictation(
+	vault: UnlockedVault,
+	projectId: string | undefined,
+): Promise<RecognitionOptions> {
+	vault.audioFocus.requestFocus();
+	return loadRecognitionOptions(vault, projectId);
+}
+
 export function insertDictation(controller: DocumentController, text: string): Promise<void> {
 	return controller.applyChange((transform, selection) =>
 		insertIntoBody(transform, selection, text),

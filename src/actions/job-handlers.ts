@@ -3,6 +3,7 @@ import { BRANCH_JOB_HANDLER } from "./branches-job";
 import { SOURCE_PROCESSING_HANDLER } from "./capture-job";
 import { LINK_FETCH_HANDLER } from "./capture-link-job";
 import { PDF_COPY_HANDLER } from "./capture-pdf";
+import { RECORDING_HANDLER } from "./capture-recording";
 import { ANSWER_JOB_HANDLER } from "./conversation-job";
 import { DOCUMENT_DELETION_HANDLER } from "./document-deletion-job";
 import { EXTRACTION_HANDLER } from "./extraction-job";
@@ -16,6 +17,7 @@ export const JOB_HANDLERS: readonly VaultJobHandler[] = [
 	EXTRACTION_HANDLER,
 	LINK_FETCH_HANDLER,
 	PDF_COPY_HANDLER,
+	RECORDING_HANDLER,
 	SOURCE_PROCESSING_HANDLER,
 	WEB_SEARCH_HANDLER,
 ];

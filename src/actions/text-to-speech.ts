@@ -30,6 +30,7 @@ export async function createTextToSpeechPlayer(
 	controller: DocumentController,
 ): Promise<TextToSpeechPlayer> {
 	controller.sendCommand({ type: "blur" });
+	vault.audioFocus.requestFocus();
 	const [{ body, selection }, { entries }] = await Promise.all([
 		controller.readState(),
 		loadVoiceOptions(vault),
@@ -49,11 +50,12 @@ export function cyclePlayerSpeed(vault: UnlockedVault, player: TextToSpeechPlaye
 	return updateSettings(vault, { textToSpeechSpeed: speed });
 }
 
-export function playVoiceSample(
-	{ services, store }: UnlockedVault,
+export async function playVoiceSample(
+	{ audioFocus, services, store }: UnlockedVault,
 	voice: Voice,
 	signal: AbortSignal,
 ): Promise<void> {
+	audioFocus.requestFocus();
 	const speed = getSettings(store).textToSpeechSpeed;
 	return services.textToSpeech.speakUtterance(
 		{ text: getSampleText(voice), voiceId: voice.id, speed },

@@ -1,6 +1,8 @@
 import { systemClock } from "@/src/services/clock";
 import type { Services } from "@/src/services/services";
 import { observeIsAppActive } from "./app-state";
+import { createAudioPlayer } from "./audio/player";
+import { createAudioRecorder } from "./audio/recorder";
 import { biometrics } from "./biometrics";
 import { browser } from "./browser";
 import { observeIsOnline } from "./connectivity";
@@ -25,6 +27,8 @@ export function createDeviceServices(): Services {
 	installCryptoPolyfill();
 	const temporaryFiles = createTemporaryFiles();
 	return {
+		audioPlayer: createAudioPlayer(),
+		audioRecorder: createAudioRecorder(systemClock),
 		biometrics,
 		browser,
 		clock: systemClock,

@@ -1,4 +1,4 @@
-import { isLocatorConflict } from "@/src/ai/verification/locators";
+import { findSegmentStart } from "@/src/ai/verification/locators";
 import { findMatches, type TextMatch } from "@/src/documents/text-search";
 import type { YieldIfDue } from "@/src/services/time-slicing";
 import type { ContentTypes } from "@/src/stores/tables";
@@ -23,6 +23,7 @@ export interface Quotation {
 interface Segment extends TextMatch {
 	readonly locator: string;
 	readonly text: string;
+	readonly isAfterGap?: boolean;
 }
 
 /** A source's segments as one text, so that a range can span pages. */
@@ -70,7 +71,7 @@ export class SourceText {
 
 	/** Prefers the first occurrence from `locator` on. If there is none, returns where `locator` starts. */
 	findQuotation({ quote, locator }: Quotation): TextMatch | undefined {
-		const segment = this.segments.find((other) => !isLocatorConflict(locator, other.locator));
+		const segment = this.segments[findSegmentStart(this.segments, locator)?.segmentIndex ?? -1];
 		const start = quote === "" ? -1 : this.text.indexOf(quote, segment?.start);
 		if (start >= 0) return { start, end: start + quote.length };
 		return segment && { start: segment.start, end: segment.start };

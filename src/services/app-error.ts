@@ -9,6 +9,7 @@ import type { ErrorParams } from "./errors/message-table";
 import { MODEL_MESSAGES } from "./errors/model-messages";
 import { NETWORK_MESSAGES } from "./errors/network-messages";
 import { PDF_MESSAGES } from "./errors/pdf-messages";
+import { RECORDING_MESSAGES } from "./errors/recording-messages";
 import { SPEECH_MESSAGES } from "./errors/speech-messages";
 import { TEXT_TO_SPEECH_MESSAGES } from "./errors/text-to-speech-messages";
 import { VAULT_MESSAGES } from "./errors/vault-messages";
@@ -21,6 +22,7 @@ const MESSAGES = {
 	...TEXT_TO_SPEECH_MESSAGES,
 	...AI_MESSAGES,
 	...CAPTURE_MESSAGES,
+	...RECORDING_MESSAGES,
 	...MODEL_MESSAGES,
 	...NETWORK_MESSAGES,
 	...ARTICLE_MESSAGES,

@@ -1,3 +1,4 @@
+import type { AudioPlayer, AudioRecorder } from "./audio";
 import type { Biometrics } from "./biometrics";
 import type { Browser } from "./browser";
 import type { Clock } from "./clock";
@@ -34,6 +35,8 @@ export interface SystemUi {
 
 /** Everything that needs a device or the network. An entry point builds it once. */
 export interface Services {
+	readonly audioPlayer: AudioPlayer;
+	readonly audioRecorder: AudioRecorder;
 	readonly biometrics: Biometrics;
 	readonly browser: Browser;
 	readonly clock: Clock;

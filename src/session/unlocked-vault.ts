@@ -4,6 +4,7 @@ import { DocumentRegistry } from "@/src/editor/document-registry";
 import type { JobHandler } from "@/src/jobs/job-handler";
 import { JobRunner } from "@/src/jobs/job-runner";
 import type { Services } from "@/src/services/services";
+import type { AudioFocus } from "@/src/speech/audio-focus";
 import { deleteOrphanedBlobs } from "@/src/stores/blobs";
 import { runMigrations } from "@/src/stores/migrations";
 import { RecordCipher } from "@/src/stores/record-cipher";
@@ -17,6 +18,7 @@ import { FormDrafts } from "./form-drafts";
 /** The objects that outlive a lock. They hold no key and no plaintext. */
 export interface SessionResources {
 	readonly services: Services;
+	readonly audioFocus: AudioFocus;
 	readonly converter: Converter;
 	readonly localModel: LocalModelManager;
 	readonly lockout: PassphraseLockout;

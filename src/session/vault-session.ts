@@ -5,6 +5,7 @@ import { AppError, toFailure } from "@/src/services/app-error";
 import { clearKeychain } from "@/src/services/keychain";
 import { createObservable } from "@/src/services/observable";
 import type { Services } from "@/src/services/services";
+import { AudioFocus } from "@/src/speech/audio-focus";
 import { createVaultTables } from "@/src/stores/database-schema";
 import { readFormatVersion } from "@/src/stores/migrations";
 import { getSettings } from "@/src/stores/settings";
@@ -42,6 +43,7 @@ export class VaultSession {
 	) {
 		this.resources = {
 			services,
+			audioFocus: new AudioFocus(),
 			converter: new Converter(services),
 			localModel: new LocalModelManager(services),
 			lockout: new PassphraseLockout(services),

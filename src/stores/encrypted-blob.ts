@@ -24,7 +24,7 @@ interface BlobRef {
 }
 
 /** Calls take effect in order, awaited or not. After one rejects, all later calls reject. */
-interface BlobWriter {
+export interface BlobWriter {
 	/** A recording commits this before its first write, so that it can be opened after a crash. */
 	readonly keyBase64: string;
 	writeBytes(bytes: Uint8Array): Promise<void>;

@@ -43,3 +43,11 @@ test.each([
 
 	expect(matches.map(({ start, end }) => sourceText.text.slice(start, end))).toEqual(expectedTexts);
 });
+
+test("findQuotation prefers the cited timestamp to a passage shortly before it", () => {
+	const segments = ["0:00", "0:09"].map((locator) => ({ locator, text: "Yes." }));
+
+	const range = new SourceText({ segments }).findQuotation({ quote: "Yes.", locator: "0:09" });
+
+	expect(range).toEqual({ start: 5, end: 9 });
+});

@@ -1,8 +1,8 @@
 import type { Segment } from "@/src/ai/retrieval/source-segments";
+import { parseSeconds } from "@/src/documents/timestamps";
 import type { SourceLocation } from "./check";
 
 export const PAGE_PATTERN = /\b(?:pp?\.? ?|pages? )(\d+)(?: ?[-–] ?(\d+))?/gi;
-const TIMESTAMP_PATTERN = /\d+(?::\d\d){1,2}/;
 /** A segment's timestamp is its start, and a citation can give any time within it. */
 const MAX_SEGMENT_SECONDS = 60;
 
@@ -31,11 +31,6 @@ export function isLocatorConflict(citedLocator: string, actualLocator: string): 
 	const startSeconds = parseSeconds(actualLocator);
 	if (citedSeconds === undefined || startSeconds === undefined) return false;
 	return citedSeconds < startSeconds || citedSeconds > startSeconds + MAX_SEGMENT_SECONDS;
-}
-
-function parseSeconds(locator: string): number | undefined {
-	const parts = TIMESTAMP_PATTERN.exec(locator)?.[0].split(":");
-	return parts?.reduce((seconds, part) => seconds * 60 + Number(part), 0);
 }
 
 function parsePageRanges(locator: string): { first: number; last: number }[] {

@@ -1,7 +1,7 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { ExpoSpeechRecognitionModule as recognizer } from "expo-speech-recognition";
 import { Platform } from "react-native";
 import { AppError } from "@/src/services/app-error";
+import { runWithScreenAwake } from "../keep-awake";
 
 const KEEP_AWAKE_TAG = "speech-recognition";
 
@@ -24,11 +24,10 @@ export async function runMicrophoneSession(recognize: () => Promise<void>): Prom
 		if (category) recognizer.setCategoryIOS(category);
 	}
 
-	await Promise.allSettled([activateKeepAwakeAsync(KEEP_AWAKE_TAG)]);
 	try {
-		await recognize();
+		await runWithScreenAwake(KEEP_AWAKE_TAG, recognize);
 	} finally {
-		// Either can fail during a call, which must not hide the outcome of `recognize`.
-		await Promise.allSettled([deactivateKeepAwake(KEEP_AWAKE_TAG), restoreCategory()]);
+		// This can fail during a call, which must not hide the outcome of `recognize`.
+		await Promise.allSettled([restoreCategory()]);
 	}
 }

@@ -9,12 +9,14 @@ import {
 	SPEECH_SAMPLE_RATE,
 	type SpeechRecognition,
 } from "@/src/services/speech-recognition";
+import { deleteWavFile, writeWavFile } from "../wav-file";
 import { downloadLanguage, listLanguages, resolveLocale } from "./languages";
 import { requestMicrophone, runMicrophoneSession } from "./microphone";
 import { runNativeRecognition } from "./native-recognition";
-import { deleteSegmentFile, writeSegmentFile } from "./segment-file";
 import { type Utterance, UtteranceTracker } from "./utterance-tracker";
 
+/** One file is enough, because one recognition runs at a time. */
+const SEGMENT_FILE_NAME = "speech-segment.wav";
 const LIVE_PRIORITY = 1;
 const SEGMENT_BYTE_LIMIT = 60 * SPEECH_BYTES_PER_SECOND;
 
@@ -22,7 +24,7 @@ export function createSpeechRecognition(clock: Clock): SpeechRecognition {
 	const mutex = new Mutex();
 	let segmentController: AbortController | undefined;
 	// A crash can leave the file behind. If this fails, the next segment overwrites it.
-	void mutex.runExclusive(deleteSegmentFile).catch(() => undefined);
+	void mutex.runExclusive(() => deleteWavFile(SEGMENT_FILE_NAME)).catch(() => undefined);
 
 	return {
 		label: "Nothing is uploaded",
@@ -97,7 +99,7 @@ async function recognizeSegment(
 	if (stopSignal.aborted) return undefined;
 	const utterances: Utterance[] = [];
 	try {
-		const uri = await writeSegmentFile(pcm);
+		const uri = await writeWavFile(SEGMENT_FILE_NAME, pcm);
 		await runNativeRecognition({
 			clock,
 			options: {
@@ -109,7 +111,7 @@ async function recognizeSegment(
 			stopSignal,
 		});
 	} finally {
-		await deleteSegmentFile();
+		await deleteWavFile(SEGMENT_FILE_NAME);
 	}
 	return stopSignal.aborted ? undefined : joinUtterances(utterances);
 }

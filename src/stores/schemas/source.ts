@@ -10,6 +10,20 @@ const pendingLinkSchema = z.object({
 	keptTermKeys: z.array(z.string()),
 });
 
+/** A gap in a recording, or an end that the user did not ask for. */
+const interruptionSchema = z.object({
+	offsetMs: countSchema,
+	cause: z.enum(["pause", "microphone", "lock", "limit", "failure"]),
+});
+export type Interruption = z.infer<typeof interruptionSchema>;
+
+const blobRefSchema = z.object({
+	keyBase64: z.string(),
+	byteCount: countSchema,
+	/** True if a recording was cut short, so the blob may lack its final chunk. */
+	isUnfinished: z.boolean().optional(),
+});
+
 export const sourceSchema = z.object({
 	id: idSchema,
 	projectId: idSchema,
@@ -25,7 +39,11 @@ export const sourceSchema = z.object({
 	publicationDate: z.string(),
 	reference: z.string(),
 	/** Describes the encrypted original, which is the blob with this record's id. */
-	blobRef: z.object({ keyBase64: z.string(), byteCount: countSchema }).nullable(),
+	blobRef: blobRefSchema.nullable(),
+	/** The key of a recording that is still being written. `blobRef` replaces it. */
+	pendingBlobKey: z.string().optional(),
+	/** In ascending order of `offsetMs`. */
+	interruptions: z.array(interruptionSchema).optional(),
 	/** Opens a protected PDF. */
 	password: z.string().optional(),
 	pageCount: countSchema.optional(),
@@ -44,7 +62,14 @@ export type Source = z.infer<typeof sourceSchema>;
 
 /** The text or transcript. A segment's locator is its page or timestamp, or an empty string. */
 export const sourceContentSchema = z.object({
-	segments: z.array(z.object({ locator: z.string(), text: z.string() })),
+	segments: z.array(
+		z.object({
+			locator: z.string(),
+			text: z.string(),
+			/** True for the first passage after an interruption of a recording. */
+			isAfterGap: z.boolean().optional(),
+		}),
+	),
 	/** Text that a web page hides from its readers. None of it is in `segments`. */
 	hiddenTexts: z.array(z.string()).optional(),
 });
@@ -53,7 +78,7 @@ export const sourceContentSchema = z.object({
 export const sourceCheckpointSchema = z.object({
 	id: idSchema,
 	sourceId: idSchema,
-	stage: z.enum(["reading", "summarising"]),
+	stage: z.enum(["reading", "transcribing", "summarising"]),
 	keyBase64: z.string(),
 });
 export type SourceCheckpoint = z.infer<typeof sourceCheckpointSchema>;

@@ -1,4 +1,5 @@
 import { TurboModuleRegistry } from "react-native";
+import { nativeAudio, nativeKeepAwake } from "../audio/native-module";
 import * as modelModules from "../local-model/native-modules";
 import { nativeSpeechRecognition } from "../speech-recognition/native-module";
 import { nativeCarrelVoices, nativeSpeech } from "../text-to-speech/native-modules";
@@ -10,10 +11,12 @@ const EXPO_MODULES = {
 	CarrelMemory: modelModules.nativeCarrelMemory,
 	CarrelSystem: systemModules.nativeCarrelSystem,
 	CarrelVoices: nativeCarrelVoices,
+	ExpoAudio: nativeAudio,
 	ExpoCrypto: nativeCrypto,
 	ExpoCryptoAES: nativeAes,
 	ExpoDevice: modelModules.nativeDevice,
 	ExpoDocumentPicker: systemModules.nativeDocumentPicker,
+	ExpoKeepAwake: nativeKeepAwake,
 	ExpoLocalAuthentication: systemModules.nativeLocalAuthentication,
 	ExpoNetwork: systemModules.nativeNetwork,
 	ExpoPrint: systemModules.nativePrint,

@@ -1,7 +1,7 @@
 import { File, FileMode, Paths } from "expo-file-system";
 import { SPEECH_BYTES_PER_SECOND, SPEECH_SAMPLE_RATE } from "@/src/services/speech-recognition";
 import { encodeUtf8 } from "@/src/services/text-encoding";
-import { runStorageOperation } from "../storage-error";
+import { runStorageOperation } from "./storage-error";
 
 const HEADER_BYTE_COUNT = 44;
 const CHUNK_PREFIX_BYTE_COUNT = 8;
@@ -9,11 +9,6 @@ const FORMAT_BYTE_COUNT = 16;
 const PCM_FORMAT_TAG = 1;
 const CHANNEL_COUNT = 1;
 const BYTES_PER_SAMPLE = 2;
-
-/** One path is enough, because one recognition runs at a time. */
-function getSegmentFile(): File {
-	return new File(Paths.cache, "speech-segment.wav");
-}
 
 function createWavHeader(pcmByteCount: number): Uint8Array {
 	const header = new Uint8Array(HEADER_BYTE_COUNT);
@@ -33,10 +28,10 @@ function createWavHeader(pcmByteCount: number): Uint8Array {
 	return header;
 }
 
-/** Writes `pcm` to a plaintext WAV file and returns its URI. */
-export function writeSegmentFile(pcm: Uint8Array): Promise<string> {
-	return runStorageOperation("writeSegmentFile", () => {
-		const file = getSegmentFile();
+/** Writes `pcm` to a plaintext WAV file in the cache and returns its URI. */
+export function writeWavFile(fileName: string, pcm: Uint8Array): Promise<string> {
+	return runStorageOperation("writeWavFile", () => {
+		const file = new File(Paths.cache, fileName);
 		file.create({ intermediates: true, overwrite: true });
 		const handle = file.open(FileMode.Append);
 		try {
@@ -49,9 +44,9 @@ export function writeSegmentFile(pcm: Uint8Array): Promise<string> {
 	});
 }
 
-export function deleteSegmentFile(): Promise<void> {
-	return runStorageOperation("deleteSegmentFile", () => {
-		const file = getSegmentFile();
+export function deleteWavFile(fileName: string): Promise<void> {
+	return runStorageOperation("deleteWavFile", () => {
+		const file = new File(Paths.cache, fileName);
 		if (file.exists) file.delete();
 	});
 }

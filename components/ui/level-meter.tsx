@@ -1,10 +1,11 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { Text } from "@/components/ui/text";
-import type { Dictation } from "@/src/speech/dictation/dictation";
+import { formatDuration } from "@/src/documents/timestamps";
+import type { ColorName } from "@/theme/colors";
 import { MAX_CONTENT_WIDTH } from "@/theme/metrics";
 import { useColors } from "@/theme/theme";
+import { Text } from "./text";
 
 const SAMPLE_INTERVAL_MS = 100;
 const HEIGHT = 32;
@@ -13,26 +14,27 @@ const BAR_SPACING = 7;
 const MAX_BAR_COUNT = Math.floor(MAX_CONTENT_WIDTH / BAR_SPACING);
 
 interface LevelMeterProps {
-	dictation: Dictation;
-	isListening: boolean;
+	input: { getLevel(): number; getDurationMs(): number };
+	color: ColorName;
+	isActive: boolean;
 }
 
-/** The time spent listening, and the recent input levels with the newest on the right. */
-export function LevelMeter({ dictation, isListening }: LevelMeterProps): ReactNode {
+/** The duration so far, and the recent input levels with the newest on the right. */
+export function LevelMeter({ input, color, isActive }: LevelMeterProps): ReactNode {
 	const colors = useColors();
 	const [width, setWidth] = useState(0);
 	const [levels, setLevels] = useState<number[]>([]);
-	const [durationMs, setDurationMs] = useState(0);
+	const [durationMs, setDurationMs] = useState(() => input.getDurationMs());
 
 	useEffect(() => {
-		if (!isListening) return;
+		if (!isActive) return;
 		const timerId = setInterval(() => {
-			const level = dictation.getLevel();
+			const level = input.getLevel();
 			setLevels((previousLevels) => [level, ...previousLevels].slice(0, MAX_BAR_COUNT));
-			setDurationMs(dictation.getDurationMs());
+			setDurationMs(input.getDurationMs());
 		}, SAMPLE_INTERVAL_MS);
 		return () => clearInterval(timerId);
-	}, [dictation, isListening]);
+	}, [input, isActive]);
 
 	return (
 		<>
@@ -47,7 +49,7 @@ export function LevelMeter({ dictation, isListening }: LevelMeterProps): ReactNo
 				<Svg width="100%" height={HEIGHT}>
 					<Path
 						d={createBarPath(levels, width)}
-						stroke={isListening ? colors.success : colors.switchOff}
+						stroke={isActive ? colors[color] : colors.switchOff}
 						strokeWidth={BAR_WIDTH}
 						strokeLinecap="round"
 					/>
@@ -64,11 +66,6 @@ function createBarPath(levels: number[], width: number): string {
 		const length = Math.max(1, (levels[index] ?? 0) ** 2 * (HEIGHT - BAR_WIDTH));
 		return `M${width - (index + 0.5) * BAR_SPACING} ${(HEIGHT - length) / 2}v${length}`;
 	}).join("");
-}
-
-function formatDuration(durationMs: number): string {
-	const secondCount = Math.floor(durationMs / 1000);
-	return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, "0")}`;
 }
 
 const styles = StyleSheet.create({

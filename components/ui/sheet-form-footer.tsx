@@ -1,0 +1,66 @@
+import { type ReactNode, type Ref, useImperativeHandle, useState } from "react";
+import { Button, ButtonRow } from "./button";
+import { Text } from "./text";
+
+export interface SheetFormHandle {
+	/** Asks first if there are unsaved changes. */
+	requestClose(): void;
+}
+
+interface SheetFormFooterProps {
+	ref: Ref<SheetFormHandle>;
+	hint: string;
+	discardQuestion: string;
+	isPending: boolean;
+	hasChanges(): boolean;
+	onSave(): void;
+	onClose(): void;
+}
+
+/** The Cancel and Save buttons of a form in a sheet. */
+export function SheetFormFooter({
+	ref,
+	hint,
+	discardQuestion,
+	isPending,
+	hasChanges,
+	onSave,
+	onClose,
+}: SheetFormFooterProps): ReactNode {
+	const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+	function requestClose(): void {
+		if (hasChanges()) setIsConfirmingDiscard(true);
+		else onClose();
+	}
+
+	useImperativeHandle(ref, () => ({ requestClose }));
+
+	return (
+		<>
+			<Text
+				aria-live="polite"
+				variant="caption"
+				color={isConfirmingDiscard ? "text" : "textSecondary"}
+				isCentered
+			>
+				{isConfirmingDiscard ? discardQuestion : hint}
+			</Text>
+			{isConfirmingDiscard ? (
+				<ButtonRow>
+					<Button
+						label="Keep editing"
+						variant="secondary"
+						onPress={() => setIsConfirmingDiscard(false)}
+					/>
+					<Button label="Discard" variant="destructive" onPress={onClose} />
+				</ButtonRow>
+			) : (
+				<ButtonRow>
+					<Button label="Cancel" variant="secondary" onPress={requestClose} />
+					<Button label="Save" isPending={isPending} onPress={onSave} />
+				</ButtonRow>
+			)}
+		</>
+	);
+}

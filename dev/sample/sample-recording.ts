@@ -1,0 +1,37 @@
+import { createSource } from "@/src/research/source-record";
+import type { UnlockedVault } from "@/src/session/unlocked-vault";
+import { createBlobWriter } from "@/src/stores/encrypted-blob";
+import { generateAudio } from "../fakes/audio";
+import { insertReadySource } from "./sample-sources";
+
+const DURATION_MS = 31_000;
+
+const SEGMENTS = [
+	{
+		locator: "0:00",
+		text: "I am in the turbine hall with the site manager. Both foundations were finished in February.",
+	},
+	{
+		locator: "0:09",
+		text: "He says that nobody warned him of a delay. He first heard of it when he rang the depot himself.",
+	},
+	{
+		locator: "0:20",
+		text: "The crane was booked for the first week of March. It stood idle for nine days, and he has the invoices.",
+	},
+];
+
+export async function addSampleRecording(
+	{ services, store }: UnlockedVault,
+	projectId: string,
+): Promise<void> {
+	const source = createSource(services.clock, {
+		projectId,
+		kind: "audio",
+		title: "Site visit notes",
+	});
+	const writer = await createBlobWriter(services, source.id);
+	await writer.writeBytes(generateAudio(0, DURATION_MS));
+	const blobRef = await writer.finishBlob();
+	await store.commitChanges(insertReadySource({ ...source, blobRef }, { segments: SEGMENTS }));
+}

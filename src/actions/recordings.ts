@@ -1,0 +1,38 @@
+import type { UnlockedVault } from "@/src/session/unlocked-vault";
+import { toDurationMs } from "@/src/speech/recording/pcm";
+import { Playback } from "@/src/speech/recording/playback";
+import { openRecording } from "@/src/speech/recording/recording-blob";
+import { writeContent } from "@/src/stores/changes";
+import type { Source } from "@/src/stores/schemas/source";
+import { queueSource } from "./capture-job";
+
+/** Returns `undefined` unless `source` is a recording that has ended. */
+export function getRecordingDurationMs({ kind, blobRef }: Source): number | undefined {
+	return kind === "audio" && blobRef ? toDurationMs(blobRef.byteCount) : undefined;
+}
+
+export function createPlayback({ audioFocus, services }: UnlockedVault, source: Source): Playback {
+	return new Playback(getRecordingDurationMs(source) ?? 0, {
+		audioFocus,
+		audioPlayer: services.audioPlayer,
+		openAudio: () => openRecording(services, source),
+	});
+}
+
+/** Replaces the text of one passage, and summarizes the transcript again. Clips keep their text. */
+export async function correctTranscript(
+	vault: UnlockedVault,
+	sourceId: string,
+	segmentIndex: number,
+	text: string,
+): Promise<void> {
+	const { store } = vault;
+	const content = await store.loadContent("sources", sourceId);
+	const segments = content.segments.map((segment, index) =>
+		index === segmentIndex ? { ...segment, text: text.trim() } : segment,
+	);
+	const changes = [writeContent("sources", sourceId, { segments })];
+	const { state } = await store.loadRecord("sources", sourceId);
+	if (state === "queued") await store.commitChanges(changes);
+	else await queueSource(vault, sourceId, changes);
+}

@@ -51,7 +51,7 @@ test("a cloud run sends no protected name, restores it and logs eight Crossings"
 	await getButton(page, "Adopt").click();
 
 	await expect(getEditor(page)).toContainText("Imogen Thackeray kept 4 copies.");
-	expect(reviewedText).toContain("[Source 1] obviously saw the minutes.");
+	expect(reviewedText).toContain("[Contact 1] obviously saw the minutes.");
 	expect(payloads.filter((payload) => payload.startsWith(reviewedText))).toHaveLength(4);
 	expect(payloads.join()).not.toMatch(/Imogen|Thackeray/);
 

@@ -51,6 +51,8 @@ function isFormOfName({ certainty, text }: ProtectedMatch, entity: Entity): bool
 /** Other types' labels would read as ordinary prose, as in "Section 1" or "Place 1 tablet". */
 function getEntityNoun(typeId: string, registerId: RegisterId): string {
 	const type = REGISTERS[registerId].entityTypes.find(({ id }) => id === typeId);
+	// A model writes "Source 1" for the first passage, which must not be restored to a person's name.
+	if (type?.label === "Source") return "Contact";
 	if (type?.isProtectedByDefault) return type.label;
 	return typeId === "place" ? "Location" : "Name";
 }

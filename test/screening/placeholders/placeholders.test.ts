@@ -163,3 +163,16 @@ test.each(["[sic]", "[T]he", "[2019] UKSC 5", "[^1]", "Section 4", "<b>late</b>"
 		expect(findInventedPlaceholders(text, PLACEHOLDERS)).toEqual([]);
 	},
 );
+
+test("a model's own “Source 1” is not restored to the name of a journalist's source", () => {
+	const index = createIndex([buildEntity("Dana Okafor", { type: "source" })]);
+	const { placeholders } = insertPlaceholders(
+		index,
+		{ text: "Dana Okafor saw the minutes.", placeholders: EMPTY_PLACEHOLDERS, keptTermKeys: [] },
+		(match) => getReferent(match, "journalism"),
+	);
+
+	expect(restorePlaceholders("Source 1 quotes [Contact 1].", placeholders)).toBe(
+		"Source 1 quotes Dana Okafor.",
+	);
+});

@@ -10,6 +10,8 @@ export const CONDITION_LABELS = {
 	noBiometrics: "No biometrics",
 	noVoices: "No offline voice",
 	diskFull: "Disk full",
+	syncAccessLost: "Sync access lost",
+	syncStorageFull: "Sync storage full",
 };
 
 export type ConditionName = keyof typeof CONDITION_LABELS;

@@ -8,6 +8,7 @@ import type { Conditions } from "./conditions";
 import type { Disk } from "./disk";
 import type { ChooseFile } from "./document-picker";
 import type { ReceiveFile } from "./share-sheet";
+import type { FakeSyncProvider } from "./sync-directory";
 
 /** The parts of the fake device that differ between the browser preview and Jest. */
 export interface FakeDevice {
@@ -19,6 +20,8 @@ export interface FakeDevice {
 	readonly isAppActive: Observable<boolean>;
 	readonly pdfPrinter: PdfPrinter;
 	readonly receiveFile: ReceiveFile;
+	/** Without it, the sync directory is on the device's own `disk`. */
+	readonly syncProvider?: FakeSyncProvider;
 	readonly systemUi: SystemUi;
 	/** Paces the sample model. */
 	readonly waitForToken: () => Promise<void>;

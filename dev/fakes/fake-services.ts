@@ -13,6 +13,7 @@ import { createFakeHttpTransport } from "./http";
 import { createFakeLocalModel } from "./local-model";
 import { createFakeShareSheet } from "./share-sheet";
 import { createFakeSpeechRecognition } from "./speech-recognition";
+import { createFakeSyncDirectory } from "./sync-directory";
 import { createFakeTextToSpeech } from "./text-to-speech";
 
 /** Builds the services of one app launch. Calling it again with the same `device` is a restart. */
@@ -39,6 +40,7 @@ export function createFakeServices(device: FakeDevice): Services {
 		preferences: createFakePreferences(disk),
 		shareSheet: createFakeShareSheet(disk, conditions, device.receiveFile),
 		speechRecognition: createFakeSpeechRecognition(device),
+		syncDirectory: createFakeSyncDirectory(device.syncProvider ?? { disk }, conditions),
 		systemUi,
 		textToSpeech: createFakeTextToSpeech(clock, conditions),
 		WebViewHost,

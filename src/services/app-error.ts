@@ -11,12 +11,14 @@ import { NETWORK_MESSAGES } from "./errors/network-messages";
 import { PDF_MESSAGES } from "./errors/pdf-messages";
 import { RECORDING_MESSAGES } from "./errors/recording-messages";
 import { SPEECH_MESSAGES } from "./errors/speech-messages";
+import { SYNC_MESSAGES } from "./errors/sync-messages";
 import { TEXT_TO_SPEECH_MESSAGES } from "./errors/text-to-speech-messages";
 import { VAULT_MESSAGES } from "./errors/vault-messages";
 
 const MESSAGES = {
 	...GENERAL_MESSAGES,
 	...VAULT_MESSAGES,
+	...SYNC_MESSAGES,
 	...DOCUMENT_MESSAGES,
 	...EXPORT_MESSAGES,
 	...TEXT_TO_SPEECH_MESSAGES,

@@ -13,6 +13,7 @@ import type { ReadonlyObservable } from "./observable";
 import type { PdfPrinter } from "./pdf-printer";
 import type { ShareSheet } from "./share-sheet";
 import type { SpeechRecognition } from "./speech-recognition";
+import type { SyncDirectory } from "./sync-directory";
 import type { TextToSpeech } from "./text-to-speech";
 import type { WebViewHost } from "./webview-host";
 
@@ -54,6 +55,7 @@ export interface Services {
 	readonly preferences: Preferences;
 	readonly shareSheet: ShareSheet;
 	readonly speechRecognition: SpeechRecognition;
+	readonly syncDirectory: SyncDirectory;
 	readonly systemUi: SystemUi;
 	readonly textToSpeech: TextToSpeech;
 	readonly WebViewHost: WebViewHost;

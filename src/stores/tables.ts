@@ -1,6 +1,7 @@
 import type { z } from "zod";
 import { allowedTermSchema } from "./schemas/allowed-term";
 import { branchContentSchema, branchSchema } from "./schemas/branch";
+import { conflictSchema } from "./schemas/conflict";
 import { conversationSchema, messageSchema } from "./schemas/conversation";
 import { crossingContentSchema, crossingSchema } from "./schemas/crossing";
 import { dismissedNameSchema } from "./schemas/dismissed-name";
@@ -31,6 +32,7 @@ const RECORD_SCHEMAS = {
 	allowedTerms: allowedTermSchema,
 	branches: branchSchema,
 	clips: clipSchema,
+	conflicts: conflictSchema,
 	conversations: conversationSchema,
 	crossings: crossingSchema,
 	cursorPositions: cursorPositionSchema,
@@ -76,6 +78,7 @@ const PARENT_ID_GETTERS: { [Table in TableName]: (record: RecordTypes[Table]) =>
 	allowedTerms: ({ projectId }) => projectId,
 	branches: ({ documentId }) => documentId,
 	clips: ({ sourceId }) => sourceId,
+	conflicts: ({ documentId }) => documentId,
 	conversations: ({ projectId }) => projectId,
 	crossings: ({ projectId }) => projectId,
 	cursorPositions: ({ documentId }) => documentId,
@@ -98,6 +101,48 @@ const PARENT_ID_GETTERS: { [Table in TableName]: (record: RecordTypes[Table]) =>
 	sources: ({ projectId }) => projectId,
 	versions: ({ documentId }) => documentId,
 };
+
+/** A "device" record never leaves this device. The parent of a "vault" record is one too. */
+const SYNC_SCOPES: Record<TableName, "vault" | "device"> = {
+	allowedTerms: "vault",
+	branches: "vault",
+	clips: "vault",
+	conflicts: "vault",
+	conversations: "vault",
+	crossings: "vault",
+	cursorPositions: "device",
+	dismissedNames: "vault",
+	documents: "vault",
+	entities: "vault",
+	extractions: "vault",
+	formDrafts: "device",
+	groundingSelections: "vault",
+	jobs: "device",
+	linkRequests: "device",
+	messages: "vault",
+	pairedDevices: "device",
+	projects: "vault",
+	providers: "device",
+	searchGuardStates: "vault",
+	searchRequests: "device",
+	settings: "device",
+	sourceCheckpoints: "device",
+	sources: "vault",
+	versions: "vault",
+};
+
+export const SYNCED_TABLES = Object.entries(SYNC_SCOPES).flatMap(([table, scope]) =>
+	scope === "vault" ? table : [],
+);
+
+/** Returns false for a table that this release does not know. */
+export function isSyncedTable(table: string): table is TableName {
+	return SYNCED_TABLES.includes(table);
+}
+
+export function isContentTable(table: string): table is ContentTableName {
+	return Object.hasOwn(CONTENT_SCHEMAS, table);
+}
 
 export function getParentId<Table extends TableName>(
 	table: Table,

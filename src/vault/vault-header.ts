@@ -38,11 +38,13 @@ export function createHeaderStatement(header: VaultHeader): SqlStatement {
 }
 
 /** Merges `patch` in one statement, so that a concurrent update cannot restore an old wrapped key. */
+export function createHeaderPatchStatement(patch: Partial<VaultHeader>): SqlStatement {
+	return {
+		sql: "UPDATE vault_header SET json = json_patch(json, ?)",
+		params: [JSON.stringify(vaultHeaderSchema.partial().encode(patch))],
+	};
+}
+
 export function updateVaultHeader(database: Database, patch: Partial<VaultHeader>): Promise<void> {
-	return database.runTransaction([
-		{
-			sql: "UPDATE vault_header SET json = json_patch(json, ?)",
-			params: [JSON.stringify(vaultHeaderSchema.partial().encode(patch))],
-		},
-	]);
+	return database.runTransaction([createHeaderPatchStatement(patch)]);
 }

@@ -8,7 +8,7 @@ import type { VaultSession } from "@/src/session/vault-session";
 import { deleteRecord } from "@/src/stores/changes";
 import { extendKeyring, mergeKeyrings } from "@/src/sync/keyring";
 import type { SyncStatus } from "@/src/sync/sync-status";
-import { listVaultIds, openRemoteVault } from "@/src/sync/vault-discovery";
+import { listVaultIds, openChangedKeyring, openRemoteVault } from "@/src/sync/vault-discovery";
 import { wrapDataKey } from "@/src/vault/data-key";
 
 export interface DirectoryChoice {
@@ -99,10 +99,9 @@ export async function supplySyncPassphrase(
 ): Promise<void> {
 	const { cryptography } = services;
 	const config = sync.requireConfig();
-	if (!config.directory) throw new Error("supplySyncPassphrase requires a directory");
-	const remoteVault = await openRemoteVault(services, config.directory, passphrase, config);
+	const changedKeyring = await openChangedKeyring(services, config, passphrase);
 	await sync.replaceKeyring(
-		await mergeKeyrings(cryptography, config.keyring, remoteVault.keyring, passphrase),
+		await mergeKeyrings(cryptography, config.keyring, changedKeyring, passphrase),
 		await wrapDataKey(cryptography, cipher.getDataKey(), passphrase),
 	);
 }

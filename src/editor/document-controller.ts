@@ -7,6 +7,7 @@ import { createObservable } from "@/src/services/observable";
 import type { RecordStore } from "@/src/stores/record-store";
 import type { DocumentRecord } from "@/src/stores/schemas/document";
 import { AutosaveScheduler } from "./autosave-scheduler";
+import { createBodyReplacement } from "./body-replacement";
 import { assertWithinWordLimit, createCursorChanges } from "./document-storage";
 import { DocumentWriter, type WriteOptions } from "./document-writer";
 import { PageConnection, type PageLink } from "./page-connection";
@@ -25,6 +26,9 @@ interface SaveOptions extends Pick<WriteOptions, "isLocking"> {
 /** Adds steps to `transform`, which starts at the current body. It can throw to cancel the change. */
 type BodyEdit = (transform: Transform, selection: BodyRange) => void;
 
+/** Commits directly to the store, and returns the bodies that it wrote by document id. */
+export type ExternalCommit = () => Promise<ReadonlyMap<string, Body>>;
+
 /** Owns one open document: the replica of the editor page's body, the selection and autosave. */
 export class DocumentController {
 	readonly documentId: string;
@@ -34,7 +38,7 @@ export class DocumentController {
 	/** It is `undefined` while no page shows the body. */
 	readonly toolbarState = createObservable<ToolbarState | undefined>(undefined);
 	private readonly mutex = new Mutex();
-	private readonly writer: DocumentWriter;
+	private writer: DocumentWriter;
 	private readonly autosave: AutosaveScheduler;
 	/** A document can be open on several stacked screens. Only the last page is active. */
 	private pages: PageConnection[] = [];
@@ -95,10 +99,24 @@ export class DocumentController {
 			if (!transform.docChanged) return;
 
 			const cursorPosition = transform.changedRange()?.to ?? this.selection.getValue().to;
-			this.body = transform.doc;
-			this.setSelection({ from: cursorPosition, to: cursorPosition });
-			for (const page of this.pages.slice(0, -1)) page.invalidateBody();
-			this.getActivePage()?.applySteps(transform.steps, cursorPosition);
+			this.showTransform(transform, { from: cursorPosition, to: cursorPosition });
+		});
+	}
+
+	/**
+	 * Stores everything typed so far, runs `commit` and shows the body that it wrote. The page rebases
+	 * what is typed meanwhile. If the typed text cannot be stored, `commit` does not run.
+	 */
+	async runExternalCommit(commit: ExternalCommit): ReturnType<ExternalCommit> {
+		await this.drainPage();
+		return this.mutex.runExclusive(async () => {
+			if (this.isClosed) return commit();
+			await this.writeBody(this.body, {});
+			const bodies = await commit();
+			const body = bodies.get(this.documentId);
+			const document = this.store.getRecord("documents", this.documentId);
+			if (body && document) this.replaceBody(document, body);
+			return bodies;
 		});
 	}
 
@@ -193,6 +211,22 @@ export class DocumentController {
 		if (JSON.stringify(update.toolbarState) !== JSON.stringify(this.toolbarState.getValue()))
 			this.toolbarState.setValue(update.toolbarState);
 		page.confirmUpdate(update);
+	}
+
+	private replaceBody(document: DocumentRecord, storedBody: Body): void {
+		const transform = createBodyReplacement(this.body, storedBody);
+		this.writer = new DocumentWriter(this.store, this.clock, document, transform.doc);
+		if (!transform.docChanged) return;
+		const { from, to } = this.selection.getValue();
+		const { mapping } = transform;
+		this.showTransform(transform, { from: mapping.map(from), to: mapping.map(to) });
+	}
+
+	private showTransform(transform: Transform, selection: BodyRange): void {
+		this.body = transform.doc;
+		this.setSelection(selection);
+		for (const page of this.pages.slice(0, -1)) page.invalidateBody();
+		this.getActivePage()?.applySteps(transform.steps, selection.to);
 	}
 
 	private setSelection(range: BodyRange): void {

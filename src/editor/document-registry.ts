@@ -1,12 +1,15 @@
+import { Mutex } from "async-mutex";
 import type { Clock } from "@/src/services/clock";
 import type { Unsubscribe } from "@/src/services/observable";
 import type { RecordStore } from "@/src/stores/record-store";
-import { DocumentController } from "./document-controller";
+import { DocumentController, type ExternalCommit } from "./document-controller";
 import { loadCursorPosition, loadDocumentBody } from "./document-storage";
 
 /** Gives every caller the same `DocumentController` for a document, until the vault locks. */
 export class DocumentRegistry {
 	private readonly controllers = new Map<string, DocumentController>();
+	/** Keeps a document from opening with a body that an external commit is replacing. */
+	private readonly mutex = new Mutex();
 	private readonly unsubscribe: Unsubscribe;
 
 	constructor(
@@ -18,19 +21,26 @@ export class DocumentRegistry {
 
 	/** Rejects with `recordNotFound` or `recordUnreadable`. To only read a body, use `loadDocumentBody`. */
 	async openDocument(documentId: string): Promise<DocumentController> {
-		const openController = this.controllers.get(documentId);
-		if (openController) return openController;
-		const [document, body, cursorPosition] = await Promise.all([
-			this.store.loadRecord("documents", documentId),
-			loadDocumentBody(this.store, documentId),
-			loadCursorPosition(this.store, documentId),
-		]);
-		// A concurrent call may have opened the document during the load.
-		const controller =
+		return (
 			this.controllers.get(documentId) ??
-			new DocumentController(this.store, this.clock, document, body, cursorPosition);
-		this.controllers.set(documentId, controller);
-		return controller;
+			// A concurrent call may have opened the document by the time that the mutex is free.
+			this.mutex.runExclusive(
+				() => this.controllers.get(documentId) ?? this.createController(documentId),
+			)
+		);
+	}
+
+	/** Runs `commit` through the controller of each open document among `recordIds`. */
+	runExternalCommit(recordIds: ReadonlySet<string>, commit: ExternalCommit): Promise<void> {
+		return this.mutex.runExclusive(async () => {
+			let outerCommit = commit;
+			for (const [documentId, controller] of this.controllers) {
+				const innerCommit = outerCommit;
+				if (recordIds.has(documentId))
+					outerCommit = () => controller.runExternalCommit(innerCommit);
+			}
+			await outerCommit();
+		});
 	}
 
 	/** Stores the pending edits of every open document. */
@@ -44,6 +54,23 @@ export class DocumentRegistry {
 		);
 		this.controllers.clear();
 		this.unsubscribe();
+	}
+
+	private async createController(documentId: string): Promise<DocumentController> {
+		const [document, body, cursorPosition] = await Promise.all([
+			this.store.loadRecord("documents", documentId),
+			loadDocumentBody(this.store, documentId),
+			loadCursorPosition(this.store, documentId),
+		]);
+		const controller = new DocumentController(
+			this.store,
+			this.clock,
+			document,
+			body,
+			cursorPosition,
+		);
+		this.controllers.set(documentId, controller);
+		return controller;
 	}
 
 	private closeDeletedDocuments(): void {

@@ -11,6 +11,7 @@ import { RecordCipher } from "@/src/stores/record-cipher";
 import { RecordStore } from "@/src/stores/record-store";
 import { initializeSettings } from "@/src/stores/settings";
 import type { WriteQueue } from "@/src/stores/write-queue";
+import { SyncEngine } from "@/src/sync/sync-engine";
 import type { PassphraseLockout } from "@/src/vault/passphrase-lockout";
 import { readVaultHeader } from "@/src/vault/vault-header";
 import { FormDrafts } from "./form-drafts";
@@ -33,6 +34,7 @@ export interface UnlockedVault extends SessionResources {
 	readonly documents: DocumentRegistry;
 	readonly formDrafts: FormDrafts;
 	readonly jobs: JobRunner<UnlockedVault>;
+	readonly sync: SyncEngine;
 }
 
 export type VaultJobHandler = JobHandler<UnlockedVault>;
@@ -53,12 +55,13 @@ export async function openVault(
 	// An orphaned blob is undecryptable, so a failed cleanup must not block unlocking.
 	await deleteOrphanedBlobs(services).catch(() => undefined);
 
+	const documents = new DocumentRegistry(store, services.clock);
 	const vault: UnlockedVault = {
 		...resources,
 		deviceId,
 		cipher,
 		store,
-		documents: new DocumentRegistry(store, services.clock),
+		documents,
 		formDrafts: new FormDrafts(store),
 		jobs: new JobRunner({
 			store,
@@ -68,8 +71,10 @@ export async function openVault(
 			handlers: jobHandlers,
 			getContext: () => vault,
 		}),
+		sync: new SyncEngine({ services, deviceId, cipher, store, documents }),
 	};
 	await vault.jobs.resumeJobs();
+	await vault.sync.startEngine();
 	return vault;
 }
 
@@ -78,8 +83,9 @@ export async function saveUnfinishedText(vault: UnlockedVault): Promise<void> {
 	await Promise.allSettled([vault.formDrafts.saveDrafts(), vault.documents.flushDocuments()]);
 }
 
-/** Aborts the jobs, then drops the key, the decrypted records and the model's cache. */
+/** Aborts sync and the jobs, then drops the key, the decrypted records and the model's cache. */
 export async function closeVault(vault: UnlockedVault): Promise<void> {
+	vault.sync.closeEngine();
 	await vault.jobs.closeRunner();
 	vault.converter.abortForLock();
 	// A document that fails to close must not keep the key in memory.

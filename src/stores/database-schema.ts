@@ -10,16 +10,41 @@ const SCHEMA_SQL = [
 		end_time INTEGER NOT NULL
 	)`,
 	`CREATE TABLE records (
-		sort_order INTEGER PRIMARY KEY,
-		id TEXT NOT NULL UNIQUE,
+		id TEXT PRIMARY KEY,
 		table_name TEXT NOT NULL,
 		parent_id TEXT NOT NULL,
+		sort_order INTEGER NOT NULL,
+		revision_id TEXT NOT NULL,
 		ciphertext BLOB NOT NULL
 	)`,
-	"CREATE INDEX records_by_parent ON records (parent_id, table_name)",
-	"CREATE INDEX records_by_table ON records (table_name)",
+	"CREATE INDEX records_by_parent ON records (parent_id, table_name, sort_order)",
+	"CREATE INDEX records_by_table ON records (table_name, sort_order)",
 	"CREATE TABLE contents (id TEXT PRIMARY KEY, ciphertext BLOB NOT NULL)",
-	"CREATE TABLE tombstones (id TEXT PRIMARY KEY, table_name TEXT NOT NULL, ciphertext BLOB NOT NULL)",
+	`CREATE TABLE tombstones (
+		id TEXT PRIMARY KEY,
+		table_name TEXT NOT NULL,
+		root_id TEXT NOT NULL,
+		revision_id TEXT NOT NULL,
+		ciphertext BLOB NOT NULL
+	)`,
+	"CREATE TABLE sync_config (id INTEGER PRIMARY KEY, ciphertext BLOB NOT NULL)",
+	"CREATE TABLE sync_files (path TEXT PRIMARY KEY, byte_count INTEGER NOT NULL, key_id TEXT)",
+	`CREATE TABLE sync_entries (
+		path TEXT NOT NULL,
+		record_id TEXT NOT NULL,
+		revision_id TEXT NOT NULL,
+		type TEXT NOT NULL,
+		length INTEGER NOT NULL
+	)`,
+	"CREATE INDEX sync_entries_by_path ON sync_entries (path)",
+	"CREATE INDEX sync_entries_by_revision ON sync_entries (revision_id)",
+	`CREATE TABLE sync_inbox (
+		revision_id TEXT PRIMARY KEY,
+		record_id TEXT NOT NULL,
+		type TEXT NOT NULL,
+		sort_order INTEGER,
+		ciphertext BLOB NOT NULL
+	)`,
 ];
 
 /** Fails and changes nothing if the database already holds a vault. */

@@ -11,9 +11,10 @@ import { encodeUtf8 } from "@/src/services/text-encoding";
  */
 const FORMAT_VERSION = 1;
 /** Two seconds of audio, which is the most that a crash of the app loses. */
-const CHUNK_BYTE_COUNT = 64 * 1024;
+export const CHUNK_BYTE_COUNT = 64 * 1024;
 const TAG_BYTE_COUNT = 16;
-const STORED_CHUNK_BYTE_COUNT = NONCE_BYTE_COUNT + CHUNK_BYTE_COUNT + TAG_BYTE_COUNT;
+export const CHUNK_OVERHEAD_BYTE_COUNT = NONCE_BYTE_COUNT + TAG_BYTE_COUNT;
+const STORED_CHUNK_BYTE_COUNT = CHUNK_BYTE_COUNT + CHUNK_OVERHEAD_BYTE_COUNT;
 
 type BlobServices = Pick<Services, "cryptography" | "files">;
 
@@ -90,6 +91,11 @@ class ChunkFile {
 
 function encodeAddress(index: number, isFinal: boolean): Uint8Array {
 	return encodeUtf8(`carrel/${FORMAT_VERSION}/blob/${index}/${isFinal ? 1 : 0}`);
+}
+
+/** Returns the size of the chunks that hold `byteCount` bytes, without an empty final chunk. */
+export function getStoredByteCount(byteCount: number): number {
+	return byteCount + Math.ceil(byteCount / CHUNK_BYTE_COUNT) * CHUNK_OVERHEAD_BYTE_COUNT;
 }
 
 /** Starts a blob with a new key. A retry must first delete the blob of the earlier attempt. */

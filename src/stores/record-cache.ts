@@ -1,19 +1,13 @@
 import { createIndexes } from "tinybase/indexes";
 import { createStore } from "tinybase/store";
 import type { Unsubscribe } from "@/src/services/observable";
-import type { Revision } from "./revision";
+import type { StoredRecord } from "./stored-record";
 import { getParentId, type RecordTypes, type TableName } from "./tables";
 
 /** Selects a table's records whatever their parent. */
 export const ANY_PARENT_ID = "*";
 
-export interface StoredRecord<Table extends TableName = TableName> {
-	readonly table: Table;
-	readonly record: RecordTypes[Table];
-	readonly revision: Revision;
-	/** The position in insertion order. */
-	readonly sortOrder: number;
-}
+const SORT_ORDER_DIGIT_COUNT = 16;
 
 export interface RecordKey {
 	readonly table: TableName;
@@ -58,7 +52,8 @@ export class RecordCache {
 				const json = JSON.stringify(stored);
 				this.store.setRow(table, record.id, {
 					parentId: getParentId(table, record),
-					sortOrder,
+					// Two devices can allocate the same `sortOrder`. The id breaks the tie, as it does in SQL.
+					sortKey: String(sortOrder).padStart(SORT_ORDER_DIGIT_COUNT, "0") + record.id,
 					json,
 				});
 			}
@@ -90,7 +85,7 @@ export class RecordCache {
 				table,
 				table,
 				(getCell) => [String(getCell("parentId")), ANY_PARENT_ID],
-				"sortOrder",
+				"sortKey",
 			);
 		}
 		return this.indexes.getSliceRowIds(table, parentId);

@@ -1,14 +1,13 @@
 import { AppError } from "@/src/services/app-error";
 import type { Cryptography } from "@/src/services/cryptography";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
-import type { TableName } from "./tables";
 
 /** A migration that changes this value must encrypt every row again. */
 const CIPHERTEXT_FORMAT_VERSION = 1;
 
 /** Authenticated with each ciphertext, so that it decrypts in no other row. */
 interface CiphertextAddress {
-	readonly table: TableName;
+	readonly table: string;
 	readonly id: string;
 	readonly part: "record" | "content" | "tombstone";
 }

@@ -1,15 +1,15 @@
 import { z } from "zod";
 import { AppError, hasErrorCode } from "@/src/services/app-error";
 import type { Database } from "@/src/services/database";
-import { ANY_PARENT_ID, type RecordKey, type StoredRecord } from "./record-cache";
+import { ANY_PARENT_ID, type RecordKey } from "./record-cache";
 import type { RecordCipher } from "./record-cipher";
-import { type Revision, revisionSchema } from "./revision";
+import { revisionSchema } from "./revision";
+import { parseStoredRecord, type StoredRecord } from "./stored-record";
 import {
 	type ContentTableName,
 	type ContentTypes,
 	getParentId,
 	parseContent,
-	parseRecord,
 	type TableName,
 } from "./tables";
 
@@ -24,7 +24,15 @@ interface RecordRow<Table extends TableName = TableName> {
 	ciphertext: Uint8Array;
 }
 
-const plaintextSchema = z.object({ revision: revisionSchema, record: z.unknown() });
+export interface SubtreeRecord extends RecordKey {
+	/** It is `undefined` for an unreadable record. */
+	readonly stored: StoredRecord | undefined;
+}
+
+export const recordPlaintextSchema = z.object({
+	revision: revisionSchema,
+	record: z.record(z.string(), z.unknown()),
+});
 
 /** Reads and decrypts rows. It keeps no state. */
 export class RecordReader {
@@ -38,7 +46,7 @@ export class RecordReader {
 		const isFiltered = parentId !== ANY_PARENT_ID;
 		const rows = await this.database.queryRows<{ id: string }>(
 			`SELECT id FROM records WHERE table_name = ? ${isFiltered ? "AND parent_id = ?" : ""}
-			ORDER BY sort_order DESC LIMIT ?`,
+			ORDER BY sort_order DESC, id DESC LIMIT ?`,
 			isFiltered ? [table, parentId, limit] : [table, limit],
 		);
 		return rows.map(({ id }) => id);
@@ -68,8 +76,8 @@ export class RecordReader {
 		return Promise.all(rows.map((row) => this.decryptRow(row).catch(ignoreUnreadableRecord)));
 	}
 
-	/** Lists a record and its descendants. An unreadable one has no `revision`. */
-	async readSubtree(id: string): Promise<(RecordKey & { revision?: Revision })[]> {
+	/** Lists a record and its descendants. */
+	async readSubtree(id: string): Promise<SubtreeRecord[]> {
 		const rows = await this.database.queryRows<RecordRow>(
 			`WITH RECURSIVE subtree (id) AS (
 				SELECT ? UNION SELECT records.id FROM records JOIN subtree ON parent_id = subtree.id
@@ -79,7 +87,7 @@ export class RecordReader {
 		return Promise.all(
 			rows.map(async (row) => {
 				const stored = await this.decryptRow(row).catch(ignoreUnreadableRecord);
-				return { table: row.tableName, id: row.id, revision: stored?.revision };
+				return { table: row.tableName, id: row.id, stored };
 			}),
 		);
 	}
@@ -119,11 +127,12 @@ export class RecordReader {
 		ciphertext,
 	}: RecordRow<Table>): Promise<StoredRecord<Table>> {
 		return this.cipher.decryptValue({ table, id, part: "record" }, ciphertext, (json) => {
-			const plaintext = plaintextSchema.parse(json);
-			const record = parseRecord(table, plaintext.record);
+			const { record, revision } = recordPlaintextSchema.parse(json);
+			const stored = parseStoredRecord(table, record, revision, sortOrder);
 			// The column is not authenticated, and a wrong value would list the record in another project.
-			if (getParentId(table, record) !== parentId) throw new Error(`parent_id of ${id} is wrong`);
-			return { table, sortOrder, revision: plaintext.revision, record };
+			if (getParentId(table, stored.record) !== parentId)
+				throw new Error(`parent_id of ${id} is wrong`);
+			return stored;
 		});
 	}
 }

@@ -1,20 +1,25 @@
 import { Mutex } from "async-mutex";
-import type { Unsubscribe } from "@/src/services/observable";
+import { createObservable, type Unsubscribe } from "@/src/services/observable";
 import type { Services } from "@/src/services/services";
 import type { Change } from "./changes";
 import { RecordCache } from "./record-cache";
 import type { RecordCipher } from "./record-cipher";
 import { RecordReader } from "./record-reader";
-import { createRevision } from "./revision";
+import { ReplicaReader } from "./replica-reader";
+import { ReplicaTransaction } from "./replica-transaction";
 import type { ContentTableName, ContentTypes, RecordTypes, TableName } from "./tables";
-import { type Transaction, TransactionBuilder } from "./transaction-builder";
+import {
+	type Transaction,
+	TransactionBuilder,
+	type TransactionContext,
+} from "./transaction-builder";
 import type { WriteQueue } from "./write-queue";
 
 /** Commits can run between batches, so a long list does not delay autosave. */
 const LOAD_BATCH_SIZE = 100;
 
 interface RecordStoreOptions {
-	readonly services: Pick<Services, "clock" | "database">;
+	readonly services: Pick<Services, "clock" | "database" | "syncDirectory">;
 	readonly cipher: RecordCipher;
 	readonly deviceId: string;
 	readonly writeQueue: WriteQueue;
@@ -29,6 +34,8 @@ interface LoadedRecords<Table extends TableName> {
 
 /** The encrypted records of an unlocked vault. `load*` decrypts on demand; `get*` reads memory. */
 export class RecordStore {
+	readonly replica: ReplicaReader;
+	private readonly commitCount = createObservable(0);
 	private readonly cache = new RecordCache();
 	private readonly mutex = new Mutex();
 	private readonly reader: RecordReader;
@@ -38,6 +45,7 @@ export class RecordStore {
 		private lastSortOrder: number,
 	) {
 		this.reader = new RecordReader(options.services.database, options.cipher);
+		this.replica = new ReplicaReader(options.services.database, options.cipher);
 	}
 
 	static async openStore(options: RecordStoreOptions): Promise<RecordStore> {
@@ -53,18 +61,36 @@ export class RecordStore {
 		return this.mutex.runExclusive(async () => {
 			// The builder reads the database, which must first hold any pending rows.
 			await writeQueue.writeStatements([]);
-			const { statements, writtenRecords, deletedKeys } = await this.buildTransaction(changes);
-			await writeQueue.writeStatements(statements);
-			this.cache.applyWrites(writtenRecords, deletedKeys);
+			const transaction = await this.buildTransaction(changes);
+			await writeQueue.writeStatements(transaction.statements);
+			this.completeCommit(transaction);
 		});
 	}
 
 	/** For the last commits before a lock: if storage fails, the ciphertext is kept and retried. */
 	commitChangesWithRetry(changes: Change[]): Promise<void> {
 		return this.mutex.runExclusive(async () => {
-			const { statements, writtenRecords, deletedKeys } = await this.buildTransaction(changes);
-			await this.options.writeQueue.writeStatementsWithRetry(statements);
+			const transaction = await this.buildTransaction(changes);
+			await this.options.writeQueue.writeStatementsWithRetry(transaction.statements);
+			this.completeCommit(transaction);
+		});
+	}
+
+	/** Like `commitChanges`, for other devices' revisions. No commit runs during `writeEntries`. */
+	commitEntries<Result>(
+		writeEntries: (transaction: ReplicaTransaction) => Promise<Result>,
+	): Promise<Result> {
+		const { writeQueue } = this.options;
+		return this.mutex.runExclusive(async () => {
+			await writeQueue.writeStatements([]);
+			const transaction = new ReplicaTransaction(this.createTransactionContext(), this.replica);
+			const result = await writeEntries(transaction);
+			const { statements, writtenRecords, deletedKeys } = await transaction.buildTransaction();
+			await writeQueue.writeStatements(statements);
 			this.cache.applyWrites(writtenRecords, deletedKeys);
+			for (const { sortOrder } of writtenRecords)
+				this.lastSortOrder = Math.max(this.lastSortOrder, sortOrder);
+			return result;
 		});
 	}
 
@@ -130,6 +156,11 @@ export class RecordStore {
 		return this.cache.subscribeToTable(table, listener);
 	}
 
+	/** Calls `listener` after each commit of this device's own changes. */
+	subscribeToCommits(listener: () => void): Unsubscribe {
+		return this.commitCount.subscribe(listener);
+	}
+
 	/** Waits for queued commits, then drops the key and all plaintext. Later calls reject with `vaultLocked`. */
 	closeStore(): Promise<void> {
 		return this.mutex.runExclusive(() => {
@@ -154,14 +185,24 @@ export class RecordStore {
 		if (writeQueue.hasPendingWrite(id)) await writeQueue.writeStatements([]);
 	}
 
+	private completeCommit({ statements, writtenRecords, deletedKeys }: Transaction): void {
+		this.cache.applyWrites(writtenRecords, deletedKeys);
+		if (statements.length > 0) this.commitCount.setValue(this.commitCount.getValue() + 1);
+	}
+
 	private buildTransaction(changes: Change[]): Promise<Transaction> {
+		return new TransactionBuilder(this.createTransactionContext()).buildTransaction(changes);
+	}
+
+	private createTransactionContext(): TransactionContext {
 		const { cipher, deviceId, services } = this.options;
-		return new TransactionBuilder({
+		return {
 			cache: this.cache,
 			cipher,
 			reader: this.reader,
-			createRevision: (parent) => createRevision(parent, deviceId, services.clock.getTime()),
+			author: { deviceId, deviceName: services.syncDirectory.getDeviceName() },
+			time: services.clock.getTime(),
 			allocateSortOrder: () => ++this.lastSortOrder,
-		}).buildTransaction(changes);
+		};
 	}
 }

@@ -1,16 +1,38 @@
 import type { SqlStatement } from "@/src/services/database";
 import type { Change, ContentChange, DeleteChange, InsertChange, UpdateChange } from "./changes";
-import type { RecordCache, RecordKey, StoredRecord } from "./record-cache";
+import type { RecordCache, RecordKey } from "./record-cache";
 import type { RecordCipher } from "./record-cipher";
-import { createNotFoundError, type RecordReader } from "./record-reader";
-import type { Revision } from "./revision";
-import { getParentId, parseContent, parseRecord, ROOT_ID, type TableName } from "./tables";
+import { createNotFoundError, type RecordReader, type SubtreeRecord } from "./record-reader";
+import { listPrivacyFlags } from "./replica-entry";
+import {
+	type Author,
+	addFieldWrites,
+	CONTENT_FIELD,
+	createRevision,
+	type Revision,
+} from "./revision";
+import {
+	createContentStatement,
+	createDeletionStatements,
+	createRecordStatement,
+	createTombstoneStatement,
+} from "./row-statements";
+import { listChangedFields, type StoredRecord } from "./stored-record";
+import {
+	getParentId,
+	isSyncedTable,
+	parseContent,
+	parseRecord,
+	ROOT_ID,
+	type TableName,
+} from "./tables";
 
-interface TransactionContext {
+export interface TransactionContext {
 	readonly cache: RecordCache;
 	readonly cipher: RecordCipher;
 	readonly reader: RecordReader;
-	createRevision(parent: Revision | undefined): Revision;
+	readonly author: Author;
+	readonly time: number;
 	allocateSortOrder(): number;
 }
 
@@ -32,7 +54,7 @@ export class TransactionBuilder {
 		for (const change of changes) await this.addChange(change);
 		const writtenRecords = [...this.writtenRecords.values()];
 		const recordStatements = await Promise.all(
-			writtenRecords.map((stored) => this.createRecordStatement(stored)),
+			writtenRecords.map((stored) => createRecordStatement(this.context.cipher, stored)),
 		);
 		return {
 			statements: [...recordStatements, ...this.statements],
@@ -65,7 +87,7 @@ export class TransactionBuilder {
 		// Checked here, because the write queue would retry a constraint violation indefinitely.
 		if (await this.context.reader.hasRecord(record.id))
 			throw new Error(`a record with id ${record.id} already exists`);
-		const revision = this.context.createRevision(undefined);
+		const revision = this.createRevision(undefined);
 		const sortOrder = this.context.allocateSortOrder();
 		this.writtenRecords.set(record.id, { table, record, revision, sortOrder });
 	}
@@ -76,51 +98,51 @@ export class TransactionBuilder {
 		if (record.id !== id || getParentId(table, record) !== getParentId(table, stored.record)) {
 			throw new Error(`patch must not change the id or the parent of ${table}/${id}`);
 		}
-		this.writtenRecords.set(id, { ...stored, record });
+		const changedFields = listChangedFields(stored.record, record);
+		const revision = addFieldWrites(stored.revision, this.context.author, changedFields);
+		const verbatimFields = { ...stored.verbatimFields };
+		for (const field of changedFields) delete verbatimFields[field];
+		this.writtenRecords.set(id, { ...stored, record, revision, verbatimFields });
 	}
 
 	private async addContent({ table, id, content }: ContentChange): Promise<void> {
-		this.writtenRecords.set(id, await this.reviseRecord(table, id));
-		const ciphertext = await this.context.cipher.encryptValue(
-			{ table, id, part: "content" },
-			parseContent(table, content),
+		const { author, cipher } = this.context;
+		const stored = await this.reviseRecord(table, id);
+		const revision = addFieldWrites(stored.revision, author, [CONTENT_FIELD]);
+		this.writtenRecords.set(id, { ...stored, revision });
+		this.statements.push(
+			await createContentStatement(cipher, { table, id }, parseContent(table, content)),
 		);
-		this.statements.push({
-			sql: "REPLACE INTO contents (id, ciphertext) VALUES (?, ?)",
-			params: [id, ciphertext],
-		});
 	}
 
-	private async addDelete({ id: subtreeRootId }: DeleteChange): Promise<void> {
-		for (const { table, id, revision } of await this.context.reader.readSubtree(subtreeRootId)) {
-			await this.addTombstone({ table, id }, revision);
+	private async addDelete({ id: rootId }: DeleteChange): Promise<void> {
+		for (const record of await this.context.reader.readSubtree(rootId)) {
+			await this.addTombstone(record, rootId);
 		}
 		// The database lacks the records that this commit inserts. Each one follows its parent here.
-		for (const [id, { table, record }] of this.writtenRecords) {
-			if (id === subtreeRootId || this.deletedKeys.has(getParentId(table, record))) {
-				await this.addTombstone({ table, id }, undefined);
+		for (const [id, stored] of this.writtenRecords) {
+			const { table, record } = stored;
+			if (id === rootId || this.deletedKeys.has(getParentId(table, record))) {
+				await this.addTombstone({ table, id, stored }, rootId);
 			}
 		}
 	}
 
-	private async addTombstone(
-		{ table, id }: RecordKey,
-		parent: Revision | undefined,
-	): Promise<void> {
-		const ciphertext = await this.context.cipher.encryptValue(
-			{ table, id, part: "tombstone" },
-			{ revision: this.context.createRevision(parent) },
-		);
+	/** Deletes the record's rows. Only a record that other devices may hold leaves a tombstone. */
+	private async addTombstone({ table, id, stored }: SubtreeRecord, rootId: string): Promise<void> {
 		this.writtenRecords.delete(id);
 		this.deletedKeys.set(id, { table, id });
-		this.statements.push(
-			{ sql: "DELETE FROM records WHERE id = ?", params: [id] },
-			{ sql: "DELETE FROM contents WHERE id = ?", params: [id] },
-			{
-				sql: "REPLACE INTO tombstones (id, table_name, ciphertext) VALUES (?, ?, ?)",
-				params: [id, table, ciphertext],
-			},
-		);
+		this.statements.push(...createDeletionStatements(id));
+		if (!isSyncedTable(table)) return;
+		const statement = await createTombstoneStatement(this.context.cipher, {
+			type: "tombstone",
+			table,
+			id,
+			revision: { ...this.createRevision(stored?.revision), fieldWrites: {} },
+			rootId,
+			privacyFlags: listPrivacyFlags(stored?.record ?? {}),
+		});
+		this.statements.push(statement);
 	}
 
 	/** Rejects for an unreadable record, which is therefore never overwritten. */
@@ -130,24 +152,10 @@ export class TransactionBuilder {
 		if (written) return written;
 		const { cache, reader } = this.context;
 		const stored = cache.getStoredRecord(table, id) ?? (await reader.readRecord(table, id));
-		return { ...stored, revision: this.context.createRevision(stored.revision) };
+		return { ...stored, revision: this.createRevision(stored.revision) };
 	}
 
-	private async createRecordStatement({
-		table,
-		record,
-		revision,
-		sortOrder,
-	}: StoredRecord): Promise<SqlStatement> {
-		const { id } = record;
-		const ciphertext = await this.context.cipher.encryptValue(
-			{ table, id, part: "record" },
-			{ revision, record },
-		);
-		return {
-			sql: `INSERT INTO records (sort_order, id, table_name, parent_id, ciphertext) VALUES (?, ?, ?, ?, ?)
-				ON CONFLICT (id) DO UPDATE SET ciphertext = excluded.ciphertext`,
-			params: [sortOrder, id, table, getParentId(table, record), ciphertext],
-		};
+	private createRevision(parent: Revision | undefined): Revision {
+		return createRevision(parent, this.context.author.deviceId, this.context.time);
 	}
 }

@@ -1,0 +1,87 @@
+import type { SqlStatement } from "@/src/services/database";
+import type { RecordKey } from "./record-cache";
+import type { SubtreeRecord } from "./record-reader";
+import { parseRecordEntry, type RecordEntry, type ReplicaEntry } from "./replica-entry";
+import type { ReplicaReader } from "./replica-reader";
+import {
+	createContentStatement,
+	createDeletionStatements,
+	createRecordStatement,
+	createTombstoneStatement,
+} from "./row-statements";
+import type { Transaction, TransactionContext } from "./transaction-builder";
+
+/** Stores entries with the revisions that they have. The caller decides which revision wins. */
+export class ReplicaTransaction {
+	private readonly entries = new Map<string, ReplicaEntry>();
+	private readonly result: Transaction = { statements: [], writtenRecords: [], deletedKeys: [] };
+
+	constructor(
+		private readonly context: TransactionContext,
+		private readonly replica: ReplicaReader,
+	) {}
+
+	/** Sees this transaction's entries. Rejects with `recordUnreadable`. */
+	async findEntry(id: string): Promise<ReplicaEntry | undefined> {
+		return (
+			this.entries.get(id) ??
+			(await this.replica.findRecordEntry(id)) ??
+			(await this.replica.findTombstone(id))
+		);
+	}
+
+	/** Sees this transaction's entries. */
+	async hasRecord(id: string): Promise<boolean> {
+		const entry = this.entries.get(id);
+		return entry ? entry.type === "record" : this.context.reader.hasRecord(id);
+	}
+
+	/** Returns the subtree as it was before this transaction. */
+	readSubtree(id: string): Promise<SubtreeRecord[]> {
+		return this.context.reader.readSubtree(id);
+	}
+
+	allocateSortOrder(): number {
+		return this.context.allocateSortOrder();
+	}
+
+	/** A tombstone needs `deleteRows` too if its record is stored. */
+	writeEntry(entry: ReplicaEntry): void {
+		this.entries.set(entry.id, entry);
+	}
+
+	/** Deletes one record and its content, without its descendants. */
+	deleteRows({ table, id }: RecordKey): void {
+		this.result.deletedKeys.push({ table, id });
+		this.result.statements.push(...createDeletionStatements(id));
+	}
+
+	addStatement(statement: SqlStatement): void {
+		this.result.statements.push(statement);
+	}
+
+	getWrittenEntries(): ReplicaEntry[] {
+		return [...this.entries.values()];
+	}
+
+	async buildTransaction(): Promise<Transaction> {
+		await Promise.all(
+			this.getWrittenEntries().map(async (entry) => {
+				if (entry.type === "record") await this.addRecordStatements(entry);
+				else this.addStatement(await createTombstoneStatement(this.context.cipher, entry));
+			}),
+		);
+		return this.result;
+	}
+
+	private async addRecordStatements(entry: RecordEntry): Promise<void> {
+		const { cipher } = this.context;
+		const { id, content } = entry;
+		const stored = parseRecordEntry(entry);
+		this.result.writtenRecords.push(stored);
+		this.addStatement({ sql: "DELETE FROM tombstones WHERE id = ?", params: [id] });
+		this.addStatement(await createRecordStatement(cipher, stored));
+		if (content !== undefined)
+			this.addStatement(await createContentStatement(cipher, { table: stored.table, id }, content));
+	}
+}

@@ -1,0 +1,52 @@
+import type { SqlStatement } from "@/src/services/database";
+import type { RecordKey } from "./record-cache";
+import type { RecordCipher } from "./record-cipher";
+import type { Tombstone } from "./replica-entry";
+import { getStoredFields, type StoredRecord } from "./stored-record";
+import { getParentId } from "./tables";
+
+export async function createRecordStatement(
+	cipher: RecordCipher,
+	stored: StoredRecord,
+): Promise<SqlStatement> {
+	const { table, record, revision, sortOrder } = stored;
+	const { id } = record;
+	const ciphertext = await cipher.encryptValue(
+		{ table, id, part: "record" },
+		{ revision, record: getStoredFields(stored) },
+	);
+	return {
+		sql: `REPLACE INTO records (id, table_name, parent_id, sort_order, revision_id, ciphertext)
+			VALUES (?, ?, ?, ?, ?, ?)`,
+		params: [id, table, getParentId(table, record), sortOrder, revision.revisionId, ciphertext],
+	};
+}
+
+export async function createContentStatement(
+	cipher: RecordCipher,
+	{ table, id }: RecordKey,
+	content: unknown,
+): Promise<SqlStatement> {
+	const ciphertext = await cipher.encryptValue({ table, id, part: "content" }, content);
+	return { sql: "REPLACE INTO contents (id, ciphertext) VALUES (?, ?)", params: [id, ciphertext] };
+}
+
+export async function createTombstoneStatement(
+	cipher: RecordCipher,
+	tombstone: Tombstone,
+): Promise<SqlStatement> {
+	const { table, id, rootId, revision } = tombstone;
+	const ciphertext = await cipher.encryptValue({ table, id, part: "tombstone" }, tombstone);
+	return {
+		sql: `REPLACE INTO tombstones (id, table_name, root_id, revision_id, ciphertext)
+			VALUES (?, ?, ?, ?, ?)`,
+		params: [id, table, rootId, revision.revisionId, ciphertext],
+	};
+}
+
+export function createDeletionStatements(id: string): SqlStatement[] {
+	return [
+		{ sql: "DELETE FROM records WHERE id = ?", params: [id] },
+		{ sql: "DELETE FROM contents WHERE id = ?", params: [id] },
+	];
+}

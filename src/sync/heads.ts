@@ -1,0 +1,52 @@
+import type { Database } from "@/src/services/database";
+import { SYNCED_TABLES } from "@/src/stores/tables";
+
+/** The revision that this device holds of a record, or one that waits in its inbox. */
+export interface Head {
+	readonly source: "records" | "tombstones" | "inbox";
+	readonly recordId: string;
+	readonly revisionId: string;
+	/** The heads of one group go in the same pack. */
+	readonly groupId: string;
+	/** 1 while a job on this device works on the record. */
+	readonly hasJob: 0 | 1;
+}
+
+/** Defines `heads`. Its one parameter is `SYNCED_TABLES` as JSON. */
+export const WITH_HEADS_SQL = `WITH heads (source, recordId, revisionId, groupId, sortOrder) AS (
+	SELECT 'records', id, revision_id, iif(table_name = 'entities', parent_id, id), sort_order
+	FROM records WHERE table_name IN (SELECT value FROM json_each(?))
+	UNION ALL SELECT 'tombstones', id, revision_id, root_id, 0 FROM tombstones
+	UNION ALL SELECT 'inbox', record_id, revision_id, revision_id, sort_order FROM sync_inbox
+)`;
+
+/**
+ * Lists the heads that no indexed pack holds, apart from those at `ignoredPaths`. A project and its
+ * entities are one group, so that they arrive together, and so are the tombstones of one deletion.
+ */
+export async function listUnpublishedGroups(
+	database: Database,
+	ignoredPaths: string[],
+): Promise<Head[][]> {
+	const heads = await database.queryRows<Head>(
+		`${WITH_HEADS_SQL}, unpublished AS (
+			SELECT * FROM heads WHERE NOT EXISTS (
+				SELECT 1 FROM sync_entries
+				WHERE revision_id = revisionId AND path NOT IN (SELECT value FROM json_each(?))
+			)
+		), selected AS (
+			SELECT * FROM unpublished UNION SELECT * FROM heads WHERE source = 'tombstones'
+			AND groupId IN (SELECT groupId FROM unpublished WHERE source = 'tombstones')
+		)
+		SELECT *, recordId IN (SELECT parent_id FROM records WHERE table_name = 'jobs') AS hasJob
+		FROM selected ORDER BY sortOrder`,
+		[JSON.stringify(SYNCED_TABLES), JSON.stringify(ignoredPaths)],
+	);
+	const groups = new Map<string, Head[]>();
+	for (const head of heads) {
+		const group = groups.get(head.groupId) ?? [];
+		group.push(head);
+		groups.set(head.groupId, group);
+	}
+	return [...groups.values()];
+}

@@ -1,0 +1,78 @@
+import type { Cryptography } from "@/src/services/cryptography";
+import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
+import { type ReplicaEntry, replicaEntrySchema } from "@/src/stores/replica-entry";
+import { assertKnownFormat, parseJson, SYNC_FORMAT_VERSION } from "./format-version";
+import { ignoreDecryptionFailure } from "./keyring";
+
+/** A pack ends once its entries have this many characters. */
+export const TARGET_PACK_LENGTH = 1_000_000;
+
+const ASSOCIATED_DATA = encodeUtf8("carrel/1/pack");
+const HEADER_LINE = JSON.stringify({ formatVersion: SYNC_FORMAT_VERSION });
+
+export interface PackItem {
+	readonly entry: ReplicaEntry;
+	/** The number of characters in its line. */
+	readonly length: number;
+}
+
+/** Splits a stream of entries into encrypted packs. */
+export class PackWriter {
+	private lines: string[] = [];
+	private items: PackItem[] = [];
+	private length = 0;
+
+	constructor(
+		private readonly cryptography: Cryptography,
+		private readonly key: Uint8Array,
+		private readonly writePack: (bytes: Uint8Array, items: PackItem[]) => Promise<void>,
+	) {}
+
+	/** Puts all `entries` in the same pack. */
+	async addEntries(entries: ReplicaEntry[]): Promise<void> {
+		for (const entry of entries) {
+			const line = JSON.stringify(entry);
+			this.lines.push(line);
+			this.items.push({ entry, length: line.length });
+			this.length += line.length;
+		}
+		if (this.length >= TARGET_PACK_LENGTH) await this.flushPack();
+	}
+
+	async flushPack(): Promise<void> {
+		const { lines, items } = this;
+		if (lines.length === 0) return;
+		this.lines = [];
+		this.items = [];
+		this.length = 0;
+		const plaintext = encodeUtf8([HEADER_LINE, ...lines].join("\n"));
+		await this.writePack(
+			await this.cryptography.encryptBytes(this.key, plaintext, ASSOCIATED_DATA),
+			items,
+		);
+	}
+}
+
+/**
+ * Returns `undefined` if none of `keys` authenticates `bytes`. It skips a line that is no entry, and
+ * rejects with `syncFormatTooNew`.
+ */
+export async function decodePack(
+	cryptography: Cryptography,
+	keys: readonly Uint8Array[],
+	bytes: Uint8Array,
+): Promise<PackItem[] | undefined> {
+	for (const key of keys) {
+		const plaintext = await cryptography
+			.decryptBytes(key, bytes, ASSOCIATED_DATA)
+			.catch(ignoreDecryptionFailure);
+		if (!plaintext) continue;
+		const [headerLine = "", ...lines] = decodeUtf8(plaintext).split("\n");
+		assertKnownFormat(headerLine);
+		return lines.flatMap((line) => {
+			const entry = parseJson(replicaEntrySchema, line);
+			return entry ? { entry, length: line.length } : [];
+		});
+	}
+	return undefined;
+}

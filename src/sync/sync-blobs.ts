@@ -1,0 +1,98 @@
+import { base64 } from "@scure/base";
+import { v4 as createId, v5 as deriveId, NIL as NIL_ID } from "uuid";
+import { encodeUtf8 } from "@/src/services/text-encoding";
+import { CHUNK_OVERHEAD_BYTE_COUNT } from "@/src/stores/encrypted-blob";
+import { type BlobPart, LocalBlobs, listBlobParts } from "./blob-parts";
+import type { ListedFile } from "./directory-client";
+import { ignoreDecryptionFailure } from "./keyring";
+import type { SyncContext } from "./sync-context";
+
+/** Copies the parts that either side lacks. Returns the number of blobs that are still incomplete. */
+export async function syncBlobs(context: SyncContext): Promise<number> {
+	const { client, services, store, vaultId } = context;
+	const filesByBlobId = new Map<string, ListedFile[]>();
+	for (const file of await client.listFiles(`${vaultId}/blobs`, ".blob")) {
+		const blobId = file.name.slice(0, NIL_ID.length);
+		filesByBlobId.set(blobId, [...(filesByBlobId.get(blobId) ?? []), file]);
+	}
+	await deleteTombstonedBlobs(context, filesByBlobId);
+
+	const localBlobs = await LocalBlobs.openBlobs(services.files);
+	const parts = await listBlobParts(store);
+	const incompleteBlobIds = new Set<string>();
+	for (const [index, part] of parts.entries()) {
+		const { blobId } = part;
+		if (incompleteBlobIds.has(blobId) || store.getRecords("jobs", blobId).length > 0) continue;
+		const prefix = getNamePrefix(part);
+		const copies = (filesByBlobId.get(blobId) ?? []).filter(({ name }) => name.startsWith(prefix));
+		const isLocal = await localBlobs.hasPart(part);
+		if (isLocal && copies.some((file) => isWholeCopy(file, part))) continue;
+
+		context.reportProgress({ phase: "blobs", fraction: index / parts.length });
+		if (isLocal) {
+			await uploadPart(context, part, await localBlobs.readPart(part));
+			continue;
+		}
+		const bytes = await downloadPart(context, part, copies);
+		if (bytes) await localBlobs.writePart(blobId, part.offset, bytes);
+		else incompleteBlobIds.add(blobId);
+	}
+	return incompleteBlobIds.size;
+}
+
+async function deleteTombstonedBlobs(
+	{ client, services }: SyncContext,
+	filesByBlobId: Map<string, ListedFile[]>,
+): Promise<void> {
+	const tombstones = await services.database.queryRows<{ id: string }>(
+		"SELECT id FROM tombstones WHERE id IN (SELECT value FROM json_each(?))",
+		[JSON.stringify([...filesByBlobId.keys()])],
+	);
+	for (const { path } of tombstones.flatMap(({ id }) => filesByBlobId.get(id) ?? []))
+		await client.deleteFile(path);
+}
+
+/** Encrypts the part as a whole, so that a receiver authenticates it before appending any of it. */
+async function uploadPart(
+	{ client, services, vaultId }: SyncContext,
+	part: BlobPart,
+	bytes: Uint8Array,
+): Promise<void> {
+	await client.createFile(
+		`${vaultId}/blobs/${getNamePrefix(part)}_${createId()}.blob`,
+		await services.cryptography.encryptBytes(
+			base64.decode(part.keyBase64),
+			bytes,
+			encodeAddress(part),
+		),
+	);
+}
+
+async function downloadPart(
+	{ client, services }: SyncContext,
+	part: BlobPart,
+	copies: ListedFile[],
+): Promise<Uint8Array | undefined> {
+	for (const { path } of copies) {
+		const ciphertext = await client.findFile(path);
+		if (!ciphertext) continue;
+		const bytes = await services.cryptography
+			.decryptBytes(base64.decode(part.keyBase64), ciphertext, encodeAddress(part))
+			.catch(ignoreDecryptionFailure);
+		if (bytes) return bytes;
+	}
+	return undefined;
+}
+
+function isWholeCopy({ byteCount }: ListedFile, part: BlobPart): boolean {
+	return byteCount === null || byteCount >= part.byteCount + CHUNK_OVERHEAD_BYTE_COUNT;
+}
+
+/** It depends on the key and the range, so a blob that is written again gets other names. */
+function getNamePrefix({ blobId, keyBase64, offset, byteCount }: BlobPart): string {
+	return `${blobId}_${deriveId(`${keyBase64}/${offset}/${byteCount}`, blobId)}`;
+}
+
+function encodeAddress({ offset, byteCount }: BlobPart): Uint8Array {
+	return encodeUtf8(`carrel/1/blob-part/${offset}/${byteCount}`);
+}

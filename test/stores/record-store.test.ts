@@ -10,31 +10,30 @@ async function createStoreWithRecord() {
 	return { ...app, store: app.vault.store, id: await insertTestRecord(app.vault.store) };
 }
 
-async function readRevision({ services, vault, id }, part) {
+async function readRevision({ services, vault, projectId: id }, part) {
 	const ciphertext = await readCiphertext(services.database, `${part}s`, id);
 	return vault.cipher.decryptValue(
-		{ table: "formDrafts", id, part },
+		{ table: "projects", id, part },
 		ciphertext,
 		(json) => json.revision,
 	);
 }
 
 test.each([
-	["record", (id) => updateRecord("formDrafts", id, { formName: "changed" })],
+	["record", (id) => updateRecord("projects", id, { name: "Changed" })],
 	["tombstone", (id) => deleteRecord(id)],
 ])(
 	"a %s's revision follows its parent even if the clock was set back",
 	async (part, createChange) => {
-		const app = await createStoreWithRecord();
+		const app = await createTestProject();
+		const { deviceId, store } = app.vault;
 		const parent = await readRevision(app, "record");
 		app.device.clock.setTime(app.device.clock.getTime() - 10_000);
 
-		await app.store.commitChanges([createChange(app.id)]);
+		await store.commitChanges([createChange(app.projectId)]);
 
 		expect(await readRevision(app, part)).toMatchObject({
-			parentRevisionIds: [parent.revisionId],
-			logicalTime: parent.logicalTime + 1,
-			deviceId: app.vault.deviceId,
+			observedTimes: { [deviceId]: parent.observedTimes[deviceId] + 1 },
 		});
 	},
 );

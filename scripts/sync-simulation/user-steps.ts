@@ -1,0 +1,164 @@
+import { createDocument, renameDocument } from "@/src/actions/documents";
+import { createEntity } from "@/src/actions/entities";
+import { createProject, updateProject } from "@/src/actions/projects";
+import { dismissConflicts } from "@/src/actions/sync";
+import { createBodyFromText } from "@/src/documents/body";
+import { encodeUtf8 } from "@/src/services/text-encoding";
+import type { UnlockedVault } from "@/src/session/unlocked-vault";
+import {
+	type Change,
+	deleteRecord,
+	insertRecord,
+	updateRecord,
+	writeContent,
+} from "@/src/stores/changes";
+import { createBlobWriter } from "@/src/stores/encrypted-blob";
+import { ANY_PARENT_ID } from "@/src/stores/record-cache";
+import type { TableName } from "@/src/stores/tables";
+import type { SimulatedDevice } from "./device";
+import { loadTokens } from "./invariants";
+import type { SimulationState } from "./simulation-state";
+
+export type Step = (state: SimulationState, device: SimulatedDevice) => unknown;
+export type WeightedSteps = [weight: number, step: Step][];
+
+type RecordStep = (state: SimulationState, vault: UnlockedVault, id: string) => Promise<unknown>;
+
+const UNPROTECTED = { protected: false, aliases: [], fields: {} };
+
+export const editDocument = withRandomRecord("documents", async (state, { documents }, id) => {
+	const token = state.random.drawId();
+	const controller = await documents.openDocument(id);
+	await controller.applyChange((transform) =>
+		transform.insert(transform.doc.content.size, createBodyFromText(token).content),
+	);
+	state.expectedTokens.add(token);
+	if (state.random.drawBoolean(50)) await controller.commitVersion();
+});
+
+export const addProject: Step = async (state, device) => {
+	const vault = device.getVault();
+	const { id } = await createProject(vault, { name: "Case", register: "legal", privileged: false });
+	await createEntity(vault, id, {
+		...UNPROTECTED,
+		type: "party",
+		name: "Witness",
+		generalisation: "",
+		notes: "",
+	});
+	await addSource(state, vault, id);
+};
+
+export const USER_STEPS: WeightedSteps = [
+	[20, editDocument],
+	[2, addProject],
+	[2, withRandomRecord("projects", (_state, vault, id) => createDocument(vault, id, "Draft"))],
+	[
+		3,
+		withRandomRecord("documents", ({ random }, vault, id) =>
+			renameDocument(vault, id, random.drawId()),
+		),
+	],
+	[
+		3,
+		withRandomRecord("projects", ({ random }, vault, id) =>
+			updateProject(vault, id, { name: random.drawId() }),
+		),
+	],
+	[1, withRandomRecord("documents", (_state, vault, id) => dismissConflicts(vault, id))],
+	[2, withRandomRecord("projects", restrictProject)],
+	[4, withRandomRecord("entities", protectEntity)],
+	[3, withRandomRecord("sources", editSource)],
+	[2, withRemoval("entities", (id) => updateRecord("entities", id, UNPROTECTED))],
+	[2, withRemoval("projects", deleteRecord)],
+	[2, withRemoval("documents", deleteRecord)],
+	[1, withRemoval("entities", deleteRecord)],
+	[1, withRemoval("sources", deleteRecord)],
+];
+
+function withRandomRecord(table: TableName, step: RecordStep): Step {
+	return async (state, device) => {
+		const vault = device.getVault();
+		const id = state.random.drawItem(await vault.store.listRecordIds(table, ANY_PARENT_ID));
+		if (id) await step(state, vault, id);
+	};
+}
+
+/** The tokens that disappear from this device are the ones that its user has seen and deleted. */
+function withRemoval(table: TableName, createChange: (id: string) => Change): Step {
+	return withRandomRecord(table, async ({ expectedTokens }, { store }, id) => {
+		const initialTokens = await loadTokens(store);
+		await store.commitChanges([createChange(id)]);
+		const remainingTokens = await loadTokens(store);
+		for (const token of initialTokens) {
+			if (!remainingTokens.has(token)) expectedTokens.delete(token);
+		}
+	});
+}
+
+async function restrictProject(
+	state: SimulationState,
+	vault: UnlockedVault,
+	id: string,
+): Promise<void> {
+	await updateProject(vault, id, { privileged: true, keepResearchLocal: true });
+	state.privilegedProjectIds.add(id);
+}
+
+async function protectEntity(
+	state: SimulationState,
+	{ store }: UnlockedVault,
+	id: string,
+): Promise<void> {
+	const token = state.random.drawId();
+	await store.commitChanges([
+		updateRecord("entities", id, (entity) => {
+			const aliases = [...entity.aliases, token];
+			return { protected: true, aliases, fields: { role: aliases.join("; ") } };
+		}),
+	]);
+	state.expectedTokens.add(token);
+}
+
+async function addSource(
+	state: SimulationState,
+	{ services, store }: UnlockedVault,
+	projectId: string,
+): Promise<void> {
+	const id = state.random.drawId();
+	const token = state.random.drawId();
+	const writer = await createBlobWriter(services, id);
+	await writer.writeBytes(encodeUtf8(token));
+	await store.commitChanges([
+		insertRecord("sources", {
+			id,
+			projectId,
+			kind: "audio",
+			title: "Interview",
+			origin: token,
+			author: "",
+			publicationDate: "",
+			reference: "",
+			blobRef: await writer.finishBlob(),
+			summary: "",
+			state: "ready",
+			error: null,
+			importedAt: 0,
+		}),
+		writeContent("sources", id, { segments: [{ locator: "", text: token }] }),
+	]);
+	state.expectedTokens.add(token);
+}
+
+async function editSource(
+	state: SimulationState,
+	{ store }: UnlockedVault,
+	id: string,
+): Promise<void> {
+	const token = state.random.drawId();
+	const { segments } = await store.loadContent("sources", id);
+	await store.commitChanges([
+		writeContent("sources", id, { segments: [...segments, { locator: "", text: token }] }),
+	]);
+	state.expectedTokens.add(token);
+}

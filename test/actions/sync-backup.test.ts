@@ -1,0 +1,102 @@
+import { v4 as createId } from "uuid";
+import { EXTRACTION_HANDLER } from "@/src/actions/extraction-job";
+import { deleteProject } from "@/src/actions/projects";
+import { type BackupItem, exportBackupItems, restoreBackupItems } from "@/src/actions/sync-backup";
+import { insertRecord } from "@/src/stores/changes";
+import { insertSource } from "../support/research-records";
+import { corruptContent } from "../support/stored-rows";
+import { loadAllTexts } from "../support/test-records";
+import {
+	createSyncedPair,
+	insertBlobSource,
+	loadLabelledVersions,
+	loadText,
+	readSourceBlob,
+	replaceText,
+	syncInOrder,
+} from "../support/test-sync";
+import { createTestProject, createTestVault } from "../support/test-vault";
+
+const KEY = new Uint8Array(32).fill(7);
+
+async function exportItems({ vault }) {
+	const items: BackupItem[] = [];
+	await exportBackupItems(vault, KEY, async (item) => void items.push(item));
+	return items;
+}
+
+function restoreItems({ vault }, items) {
+	const remainingItems = [...items];
+	return restoreBackupItems(vault, KEY, async () => remainingItems.shift());
+}
+
+test("a new vault restores the records and blobs, also twice", async () => {
+	const project = await createTestProject({ text: "Body" });
+	const sourceId = await insertBlobSource(project, Buffer.from("PDF"));
+	const items = await exportItems(project);
+	const app = await createTestVault();
+
+	await restoreItems(app, items);
+	await restoreItems(app, items);
+
+	expect(await loadAllTexts(app)).toEqual(["Body"]);
+	expect(await readSourceBlob(app, sourceId)).toEqual(Buffer.from("PDF"));
+});
+
+test.each([
+	["has", (phone, tablet) => [phone, tablet]],
+	["has not", (phone) => [phone]],
+])("a restore outlives a deletion that its device %s received", async (_name, selectApps) => {
+	const { phone, tablet, projectId } = await createSyncedPair();
+	const items = await exportItems(phone);
+	await deleteProject(phone.vault, projectId);
+	await syncInOrder(...selectApps(phone, tablet));
+
+	await restoreItems(tablet, items);
+	await syncInOrder(tablet, phone, tablet);
+
+	expect([await loadText(phone), await loadText(tablet)]).toEqual(["Base", "Base"]);
+});
+
+test("a restore keeps a later edit without a conflict", async () => {
+	const project = await createTestProject({ text: "Body" });
+	const items = await exportItems(project);
+	await replaceText(project, "Later");
+
+	await restoreItems(project, items);
+
+	expect(await loadText(project)).toBe("Later");
+	expect(await loadLabelledVersions(project)).toEqual([]);
+});
+
+test("a damaged record is counted and left out", async () => {
+	const project = await createTestProject();
+	await corruptContent(project, (await insertSource(project, "Exhibit", ["Page"])).id);
+
+	expect(await exportBackupItems(project.vault, KEY, jest.fn())).toEqual({ omittedCount: 1 });
+});
+
+test("a record whose job is running is restored as interrupted", async () => {
+	const project = await createTestProject();
+	const { vault, documentId } = project;
+	const id = createId();
+	jest.spyOn(vault.localModel, "getRoute").mockReturnValue(new Promise(() => undefined));
+	await vault.jobs.startJob(EXTRACTION_HANDLER, id, [
+		insertRecord("extractions", {
+			id,
+			documentId,
+			versionId: id,
+			modelState: "running",
+			error: null,
+			createdAt: 0,
+		}),
+	]);
+	const app = await createTestVault();
+
+	await restoreItems(app, await exportItems(project));
+
+	expect(app.vault.store.getRecord("extractions", id)).toMatchObject({
+		modelState: "failed",
+		error: { code: "jobInterrupted" },
+	});
+});

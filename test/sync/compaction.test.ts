@@ -1,0 +1,69 @@
+import { deleteEntity } from "@/src/actions/entities";
+import { deleteProject } from "@/src/actions/projects";
+import { MAX_SPARSE_PACK_COUNT } from "@/src/sync/compaction";
+import { insertEntity } from "../support/research-records";
+import { corruptContent } from "../support/stored-rows";
+import {
+	createSyncedProject,
+	getSyncStatus,
+	joinTestDevice,
+	listSyncPaths,
+	loadText,
+	recordOperations,
+	replaceText,
+	syncInOrder,
+} from "../support/test-sync";
+
+async function createManyPacks() {
+	const synced = await createSyncedProject();
+	const [path] = await listSyncPaths(synced.disk, ".pack");
+	const bytes = await synced.disk.readFile(path);
+	for (let index = 0; index < MAX_SPARSE_PACK_COUNT; index++)
+		await synced.disk.writeFile(path.replace(".", `-${index}.`), bytes);
+	return synced;
+}
+
+test("many small packs are replaced by one", async () => {
+	const synced = await createManyPacks();
+
+	await syncInOrder(synced.phone);
+
+	expect(await listSyncPaths(synced.disk, ".pack")).toHaveLength(1);
+	expect(await loadText(await joinTestDevice(synced))).toBe("Base");
+});
+
+test("no pack is deleted if its replacement does not read back", async () => {
+	const { disk, phone, projectId } = await createSyncedProject();
+	const { writeFile } = disk;
+	disk.writeFile = (path, bytes) => writeFile(path, bytes.slice(0, -1));
+	await deleteProject(phone.vault, projectId);
+
+	expect(await recordOperations(phone, () => syncInOrder(phone))).toEqual(["create", "read"]);
+});
+
+test("a pack is kept if it holds the only readable copy of a record", async () => {
+	const synced = await createSyncedProject();
+	const { phone, documentId } = synced;
+	const entity = await insertEntity(phone, "Witness");
+	await replaceText(phone, "Edited");
+	await syncInOrder(phone);
+	await corruptContent(phone, documentId);
+
+	await deleteEntity(phone.vault, entity.id);
+	await syncInOrder(phone);
+
+	expect(await loadText(await joinTestDevice(synced))).toBe("Edited");
+});
+
+test("a truncated pack is reported and kept, and its entries are published again", async () => {
+	const synced = await createSyncedProject();
+	const { disk, phone } = synced;
+	const [path] = await listSyncPaths(disk, ".pack");
+	await disk.writeFile(path, new Uint8Array(5));
+
+	await syncInOrder(phone);
+
+	expect(getSyncStatus(phone)).toMatchObject({ state: "idle", waitingFileCount: 1 });
+	expect(await disk.listPaths()).toContain(path);
+	expect(await loadText(await joinTestDevice(synced))).toBe("Base");
+});

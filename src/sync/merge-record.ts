@@ -18,9 +18,12 @@ export async function mergeRecord(
 ): Promise<boolean> {
 	try {
 		const local = await transaction.findEntry(incoming.id);
-		if (local && isSuperseding(local.revision, incoming.revision)) return true;
+		const isSuperseded = local !== undefined && isSuperseding(local.revision, incoming.revision);
+		const isDeletionCancelled =
+			local?.type === "tombstone" && (await transaction.hasRecord(local.rootId));
+		if (isSuperseded && !isDeletionCancelled) return true;
 		const isLocalInvalid = local?.type === "record" && !listDependencyIds(local);
-		if (isLocalInvalid || !(await canStoreEntry(transaction, incoming))) return false;
+		if (isLocalInvalid || !(await canStoreEntry(transaction, incoming))) return isSuperseded;
 		const { head, keptEntries } = resolveHead(local, incoming);
 		const newEntries = await selectNewEntries(transaction, keptEntries);
 		for (const entry of [head, ...newEntries]) transaction.writeEntry(entry);

@@ -1,4 +1,3 @@
-import type { ListedFile } from "./directory-client";
 import { createIndexStatements } from "./file-index";
 import { createInboxStatements } from "./inbox";
 import { decodeKeys } from "./keyring";
@@ -9,7 +8,10 @@ import type { SyncContext } from "./sync-context";
 const CONCURRENT_READ_COUNT = 8;
 
 /** Moves the entries of `packs` into the inbox. Returns the number of packs that are not readable yet. */
-export async function receivePacks(context: SyncContext, packs: ListedFile[]): Promise<number> {
+export async function receivePacks(
+	context: SyncContext,
+	packs: { path: string }[],
+): Promise<number> {
 	let waitingCount = 0;
 	for (let index = 0; index < packs.length; index += CONCURRENT_READ_COUNT) {
 		context.reportProgress({ phase: "receiving", fraction: index / packs.length });

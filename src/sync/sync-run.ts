@@ -1,5 +1,5 @@
 import { AppError } from "@/src/services/app-error";
-import { readIndexedFiles, reconcileIndex } from "./file-index";
+import { readIndexedFiles, reconcileIndex, removeFromIndex } from "./file-index";
 import { mergeInbox } from "./merge-inbox";
 import { receivePacks } from "./receive-packs";
 import { sendPacks } from "./send-packs";
@@ -28,8 +28,29 @@ export async function syncWithDirectory(context: SyncContext): Promise<number> {
 		packs.filter((file) => unseenFiles.has(file)),
 	);
 	await mergeInbox(context, (fraction) => context.reportProgress({ phase: "merging", fraction }));
+	await recoverCancelledDeletions(context);
 	await sendPacks(context);
 	return waitingKeyCount + waitingPackCount + (await syncBlobs(context));
+}
+
+/**
+ * If an edit has restored a record that this device had deleted, reads its descendants back from the
+ * directory before compaction removes them.
+ */
+async function recoverCancelledDeletions(context: SyncContext): Promise<void> {
+	const { database } = context.services;
+	const packs = await database.queryRows<{ path: string }>(
+		`SELECT DISTINCT path FROM sync_entries WHERE type = 'record'
+		AND record_id IN (SELECT id FROM tombstones WHERE root_id IN (SELECT id FROM records))
+		AND revision_id NOT IN (SELECT revision_id FROM sync_inbox)`,
+	);
+	if (packs.length === 0) return;
+	await removeFromIndex(
+		database,
+		packs.map(({ path }) => path),
+	);
+	await receivePacks(context, packs);
+	await mergeInbox(context);
 }
 
 /** The user may have emptied the directory on purpose, so it is not refilled without a question. */

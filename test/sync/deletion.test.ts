@@ -67,6 +67,18 @@ test.each(["phone", "tablet"])(
 	},
 );
 
+test("a published edit restores the entities even if its device never syncs again", async () => {
+	const { phone, tablet, projectId } = await createSyncedPair();
+	const entity = await insertEntity(phone, "Witness", { protected: true });
+	await replaceText(tablet, "Edited");
+	await syncInOrder(phone, tablet);
+	await deleteProject(phone.vault, projectId);
+
+	await syncInOrder(phone);
+
+	expect(phone.vault.store.getRecords("entities", projectId)).toEqual([entity]);
+});
+
 test("a restored project has the flags that only the deleting device had seen", async () => {
 	const { phone, tablet, projectId } = await createSyncedPair();
 	await updateProject(phone.vault, projectId, { privileged: true });

@@ -5,6 +5,7 @@ import type { Services } from "@/src/services/services";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { VaultSession } from "@/src/session/vault-session";
 import { synchronousCryptography } from "./cryptography";
+import { createSimulationDatabase } from "./database";
 import type { FaultyProvider } from "./provider";
 
 /** The real app on storage that outlives its crashes. */
@@ -20,6 +21,7 @@ export class SimulatedDevice {
 		this.services = {
 			...createMemoryServices({ clock: this.clock, syncProvider }),
 			cryptography: synchronousCryptography,
+			database: createSimulationDatabase(),
 		};
 		this.session = this.createSession();
 	}

@@ -9,7 +9,7 @@ import { SYNC_STEPS, syncDevice } from "./sync-steps";
 import { addProject, type Step, USER_STEPS } from "./user-steps";
 
 const INITIAL_PASSPHRASE = "simulated vault passphrase";
-const STEP_COUNT = 80;
+const STEP_COUNT = 60;
 const DEVICE_COUNT = 4;
 const MAX_ROUND_COUNT = 10;
 

@@ -24,7 +24,7 @@ interface FieldMerge {
 export function mergeFields(first: RecordEntry, second: RecordEntry): FieldMerge {
 	let record: RecordFields = {};
 	const fieldWrites: Revision["fieldWrites"] = {};
-	for (const field of [...Object.keys({ ...first.record, ...second.record }), CONTENT_FIELD]) {
+	for (const field of new Set([...listFields(first), ...listFields(second)])) {
 		const winner = selectWinner(first, second, field);
 		const write = winner.revision.fieldWrites[field];
 		if (write) fieldWrites[field] = write;
@@ -41,6 +41,11 @@ export function mergeFields(first: RecordEntry, second: RecordEntry): FieldMerge
 		!isJsonEqual(winner.content, loser.content);
 	const revision = joinRevisions(first.revision, second.revision, fieldWrites);
 	return { merged: { ...winner, record, revision }, loser: isConflict ? loser : undefined };
+}
+
+/** Includes the content, and an optional field that a write has removed. */
+function listFields({ record, revision }: RecordEntry): string[] {
+	return Object.keys({ ...record, ...revision.fieldWrites });
 }
 
 function selectWinner(first: RecordEntry, second: RecordEntry, field: string): RecordEntry {

@@ -34,6 +34,7 @@ test("a device's own records are never published", async () => {
 			id: createId(),
 			provider: "ollama",
 			endpoint: null,
+			hasKey: false,
 			modelName: null,
 		}),
 		insertRecord("searchRequests", {

@@ -3,7 +3,7 @@ import type { ListedFile } from "./directory-client";
 import type { PackItem } from "./pack";
 
 /** A key file or pack in the directory that this device has written, or read without error. */
-export interface IndexedFile {
+interface IndexedFile {
 	readonly path: string;
 	readonly byteCount: number;
 	/** It is `null` for a pack. */

@@ -5,7 +5,7 @@ import type { RecordStore } from "@/src/stores/record-store";
 import type { RecordEntry } from "@/src/stores/replica-entry";
 import { idSchema } from "@/src/stores/schemas/fields";
 import { SYNCED_TABLES } from "@/src/stores/tables";
-import { LocalBlobs, listBlobParts } from "@/src/sync/blob-parts";
+import { hasPendingBlob, LocalBlobs, listBlobParts } from "@/src/sync/blob-parts";
 import { restoreEntry } from "@/src/sync/causality";
 import { createInboxStatements } from "@/src/sync/inbox";
 import { mergeInbox } from "@/src/sync/merge-inbox";
@@ -48,7 +48,8 @@ export async function exportBackupItems(
 	for (const { id } of rows) {
 		completedCount += 1;
 		const entry = await store.replica.findRecordEntry(id).catch(ignoreUnreadableRecord);
-		if (entry) await writer.addEntries([markJobsInterrupted(store, entry)]);
+		if (entry && !hasPendingBlob(entry))
+			await writer.addEntries([markJobsInterrupted(store, entry)]);
 		else omittedIds.add(id);
 	}
 	await writer.flushPack();

@@ -83,7 +83,7 @@ export class RecordStore {
 		const { writeQueue } = this.options;
 		return this.mutex.runExclusive(async () => {
 			await writeQueue.writeStatements([]);
-			const transaction = new ReplicaTransaction(this.createTransactionContext(), this.replica);
+			const transaction = new ReplicaTransaction(this.createTransactionContext());
 			const result = await writeEntries(transaction);
 			const { statements, writtenRecords, deletedKeys } = await transaction.buildTransaction();
 			await writeQueue.writeStatements(statements);
@@ -200,6 +200,7 @@ export class RecordStore {
 			cache: this.cache,
 			cipher,
 			reader: this.reader,
+			replica: this.replica,
 			author: { deviceId, deviceName: services.syncDirectory.getDeviceName() },
 			time: services.clock.getTime(),
 			allocateSortOrder: () => ++this.lastSortOrder,

@@ -2,11 +2,11 @@ import type { SqlStatement } from "@/src/services/database";
 import type { RecordKey } from "./record-cache";
 import type { SubtreeRecord } from "./record-reader";
 import { parseRecordEntry, type RecordEntry, type ReplicaEntry } from "./replica-entry";
-import type { ReplicaReader } from "./replica-reader";
 import {
 	createContentStatement,
 	createDeletionStatements,
 	createRecordStatement,
+	createTombstoneRemoval,
 	createTombstoneStatement,
 } from "./row-statements";
 import type { Transaction, TransactionContext } from "./transaction-builder";
@@ -16,17 +16,14 @@ export class ReplicaTransaction {
 	private readonly entries = new Map<string, ReplicaEntry>();
 	private readonly result: Transaction = { statements: [], writtenRecords: [], deletedKeys: [] };
 
-	constructor(
-		private readonly context: TransactionContext,
-		private readonly replica: ReplicaReader,
-	) {}
+	constructor(private readonly context: TransactionContext) {}
 
 	/** Sees this transaction's entries. Rejects with `recordUnreadable`. */
 	async findEntry(id: string): Promise<ReplicaEntry | undefined> {
 		return (
 			this.entries.get(id) ??
-			(await this.replica.findRecordEntry(id)) ??
-			(await this.replica.findTombstone(id))
+			(await this.context.replica.findRecordEntry(id)) ??
+			(await this.context.replica.findTombstone(id))
 		);
 	}
 
@@ -79,7 +76,7 @@ export class ReplicaTransaction {
 		const { id, content } = entry;
 		const stored = parseRecordEntry(entry);
 		this.result.writtenRecords.push(stored);
-		this.addStatement({ sql: "DELETE FROM tombstones WHERE id = ?", params: [id] });
+		this.addStatement(createTombstoneRemoval(id));
 		this.addStatement(await createRecordStatement(cipher, stored));
 		if (content !== undefined)
 			this.addStatement(await createContentStatement(cipher, { table: stored.table, id }, content));

@@ -44,6 +44,10 @@ export async function createTombstoneStatement(
 	};
 }
 
+export function createTombstoneRemoval(id: string): SqlStatement {
+	return { sql: "DELETE FROM tombstones WHERE id = ?", params: [id] };
+}
+
 export function createDeletionStatements(id: string): SqlStatement[] {
 	return [
 		{ sql: "DELETE FROM records WHERE id = ?", params: [id] },

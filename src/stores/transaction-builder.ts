@@ -2,8 +2,14 @@ import type { SqlStatement } from "@/src/services/database";
 import type { Change, ContentChange, DeleteChange, InsertChange, UpdateChange } from "./changes";
 import type { RecordCache, RecordKey } from "./record-cache";
 import type { RecordCipher } from "./record-cipher";
-import { createNotFoundError, type RecordReader, type SubtreeRecord } from "./record-reader";
+import {
+	createNotFoundError,
+	ignoreUnreadableRecord,
+	type RecordReader,
+	type SubtreeRecord,
+} from "./record-reader";
 import { listPrivacyFlags } from "./replica-entry";
+import type { ReplicaReader } from "./replica-reader";
 import {
 	type Author,
 	addFieldWrites,
@@ -15,6 +21,7 @@ import {
 	createContentStatement,
 	createDeletionStatements,
 	createRecordStatement,
+	createTombstoneRemoval,
 	createTombstoneStatement,
 } from "./row-statements";
 import { listChangedFields, type StoredRecord } from "./stored-record";
@@ -31,6 +38,7 @@ export interface TransactionContext {
 	readonly cache: RecordCache;
 	readonly cipher: RecordCipher;
 	readonly reader: RecordReader;
+	readonly replica: ReplicaReader;
 	readonly author: Author;
 	readonly time: number;
 	allocateSortOrder(): number;
@@ -87,9 +95,16 @@ export class TransactionBuilder {
 		// Checked here, because the write queue would retry a constraint violation indefinitely.
 		if (await this.context.reader.hasRecord(record.id))
 			throw new Error(`a record with id ${record.id} already exists`);
-		const revision = this.createRevision(undefined);
+		const revision = this.createRevision(await this.removeTombstone(record.id));
 		const sortOrder = this.context.allocateSortOrder();
 		this.writtenRecords.set(record.id, { table, record, revision, sortOrder });
+	}
+
+	/** A derived id can be inserted again after its deletion. Returns the revision to supersede. */
+	private async removeTombstone(id: string): Promise<Revision | undefined> {
+		const tombstone = await this.context.replica.findTombstone(id).catch(ignoreUnreadableRecord);
+		if (tombstone) this.statements.push(createTombstoneRemoval(id));
+		return tombstone?.revision;
 	}
 
 	private async addUpdate({ table, id, applyPatch }: UpdateChange): Promise<void> {

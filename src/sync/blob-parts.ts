@@ -6,6 +6,8 @@ import {
 } from "@/src/stores/encrypted-blob";
 import { ANY_PARENT_ID } from "@/src/stores/record-cache";
 import type { RecordStore } from "@/src/stores/record-store";
+import type { RecordEntry } from "@/src/stores/replica-entry";
+import type { Source } from "@/src/stores/schemas/source";
 
 /** A blob is copied in parts of 4 MiB, which bounds memory and lets an interrupted copy resume. */
 const PART_BYTE_COUNT = getStoredByteCount(64 * CHUNK_BYTE_COUNT);
@@ -34,6 +36,11 @@ export async function listBlobParts(store: RecordStore): Promise<BlobPart[]> {
 		}
 		return parts;
 	});
+}
+
+/** True for a recording that ended in a crash and is not recovered yet. Its blob cannot be copied. */
+export function hasPendingBlob({ record }: RecordEntry): boolean {
+	return ("pendingBlobKey" satisfies keyof Source) in record;
 }
 
 /** Reads and extends this device's blob files by part. */

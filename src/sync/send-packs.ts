@@ -1,6 +1,7 @@
 import { v4 as createId } from "uuid";
 import { ignoreUnreadableRecord } from "@/src/stores/record-reader";
 import type { ReplicaEntry } from "@/src/stores/replica-entry";
+import { hasPendingBlob } from "./blob-parts";
 import { deleteObsoletePacks, selectObsoletePaths } from "./compaction";
 import { createIndexStatements } from "./file-index";
 import { type Head, listUnpublishedGroups } from "./heads";
@@ -59,5 +60,5 @@ async function findPublishableEntry(
 	if (source === "inbox") return (await readInboxEntries(context, [revisionId]))[0];
 	if (source === "tombstones") return replica.findTombstone(recordId);
 	const entry = hasJob ? undefined : await replica.findRecordEntry(recordId);
-	return entry?.revision.revisionId === revisionId ? entry : undefined;
+	return entry?.revision.revisionId === revisionId && !hasPendingBlob(entry) ? entry : undefined;
 }

@@ -14,17 +14,12 @@ import {
 	syncInOrder,
 } from "../support/test-sync";
 
-async function createManyPacks() {
+test("many small packs are replaced by one", async () => {
 	const synced = await createSyncedProject();
 	const [path] = await listSyncPaths(synced.disk, ".pack");
 	const bytes = await synced.disk.readFile(path);
 	for (let index = 0; index < MAX_SPARSE_PACK_COUNT; index++)
 		await synced.disk.writeFile(path.replace(".", `-${index}.`), bytes);
-	return synced;
-}
-
-test("many small packs are replaced by one", async () => {
-	const synced = await createManyPacks();
 
 	await syncInOrder(synced.phone);
 

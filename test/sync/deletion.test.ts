@@ -1,3 +1,4 @@
+import { deleteEntity } from "@/src/actions/entities";
 import { deleteProject, updateProject } from "@/src/actions/projects";
 import { getSettings } from "@/src/stores/settings";
 import { ROOT_ID } from "@/src/stores/tables";
@@ -102,4 +103,16 @@ test("a Version that sync added does not cancel a deletion", async () => {
 	await syncInOrder(phone, tablet);
 
 	expect(await tablet.vault.store.listRecordIds("projects", ROOT_ID)).toEqual([]);
+});
+
+test("a record that is inserted again under a deleted id reaches the other device", async () => {
+	const { phone, tablet, projectId } = await createSyncedPair();
+	const { id } = await insertEntity(phone, "Witness");
+	await deleteEntity(phone.vault, id);
+	await syncInOrder(phone, tablet);
+
+	const entity = await insertEntity(phone, "Expert", { id });
+	await syncInOrder(phone, tablet);
+
+	expect(tablet.vault.store.getRecords("entities", projectId)).toEqual([entity]);
 });

@@ -68,3 +68,15 @@ test("a losing transcript is kept as a note", async () => {
 	expect(note).toMatchObject({ kind: "note", title: "Kept from iPad: Interview" });
 	expect(await phone.vault.store.loadContent("sources", note.id)).toEqual(createContent("Earlier"));
 });
+
+test("an interrupted recording stays on its device until it is recovered", async () => {
+	const { phone } = await createSyncedPair();
+
+	await insertSource(phone, "Interview", [], {
+		kind: "audio",
+		state: "failed",
+		pendingBlobKey: "AAAA",
+	});
+
+	expect(await recordOperations(phone, () => syncInOrder(phone))).toEqual([]);
+});

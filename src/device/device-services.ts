@@ -17,6 +17,7 @@ import { createPdfPrinter } from "./pdf-printer";
 import { preferences } from "./preferences";
 import { createShareSheet } from "./share-sheet";
 import { createSpeechRecognition } from "./speech-recognition/speech-recognition";
+import { createSyncDirectory } from "./sync-directory";
 import { systemUi } from "./system-ui";
 import { createTemporaryFiles } from "./temporary-files";
 import { createTextToSpeech } from "./text-to-speech";
@@ -45,6 +46,7 @@ export function createDeviceServices(): Services {
 		preferences,
 		shareSheet: createShareSheet(temporaryFiles, systemClock),
 		speechRecognition: createSpeechRecognition(systemClock),
+		syncDirectory: createSyncDirectory(systemClock),
 		systemUi,
 		textToSpeech: createTextToSpeech(systemClock),
 		WebViewHost,

@@ -5,10 +5,12 @@ import { nativeSpeechRecognition } from "../speech-recognition/native-module";
 import { nativeCarrelVoices, nativeSpeech } from "../text-to-speech/native-modules";
 import { nativeAes, nativeCrypto, nativePbkdf2 } from "./crypto-modules";
 import { nativeSqlite } from "./sqlite-module";
+import { nativeSyncDirectory } from "./sync-directory-module";
 import * as systemModules from "./system-modules";
 
 const EXPO_MODULES = {
 	CarrelMemory: modelModules.nativeCarrelMemory,
+	CarrelSyncDirectory: nativeSyncDirectory,
 	CarrelSystem: systemModules.nativeCarrelSystem,
 	CarrelVoices: nativeCarrelVoices,
 	ExpoAudio: nativeAudio,

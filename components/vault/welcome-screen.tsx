@@ -23,9 +23,21 @@ const FEATURES = [
 	},
 ];
 
-export function WelcomeScreen({ onContinue }: { onContinue(): void }): ReactNode {
+interface WelcomeScreenProps {
+	onCreateVault(): void;
+	onOpenVault(): void;
+}
+
+export function WelcomeScreen({ onCreateVault, onOpenVault }: WelcomeScreenProps): ReactNode {
 	return (
-		<GlowScreen footer={<Button label="Create your vault" onPress={onContinue} />}>
+		<GlowScreen
+			footer={
+				<>
+					<Button label="Create your vault" onPress={onCreateVault} />
+					<Button label="I already have a vault" variant="secondary" onPress={onOpenVault} />
+				</>
+			}
+		>
 			<View style={styles.header}>
 				<Logo size={64} />
 				<Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.2} style={styles.name}>

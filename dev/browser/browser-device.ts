@@ -8,8 +8,11 @@ import { dialogBrowser } from "./dialog-browser";
 import { downloadFile } from "./download-file";
 import { IframeHost } from "./iframe-host";
 import { printHtml } from "./print-html";
+import { serverDisk } from "./server-disk";
+import { showDialog } from "./show-dialog";
 
 const CONDITIONS_KEY = "conditions";
+const SYNC_DIRECTORY_NAMES = ["Carrel", "Chambers"];
 const TOKEN_INTERVAL_MS = 20;
 
 export function createBrowserDevice(): FakeDevice {
@@ -30,6 +33,7 @@ export function createBrowserDevice(): FakeDevice {
 		isAppActive,
 		pdfPrinter: { printHtml },
 		receiveFile: downloadFile,
+		syncProvider: { disk: serverDisk, chooseDirectory },
 		systemUi: {
 			copyText: (text) => navigator.clipboard.writeText(text),
 			// Stands for a visit to the system settings in which the user grants the permission.
@@ -41,6 +45,14 @@ export function createBrowserDevice(): FakeDevice {
 		waitForToken: () => new Promise((resolve) => setTimeout(resolve, TOKEN_INTERVAL_MS)),
 		WebViewHost: IframeHost,
 	};
+}
+
+async function chooseDirectory(): Promise<string | undefined> {
+	const label = await showDialog("A phone would now show its folder picker.", [
+		...SYNC_DIRECTORY_NAMES,
+		"Cancel",
+	]);
+	return SYNC_DIRECTORY_NAMES.find((name) => name === label);
 }
 
 async function chooseFile(): ReturnType<ChooseFile> {

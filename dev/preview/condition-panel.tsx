@@ -11,24 +11,23 @@ import { Touchable } from "@/components/ui/touchable";
 import { useObservable } from "@/hooks/use-observable";
 import { GUTTER } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
-import { CONDITION_LABELS, type ConditionName, type Conditions } from "../fakes/conditions";
+import { CONDITION_LABELS, type ConditionName } from "../fakes/conditions";
+import type { FakeDevice } from "../fakes/fake-device";
 import { SAMPLE_PROVIDER_KEY, SAMPLE_PROVIDER_URLS } from "../fakes/http-cloud-provider";
 import { SAMPLE_PASSPHRASE } from "../sample/sample-passphrase";
+import { SyncControls } from "./sync-controls";
 
 const CONDITION_NAMES = Object.keys(CONDITION_LABELS) as ConditionName[];
 
 interface ConditionPanelProps {
-	conditions: Conditions;
+	device: FakeDevice;
 	isSampleVault: boolean;
 	onReset(): void;
 }
 
 /** Sits where a phone has its status bar, and pushes the app down when it expands. */
-export function ConditionPanel({
-	conditions,
-	isSampleVault,
-	onReset,
-}: ConditionPanelProps): ReactNode {
+export function ConditionPanel({ device, isSampleVault, onReset }: ConditionPanelProps): ReactNode {
+	const { conditions } = device;
 	const styles = useStyles();
 	const activeNames = useObservable(conditions.activeNames);
 	const [isExpanded, setIsExpanded] = useState(false);
@@ -67,6 +66,9 @@ export function ConditionPanel({
 							The sample vault’s passphrase is “{SAMPLE_PASSPHRASE}”.
 						</Text>
 					)}
+					<View style={styles.hint}>
+						<SyncControls device={device} />
+					</View>
 				</IsOnCardContext>
 			)}
 		</View>

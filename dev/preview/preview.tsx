@@ -32,7 +32,7 @@ export function Preview({ device }: { device: FakeDevice }): ReactNode {
 			{installation ? (
 				<View style={styles.fill}>
 					<ConditionPanel
-						conditions={device.conditions}
+						device={device}
 						isSampleVault={installation === "sample"}
 						onReset={resetPreview}
 					/>

@@ -1,0 +1,28 @@
+import { type ReactNode, useState } from "react";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import { Text } from "@/components/ui/text";
+import { getErrorMessage } from "@/src/services/app-error";
+import type { FakeDevice } from "../fakes/fake-device";
+import { OTHER_PASSPHRASE, SYNC_SCENARIOS } from "./sync-scenarios";
+
+export function SyncControls({ device }: { device: FakeDevice }): ReactNode {
+	const [outcome, setOutcome] = useState("");
+
+	async function reportOutcome(scenario: Promise<void>): Promise<void> {
+		setOutcome("Working…");
+		setOutcome(await scenario.then(() => "Done.", getErrorMessage));
+	}
+
+	return (
+		<>
+			<ChipGroup>
+				{Object.entries(SYNC_SCENARIOS).map(([label, runScenario]) => (
+					<Chip key={label} label={label} onPress={() => reportOutcome(runScenario(device))} />
+				))}
+			</ChipGroup>
+			<Text selectable variant="caption" color="textSecondary">
+				The other device sets the passphrase “{OTHER_PASSPHRASE}”. {outcome}
+			</Text>
+		</>
+	);
+}

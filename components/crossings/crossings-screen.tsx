@@ -1,5 +1,6 @@
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { type ReactNode, useState } from "react";
+import { useHasSyncedCopy } from "@/components/sync/use-sync-status";
 import { Screen } from "@/components/ui/screen";
 import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
 import { useRecord } from "@/hooks/use-records";
@@ -7,9 +8,13 @@ import { CrossingList } from "./crossing-list";
 import { SearchableHeader } from "./searchable-header";
 import { useCrossingLog } from "./use-crossing-log";
 
+const EMPTY_MESSAGE =
+	"If this project ever sends anything, the exact words will be listed here, with whatever came back.";
+
 export function CrossingsScreen({ projectId }: { projectId: string }): ReactNode {
 	const project = useRecord("projects", projectId);
 	const log = useCrossingLog(projectId);
+	const hasSyncedCopy = useHasSyncedCopy();
 	const [query, setQuery] = useState("");
 	const failure = project.failure ?? log.failure;
 	// An unreadable Crossing may be one that left, so it rules out the empty state.
@@ -31,8 +36,12 @@ export function CrossingsScreen({ projectId }: { projectId: string }): ReactNode
 			<EmptyState
 				icon={ShieldCheck}
 				tone="success"
-				title="Nothing has left this device"
-				message="If this project ever sends anything, the exact words will be listed here, with whatever came back."
+				title={
+					hasSyncedCopy ? "Nothing readable has left this device" : "Nothing has left this device"
+				}
+				message={
+					hasSyncedCopy ? `Sync copies only encrypted files. ${EMPTY_MESSAGE}` : EMPTY_MESSAGE
+				}
 			/>
 		);
 	}

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { BranchStatusPill } from "@/components/branches/branch-status-pill";
+import { ConflictNotice } from "@/components/sync/conflict-notice";
 import { PlayerBar } from "@/components/text-to-speech/player-bar";
 import { Screen } from "@/components/ui/screen";
 import { useStartWebSearch } from "@/components/web-search/use-start-web-search";
@@ -46,6 +47,7 @@ export function DocumentEditor({ controller }: { controller: DocumentController 
 		<Screen>
 			<EditorHeader context={context} />
 			<SaveFailureBanner controller={controller} />
+			<ConflictNotice controller={controller} />
 			<TextSizeProvider>
 				<KeyboardAvoidingView behavior="padding" style={styles.body}>
 					<EditorWebView context={context} />

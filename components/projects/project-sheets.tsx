@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useIsSyncOn } from "@/components/sync/use-sync-status";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { PromptSheet } from "@/components/ui/prompt-sheet";
 import type { SheetControlProps } from "@/components/ui/sheet";
@@ -34,6 +35,7 @@ export function DeleteProjectSheet({
 }: ProjectSheetProps & { onDeleted?(): void }): ReactNode {
 	const vault = useVault();
 	const showToast = useShowToast();
+	const scope = useIsSyncOn() ? "every device that syncs" : "this device";
 
 	async function confirmDeletion(): Promise<void> {
 		await deleteProject(vault, project.id);
@@ -45,7 +47,7 @@ export function DeleteProjectSheet({
 		<ConfirmSheet
 			{...sheet}
 			title="Delete this project?"
-			message="Its documents, history, research, knowledge and data flow log will be erased. This cannot be undone."
+			message={`Its documents, history, research, knowledge and data flow log will be erased from ${scope}. This cannot be undone.`}
 			requiredText={project.name}
 			confirmLabel="Delete"
 			isDestructive

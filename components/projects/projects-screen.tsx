@@ -6,6 +6,9 @@ import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useImportFile } from "@/components/import/use-import-file";
+import { FirstSyncState } from "@/components/sync/first-sync-state";
+import { SyncFailureBanner } from "@/components/sync/sync-failure-banner";
+import { useIsFirstSyncRunning } from "@/components/sync/use-sync-status";
 import { Button } from "@/components/ui/button";
 import { TabHeader } from "@/components/ui/headers";
 import { IconButton } from "@/components/ui/icon-button";
@@ -26,6 +29,7 @@ export function ProjectsScreen(): ReactNode {
 		"projects",
 		ROOT_ID,
 	);
+	const isFirstSyncRunning = useIsFirstSyncRunning();
 	const newProjectSheet = useSheet();
 	const importFile = useImportFile();
 	const [query, setQuery] = useState("");
@@ -41,6 +45,7 @@ export function ProjectsScreen(): ReactNode {
 			<Button label="New project" icon={Plus} onPress={newProjectSheet.openSheet} />
 		);
 		if (records.length + unreadableCount === 0) {
+			if (isFirstSyncRunning) return <FirstSyncState />;
 			return (
 				<EmptyState
 					icon={NotebookPen}
@@ -88,6 +93,7 @@ export function ProjectsScreen(): ReactNode {
 				{records.length > 0 && (
 					<SearchField label="Search everything" value={query} onChangeText={setQuery} />
 				)}
+				<SyncFailureBanner />
 			</TabHeader>
 			{renderContent()}
 			<NewProjectSheet

@@ -3,6 +3,7 @@ import { router, useNavigation } from "expo-router";
 import type { ReactNode } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { z } from "zod";
+import { useIsSyncOn } from "@/components/sync/use-sync-status";
 import { Button } from "@/components/ui/button";
 import { FormField } from "@/components/ui/form-field";
 import { ScreenHeader } from "@/components/ui/headers";
@@ -19,12 +20,15 @@ import { useAction } from "@/hooks/use-action";
 import { changePassphrase } from "@/src/actions/vault";
 import { newPassphraseSchema } from "@/src/vault/passphrase";
 
+const SYNC_FOOTNOTE = "Your other devices will ask for it before they sync again.";
+
 const formSchema = newPassphraseSchema.safeExtend({ currentPassphrase: z.string() });
 
 export function ChangePassphraseScreen(): ReactNode {
 	const vault = useVault();
 	const navigation = useNavigation();
 	const showToast = useShowToast();
+	const isSyncOn = useIsSyncOn();
 	const form = useForm({
 		resolver: zodResolver(formSchema),
 		defaultValues: { currentPassphrase: "", passphrase: "", confirmation: "" },
@@ -51,7 +55,7 @@ export function ChangePassphraseScreen(): ReactNode {
 						errorMessage={change.errorMessage}
 					/>
 				</Section>
-				<Section label="New">
+				<Section label="New" footnote={isSyncOn ? SYNC_FOOTNOTE : undefined}>
 					<FormProvider {...form}>
 						<NewPassphraseFields label="New passphrase" />
 					</FormProvider>

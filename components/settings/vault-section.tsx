@@ -4,6 +4,7 @@ import Lock from "lucide-react-native/icons/lock";
 import Timer from "lucide-react-native/icons/timer";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
+import { SyncRow } from "@/components/sync/sync-row";
 import { formatCount } from "@/components/ui/format";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
@@ -23,6 +24,7 @@ export function VaultSection(): ReactNode {
 	return (
 		<Section label="Vault">
 			<ListGroup>
+				<SyncRow />
 				<BiometricRow />
 				<ListRow
 					icon={Timer}

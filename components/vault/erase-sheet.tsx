@@ -6,7 +6,7 @@ import { useSession } from "@/contexts/session-context";
 import { useAction } from "@/hooks/use-action";
 
 const WARNING =
-	"Erasing deletes every project, document and source on this device. It cannot be undone.";
+	"Erasing deletes every project, document and source on this device. It cannot be undone. If you use sync, the folder and your other devices keep their copies.";
 
 export function EraseSheet({
 	introduction,

@@ -17,10 +17,16 @@ import { getVersionTitle, VERSION_KINDS } from "./version-kinds";
 interface TimelineRowProps {
 	version: Version;
 	isCurrent: boolean;
+	hasConflict: boolean;
 	onRestore(): void;
 }
 
-export function TimelineRow({ version, isCurrent, onRestore }: TimelineRowProps): ReactNode {
+export function TimelineRow({
+	version,
+	isCurrent,
+	hasConflict,
+	onRestore,
+}: TimelineRowProps): ReactNode {
 	const styles = useStyles();
 	const { icon, tone } = VERSION_KINDS[version.kind];
 
@@ -51,6 +57,7 @@ export function TimelineRow({ version, isCurrent, onRestore }: TimelineRowProps)
 					)}
 					<View style={styles.details}>
 						{isCurrent && <Badge label="Current" />}
+						{hasConflict && <Badge label="Edited on two devices" tone="warning" />}
 						<Text variant="caption" color="textSecondary">
 							{describeChange(version)}
 						</Text>

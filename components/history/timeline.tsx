@@ -7,7 +7,7 @@ import { SectionLabel } from "@/components/ui/section";
 import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
 import { useVault } from "@/contexts/vault-context";
-import { usePagedRecords, useRecord } from "@/hooks/use-records";
+import { usePagedRecords, useRecord, useRecords } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
 import { isCurrentVersion } from "@/src/actions/versions";
 import type { Version } from "@/src/stores/schemas/version";
@@ -30,6 +30,7 @@ export function Timeline({ documentId, filter, onTakeSnapshot }: TimelineProps):
 	const { record: document } = useRecord("documents", documentId);
 	const { records, unreadableCount, isLoading, failure, hasMore, loadMore, reloadRecords } =
 		usePagedRecords("versions", documentId);
+	const conflicts = useRecords("conflicts", documentId).records;
 	const [seenRowCounts, setSeenRowCounts] = useState<Record<string, number>>({});
 	const restoreSheet = useSheet<Version>();
 	const versions = records.filter(({ kind }) => filter.kinds.includes(kind));
@@ -71,6 +72,7 @@ export function Timeline({ documentId, filter, onTakeSnapshot }: TimelineProps):
 						<TimelineRow
 							version={version}
 							isCurrent={isCurrentVersion(document, version.id)}
+							hasConflict={conflicts.some(({ versionId }) => versionId === version.id)}
 							onRestore={() => restoreSheet.openSheet(version)}
 						/>
 					</View>

@@ -33,8 +33,8 @@ export function ConflictNotice({ controller }: { controller: DocumentController 
 				title="Edited on two devices"
 				message={
 					onlyConflict
-						? `This is the later edit. The one from ${onlyConflict.deviceName} is kept in History.`
-						: `This is the latest edit. The other ${conflicts.length} are kept in History.`
+						? `The earlier edit, from ${onlyConflict.deviceName}, is kept in History.`
+						: `${conflicts.length} earlier edits are kept in History.`
 				}
 			>
 				<ChipGroup>

@@ -27,7 +27,7 @@ const STATE_DESCRIPTIONS: Record<SyncState, StatusDescription> = {
 		title: "Write on all your devices",
 		icon: FolderSync,
 		message:
-			"Choose a folder in your own cloud storage, such as iCloud Drive or Nextcloud. Carrel keeps an encrypted copy of your vault there.",
+			"Choose a folder in your own cloud storage, such as iCloud Drive or Nextcloud. Carrel keeps an encrypted copy there.",
 	},
 	idle: {
 		title: "Up to date",

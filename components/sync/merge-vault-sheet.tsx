@@ -4,6 +4,7 @@ import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { FormField } from "@/components/ui/form-field";
+import { Section } from "@/components/ui/section";
 import { Sheet, type SheetControlProps } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useShowToast } from "@/contexts/toast-context";
@@ -60,23 +61,27 @@ function MergeVaultForm({ directory, onPickAnother, onClose }: MergeVaultSheetPr
 				“{directory.name}” already holds a vault. Merging puts the projects of both on every device
 				that syncs with it, and its passphrase replaces this device’s. This cannot be undone.
 			</Text>
-			<FormField
-				control={form.control}
-				name="currentPassphrase"
-				label="This device’s passphrase"
-				isSecret
-				returnKeyType="next"
-				submitBehavior="submit"
-				onSubmitEditing={() => form.setFocus("otherPassphrase")}
-			/>
-			<FormField
-				control={form.control}
-				name="otherPassphrase"
-				label="Other vault’s passphrase"
-				isSecret
-				returnKeyType="done"
-				errorMessage={merge.errorMessage}
-			/>
+			<Section label="This device">
+				<FormField
+					control={form.control}
+					name="currentPassphrase"
+					label="This device’s passphrase"
+					isSecret
+					returnKeyType="next"
+					submitBehavior="submit"
+					onSubmitEditing={() => form.setFocus("otherPassphrase")}
+				/>
+			</Section>
+			<Section label="Other vault">
+				<FormField
+					control={form.control}
+					name="otherPassphrase"
+					label="Other vault’s passphrase"
+					isSecret
+					returnKeyType="done"
+					errorMessage={merge.errorMessage}
+				/>
+			</Section>
 			<ButtonRow>
 				<Button label="Cancel" variant="secondary" onPress={onClose} />
 				<Button

@@ -11,13 +11,14 @@ import { useSurfaceColor } from "./surface";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-type ButtonVariant = "primary" | "secondary" | "destructive" | "plain";
+type ButtonVariant = "primary" | "secondary" | "destructive" | "plain" | "plainStrong";
 
 const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
 	primary: "onPrimary",
 	secondary: "text",
 	destructive: "error",
 	plain: "textSecondary",
+	plainStrong: "text",
 };
 
 interface ButtonProps {
@@ -43,6 +44,7 @@ export function Button({
 		secondary: useSurfaceColor(),
 		destructive: colors.errorContainer,
 		plain: "transparent",
+		plainStrong: "transparent",
 	};
 	const color = LABEL_COLORS[variant];
 	return (

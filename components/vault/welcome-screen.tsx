@@ -34,7 +34,7 @@ export function WelcomeScreen({ onCreateVault, onOpenVault }: WelcomeScreenProps
 			footer={
 				<>
 					<Button label="Create your vault" onPress={onCreateVault} />
-					<Button label="I already have a vault" variant="secondary" onPress={onOpenVault} />
+					<Button label="I already have a vault" variant="plainStrong" onPress={onOpenVault} />
 				</>
 			}
 		>

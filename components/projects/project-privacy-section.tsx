@@ -1,6 +1,7 @@
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactNode } from "react";
+import { useResearchDescription } from "@/components/sync/use-research-description";
 import { Badge } from "@/components/ui/badge";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { IconTile } from "@/components/ui/icon-tile";
@@ -22,6 +23,7 @@ export function ProjectPrivacySection({ project }: { project: Project }): ReactN
 	const vault = useVault();
 	const settings = useSettings();
 	const confirmSheet = useSheet();
+	const researchDescription = useResearchDescription("No web searches or links for this project");
 	const researchUpdate = useAction((keepResearchLocal: boolean) =>
 		updateProject(vault, project.id, { keepResearchLocal }),
 	);
@@ -43,7 +45,7 @@ export function ProjectPrivacySection({ project }: { project: Project }): ReactN
 				)}
 				<SwitchRow
 					title="Keep research on this device"
-					description="Turns off web search and links for this project."
+					description={researchDescription}
 					leading={<IconTile icon={Smartphone} />}
 					isOn={project.keepResearchLocal}
 					onChange={researchUpdate.runAction}

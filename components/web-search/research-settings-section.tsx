@@ -3,6 +3,7 @@ import Globe from "lucide-react-native/icons/globe";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactNode } from "react";
+import { useResearchDescription } from "@/components/sync/use-research-description";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow, SwitchRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
@@ -14,6 +15,7 @@ import { updateSettings } from "@/src/actions/settings";
 export function ResearchSettingsSection(): ReactNode {
 	const vault = useVault();
 	const settings = useSettings();
+	const description = useResearchDescription("No web searches, in any project");
 	const update = useAction((keepResearchLocal: boolean) =>
 		updateSettings(vault, { keepResearchLocal }),
 	);
@@ -23,7 +25,7 @@ export function ResearchSettingsSection(): ReactNode {
 				<SwitchRow
 					icon={ShieldCheck}
 					title="Keep research on this device"
-					description="No web searches, in any project"
+					description={description}
 					isOn={settings.keepResearchLocal}
 					onChange={update.runAction}
 				/>

@@ -114,10 +114,14 @@ export class VaultSession {
 
 	/** Deletes every record, file and key. It needs no passphrase. */
 	async eraseVault(): Promise<void> {
+		const state = this.state.getValue();
+		// The id is encrypted, so erasing a locked vault leaves an unused access grant.
+		const directory = state.status === "unlocked" && state.vault.sync.getConfig()?.directory;
 		await this.lockVault();
 		await this.mutex.runExclusive(async () => {
 			await this.closeCurrentVault();
 			await eraseStorage(this.resources);
+			if (directory) await this.services.syncDirectory.releaseDirectory(directory.id);
 			this.state.setValue({ status: "uninitialized" });
 		});
 	}

@@ -121,3 +121,13 @@ test("a change from another device does not overwrite an unreadable record", asy
 
 	expect(await readCiphertext(database, "contents", documentId)).toEqual(expectedCiphertext);
 });
+
+test("erasing the vault releases the directory's access grant", async () => {
+	const { phone } = await createSyncedProject();
+	const { directory } = phone.vault.sync.requireConfig();
+	const releaseDirectory = jest.spyOn(phone.vault.services.syncDirectory, "releaseDirectory");
+
+	await phone.session.eraseVault();
+
+	expect(releaseDirectory).toHaveBeenCalledWith(directory.id);
+});

@@ -10,4 +10,3 @@ export const conflictSchema = z.object({
 	/** The device that wrote the losing body. */
 	deviceName: z.string(),
 });
-export type Conflict = z.infer<typeof conflictSchema>;

@@ -1,3 +1,4 @@
+import { concatBytes } from "@/src/services/bytes";
 import type { SharedFile, ShareSheet } from "@/src/services/share-sheet";
 import type { Conditions } from "./conditions";
 import { assertDiskSpace, type Disk } from "./disk";
@@ -11,16 +12,26 @@ export function createFakeShareSheet(
 	conditions: Conditions,
 	receiveFile: ReceiveFile,
 ): ShareSheet {
+	async function shareFile(file: SharedFile): Promise<void> {
+		assertDiskSpace(conditions);
+		const path = `temporary/${file.name}`;
+		await disk.writeFile(path, file.bytes);
+		try {
+			await receiveFile(file);
+		} finally {
+			await disk.deleteFile(path);
+		}
+	}
+
 	return {
-		async shareFile(file) {
-			assertDiskSpace(conditions);
-			const path = `temporary/${file.name}`;
-			await disk.writeFile(path, file.bytes);
-			try {
-				await receiveFile(file);
-			} finally {
-				await disk.deleteFile(path);
-			}
+		shareFile,
+		async shareStream({ name, mimeType, writeContent }) {
+			const chunks: Uint8Array[] = [];
+			await writeContent(async (bytes) => {
+				assertDiskSpace(conditions);
+				chunks.push(bytes);
+			});
+			await shareFile({ name, mimeType, bytes: concatBytes(chunks) });
 		},
 	};
 }

@@ -5,6 +5,12 @@ export interface SharedFile {
 	readonly bytes: Uint8Array;
 }
 
+export type AppendBytes = (bytes: Uint8Array) => Promise<void>;
+
+export interface StreamedFile extends Omit<SharedFile, "bytes"> {
+	writeContent(appendBytes: AppendBytes): Promise<void>;
+}
+
 export interface ShareSheet {
 	/**
 	 * Offers `file` to other apps through a temporary file, which it deletes afterwards. Resolves when
@@ -12,4 +18,6 @@ export interface ShareSheet {
 	 * `storageFull` or `storageFailed`.
 	 */
 	shareFile(file: SharedFile): Promise<void>;
+	/** Like `shareFile`, for a file too large for memory. If `writeContent` rejects, no sheet opens. */
+	shareStream(file: StreamedFile): Promise<void>;
 }

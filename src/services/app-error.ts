@@ -1,5 +1,6 @@
 import { AI_MESSAGES } from "./errors/ai-messages";
 import { ARTICLE_MESSAGES } from "./errors/article-messages";
+import { BACKUP_MESSAGES } from "./errors/backup-messages";
 import { CAPTURE_MESSAGES } from "./errors/capture-messages";
 import { DOCUMENT_MESSAGES } from "./errors/document-messages";
 import { EXPORT_MESSAGES } from "./errors/export-messages";
@@ -18,6 +19,7 @@ import { VAULT_MESSAGES } from "./errors/vault-messages";
 const MESSAGES = {
 	...GENERAL_MESSAGES,
 	...VAULT_MESSAGES,
+	...BACKUP_MESSAGES,
 	...SYNC_MESSAGES,
 	...DOCUMENT_MESSAGES,
 	...EXPORT_MESSAGES,

@@ -5,22 +5,13 @@ import type { RecordStore } from "@/src/stores/record-store";
 import type { RecordEntry } from "@/src/stores/replica-entry";
 import { idSchema } from "@/src/stores/schemas/fields";
 import { SYNCED_TABLES } from "@/src/stores/tables";
+import type { BackupItem } from "@/src/sync/backup/backup-stream";
+import { createRestoredEntries, keepBackupBodies } from "@/src/sync/backup/restore-rules";
 import { hasPendingBlob, LocalBlobs, listBlobParts } from "@/src/sync/blob-parts";
-import { restoreEntry } from "@/src/sync/causality";
 import { createInboxStatements } from "@/src/sync/inbox";
 import { mergeInbox } from "@/src/sync/merge-inbox";
 import { decodePack, PackWriter } from "@/src/sync/pack";
 import { JOB_HANDLERS } from "./job-handlers";
-
-/** `bytes` is ciphertext of a few megabytes at most. A blob's id and offset are not authenticated. */
-export type BackupItem =
-	| { readonly type: "pack"; readonly bytes: Uint8Array }
-	| {
-			readonly type: "blob";
-			readonly blobId: string;
-			readonly offset: number;
-			readonly bytes: Uint8Array;
-	  };
 
 /**
  * Streams every synced record in packs encrypted with `key`, then every blob. `fraction` is the
@@ -97,11 +88,11 @@ async function restorePack(
 	const { cryptography, database } = vault.services;
 	const items = await decodePack(cryptography, [key], bytes);
 	if (!items) throw new AppError("decryptionFailed", "key does not authenticate the pack");
-	const entries = items.flatMap(({ entry }) =>
-		entry.type === "record" ? restoreEntry(entry) : [],
-	);
-	await database.runTransaction(await createInboxStatements(vault.cipher, entries));
+	const entries = items.flatMap(({ entry }) => (entry.type === "record" ? entry : []));
+	const restoredEntries = await createRestoredEntries(vault, entries);
+	await database.runTransaction(await createInboxStatements(vault.cipher, restoredEntries));
 	await mergeInbox(vault);
+	await keepBackupBodies(vault.store, entries);
 }
 
 /** Jobs are not backed up, so a record that is in progress would stay so after a restore. */

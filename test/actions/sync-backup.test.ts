@@ -1,8 +1,9 @@
 import { v4 as createId } from "uuid";
 import { EXTRACTION_HANDLER } from "@/src/actions/extraction-job";
 import { deleteProject } from "@/src/actions/projects";
-import { type BackupItem, exportBackupItems, restoreBackupItems } from "@/src/actions/sync-backup";
+import { exportBackupItems, restoreBackupItems } from "@/src/actions/sync-backup";
 import { insertRecord } from "@/src/stores/changes";
+import type { BackupItem } from "@/src/sync/backup/backup-stream";
 import { insertSource } from "../support/research-records";
 import { corruptContent } from "../support/stored-rows";
 import { loadAllTexts } from "../support/test-records";

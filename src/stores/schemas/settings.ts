@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { idSchema } from "./fields";
+import { idSchema, timestampSchema } from "./fields";
 import { providerIdSchema } from "./provider";
 
 export const MIN_AUTO_LOCK_MINUTES = 1;
@@ -18,7 +18,12 @@ export const settingsSchema = z.object({
 		.default(5),
 	/** The provider of new cloud runs. */
 	cloudProviderId: providerIdSchema.nullable().default(null),
+	/** Set during a restore, so that it remains after a crash. */
+	isRestoreUnfinished: z.boolean().default(false),
 	keepResearchLocal: z.boolean().default(false),
+	lastBackupTime: timestampSchema.nullable().default(null),
+	/** The start of the interval that ends with the next invitation to practise the passphrase. */
+	practiceIntervalStartTime: timestampSchema.nullable().default(null),
 	preferOnDevice: z.boolean().default(true),
 	searchServiceUrl: z.string().nullable().default(null),
 	/** The language of dictation and transcription. `null` selects the language of the device. */

@@ -8,6 +8,7 @@ import { SessionProvider } from "@/contexts/session-context";
 import { ToastProvider } from "@/contexts/toast-context";
 import { createStylesHook } from "@/theme/theme";
 import { FONT_ASSETS } from "@/theme/typography";
+import { BackupFlowsProvider } from "./backup/backup-flows-context";
 import { ConverterWebViews } from "./converter-webviews";
 import { ErrorBoundary } from "./error-boundary";
 import { ImportFlowProvider } from "./import/import-flow-context";
@@ -26,11 +27,13 @@ export function RootLayout(): ReactNode {
 				<RootView>
 					<ConverterWebViews />
 					<ErrorBoundary>
-						<VaultGate>
-							<ImportFlowProvider>
-								<StackNavigator />
-							</ImportFlowProvider>
-						</VaultGate>
+						<BackupFlowsProvider>
+							<VaultGate>
+								<ImportFlowProvider>
+									<StackNavigator />
+								</ImportFlowProvider>
+							</VaultGate>
+						</BackupFlowsProvider>
 					</ErrorBoundary>
 				</RootView>
 			</AppearanceProvider>

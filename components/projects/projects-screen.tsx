@@ -5,6 +5,8 @@ import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { BackupReminder } from "@/components/backup/backup-reminder";
+import { PracticeReminder } from "@/components/backup/practice-reminder";
 import { useImportFile } from "@/components/import/use-import-file";
 import { FirstSyncState } from "@/components/sync/first-sync-state";
 import { SyncFailureBanner } from "@/components/sync/sync-failure-banner";
@@ -94,6 +96,8 @@ export function ProjectsScreen(): ReactNode {
 					<SearchField label="Search everything" value={query} onChangeText={setQuery} />
 				)}
 				<SyncFailureBanner />
+				<BackupReminder projects={records} />
+				<PracticeReminder />
 			</TabHeader>
 			{renderContent()}
 			<NewProjectSheet

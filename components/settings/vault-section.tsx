@@ -4,6 +4,7 @@ import Lock from "lucide-react-native/icons/lock";
 import Timer from "lucide-react-native/icons/timer";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
+import { BackupRow } from "@/components/backup/backup-row";
 import { SyncRow } from "@/components/sync/sync-row";
 import { formatCount } from "@/components/ui/format";
 import { ListGroup } from "@/components/ui/list-group";
@@ -25,6 +26,7 @@ export function VaultSection(): ReactNode {
 		<Section label="Vault">
 			<ListGroup>
 				<SyncRow />
+				<BackupRow />
 				<BiometricRow />
 				<ListRow
 					icon={Timer}

@@ -1,5 +1,6 @@
 import FolderSync from "lucide-react-native/icons/folder-sync";
 import { type ReactNode, useState } from "react";
+import { useSetupRestore } from "@/components/backup/use-setup-restore";
 import { JoinScreen } from "@/components/sync/join-screen";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListGroup } from "@/components/ui/list-group";
@@ -18,7 +19,9 @@ export function ExistingVaultScreen({ onBack }: { onBack(): void }): ReactNode {
 	const services = useServices();
 	const [directory, setDirectory] = useState<PickedDirectory>();
 	const directoryPick = useAction(() => pickVaultDirectory(services).then(setDirectory), "inline");
+	const { restoreRow, restoreScreen } = useSetupRestore();
 
+	if (restoreScreen) return restoreScreen;
 	if (directory) return <JoinScreen directory={directory} onBack={() => setDirectory(undefined)} />;
 	return (
 		<SetupStep
@@ -38,6 +41,7 @@ export function ExistingVaultScreen({ onBack }: { onBack(): void }): ReactNode {
 				</ListGroup>
 				<ErrorText message={directoryPick.errorMessage} />
 			</Section>
+			{restoreRow}
 		</SetupStep>
 	);
 }

@@ -2,6 +2,8 @@ const expoPreset = require("jest-expo/jest-preset");
 
 const ES_MODULE_PACKAGES = [
 	"@gorhom",
+	"@noble",
+	"@panva",
 	"@scure",
 	"ccount",
 	"character-entities",
@@ -14,6 +16,7 @@ const ES_MODULE_PACKAGES = [
 	"entities",
 	"escape-string-regexp",
 	"fault",
+	"hpke",
 	"htmlparser2",
 	"llama.rn",
 	"longest-streak",

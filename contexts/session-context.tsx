@@ -13,7 +13,10 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
 	useEffect(() => {
 		void session.startSession();
 		// Android unmounts the app, and keeps its process, when the system destroys the activity.
-		return () => void session.lockVault();
+		return () => {
+			void session.resources.nearby.host.disableHost();
+			void session.lockVault();
+		};
 	}, [session]);
 
 	return <SessionContext value={session}>{children}</SessionContext>;

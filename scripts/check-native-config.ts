@@ -44,6 +44,7 @@ function checkIosProject(directory: string): void {
 	assert.doesNotMatch(infoPlist, /UIBackgroundModes|UIFileSharingEnabled/);
 	assert.match(infoPlist, /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
 	assert.match(infoPlist, /<key>NSAllowsLocalNetworking<\/key>\s*<true\/>/);
+	assert.match(infoPlist, /<key>NSBonjourServices<\/key>\s*<array>\s*<string>_carrel\._tcp</);
 	assert.match(readFile("Carrel/AppDelegate.swift"), /shouldAllowExtensionPointIdentifier/);
 	assert.match(readFile("Carrel.xcodeproj/project.pbxproj"), /TARGETED_DEVICE_FAMILY = "1,2"/);
 	assert.match(readFile("Podfile"), /^ENV\['RNLLAMA_BUILD_FROM_SOURCE'\] = '1'$/m);

@@ -4,6 +4,7 @@ import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactNode } from "react";
 import { AllowCloudRow } from "@/components/cloud/allow-cloud-row";
 import { LocalModelRow } from "@/components/local-model/local-model-row";
+import { NearbyRow } from "@/components/nearby/nearby-row";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow, SwitchRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
@@ -23,11 +24,14 @@ export function AiSection(): ReactNode {
 				<SwitchRow
 					icon={Smartphone}
 					title="Prefer on-device"
-					description={preferOnDevice ? "This device first, then cloud" : "You choose for each run"}
+					description={
+						preferOnDevice ? "This device, then nearby, then cloud" : "You choose for each run"
+					}
 					isOn={preferOnDevice}
 					onChange={update.runAction}
 				/>
 				<LocalModelRow />
+				<NearbyRow />
 				<AllowCloudRow />
 				<ListRow
 					icon={KeyRound}

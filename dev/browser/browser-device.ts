@@ -4,6 +4,7 @@ import { createObservable } from "@/src/services/observable";
 import { createConditions } from "../fakes/conditions";
 import type { ChooseFile } from "../fakes/document-picker";
 import type { FakeDevice } from "../fakes/fake-device";
+import { createPhoneNode } from "../fakes/local-network";
 import { dialogBrowser } from "./dialog-browser";
 import { downloadFile } from "./download-file";
 import { IframeHost } from "./iframe-host";
@@ -31,6 +32,7 @@ export function createBrowserDevice(): FakeDevice {
 		conditions,
 		disk: { listPaths: keys<string>, readFile: get, writeFile: set, deleteFile: del },
 		isAppActive,
+		networkNode: createPhoneNode(),
 		pdfPrinter: { printHtml },
 		receiveFile: downloadFile,
 		syncProvider: { disk: serverDisk, chooseDirectory },

@@ -6,6 +6,7 @@ import type { Conditions } from "./conditions";
 import type { Disk } from "./disk";
 
 const BIOMETRIC_KEY_PATH = "keychain/biometric-key";
+const PAIRINGS_PATH = "keychain/pairings";
 
 export function createFakeBiometrics(conditions: Conditions): Biometrics {
 	return {
@@ -33,6 +34,12 @@ export function createFakeKeychain(disk: Disk, conditions: Conditions): Keychain
 		writeProviderKey: (providerId, key) =>
 			disk.writeFile(`keychain/${providerId}`, encodeUtf8(key)),
 		deleteProviderKey: (providerId) => disk.deleteFile(`keychain/${providerId}`),
+		readPairings: async () => {
+			const bytes = await disk.readFile(PAIRINGS_PATH);
+			return bytes && decodeUtf8(bytes);
+		},
+		writePairings: (json) => disk.writeFile(PAIRINGS_PATH, encodeUtf8(json)),
+		deletePairings: () => disk.deleteFile(PAIRINGS_PATH),
 	};
 }
 

@@ -5,6 +5,8 @@ export const CONDITION_LABELS = {
 	noModel: "No model",
 	modelFailure: "Model failure",
 	offline: "Offline",
+	hostAway: "Nearby device away",
+	connectionDrop: "Nearby connection drops",
 	permissionDenied: "Permission denied",
 	phoneCall: "Phone call",
 	noBiometrics: "No biometrics",

@@ -7,6 +7,7 @@ import type { WebViewHost } from "@/src/services/webview-host";
 import type { Conditions } from "./conditions";
 import type { Disk } from "./disk";
 import type { ChooseFile } from "./document-picker";
+import type { NetworkNode } from "./local-network";
 import type { ReceiveFile } from "./share-sheet";
 import type { FakeSyncProvider } from "./sync-directory";
 
@@ -18,6 +19,8 @@ export interface FakeDevice {
 	readonly conditions: Conditions;
 	readonly disk: Disk;
 	readonly isAppActive: Observable<boolean>;
+	/** Without one, the device is alone on its local network. */
+	readonly networkNode?: NetworkNode;
 	readonly pdfPrinter: PdfPrinter;
 	readonly receiveFile: ReceiveFile;
 	/** Without it, the sync directory is on the device's own `disk`. */

@@ -11,6 +11,7 @@ import type { FakeDevice } from "./fake-device";
 import { createFakeFiles } from "./files";
 import { createFakeHttpTransport } from "./http";
 import { createFakeLocalModel } from "./local-model";
+import { createFakeLocalNetwork } from "./local-network";
 import { createFakeShareSheet } from "./share-sheet";
 import { createFakeSpeechRecognition } from "./speech-recognition";
 import { createFakeSyncDirectory } from "./sync-directory";
@@ -36,6 +37,7 @@ export function createFakeServices(device: FakeDevice): Services {
 		isOnline,
 		keychain: createFakeKeychain(disk, conditions),
 		localModel: createFakeLocalModel(device),
+		localNetwork: createFakeLocalNetwork(device),
 		pdfPrinter: device.pdfPrinter,
 		preferences: createFakePreferences(disk),
 		shareSheet: createFakeShareSheet(disk, conditions, device.receiveFile),

@@ -9,12 +9,14 @@ import { IsOnCardContext } from "@/components/ui/surface";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useObservable } from "@/hooks/use-observable";
+import type { PairingOffer } from "@/src/nearby/pairing-offer";
 import { GUTTER } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
 import { CONDITION_LABELS, type ConditionName } from "../fakes/conditions";
 import type { FakeDevice } from "../fakes/fake-device";
 import { SAMPLE_PROVIDER_KEY, SAMPLE_PROVIDER_URLS } from "../fakes/http-cloud-provider";
 import { SAMPLE_PASSPHRASE } from "../sample/sample-passphrase";
+import { SampleHostCode } from "./sample-host-code";
 import { SyncControls } from "./sync-controls";
 
 const CONDITION_NAMES = Object.keys(CONDITION_LABELS) as ConditionName[];
@@ -22,11 +24,17 @@ const CONDITION_NAMES = Object.keys(CONDITION_LABELS) as ConditionName[];
 interface ConditionPanelProps {
 	device: FakeDevice;
 	isSampleVault: boolean;
+	pairingOffer: PairingOffer;
 	onReset(): void;
 }
 
 /** Sits where a phone has its status bar, and pushes the app down when it expands. */
-export function ConditionPanel({ device, isSampleVault, onReset }: ConditionPanelProps): ReactNode {
+export function ConditionPanel({
+	device,
+	isSampleVault,
+	pairingOffer,
+	onReset,
+}: ConditionPanelProps): ReactNode {
 	const { conditions } = device;
 	const styles = useStyles();
 	const activeNames = useObservable(conditions.activeNames);
@@ -57,6 +65,7 @@ export function ConditionPanel({ device, isSampleVault, onReset }: ConditionPane
 						))}
 						<Chip label="Reset preview" icon={RotateCcw} onPress={onReset} />
 					</ChipGroup>
+					<SampleHostCode offer={pairingOffer} />
 					<Text selectable variant="caption" color="textSecondary" style={styles.hint}>
 						The sample cloud key is “{SAMPLE_PROVIDER_KEY}”, and the sample Ollama address is “
 						{SAMPLE_PROVIDER_URLS.ollama}”.

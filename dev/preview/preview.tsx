@@ -4,6 +4,7 @@ import { Root } from "@/components/root";
 import { ColorSchemeContext } from "@/theme/theme";
 import type { FakeDevice } from "../fakes/fake-device";
 import { createFakeServices } from "../fakes/fake-services";
+import { startSampleHost } from "../sample/sample-host";
 import { createSampleVault } from "../sample/sample-vault";
 import { ConditionPanel } from "./condition-panel";
 import { type Installation, Launcher } from "./launcher";
@@ -13,6 +14,7 @@ const INSTALLATION_KEY = "installation";
 /** Offers a fresh install or the sample vault, then runs the app below the condition panel. */
 export function Preview({ device }: { device: FakeDevice }): ReactNode {
 	const [services] = useState(() => createFakeServices(device));
+	const [sampleHost] = useState(() => startSampleHost(device));
 	const [installation, setInstallation] = useState(() => localStorage.getItem(INSTALLATION_KEY));
 
 	async function installApp(newInstallation: Installation): Promise<void> {
@@ -34,6 +36,7 @@ export function Preview({ device }: { device: FakeDevice }): ReactNode {
 					<ConditionPanel
 						device={device}
 						isSampleVault={installation === "sample"}
+						pairingOffer={sampleHost.offer}
 						onReset={resetPreview}
 					/>
 					<View style={styles.fill}>

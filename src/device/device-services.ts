@@ -13,6 +13,7 @@ import { createFiles } from "./files";
 import { sendHttpRequest } from "./http-transport";
 import { createKeychain } from "./keychain";
 import { createLocalModelServices } from "./local-model/local-model-services";
+import { createLocalNetwork } from "./local-network/local-network";
 import { createPdfPrinter } from "./pdf-printer";
 import { preferences } from "./preferences";
 import { createShareSheet } from "./share-sheet";
@@ -42,6 +43,7 @@ export function createDeviceServices(): Services {
 		isOnline: observeIsOnline(),
 		keychain: createKeychain(),
 		localModel: createLocalModelServices(),
+		localNetwork: createLocalNetwork(systemClock),
 		pdfPrinter: createPdfPrinter(temporaryFiles),
 		preferences,
 		shareSheet: createShareSheet(temporaryFiles, systemClock),

@@ -26,6 +26,13 @@ const PROVIDER_ITEM_OPTIONS: SecureStoreOptions = {
 	keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY,
 };
 
+const PAIRINGS_ITEM_NAME = "pairings";
+
+const PAIRINGS_ITEM_OPTIONS: SecureStoreOptions = {
+	keychainService: "carrel.nearby",
+	keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+};
+
 /** expo-secure-store has no error code for cancellation; both platforms use this wording. */
 const CANCELLATION_PATTERN = /User canceled/;
 
@@ -82,5 +89,17 @@ export function createKeychain(): Keychain {
 
 		deleteProviderKey: (providerId) =>
 			deleteItemAsync(providerId, PROVIDER_ITEM_OPTIONS).catch(throwKeychainError),
+
+		readPairings: () =>
+			getItemAsync(PAIRINGS_ITEM_NAME, PAIRINGS_ITEM_OPTIONS).then(
+				(json) => json ?? undefined,
+				throwKeychainError,
+			),
+
+		writePairings: (json) =>
+			setItemAsync(PAIRINGS_ITEM_NAME, json, PAIRINGS_ITEM_OPTIONS).catch(throwKeychainError),
+
+		deletePairings: () =>
+			deleteItemAsync(PAIRINGS_ITEM_NAME, PAIRINGS_ITEM_OPTIONS).catch(throwKeychainError),
 	};
 }

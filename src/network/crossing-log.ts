@@ -6,7 +6,6 @@ import { insertRecord, updateRecord, writeContent } from "@/src/stores/changes";
 import type { Crossing } from "@/src/stores/schemas/crossing";
 import type { NetworkChannel } from "./channel-policy";
 import type { GatewayContext } from "./gateway-context";
-import type { GatewayResponse } from "./http-exchange";
 
 const MAX_PREVIEW_LENGTH = 200;
 
@@ -18,7 +17,8 @@ export interface CrossingTarget {
 
 interface InboundDetails {
 	readonly projectId: string;
-	readonly response: GatewayResponse;
+	/** A reply over a socket has no `status`. */
+	readonly response: { readonly body: Uint8Array; readonly status?: number };
 	readonly isPartial: boolean;
 	readonly secret: string | undefined;
 	describeResponse?(bodyText: string): string | undefined;
@@ -86,7 +86,7 @@ export function logResponse(
 	const needsBytes = payload === bodyText && bodyText.includes("\ufffd");
 	const preview = [
 		isPartial && "Incomplete reply",
-		response.status >= 300 && `Status ${response.status}`,
+		(response.status ?? 0) >= 300 && `Status ${response.status}`,
 		describeResponse?.(payload) ?? (payload || "No content"),
 	]
 		.filter(Boolean)

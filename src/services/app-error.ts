@@ -8,6 +8,7 @@ import { GENERAL_MESSAGES } from "./errors/general-messages";
 import { IMPORT_MESSAGES } from "./errors/import-messages";
 import type { ErrorParams } from "./errors/message-table";
 import { MODEL_MESSAGES } from "./errors/model-messages";
+import { NEARBY_MESSAGES } from "./errors/nearby-messages";
 import { NETWORK_MESSAGES } from "./errors/network-messages";
 import { PDF_MESSAGES } from "./errors/pdf-messages";
 import { RECORDING_MESSAGES } from "./errors/recording-messages";
@@ -29,6 +30,7 @@ const MESSAGES = {
 	...RECORDING_MESSAGES,
 	...MODEL_MESSAGES,
 	...NETWORK_MESSAGES,
+	...NEARBY_MESSAGES,
 	...ARTICLE_MESSAGES,
 	...PDF_MESSAGES,
 	...IMPORT_MESSAGES,

@@ -18,12 +18,19 @@ export interface Keychain {
 	writeProviderKey(providerId: ProviderId, key: string): Promise<void>;
 	/** Rejects with `keychainFailed`. */
 	deleteProviderKey(providerId: ProviderId): Promise<void>;
+	/** Returns the paired devices and their keys as JSON. Rejects with `keychainFailed`. */
+	readPairings(): Promise<string | undefined>;
+	/** Rejects with `keychainFailed`. */
+	writePairings(json: string): Promise<void>;
+	/** Rejects with `keychainFailed`. */
+	deletePairings(): Promise<void>;
 }
 
 /** Deletes every item that can be deleted. It never rejects. */
 export async function clearKeychain(keychain: Keychain): Promise<void> {
 	await Promise.allSettled([
 		keychain.deleteBiometricKey(),
+		keychain.deletePairings(),
 		...PROVIDER_IDS.map((providerId) => keychain.deleteProviderKey(providerId)),
 	]);
 }

@@ -9,6 +9,7 @@ import type { Files } from "./files";
 import type { HttpTransport } from "./http";
 import type { Keychain } from "./keychain";
 import type { LocalModelServices } from "./local-model";
+import type { LocalNetwork } from "./local-network";
 import type { ReadonlyObservable } from "./observable";
 import type { PdfPrinter } from "./pdf-printer";
 import type { ShareSheet } from "./share-sheet";
@@ -51,6 +52,7 @@ export interface Services {
 	readonly isOnline: ReadonlyObservable<boolean>;
 	readonly keychain: Keychain;
 	readonly localModel: LocalModelServices;
+	readonly localNetwork: LocalNetwork;
 	readonly pdfPrinter: PdfPrinter;
 	readonly preferences: Preferences;
 	readonly shareSheet: ShareSheet;

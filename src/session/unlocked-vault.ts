@@ -3,6 +3,7 @@ import type { Converter } from "@/src/converter/converter";
 import { DocumentRegistry } from "@/src/editor/document-registry";
 import type { JobHandler } from "@/src/jobs/job-handler";
 import { JobRunner } from "@/src/jobs/job-runner";
+import type { Nearby } from "@/src/nearby/nearby";
 import type { Services } from "@/src/services/services";
 import type { AudioFocus } from "@/src/speech/audio-focus";
 import { deleteOrphanedBlobs } from "@/src/stores/blobs";
@@ -16,13 +17,14 @@ import type { PassphraseLockout } from "@/src/vault/passphrase-lockout";
 import { readVaultHeader } from "@/src/vault/vault-header";
 import { FormDrafts } from "./form-drafts";
 
-/** The objects that outlive a lock. They hold no key and no plaintext. */
+/** The objects that outlive a lock. They hold neither the data key nor its plaintext. */
 export interface SessionResources {
 	readonly services: Services;
 	readonly audioFocus: AudioFocus;
 	readonly converter: Converter;
 	readonly localModel: LocalModelManager;
 	readonly lockout: PassphraseLockout;
+	readonly nearby: Nearby;
 	readonly writeQueue: WriteQueue;
 }
 

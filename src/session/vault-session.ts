@@ -1,6 +1,8 @@
 import { Mutex } from "async-mutex";
 import { LocalModelManager } from "@/src/ai/local/local-model-manager";
+import { createSharedModel } from "@/src/ai/local/shared-model";
 import { Converter } from "@/src/converter/converter";
+import { createNearby } from "@/src/nearby/nearby";
 import { AppError, toFailure } from "@/src/services/app-error";
 import { clearKeychain } from "@/src/services/keychain";
 import { createObservable } from "@/src/services/observable";
@@ -41,12 +43,14 @@ export class VaultSession {
 		private readonly services: Services,
 		private readonly jobHandlers: readonly VaultJobHandler[],
 	) {
+		const localModel = new LocalModelManager(services);
 		this.resources = {
 			services,
 			audioFocus: new AudioFocus(),
 			converter: new Converter(services),
-			localModel: new LocalModelManager(services),
+			localModel,
 			lockout: new PassphraseLockout(services),
+			nearby: createNearby(services, createSharedModel(localModel)),
 			writeQueue: new WriteQueue(services),
 		};
 		this.biometricPrompt = new BiometricPrompt(services);
@@ -150,6 +154,7 @@ export class VaultSession {
 		// Rejects for a corrupt header, which no passphrase could unlock.
 		await readVaultHeader(database);
 		await this.resources.lockout.loadState();
+		void this.resources.nearby.host.enableHost();
 		return { status: "locked", reason: { type: "launch" } };
 	}
 

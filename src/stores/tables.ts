@@ -11,7 +11,6 @@ import { extractionContentSchema, extractionSchema } from "./schemas/extraction"
 import { formDraftSchema } from "./schemas/form-draft";
 import { groundingSelectionSchema } from "./schemas/grounding";
 import { jobSchema } from "./schemas/job";
-import { pairedDeviceSchema } from "./schemas/paired-device";
 import { projectSchema } from "./schemas/project";
 import { providerSchema } from "./schemas/provider";
 import { searchGuardStateSchema, searchRequestSchema } from "./schemas/search";
@@ -45,7 +44,6 @@ const RECORD_SCHEMAS = {
 	jobs: jobSchema,
 	linkRequests: linkRequestSchema,
 	messages: messageSchema,
-	pairedDevices: pairedDeviceSchema,
 	projects: projectSchema,
 	providers: providerSchema,
 	searchGuardStates: searchGuardStateSchema,
@@ -91,7 +89,6 @@ const PARENT_ID_GETTERS: { [Table in TableName]: (record: RecordTypes[Table]) =>
 	jobs: ({ targetId }) => targetId,
 	linkRequests: ({ projectId }) => projectId,
 	messages: ({ conversationId }) => conversationId,
-	pairedDevices: () => ROOT_ID,
 	projects: () => ROOT_ID,
 	providers: () => ROOT_ID,
 	searchGuardStates: ({ projectId }) => projectId,
@@ -120,7 +117,6 @@ const SYNC_SCOPES: Record<TableName, "vault" | "device"> = {
 	jobs: "device",
 	linkRequests: "device",
 	messages: "vault",
-	pairedDevices: "device",
 	projects: "vault",
 	providers: "device",
 	searchGuardStates: "vault",

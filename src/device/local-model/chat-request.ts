@@ -8,9 +8,9 @@ interface ChatMessage {
 	content: string;
 }
 
+/** A nearby request has no system prompt. */
 export function createChatMessages(request: GenerationRequest): ChatMessage[] {
-	return [
-		{ role: "system", content: request.systemPrompt },
-		{ role: "user", content: request.userPrompt },
-	];
+	const userMessage: ChatMessage = { role: "user", content: request.userPrompt };
+	if (!request.systemPrompt) return [userMessage];
+	return [{ role: "system", content: request.systemPrompt }, userMessage];
 }

@@ -1,0 +1,8 @@
+import { useCurrentTime } from "@/components/projects/use-current-time";
+import { formatRelativeTime } from "@/components/ui/format";
+import type { PairedDevice } from "@/src/nearby/pairing-store";
+
+/** For example "Last seen: 2 min ago". */
+export function useLastSeenLabel({ lastSeenAt }: PairedDevice): string {
+	return `Last seen: ${formatRelativeTime(lastSeenAt, useCurrentTime())}`;
+}

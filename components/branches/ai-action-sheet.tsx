@@ -4,6 +4,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { type ReactNode, useState } from "react";
 import { type UseFormReturn, useForm } from "react-hook-form";
 import { GroundingSummary } from "@/components/grounding/grounding-summary";
+import { useHostProbe } from "@/components/nearby/use-host-probe";
 import { Banner } from "@/components/ui/banner";
 import { FormField } from "@/components/ui/form-field";
 import { IconTile } from "@/components/ui/icon-tile";
@@ -35,7 +36,8 @@ export function AiActionSheet({ controller, isOpen, onClose }: AiActionSheetProp
 	const vault = useVault();
 	// The sheet gives way to the grounding screen, and returns after it.
 	const isFocused = useIsFocused();
-	const { value: preview } = useAsyncValue(`${controller.documentId}/${isOpen}`, () =>
+	const { isProbing } = useHostProbe(isOpen);
+	const { value: preview } = useAsyncValue(`${controller.documentId}/${isOpen}/${isProbing}`, () =>
 		previewBranch(vault, controller),
 	);
 	const [selectedKind, setSelectedKind] = useState<RouteKind>();

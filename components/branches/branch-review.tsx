@@ -92,7 +92,7 @@ export function BranchReview({
 				</VerificationSection>
 				<GroundingReferences
 					references={content.grounding ?? []}
-					isEdited={content.cloud?.approvedPrompt.isEdited}
+					isEdited={content.remote?.approvedPrompt.isEdited}
 				/>
 			</ScrollArea>
 			{branch.state === "ready" && <DecisionFooter branch={branch} problemCount={problemCount} />}

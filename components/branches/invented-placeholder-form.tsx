@@ -14,9 +14,9 @@ import { Text } from "@/components/ui/text";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useFormDraft } from "@/hooks/use-form-draft";
-import { fillInventedPlaceholders } from "@/src/actions/branches-cloud";
-import { listInventedPlaceholders } from "@/src/ai/cloud/branch-content";
+import { fillInventedPlaceholders } from "@/src/actions/branches-remote";
 import { getProposedStage } from "@/src/ai/pipeline";
+import { listInventedPlaceholders } from "@/src/ai/remote/branch-content";
 import type { Branch, BranchContent } from "@/src/stores/schemas/branch";
 import { DiscardButton } from "./discard-button";
 
@@ -36,7 +36,7 @@ export function InventedPlaceholderForm({
 }): ReactNode {
 	const vault = useVault();
 	const labels = listInventedPlaceholders(content);
-	const suggestions = content.cloud?.approvedPrompt.placeholders.entries.slice(
+	const suggestions = content.remote?.approvedPrompt.placeholders.entries.slice(
 		0,
 		MAX_SUGGESTION_COUNT,
 	);

@@ -15,10 +15,10 @@ export function RoutePicker({ options, selectedKind, onSelect }: RoutePickerProp
 	if (options.length < 2) return null;
 	return (
 		<ChipGroup>
-			{options.map(({ kind }) => (
+			{options.map(({ kind, isStronger }) => (
 				<Chip
 					key={kind}
-					label={ROUTE_BADGES[kind].label}
+					label={isStronger ? "Nearby · stronger" : ROUTE_BADGES[kind].label}
 					icon={ROUTE_BADGES[kind].icon}
 					isSelected={kind === selectedKind}
 					onPress={() => onSelect(kind)}

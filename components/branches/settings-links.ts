@@ -11,6 +11,7 @@ export interface SettingsLink {
 }
 
 const MODEL_LINK = { label: "Model settings", onPress: () => router.push("/settings/model") };
+const NEARBY_LINK = { label: "Nearby devices", onPress: () => router.push("/settings/nearby") };
 const CLOUD_LINK = { label: "Cloud settings", onPress: () => router.push("/settings/cloud") };
 
 /** True for a failure that no other model would have avoided. */
@@ -27,5 +28,6 @@ export function listSettingsLinks(
 	if (isInterruption(failure)) return [];
 	const cloudLinks = project && !project.privileged ? [CLOUD_LINK] : [];
 	if (modelRoute === "cloud") return cloudLinks;
-	return modelRoute ? [MODEL_LINK] : [MODEL_LINK, ...cloudLinks];
+	if (modelRoute === "nearby") return [NEARBY_LINK];
+	return modelRoute ? [MODEL_LINK] : [MODEL_LINK, NEARBY_LINK, ...cloudLinks];
 }

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
-import { PendingReview } from "@/components/cloud/pending-review";
+import { PendingReview } from "@/components/remote/pending-review";
 import { useVault } from "@/contexts/vault-context";
-import { cancelUnsentBranch, sendBranch } from "@/src/actions/branches-cloud";
 import { loadPromptForReview } from "@/src/actions/branches-prompt";
+import { cancelUnsentBranch, sendBranch } from "@/src/actions/branches-remote";
 import type { Branch } from "@/src/stores/schemas/branch";
 import { leaveBranch } from "./editor-navigation";
 
-/** The screen of a cloud branch that waits for the user's review. */
+/** The screen of a nearby or cloud branch that waits for the user's review. */
 export function UnsentBranch({ branch }: { branch: Branch }): ReactNode {
 	const vault = useVault();
 

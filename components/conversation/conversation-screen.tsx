@@ -8,6 +8,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { formatRoute } from "@/components/branches/route-badge";
 import { RoutePicker } from "@/components/branches/route-picker";
 import { GroundingSummary } from "@/components/grounding/grounding-summary";
+import { useHostProbe } from "@/components/nearby/use-host-probe";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { ScreenHeader } from "@/components/ui/headers";
 import { IconButton } from "@/components/ui/icon-button";
@@ -53,7 +54,8 @@ function Conversation({ project }: { project: Project }): ReactNode {
 	const vault = useVault();
 	const messages = usePagedRecords("messages", getConversationId(project.id));
 	const isFocused = useIsFocused();
-	const { value: routeOptions } = useAsyncValue(`${project.id}/${isFocused}`, () =>
+	const { isProbing } = useHostProbe(isFocused);
+	const { value: routeOptions } = useAsyncValue(`${project.id}/${isFocused}/${isProbing}`, () =>
 		listRouteOptions(vault, project.id),
 	);
 	const [selectedKind, setSelectedKind] = useState<RouteKind>();

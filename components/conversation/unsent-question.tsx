@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { PendingReview } from "@/components/cloud/pending-review";
+import { PendingReview } from "@/components/remote/pending-review";
 import { useVault } from "@/contexts/vault-context";
 import { cancelUnsentQuestion, sendQuestion } from "@/src/actions/conversation";
 import { loadQuestionForReview } from "@/src/actions/conversation-prompt";
@@ -10,7 +10,7 @@ interface UnsentQuestionProps {
 	onQuestionDeleted(text: string): void;
 }
 
-/** The screen of a question for a cloud model that waits for the user's review. */
+/** The screen of a question for a nearby or cloud model that waits for the user's review. */
 export function UnsentQuestion({ answer, onQuestionDeleted }: UnsentQuestionProps): ReactNode {
 	const vault = useVault();
 

@@ -40,6 +40,7 @@ export const STATUSES: Record<CrossingStatus, StatusAppearance> = {
 
 export const CHANNEL_LABELS: Record<Crossing["channel"], string> = {
 	ai: "AI",
+	nearby: "Nearby AI",
 	search: "Search",
 	fetch: "Link",
 	export: "Export",
@@ -65,7 +66,8 @@ export const FILTERS: readonly { id: CrossingFilter; label: string }[] = [
 ];
 
 export function matchesFilter(crossing: Crossing, filter: CrossingFilter): boolean {
-	return filter === "all" || filter === crossing.channel || filter === getCrossingStatus(crossing);
+	const channel = crossing.channel === "nearby" ? "ai" : crossing.channel;
+	return filter === "all" || filter === channel || filter === getCrossingStatus(crossing);
 }
 
 /** An export may hold protected names on purpose, so "Clean" would mislead. */

@@ -1,9 +1,9 @@
 import { createTransitionChange } from "@/src/ai/branch-state";
-import { listInventedPlaceholders, restoreContent } from "@/src/ai/cloud/branch-content";
-import { createCloudRoute } from "@/src/ai/cloud/cloud-route";
 import { verifyAgainstPrompt } from "@/src/ai/grounding/verify-against-prompt";
 import { runPipeline } from "@/src/ai/pipeline";
 import type { PromptInput } from "@/src/ai/prompts";
+import { listInventedPlaceholders, restoreContent } from "@/src/ai/remote/branch-content";
+import { createRemoteRoute } from "@/src/ai/remote/remote-route";
 import { findLocalRoute } from "@/src/ai/routing";
 import type { Finding } from "@/src/ai/verification/check";
 import type { JobExecution } from "@/src/jobs/job-handler";
@@ -61,7 +61,7 @@ async function runBranchJob(vault: UnlockedVault, execution: JobExecution): Prom
 			execution.reportProgress({ text: storedContent[stage] });
 			execution.setUnfinishedChanges([writeContent("branches", branch.id, storedContent)]);
 		},
-	});
+	}).finally(() => route.close?.());
 	const finalContent = toStoredContent(replies);
 	return [
 		writeContent("branches", branch.id, finalContent),
@@ -78,17 +78,17 @@ export function createInventedPlaceholderChange(branchId: string): Change {
 	});
 }
 
-/** Only a prompt that the user approved leads to the cloud route. */
+/** Only a prompt that the user approved leads to a remote route. */
 async function loadRunSetup(
 	vault: UnlockedVault,
 	branch: Branch,
 	signal: AbortSignal,
 ): Promise<RunSetup> {
 	const input = await loadPromptInput(vault, branch);
-	const { cloud, ...initialContent } = await vault.store.loadContent("branches", branch.id);
-	if (cloud) {
-		const { approvedPrompt, maskedReplies } = cloud;
-		const route = await createCloudRoute(vault, approvedPrompt);
+	const { remote, ...initialContent } = await vault.store.loadContent("branches", branch.id);
+	if (remote) {
+		const { approvedPrompt, maskedReplies } = remote;
+		const route = await createRemoteRoute(vault, approvedPrompt);
 		return {
 			route,
 			input: { ...input, approvedText: approvedPrompt.text },

@@ -1,9 +1,3 @@
-import {
-	createCloudPrompt,
-	getActiveProviderId,
-	refreshCloudPrompt,
-} from "@/src/ai/cloud/cloud-prompt";
-import { getContextWindow } from "@/src/ai/cloud/cloud-route";
 import { listReferences } from "@/src/ai/grounding/grounding-prompt";
 import { retrieveGrounding } from "@/src/ai/grounding/retrieve-grounding";
 import type { GroundingScope } from "@/src/ai/grounding/selection";
@@ -11,6 +5,9 @@ import { sliceWholeTerms } from "@/src/ai/grounding/whole-terms";
 import { readPassage } from "@/src/ai/passage/passage";
 import { serializeMarkup } from "@/src/ai/passage/serialize-markup";
 import { createSharedPrompt, formatPrompt, type PromptInput } from "@/src/ai/prompts";
+import { createRemotePrompt, refreshRemotePrompt } from "@/src/ai/remote/remote-prompt";
+import { loadRemoteModel } from "@/src/ai/remote/remote-target";
+import { selectRemoteTarget } from "@/src/ai/routing";
 import { getSurroundingText, takeEnd } from "@/src/ai/text-excerpt";
 import { createTokenBudget } from "@/src/ai/token-budget";
 import { loadVersionBody } from "@/src/editor/versions";
@@ -18,7 +15,7 @@ import type { ProtectedTermIndex } from "@/src/screening/outbound/protected-term
 import { getTermIndex, loadScreeningRecords } from "@/src/screening/term-index-cache";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import type { Branch } from "@/src/stores/schemas/branch";
-import type { CloudPrompt } from "@/src/stores/schemas/cloud-prompt";
+import type { RemotePrompt } from "@/src/stores/schemas/remote-prompt";
 
 /** More than the token budget ever keeps. */
 const SURROUNDING_TEXT_LENGTH = 5_000;
@@ -59,10 +56,10 @@ export async function addGrounding(
 export async function loadPromptForReview(
 	vault: UnlockedVault,
 	branch: Branch,
-): Promise<CloudPrompt> {
+): Promise<RemotePrompt> {
 	const { store } = vault;
-	const { cloud } = await store.loadContent("branches", branch.id);
-	if (cloud) return refreshCloudPrompt(vault, cloud.approvedPrompt);
+	const { remote } = await store.loadContent("branches", branch.id);
+	if (remote) return refreshRemotePrompt(vault, remote.approvedPrompt);
 
 	const { projectId } = await store.loadRecord("documents", branch.documentId);
 	const fullInput = await addGrounding(
@@ -71,10 +68,17 @@ export async function loadPromptForReview(
 		{ projectId, ownerId: branch.documentId, isRemote: true },
 		new AbortController().signal,
 	);
-	const budget = await createTokenBudget(getContextWindow(getActiveProviderId(store)), fullInput);
+	const target = await selectRemoteTarget(vault, projectId, branch.modelRoute);
+	const model = await loadRemoteModel(vault, projectId, target);
+	const budget = await createTokenBudget(model, fullInput);
 	await loadScreeningRecords(store, projectId);
 	const input = completeSplitTerms(getTermIndex(store, projectId), fullInput, budget.input);
-	const prompt = await createCloudPrompt(vault, projectId, formatPrompt(createSharedPrompt(input)));
+	const prompt = await createRemotePrompt(
+		vault,
+		projectId,
+		target,
+		formatPrompt(createSharedPrompt(input)),
+	);
 	return { ...prompt, grounding: listReferences(input.groundingItems) };
 }
 

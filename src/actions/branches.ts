@@ -1,9 +1,10 @@
 import { v4 as createId } from "uuid";
 import { createTransitionChange } from "@/src/ai/branch-state";
-import { listInventedPlaceholders } from "@/src/ai/cloud/branch-content";
-import { isReviewOutdated } from "@/src/ai/cloud/cloud-prompt";
+import { isRemoteRoute } from "@/src/ai/grounding/selection";
 import { findPassageRange, resolveTargetRange } from "@/src/ai/passage/target-range";
 import { EMPTY_CONTENT } from "@/src/ai/pipeline";
+import { listInventedPlaceholders } from "@/src/ai/remote/branch-content";
+import { isReviewOutdated } from "@/src/ai/remote/remote-prompt";
 import { listRouteOptions, type RouteOption, selectRouteOption } from "@/src/ai/routing";
 import { getExcerpt } from "@/src/ai/text-excerpt";
 import { countWords } from "@/src/documents/word-count";
@@ -58,14 +59,14 @@ export async function startBranch(
 }
 
 /**
- * Creates a branch and returns its id. A cloud branch waits for review, and any other starts to run.
+ * Creates a branch and returns its id. A remote branch waits for review, and any other starts to run.
  * Passing an existing branch repeats its request.
  */
 export async function createBranch(vault: UnlockedVault, request: BranchRequest): Promise<string> {
 	const route = await selectBranchRoute(vault, request);
 	const id = createId();
 	const createdAt = vault.services.clock.getTime();
-	const state = route?.kind === "cloud" ? "unsent" : "running";
+	const state = isRemoteRoute(route?.kind) ? "unsent" : "running";
 	const changes = [
 		insertRecord("branches", {
 			...request,
@@ -136,7 +137,7 @@ async function selectBranchRoute(
 
 async function isReviewRequired(vault: UnlockedVault, branchId: string): Promise<boolean> {
 	const branch = await vault.store.loadRecord("branches", branchId);
-	if (!branch.modelRoute) return (await selectBranchRoute(vault, branch))?.kind === "cloud";
-	const { cloud } = await vault.store.loadContent("branches", branchId);
-	return cloud !== undefined && isReviewOutdated(vault, cloud.approvedPrompt);
+	if (!branch.modelRoute) return isRemoteRoute((await selectBranchRoute(vault, branch))?.kind);
+	const { remote } = await vault.store.loadContent("branches", branchId);
+	return remote !== undefined && isReviewOutdated(vault, remote.approvedPrompt);
 }

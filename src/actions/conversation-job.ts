@@ -1,9 +1,9 @@
-import { createCloudRoute } from "@/src/ai/cloud/cloud-route";
 import { type AnswerPrompt, getAnswerTokenCount } from "@/src/ai/conversation/answer-prompt";
 import { createAnswerChange } from "@/src/ai/conversation/answer-state";
 import { type CitedText, resolveCitations } from "@/src/ai/conversation/citation-markers";
 import { rejectOnAbort } from "@/src/ai/pipeline";
 import { createCitationNodes } from "@/src/ai/proposal";
+import { createRemoteRoute } from "@/src/ai/remote/remote-route";
 import { cleanReply } from "@/src/ai/reply-cleanup";
 import { findLocalRoute } from "@/src/ai/routing";
 import { isProblem } from "@/src/ai/verification/describe-findings";
@@ -76,7 +76,7 @@ async function runAnswerJob(vault: UnlockedVault, execution: JobExecution): Prom
 	}
 
 	let streamedText = "";
-	const { text, isTruncated } = await route.generateText({
+	const generation = route.generateText({
 		systemPrompt,
 		userPrompt,
 		maxOutputTokenCount: getAnswerTokenCount(route),
@@ -86,6 +86,7 @@ async function runAnswerJob(vault: UnlockedVault, execution: JobExecution): Prom
 			reportReply(streamedText, restorePartialText);
 		},
 	});
+	const { text, isTruncated } = await generation.finally(() => route.close?.());
 	const citedText = reportReply(text, restorePlaceholders);
 	if (!citedText.text) throw new AppError("answerEmpty", "reply has no text");
 	if (placeholders && findInventedPlaceholders(citedText.text, placeholders).length > 0)
@@ -107,7 +108,7 @@ async function runAnswerJob(vault: UnlockedVault, execution: JobExecution): Prom
 	];
 }
 
-/** Only a prompt that the user approved leads to the cloud route. */
+/** Only a prompt that the user approved leads to a remote route. */
 async function loadRunSetup(
 	vault: UnlockedVault,
 	projectId: string,
@@ -116,7 +117,7 @@ async function loadRunSetup(
 ): Promise<{ route: ModelRoute; prompt: AnswerPrompt }> {
 	if (answer.approvedPrompt) {
 		const { text, grounding = [] } = answer.approvedPrompt;
-		const route = await createCloudRoute(vault, answer.approvedPrompt);
+		const route = await createRemoteRoute(vault, answer.approvedPrompt);
 		return { route, prompt: { systemPrompt: "", userPrompt: text, grounding } };
 	}
 	const route = await findLocalRoute(vault, projectId);

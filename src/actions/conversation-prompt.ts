@@ -1,20 +1,17 @@
-import {
-	createCloudPrompt,
-	getActiveProviderId,
-	refreshCloudPrompt,
-} from "@/src/ai/cloud/cloud-prompt";
-import { getContextWindow } from "@/src/ai/cloud/cloud-route";
 import { type AnswerPrompt, createAnswerPrompt } from "@/src/ai/conversation/answer-prompt";
 import { loadHistory } from "@/src/ai/conversation/history";
 import { hasLocalOnlySources } from "@/src/ai/grounding/references";
 import { retrieveGrounding } from "@/src/ai/grounding/retrieve-grounding";
 import { type GroundingScope, isRemoteRoute } from "@/src/ai/grounding/selection";
 import { formatPrompt } from "@/src/ai/prompts";
+import { createRemotePrompt, refreshRemotePrompt } from "@/src/ai/remote/remote-prompt";
+import { loadRemoteModel } from "@/src/ai/remote/remote-target";
+import { selectRemoteTarget } from "@/src/ai/routing";
 import type { ContextWindow } from "@/src/ai/token-budget";
 import { findTopicTerms } from "@/src/screening/topic-terms";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
-import type { CloudPrompt } from "@/src/stores/schemas/cloud-prompt";
 import type { Answer } from "@/src/stores/schemas/conversation";
+import type { RemotePrompt } from "@/src/stores/schemas/remote-prompt";
 
 /** A question with fewer topic terms, such as "And why?", continues the previous one. */
 const MIN_TOPIC_TERM_COUNT = 2;
@@ -52,20 +49,20 @@ export async function loadAnswerPrompt(
 export async function loadQuestionForReview(
 	vault: UnlockedVault,
 	answer: Answer,
-): Promise<CloudPrompt> {
+): Promise<RemotePrompt> {
 	const { store } = vault;
 	const { approvedPrompt, conversationId } = answer;
 	if (approvedPrompt && !(await hasLocalOnlySources(store, approvedPrompt)))
-		return refreshCloudPrompt(vault, approvedPrompt);
+		return refreshRemotePrompt(vault, approvedPrompt);
 
 	const { projectId } = await store.loadRecord("conversations", conversationId);
-	const route = getContextWindow(getActiveProviderId(store));
+	const target = await selectRemoteTarget(vault, projectId, answer.modelRoute);
 	const prompt = await loadAnswerPrompt(
 		vault,
-		{ ...answer, modelRoute: "cloud" },
-		route,
+		{ ...answer, modelRoute: target.kind },
+		await loadRemoteModel(vault, projectId, target),
 		new AbortController().signal,
 	);
-	const cloudPrompt = await createCloudPrompt(vault, projectId, formatPrompt(prompt));
-	return { ...cloudPrompt, grounding: prompt.grounding };
+	const remotePrompt = await createRemotePrompt(vault, projectId, target, formatPrompt(prompt));
+	return { ...remotePrompt, grounding: prompt.grounding };
 }

@@ -1,13 +1,14 @@
 import { v4 as createId, v5 as deriveId } from "uuid";
-import { isReviewOutdated } from "@/src/ai/cloud/cloud-prompt";
 import { createAnswerChange } from "@/src/ai/conversation/answer-state";
 import { hasLocalOnlySources } from "@/src/ai/grounding/references";
+import { isRemoteRoute } from "@/src/ai/grounding/selection";
+import { isReviewOutdated } from "@/src/ai/remote/remote-prompt";
 import { selectRouteOption } from "@/src/ai/routing";
 import type { RouteKind } from "@/src/services/model-route";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { deleteRecord, insertRecord } from "@/src/stores/changes";
-import type { CloudPrompt } from "@/src/stores/schemas/cloud-prompt";
 import type { Answer } from "@/src/stores/schemas/conversation";
+import type { RemotePrompt } from "@/src/stores/schemas/remote-prompt";
 import { ANSWER_JOB_HANDLER } from "./conversation-job";
 
 interface QuestionRequest {
@@ -22,7 +23,7 @@ export function getConversationId(projectId: string): string {
 	return deriveId("conversation", projectId);
 }
 
-/** Adds a question and returns its answer's id. A cloud answer waits for review; any other starts. */
+/** Adds a question and returns its answer's id. A remote answer waits for review; any other starts. */
 export async function askQuestion(
 	vault: UnlockedVault,
 	{ projectId, text, modelRoute }: QuestionRequest,
@@ -33,7 +34,7 @@ export async function askQuestion(
 	const questionId = createId();
 	const answerId = createId();
 	const at = services.clock.getTime();
-	const state = route?.kind === "cloud" ? "unsent" : "running";
+	const state = isRemoteRoute(route?.kind) ? "unsent" : "running";
 	const changes = [
 		insertRecord("messages", { id: questionId, conversationId, role: "user", text, at }),
 		insertRecord("messages", {
@@ -70,7 +71,7 @@ export async function askQuestion(
 export function sendQuestion(
 	{ jobs }: UnlockedVault,
 	answerId: string,
-	approvedPrompt: CloudPrompt,
+	approvedPrompt: RemotePrompt,
 ): Promise<void> {
 	return jobs.startJob(ANSWER_JOB_HANDLER, answerId, [
 		createAnswerChange(answerId, "unsent", { state: "running", error: null, approvedPrompt }),
@@ -132,5 +133,5 @@ async function isReviewRequired(
 			isReviewOutdated(vault, approvedPrompt)
 		);
 	const { projectId } = await vault.store.loadRecord("conversations", conversationId);
-	return (await selectRouteOption(vault, projectId, modelRoute))?.kind === "cloud";
+	return isRemoteRoute((await selectRouteOption(vault, projectId, modelRoute))?.kind);
 }

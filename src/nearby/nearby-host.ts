@@ -60,8 +60,9 @@ export class NearbyHost implements HostContext {
 	private updateServer(): Promise<void> {
 		return this.mutex.runExclusive(async () => {
 			try {
+				const { isSharing } = await this.store.loadPairings();
 				const canHost = this.unsubscribe && this.services.localNetwork.canHost.getValue();
-				if (!canHost || !(await this.store.loadPairings()).isSharing) this.stopServer();
+				if (!canHost || !isSharing) this.stopServer();
 				else if (!this.server) await this.startServer();
 			} catch (error) {
 				this.state.setValue({ status: "failed", failure: toFailure(error) });

@@ -4,8 +4,8 @@ import type { Project } from "@/src/stores/schemas/project";
 import type { Settings } from "@/src/stores/schemas/settings";
 import { getSettings } from "@/src/stores/settings";
 
-/** `ai` is a cloud model. */
-export type NetworkChannel = "ai" | "search" | "fetch";
+/** `ai` is a cloud model, and `nearby` the model of a paired device. */
+export type NetworkChannel = "ai" | "nearby" | "search" | "fetch";
 
 export function isResearchKeptLocal(settings: Settings, project: Project): boolean {
 	return settings.keepResearchLocal || project.keepResearchLocal;
@@ -28,7 +28,8 @@ export function assertChannelPermitted(
 	if (channel === "ai" && !getSettings(store).allowCloud) {
 		throw new AppError("cloudNotAllowed", "allowCloud is false");
 	}
-	if (channel !== "ai" && isResearchKeptLocal(getSettings(store), project)) {
+	const isResearch = channel !== "ai" && channel !== "nearby";
+	if (isResearch && isResearchKeptLocal(getSettings(store), project)) {
 		throw new AppError("researchKeptLocal", `keepResearchLocal forbids channel ${channel}`);
 	}
 }

@@ -26,4 +26,6 @@ export interface ModelRoute {
 	countTokens(text: string): Promise<number>;
 	/** Rejects with `aborted` when the signal aborts, and never hangs on a stalled model. */
 	generateText(request: GenerationRequest): Promise<GenerationResult>;
+	/** Call it when the run ends. A nearby route then disconnects, and its host clears the cache. */
+	close?(): void;
 }

@@ -3,7 +3,7 @@ import {
 	cancelUnsentBranch,
 	fillInventedPlaceholders,
 	sendBranch,
-} from "@/src/actions/branches-cloud";
+} from "@/src/actions/branches-remote";
 import { adoptBranch } from "@/src/actions/branches-review";
 import { updateSettings } from "@/src/actions/settings";
 import { loadProvider } from "@/src/ai/cloud/providers";

@@ -1,4 +1,4 @@
-import { sendBranch } from "@/src/actions/branches-cloud";
+import { sendBranch } from "@/src/actions/branches-remote";
 import {
 	createScriptedProject,
 	createUnsentBranch,

@@ -1,7 +1,7 @@
 import { PROVIDER_FORMATS } from "@/dev/fakes/cloud-provider-formats";
 import { retryBranch } from "@/src/actions/branches";
 import { updateSettings } from "@/src/actions/settings";
-import { createCloudRoute } from "@/src/ai/cloud/cloud-route";
+import { createRemoteRoute } from "@/src/ai/remote/remote-route";
 import { listRouteOptions } from "@/src/ai/routing";
 import { updateRecord } from "@/src/stores/changes";
 import { loadCrossings } from "../network/gateway-fixture";
@@ -65,7 +65,7 @@ test.each(POLICY_CHANGES)(
 
 		await changePolicy(app);
 
-		await expect(createCloudRoute(app.vault, prompt)).rejects.toMatchObject({ code });
+		await expect(createRemoteRoute(app.vault, prompt)).rejects.toMatchObject({ code });
 	},
 );
 

@@ -1,8 +1,8 @@
 import type { Citation } from "@/src/documents/schema/citation";
 import { isResearchKeptLocal } from "@/src/network/channel-policy";
 import type { RecordStore } from "@/src/stores/record-store";
-import type { CloudPrompt } from "@/src/stores/schemas/cloud-prompt";
 import type { GroundingReference } from "@/src/stores/schemas/grounding";
+import type { RemotePrompt } from "@/src/stores/schemas/remote-prompt";
 import type { Source } from "@/src/stores/schemas/source";
 import { getSettings } from "@/src/stores/settings";
 
@@ -42,7 +42,7 @@ export function removeDuplicateReferences(
 /** True if `prompt` has source passages, and research has been kept local since it was made. */
 export async function hasLocalOnlySources(
 	store: RecordStore,
-	{ projectId, grounding = [] }: CloudPrompt,
+	{ projectId, grounding = [] }: RemotePrompt,
 ): Promise<boolean> {
 	if (!grounding.some(({ kind }) => kind === "passage")) return false;
 	return isResearchKeptLocal(getSettings(store), await store.loadRecord("projects", projectId));

@@ -2,7 +2,7 @@ import { matchProtectedTerms } from "@/src/screening/outbound/match-protected-te
 import type { ProtectedMatch } from "@/src/screening/outbound/protected-match";
 import type { ProtectedTermIndex } from "@/src/screening/outbound/protected-term-index";
 import { isBlockingMatch } from "@/src/screening/screened-payload";
-import type { Placeholder, PlaceholderTable } from "@/src/stores/schemas/cloud-prompt";
+import type { Placeholder, PlaceholderTable } from "@/src/stores/schemas/remote-prompt";
 import {
 	formatPlaceholder,
 	getLabelKey,

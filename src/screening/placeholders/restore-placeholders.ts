@@ -1,4 +1,4 @@
-import type { PlaceholderTable } from "@/src/stores/schemas/cloud-prompt";
+import type { PlaceholderTable } from "@/src/stores/schemas/remote-prompt";
 import {
 	getLabelKey,
 	INCOMPLETE_LABEL_PATTERN,

@@ -1,9 +1,9 @@
 import { z } from "zod";
 import { citationSchema } from "@/src/documents/schema/citation";
 import { ROUTE_KINDS } from "@/src/services/model-route";
-import { cloudPromptSchema } from "./cloud-prompt";
 import { countSchema, failureSchema, idSchema, timestampSchema } from "./fields";
 import { groundingReferenceSchema } from "./grounding";
+import { remotePromptSchema } from "./remote-prompt";
 
 export const AI_ACTIONS = ["continue", "outline", "argue", "pressureTest"] as const;
 export type AiAction = (typeof AI_ACTIONS)[number];
@@ -51,10 +51,10 @@ export const branchContentSchema = z.object({
 	grounding: z.array(groundingReferenceSchema).optional(),
 	/** The citations that its text adds. Their markers follow those of the passage. */
 	citations: z.array(citationSchema).optional(),
-	/** Present once the user has approved a cloud run. */
-	cloud: z
+	/** Present once the user has approved a nearby or cloud run. */
+	remote: z
 		.object({
-			approvedPrompt: cloudPromptSchema,
+			approvedPrompt: remotePromptSchema,
 			/** Each stage's text with its placeholders. Later stages read these, never the texts above. */
 			maskedReplies: z.object({
 				plan: z.string(),

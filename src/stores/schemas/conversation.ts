@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { ROUTE_KINDS } from "@/src/services/model-route";
-import { cloudPromptSchema } from "./cloud-prompt";
 import { countSchema, failureSchema, idSchema, timestampSchema } from "./fields";
 import { groundingReferenceSchema, passageReferenceSchema } from "./grounding";
+import { remotePromptSchema } from "./remote-prompt";
 
 export const conversationSchema = z.object({
 	id: idSchema,
@@ -35,7 +35,7 @@ const answerSchema = z.object({
 	modelRoute: z.enum(ROUTE_KINDS).nullable(),
 	provider: z.string().nullable(),
 	/** Kept from the review until the answer is complete, for a retry. */
-	approvedPrompt: cloudPromptSchema.nullable(),
+	approvedPrompt: remotePromptSchema.nullable(),
 	isTruncated: z.boolean(),
 	/** The number of statements verified on completion, and of those that were not found. */
 	checkCount: countSchema,

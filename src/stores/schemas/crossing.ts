@@ -5,7 +5,7 @@ export const crossingSchema = z.object({
 	id: idSchema,
 	projectId: idSchema,
 	direction: z.enum(["out", "in"]),
-	channel: z.enum(["ai", "search", "fetch", "export"]),
+	channel: z.enum(["ai", "nearby", "search", "fetch", "export"]),
 	destination: z.string(),
 	screenResult: z.enum(["clean", "edited", "blocked"]),
 	/** A short text for the log's list. The content holds the verbatim payload. */

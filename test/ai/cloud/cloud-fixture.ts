@@ -1,11 +1,12 @@
 import { v4 as createId } from "uuid";
 import { PROVIDER_FORMATS } from "@/dev/fakes/cloud-provider-formats";
-import { sendBranch } from "@/src/actions/branches-cloud";
 import { loadPromptForReview } from "@/src/actions/branches-prompt";
+import { sendBranch } from "@/src/actions/branches-remote";
 import { updateSettings } from "@/src/actions/settings";
-import { createCloudPrompt } from "@/src/ai/cloud/cloud-prompt";
-import { createCloudRoute } from "@/src/ai/cloud/cloud-route";
 import { PROVIDER_APIS } from "@/src/ai/cloud/providers";
+import { createRemotePrompt } from "@/src/ai/remote/remote-prompt";
+import { createRemoteRoute } from "@/src/ai/remote/remote-route";
+import { selectRemoteTarget } from "@/src/ai/routing";
 import { insertRecord } from "@/src/stores/changes";
 import { addProtectedEntity } from "../../network/gateway-fixture";
 import { startLoopbackServer } from "../../network/loopback-server";
@@ -48,8 +49,9 @@ export async function createCloudProject(providerId, serverUrl, projectOptions =
 
 /** Sends `text` as an approved prompt and returns the reply. */
 export async function generateCloudText({ vault, projectId }, overrides = {}, text = "Write.") {
-	const prompt = await createCloudPrompt(vault, projectId, text);
-	const route = await createCloudRoute(vault, prompt);
+	const target = await selectRemoteTarget(vault, projectId, "cloud");
+	const prompt = await createRemotePrompt(vault, projectId, target, text);
+	const route = await createRemoteRoute(vault, prompt);
 	return route.generateText({
 		systemPrompt: "",
 		userPrompt: prompt.text,

@@ -5,41 +5,47 @@ import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useFormDraft } from "@/hooks/use-form-draft";
 import { useObservable } from "@/hooks/use-observable";
-import { refreshCloudPrompt } from "@/src/ai/cloud/cloud-prompt";
+import { refreshRemotePrompt } from "@/src/ai/remote/remote-prompt";
+import { getTargetChannel } from "@/src/ai/remote/remote-target";
 import { formatPlaceholder } from "@/src/screening/placeholders/label-syntax";
 import { findPlaceholderRanges } from "@/src/screening/placeholders/restore-placeholders";
-import type { CloudPrompt } from "@/src/stores/schemas/cloud-prompt";
+import type { RemotePrompt } from "@/src/stores/schemas/remote-prompt";
 import { PlaceholderSummary } from "./placeholder-summary";
 
-export interface CloudReviewProps {
+export interface RemoteReviewProps {
 	/** The record that keeps the edits across a lock. */
 	ownerId: string;
-	prompt: CloudPrompt;
-	/** Receives the argument for `createCloudRoute`. */
-	onApprove(approvedPrompt: CloudPrompt): Promise<unknown>;
+	prompt: RemotePrompt;
+	/** Receives the argument for `createRemoteRoute`. */
+	onApprove(approvedPrompt: RemotePrompt): Promise<unknown>;
 	onCancel(): Promise<unknown>;
 }
 
-/** The screen on which the user reads, edits and approves a prompt for a cloud model. */
-export function CloudReview({ ownerId, prompt, onApprove, onCancel }: CloudReviewProps): ReactNode {
+/** The screen on which the user reads, edits and approves a prompt for a nearby or cloud model. */
+export function RemoteReview({
+	ownerId,
+	prompt,
+	onApprove,
+	onCancel,
+}: RemoteReviewProps): ReactNode {
 	const vault = useVault();
 	const isOnline = useObservable(vault.services.isOnline);
 	const [placeholders, setPlaceholders] = useState(prompt.placeholders);
 	const review = useOutboundReview({
 		projectId: prompt.projectId,
 		originalText: prompt.text,
-		draftKey: { ownerId, formName: "cloudPrompt" },
+		draftKey: { ownerId, formName: "remotePrompt" },
 	});
 	const { text, outbound } = review;
 	const masking = useAction(async () => {
-		const maskedPrompt = await refreshCloudPrompt(vault, { ...prompt, ...outbound, placeholders });
+		const maskedPrompt = await refreshRemotePrompt(vault, { ...prompt, ...outbound, placeholders });
 		setPlaceholders(maskedPrompt.placeholders);
 		review.replaceText(maskedPrompt.text);
 	});
 
 	useFormDraft({
 		ownerId,
-		formName: "cloudPlaceholders",
+		formName: "remotePlaceholders",
 		getUnsavedValues: () => placeholders,
 		restoreValues: (values) => setPlaceholders(values),
 	});
@@ -47,7 +53,7 @@ export function CloudReview({ ownerId, prompt, onApprove, onCancel }: CloudRevie
 	return (
 		<OutboundReview
 			review={review}
-			target={{ channel: "ai", destination: prompt.destination }}
+			target={{ channel: getTargetChannel(prompt.target), destination: prompt.destination }}
 			appearance={{
 				isLongText: true,
 				placeholderRanges: findPlaceholderRanges(text, placeholders),

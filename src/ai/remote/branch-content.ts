@@ -5,17 +5,17 @@ import {
 	restorePlaceholders,
 } from "@/src/screening/placeholders/restore-placeholders";
 import { type BranchContent, STAGES, type Stage } from "@/src/stores/schemas/branch";
-import type { CloudPrompt } from "@/src/stores/schemas/cloud-prompt";
+import type { RemotePrompt } from "@/src/stores/schemas/remote-prompt";
 
 /** Returns the content that the user reads, with `maskedContent` kept in it for a retry. */
 export function restoreContent(
 	maskedContent: BranchContent,
-	approvedPrompt: CloudPrompt,
+	approvedPrompt: RemotePrompt,
 	streamingStage?: Stage,
 ): BranchContent {
 	const { plan, draft, critique, final } = maskedContent;
 	const maskedReplies = { plan, draft, critique, final };
-	const content = { ...maskedContent, cloud: { approvedPrompt, maskedReplies } };
+	const content = { ...maskedContent, remote: { approvedPrompt, maskedReplies } };
 	for (const stage of STAGES) {
 		const restoreText = stage === streamingStage ? restorePartialText : restorePlaceholders;
 		content[stage] = restoreText(maskedReplies[stage], approvedPrompt.placeholders);
@@ -25,7 +25,7 @@ export function restoreContent(
 
 /** Returns the placeholders in the proposed text that stand for nothing. */
 export function listInventedPlaceholders(content: BranchContent): string[] {
-	if (!content.cloud) return [];
-	const { placeholders } = content.cloud.approvedPrompt;
+	if (!content.remote) return [];
+	const { placeholders } = content.remote.approvedPrompt;
 	return findInventedPlaceholders(content[getProposedStage(content)], placeholders);
 }

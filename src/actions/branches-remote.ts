@@ -3,19 +3,19 @@ import { EMPTY_CONTENT, getProposedStage } from "@/src/ai/pipeline";
 import { replaceInventedPlaceholders } from "@/src/screening/placeholders/restore-placeholders";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { deleteRecord, writeContent } from "@/src/stores/changes";
-import type { CloudPrompt } from "@/src/stores/schemas/cloud-prompt";
+import type { RemotePrompt } from "@/src/stores/schemas/remote-prompt";
 import { BRANCH_JOB_HANDLER } from "./branches-job";
 
 /** Runs an unsent branch with the prompt that the user approved. */
 export async function sendBranch(
 	{ store, jobs, services }: UnlockedVault,
 	branchId: string,
-	approvedPrompt: CloudPrompt,
+	approvedPrompt: RemotePrompt,
 ): Promise<void> {
 	const content = await store.loadContent("branches", branchId);
-	const maskedReplies = content.cloud?.maskedReplies ?? EMPTY_CONTENT;
+	const maskedReplies = content.remote?.maskedReplies ?? EMPTY_CONTENT;
 	await jobs.startJob(BRANCH_JOB_HANDLER, branchId, [
-		writeContent("branches", branchId, { ...content, cloud: { approvedPrompt, maskedReplies } }),
+		writeContent("branches", branchId, { ...content, remote: { approvedPrompt, maskedReplies } }),
 		createTransitionChange(branchId, "send", { error: null, startedAt: services.clock.getTime() }),
 	]);
 }

@@ -10,7 +10,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useSheet } from "@/hooks/use-sheet";
 import { formatPlaceholder } from "@/src/screening/placeholders/label-syntax";
-import type { Placeholder } from "@/src/stores/schemas/cloud-prompt";
+import type { Placeholder } from "@/src/stores/schemas/remote-prompt";
 
 /** A row that opens what each placeholder stands for. It renders nothing without any. */
 export function PlaceholderSummary({ entries }: { entries: readonly Placeholder[] }): ReactNode {

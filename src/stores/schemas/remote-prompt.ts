@@ -20,11 +20,17 @@ const placeholderTableSchema = z.object({
 });
 export type PlaceholderTable = z.infer<typeof placeholderTableSchema>;
 
-/** A prompt for one provider, with placeholders in place of its protected terms. */
-export const cloudPromptSchema = z.object({
+const remoteTargetSchema = z.discriminatedUnion("kind", [
+	z.object({ kind: z.literal("cloud"), providerId: providerIdSchema }),
+	z.object({ kind: z.literal("nearby"), hostId: idSchema }),
+]);
+export type RemoteTarget = z.infer<typeof remoteTargetSchema>;
+
+/** A prompt for one model off this device, with placeholders in place of its protected terms. */
+export const remotePromptSchema = z.object({
 	projectId: idSchema,
-	providerId: providerIdSchema,
-	/** The host that the review names. */
+	target: remoteTargetSchema,
+	/** The host or device that the review names. */
 	destination: z.string(),
 	text: z.string(),
 	isEdited: z.boolean(),
@@ -33,4 +39,4 @@ export const cloudPromptSchema = z.object({
 	/** What `text` included before the user edited it. */
 	grounding: z.array(groundingReferenceSchema).optional(),
 });
-export type CloudPrompt = z.infer<typeof cloudPromptSchema>;
+export type RemotePrompt = z.infer<typeof remotePromptSchema>;

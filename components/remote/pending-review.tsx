@@ -5,11 +5,11 @@ import { Screen } from "@/components/ui/screen";
 import { ErrorState, LoadingState } from "@/components/ui/states";
 import { useAction } from "@/hooks/use-action";
 import { useAsyncValue } from "@/hooks/use-async-value";
-import type { CloudPrompt } from "@/src/stores/schemas/cloud-prompt";
-import { CloudReview, type CloudReviewProps } from "./cloud-review";
+import type { RemotePrompt } from "@/src/stores/schemas/remote-prompt";
+import { RemoteReview, type RemoteReviewProps } from "./remote-review";
 
-interface PendingReviewProps extends Omit<CloudReviewProps, "prompt"> {
-	loadPrompt(): Promise<CloudPrompt>;
+interface PendingReviewProps extends Omit<RemoteReviewProps, "prompt"> {
+	loadPrompt(): Promise<RemotePrompt>;
 }
 
 /** Loads a prompt and shows its review, or why it cannot be sent. */
@@ -17,7 +17,7 @@ export function PendingReview({ loadPrompt, onCancel, ...props }: PendingReviewP
 	const { value: prompt, failure } = useAsyncValue(props.ownerId, loadPrompt);
 	const cancellation = useAction(onCancel);
 
-	if (prompt) return <CloudReview {...props} prompt={prompt} onCancel={cancellation.runAction} />;
+	if (prompt) return <RemoteReview {...props} prompt={prompt} onCancel={cancellation.runAction} />;
 	return (
 		<Screen>
 			<ScreenHeader title="Before it leaves" />

@@ -1,4 +1,3 @@
-// biome-ignore lint/style/useNodejsImportProtocol: on a phone this is the npm package.
 import { Buffer } from "buffer";
 import websocketDriver from "websocket-driver";
 import { AppError } from "@/src/services/app-error";

@@ -1,9 +1,10 @@
-import { TurboModuleRegistry } from "react-native";
+import { NativeModules, TurboModuleRegistry } from "react-native";
 import { nativeAudio, nativeKeepAwake } from "../audio/native-module";
 import * as modelModules from "../local-model/native-modules";
 import { nativeSpeechRecognition } from "../speech-recognition/native-module";
 import { nativeCarrelVoices, nativeSpeech } from "../text-to-speech/native-modules";
 import { nativeAes, nativeCrypto, nativePbkdf2 } from "./crypto-modules";
+import { nativeTcpSockets, nativeZeroconf } from "./network-modules";
 import { nativeSqlite } from "./sqlite-module";
 import { nativeSyncDirectory } from "./sync-directory-module";
 import * as systemModules from "./system-modules";
@@ -43,6 +44,8 @@ const TURBO_MODULES = {
 const expoModulesCore = require("expo-modules-core");
 const { requireNativeModule } = expoModulesCore;
 expoModulesCore.requireNativeModule = (name) => EXPO_MODULES[name] ?? requireNativeModule(name);
+
+Object.assign(NativeModules, { RNZeroconf: nativeZeroconf, TcpSockets: nativeTcpSockets });
 
 const { getEnforcing } = TurboModuleRegistry;
 TurboModuleRegistry.getEnforcing = (name) => TURBO_MODULES[name] ?? getEnforcing(name);

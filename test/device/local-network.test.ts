@@ -44,6 +44,17 @@ test("a closed socket is destroyed only after its last write", async () => {
 	expect(nativeTcpSockets.destroy).toHaveBeenCalledWith(id);
 });
 
+test.each(["end", "close", "error"])("nothing is written after the %s event", async (eventName) => {
+	const socket = await acceptUpgrade();
+	const [id] = nativeTcpSockets.write.mock.lastCall;
+	nativeTcpSockets.write.mockClear();
+
+	DeviceEventEmitter.emit(eventName, { id });
+	socket.sendMessage(Uint8Array.of(1));
+
+	expect(nativeTcpSockets.write).not.toHaveBeenCalled();
+});
+
 test("the server takes any free port if the default is in use", async () => {
 	nativeTcpSockets.listen.mockImplementationOnce((id) =>
 		DeviceEventEmitter.emit("error", { id, error: "Address already in use" }),

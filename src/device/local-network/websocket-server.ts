@@ -13,9 +13,8 @@ import { MessageQueue } from "@/src/services/message-queue";
 /** What the sockets of react-native-tcp-socket and of Node have in common. */
 interface TcpSocket {
 	readonly remoteAddress?: string;
-	readonly destroyed: boolean;
 	on(event: "data", listener: (bytes: Uint8Array | string) => void): unknown;
-	on(event: "close" | "error", listener: () => void): unknown;
+	on(event: "end" | "close" | "error", listener: () => void): unknown;
 	setNoDelay(noDelay: boolean): unknown;
 	write(bytes: Uint8Array, encoding: undefined, onWritten: () => void): unknown;
 	destroy(): unknown;
@@ -53,17 +52,25 @@ function upgradeSocket(tcpSocket: TcpSocket): MessageSocket {
 	const queue = new MessageQueue();
 	const driver = websocketDriver.server({ maxLength: MAX_MESSAGE_BYTE_COUNT });
 	let lastWrite = Promise.resolve();
+	let isWritable = true;
 
 	function closeSocket(): void {
 		if (queue.closeSignal.aborted) return;
 		queue.closeQueue();
 		driver.close();
+		isWritable = false;
 		// Android discards the pending writes of a socket that is ended or destroyed.
 		void lastWrite.then(() => tcpSocket.destroy());
 	}
 
+	/** On Android, a write to a socket that has ended throws in native code and ends the app. */
+	function closeWithoutWriting(): void {
+		isWritable = false;
+		closeSocket();
+	}
+
 	driver.io.on("data", (bytes) => {
-		if (tcpSocket.destroyed) return;
+		if (!isWritable) return;
 		lastWrite = new Promise((resolve) => tcpSocket.write(bytes, undefined, () => resolve()));
 	});
 	driver.on("connect", () => driver.start());
@@ -83,8 +90,9 @@ function upgradeSocket(tcpSocket: TcpSocket): MessageSocket {
 			closeSocket();
 		}
 	});
-	tcpSocket.on("error", closeSocket);
-	tcpSocket.on("close", closeSocket);
+	tcpSocket.on("end", closeWithoutWriting);
+	tcpSocket.on("error", closeWithoutWriting);
+	tcpSocket.on("close", closeWithoutWriting);
 
 	return {
 		closeSignal: queue.closeSignal,

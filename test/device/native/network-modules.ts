@@ -9,6 +9,7 @@ export const nativeTcpSockets = {
 	}),
 	close: jest.fn(),
 	destroy: jest.fn(),
+	end: jest.fn(),
 	setNoDelay: jest.fn(),
 	write: jest.fn(),
 };

@@ -41,7 +41,7 @@ export function HostCard({ host, reachability }: HostCardProps): ReactNode {
 				{host.model && <Badge label={`Capability ${score}`} icon={Gauge} />}
 			</View>
 			<Text variant="caption" color="textSecondary">
-				{isStronger ? `Stronger than this device · ${lastSeenLabel}` : lastSeenLabel}
+				{isStronger ? `Stronger than this device\n${lastSeenLabel}` : lastSeenLabel}
 			</Text>
 			{failure && failure.code !== "localNetworkDenied" && (
 				<Text variant="caption">{getFailureMessage(failure)}</Text>

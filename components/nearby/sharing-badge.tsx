@@ -16,7 +16,7 @@ export function useSharingLabel(): { label: string; tone: Tone; icon: LucideIcon
 	if (status !== "listening") return undefined;
 	return requestCount > 0
 		? { label: "Working for a paired device", tone: "accent", icon: Sparkles }
-		: { label: "Sharing its model", tone: "info", icon: Radio };
+		: { label: "Sharing this device’s model", tone: "info", icon: Radio };
 }
 
 export function SharingBadge(): ReactNode {

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { SharingBadge } from "@/components/nearby/sharing-badge";
 import { LockedRecordingCard } from "@/components/recording/locked-recording-card";
 import { Button } from "@/components/ui/button";
 import { formatCount } from "@/components/ui/format";
@@ -31,6 +32,7 @@ export function UnlockScreen({ reason }: { reason: LockReason }): ReactNode {
 						? `Locked after ${formatCount(reason.autoLockMinutes, "minute")} away`
 						: "Your vault is locked"}
 				</Text>
+				<SharingBadge />
 			</View>
 			{pendingFailure && (
 				<Notice

@@ -23,6 +23,7 @@ const EXPECTED_ANDROID_PERMISSIONS = {
 	USE_BIOMETRIC: "requested",
 	USE_FINGERPRINT: "requested",
 	VIBRATE: "requested",
+	CHANGE_NETWORK_STATE: "blocked",
 	READ_EXTERNAL_STORAGE: "blocked",
 	READ_MEDIA_IMAGES: "blocked",
 	SYSTEM_ALERT_WINDOW: "blocked",
@@ -46,6 +47,7 @@ function checkIosProject(directory: string): void {
 	assert.match(infoPlist, /<key>NSAllowsLocalNetworking<\/key>\s*<true\/>/);
 	assert.match(infoPlist, /<key>NSBonjourServices<\/key>\s*<array>\s*<string>_carrel\._tcp</);
 	assert.match(readFile("Carrel/AppDelegate.swift"), /shouldAllowExtensionPointIdentifier/);
+	assert.match(readFile("Carrel/AppDelegate.swift"), /builder\.remove\(menu: \.lookup\)/);
 	assert.match(readFile("Carrel.xcodeproj/project.pbxproj"), /TARGETED_DEVICE_FAMILY = "1,2"/);
 	assert.match(readFile("Podfile"), /^ENV\['RNLLAMA_BUILD_FROM_SOURCE'\] = '1'$/m);
 }

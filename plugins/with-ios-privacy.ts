@@ -8,14 +8,23 @@ extension AppDelegate {
   ) -> Bool {
     identifier != .keyboard
   }
+
+  override func buildMenu(with builder: UIMenuBuilder) {
+    super.buildMenu(with: builder)
+    builder.remove(menu: .lookup)
+    builder.remove(menu: .share)
+    builder.remove(menu: .learn)
+    builder.remove(menu: .services)
+  }
 }
 `;
 
 /**
- * Refuses third-party keyboards on iOS, which can send keystrokes to their vendor. Expo does not
- * forward this delegate method to a module's subscriber.
+ * Refuses third-party keyboards, which can send keystrokes to their vendor, and removes the menus
+ * that pass a selection to the system. `.lookup` holds Look Up, Translate and Search Web. Expo
+ * forwards neither method to a module's subscriber.
  */
-const withSystemKeyboardOnly: ConfigPlugin = (config) =>
+const withIosPrivacy: ConfigPlugin = (config) =>
 	withAppDelegate(config, (appDelegateConfig) => {
 		const appDelegate = appDelegateConfig.modResults;
 		if (!appDelegate.contents.includes(APP_DELEGATE_EXTENSION)) {
@@ -24,4 +33,4 @@ const withSystemKeyboardOnly: ConfigPlugin = (config) =>
 		return appDelegateConfig;
 	});
 
-export default withSystemKeyboardOnly;
+export default withIosPrivacy;

@@ -31,6 +31,7 @@ test("isOnline becomes false when the app starts without a network", async () =>
 test.each([
 	[{ isConnected: false, isInternetReachable: false }, false],
 	[{ isConnected: true, isInternetReachable: false }, true],
+	[{ isConnected: false, type: "UNKNOWN" }, true],
 ])("the network event %j sets isOnline to %s", (state, expectedValue) => {
 	const isOnline = observeIsOnline();
 

@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
+import { AboutSection } from "@/components/about/about-section";
 import { VoiceSettingsSection } from "@/components/dictation/voice-settings-section";
+import { PurchaseBanner } from "@/components/purchase/purchase-banner";
 import { TabHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
 import { ScrollArea } from "@/components/ui/scrolling";
@@ -13,11 +15,13 @@ export function SettingsScreen(): ReactNode {
 		<Screen isTab>
 			<TabHeader title="Settings" />
 			<ScrollArea>
+				<PurchaseBanner />
 				<AiSection />
 				<ResearchSettingsSection />
 				<VoiceSettingsSection />
 				<VaultSection />
 				<AppearanceSection />
+				<AboutSection />
 			</ScrollArea>
 		</Screen>
 	);

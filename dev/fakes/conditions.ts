@@ -10,6 +10,7 @@ export const CONDITION_LABELS = {
 	permissionDenied: "Permission denied",
 	phoneCall: "Phone call",
 	noBiometrics: "No biometrics",
+	notPurchased: "Not purchased",
 	noVoices: "No offline voice",
 	diskFull: "Disk full",
 	syncAccessLost: "Sync access lost",

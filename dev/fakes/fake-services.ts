@@ -7,6 +7,7 @@ import { createWebCryptography } from "./cryptography";
 import { createFakeDatabase } from "./database";
 import type { Disk } from "./disk";
 import { createFakeDocumentPicker } from "./document-picker";
+import { createFakeEntitlements } from "./entitlements";
 import type { FakeDevice } from "./fake-device";
 import { createFakeFiles } from "./files";
 import { createFakeHttpTransport } from "./http";
@@ -31,6 +32,7 @@ export function createFakeServices(device: FakeDevice): Services {
 		cryptography: createWebCryptography(),
 		database: createFakeDatabase(disk, conditions),
 		documentPicker: createFakeDocumentPicker(disk, chooseFile),
+		entitlements: createFakeEntitlements(conditions),
 		files: createFakeFiles(disk, conditions),
 		httpTransport: createFakeHttpTransport(device),
 		isAppActive,

@@ -9,6 +9,7 @@ import { observeIsOnline } from "./connectivity";
 import { cryptography, installCryptoPolyfill } from "./cryptography";
 import { createDatabase } from "./database";
 import { createDocumentPicker } from "./document-picker";
+import { entitlements } from "./entitlements";
 import { createFiles } from "./files";
 import { sendHttpRequest } from "./http-transport";
 import { createKeychain } from "./keychain";
@@ -37,6 +38,7 @@ export function createDeviceServices(): Services {
 		cryptography,
 		database: createDatabase(),
 		documentPicker: createDocumentPicker(temporaryFiles),
+		entitlements,
 		files: createFiles(temporaryFiles),
 		httpTransport: sendHttpRequest,
 		isAppActive: observeIsAppActive(),

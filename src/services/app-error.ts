@@ -11,6 +11,7 @@ import { MODEL_MESSAGES } from "./errors/model-messages";
 import { NEARBY_MESSAGES } from "./errors/nearby-messages";
 import { NETWORK_MESSAGES } from "./errors/network-messages";
 import { PDF_MESSAGES } from "./errors/pdf-messages";
+import { PURCHASE_MESSAGES } from "./errors/purchase-messages";
 import { RECORDING_MESSAGES } from "./errors/recording-messages";
 import { SPEECH_MESSAGES } from "./errors/speech-messages";
 import { SYNC_MESSAGES } from "./errors/sync-messages";
@@ -33,6 +34,7 @@ const MESSAGES = {
 	...NEARBY_MESSAGES,
 	...ARTICLE_MESSAGES,
 	...PDF_MESSAGES,
+	...PURCHASE_MESSAGES,
 	...IMPORT_MESSAGES,
 	...SPEECH_MESSAGES,
 };

@@ -5,6 +5,7 @@ import type { Clock } from "./clock";
 import type { Cryptography } from "./cryptography";
 import type { Database } from "./database";
 import type { DocumentPicker } from "./document-picker";
+import type { Entitlements } from "./entitlements";
 import type { Files } from "./files";
 import type { HttpTransport } from "./http";
 import type { Keychain } from "./keychain";
@@ -45,6 +46,7 @@ export interface Services {
 	readonly cryptography: Cryptography;
 	readonly database: Database;
 	readonly documentPicker: DocumentPicker;
+	readonly entitlements: Entitlements;
 	readonly files: Files;
 	readonly httpTransport: HttpTransport;
 	/** False in the background and while a system prompt covers the app. */

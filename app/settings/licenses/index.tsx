@@ -1,0 +1,1 @@
+export { LicenseListScreen as default } from "@/components/about/license-list-screen";

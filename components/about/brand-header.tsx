@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Logo } from "@/components/ui/logo";
+import { Text } from "@/components/ui/text";
+
+export function BrandHeader({ title, subtitle }: { title: string; subtitle: string }): ReactNode {
+	return (
+		<View style={styles.header}>
+			<Logo size={56} />
+			<Text
+				role="heading"
+				aria-level={2}
+				aria-live="polite"
+				variant="largeTitle"
+				maxFontSizeMultiplier={1.3}
+				isCentered
+			>
+				{title}
+			</Text>
+			<Text variant="callout" color="textSecondary" isCentered>
+				{subtitle}
+			</Text>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: { alignItems: "center", gap: 8, paddingTop: 16, paddingBottom: 4 },
+});

@@ -13,6 +13,7 @@ export interface SettingsLink {
 const MODEL_LINK = { label: "Model settings", onPress: () => router.push("/settings/model") };
 const NEARBY_LINK = { label: "Nearby devices", onPress: () => router.push("/settings/nearby") };
 const CLOUD_LINK = { label: "Cloud settings", onPress: () => router.push("/settings/cloud") };
+const PURCHASE_LINK = { label: "Buy Carrel", onPress: () => router.push("/purchase") };
 
 /** True for a failure that no other model would have avoided. */
 export function isInterruption({ code }: Failure): boolean {
@@ -26,6 +27,7 @@ export function listSettingsLinks(
 	project: Project | undefined,
 ): SettingsLink[] {
 	if (isInterruption(failure)) return [];
+	if (failure.code === "purchaseRequired") return [PURCHASE_LINK];
 	const cloudLinks = project && !project.privileged ? [CLOUD_LINK] : [];
 	if (modelRoute === "cloud") return cloudLinks;
 	if (modelRoute === "nearby") return [NEARBY_LINK];

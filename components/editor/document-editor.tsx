@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { BranchStatusPill } from "@/components/branches/branch-status-pill";
+import { PurchaseBanner } from "@/components/purchase/purchase-banner";
 import { ConflictNotice } from "@/components/sync/conflict-notice";
 import { PlayerBar } from "@/components/text-to-speech/player-bar";
 import { Screen } from "@/components/ui/screen";
@@ -46,6 +47,7 @@ export function DocumentEditor({ controller }: { controller: DocumentController 
 	return (
 		<Screen>
 			<EditorHeader context={context} />
+			<PurchaseBanner hasGutter />
 			<SaveFailureBanner controller={controller} />
 			<ConflictNotice controller={controller} />
 			<TextSizeProvider>

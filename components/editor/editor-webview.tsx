@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useIsPurchased } from "@/components/purchase/use-is-purchased";
 import { useServices } from "@/contexts/services-context";
 import { useSession } from "@/contexts/session-context";
 import { useShowToast } from "@/contexts/toast-context";
@@ -20,6 +21,7 @@ export function EditorWebView({ context }: { context: EditorContext }): ReactNod
 	const session = useSession();
 	const showToast = useShowToast();
 	const colors = useColors();
+	const isEditable = useIsPurchased();
 	const fontSize = useTextSize().textSize * useWindowDimensions().fontScale;
 	const webViewRef = useRef<WebViewHandle>(null);
 	const pageLinkRef = useRef<PageLink>(null);
@@ -37,6 +39,11 @@ export function EditorWebView({ context }: { context: EditorContext }): ReactNod
 		[colors, fontSize],
 	);
 
+	useEffect(
+		() => postHostMessage(webViewRef.current, { type: "setEditable", isEditable }),
+		[isEditable],
+	);
+
 	// Android's back button hides the keyboard and leaves the page focused.
 	useEffect(() => {
 		if (Platform.OS !== "android") return;
@@ -50,6 +57,7 @@ export function EditorWebView({ context }: { context: EditorContext }): ReactNod
 		switch (message.type) {
 			case "ready":
 				postHostMessage(webViewRef.current, createAppearanceMessage(colors, fontSize));
+				postHostMessage(webViewRef.current, { type: "setEditable", isEditable });
 				// A reloaded page has no search in progress.
 				showBar("main");
 				break;
@@ -59,6 +67,9 @@ export function EditorWebView({ context }: { context: EditorContext }): ReactNod
 				break;
 			case "wordLimitExceeded":
 				showToast({ message: getFailureMessage({ code: "documentTooLong", params: {} }) });
+				break;
+			case "editRefused":
+				showToast({ message: getFailureMessage({ code: "purchaseRequired", params: {} }) });
 				break;
 			case "imagesOmitted":
 				showToast({ message: "Images were left out. A document holds text and tables." });

@@ -8,6 +8,7 @@ import { findLocalRoute } from "@/src/ai/routing";
 import type { Finding } from "@/src/ai/verification/check";
 import type { JobExecution } from "@/src/jobs/job-handler";
 import { AppError } from "@/src/services/app-error";
+import { assertPurchased } from "@/src/services/entitlements";
 import type { ModelRoute } from "@/src/services/model-route";
 import { createTimeSlicer } from "@/src/services/time-slicing";
 import type { UnlockedVault, VaultJobHandler } from "@/src/session/unlocked-vault";
@@ -36,6 +37,7 @@ interface RunSetup {
 }
 
 async function runBranchJob(vault: UnlockedVault, execution: JobExecution): Promise<Change[]> {
+	assertPurchased(vault.services.entitlements);
 	const { store } = vault;
 	const branch = await store.loadRecord("branches", execution.targetId);
 	const { route, toStoredContent, ...setup } = await loadRunSetup(vault, branch, execution.signal);

@@ -14,6 +14,7 @@ import {
 	restorePlaceholders,
 } from "@/src/screening/placeholders/restore-placeholders";
 import { AppError } from "@/src/services/app-error";
+import { assertPurchased } from "@/src/services/entitlements";
 import type { ModelRoute } from "@/src/services/model-route";
 import type { UnlockedVault, VaultJobHandler } from "@/src/session/unlocked-vault";
 import type { Change } from "@/src/stores/changes";
@@ -44,6 +45,7 @@ export function toProposedText(project: Project, { text, citedPassages }: CitedT
 }
 
 async function runAnswerJob(vault: UnlockedVault, execution: JobExecution): Promise<Change[]> {
+	assertPurchased(vault.services.entitlements);
 	const { store } = vault;
 	const { targetId, signal } = execution;
 	const answer = await store.loadRecord("messages", targetId);

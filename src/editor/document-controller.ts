@@ -3,6 +3,7 @@ import { Mutex } from "async-mutex";
 import { type Body, type BodyRange, clampRange } from "@/src/documents/body";
 import { AppError, type Failure, toFailure } from "@/src/services/app-error";
 import type { Clock } from "@/src/services/clock";
+import { assertPurchased, type Entitlements } from "@/src/services/entitlements";
 import { createObservable } from "@/src/services/observable";
 import type { RecordStore } from "@/src/stores/record-store";
 import type { DocumentRecord } from "@/src/stores/schemas/document";
@@ -47,6 +48,7 @@ export class DocumentController {
 	constructor(
 		private readonly store: RecordStore,
 		private readonly clock: Clock,
+		private readonly entitlements: Entitlements,
 		document: DocumentRecord,
 		private body: Body,
 		cursorPosition: number,
@@ -89,6 +91,7 @@ export class DocumentController {
 		await this.runExclusive(async () => {
 			const transform = new Transform(this.body);
 			editBody(transform, this.selection.getValue());
+			if (transform.docChanged) assertPurchased(this.entitlements);
 			// A step does not validate the nodes inside its slice, and an invalid body would not reopen.
 			transform.doc.check();
 			assertWithinWordLimit(transform.doc);

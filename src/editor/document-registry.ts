@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 import type { Clock } from "@/src/services/clock";
+import type { Entitlements } from "@/src/services/entitlements";
 import type { Unsubscribe } from "@/src/services/observable";
 import type { RecordStore } from "@/src/stores/record-store";
 import { DocumentController, type ExternalCommit } from "./document-controller";
@@ -15,6 +16,7 @@ export class DocumentRegistry {
 	constructor(
 		private readonly store: RecordStore,
 		private readonly clock: Clock,
+		private readonly entitlements: Entitlements,
 	) {
 		this.unsubscribe = store.subscribeToTable("documents", () => this.closeDeletedDocuments());
 	}
@@ -65,6 +67,7 @@ export class DocumentRegistry {
 		const controller = new DocumentController(
 			this.store,
 			this.clock,
+			this.entitlements,
 			document,
 			body,
 			cursorPosition,

@@ -34,6 +34,8 @@ const pageMessageSchema = z.discriminatedUnion("type", [
 	/** The user touched or scrolled the page. */
 	z.object({ type: z.literal("activity") }),
 	z.object({ type: z.literal("wordLimitExceeded") }),
+	/** A command would have changed the body of a page that is not editable. */
+	z.object({ type: z.literal("editRefused") }),
 	/** Pasted content had images, which a body cannot hold. */
 	z.object({ type: z.literal("imagesOmitted") }),
 	/** The user tapped an inline node, which is now the selection. */
@@ -83,6 +85,7 @@ export type EditorCommand =
 /** A message from the app to the editor page. */
 export type HostMessage =
 	| { type: "setAppearance"; cssVariables: Record<string, string> }
+	| { type: "setEditable"; isEditable: boolean }
 	| { type: "load"; revision: number; body: BodyJson; selection: BodyRange }
 	/** The replica applied the page's oldest `stepCount` unconfirmed steps. */
 	| { type: "confirmSteps"; stepCount: number }

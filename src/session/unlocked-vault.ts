@@ -57,7 +57,7 @@ export async function openVault(
 	// An orphaned blob is undecryptable, so a failed cleanup must not block unlocking.
 	await deleteOrphanedBlobs(services).catch(() => undefined);
 
-	const documents = new DocumentRegistry(store, services.clock);
+	const documents = new DocumentRegistry(store, services.clock, services.entitlements);
 	const vault: UnlockedVault = {
 		...resources,
 		deviceId,

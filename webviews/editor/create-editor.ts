@@ -14,6 +14,7 @@ import type { BodyJson, BodyRange } from "@/src/documents/body";
 import { BODY_EXTENSIONS } from "@/src/documents/schema/body-schema";
 import { noteMarkersPlugin } from "./note-markers";
 import { normalizePastedHtml } from "./paste/normalize-html";
+import { ReadOnlyGuard } from "./read-only-guard";
 import { revealRange } from "./selection";
 import { sentenceHighlightPlugin } from "./sentence-highlight";
 import { wordLimitPlugin } from "./word-limit";
@@ -41,13 +42,15 @@ const SmartPunctuation = Extension.create({
 	],
 });
 
-export function createEditor(body: BodyJson, selection: BodyRange): Editor {
+export function createEditor(body: BodyJson, selection: BodyRange, isEditable: boolean): Editor {
 	const editor = new Editor({
 		element: document.body,
 		content: body as JSONContent,
+		editable: isEditable,
 		extensions: [
 			...BODY_EXTENSIONS,
 			PagePlugins,
+			ReadOnlyGuard,
 			SmartPunctuation,
 			Gapcursor,
 			ListKeymap,

@@ -7,15 +7,23 @@ import { postPageMessage } from "./post-page-message";
 import { ReplicaClient } from "./replica-client";
 
 let client: ReplicaClient | undefined;
+let isEditable = true;
 
 function receiveMessage(message: HostMessage): void {
 	switch (message.type) {
 		case "setAppearance":
 			applyAppearance(message.cssVariables);
 			break;
+		case "setEditable":
+			isEditable = message.isEditable;
+			client?.editor.setEditable(isEditable, false);
+			break;
 		case "load":
 			client?.editor.destroy();
-			client = new ReplicaClient(createEditor(message.body, message.selection), message.revision);
+			client = new ReplicaClient(
+				createEditor(message.body, message.selection, isEditable),
+				message.revision,
+			);
 			break;
 		case "confirmSteps":
 			client?.confirmSteps(message.stepCount);

@@ -31,6 +31,9 @@ export class LocalModelManager {
 
 	/** Returns `undefined` if this device has no model. It loads nothing until the route is used. */
 	async getRoute(options: LocalRouteOptions): Promise<ModelRoute | undefined> {
+		// Without a purchase, summaries and extraction use their extractive algorithms.
+		if (options.priority === "background" && !this.context.services.entitlements.isUnlocked())
+			return undefined;
 		const { activeSource, importedModel, systemModel } = await this.catalog.loadStatus();
 		if (importedModel && activeSource === "imported") {
 			return createImportedRoute(this.context, importedModel, options);

@@ -1,0 +1,20 @@
+import { Extension } from "@tiptap/core";
+import { Plugin } from "@tiptap/pm/state";
+import { postPageMessage } from "./post-page-message";
+
+/** A view that is not editable ignores typing, but would still run a command such as Replace. */
+export const ReadOnlyGuard = Extension.create({
+	name: "readOnlyGuard",
+	addProseMirrorPlugins(): Plugin[] {
+		return [
+			new Plugin({
+				filterTransaction: (transaction) => {
+					const isFromHost = transaction.getMeta("rebased") !== undefined;
+					if (this.editor.options.editable || !transaction.docChanged || isFromHost) return true;
+					postPageMessage({ type: "editRefused" });
+					return false;
+				},
+			}),
+		];
+	},
+});

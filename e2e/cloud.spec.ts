@@ -26,7 +26,7 @@ const server = createServer(async (request, response) => {
 	});
 	if (request.method !== "POST") return response.end(JSON.stringify(createModelList(["tiny"])));
 	const prompt = JSON.parse(await text(request)).messages[0].content;
-	const textDeltas = ["[Sou", "rce 1] kept", ` ${payloads.length / 2 + 1} copies.`];
+	const textDeltas = ["[Con", "tact 1] kept", ` ${payloads.length / 2 + 1} copies.`];
 	const body = textDeltas.map(encodeDelta).join("") + encodeEnd();
 	payloads.push(prompt, body);
 	response.end(body);

@@ -43,6 +43,21 @@ test("typing curls quotes and leaves other symbols alone", async ({ page }) => {
 	await expect(editor).toHaveText("“It’s” s. 4(c), 1/2 tablet, 2x3 cm, +/- 5 -> (r)");
 });
 
+test("keys that follow Enter within one frame stay in order", async ({ page }) => {
+	const editor = await openEditorPage(page);
+
+	await editor.evaluate(async (element) => {
+		for (const key of "one\ntwo\nsix") {
+			if (key === "\n") element.dispatchEvent(new KeyboardEvent("keydown", { key: "Enter" }));
+			else document.execCommand("insertText", false, key);
+			// The editor reads each change in a microtask.
+			await Promise.resolve();
+		}
+	});
+
+	await expect(editor.locator("p")).toHaveText(["one", "two", "six"]);
+});
+
 test("Markdown shortcuts format as you type", async ({ page }) => {
 	const editor = await openEditorPage(page);
 

@@ -12,6 +12,7 @@ import { collab } from "prosemirror-collab";
 import { search } from "prosemirror-search";
 import type { BodyJson, BodyRange } from "@/src/documents/body";
 import { BODY_EXTENSIONS } from "@/src/documents/schema/body-schema";
+import { cursorBlockPlugin } from "./cursor-block";
 import { noteMarkersPlugin } from "./note-markers";
 import { normalizePastedHtml } from "./paste/normalize-html";
 import { ReadOnlyGuard } from "./read-only-guard";
@@ -24,6 +25,7 @@ const PagePlugins = Extension.create({
 	addProseMirrorPlugins: () => [
 		collab(),
 		search(),
+		cursorBlockPlugin,
 		noteMarkersPlugin,
 		sentenceHighlightPlugin,
 		wordLimitPlugin,

@@ -31,6 +31,11 @@ body {
 	contain-intrinsic-block-size: auto 160px;
 	padding-inline: 6px;
 }
+.cursor-block {
+	content-visibility: visible;
+	/* The containment that `auto` implies, so that margins do not change with the cursor. */
+	contain: content;
+}
 .ProseMirror > :first-child {
 	margin-top: 0;
 }

@@ -17,6 +17,7 @@ import {
 	hasUnsavedChanges,
 	normalizeFormValues,
 } from "@/src/entities/entity-form";
+import { applyEntityEdit, type EntityEdit } from "@/src/entities/entity-merge";
 import type { Entity } from "@/src/stores/schemas/entity";
 import type { Project } from "@/src/stores/schemas/project";
 
@@ -26,6 +27,8 @@ export interface EntityFormProps {
 	entity?: Entity;
 	initialValues: EntityValues;
 }
+
+type EntityDraft = { edit: EntityEdit; pendingAlias: string };
 
 interface EntityFormState {
 	readonly form: UseFormReturn<EntityFormValues>;
@@ -61,17 +64,29 @@ export function useEntityForm({
 	}
 
 	const saving = useAction(async (values: EntityValues) => {
-		if (entity) await updateEntity(vault, entity.id, values);
+		if (entity) await updateEntity(vault, entity.id, { initialValues, values });
 		else await createEntity(vault, project.id, values);
 		closeForm();
 	});
 	const saveForm = form.handleSubmit((values) => saving.runAction(normalizeFormValues(values)));
 
-	useFormDraft<EntityFormValues>({
+	function createDraft(): EntityDraft {
+		const { pendingAlias, ...formValues } = form.getValues();
+		const values = normalizeFormValues({ ...formValues, pendingAlias: "" });
+		return { edit: { initialValues, values }, pendingAlias };
+	}
+
+	/** Sync may have changed the entity since the draft's form opened. */
+	function restoreDraft({ edit, pendingAlias }: EntityDraft): void {
+		const values = entity ? applyEntityEdit(entity, edit) : edit.values;
+		form.reset({ ...values, pendingAlias });
+	}
+
+	useFormDraft({
 		ownerId: entity?.id ?? project.id,
 		formName: "entity",
-		getUnsavedValues: () => (isUnsaved ? form.getValues() : undefined),
-		restoreValues: (values) => form.reset(values),
+		getUnsavedValues: () => (isUnsaved ? createDraft() : undefined),
+		restoreValues: restoreDraft,
 	});
 
 	usePreventRemove(isUnsaved, () => {

@@ -1,5 +1,6 @@
 import { v4 as createId } from "uuid";
 import type { EntityValues } from "@/src/entities/entity-form";
+import { applyEntityEdit, type EntityEdit } from "@/src/entities/entity-merge";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { deleteRecord, insertRecord, updateRecord } from "@/src/stores/changes";
 
@@ -13,13 +14,15 @@ export async function createEntity(
 	return id;
 }
 
-/** `values.fields` replaces the stored fields, so it must include those that the form hides. */
+/** A field that `edit.values` omits is removed, so it must include those that the form hides. */
 export function updateEntity(
 	{ store }: UnlockedVault,
 	entityId: string,
-	values: EntityValues,
+	edit: EntityEdit,
 ): Promise<void> {
-	return store.commitChanges([updateRecord("entities", entityId, values)]);
+	return store.commitChanges([
+		updateRecord("entities", entityId, (entity) => applyEntityEdit(entity, edit)),
+	]);
 }
 
 export function deleteEntity({ store }: UnlockedVault, entityId: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { FACT_SEPARATOR, NOTE_SEPARATOR, uniteItems } from "@/src/entities/entity-merge";
 import { listPrivacyFlags, type RecordEntry } from "@/src/stores/replica-entry";
 import { type Entity, entitySchema } from "@/src/stores/schemas/entity";
 import type { RecordFields } from "@/src/stores/stored-record";
@@ -21,13 +22,7 @@ function uniteEntities(entity: Entity, other: Entity): Partial<Entity> {
 	if (other.name !== entity.name) aliases.add(other.name);
 	const fields = { ...entity.fields };
 	for (const [fieldId, value] of Object.entries(other.fields))
-		fields[fieldId] = uniteItems(fields[fieldId] ?? "", value, "; ");
-	return { aliases: [...aliases], fields, notes: uniteItems(entity.notes, other.notes, "\n") };
-}
-
-/** Appends the items of `otherText` that `text` lacks. */
-function uniteItems(text: string, otherText: string, separator: string): string {
-	const items = text.split(separator);
-	const missingItems = otherText.split(separator).filter((item) => !items.includes(item));
-	return [text, ...missingItems].filter((item) => item !== "").join(separator);
+		fields[fieldId] = uniteItems(fields[fieldId] ?? "", value, FACT_SEPARATOR);
+	const notes = uniteItems(entity.notes, other.notes, NOTE_SEPARATOR);
+	return { aliases: [...aliases], fields, notes };
 }

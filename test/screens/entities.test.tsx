@@ -1,6 +1,7 @@
 import { fireEventAsync } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
 import { createEntity } from "@/src/actions/entities";
+import { updateRecord } from "@/src/stores/changes";
 import { buildEntity } from "../entities/entity-fixture";
 import { fillField, pressButton, renderUnlockedApp } from "../support/render-app";
 import { PASSPHRASE } from "../support/test-device";
@@ -40,6 +41,23 @@ test("a lock keeps the text typed in the form", async () => {
 	await pressButton("Unlock");
 
 	expect(await screen.findByDisplayValue("Claimant")).toBeOnTheScreen();
+});
+
+test("a restored draft keeps an alias that was added after its form opened", async () => {
+	const { device, entityId } = await renderKnowledgeTab();
+	await pressButton(/Harlow Mills/);
+	await fillField("Role", "Claimant");
+	await device.clock.advanceTime(6 * 60_000);
+	await screen.findByLabelText("Passphrase");
+	await screen.unmountAsync();
+	const app = await restartAndUnlock(device);
+	await app.vault.store.commitChanges([updateRecord("entities", entityId, { aliases: ["HM"] })]);
+
+	await renderUnlockedApp(app, "/knowledge");
+	await pressButton(/Harlow Mills/);
+
+	await screen.findByDisplayValue("Claimant");
+	expect(screen.getByText("HM")).toBeOnTheScreen();
 });
 
 test("an entry cannot be saved without a name", async () => {

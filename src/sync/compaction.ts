@@ -12,7 +12,7 @@ const MAX_SPARSE_LENGTH = 50 * TARGET_PACK_LENGTH;
 interface PackUsage {
 	readonly path: string;
 	readonly totalLength: number;
-	/** The length of the entries that are still heads. */
+	/** The length of the entries that are still heads. A head in several packs counts in one. */
 	readonly headLength: number;
 	readonly hasDeletedContent: 0 | 1;
 }
@@ -21,9 +21,13 @@ interface PackUsage {
 export async function selectObsoletePaths(database: Database): Promise<string[]> {
 	const packs = await database.queryRows<PackUsage>(
 		`${WITH_HEADS_SQL}
-		SELECT path, SUM(length) AS totalLength, SUM(length * isHead) AS headLength,
+		SELECT path, SUM(length) AS totalLength, SUM(length * isHead * isFirstCopy) AS headLength,
 			MAX(type = 'record' AND NOT isHead AND record_id IN (SELECT id FROM tombstones)) AS hasDeletedContent
-		FROM (SELECT *, revision_id IN (SELECT revisionId FROM heads) AS isHead FROM sync_entries)
+		FROM (
+			SELECT *, revision_id IN (SELECT revisionId FROM heads) AS isHead,
+				path = MIN(path) OVER (PARTITION BY revision_id) AS isFirstCopy
+			FROM sync_entries
+		)
 		GROUP BY path`,
 		[JSON.stringify(SYNCED_TABLES)],
 	);

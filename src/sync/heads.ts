@@ -21,8 +21,9 @@ export const WITH_HEADS_SQL = `WITH heads (source, recordId, revisionId, groupId
 )`;
 
 /**
- * Lists the heads that no indexed pack holds, apart from those at `ignoredPaths`. A project and its
- * entities are one group, so that they arrive together, and so are the tombstones of one deletion.
+ * Lists the heads that no indexed pack holds, apart from those at `ignoredPaths`. A project's group
+ * has all its entities, published or not, so that no pack can create or restore it without the names
+ * to screen. The tombstones of one deletion are a whole group too.
  */
 export async function listUnpublishedGroups(
 	database: Database,
@@ -37,6 +38,8 @@ export async function listUnpublishedGroups(
 		), selected AS (
 			SELECT * FROM unpublished UNION SELECT * FROM heads WHERE source = 'tombstones'
 			AND groupId IN (SELECT groupId FROM unpublished WHERE source = 'tombstones')
+			UNION SELECT * FROM heads WHERE source = 'records'
+			AND groupId IN (SELECT recordId FROM unpublished WHERE source = 'records')
 		)
 		SELECT *, recordId IN (SELECT parent_id FROM records WHERE table_name = 'jobs') AS hasJob
 		FROM selected ORDER BY sortOrder`,

@@ -11,6 +11,12 @@ import type { LocalVault } from "./sync-context";
  */
 const ADDRESS = { table: "sync_inbox", part: "record" } as const;
 
+/** These merge before all other records, so an interrupted merge leaves no text without its entities. */
+const PRIORITY_SORT_ORDERS = new Map([
+	["projects", -2],
+	["entities", -1],
+]);
+
 export function createInboxStatements(
 	cipher: RecordCipher,
 	entries: ReplicaEntry[],
@@ -18,7 +24,8 @@ export function createInboxStatements(
 	return Promise.all(
 		entries.map(async (entry) => {
 			const { revisionId } = entry.revision;
-			const sortOrder = entry.type === "record" ? entry.sortOrder : null;
+			const sortOrder =
+				entry.type === "record" ? (PRIORITY_SORT_ORDERS.get(entry.table) ?? entry.sortOrder) : null;
 			const ciphertext = await cipher.encryptValue({ ...ADDRESS, id: revisionId }, entry);
 			return {
 				sql: `REPLACE INTO sync_inbox (revision_id, record_id, type, sort_order, ciphertext)

@@ -36,9 +36,12 @@ async function receivePack(
 	const items = await decodePack(cryptography, decodeKeys(keyring), bytes);
 	if (!items) return false;
 	const entries = items.map(({ entry }) => entry);
-	// A revision that another indexed pack holds was written or received here before.
+	// A revision that another indexed pack holds was written or received here before. If its record
+	// has since been deleted, it is merged again, because this pack may cancel the deletion.
 	const knownRows = await database.queryRows<{ id: string }>(
-		"SELECT revision_id AS id FROM sync_entries WHERE revision_id IN (SELECT value FROM json_each(?))",
+		`SELECT DISTINCT revision_id AS id FROM sync_entries
+		WHERE revision_id IN (SELECT value FROM json_each(?))
+		AND (type = 'tombstone' OR record_id NOT IN (SELECT id FROM tombstones))`,
 		[JSON.stringify(entries.map(({ revision }) => revision.revisionId))],
 	);
 	const knownIds = new Set(knownRows.map(({ id }) => id));

@@ -1,6 +1,8 @@
 import { deleteEntity } from "@/src/actions/entities";
 import { deleteProject } from "@/src/actions/projects";
-import { MAX_SPARSE_PACK_COUNT } from "@/src/sync/compaction";
+import { MAX_SPARSE_PACK_COUNT, selectObsoletePaths } from "@/src/sync/compaction";
+import { createIndexStatements } from "@/src/sync/file-index";
+import { TARGET_PACK_LENGTH } from "@/src/sync/pack";
 import { insertEntity } from "../support/research-records";
 import { corruptContent } from "../support/stored-rows";
 import {
@@ -25,6 +27,21 @@ test("many small packs are replaced by one", async () => {
 
 	expect(await listSyncPaths(synced.disk, ".pack")).toHaveLength(1);
 	expect(await loadText(await joinTestDevice(synced))).toBe("Base");
+});
+
+test("of many large packs that repeat the same entity, all but one are obsolete", async () => {
+	const { phone } = await createSyncedProject();
+	const { id } = await insertEntity(phone, "Witness");
+	const entry = await phone.vault.store.replica.findRecordEntry(id);
+	const paths = Array.from({ length: MAX_SPARSE_PACK_COUNT }, (_, index) => `${index}.pack`);
+	const items = [{ entry, length: TARGET_PACK_LENGTH }];
+	await phone.services.database.runTransaction(
+		paths.flatMap((path) => createIndexStatements({ path, byteCount: 1, keyId: null }, items)),
+	);
+
+	const obsoletePaths = await selectObsoletePaths(phone.services.database);
+
+	expect(paths.filter((path) => !obsoletePaths.includes(path))).toEqual(["0.pack"]);
 });
 
 test("no pack is deleted if its replacement does not read back", async () => {

@@ -11,6 +11,7 @@ import {
 	createSyncedPair,
 	createSyncedProject,
 	insertBlobSource,
+	joinTestDevice,
 	listSyncPaths,
 	loadLabelledVersions,
 	readPublishedEntries,
@@ -19,6 +20,24 @@ import {
 	syncInOrder,
 } from "../support/test-sync";
 import { addTestProject } from "../support/test-vault";
+
+/** The tablet's edit reaches the directory only after the phone has compacted its deletion. */
+async function deliverEditAfterCompaction() {
+	const pair = await createSyncedPair();
+	const { disk, phone, tablet, projectId } = pair;
+	const entity = await insertEntity(phone, "Witness", { protected: true });
+	await syncInOrder(phone, tablet);
+	const earlierPaths = await listSyncPaths(disk, ".pack");
+	await updateProject(tablet.vault, projectId, { name: "Renamed" });
+	await syncInOrder(tablet);
+	const path = (await listSyncPaths(disk, ".pack")).find((other) => !earlierPaths.includes(other));
+	const bytes = await disk.readFile(path);
+	await disk.deleteFile(path);
+	await deleteProject(phone.vault, projectId);
+	await syncInOrder(phone);
+	await disk.writeFile(path, bytes);
+	return { ...pair, entity };
+}
 
 test("a deletion removes the project and its blob from the other device", async () => {
 	const { phone, tablet, projectId } = await createSyncedPair();
@@ -78,6 +97,34 @@ test("a published edit restores the entities even if its device never syncs agai
 	await syncInOrder(phone);
 
 	expect(phone.vault.store.getRecords("entities", projectId)).toEqual([entity]);
+});
+
+test("an edit that arrives after compaction restores the entities with the project", async () => {
+	const { phone, projectId, entity } = await deliverEditAfterCompaction();
+
+	await syncInOrder(phone);
+
+	expect(phone.vault.store.getRecords("entities", projectId)).toEqual([entity]);
+});
+
+test("a device that joins after such an edit receives the entities with the project", async () => {
+	const synced = await deliverEditAfterCompaction();
+
+	const { vault } = await joinTestDevice(synced);
+
+	expect(vault.store.getRecords("entities", synced.projectId)).toEqual([synced.entity]);
+});
+
+test("a stale device's edit of a project does not restore an entity that was deleted alone", async () => {
+	const { phone, tablet, projectId } = await createSyncedPair();
+	const { id } = await insertEntity(phone, "Witness");
+	await syncInOrder(phone, tablet);
+	await deleteEntity(phone.vault, id);
+	await updateProject(tablet.vault, projectId, { name: "Renamed" });
+
+	await syncInOrder(tablet, phone);
+
+	expect(await phone.vault.store.listRecordIds("entities", projectId)).toEqual([]);
 });
 
 test("a restored project has the flags that only the deleting device had seen", async () => {

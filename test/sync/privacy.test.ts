@@ -9,6 +9,7 @@ import {
 	createSyncedProject,
 	insertBlobSource,
 	readPublishedEntries,
+	replaceText,
 	syncInOrder,
 } from "../support/test-sync";
 
@@ -127,4 +128,19 @@ test("concurrent edits of an entity keep its protection and every name, fact and
 		fields: { role: "Trustee; Nurse" },
 		notes: "Two\nOne",
 	});
+});
+
+test("an entity is merged before the documents that arrive with it", async () => {
+	const { phone, tablet, projectId } = await createSyncedPair();
+	await replaceText(phone, "Longer than one batch. ".repeat(10_000));
+	await insertEntity(phone, "Witness", { protected: true });
+	const { store } = tablet.vault;
+	const entityCounts = [];
+	store.subscribeToTable("documents", () =>
+		entityCounts.push(store.getRecords("entities", projectId).length),
+	);
+
+	await syncInOrder(phone, tablet);
+
+	expect(entityCounts[0]).toBe(1);
 });

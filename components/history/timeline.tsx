@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useHasSyncedCopy } from "@/components/sync/use-sync-status";
 import { Button } from "@/components/ui/button";
 import { groupByDay } from "@/components/ui/day-groups";
 import { VirtualList } from "@/components/ui/scrolling";
@@ -9,7 +10,7 @@ import { UnreadableBanner } from "@/components/ui/unreadable-banner";
 import { useVault } from "@/contexts/vault-context";
 import { usePagedRecords, useRecord, useRecords } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
-import { isCurrentVersion } from "@/src/actions/versions";
+import { isCurrentVersion, sortVersionsByTime } from "@/src/actions/versions";
 import type { Version } from "@/src/stores/schemas/version";
 import type { HistoryFilter } from "./history-filters";
 import { RestoreSheet } from "./restore-sheet";
@@ -33,9 +34,11 @@ export function Timeline({ documentId, filter, onTakeSnapshot }: TimelineProps):
 	const conflicts = useRecords("conflicts", documentId).records;
 	const [seenRowCounts, setSeenRowCounts] = useState<Record<string, number>>({});
 	const restoreSheet = useSheet<Version>();
-	const versions = records.filter(({ kind }) => filter.kinds.includes(kind));
+	// Pages follow each device's own order of insertion, so any page can hold a synced device's newest.
+	const needsAllPages = useHasSyncedCopy();
+	const versions = sortVersionsByTime(records.filter(({ kind }) => filter.kinds.includes(kind)));
 	const minRowCount = (seenRowCounts[filter.label] ?? 0) + LOOKAHEAD_ROW_COUNT;
-	const needsMoreRows = hasMore && versions.length < minRowCount;
+	const needsMoreRows = hasMore && (needsAllPages || versions.length < minRowCount);
 
 	useEffect(() => {
 		if (needsMoreRows && !isLoading && !failure) loadMore();

@@ -1,6 +1,8 @@
 import { fireEventAsync } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
+import { createSnapshot } from "@/src/actions/versions";
 import { fillField, pressButton, renderUnlockedApp } from "../support/render-app";
+import { createSyncedPair, syncInOrder } from "../support/test-sync";
 import { createTestProject } from "../support/test-vault";
 import { addVersion, corruptCiphertext } from "../support/version-fixtures";
 
@@ -26,6 +28,20 @@ test("the timeline has one heading for each day, newest first", async () => {
 	await screen.findByText("Yesterday");
 	const headings = screen.getAllByText(/^(Today|Yesterday)$/);
 	expect(headings.map(({ props }) => props.children)).toEqual(["Today", "Yesterday"]);
+});
+
+test("another device's newer Version is listed first, also from a later page", async () => {
+	const { phone, tablet, documentId } = await createSyncedPair();
+	for (let index = 0; index < 40; index += 1)
+		await createSnapshot(phone.vault, documentId, "Older");
+	tablet.device.clock.setTime(tablet.device.clock.getTime() + 60_000);
+	await createSnapshot(tablet.vault, documentId, "Newer");
+	await syncInOrder(tablet, phone);
+
+	await renderHistory(phone);
+
+	await screen.findByText("Newer");
+	expect(screen.getAllByText(/^(Newer|Older)$/)[0]).toHaveTextContent("Newer");
 });
 
 test("a filter loads pages until it finds a row", async () => {

@@ -1,11 +1,14 @@
+import CloudDownload from "lucide-react-native/icons/cloud-download";
 import type { ReactNode } from "react";
 import { PdfViewer } from "@/components/pdf/pdf-viewer";
+import { Button } from "@/components/ui/button";
 import { ScreenHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
-import { ErrorState, LoadingState } from "@/components/ui/states";
+import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { openOriginal } from "@/src/actions/sources";
+import { type Failure, getFailureMessage } from "@/src/services/app-error";
 
 export function OriginalScreen({
 	sourceId,
@@ -23,9 +26,7 @@ export function OriginalScreen({
 		// The viewer adds the bottom inset itself.
 		<Screen isTab>
 			<ScreenHeader title={value?.source.title ?? ""} subtitle="Original" />
-			{failure && (
-				<ErrorState title="This PDF cannot be opened" failure={failure} onRetry={reloadValue} />
-			)}
+			{failure && <FailureState failure={failure} onRetry={reloadValue} />}
 			{!failure && !value && <LoadingState />}
 			{value && (
 				<PdfViewer
@@ -35,5 +36,19 @@ export function OriginalScreen({
 				/>
 			)}
 		</Screen>
+	);
+}
+
+function FailureState({ failure, onRetry }: { failure: Failure; onRetry(): void }): ReactNode {
+	if (failure.code !== "blobNotSynced")
+		return <ErrorState title="This PDF cannot be opened" failure={failure} onRetry={onRetry} />;
+	return (
+		<EmptyState
+			icon={CloudDownload}
+			title="Waiting for this PDF"
+			message={getFailureMessage(failure)}
+		>
+			<Button label="Try again" variant="secondary" onPress={onRetry} />
+		</EmptyState>
 	);
 }

@@ -7,6 +7,7 @@ import type { Source } from "@/src/stores/schemas/source";
 import { queueSource } from "./capture-job";
 import { queueLink } from "./capture-link-job";
 import { recoverRecording } from "./capture-recording";
+import { assertBlobSynced } from "./sync";
 
 const NOTE_TITLE_LENGTH = 70;
 /** A note up to this length is no longer than its summary would be. */
@@ -67,6 +68,7 @@ export async function retrySource(
 		await checkChannelPolicy(vault, source.projectId, "fetch");
 		return queueLink(vault, sourceId, []);
 	}
+	await assertBlobSynced(vault, source);
 	return queueSource(vault, sourceId, [
 		updateRecord("sources", sourceId, { password: password ?? source.password }),
 	]);

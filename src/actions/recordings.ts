@@ -5,17 +5,22 @@ import { openRecording } from "@/src/speech/recording/recording-blob";
 import { writeContent } from "@/src/stores/changes";
 import type { Source } from "@/src/stores/schemas/source";
 import { queueSource } from "./capture-job";
+import { assertBlobSynced } from "./sync";
 
 /** Returns `undefined` unless `source` is a recording that has ended. */
 export function getRecordingDurationMs({ kind, blobRef }: Source): number | undefined {
 	return kind === "audio" && blobRef ? toDurationMs(blobRef.byteCount) : undefined;
 }
 
-export function createPlayback({ audioFocus, services }: UnlockedVault, source: Source): Playback {
+export function createPlayback(vault: UnlockedVault, source: Source): Playback {
+	const { audioFocus, services } = vault;
 	return new Playback(getRecordingDurationMs(source) ?? 0, {
 		audioFocus,
 		audioPlayer: services.audioPlayer,
-		openAudio: () => openRecording(services, source),
+		openAudio: async () => {
+			await assertBlobSynced(vault, source);
+			return openRecording(services, source);
+		},
 	});
 }
 

@@ -10,6 +10,7 @@ import { createNotFoundError } from "@/src/stores/record-reader";
 import { MAX_SOURCE_TITLE_LENGTH, type Source, sourceSchema } from "@/src/stores/schemas/source";
 import { refreshCitations } from "./clips-citations";
 import { logAndShareFile } from "./export";
+import { assertBlobSynced } from "./sync";
 
 const detailSchema = z
 	.string()
@@ -65,13 +66,14 @@ export function hasOriginalPdf({ kind, blobRef }: Source): boolean {
 	return kind === "pdf" && blobRef !== null;
 }
 
-/** Rejects with `recordNotFound` if the source has no original, or with `recordUnreadable`. */
+/** Rejects with `blobNotSynced`, `recordUnreadable`, or `recordNotFound` if there is no original. */
 export async function openOriginal(
-	{ services }: UnlockedVault,
-	{ id, blobRef }: Source,
+	vault: UnlockedVault,
+	source: Source,
 ): ReturnType<typeof openBlob> {
-	if (!blobRef) throw createNotFoundError(id);
-	return openBlob(services, id, blobRef);
+	if (!source.blobRef) throw createNotFoundError(source.id);
+	await assertBlobSynced(vault, source);
+	return openBlob(vault.services, source.id, source.blobRef);
 }
 
 /** Logs the PDF's name and text, then hands the file, as it was imported, to the share sheet. */

@@ -6,6 +6,8 @@ import type { PickedDirectory } from "@/src/services/sync-directory";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import type { VaultSession } from "@/src/session/vault-session";
 import { deleteRecord } from "@/src/stores/changes";
+import type { Source } from "@/src/stores/schemas/source";
+import { hasWholeBlob } from "@/src/sync/blob-parts";
 import { extendKeyring, mergeKeyrings } from "@/src/sync/keyring";
 import type { SyncStatus } from "@/src/sync/sync-status";
 import { listVaultIds, openChangedKeyring, openRemoteVault } from "@/src/sync/vault-discovery";
@@ -19,6 +21,15 @@ export interface DirectoryChoice {
 
 export function observeSyncStatus({ sync }: UnlockedVault): ReadonlyObservable<SyncStatus> {
 	return sync.status;
+}
+
+/** Rejects with `blobNotSynced` if sync has delivered `source` but not yet all of its blob. */
+export async function assertBlobSynced(
+	{ services, sync }: UnlockedVault,
+	source: Source,
+): Promise<void> {
+	if (sync.getConfig() && !(await hasWholeBlob(services.files, source)))
+		throw new AppError("blobNotSynced", `blob ${source.id} is incomplete`);
 }
 
 /** Shows the picker and changes nothing. Returns `undefined` if the user cancels. */

@@ -25,17 +25,25 @@ export interface BlobPart {
 /** Returns the parts of each blob that a source refers to, in order. */
 export async function listBlobParts(store: RecordStore): Promise<BlobPart[]> {
 	const { records } = await store.loadRecords("sources", ANY_PARENT_ID);
-	return records.flatMap(({ id: blobId, blobRef }) => {
-		if (!blobRef) return [];
-		const totalByteCount = getStoredByteCount(blobRef.byteCount);
-		const parts: BlobPart[] = [];
-		for (let offset = 0; offset < totalByteCount; offset += PART_BYTE_COUNT) {
-			const byteCount = Math.min(PART_BYTE_COUNT, totalByteCount - offset);
-			const isLast = offset + byteCount === totalByteCount;
-			parts.push({ blobId, keyBase64: blobRef.keyBase64, offset, byteCount, isLast });
-		}
-		return parts;
-	});
+	return records.flatMap(listSourceParts);
+}
+
+/** Returns false if this device's file lacks the end of the source's blob. */
+export async function hasWholeBlob(files: Files, source: Source): Promise<boolean> {
+	const lastPart = listSourceParts(source).at(-1);
+	return !lastPart || (await LocalBlobs.openBlobs(files)).hasPart(lastPart);
+}
+
+function listSourceParts({ id: blobId, blobRef }: Source): BlobPart[] {
+	if (!blobRef) return [];
+	const totalByteCount = getStoredByteCount(blobRef.byteCount);
+	const parts: BlobPart[] = [];
+	for (let offset = 0; offset < totalByteCount; offset += PART_BYTE_COUNT) {
+		const byteCount = Math.min(PART_BYTE_COUNT, totalByteCount - offset);
+		const isLast = offset + byteCount === totalByteCount;
+		parts.push({ blobId, keyBase64: blobRef.keyBase64, offset, byteCount, isLast });
+	}
+	return parts;
 }
 
 /** True for a recording that ended in a crash and is not recovered yet. Its blob cannot be copied. */

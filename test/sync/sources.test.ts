@@ -1,5 +1,8 @@
 import { randomBytes } from "node:crypto";
-import { writeContent } from "@/src/stores/changes";
+import { retrySource } from "@/src/actions/capture";
+import { createPlayback } from "@/src/actions/recordings";
+import { openOriginal } from "@/src/actions/sources";
+import { updateRecord, writeContent } from "@/src/stores/changes";
 import { insertSource } from "../support/research-records";
 import {
 	createSyncedPair,
@@ -9,8 +12,20 @@ import {
 	recordOperations,
 	syncInOrder,
 } from "../support/test-sync";
+import { waitUntil } from "../support/wait-until";
 
 const PART_BYTE_COUNT = 4 * 1024 * 1024;
+
+/** Syncs a source to the tablet while the provider has not delivered its blob. */
+async function syncSourceWithoutBlob(fields = {}) {
+	const { disk, phone, tablet } = await createSyncedPair();
+	const sourceId = await insertBlobSource(phone, randomBytes(3_200));
+	await phone.vault.store.commitChanges([updateRecord("sources", sourceId, fields)]);
+	await syncInOrder(phone);
+	for (const path of await listSyncPaths(disk, ".blob")) await disk.deleteFile(path);
+	await syncInOrder(tablet);
+	return { phone, tablet, source: await tablet.vault.store.loadRecord("sources", sourceId) };
+}
 
 test.each([1, 65_536, PART_BYTE_COUNT, PART_BYTE_COUNT + 1])(
 	"a blob of %d bytes reaches the other device",
@@ -51,6 +66,38 @@ test("a download that ended within a part resumes", async () => {
 	await syncInOrder(phone, tablet);
 
 	expect(await readSourceBlob(tablet, sourceId)).toEqual(Buffer.from("PDF"));
+});
+
+test("opening a PDF whose blob has not arrived rejects with blobNotSynced", async () => {
+	const { tablet, source } = await syncSourceWithoutBlob();
+
+	await expect(openOriginal(tablet.vault, source)).rejects.toMatchObject({ code: "blobNotSynced" });
+});
+
+test("a PDF opens once its blob has arrived", async () => {
+	const { phone, tablet, source } = await syncSourceWithoutBlob();
+
+	await syncInOrder(phone, tablet);
+
+	expect((await openOriginal(tablet.vault, source)).byteCount).toBe(3_200);
+});
+
+test("playing a recording whose blob has not arrived fails with blobNotSynced", async () => {
+	const { tablet, source } = await syncSourceWithoutBlob({ kind: "audio" });
+	const playback = createPlayback(tablet.vault, source);
+
+	playback.startPlayback();
+
+	await waitUntil(() => !playback.state.getValue().isPlaying);
+	expect(playback.state.getValue().failure?.code).toBe("blobNotSynced");
+});
+
+test("retrying a source whose blob has not arrived rejects with blobNotSynced", async () => {
+	const { tablet, source } = await syncSourceWithoutBlob({ state: "failed" });
+
+	await expect(retrySource(tablet.vault, source.id)).rejects.toMatchObject({
+		code: "blobNotSynced",
+	});
 });
 
 test("a losing transcript is kept as a note", async () => {

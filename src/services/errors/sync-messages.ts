@@ -11,6 +11,8 @@ export const SYNC_MESSAGES = {
 		"That folder holds no Carrel vault. Choose the folder that your other device syncs with.",
 	syncKeyUnavailable:
 		"The vault in that folder has not finished arriving on this device. Try again in a moment.",
+	blobNotSynced:
+		"The file has not arrived from your other device yet. Let both devices sync, then try again.",
 	wrongSyncPassphrase: "That passphrase does not open the vault in the sync folder.",
 	syncFormatTooNew:
 		"Another device uses a newer version of Carrel. Update the app to sync with it.",

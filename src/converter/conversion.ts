@@ -80,7 +80,8 @@ export class Conversion {
 		if (this.state === "ended") return;
 		this.restartStallTimer();
 		try {
-			const answer = await this.answerMessage(pageMessageSchema.parse(JSON.parse(json)));
+			const message = this.parsePageData(() => pageMessageSchema.parse(JSON.parse(json)));
+			const answer = await this.answerMessage(message);
 			if (answer) postMessage(JSON.stringify(answer));
 		} catch (error) {
 			this.failConversion(error);
@@ -122,9 +123,22 @@ export class Conversion {
 		const { input, onEvent } = this.request;
 		if (request.type === "readInput" && input)
 			return base64.encode(await input.readRange(request.offset, request.byteCount));
-		if (request.type === "writeOutput") this.outputChunks.push(base64.decode(request.base64));
+		if (request.type === "writeOutput")
+			this.outputChunks.push(this.parsePageData(() => base64.decode(request.base64)));
 		if (request.type === "emitEvent") await onEvent?.(request.event);
 		return "";
+	}
+
+	/** Replaces a parser's error, which may quote the file's text, with `converterStopped`. */
+	private parsePageData<Value>(parseData: () => Value): Value {
+		try {
+			return parseData();
+		} catch {
+			throw new AppError(
+				"converterStopped",
+				`page ${this.request.pageName} sent a malformed message`,
+			);
+		}
 	}
 
 	/** The system suspends a WebView in the background, so only foreground time counts. */

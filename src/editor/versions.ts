@@ -57,7 +57,12 @@ export async function createVersionChanges(
 
 /** Decrypts at most two contents. Rejects with `recordNotFound` or `recordUnreadable`. */
 export async function loadVersionBody(store: RecordStore, versionId: string): Promise<Body> {
-	return parseBody(JSON.parse((await resolveVersion(store, versionId)).json));
+	const { json } = await resolveVersion(store, versionId);
+	try {
+		return parseBody(JSON.parse(json));
+	} catch {
+		throw new AppError("recordUnreadable", `content of versions/${versionId} is not a body`);
+	}
 }
 
 async function resolveVersion(store: RecordStore, versionId: string): Promise<ResolvedVersion> {

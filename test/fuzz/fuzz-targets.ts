@@ -8,6 +8,7 @@ import {
 	serializeArchiveContent,
 } from "@/src/documents/formats/archive-content";
 import { parsePageMessage } from "@/src/editor/protocol";
+import { decodeMessage } from "@/src/nearby/messages";
 import { VaultSession } from "@/src/session/vault-session";
 import { extendKeyring, openKeyFile, parseKeyFile } from "@/src/sync/keyring";
 import { decodePack } from "@/src/sync/pack";
@@ -103,6 +104,13 @@ export function createStreamTarget(api, events) {
 			reader.readChunk(bytes.subarray(splitOffset));
 			return reader.getResult();
 		},
+	};
+}
+
+export function createNearbyFrameTarget(schema, message) {
+	return {
+		validInput: JSON.stringify(message),
+		parseInput: (bytes) => decodeMessage(schema, bytes),
 	};
 }
 

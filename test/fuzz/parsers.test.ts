@@ -4,6 +4,7 @@ import { OLLAMA_API } from "@/src/ai/cloud/ollama-api";
 import { OPENAI_API } from "@/src/ai/cloud/openai-api";
 import { loadDocumentBody } from "@/src/editor/document-storage";
 import { loadVersionBody } from "@/src/editor/versions";
+import { clientHelloSchema, replyEventSchema } from "@/src/nearby/messages";
 import { AppError } from "@/src/services/app-error";
 import { RecordReader } from "@/src/stores/record-reader";
 import { createMutationArbitrary } from "./arbitrary-mutation";
@@ -13,6 +14,7 @@ import {
 	createConverterMessageTarget,
 	createEditorMessageTarget,
 	createKeyFileTarget,
+	createNearbyFrameTarget,
 	createPackTarget,
 	createRowTarget,
 	createStreamTarget,
@@ -36,6 +38,15 @@ const TARGET_FACTORIES = {
 	"archive plaintext": createArchiveContentTarget,
 	pack: createPackTarget,
 	"key file": createKeyFileTarget,
+	"nearby hello": () =>
+		createNearbyFrameTarget(clientHelloSchema, {
+			version: 1,
+			purpose: "session",
+			publicKey: "a".repeat(64),
+			keyTag: "b".repeat(64),
+		}),
+	"nearby reply": () =>
+		createNearbyFrameTarget(replyEventSchema, { type: "done", text: "Café", isTruncated: false }),
 	"OpenAI stream": () =>
 		createStreamTarget(OPENAI_API, [
 			'{"choices":[{"delta":{"content":"Café"},"finish_reason":null}]}',

@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import Archive from "lucide-react-native/icons/archive";
 import type { ReactNode } from "react";
-import { useCurrentTime } from "@/components/projects/use-current-time";
 import { formatDay } from "@/components/ui/format";
 import { ListRow } from "@/components/ui/list-row";
+import { useCurrentTime } from "@/hooks/use-current-time";
 import { useSettings } from "@/hooks/use-records";
 
 export function BackupRow(): ReactNode {

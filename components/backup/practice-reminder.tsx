@@ -1,12 +1,12 @@
 import KeyRound from "lucide-react-native/icons/key-round";
 import type { ReactNode } from "react";
-import { useCurrentTime } from "@/components/projects/use-current-time";
 import { PassphraseSheet } from "@/components/sync/passphrase-sheet";
 import { Banner } from "@/components/ui/banner";
 import { useShowToast } from "@/contexts/toast-context";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useAsyncValue } from "@/hooks/use-async-value";
+import { useCurrentTime } from "@/hooks/use-current-time";
 import { useSettings } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
 import {

@@ -1,7 +1,6 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useCurrentTime } from "@/components/projects/use-current-time";
 import { Chip, ChipBar } from "@/components/ui/chip";
 import { groupByDay } from "@/components/ui/day-groups";
 import { VirtualList } from "@/components/ui/scrolling";
@@ -10,6 +9,7 @@ import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
 import { useVault } from "@/contexts/vault-context";
 import { useAbortableTask } from "@/hooks/use-abortable-task";
+import { useCurrentTime } from "@/hooks/use-current-time";
 import {
 	type CrossingMatch,
 	type CrossingSearchProgress,

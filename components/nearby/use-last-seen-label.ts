@@ -1,5 +1,5 @@
-import { useCurrentTime } from "@/components/projects/use-current-time";
 import { formatRelativeTime } from "@/components/ui/format";
+import { useCurrentTime } from "@/hooks/use-current-time";
 import type { PairedDevice } from "@/src/nearby/pairing-store";
 
 /** For example "Last seen: 2 min ago". */

@@ -6,12 +6,12 @@ import type { ReactNode } from "react";
 import { VirtualList } from "@/components/ui/scrolling";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
+import { useCurrentTime } from "@/hooks/use-current-time";
 import { useSheet } from "@/hooks/use-sheet";
 import { sortProjectsByLastEdit } from "@/src/actions/projects";
 import type { Project } from "@/src/stores/schemas/project";
 import { ProjectCard } from "./project-card";
 import { DeleteProjectSheet, RenameProjectSheet } from "./project-sheets";
-import { useCurrentTime } from "./use-current-time";
 import { useOpenProject } from "./use-open-project";
 
 interface ProjectListProps {

@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import type { ReactNode } from "react";
-import { useCurrentTime } from "@/components/projects/use-current-time";
 import { formatRelativeTime } from "@/components/ui/format";
 import { ListRow } from "@/components/ui/list-row";
+import { useCurrentTime } from "@/hooks/use-current-time";
 import type { SyncStatus } from "@/src/sync/sync-status";
 import { describeSyncStatus } from "./sync-labels";
 import { useSyncStatus } from "./use-sync-status";

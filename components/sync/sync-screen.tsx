@@ -2,7 +2,6 @@ import Clock from "lucide-react-native/icons/clock";
 import Folder from "lucide-react-native/icons/folder";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import type { ReactNode } from "react";
-import { useCurrentTime } from "@/components/projects/use-current-time";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { formatRelativeTime } from "@/components/ui/format";
@@ -14,6 +13,7 @@ import { ScrollArea } from "@/components/ui/scrolling";
 import { Spinner } from "@/components/ui/spinner";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
+import { useCurrentTime } from "@/hooks/use-current-time";
 import { useSheet } from "@/hooks/use-sheet";
 import {
 	disableSync,

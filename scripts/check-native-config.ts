@@ -78,12 +78,34 @@ async function checkAndroidProject(directory: string): Promise<void> {
 	);
 }
 
+function checkDesktopSupport(projectRoot: string): void {
+	const readFile = (path: string): string => readFileSync(join(projectRoot, path), "utf8");
+	const manifest = readFile("android/app/src/main/AndroidManifest.xml");
+
+	assert.match(readFile("ios/Carrel/Info.plist"), /<key>UIRequiresFullScreen<\/key>\s*<false\/>/);
+	assert.match(
+		readFile("ios/Carrel.xcodeproj/project.pbxproj"),
+		/SUPPORTS_MAC_DESIGNED_FOR_IPHONE_IPAD = YES/,
+	);
+	assert.match(manifest, /android:resizeableActivity="true"/);
+	assert.match(
+		manifest,
+		/android:configChanges="[^"]*screenSize[^"]*smallestScreenSize[^"]*density/,
+	);
+	assert.match(manifest, /"android.hardware.touchscreen" android:required="false"/);
+	assert.match(
+		readFile("android/app/src/main/java/app/carrel/studio/MainApplication.kt"),
+		/dispatchPointerEvents = true/,
+	);
+}
+
 async function checkNativeConfig(): Promise<void> {
 	const projectRoot = mkdtempSync(join(tmpdir(), "carrel-prebuild-"));
 	try {
 		runPrebuild(projectRoot);
 		checkIosProject(join(projectRoot, "ios"));
 		await checkAndroidProject(join(projectRoot, "android"));
+		checkDesktopSupport(projectRoot);
 		console.log("The generated iOS and Android projects have the expected settings");
 	} finally {
 		rmSync(projectRoot, { recursive: true });

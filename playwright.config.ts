@@ -1,4 +1,5 @@
 import { defineConfig } from "@playwright/test";
+import { PHONE_VIEWPORT, TABLET_VIEWPORT } from "./e2e/support/viewports";
 import { getChromiumLaunchOptions } from "./scripts/chromium";
 
 const port = Number(process.env.PREVIEW_PORT ?? 8093);
@@ -12,12 +13,15 @@ export default defineConfig({
 	expect: { timeout: 20_000 },
 	use: {
 		baseURL: `http://localhost:${port}`,
-		viewport: { width: 390, height: 844 },
 		hasTouch: true,
 		actionTimeout: 30_000,
 		permissions: ["clipboard-read", "clipboard-write"],
 		screenshot: "only-on-failure",
 		launchOptions: getChromiumLaunchOptions(),
 	},
+	projects: [
+		{ name: "phone", use: { viewport: PHONE_VIEWPORT } },
+		{ name: "tablet", grep: /acceptance \d+:/, use: { viewport: TABLET_VIEWPORT } },
+	],
 	webServer: { command: `sirv dev/dist --single --quiet --port ${port}`, port },
 });

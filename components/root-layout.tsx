@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { AppearanceProvider } from "@/contexts/appearance-context";
 import { SessionProvider } from "@/contexts/session-context";
+import { ShortcutProvider } from "@/contexts/shortcut-context";
 import { ToastProvider } from "@/contexts/toast-context";
 import { createStylesHook } from "@/theme/theme";
 import { FONT_ASSETS } from "@/theme/typography";
@@ -45,7 +46,9 @@ function RootView({ children }: PropsWithChildren): ReactNode {
 	return (
 		<GestureHandlerRootView style={useStyles().root}>
 			<KeyboardProvider>
-				<ToastProvider>{children}</ToastProvider>
+				<ShortcutProvider>
+					<ToastProvider>{children}</ToastProvider>
+				</ShortcutProvider>
 			</KeyboardProvider>
 		</GestureHandlerRootView>
 	);

@@ -1,11 +1,10 @@
 import { createContext, type PropsWithChildren, type ReactNode } from "react";
-import { Portal } from "react-native-paper";
 import { useObservable } from "@/hooks/use-observable";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { useRequiredContext } from "./required-context";
 import { useSession } from "./session-context";
 
-const VaultContext = createContext<UnlockedVault | undefined>(undefined);
+export const VaultContext = createContext<UnlockedVault | undefined>(undefined);
 
 /**
  * Renders a screen and its sheets only while the vault is open. The navigators stay outside it, so
@@ -14,11 +13,7 @@ const VaultContext = createContext<UnlockedVault | undefined>(undefined);
 export function VaultBoundary({ children }: PropsWithChildren): ReactNode {
 	const state = useObservable(useSession().state);
 	if (!("vault" in state)) return null;
-	return (
-		<VaultContext value={state.vault}>
-			<Portal.Host>{children}</Portal.Host>
-		</VaultContext>
-	);
+	return <VaultContext value={state.vault}>{children}</VaultContext>;
 }
 
 export function useVault(): UnlockedVault {

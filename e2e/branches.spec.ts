@@ -1,6 +1,7 @@
 import { SAMPLE_PROVIDER_KEY } from "@/dev/fakes/http-cloud-provider";
 import { openDataFlow, setUpProvider, startAiAction } from "./support/ai";
 import {
+	closeScreen,
 	createVault,
 	getButton,
 	getEditor,
@@ -32,7 +33,7 @@ test("acceptance 2: a privileged project with a cloud key and no local model sen
 	await startAiAction(page, "Continue");
 
 	await expect(page.getByText("No permitted model available", { exact: true })).toBeVisible();
-	await getButton(page, "Back").click();
+	await closeScreen(page);
 	await openDataFlow(page);
 	await expect(page.getByText("Nothing has left this device")).toBeVisible();
 });

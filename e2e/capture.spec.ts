@@ -1,6 +1,8 @@
 import { createPdf, drawLines } from "@/benchmarks/pdf-generator";
 import { SAMPLE_ARTICLE } from "@/dev/fakes/http-sample-pages";
+import { openDataFlow } from "./support/ai";
 import {
+	closeEditor,
 	createVault,
 	getButton,
 	getField,
@@ -17,7 +19,7 @@ const CAPTURE_LABEL = "Link, note or web search";
 test("acceptance 8: with research kept on this device, a link is refused", async ({ page }) => {
 	await createVault(page);
 	await createProject(page, { name: "Case A" });
-	await getButton(page, "Back").click();
+	await closeEditor(page);
 	await openTab(page, "Settings");
 	await page.getByRole("switch", { name: "Keep research on this device" }).click();
 	await openTab(page, "Research");
@@ -29,8 +31,7 @@ test("acceptance 8: with research kept on this device, a link is refused", async
 
 	await openTab(page, "Projects");
 	await openProject(page, "Case A");
-	await getButton(page, "More").click();
-	await getButton(page, "Data flow").click();
+	await openDataFlow(page);
 
 	await expect(page.getByText("Nothing has left this device")).toBeVisible();
 });

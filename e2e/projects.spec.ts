@@ -1,4 +1,5 @@
 import {
+	closeEditor,
 	createVault,
 	getButton,
 	getEditor,
@@ -17,7 +18,7 @@ test("acceptance 1: a new privileged project is listed and opens a blank documen
 	await createProject(page, { name: "Case A", register: "legal", privileged: true });
 
 	await expect(getEditor(page)).toHaveText("");
-	await getButton(page, "Back").click();
+	await closeEditor(page);
 	await expect(page.getByRole("button", { name: "Case A" })).toContainText(
 		/Legal · 1 document.*Privileged/,
 	);

@@ -1,3 +1,4 @@
+import { openDataFlow } from "./support/ai";
 import {
 	getButton,
 	getEditor,
@@ -31,8 +32,7 @@ test("acceptance 5: a protected name blocks Send until the query is edited", asy
 	await expect(page.getByText("Company contract breach: an overview")).toBeVisible();
 
 	await getButton(page, "Done").click();
-	await getButton(page, "More").click();
-	await getButton(page, "Data flow").click();
+	await openDataFlow(page);
 
 	await expect(
 		page.getByRole("button", { name: "Edited a company contract breach" }),

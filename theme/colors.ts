@@ -59,4 +59,7 @@ export type Tone = "success" | "info" | "warning" | "error" | "accent";
 /** From the centre outward. */
 export const GLOW_COLORS = ["#FFD27A", "#3DDC97", "#0E9AA7", "#1B3FA0"] as const;
 
+/** Darkens a light control and lightens a dark one. */
+export const HOVER_COLOR = "rgba(120, 120, 128, 0.13)";
+
 export const LOGO_CURSOR_COLOR = "#2FCB82";

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { router, useIsFocused } from "expo-router";
+import { router } from "expo-router";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { type ReactNode, useState } from "react";
 import { type UseFormReturn, useForm } from "react-hook-form";
@@ -17,6 +17,7 @@ import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { useFormDraft } from "@/hooks/use-form-draft";
+import { useIsCovered } from "@/hooks/use-is-covered";
 import { previewBranch, startBranch } from "@/src/actions/branches";
 import { isRemoteRoute } from "@/src/ai/grounding/selection";
 import type { DocumentController } from "@/src/editor/document-controller";
@@ -35,7 +36,7 @@ interface AiActionSheetProps extends SheetControlProps {
 export function AiActionSheet({ controller, isOpen, onClose }: AiActionSheetProps): ReactNode {
 	const vault = useVault();
 	// The sheet gives way to the grounding screen, and returns after it.
-	const isFocused = useIsFocused();
+	const isCovered = useIsCovered(isOpen);
 	const { isProbing } = useHostProbe(isOpen);
 	const { value: preview } = useAsyncValue(`${controller.documentId}/${isOpen}/${isProbing}`, () =>
 		previewBranch(vault, controller),
@@ -60,7 +61,7 @@ export function AiActionSheet({ controller, isOpen, onClose }: AiActionSheetProp
 
 	return (
 		<Sheet
-			isOpen={isOpen && isFocused}
+			isOpen={isOpen && !isCovered}
 			onClose={onClose}
 			title="Co-author"
 			trailing={route && <RouteBadge modelRoute={route.kind} provider={null} />}

@@ -28,7 +28,7 @@ export function BranchStatusPill({ documentId }: { documentId: string }): ReactN
 			aria-live="polite"
 			style={styles.touchTarget}
 			onPress={() =>
-				router.push(
+				router.navigate(
 					branches.length > 1
 						? `/documents/${documentId}/branches`
 						: `/branches/${newestBranch.id}`,

@@ -67,7 +67,7 @@ function DocumentSwitcher({ controller, onClose }: DocumentSwitcherProps): React
 
 	function switchDocument(documentId: string): void {
 		onClose();
-		router.setParams({ documentId });
+		router.dismissTo(`/documents/${documentId}`);
 	}
 
 	function scrollToCurrentDocument(): void {

@@ -18,6 +18,7 @@ import { FindBar } from "./find-bar";
 import { SaveFailureBanner } from "./save-failure-banner";
 import { TextSizeProvider } from "./text-size-context";
 import { useClipSelection } from "./use-clip-selection";
+import { useEditorShortcuts } from "./use-editor-shortcuts";
 import { useLeaveGuard } from "./use-leave-guard";
 
 /** The editor screen once its document is open. */
@@ -44,6 +45,8 @@ export function DocumentEditor({ controller }: { controller: DocumentController 
 	}
 
 	const context: EditorContext = { controller, openSheet, showBar, searchSelection, clipSelection };
+	useEditorShortcuts(context);
+
 	return (
 		<Screen>
 			<EditorHeader context={context} />

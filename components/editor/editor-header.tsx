@@ -1,9 +1,11 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
+import { SidebarButton } from "@/components/navigation/sidebar-button";
 import { formatCount } from "@/components/ui/format";
 import { ScreenHeader } from "@/components/ui/headers";
 import { IconButton } from "@/components/ui/icon-button";
+import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 import { useObservable } from "@/hooks/use-observable";
 import { useRecord } from "@/hooks/use-records";
 import type { SaveState } from "@/src/editor/document-controller";
@@ -23,9 +25,10 @@ export function EditorHeader({ context }: { context: EditorContext }): ReactNode
 	const { record: document } = useRecord("documents", controller.documentId);
 	const { record: project } = useRecord("projects", controller.projectId);
 	const { status } = useObservable(controller.saveState);
-	const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_ALL_DETAILS;
+	const isWide = useIsWideLayout();
+	const hasAllDetails = useWindowDimensions().width >= MIN_WIDTH_FOR_ALL_DETAILS;
 	const details = [
-		project?.privileged && isWide && "Privileged",
+		project?.privileged && hasAllDetails && "Privileged",
 		formatCount(document?.wordCount ?? 0, "word"),
 		SAVE_LABELS[status],
 	];
@@ -33,6 +36,7 @@ export function EditorHeader({ context }: { context: EditorContext }): ReactNode
 		<ScreenHeader
 			title={document?.title ?? ""}
 			subtitle={details.filter(Boolean).join(" · ")}
+			leading={isWide ? <SidebarButton /> : undefined}
 			onTitlePress={() => openSheet("documents")}
 			trailing={<IconButton icon={Ellipsis} label="More" onPress={() => openSheet("menu")} />}
 		/>

@@ -63,5 +63,5 @@ export function createRouteTool(
 	icon: LucideIcon,
 	getHref: (controller: DocumentController) => Href,
 ): EditorTool {
-	return { label, icon, onPress: ({ controller }) => router.push(getHref(controller)) };
+	return { label, icon, onPress: ({ controller }) => router.navigate(getHref(controller)) };
 }

@@ -1,16 +1,21 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { Portal } from "react-native-paper";
 import { VaultBoundary } from "@/contexts/vault-context";
+import { SplitLayout } from "./split-layout";
 
 /** Route state outlives a lock, so a route parameter may hold an id but never the user's text. */
 export function StackNavigator(): ReactNode {
 	return (
-		<Stack
-			screenOptions={{ headerShown: false }}
-			// The tab navigator has the boundary inside it, so that it keeps the selected tab.
-			screenLayout={({ route, children }) =>
-				route.name === "(tabs)" ? children : <VaultBoundary>{children}</VaultBoundary>
-			}
-		/>
+		<Portal.Host>
+			<Stack
+				screenOptions={{ headerShown: false }}
+				layout={(stack) => <SplitLayout stack={stack} />}
+				// The tab navigator has the boundary inside it, so that it keeps the selected tab.
+				screenLayout={({ route, children }) =>
+					route.name === "(tabs)" ? children : <VaultBoundary>{children}</VaultBoundary>
+				}
+			/>
+		</Portal.Host>
 	);
 }

@@ -1,8 +1,4 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
-import BookUser from "lucide-react-native/icons/book-user";
-import FolderClosed from "lucide-react-native/icons/folder-closed";
-import Library from "lucide-react-native/icons/library";
-import Settings from "lucide-react-native/icons/settings";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useActiveRecording } from "@/components/recording/use-active-recording";
@@ -11,13 +7,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { RADII } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
-
-const TABS = [
-	{ routeName: "index", label: "Projects", icon: FolderClosed },
-	{ routeName: "research", label: "Research", icon: Library },
-	{ routeName: "knowledge", label: "Knowledge", icon: BookUser },
-	{ routeName: "settings", label: "Settings", icon: Settings },
-];
+import { TABS } from "./tabs";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 	const styles = useStyles();

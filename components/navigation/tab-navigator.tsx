@@ -3,9 +3,11 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Glow } from "@/components/ui/glow";
 import { VaultBoundary } from "@/contexts/vault-context";
+import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 import { TabBar } from "./tab-bar";
 
 export function TabNavigator(): ReactNode {
+	const isWide = useIsWideLayout();
 	return (
 		<Tabs
 			screenOptions={({ navigation, route }) => {
@@ -13,7 +15,7 @@ export function TabNavigator(): ReactNode {
 				const isSelected = routes[index]?.key === route.key;
 				return { headerShown: false, sceneStyle: isSelected ? styles.scene : styles.hiddenScene };
 			}}
-			tabBar={(props) => <TabBar {...props} />}
+			tabBar={(props) => !isWide && <TabBar {...props} />}
 			layout={({ children }) => (
 				<VaultBoundary>
 					<Glow opacity={0.18} height="38%" />

@@ -9,6 +9,7 @@ import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { useBackButton } from "@/hooks/use-back-button";
+import { useDismissalGuard } from "@/hooks/use-dismissal-guard";
 import { cancelOutboundText } from "@/src/actions/outbound-review";
 import type { CrossingTarget } from "@/src/network/crossing-log";
 import { loadScreeningRecords } from "@/src/screening/term-index-cache";
@@ -39,6 +40,7 @@ export function OutboundReview({ target, onCancel, ...formProps }: OutboundRevie
 	});
 
 	useBackButton(useIsFocused(), cancelReview);
+	useDismissalGuard(true, "Send or cancel “Before it leaves” first.");
 
 	return (
 		<Screen>

@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import VolumeOff from "lucide-react-native/icons/volume-off";
 import { type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
@@ -11,6 +10,7 @@ import { useSession } from "@/contexts/session-context";
 import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { useBackButton } from "@/hooks/use-back-button";
+import { useIsCovered } from "@/hooks/use-is-covered";
 import { useObservableSelector } from "@/hooks/use-observable";
 import { createTextToSpeechPlayer } from "@/src/actions/text-to-speech";
 import { getFailureMessage } from "@/src/services/app-error";
@@ -20,7 +20,7 @@ import { ClosePlayerButton, PlayerControls } from "./player-controls";
 export function PlayerBar({ context }: { context: EditorContext }): ReactNode {
 	const { controller, showBar } = context;
 	const vault = useVault();
-	const isFocused = useIsFocused();
+	const isCovered = useIsCovered(true);
 	const isUnlocked = useObservableSelector(
 		useSession().state,
 		({ status }) => status === "unlocked",
@@ -35,8 +35,8 @@ export function PlayerBar({ context }: { context: EditorContext }): ReactNode {
 
 	useBackButton(true, closeBar);
 	useEffect(() => {
-		if (!isFocused || !isUnlocked) showBar("main");
-	}, [isFocused, isUnlocked, showBar]);
+		if (isCovered || !isUnlocked) showBar("main");
+	}, [isCovered, isUnlocked, showBar]);
 
 	return (
 		<FloatingBar label="Read aloud">

@@ -1,12 +1,10 @@
-import { router } from "expo-router";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { GUTTER, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
+import { BackButton } from "./back-button";
 import { Icon } from "./icon";
-import { IconButton } from "./icon-button";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -46,11 +44,7 @@ export function ScreenHeader({
 	);
 	return (
 		<View style={styles.screenHeader}>
-			<View style={styles.side}>
-				{leading ?? (
-					<IconButton icon={ChevronLeft} label="Back" color="textSecondary" onPress={router.back} />
-				)}
-			</View>
+			<View style={styles.side}>{leading ?? <BackButton />}</View>
 			{onTitlePress ? (
 				<Touchable onPress={onTitlePress} style={styles.titles}>
 					{titles}

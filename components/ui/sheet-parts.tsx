@@ -5,6 +5,7 @@ import {
 } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 import { RADII } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
 
@@ -34,11 +35,13 @@ export function BlockingBackdrop(props: BottomSheetBackdropProps): ReactNode {
 }
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
-	return <View style={[style, useStyles().background]} />;
+	const styles = useStyles();
+	return <View style={[style, useIsWideLayout() ? styles.dialogBackground : styles.background]} />;
 }
 
 export function SheetHandle(): ReactNode {
-	return <View style={useStyles().handle} />;
+	const styles = useStyles();
+	return <View style={useIsWideLayout() ? styles.dialogSpacer : styles.handle} />;
 }
 
 const useStyles = createStylesHook((colors) => ({
@@ -48,6 +51,13 @@ const useStyles = createStylesHook((colors) => ({
 		backgroundColor: colors.sheet,
 		boxShadow: `0 -1px 0 ${colors.outline}`,
 	},
+	dialogBackground: {
+		borderRadius: RADII.sheet,
+		borderWidth: 1,
+		borderColor: colors.outline,
+		backgroundColor: colors.sheet,
+	},
+	dialogSpacer: { height: 24 },
 	handle: {
 		width: 36,
 		height: 5,

@@ -1,14 +1,10 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import type BottomSheet from "@gorhom/bottom-sheet";
+import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { Portal } from "react-native-paper";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useBackButton } from "@/hooks/use-back-button";
-import { GUTTER, MAX_CONTENT_WIDTH } from "@/theme/metrics";
-import { BlockingBackdrop, DismissingBackdrop, SheetBackground, SheetHandle } from "./sheet-parts";
+import { MAX_CONTENT_WIDTH } from "@/theme/metrics";
+import { SHEET_ANIMATION_CONFIG, SheetFrame, useSheetPadding } from "./sheet-frame";
 import { Text } from "./text";
-
-const ANIMATION_CONFIG = { duration: 220 };
 
 export interface SheetControlProps {
 	isOpen: boolean;
@@ -23,7 +19,7 @@ interface SheetProps extends SheetControlProps, PropsWithChildren {
 	isDismissible?: boolean;
 }
 
-/** A modal bottom sheet. Its children are mounted only while it is visible. */
+/** A modal bottom sheet or dialog. Its children are mounted only while it is visible. */
 export function Sheet(props: SheetProps): ReactNode {
 	const { isOpen } = props;
 	const [isMounted, setIsMounted] = useState(isOpen);
@@ -31,16 +27,12 @@ export function Sheet(props: SheetProps): ReactNode {
 
 	useEffect(() => {
 		if (isOpen || !isMounted) return;
-		const timerId = setTimeout(() => setIsMounted(false), ANIMATION_CONFIG.duration);
+		const timerId = setTimeout(() => setIsMounted(false), SHEET_ANIMATION_CONFIG.duration);
 		return () => clearTimeout(timerId);
 	}, [isOpen, isMounted]);
 
 	if (!isMounted) return null;
-	return (
-		<Portal>
-			<SheetPanel {...props} />
-		</Portal>
-	);
+	return <SheetPanel {...props} />;
 }
 
 function SheetPanel({
@@ -51,10 +43,8 @@ function SheetPanel({
 	isDismissible = true,
 	children,
 }: SheetProps): ReactNode {
-	const insets = useSafeAreaInsets();
+	const padding = useSheetPadding();
 	const sheetRef = useRef<BottomSheet>(null);
-
-	useBackButton(isOpen, onClose);
 
 	useEffect(() => {
 		if (isOpen) return;
@@ -65,58 +55,41 @@ function SheetPanel({
 	}, [isOpen]);
 
 	return (
-		<View
-			role="dialog"
-			aria-label={title}
-			aria-modal={isOpen}
-			aria-hidden={!isOpen}
-			onAccessibilityEscape={onClose}
-			style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+		<SheetFrame
+			ref={sheetRef}
+			label={title}
+			isOpen={isOpen}
+			isDismissible={isDismissible}
+			onRequestClose={onClose}
+			onClose={isOpen ? onClose : undefined}
 		>
-			<BottomSheet
-				ref={sheetRef}
-				accessible={false}
-				accessibilityRole={null}
-				accessibilityLabel={null}
-				animationConfigs={ANIMATION_CONFIG}
-				topInset={insets.top + GUTTER}
-				enablePanDownToClose={isDismissible}
-				keyboardBlurBehavior="restore"
-				onClose={isOpen ? onClose : undefined}
-				backdropComponent={isDismissible ? DismissingBackdrop : BlockingBackdrop}
-				backgroundComponent={SheetBackground}
-				handleComponent={SheetHandle}
-			>
-				<BottomSheetScrollView keyboardShouldPersistTaps="handled">
-					<View style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}>
-						<View style={styles.titleLine}>
-							<Text
-								role="heading"
-								aria-level={2}
-								variant="title"
-								numberOfLines={2}
-								style={styles.title}
-							>
-								{title}
-							</Text>
-							{trailing}
-						</View>
-						{children}
+			<BottomSheetScrollView keyboardShouldPersistTaps="handled">
+				<View style={[styles.content, padding]}>
+					<View style={styles.titleLine}>
+						<Text
+							role="heading"
+							aria-level={2}
+							variant="title"
+							numberOfLines={2}
+							style={styles.title}
+						>
+							{title}
+						</Text>
+						{trailing}
 					</View>
-				</BottomSheetScrollView>
-			</BottomSheet>
-		</View>
+					{children}
+				</View>
+			</BottomSheetScrollView>
+		</SheetFrame>
 	);
 }
 
 const styles = StyleSheet.create({
-	closing: { pointerEvents: "none" },
 	content: {
 		width: "100%",
 		maxWidth: MAX_CONTENT_WIDTH,
 		alignSelf: "center",
 		gap: 12,
-		paddingHorizontal: GUTTER,
 	},
 	titleLine: {
 		flexDirection: "row",

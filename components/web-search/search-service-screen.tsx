@@ -17,6 +17,7 @@ import { Text } from "@/components/ui/text";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useBackButton } from "@/hooks/use-back-button";
+import { useDismissalGuard } from "@/hooks/use-dismissal-guard";
 import { useFormDraft } from "@/hooks/use-form-draft";
 import { useSettings } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
@@ -33,6 +34,7 @@ export function SearchServiceScreen(): ReactNode {
 	const saving = useAction(() => saveSearchService(vault, address).then(router.back), "inline");
 
 	useBackButton(hasUnsavedInput, discardSheet.openSheet);
+	useDismissalGuard(hasUnsavedInput, "Save the address first, or go back to discard it.");
 	useFormDraft({
 		ownerId: ROOT_ID,
 		formName: "searchService",

@@ -5,6 +5,7 @@ import { createConditions } from "../fakes/conditions";
 import type { ChooseFile } from "../fakes/document-picker";
 import type { FakeDevice } from "../fakes/fake-device";
 import { createPhoneNode } from "../fakes/local-network";
+import { browserShortcuts } from "./browser-shortcuts";
 import { dialogBrowser } from "./dialog-browser";
 import { downloadFile } from "./download-file";
 import { IframeHost } from "./iframe-host";
@@ -33,6 +34,7 @@ export function createBrowserDevice(): FakeDevice {
 		disk: { listPaths: keys<string>, readFile: get, writeFile: set, deleteFile: del },
 		isAppActive,
 		networkNode: createPhoneNode(),
+		keyboardShortcuts: browserShortcuts,
 		pdfPrinter: { printHtml },
 		receiveFile: downloadFile,
 		syncProvider: { disk: serverDisk, chooseDirectory },

@@ -1,5 +1,6 @@
 import type { Browser } from "@/src/services/browser";
 import type { Clock } from "@/src/services/clock";
+import type { KeyboardShortcuts } from "@/src/services/keyboard-shortcuts";
 import type { Observable } from "@/src/services/observable";
 import type { PdfPrinter } from "@/src/services/pdf-printer";
 import type { SystemUi } from "@/src/services/services";
@@ -21,6 +22,7 @@ export interface FakeDevice {
 	readonly isAppActive: Observable<boolean>;
 	/** Without one, the device is alone on its local network. */
 	readonly networkNode?: NetworkNode;
+	readonly keyboardShortcuts: KeyboardShortcuts;
 	readonly pdfPrinter: PdfPrinter;
 	readonly receiveFile: ReceiveFile;
 	/** Without it, the sync directory is on the device's own `disk`. */

@@ -37,6 +37,7 @@ export function createFakeServices(device: FakeDevice): Services {
 		httpTransport: createFakeHttpTransport(device),
 		isAppActive,
 		isOnline,
+		keyboardShortcuts: device.keyboardShortcuts,
 		keychain: createFakeKeychain(disk, conditions),
 		localModel: createFakeLocalModel(device),
 		localNetwork: createFakeLocalNetwork(device),

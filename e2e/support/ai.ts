@@ -23,5 +23,5 @@ export async function startAiAction(page, title) {
 
 export async function openDataFlow(page) {
 	await getButton(page, "More").click();
-	await getButton(page, "Data flow").click();
+	await getButton(page.getByRole("dialog"), "Data flow").click();
 }

@@ -13,6 +13,18 @@ export async function openTab(page, name) {
 	await page.getByRole("tab", { name }).click();
 }
 
+/** Leaves a screen that was opened from the editor, which a wide window shows in the side panel. */
+export async function closeScreen(page) {
+	await getButton(page, "Back").or(getButton(page, "Close panel")).click();
+}
+
+/** Returns to the Projects tab. A wide window has the sidebar instead of a Back button. */
+export async function closeEditor(page) {
+	await getButton(page, "Back")
+		.or(page.getByRole("tab", { name: "Projects" }))
+		.click();
+}
+
 /** Toggles one of the fake device's conditions, by its label in the preview panel. */
 export async function toggleCondition(page, label) {
 	const panel = page.getByTestId("preview-panel");

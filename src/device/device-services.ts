@@ -12,6 +12,7 @@ import { createDocumentPicker } from "./document-picker";
 import { entitlements } from "./entitlements";
 import { createFiles } from "./files";
 import { sendHttpRequest } from "./http-transport";
+import { keyboardShortcuts } from "./keyboard-shortcuts";
 import { createKeychain } from "./keychain";
 import { createLocalModelServices } from "./local-model/local-model-services";
 import { createLocalNetwork } from "./local-network/local-network";
@@ -43,6 +44,7 @@ export function createDeviceServices(): Services {
 		httpTransport: sendHttpRequest,
 		isAppActive: observeIsAppActive(),
 		isOnline: observeIsOnline(),
+		keyboardShortcuts,
 		keychain: createKeychain(),
 		localModel: createLocalModelServices(),
 		localNetwork: createLocalNetwork(systemClock),

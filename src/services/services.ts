@@ -8,6 +8,7 @@ import type { DocumentPicker } from "./document-picker";
 import type { Entitlements } from "./entitlements";
 import type { Files } from "./files";
 import type { HttpTransport } from "./http";
+import type { KeyboardShortcuts } from "./keyboard-shortcuts";
 import type { Keychain } from "./keychain";
 import type { LocalModelServices } from "./local-model";
 import type { LocalNetwork } from "./local-network";
@@ -52,6 +53,7 @@ export interface Services {
 	/** False in the background and while a system prompt covers the app. */
 	readonly isAppActive: ReadonlyObservable<boolean>;
 	readonly isOnline: ReadonlyObservable<boolean>;
+	readonly keyboardShortcuts: KeyboardShortcuts;
 	readonly keychain: Keychain;
 	readonly localModel: LocalModelServices;
 	readonly localNetwork: LocalNetwork;

@@ -14,6 +14,7 @@ export function createTestDevice(overrides = {}) {
 		conditions: createConditions(),
 		disk: createMemoryDisk(),
 		isAppActive: createObservable(true),
+		keyboardShortcuts: { subscribe: () => () => undefined },
 		pdfPrinter: { printHtml: jest.fn() },
 		receiveFile: jest.fn(),
 		systemUi: {

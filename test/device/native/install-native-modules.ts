@@ -10,6 +10,7 @@ import { nativeSyncDirectory } from "./sync-directory-module";
 import * as systemModules from "./system-modules";
 
 const EXPO_MODULES = {
+	CarrelKeyboard: systemModules.nativeCarrelKeyboard,
 	CarrelMemory: modelModules.nativeCarrelMemory,
 	CarrelSyncDirectory: nativeSyncDirectory,
 	CarrelSystem: systemModules.nativeCarrelSystem,

@@ -13,6 +13,11 @@ export const nativeLocalAuthentication = {
 	authenticateAsync: jest.fn(),
 };
 
+export const nativeCarrelKeyboard = {
+	addListener: jest.fn().mockReturnValue({ remove: jest.fn() }),
+	setShortcutsAsync: jest.fn(),
+};
+
 export const nativeNetwork = {
 	addListener: jest.fn(),
 	getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),

@@ -1,0 +1,74 @@
+import { router } from "expo-router";
+import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
+import FileText from "lucide-react-native/icons/file-text";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { useProjectDocuments } from "@/components/documents/use-project-documents";
+import { Text } from "@/components/ui/text";
+import type { Project } from "@/src/stores/schemas/project";
+import { SidebarItem } from "./sidebar-item";
+import { SidebarTabs } from "./sidebar-tabs";
+
+interface SidebarListProps {
+	project: Project;
+	documentId: string | undefined;
+	onOpenDocument(documentId: string): void;
+	onCreateDocument(): void;
+	onOpenConversation(): void;
+}
+
+/** The tabs, followed by the documents and screens of `project`. */
+export function SidebarList({
+	project,
+	documentId,
+	onOpenDocument,
+	onCreateDocument,
+	onOpenConversation,
+}: SidebarListProps): ReactNode {
+	const { records } = useProjectDocuments(project.id);
+	return (
+		<FlatList
+			data={records}
+			keyboardShouldPersistTaps="handled"
+			showsVerticalScrollIndicator={false}
+			contentContainerStyle={styles.fill}
+			ListHeaderComponent={
+				<View>
+					<SidebarTabs />
+					<Text variant="overline" color="textSecondary" numberOfLines={2} style={styles.heading}>
+						{project.name}
+					</Text>
+				</View>
+			}
+			renderItem={({ item }) => (
+				<SidebarItem
+					label={item.title}
+					icon={FileText}
+					isSelected={item.id === documentId}
+					onPress={() => onOpenDocument(item.id)}
+				/>
+			)}
+			ListFooterComponentStyle={styles.fill}
+			ListFooterComponent={
+				<View style={styles.fill}>
+					<SidebarItem label="New document" icon={Plus} onPress={onCreateDocument} />
+					<View style={styles.spacer} />
+					<SidebarItem label="Ask this project" icon={MessageCircle} onPress={onOpenConversation} />
+					<SidebarItem
+						label="Data flow"
+						icon={ArrowDownUp}
+						onPress={() => router.navigate(`/projects/${project.id}/crossings`)}
+					/>
+				</View>
+			}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	fill: { flexGrow: 1 },
+	heading: { marginTop: 20, marginBottom: 6, marginHorizontal: 14 },
+	spacer: { flexGrow: 1, minHeight: 20 },
+});

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Library from "lucide-react-native/icons/library";
 import SearchCheck from "lucide-react-native/icons/search-check";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { formatCount, formatNumber } from "@/components/ui/format";
@@ -11,10 +11,11 @@ import { Notice } from "@/components/ui/notice";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { EmptyState, ErrorState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
-import { verifyDocument } from "@/src/actions/verification";
+import { useAction } from "@/hooks/use-action";
+import { revealFinding, verifyDocument } from "@/src/actions/verification";
 import type { Finding } from "@/src/ai/verification/check";
 import { isProblem } from "@/src/ai/verification/describe-findings";
-import type { BodyRange } from "@/src/documents/body";
+import type { Body, BodyRange } from "@/src/documents/body";
 import type { DocumentController } from "@/src/editor/document-controller";
 import { CoverageBanners } from "./coverage-banners";
 import { FindingRow } from "./finding-row";
@@ -29,15 +30,19 @@ interface VerificationResultProps {
 export function VerificationResult({ controller, range }: VerificationResultProps): ReactNode {
 	const vault = useVault();
 	const { documentId } = controller;
+	const checkedBodyRef = useRef<Body>(undefined);
 	const { report, failure, fraction, restartVerification } = useVerification(
 		JSON.stringify([documentId, range]),
-		(options) => verifyDocument(vault, documentId, range, options),
+		async (options) => {
+			checkedBodyRef.current = (await controller.readState()).body;
+			return verifyDocument(vault, documentId, range, options);
+		},
 	);
 
-	function showOnPage(finding: Finding): void {
-		controller.revealRange(finding.range);
+	const { runAction: showOnPage } = useAction(async (finding: Finding) => {
+		if (checkedBodyRef.current) await revealFinding(controller, checkedBodyRef.current, finding);
 		router.dismissTo(`/documents/${documentId}`);
-	}
+	});
 
 	function renderRow(finding: Finding): ReactElement {
 		return <FindingRow finding={finding} onShowOnPage={() => showOnPage(finding)} />;

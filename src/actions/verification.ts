@@ -1,11 +1,13 @@
 import type { Node } from "@tiptap/pm/model";
+import { mapRange } from "@/src/ai/passage/map-range";
 import { parseMarkup } from "@/src/ai/passage/parse-markup";
-import type { Check } from "@/src/ai/verification/check";
+import type { Check, Finding } from "@/src/ai/verification/check";
 import { findChecks } from "@/src/ai/verification/find-checks";
 import { type VerificationReport, verifyChecks } from "@/src/ai/verification/verify-checks";
-import type { BodyRange } from "@/src/documents/body";
+import type { Body, BodyRange } from "@/src/documents/body";
 import { type FlatBlock, flattenBody } from "@/src/documents/flat-body";
 import { bodySchema } from "@/src/documents/schema/body-schema";
+import type { DocumentController } from "@/src/editor/document-controller";
 import { createTimeSlicer, type YieldIfDue } from "@/src/services/time-slicing";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 
@@ -35,6 +37,16 @@ export async function verifyDocument(
 	const { body } = await controller.readState();
 	const checks = [...(await collectChecks(flattenBody(body), yieldIfDue, range)).values()];
 	return verifyChecks(store, { projectId: controller.projectId, checks, yieldIfDue, onProgress });
+}
+
+/** Selects a finding of `checkedBody` in the editor, whose body may have been edited since. */
+export async function revealFinding(
+	controller: DocumentController,
+	checkedBody: Body,
+	{ range }: Finding,
+): Promise<void> {
+	const { body } = await controller.readState();
+	controller.revealRange(mapRange(checkedBody, body, range).range);
 }
 
 /** Checks the statements that `text` adds to `baseText` against the sources, then the document. */

@@ -1,3 +1,4 @@
+import { startAiAction } from "./support/ai";
 import {
 	createVault,
 	getButton,
@@ -106,4 +107,35 @@ test("the lock shortcut removes the sidebar and an open dialog", async ({ page }
 	await expect(getField(page, "Passphrase")).toBeVisible();
 	await expect(page.getByText("Case A")).toHaveCount(0);
 	await expect(page.getByText("Find and replace")).toHaveCount(0);
+});
+
+test("the editor marks a branch's passage only while the side panel shows it", async ({ page }) => {
+	await openSampleVault(page);
+	await openProject(page, "Harlow v. Ostrava");
+	const highlight = getEditor(page).locator(".branch-passage");
+	await getEditor(page).getByText("clearly never waived").click();
+
+	await startAiAction(page, "Pressure-test");
+	await expect(highlight).toContainText("clearly never waived");
+
+	await getButton(page, "Close panel").click();
+	await expect(highlight).toHaveCount(0);
+});
+
+test("a finding selects its text after an edit beside the checks", async ({ page }) => {
+	const editor = await openEmptyEditor(page);
+	await editor.fill("It cost £7,351.");
+	await getButton(page, "More").click();
+	await getButton(page, "Check against my sources").click();
+	const finding = getPanel(page).getByRole("button", { name: "£7,351" });
+	await finding.waitFor();
+	await editor.click();
+	await editor.press("Home");
+	await editor.pressSequentially("Note. ");
+
+	await finding.click();
+
+	await expect(getPanel(page)).toBeHidden();
+	await editor.press("Backspace");
+	await expect(editor).toHaveText("Note. It cost .");
 });

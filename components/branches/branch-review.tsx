@@ -26,6 +26,7 @@ import { BranchNotes } from "./branch-notes";
 import { SideBySideDiff } from "./diff-cards";
 import { DiscardButton } from "./discard-button";
 import { useFinishAdoption } from "./editor-navigation";
+import { usePassageHighlight } from "./use-passage-highlight";
 
 /** The comparison of a finished branch: ready, adopted or discarded. */
 export function BranchReview({
@@ -44,6 +45,8 @@ export function BranchReview({
 	const [problemCount, setProblemCount] = useState(0);
 	const reopen = useAction(() => reopenBranch(vault, branch.id));
 	const proposedStage = getProposedStage(content);
+
+	usePassageHighlight(branch);
 
 	if (comparison.failure) {
 		return (

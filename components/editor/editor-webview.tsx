@@ -4,6 +4,7 @@ import { useIsPurchased } from "@/components/purchase/use-is-purchased";
 import { useServices } from "@/contexts/services-context";
 import { useSession } from "@/contexts/session-context";
 import { useShowToast } from "@/contexts/toast-context";
+import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 import type { PageLink } from "@/src/editor/page-connection";
 import { type HostMessage, type PageMessage, parsePageMessage } from "@/src/editor/protocol";
 import { getFailureMessage } from "@/src/services/app-error";
@@ -14,6 +15,8 @@ import editorPage from "@/webviews/generated/editor.json";
 import type { EditorContext } from "./editor-tool";
 import { useTextSize } from "./text-size-context";
 
+const WIDE_EXTRA_PADDING = 20;
+
 /** Hosts the editor page and relays messages between it and the controller. */
 export function EditorWebView({ context }: { context: EditorContext }): ReactNode {
 	const { controller, openSheet, showBar } = context;
@@ -23,6 +26,7 @@ export function EditorWebView({ context }: { context: EditorContext }): ReactNod
 	const colors = useColors();
 	const isEditable = useIsPurchased();
 	const fontSize = useTextSize().textSize * useWindowDimensions().fontScale;
+	const extraPadding = useIsWideLayout() ? WIDE_EXTRA_PADDING : 0;
 	const webViewRef = useRef<WebViewHandle>(null);
 	const pageLinkRef = useRef<PageLink>(null);
 
@@ -35,8 +39,9 @@ export function EditorWebView({ context }: { context: EditorContext }): ReactNod
 	}, [controller]);
 
 	useEffect(
-		() => postHostMessage(webViewRef.current, createAppearanceMessage(colors, fontSize)),
-		[colors, fontSize],
+		() =>
+			postHostMessage(webViewRef.current, createAppearanceMessage(colors, fontSize, extraPadding)),
+		[colors, fontSize, extraPadding],
 	);
 
 	useEffect(
@@ -56,7 +61,10 @@ export function EditorWebView({ context }: { context: EditorContext }): ReactNod
 	function handleMessage(message: PageMessage): void {
 		switch (message.type) {
 			case "ready":
-				postHostMessage(webViewRef.current, createAppearanceMessage(colors, fontSize));
+				postHostMessage(
+					webViewRef.current,
+					createAppearanceMessage(colors, fontSize, extraPadding),
+				);
 				postHostMessage(webViewRef.current, { type: "setEditable", isEditable });
 				// A reloaded page has no search in progress.
 				showBar("main");
@@ -105,8 +113,15 @@ function postHostMessage(webView: WebViewHandle | null, message: HostMessage): v
 	webView?.postMessage(JSON.stringify(message));
 }
 
-function createAppearanceMessage(colors: Colors, fontSize: number): HostMessage {
-	return { type: "setAppearance", cssVariables: { ...colors, fontSize: `${fontSize}px` } };
+function createAppearanceMessage(
+	colors: Colors,
+	fontSize: number,
+	extraPadding: number,
+): HostMessage {
+	return {
+		type: "setAppearance",
+		cssVariables: { ...colors, fontSize: `${fontSize}px`, extraPadding: `${extraPadding}px` },
+	};
 }
 
 const styles = StyleSheet.create({

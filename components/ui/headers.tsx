@@ -1,7 +1,7 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { GUTTER, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE } from "@/theme/metrics";
+import { GUTTER, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
 import { BackButton } from "./back-button";
 import { Icon } from "./icon";
@@ -88,7 +88,12 @@ const useStyles = createStylesHook((colors) => ({
 	},
 	side: { minWidth: 56, flexDirection: "row" },
 	trailing: { justifyContent: "flex-end" },
-	titles: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+	titles: {
+		flex: 1,
+		minHeight: MIN_TOUCH_SIZE,
+		justifyContent: "center",
+		borderRadius: RADII.tile,
+	},
 	titleLine: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 4 },
 	title: { flexShrink: 1 },
 	tabHeader: {

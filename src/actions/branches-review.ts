@@ -1,4 +1,5 @@
 import { createTransitionChange } from "@/src/ai/branch-state";
+import { mapRange } from "@/src/ai/passage/map-range";
 import { readPassage } from "@/src/ai/passage/passage";
 import { restoreMarkers } from "@/src/ai/passage/reference-markers";
 import { replacePassage } from "@/src/ai/passage/replace-passage";
@@ -12,6 +13,7 @@ import {
 	type Merge,
 	type Proposal,
 } from "@/src/ai/proposal";
+import type { BodyRange } from "@/src/documents/body";
 import type { DiffSegment } from "@/src/documents/text-diff";
 import { loadVersionBody } from "@/src/editor/versions";
 import { AppError, hasErrorCode } from "@/src/services/app-error";
@@ -31,6 +33,17 @@ export async function loadBranchDiff(vault: UnlockedVault, branch: Branch): Prom
 	const proposal = await loadProposal(vault, branch);
 	const segments = diffProposal(proposal);
 	return branch.action === "continue" ? addSurroundingText(proposal, segments) : segments;
+}
+
+/** Returns the range of the branch's passage in the current body. */
+export async function locatePassage(
+	{ documents, store }: UnlockedVault,
+	branch: Branch,
+): Promise<BodyRange> {
+	const controller = await documents.openDocument(branch.documentId);
+	const baseBody = await loadVersionBody(store, branch.baseVersionId);
+	const { body } = await controller.readState();
+	return mapRange(baseBody, body, branch.range).range;
 }
 
 /** Describes for verification the text that Adopt would write. */

@@ -77,6 +77,8 @@ export type EditorCommand =
 	| { type: "revealRange"; range: BodyRange }
 	/** Marks the sentence that is being read aloud and keeps it in view. `null` removes the mark. */
 	| { type: "highlightSentence"; range: BodyRange | null }
+	/** Marks the passage of a branch and scrolls to it. `null` removes the mark. */
+	| { type: "highlightPassage"; range: BodyRange | null }
 	| { type: "focus" }
 	| { type: "blur" }
 	/** Scrolls selected content into the part of the page that a sheet leaves uncovered. */

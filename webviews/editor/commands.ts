@@ -3,9 +3,9 @@ import { redoDepth, undoDepth } from "@tiptap/pm/history";
 import { isInTable } from "@tiptap/pm/tables";
 import type { EditorCommand, ToolbarState } from "@/src/editor/protocol";
 import { getActiveFormats, toggleFormat } from "./formats";
+import { passageHighlight, sentenceHighlight } from "./range-highlights";
 import { getSearchProgress, runSearchAction, setSearch } from "./search";
 import { blurEditor, raiseSelection, revealRange } from "./selection";
-import { highlightSentence } from "./sentence-highlight";
 
 /**
  * WKWebView grants focus only to a touch inside the page, so no edit here asks for it or needs it:
@@ -35,7 +35,10 @@ export function runCommand(editor: Editor, command: EditorCommand): void {
 			revealRange(editor.view, command.range);
 			break;
 		case "highlightSentence":
-			highlightSentence(editor.view, command.range);
+			sentenceHighlight.setRange(editor.view, command.range);
+			break;
+		case "highlightPassage":
+			passageHighlight.setRange(editor.view, command.range);
 			break;
 		case "raiseSelection":
 			raiseSelection(editor.view);

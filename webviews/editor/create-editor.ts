@@ -15,9 +15,9 @@ import { BODY_EXTENSIONS } from "@/src/documents/schema/body-schema";
 import { cursorBlockPlugin } from "./cursor-block";
 import { noteMarkersPlugin } from "./note-markers";
 import { normalizePastedHtml } from "./paste/normalize-html";
+import { passageHighlight, sentenceHighlight } from "./range-highlights";
 import { ReadOnlyGuard } from "./read-only-guard";
 import { revealRange } from "./selection";
-import { sentenceHighlightPlugin } from "./sentence-highlight";
 import { wordLimitPlugin } from "./word-limit";
 
 const PagePlugins = Extension.create({
@@ -27,7 +27,8 @@ const PagePlugins = Extension.create({
 		search(),
 		cursorBlockPlugin,
 		noteMarkersPlugin,
-		sentenceHighlightPlugin,
+		passageHighlight.plugin,
+		sentenceHighlight.plugin,
 		wordLimitPlugin,
 	],
 });

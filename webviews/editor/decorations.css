@@ -64,6 +64,14 @@
 	color: var(--background);
 }
 
+.branch-passage {
+	border-radius: 4px;
+	background: var(--accentContainer);
+	box-shadow: 0 0 0 2px var(--accentContainer);
+	color: var(--accent);
+	-webkit-box-decoration-break: clone;
+	box-decoration-break: clone;
+}
 .spoken-sentence {
 	border-radius: 3px;
 	background: color-mix(in srgb, var(--success) 14%, var(--successContainer));

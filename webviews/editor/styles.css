@@ -21,7 +21,7 @@ body {
 	max-width: 724px;
 	min-height: 100vh;
 	margin: 0 auto;
-	padding: 22px 16px 56px;
+	padding: calc(22px + var(--extraPadding, 0px)) calc(16px + var(--extraPadding, 0px)) 56px;
 	outline: none;
 	caret-color: var(--success);
 }

@@ -1,4 +1,4 @@
-import { getButton } from "./support/app";
+import { getButton, getField } from "./support/app";
 import { openEmptyEditor, pasteContent } from "./support/editor";
 import { expect, test } from "./support/test";
 
@@ -30,7 +30,7 @@ test("acceptance 11: Extract lists two citations, the claims and the follow-ups"
 
 	await getButton(page, "Background on oral variation").click();
 
-	await expect(page.getByLabel("Words to send")).toHaveValue("Background on oral variation");
+	await expect(getField(page, "Words to send")).toHaveValue("Background on oral variation");
 });
 
 test("a claim selects its sentence in the editor", async ({ page }) => {

@@ -21,8 +21,8 @@ async function pickFile(page, name, buffer) {
 /** Saves a search result as a note, and returns the bytes of its archive. */
 async function exportNote(page, query, title) {
 	await openTab(page, "Research");
-	await getField(page, "Search the web").fill(query);
-	await getButton(page, "Review search").click();
+	await getField(page, "Link, note or web search").fill(query);
+	await getButton(page, "Search the web").click();
 	await getButton(page, "Send").click();
 	await getButton(page, "Done").click();
 	await page.getByRole("button", { name: title }).click();

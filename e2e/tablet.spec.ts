@@ -46,6 +46,17 @@ test("a resize remounts neither the editor, the side panel nor a dialog", async 
 	await expect(editor).toContainText("eleven weeks late");
 });
 
+test("a dialog moves to the top of a window that becomes too short for it", async ({ page }) => {
+	await createVault(page);
+	await getButton(page, "New project").click();
+	await getField(page, "Project name").click();
+
+	await page.setViewportSize({ width: 844, height: 390 });
+
+	const heading = page.getByRole("heading", { name: "New project" });
+	await expect.poll(async () => (await heading.boundingBox())?.y).toBeLessThan(100);
+});
+
 test("the sidebar stores the last keystrokes before it switches document", async ({ page }) => {
 	const editor = await openEmptyEditor(page);
 	await editor.pressSequentially("Just typed.");

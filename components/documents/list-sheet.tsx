@@ -30,8 +30,7 @@ export function ListSheet({
 			label={label}
 			isOpen
 			isDismissible
-			snapPoints={[height - GUTTER + padding.paddingBottom]}
-			enableDynamicSizing={false}
+			height={height - GUTTER + padding.paddingBottom}
 			onChange={(index) => index === 0 && onOpened()}
 			onRequestClose={() => sheetRef.current?.close()}
 			onClose={onClose}

@@ -1,5 +1,5 @@
 import BottomSheet, { type BottomSheetProps } from "@gorhom/bottom-sheet";
-import { type ReactNode, type Ref, useContext } from "react";
+import { type ReactNode, type Ref, useContext, useState } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { Portal } from "react-native-paper";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
@@ -13,15 +13,15 @@ import { DIALOG_WIDTH, GUTTER, RADII } from "@/theme/metrics";
 import { BlockingBackdrop, DismissingBackdrop, SheetBackground, SheetHandle } from "./sheet-parts";
 
 export const SHEET_ANIMATION_CONFIG = { duration: 220 };
+/** The library ignores a move to position 0 when its container's height changes. */
+const MIN_SHEET_POSITION = 1;
 const DIALOG_PADDING = 24;
 
-interface SheetFrameProps
-	extends Pick<
-		BottomSheetProps,
-		"children" | "enableDynamicSizing" | "onChange" | "onClose" | "snapPoints"
-	> {
+interface SheetFrameProps extends Pick<BottomSheetProps, "children" | "onChange" | "onClose"> {
 	ref: Ref<BottomSheet>;
 	label: string;
+	/** Defaults to the height of the content. */
+	height?: number;
 	isOpen: boolean;
 	isDismissible: boolean;
 	/** Called by Android's back button, the Escape key and a screen reader's escape gesture. */
@@ -34,6 +34,7 @@ interface SheetFrameProps
  */
 export function SheetFrame({
 	label,
+	height,
 	isOpen,
 	isDismissible,
 	onRequestClose,
@@ -41,11 +42,14 @@ export function SheetFrame({
 }: SheetFrameProps): ReactNode {
 	const vault = useContext(VaultContext);
 	const insets = useSafeAreaInsets();
-	const { width } = useWindowDimensions();
+	const { width, height: windowHeight } = useWindowDimensions();
+	const [frameHeight, setFrameHeight] = useState(windowHeight);
 	const isDialog = useIsWideLayout();
 	const isCovered = useIsCovered(isOpen);
 	const isActive = isOpen && !isCovered;
 	const topInset = insets.top + GUTTER;
+	const bottomInset = isDialog ? insets.bottom + GUTTER : 0;
+	const maxHeight = frameHeight - topInset - bottomInset - MIN_SHEET_POSITION;
 	const animatedIndex = useSharedValue(-1);
 	const animatedPosition = useSharedValue(topInset);
 	const fadeStyle = useAnimatedStyle(() => ({ opacity: isDialog ? animatedIndex.get() + 1 : 1 }));
@@ -70,6 +74,7 @@ export function SheetFrame({
 					aria-modal={isActive}
 					aria-hidden={!isActive}
 					onAccessibilityEscape={onRequestClose}
+					onLayout={({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height)}
 					style={[
 						StyleSheet.absoluteFill,
 						fadeStyle,
@@ -87,7 +92,10 @@ export function SheetFrame({
 						animatedPosition={animatedPosition}
 						detached={isDialog}
 						topInset={topInset}
-						bottomInset={isDialog ? insets.bottom + GUTTER : 0}
+						bottomInset={bottomInset}
+						enableDynamicSizing={height === undefined}
+						maxDynamicContentSize={maxHeight}
+						snapPoints={height === undefined ? undefined : [Math.min(height, maxHeight)]}
 						enableOverDrag={!isDialog}
 						enablePanDownToClose={isDismissible && !isDialog}
 						keyboardBlurBehavior="restore"

@@ -18,6 +18,7 @@ export function createMemoryServices(overrides: Partial<FakeDevice> = {}): Servi
 		conditions,
 		disk: createMemoryDisk(),
 		isAppActive: createObservable(true),
+		keyboardShortcuts: { subscribe: () => () => undefined },
 		pdfPrinter: { printHtml: async () => new Uint8Array() },
 		receiveFile: async () => undefined,
 		systemUi: {

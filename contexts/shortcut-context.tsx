@@ -2,12 +2,12 @@ import {
 	createContext,
 	type PropsWithChildren,
 	type ReactNode,
+	useContext,
 	useEffect,
 	useEffectEvent,
 	useState,
 } from "react";
 import type { ShortcutName } from "@/src/services/keyboard-shortcuts";
-import { useRequiredContext } from "./required-context";
 import { useServices } from "./services-context";
 import { useSession } from "./session-context";
 
@@ -18,7 +18,7 @@ interface ShortcutScope {
 	getHandlers(): ShortcutHandlers;
 }
 
-const ScopesContext = createContext<Set<ShortcutScope> | undefined>(undefined);
+const ScopesContext = createContext(new Set<ShortcutScope>());
 
 /** While the vault is unlocked, passes each shortcut to the newest scope that has a handler for it. */
 export function ShortcutProvider({ children }: PropsWithChildren): ReactNode {
@@ -45,7 +45,7 @@ export function useShortcuts(
 	handlers: ShortcutHandlers,
 	{ isEnabled = true, isModal = false }: { isEnabled?: boolean; isModal?: boolean } = {},
 ): void {
-	const scopes = useRequiredContext(ScopesContext, "ScopesContext");
+	const scopes = useContext(ScopesContext);
 	const getHandlers = useEffectEvent(() => handlers);
 
 	useEffect(() => {

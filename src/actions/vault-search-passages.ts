@@ -42,7 +42,8 @@ export async function loadSourcePassages(store: RecordStore, source: Source): Pr
 		...segments.map(({ text, locator }, segmentIndex) =>
 			createPassage(text, { label: locator, segmentIndex }),
 		),
-		createPassage(source.summary, { label: "Summary" }),
+		// Any other summary repeats the text of `segments`.
+		createPassage(source.summaryMethod === "model" ? source.summary : "", { label: "Summary" }),
 		createPassage(source.author, { label: "Author" }),
 		createPassage(source.reference, { label: "Reference" }),
 	];

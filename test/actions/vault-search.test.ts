@@ -32,7 +32,7 @@ function expireTimeSlices(vault) {
 	};
 }
 
-function addSource(vault, projectId, segments) {
+function addSource(vault, projectId, segments, fields) {
 	const id = createId();
 	return vault.store.commitChanges([
 		insertRecord("sources", {
@@ -49,6 +49,7 @@ function addSource(vault, projectId, segments) {
 			state: segments ? "ready" : "queued",
 			error: null,
 			importedAt: 0,
+			...fields,
 		}),
 		...(segments ? [writeContent("sources", id, { segments })] : []),
 	]);
@@ -75,6 +76,19 @@ test("searchVault locates a match in a source's segment", async () => {
 	const { results } = await runSearch(vault, "firm");
 
 	expect(results).toMatchObject([{ passages: [{ label: "p. 2", segmentIndex: 1 }] }]);
+});
+
+test.each([
+	["model", ["p. 1", "Summary"]],
+	["keyPassages", ["p. 1"]],
+])("with the summary method %s, searchVault reports %j", async (summaryMethod, expectedLabels) => {
+	const { vault, projectId } = await createTestProject();
+	const text = "Dates are firm.";
+	await addSource(vault, projectId, [{ locator: "p. 1", text }], { summary: text, summaryMethod });
+
+	const { results } = await runSearch(vault, "firm");
+
+	expect(results[0].passages.map(({ label }) => label)).toEqual(expectedLabels);
 });
 
 test("searchVault finds a source that has no content yet", async () => {

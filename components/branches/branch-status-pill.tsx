@@ -6,6 +6,7 @@ import { Badge } from "@/components/ui/badge";
 import { formatCount } from "@/components/ui/format";
 import { Touchable } from "@/components/ui/touchable";
 import { usePagedRecords } from "@/hooks/use-records";
+import { useStatusAnnouncement } from "@/hooks/use-status-announcement";
 import type { Branch } from "@/src/stores/schemas/branch";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 import { STAGE_LABELS } from "./branch-labels";
@@ -19,9 +20,10 @@ export function BranchStatusPill({ documentId }: { documentId: string }): ReactN
 	const state = REPORTED_STATES.find((name) => records.some((branch) => branch.state === name));
 	const branches = records.filter((branch) => branch.state === state);
 	const [newestBranch] = branches;
+	const label = newestBranch && formatStatus(newestBranch, branches.length);
+	useStatusAnnouncement(label);
 	if (!newestBranch) return null;
 
-	const label = formatStatus(newestBranch, branches.length);
 	return (
 		<Touchable
 			aria-label={label}

@@ -3,12 +3,12 @@ import Pause from "lucide-react-native/icons/pause";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import { type ReactNode, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { AlertText } from "@/components/ui/announced-text";
 import { Badge } from "@/components/ui/badge";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { LevelMeter } from "@/components/ui/level-meter";
 import { Sheet, type SheetControlProps } from "@/components/ui/sheet";
-import { Text } from "@/components/ui/text";
 import { useServices } from "@/contexts/services-context";
 import { useAction } from "@/hooks/use-action";
 import { useObservable, useObservableSelector } from "@/hooks/use-observable";
@@ -82,9 +82,9 @@ export function DictationPanel({
 			{isConfirmingDiscard ? (
 				<>
 					<View style={styles.controls}>
-						<Text role="alert" variant="rowTitle" isCentered>
+						<AlertText variant="rowTitle" isCentered>
 							Discard what you dictated?
-						</Text>
+						</AlertText>
 					</View>
 					<ButtonRow>
 						<Button

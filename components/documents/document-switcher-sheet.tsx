@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 import { useImportFile } from "@/components/import/use-import-file";
+import { StatusText } from "@/components/ui/announced-text";
 import { Button } from "@/components/ui/button";
 import { formatCount } from "@/components/ui/format";
 import { SearchField } from "@/components/ui/search-field";
@@ -106,11 +107,11 @@ function DocumentSwitcher({ controller, onClose }: DocumentSwitcherProps): React
 				<Text role="heading" aria-level={2} variant="title" numberOfLines={1}>
 					{movedDocument ? `Move “${movedDocument.title}”` : "Documents"}
 				</Text>
-				<Text aria-live="polite" variant="caption" color="textSecondary" numberOfLines={1}>
+				<StatusText variant="caption" color="textSecondary" numberOfLines={1}>
 					{movedDocument
 						? "Tap the place where it should go."
 						: `${formatCount(records.length, "document")} · ${project?.name ?? ""}`}
-				</Text>
+				</StatusText>
 			</View>
 			{(isOverflowing || query !== "") && (
 				<SearchField label="Find a document" value={query} onChangeText={setQuery} />

@@ -7,10 +7,10 @@ import { type ReactNode, useEffect, useRef, useState } from "react";
 import { type TextInput as NativeTextInput, View } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 import { DictationInput } from "@/components/dictation/dictation-input";
+import { StatusText } from "@/components/ui/announced-text";
 import { Chip } from "@/components/ui/chip";
 import { formatCount, formatNumber } from "@/components/ui/format";
 import { IconButton } from "@/components/ui/icon-button";
-import { Text } from "@/components/ui/text";
 import { useBackButton } from "@/hooks/use-back-button";
 import { useObservable } from "@/hooks/use-observable";
 import type { SearchActionName, SearchOptions } from "@/src/editor/protocol";
@@ -77,9 +77,9 @@ export function FindBar({ context }: { context: EditorContext }): ReactNode {
 						onSubmitEditing={() => runAction("findNext")}
 						style={styles.input}
 					/>
-					<Text aria-live="polite" variant="caption" color="textSecondary">
+					<StatusText variant="caption" color="textSecondary">
 						{options.searchText && describeMatches(matchNumber, matchCount)}
-					</Text>
+					</StatusText>
 				</View>
 				<IconButton icon={X} label="Close find" onPress={() => showBar("main")} />
 			</View>

@@ -4,6 +4,7 @@ import Trash from "lucide-react-native/icons/trash";
 import Underline from "lucide-react-native/icons/underline";
 import { type ReactNode, type Ref, useImperativeHandle, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { AlertText } from "@/components/ui/announced-text";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
@@ -127,9 +128,9 @@ export function FootnoteForm({
 			{runs.some(({ marks }) => marks.length > 0) && <FootnotePreview runs={runs} />}
 			{isConfirmingDiscard ? (
 				<>
-					<Text role="alert" variant="callout" isCentered>
+					<AlertText variant="callout" isCentered>
 						Discard your changes to this footnote?
-					</Text>
+					</AlertText>
 					<ButtonRow>
 						<Button
 							label="Keep editing"

@@ -2,11 +2,11 @@ import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { StatusText } from "@/components/ui/announced-text";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Section } from "@/components/ui/section";
 import { Sheet, type SheetControlProps } from "@/components/ui/sheet";
-import { Text } from "@/components/ui/text";
 import { DEFAULT_TEXT_SIZE, MAX_TEXT_SIZE, MIN_TEXT_SIZE, useTextSize } from "./text-size-context";
 
 export function TextSizeSheet({ isOpen, onClose }: SheetControlProps): ReactNode {
@@ -22,9 +22,9 @@ export function TextSizeSheet({ isOpen, onClose }: SheetControlProps): ReactNode
 						isDisabled={textSize <= MIN_TEXT_SIZE}
 						onPress={() => changeTextSize(textSize - 1)}
 					/>
-					<Text aria-live="polite" variant="headline" isCentered style={styles.value}>
+					<StatusText variant="headline" isCentered style={styles.value}>
 						{textSize} pt{textSize === DEFAULT_TEXT_SIZE && " · Standard"}
-					</Text>
+					</StatusText>
 					<IconButton
 						icon={Plus}
 						label="Larger text"

@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { StatusText } from "@/components/ui/announced-text";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
@@ -29,9 +30,9 @@ export function SummaryCard({
 					<Text role="heading" aria-level={2} variant="rowTitle" numberOfLines={3}>
 						{title}
 					</Text>
-					<Text aria-live="polite" variant="caption" color="textSecondary">
+					<StatusText variant="caption" color="textSecondary">
 						{description}
-					</Text>
+					</StatusText>
 				</View>
 				{children}
 			</View>

@@ -1,10 +1,10 @@
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
+import { StatusText } from "@/components/ui/announced-text";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { LevelMeter } from "@/components/ui/level-meter";
-import { Text } from "@/components/ui/text";
 import { useObservable } from "@/hooks/use-observable";
 import { getFailureMessage } from "@/src/services/app-error";
 import type { Recording, RecordingState } from "@/src/speech/recording/recording";
@@ -38,17 +38,17 @@ export function RecordingCard({ recording, hint, children }: RecordingCardProps)
 		<Card>
 			<View style={styles.line}>
 				<View style={[styles.dot, isRecording && styles.activeDot]} />
-				<Text aria-live="polite" variant="headline" style={styles.title}>
+				<StatusText variant="headline" style={styles.title}>
 					{TITLES[status]}
-				</Text>
+				</StatusText>
 				<Badge tone="success" icon={LockKeyhole} label="Encrypted" />
 			</View>
 			<View style={styles.line}>
 				<LevelMeter input={recording} isActive={isRecording} color="error" />
 			</View>
-			<Text aria-live="polite" variant="caption" color={warning ? "warning" : "textSecondary"}>
+			<StatusText variant="caption" color={warning ? "warning" : "textSecondary"}>
 				{warning ?? (isRecording ? hint : "The microphone is off.")}
-			</Text>
+			</StatusText>
 			{children}
 		</Card>
 	);

@@ -2,6 +2,7 @@ import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { StatusText } from "@/components/ui/announced-text";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
@@ -47,9 +48,9 @@ function AutoLockForm({ onSaved }: { onSaved(): void }): ReactNode {
 					isDisabled={minutes <= MIN_AUTO_LOCK_MINUTES}
 					onPress={() => setMinutes(minutes - 1)}
 				/>
-				<Text aria-live="polite" variant="title" isCentered style={styles.value}>
+				<StatusText variant="title" isCentered style={styles.value}>
 					{formatCount(minutes, "minute")}
-				</Text>
+				</StatusText>
 				<IconButton
 					icon={Plus}
 					label="One minute more"

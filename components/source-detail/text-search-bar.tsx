@@ -3,10 +3,10 @@ import ChevronUp from "lucide-react-native/icons/chevron-up";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { StatusText } from "@/components/ui/announced-text";
 import { formatNumber } from "@/components/ui/format";
 import { IconButton } from "@/components/ui/icon-button";
 import { SearchField } from "@/components/ui/search-field";
-import { Text } from "@/components/ui/text";
 import { useBackButton } from "@/hooks/use-back-button";
 import type { TextSearch } from "./use-text-search";
 
@@ -26,9 +26,9 @@ export function TextSearchBar({ search }: { search: TextSearch }): ReactNode {
 					value={typedText}
 					onChangeText={setTypedText}
 					trailing={
-						<Text aria-live="polite" variant="caption" color="textSecondary" style={styles.count}>
+						<StatusText variant="caption" color="textSecondary" style={styles.count}>
 							{describeMatches(search)}
-						</Text>
+						</StatusText>
 					}
 				/>
 			</View>

@@ -6,6 +6,7 @@ import SkipForward from "lucide-react-native/icons/skip-forward";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { StyleSheet, View } from "react-native";
+import { AlertText } from "@/components/ui/announced-text";
 import { Chip } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
@@ -41,9 +42,9 @@ export function PlayerControls({ player, onClose }: PlayerControlsProps): ReactN
 			{isPlaying && <KeepAwake />}
 			<View style={styles.summary}>
 				{failure ? (
-					<Text role="alert" variant="caption" color="error" isCentered>
+					<AlertText variant="caption" color="error" isCentered>
 						{getFailureMessage(failure)}
-					</Text>
+					</AlertText>
 				) : (
 					<Text variant="caption" color="textSecondary" numberOfLines={1} isCentered>
 						{`Read on this device by ${player.voice.name}`}

@@ -4,7 +4,7 @@ import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-cont
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER, MAX_CONTENT_WIDTH } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
-import { Text } from "./text";
+import { StatusText } from "./announced-text";
 
 /** The transparent root of a screen, inside the safe area. Above the tab bar, pass `isTab`. */
 export function Screen({ isTab, children }: PropsWithChildren<{ isTab?: boolean }>): ReactNode {
@@ -30,9 +30,9 @@ export function ScreenFooter({ hint, children }: PropsWithChildren<{ hint?: stri
 			style={[styles.footer, isKeyboardVisible && styles.opaque]}
 		>
 			{hint !== undefined && (
-				<Text aria-live="polite" variant="caption" color="textSecondary" isCentered>
+				<StatusText variant="caption" color="textSecondary" isCentered>
 					{hint}
-				</Text>
+				</StatusText>
 			)}
 			{children}
 		</KeyboardStickyView>

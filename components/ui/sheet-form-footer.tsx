@@ -1,6 +1,6 @@
 import { type ReactNode, type Ref, useImperativeHandle, useState } from "react";
+import { StatusText } from "./announced-text";
 import { Button, ButtonRow } from "./button";
-import { Text } from "./text";
 
 export interface SheetFormHandle {
 	/** Asks first if there are unsaved changes. */
@@ -38,14 +38,13 @@ export function SheetFormFooter({
 
 	return (
 		<>
-			<Text
-				aria-live="polite"
+			<StatusText
 				variant="caption"
 				color={isConfirmingDiscard ? "text" : "textSecondary"}
 				isCentered
 			>
 				{isConfirmingDiscard ? discardQuestion : hint}
-			</Text>
+			</StatusText>
 			{isConfirmingDiscard ? (
 				<ButtonRow>
 					<Button

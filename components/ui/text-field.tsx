@@ -4,9 +4,9 @@ import { View } from "react-native";
 import { DictationInput } from "@/components/dictation/dictation-input";
 import { CONTROL_HEIGHT, GUTTER } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
+import { AlertText } from "./announced-text";
 import { Icon } from "./icon";
 import { useSurfaceColor } from "./surface";
-import { Text } from "./text";
 import { TextInput, type TextInputProps } from "./text-input";
 
 export interface TextFieldProps extends TextInputProps {
@@ -82,9 +82,9 @@ export function ErrorText({ message }: { message: string | undefined }): ReactNo
 	const styles = useStyles();
 	if (!message) return null;
 	return (
-		<Text role="alert" variant="caption" color="error" style={styles.error}>
+		<AlertText variant="caption" color="error" style={styles.error}>
 			{message}
-		</Text>
+		</AlertText>
 	);
 }
 

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDebounce } from "use-debounce";
+import { StatusText } from "@/components/ui/announced-text";
 import { ProgressBar } from "@/components/ui/progress-bar";
-import { Text } from "@/components/ui/text";
 import { MIN_PASSPHRASE_LENGTH } from "@/src/vault/passphrase";
 import {
 	estimateStrength,
@@ -35,9 +35,9 @@ export function StrengthMeter({ passphrase }: { passphrase: string }): ReactNode
 			<View style={styles.bar}>
 				<ProgressBar label="Strength" fraction={fraction} tone={tone} />
 			</View>
-			<Text aria-live="polite" variant="badge" color={tone ?? "textSecondary"}>
+			<StatusText variant="badge" color={tone ?? "textSecondary"}>
 				{label}
-			</Text>
+			</StatusText>
 		</View>
 	);
 }

@@ -1,5 +1,6 @@
 import { Fragment, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { StatusText } from "@/components/ui/announced-text";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
@@ -52,11 +53,11 @@ export function GuardNotice({
 			</ChipGroup>
 			{needsConsent && isGeneralising && (
 				<View style={styles.suggestions}>
-					<Text aria-live="polite" variant="caption">
+					<StatusText variant="caption">
 						{broaderQueries.length > 0
 							? "Search without the words that link them:"
 							: "Every word here is part of the pattern. Reword it above to ask about the general principle."}
-					</Text>
+					</StatusText>
 					<ListGroup>
 						{broaderQueries.map((query) => (
 							<ListRow

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { PropsWithChildren, ReactNode } from "react";
 import { Children } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsLargeText } from "@/hooks/use-text-space";
 import type { ColorName } from "@/theme/colors";
 import { CONTROL_HEIGHT, RADII } from "@/theme/metrics";
 import { useColors } from "@/theme/theme";
@@ -63,8 +64,9 @@ export function Button({
 	);
 }
 
-/** Lays out buttons side by side at equal widths. */
+/** Lays out buttons side by side at equal widths. With large text, the last one goes on top. */
 export function ButtonRow({ children }: PropsWithChildren): ReactNode {
+	if (useIsLargeText()) return <View style={styles.column}>{children}</View>;
 	return (
 		<View style={styles.row}>
 			{Children.map(children, (child) => child && <View style={styles.rowItem}>{child}</View>)}
@@ -85,5 +87,6 @@ const styles = StyleSheet.create({
 	},
 	label: { flexShrink: 1 },
 	row: { flexDirection: "row", gap: 10 },
+	column: { flexDirection: "column-reverse", gap: 10 },
 	rowItem: { flex: 1 },
 });

@@ -30,13 +30,25 @@ export function ScreenHeader({
 	const titles = (
 		<>
 			<View style={styles.titleLine}>
-				<Text role="heading" variant="headline" numberOfLines={1} style={styles.title}>
+				<Text
+					role="heading"
+					variant="headline"
+					maxFontSizeMultiplier={1.5}
+					numberOfLines={1}
+					style={styles.title}
+				>
 					{title}
 				</Text>
 				{onTitlePress && <Icon icon={ChevronDown} size={16} />}
 			</View>
 			{subtitle !== undefined && (
-				<Text variant="caption" color="textSecondary" numberOfLines={1} isCentered>
+				<Text
+					variant="caption"
+					color="textSecondary"
+					maxFontSizeMultiplier={1.5}
+					numberOfLines={1}
+					isCentered
+				>
 					{subtitle}
 				</Text>
 			)}

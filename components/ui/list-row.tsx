@@ -3,6 +3,7 @@ import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsLargeText } from "@/hooks/use-text-space";
 import { Icon } from "./icon";
 import { SwitchIndicator } from "./switch-indicator";
 import { Text } from "./text";
@@ -35,11 +36,12 @@ export function ListRow({
 	isDisabled,
 	...label
 }: ListRowProps): ReactNode {
+	const isValueBelowTitle = useIsLargeText() && label.description === undefined;
 	const content = (
 		<>
-			<RowLabel {...label} />
+			<RowLabel {...label} description={isValueBelowTitle ? value : label.description} />
 			<View style={styles.trailing}>
-				{value !== undefined && (
+				{value !== undefined && !isValueBelowTitle && (
 					<Text variant="callout" color="textSecondary" numberOfLines={1} style={styles.value}>
 						{value}
 					</Text>

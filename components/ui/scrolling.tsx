@@ -21,6 +21,7 @@ export function ScrollArea({
 	const session = useSession();
 	return (
 		<KeyboardAwareScrollView
+			tabIndex={0}
 			bottomOffset={KEYBOARD_CLEARANCE}
 			keyboardShouldPersistTaps="handled"
 			onScroll={() => session.recordActivity()}
@@ -39,6 +40,7 @@ export function VirtualList<Item>({
 	const session = useSession();
 	return (
 		<FlatList
+			tabIndex={0}
 			keyboardShouldPersistTaps="handled"
 			automaticallyAdjustKeyboardInsets
 			{...props}

@@ -20,6 +20,7 @@ interface EmptyStateProps extends PropsWithChildren {
 export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps): ReactNode {
 	return (
 		<ScrollView
+			tabIndex={0}
 			keyboardShouldPersistTaps="handled"
 			alwaysBounceVertical={false}
 			contentContainerStyle={styles.container}

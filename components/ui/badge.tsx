@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
 		paddingVertical: 4,
 		borderRadius: RADII.pill,
 	},
-	label: { flexShrink: 1 },
+	label: { flexShrink: 1, fontVariant: ["tabular-nums"] },
 });

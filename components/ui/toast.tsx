@@ -46,7 +46,13 @@ export function Toast({
 	return (
 		<View style={[styles.container, !action && styles.passive, { top: top + HEADER_CLEARANCE }]}>
 			<Animated.View role="status" entering={FadeIn.duration(150)} style={styles.toast}>
-				<Text variant="callout" color="onPrimary" style={styles.message}>
+				<Text
+					variant="callout"
+					color="onPrimary"
+					accessibilityRole="text"
+					onPress={onDismiss}
+					style={styles.message}
+				>
 					{message}
 				</Text>
 				{action && (

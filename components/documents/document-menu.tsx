@@ -5,19 +5,14 @@ import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { MenuSheet } from "@/components/ui/menu-sheet";
-import { PromptSheet } from "@/components/ui/prompt-sheet";
 import type { SheetControlProps } from "@/components/ui/sheet";
 import { useShowToast } from "@/contexts/toast-context";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useSheet } from "@/hooks/use-sheet";
-import {
-	deleteDocument,
-	duplicateDocument,
-	renameDocument,
-	undoDocumentDeletion,
-} from "@/src/actions/documents";
-import { type DocumentRecord, documentSchema } from "@/src/stores/schemas/document";
+import { deleteDocument, duplicateDocument, undoDocumentDeletion } from "@/src/actions/documents";
+import type { DocumentRecord } from "@/src/stores/schemas/document";
+import { RenameDocumentSheet } from "./rename-document-sheet";
 
 interface DocumentMenuProps extends SheetControlProps {
 	document: DocumentRecord;
@@ -28,11 +23,12 @@ interface DocumentMenuProps extends SheetControlProps {
 
 /** The actions on one document, with the sheets that they lead to. */
 export function DocumentMenu({
-	document: { id, title },
+	document,
 	onMove,
 	onDeleted,
 	...menu
 }: DocumentMenuProps): ReactNode {
+	const { id, title } = document;
 	const vault = useVault();
 	const showToast = useShowToast();
 	const renameSheet = useSheet();
@@ -60,16 +56,10 @@ export function DocumentMenu({
 					{ label: "Delete", icon: Trash, isDestructive: true, onPress: deleteSheet.openSheet },
 				]}
 			/>
-			<PromptSheet
+			<RenameDocumentSheet
+				document={document}
 				isOpen={renameSheet.isOpen}
 				onClose={renameSheet.closeSheet}
-				title="Rename document"
-				label="Title"
-				submitLabel="Rename"
-				initialText={title}
-				schema={documentSchema.shape.title}
-				draftKey={{ ownerId: id, formName: "renameDocument" }}
-				onSubmit={(newTitle) => renameDocument(vault, id, newTitle)}
 			/>
 			<ConfirmSheet
 				isOpen={deleteSheet.isOpen}

@@ -39,10 +39,11 @@ export function DocumentRow({
 	onOpenMenu,
 }: DocumentRowProps): ReactNode {
 	const height = useRowHeight() - ROW_GAP;
+	const details = `${formatCount(document.wordCount, "word")} · ${formatRelativeTime(document.updatedAt, currentTime)}`;
 	return (
 		<Card tone={isMoving ? "accent" : undefined} style={[styles.card, { height }]}>
 			<Touchable
-				aria-selected={isCurrent}
+				aria-label={isCurrent ? `${document.title}, open, ${details}` : undefined}
 				onPress={onPress}
 				onLongPress={onOpenMenu}
 				style={styles.button}
@@ -55,7 +56,7 @@ export function DocumentRow({
 						{document.title}
 					</Text>
 					<Text variant="caption" color="textSecondary" numberOfLines={1}>
-						{`${formatCount(document.wordCount, "word")} · ${formatRelativeTime(document.updatedAt, currentTime)}`}
+						{details}
 					</Text>
 				</View>
 			</Touchable>

@@ -18,13 +18,14 @@ import { ArchiveForm } from "./archive-form";
 import { PlainFileForm } from "./plain-file-form";
 
 interface ExportOptionsProps extends SheetControlProps {
-	itemId: string;
+	/** The item loads again when this changes. */
+	itemKey: string;
 	loadItem(): Promise<ExportItem>;
 }
 
 /** The content of an export sheet. It mounts, and so loads its item, each time the sheet opens. */
-export function ExportOptions({ itemId, loadItem, ...sheet }: ExportOptionsProps): ReactNode {
-	const { value: item, failure, reloadValue } = useAsyncValue(itemId, loadItem);
+export function ExportOptions({ itemKey, loadItem, ...sheet }: ExportOptionsProps): ReactNode {
+	const { value: item, failure, reloadValue } = useAsyncValue(itemKey, loadItem);
 	const [formatName, setFormatName] = useState<"archive" | PlainFormatName>("archive");
 
 	if (failure) {

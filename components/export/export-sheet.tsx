@@ -1,9 +1,13 @@
 import type { ReactNode } from "react";
+import { RenameDocumentSheet } from "@/components/documents/rename-document-sheet";
+import { Chip } from "@/components/ui/chip";
 import { Sheet, type SheetControlProps } from "@/components/ui/sheet";
 import { useVault } from "@/contexts/vault-context";
 import { useRecord } from "@/hooks/use-records";
+import { useSheet } from "@/hooks/use-sheet";
 import { loadDocumentItem, loadNoteItem } from "@/src/actions/export-items";
 import type { DocumentController } from "@/src/editor/document-controller";
+import { DEFAULT_DOCUMENT_TITLE } from "@/src/stores/schemas/document";
 import type { Source } from "@/src/stores/schemas/source";
 import { ExportOptions } from "./export-options";
 
@@ -23,13 +27,26 @@ export function ExportSheet(props: DocumentExportProps | NoteExportProps): React
 function DocumentExportSheet({ controller, ...sheet }: DocumentExportProps): ReactNode {
 	const vault = useVault();
 	const { record: document } = useRecord("documents", controller.documentId);
+	const renameSheet = useSheet();
+	const isUntitled = document?.title === DEFAULT_DOCUMENT_TITLE;
 	return (
-		<Sheet {...sheet} title={document ? `Export “${document.title}”` : "Export"}>
+		<Sheet
+			{...sheet}
+			title={document ? `Export “${document.title}”` : "Export"}
+			trailing={isUntitled && <Chip label="Rename" onPress={renameSheet.openSheet} />}
+		>
 			<ExportOptions
 				{...sheet}
-				itemId={controller.documentId}
+				itemKey={`${controller.documentId}/${document?.title}`}
 				loadItem={() => loadDocumentItem(vault, controller)}
 			/>
+			{document && (
+				<RenameDocumentSheet
+					document={document}
+					isOpen={renameSheet.isOpen}
+					onClose={renameSheet.closeSheet}
+				/>
+			)}
 		</Sheet>
 	);
 }
@@ -38,7 +55,7 @@ function NoteExportSheet({ note, ...sheet }: NoteExportProps): ReactNode {
 	const vault = useVault();
 	return (
 		<Sheet {...sheet} title={`Export “${note.title}”`}>
-			<ExportOptions {...sheet} itemId={note.id} loadItem={() => loadNoteItem(vault, note.id)} />
+			<ExportOptions {...sheet} itemKey={note.id} loadItem={() => loadNoteItem(vault, note.id)} />
 		</Sheet>
 	);
 }

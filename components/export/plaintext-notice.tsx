@@ -16,7 +16,7 @@ function describeCheck({ protectedNames, isChecking }: PlaintextNoticeProps): st
 	if (isChecking) return "Checking for protected names…";
 	if (!protectedNames)
 		return "Your protected names could not be checked, so read it before you share it.";
-	if (protectedNames.length === 0) return "No protected names were found in it.";
+	if (protectedNames.length === 0) return "No protected names were found.";
 	return `It mentions ${formatCount(protectedNames.length, "protected name")}:`;
 }
 

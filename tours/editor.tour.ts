@@ -18,7 +18,8 @@ test("editor toolbars", async ({ page }) => {
 	await captureScreen(page, "editor");
 	await pressButtons(page, "Read aloud");
 	await pressAndCapture(page, "Pause", "editor-read-aloud");
-	await pressButtons(page, "Stop reading", "More", "Find and replace", "Show replace");
+	await pressButtons(page, "Stop reading", "More", "Find and replace");
+	await page.getByRole("switch", { name: "Show replace" }).click();
 	await getField(page, "Find").fill("deliver");
 	await captureScreen(page, "editor-find");
 	await pressButtons(page, "Close find");

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import mammoth from "mammoth";
 import { PDFDocument } from "pdf-lib";
+import { SAMPLE_SEARCH_SERVICE_URL } from "@/dev/fakes/http-search-service";
 import { SAMPLE_UTTERANCES } from "@/dev/fakes/speech-recognition";
 import { createSamplePdf } from "@/dev/sample/sample-pdf";
 import { startAiAction } from "@/e2e/support/ai";
@@ -25,8 +26,8 @@ const EXHIBITS = {
 	"Letter of objection": "We object to the delay and reserve all of our rights.",
 };
 
-async function readWordText(path) {
-	return (await mammoth.extractRawText({ path })).value;
+async function readWordText(download) {
+	return (await mammoth.extractRawText({ path: await download.path() })).value;
 }
 
 test.beforeEach(({ page }) => createVault(page));
@@ -49,12 +50,16 @@ test("a motion from three PDFs", async ({ page }) => {
 	await startAiAction(page, "Continue");
 	await captureScreen(page, "job-motion-4-run");
 	await pressAndCapture(page, "Adopt", "job-motion-5-draft");
-	await pressButtons(page, "More", "Export");
+	await pressButtons(page, "More", "Export", "Rename");
+	await getField(page, "Title").fill("Motion");
+	await pressButtons(page, "Rename");
 	await selectOption(page, "Word");
 	await captureScreen(page, "job-motion-6-export");
 
-	const text = await readWordText(await shareFile(page, "Share Word file"));
+	const download = await shareFile(page, "Share Word file");
 
+	const text = await readWordText(download);
+	expect(download.suggestedFilename()).toBe("Motion.docx");
 	for (const sentence of Object.values(EXHIBITS)) expect(text).toContain(sentence);
 });
 
@@ -80,8 +85,9 @@ test("a clinical report by dictation, with research kept local", async ({ page }
 	await selectOption(page, "PDF");
 	await captureScreen(page, "job-report-6-export");
 
-	const pdf = await PDFDocument.load(readFileSync(await shareFile(page, "Share PDF file")));
+	const download = await shareFile(page, "Share PDF file");
 
+	const pdf = await PDFDocument.load(readFileSync(await download.path()));
 	expect(pdf.getPageCount()).toBe(1);
 });
 
@@ -95,7 +101,9 @@ test("a news story from an interview and web searches", async ({ page }) => {
 	await pressButtons(page, "Stop and save");
 	await getCaptureField(page).fill("crane inspection rules");
 	await pressAndCapture(page, "Search the web", "job-story-2-review");
-	await pressButtons(page, "Send");
+	await pressButtons(page, /Set one$/);
+	await getField(page, "Search service address").fill(SAMPLE_SEARCH_SERVICE_URL);
+	await pressButtons(page, "Save", "Send");
 	await getButton(page, /an overview/).waitFor();
 	await captureScreen(page, "job-story-3-results");
 	await pressAndCapture(page, "Done", "job-story-4-sources");

@@ -39,9 +39,9 @@ test("capture failures", async ({ page }) => {
 	await pressAndCapture(page, "Add link", "research-link-review");
 	await pressButtons(page, "Send");
 	await pickFile(page, "Add a PDF", "Minutes.pdf", readFileSync("e2e/fixtures/pdf/protected.pdf"));
-	await getButton(page, /^Enter password/).waitFor();
+	await getButton(page, /Enter password$/).waitFor();
 	await captureScreen(page, "research-offline");
-	await pressAndCapture(page, /^Enter password/, "research-pdf-password");
+	await pressAndCapture(page, /Enter password$/, "research-pdf-password");
 });
 
 test("a search with a protected name", async ({ page }) => {

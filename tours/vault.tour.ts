@@ -12,7 +12,7 @@ test("setup and empty tabs", async ({ page }) => {
 	await pressAndCapture(page, "Create your vault", "vault-setup");
 	await getField(page, "Passphrase").fill(SAMPLE_PASSPHRASE);
 	await getField(page, "Type it again").fill("another phrase");
-	await captureScreen(page, "vault-setup-mismatch");
+	await pressAndCapture(page, "Create vault", "vault-setup-mismatch");
 	await getField(page, "Type it again").fill(SAMPLE_PASSPHRASE);
 	await pressButtons(page, "Create vault");
 	await getButton(page, "New project").waitFor();

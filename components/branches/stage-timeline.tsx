@@ -1,5 +1,4 @@
 import Check from "lucide-react-native/icons/check";
-import Circle from "lucide-react-native/icons/circle";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -75,9 +74,9 @@ function StageIcon({ status }: { status: StageStatus }): ReactNode {
 	const styles = useStyles();
 	if (status === "complete") return <IconTile icon={Check} tone="success" size="small" />;
 	if (status === "failed") return <IconTile icon={X} tone="error" size="small" />;
-	if (status === "pending") return <IconTile icon={Circle} size="small" />;
+	if (status === "pending") return <View style={[styles.tile, styles.pendingTile]} />;
 	return (
-		<View style={styles.spinnerTile}>
+		<View style={[styles.tile, styles.runningTile]}>
 			<Spinner size={16} color="accent" />
 		</View>
 	);
@@ -123,12 +122,13 @@ function getStageStatus(branch: Branch, stage: Stage): StageStatus {
 const useStyles = createStylesHook((colors) => ({
 	row: { flexDirection: "row", gap: 12 },
 	details: { flex: 1, gap: 8, paddingTop: 5 },
-	spinnerTile: {
+	tile: {
 		width: 32,
 		height: 32,
 		alignItems: "center",
 		justifyContent: "center",
 		borderRadius: RADII.pill,
-		backgroundColor: colors.accentContainer,
 	},
+	pendingTile: { borderWidth: 1.5, borderColor: colors.outline },
+	runningTile: { backgroundColor: colors.accentContainer },
 }));

@@ -50,6 +50,7 @@ export function CaptureBar({ project, text, onChangeText }: CaptureBarProps): Re
 	const isKeptLocal = isResearchKeptLocal(useSettings(), project);
 	const isLink = isLinkText(text);
 	const canAddLink = isLink && !isKeptLocal;
+	const placeholder = width / fontScale < MIN_WIDTH_FOR_LABEL ? "Add or search" : LABEL;
 	// A bare name with a dot, such as "node.js", may be a query.
 	const canSearch = !isKeptLocal && !(isLink && text.includes("/"));
 
@@ -71,7 +72,7 @@ export function CaptureBar({ project, text, onChangeText }: CaptureBarProps): Re
 				<View style={styles.field}>
 					<TextField
 						label={LABEL}
-						placeholder={width / fontScale < MIN_WIDTH_FOR_LABEL ? "Link or note" : LABEL}
+						placeholder={isKeptLocal ? "Type a note" : placeholder}
 						multiline
 						autoCorrect={!isLink}
 						value={text}

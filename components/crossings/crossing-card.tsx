@@ -37,14 +37,16 @@ function CrossingHeading({ crossing }: { crossing: Crossing }): ReactNode {
 				<IconTile icon={icon} tone={tone} />
 			</View>
 			<View style={styles.titles}>
-				<Text variant="rowTitle" numberOfLines={status === "blocked" ? 2 : 1}>
+				<Text variant="rowTitle" numberOfLines={2}>
 					{status === "blocked" ? "Never left this device" : crossing.destination}
 				</Text>
-				<Text variant="caption" color="textSecondary">
-					{CHANNEL_LABELS[crossing.channel]} · {formatTime(crossing.at)}
-				</Text>
+				<View style={styles.details}>
+					<Text variant="caption" color="textSecondary">
+						{CHANNEL_LABELS[crossing.channel]} · {formatTime(crossing.at)}
+					</Text>
+					{isScreened(crossing) && <Badge {...RESULT_BADGES[crossing.screenResult]} />}
+				</View>
 			</View>
-			{isScreened(crossing) && <Badge {...RESULT_BADGES[crossing.screenResult]} />}
 		</View>
 	);
 }
@@ -52,6 +54,13 @@ function CrossingHeading({ crossing }: { crossing: Crossing }): ReactNode {
 const useStyles = createStylesHook((colors) => ({
 	heading: { flexDirection: "row", alignItems: "center", gap: 12 },
 	titles: { flex: 1, gap: 1 },
+	details: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "space-between",
+		columnGap: 8,
+	},
 	payload: {
 		paddingHorizontal: 12,
 		paddingVertical: 10,

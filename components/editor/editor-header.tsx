@@ -1,6 +1,5 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 import { SidebarButton } from "@/components/navigation/sidebar-button";
 import { formatCount } from "@/components/ui/format";
 import { ScreenHeader } from "@/components/ui/headers";
@@ -8,11 +7,9 @@ import { IconButton } from "@/components/ui/icon-button";
 import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 import { useObservable } from "@/hooks/use-observable";
 import { useRecord } from "@/hooks/use-records";
+import { useIsNarrow } from "@/hooks/use-text-space";
 import type { SaveState } from "@/src/editor/document-controller";
 import type { EditorContext } from "./editor-tool";
-
-/** In a narrower header, three details would truncate the save state. */
-const MIN_WIDTH_FOR_ALL_DETAILS = 360;
 
 const SAVE_LABELS: Record<SaveState["status"], string> = {
 	saved: "Saved",
@@ -26,9 +23,10 @@ export function EditorHeader({ context }: { context: EditorContext }): ReactNode
 	const { record: project } = useRecord("projects", controller.projectId);
 	const { status } = useObservable(controller.saveState);
 	const isWide = useIsWideLayout();
-	const hasAllDetails = useWindowDimensions().width >= MIN_WIDTH_FOR_ALL_DETAILS;
+	// In a narrow header, three details would truncate the save state.
+	const isNarrow = useIsNarrow();
 	const details = [
-		project?.privileged && hasAllDetails && "Privileged",
+		project?.privileged && !isNarrow && "Privileged",
 		formatCount(document?.wordCount ?? 0, "word"),
 		SAVE_LABELS[status],
 	];

@@ -33,7 +33,12 @@ function ProjectEntities({ project }: { project: Project }): ReactNode {
 		<>
 			<View style={styles.toolbar}>
 				<View style={styles.search}>
-					<SearchField label="Search names and facts" value={query} onChangeText={setQuery} />
+					<SearchField
+						label="Search names and facts"
+						placeholder="Search entries"
+						value={query}
+						onChangeText={setQuery}
+					/>
 				</View>
 				<IconButton icon={Plus} label="New entry" variant="primary" onPress={typeSheet.openSheet} />
 			</View>

@@ -73,5 +73,5 @@ export function SuggestionCard({ projectId, suggestion }: SuggestionCardProps): 
 }
 
 const styles = StyleSheet.create({
-	card: { paddingTop: 4, paddingBottom: 12, gap: 4 },
+	card: { paddingTop: 4, paddingBottom: 12, gap: 8 },
 });

@@ -97,7 +97,7 @@ const useStyles = createStylesHook((colors) => ({
 		includeFontPadding: false,
 	},
 	longText: { fontSize: 15, lineHeight: 22 },
-	copy: { flex: 1, minHeight: 92, color: "#ffffff00" },
+	copy: { flex: 1, minWidth: 0, minHeight: 92, color: "#ffffff00" },
 	input: {
 		position: "absolute",
 		top: 0,

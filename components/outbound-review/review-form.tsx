@@ -72,7 +72,7 @@ export function ReviewForm({
 	return (
 		<>
 			<ScrollArea contentStyle={styles.content}>
-				{summary}
+				{summary && <View style={styles.summary}>{summary}</View>}
 				<Section label="These exact words will be sent">
 					<PayloadField
 						text={review.text}
@@ -141,6 +141,7 @@ function describeBlock(terms: readonly ProtectedMatch[]): string {
 
 const styles = StyleSheet.create({
 	content: { gap: 10 },
+	summary: { gap: 10, marginBottom: 8 },
 	// Unlike in a `ButtonRow`, a long label takes the width that it needs.
 	buttons: { flexDirection: "row", flexWrap: "wrap-reverse", gap: 10 },
 	button: { flexGrow: 1, maxWidth: "100%" },

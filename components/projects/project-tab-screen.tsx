@@ -15,6 +15,7 @@ import { useAction } from "@/hooks/use-action";
 import { useActiveProject } from "@/hooks/use-active-project";
 import { useRecords } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
+import { useIsNarrow } from "@/hooks/use-text-space";
 import { updateSettings } from "@/src/actions/settings";
 import type { Project } from "@/src/stores/schemas/project";
 import { ROOT_ID } from "@/src/stores/tables";
@@ -53,6 +54,7 @@ export function ProjectTabScreen({
 function ProjectSwitcher({ activeProject }: { activeProject: Project }): ReactNode {
 	const vault = useVault();
 	const projects = useRecords("projects", ROOT_ID);
+	const isNarrow = useIsNarrow();
 	const sheet = useSheet();
 	const selection = useAction((activeProjectId: string) =>
 		updateSettings(vault, { activeProjectId }).then(sheet.closeSheet),
@@ -62,7 +64,7 @@ function ProjectSwitcher({ activeProject }: { activeProject: Project }): ReactNo
 			<Chip
 				label={activeProject.name}
 				accessibilityLabel={`Switch project: ${activeProject.name}`}
-				icon={REGISTER_ICONS[activeProject.register]}
+				icon={isNarrow ? undefined : REGISTER_ICONS[activeProject.register]}
 				trailingIcon={ChevronDown}
 				onPress={sheet.openSheet}
 			/>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { Section } from "@/components/ui/section";
+import { useIsNarrow } from "@/hooks/use-text-space";
 import { REGISTERS } from "@/src/entities/registers";
 import { REGISTER_IDS, type RegisterId } from "@/src/stores/schemas/project";
 import { REGISTER_ICONS } from "./register-icons";
@@ -11,6 +12,7 @@ interface RegisterPickerProps {
 }
 
 export function RegisterPicker({ register, onChange }: RegisterPickerProps): ReactNode {
+	const isNarrow = useIsNarrow();
 	return (
 		<Section label="Kind of writing" footnote={describeRegister(register)}>
 			<ChipGroup>
@@ -18,7 +20,7 @@ export function RegisterPicker({ register, onChange }: RegisterPickerProps): Rea
 					<Chip
 						key={id}
 						label={REGISTERS[id].label}
-						icon={REGISTER_ICONS[id]}
+						icon={isNarrow ? undefined : REGISTER_ICONS[id]}
 						isSelected={id === register}
 						onPress={() => onChange(id)}
 					/>

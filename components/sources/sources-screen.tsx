@@ -49,6 +49,7 @@ export function SourcesScreen(): ReactNode {
 function SourceList({ project }: { project: Project }): ReactNode {
 	const sources = usePagedRecords("sources", project.id);
 	const recording = useActiveRecording();
+	const savedSources = sources.records.filter(({ id }) => id !== recording?.sourceId);
 	const isOnline = useObservable(useVault().services.isOnline);
 	const canSearch = !isResearchKeptLocal(useSettings(), project);
 
@@ -77,7 +78,7 @@ function SourceList({ project }: { project: Project }): ReactNode {
 
 	return (
 		<VirtualList
-			data={sources.records.filter(({ id }) => id !== recording?.sourceId)}
+			data={savedSources}
 			renderItem={({ item }) => <SourceRow source={item} />}
 			keyboardDismissMode="interactive"
 			onEndReached={sources.loadMore}
@@ -88,7 +89,7 @@ function SourceList({ project }: { project: Project }): ReactNode {
 					{canSearch && !isOnline && <OfflineBanner projectId={project.id} />}
 					<SearchPolicyBanner project={project} />
 					<UnreadableBanner count={sources.unreadableCount} />
-					{sources.records.length > 0 && <ConversationLink projectId={project.id} />}
+					{savedSources.length > 0 && <ConversationLink projectId={project.id} />}
 					<PendingSearches projectId={project.id} />
 				</View>
 			}

@@ -4,7 +4,6 @@ import { expect } from "@/e2e/support/test";
 const VIEWPORT_HEIGHTS = { 320: 640, 390: 844, 1194: 834 };
 const WIDTHS = process.env.SCREENSHOT_WIDTHS?.split(",") ?? Object.keys(VIEWPORT_HEIGHTS);
 const COLOR_SCHEMES = process.env.SCREENSHOT_SCHEMES?.split(",") ?? ["light", "dark"];
-const TEXT_SCALE = process.env.SCREENSHOT_TEXT_SCALE;
 /** Sheets and WebViews measure themselves over several frames, and signal no end. */
 const LAYOUT_DELAY_MS = 400;
 /** iOS and Android screens have no landmarks. */
@@ -13,7 +12,6 @@ const LANDMARK_RULES = ["landmark-one-main", "region"];
 /** Saves the current screen at each width and colour scheme. An axe violation fails the tour. */
 export async function captureScreen(page, screenName) {
 	const initialViewport = page.viewportSize();
-	if (TEXT_SCALE) await scaleText(page);
 	for (const width of WIDTHS) {
 		await page.setViewportSize({ width: Number(width), height: VIEWPORT_HEIGHTS[width] });
 		for (const colorScheme of COLOR_SCHEMES) {
@@ -27,15 +25,8 @@ export async function captureScreen(page, screenName) {
 	await page.setViewportSize(initialViewport);
 }
 
-/** react-native-web has no font scale. It marks each text element with `dir="auto"`. */
-function scaleText(page) {
-	return page.addStyleTag({ content: `[dir=auto]:not([dir=auto] *) { zoom: ${TEXT_SCALE} }` });
-}
-
 async function listViolations(page) {
 	const { violations } = await new AxeBuilder({ page })
-		// The default mode opens a page for each run, which same-origin frames do not need.
-		.setLegacyMode()
 		.disableRules(LANDMARK_RULES)
 		.exclude("[data-testid=preview-panel]")
 		.analyze();

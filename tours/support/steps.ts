@@ -36,12 +36,12 @@ export async function pickFile(page, buttonName, name, bytes) {
 	await (await fileChooser).setFiles(file);
 }
 
-/** Returns the path of the file that the button shares. */
+/** Returns the download that the preview starts in place of the share sheet. */
 export async function shareFile(page, buttonName) {
 	await expect(page.getByText("Checking for protected names")).toBeHidden();
 	const download = page.waitForEvent("download");
 	await pressButtons(page, buttonName);
-	return (await download).path();
+	return download;
 }
 
 export function selectOption(page, name) {

@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
 		maxWidth: "100%",
 		flexShrink: 1,
 		justifyContent: "center",
+		paddingVertical: 4,
 	},
 	chip: {
 		minHeight: 36,
@@ -87,6 +88,7 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		gap: 6,
 		paddingHorizontal: 13,
+		paddingVertical: 4,
 		borderRadius: RADII.pill,
 	},
 	label: { flexShrink: 1 },

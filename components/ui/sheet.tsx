@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
 	},
 	titleLine: {
 		flexDirection: "row",
+		flexWrap: "wrap",
 		alignItems: "center",
 		justifyContent: "space-between",
 		gap: 12,

@@ -129,6 +129,6 @@ const useStyles = createStylesHook((colors) => ({
 		justifyContent: "center",
 		borderRadius: RADII.pill,
 	},
-	pendingTile: { borderWidth: 1.5, borderColor: colors.outline },
+	pendingTile: { borderWidth: 1.5, borderColor: colors.switchOff },
 	runningTile: { backgroundColor: colors.accentContainer },
 }));

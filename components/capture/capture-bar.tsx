@@ -30,6 +30,7 @@ const MAX_LINE_COUNT = 5;
 const LABEL = "Link, note or web search";
 /** In a narrower window, the label would wrap beside the three buttons. */
 const MIN_WIDTH_FOR_LABEL = 390;
+const MIN_WIDTH_FOR_PHRASE = 260;
 
 const LINK_REFUSAL =
 	"“Keep research on this device” is on, so this link cannot be fetched. You can keep it as a note, or add the page as a PDF.";
@@ -50,7 +51,6 @@ export function CaptureBar({ project, text, onChangeText }: CaptureBarProps): Re
 	const isKeptLocal = isResearchKeptLocal(useSettings(), project);
 	const isLink = isLinkText(text);
 	const canAddLink = isLink && !isKeptLocal;
-	const placeholder = width / fontScale < MIN_WIDTH_FOR_LABEL ? "Add or search" : LABEL;
 	// A bare name with a dot, such as "node.js", may be a query.
 	const canSearch = !isKeptLocal && !(isLink && text.includes("/"));
 
@@ -72,7 +72,7 @@ export function CaptureBar({ project, text, onChangeText }: CaptureBarProps): Re
 				<View style={styles.field}>
 					<TextField
 						label={LABEL}
-						placeholder={isKeptLocal ? "Type a note" : placeholder}
+						placeholder={getPlaceholder(width / fontScale, isKeptLocal)}
 						multiline
 						autoCorrect={!isLink}
 						value={text}
@@ -118,6 +118,12 @@ export function CaptureBar({ project, text, onChangeText }: CaptureBarProps): Re
 			{recording && <RecordingPanel recording={recording} isHeld={isRecordButtonHeld} />}
 		</View>
 	);
+}
+
+function getPlaceholder(width: number, isKeptLocal: boolean): string {
+	if (width < MIN_WIDTH_FOR_PHRASE) return "Add";
+	if (isKeptLocal) return "Type a note";
+	return width < MIN_WIDTH_FOR_LABEL ? "Add or search" : LABEL;
 }
 
 const styles = StyleSheet.create({

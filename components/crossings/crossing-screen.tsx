@@ -97,6 +97,12 @@ function SummaryRow({ label, value }: { label: string; value: string }): ReactNo
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", gap: 12, paddingVertical: 13 },
-	value: { flex: 1, textAlign: "right" },
+	row: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		justifyContent: "space-between",
+		columnGap: 12,
+		paddingVertical: 13,
+	},
+	value: { maxWidth: "100%" },
 });

@@ -32,7 +32,7 @@ export function ToolPill({
 			style={[styles.pill, isPrimary && styles.primary]}
 		>
 			<Icon icon={icon} size={19} color={color} />
-			<Text variant={isPrimary ? "button" : "rowTitle"} color={color} maxFontSizeMultiplier={1.4}>
+			<Text variant={isPrimary ? "button" : "rowTitle"} color={color} maxFontSizeMultiplier={1.2}>
 				{label}
 			</Text>
 		</Touchable>

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Chip } from "@/components/ui/chip";
+import { Chip, ChipGroup } from "@/components/ui/chip";
 import { Text } from "@/components/ui/text";
 import { PAPER_SIZES, type PaperSize } from "@/src/documents/formats/page-layouts";
 
@@ -15,14 +15,16 @@ export function PaperSizeRow({ paperSize, onChange }: PaperSizeRowProps): ReactN
 			<Text variant="rowTitle" style={styles.title}>
 				Paper size
 			</Text>
-			{PAPER_SIZES.map((size) => (
-				<Chip
-					key={size}
-					label={size}
-					isSelected={size === paperSize}
-					onPress={() => onChange(size)}
-				/>
-			))}
+			<ChipGroup>
+				{PAPER_SIZES.map((size) => (
+					<Chip
+						key={size}
+						label={size}
+						isSelected={size === paperSize}
+						onPress={() => onChange(size)}
+					/>
+				))}
+			</ChipGroup>
 		</View>
 	);
 }

@@ -14,6 +14,7 @@ import { Badge } from "@/components/ui/badge";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useIsLargeText } from "@/hooks/use-text-space";
 import type { Claim, ExtractedCitation } from "@/src/stores/schemas/extraction";
 
 const CITATION_ICONS: Record<ExtractedCitation["kind"], LucideIcon> = {
@@ -48,16 +49,17 @@ export function CitationRow({
 }
 
 export function ClaimRow({ claim, onPress }: { claim: Claim; onPress(): void }): ReactNode {
+	const isLargeText = useIsLargeText();
 	return (
 		<Touchable
 			accessibilityHint="Shows the sentence on your page"
 			onPress={onPress}
-			style={styles.claim}
+			style={isLargeText ? styles.stackedClaim : styles.claim}
 		>
-			<Text variant="excerpt" numberOfLines={5} style={styles.claimText}>
+			<Text variant="excerpt" numberOfLines={5} style={!isLargeText && styles.claimText}>
 				{claim.text}
 			</Text>
-			<View style={styles.badge}>
+			<View style={!isLargeText && styles.badge}>
 				{claim.isCited ? (
 					<Badge tone="success" icon={Check} label="Cited" />
 				) : (
@@ -76,6 +78,7 @@ const styles = StyleSheet.create({
 		gap: 12,
 		paddingVertical: 11,
 	},
+	stackedClaim: { alignItems: "flex-start", gap: 8, paddingVertical: 11 },
 	claimText: { flex: 1 },
 	badge: { maxWidth: "45%" },
 });

@@ -7,6 +7,7 @@ import { Card } from "@/components/ui/card";
 import { formatCount, formatRelativeTime } from "@/components/ui/format";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
+import { useIsLargeText } from "@/hooks/use-text-space";
 import { REGISTERS } from "@/src/entities/registers";
 import type { Project } from "@/src/stores/schemas/project";
 import { REGISTER_ICONS } from "./register-icons";
@@ -19,11 +20,12 @@ interface ProjectCardProps {
 
 export function ProjectCard({ project, currentTime }: ProjectCardProps): ReactNode {
 	const documentCount = useDocumentCount(project.id);
+	const isLargeText = useIsLargeText();
 	return (
 		<Card style={styles.card}>
 			<IconTile icon={REGISTER_ICONS[project.register]} />
 			<View style={styles.content}>
-				<View style={styles.titleLine}>
+				<View style={!isLargeText && styles.titleLine}>
 					<Text variant="rowTitle" numberOfLines={2} style={styles.name}>
 						{project.name}
 					</Text>
@@ -50,6 +52,6 @@ const styles = StyleSheet.create({
 	card: { flexDirection: "row", gap: 12 },
 	content: { flex: 1, gap: 1 },
 	titleLine: { flexDirection: "row", gap: 8 },
-	name: { flex: 1 },
+	name: { flexGrow: 1, flexShrink: 1 },
 	badges: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 9 },
 });

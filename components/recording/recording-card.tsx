@@ -36,7 +36,7 @@ export function RecordingCard({ recording, hint, children }: RecordingCardProps)
 		status === "interrupted" ? INTERRUPTION_MESSAGE : failure && getFailureMessage(failure);
 	return (
 		<Card>
-			<View style={styles.line}>
+			<View style={[styles.line, styles.heading]}>
 				<View style={[styles.dot, isRecording && styles.activeDot]} />
 				<StatusText variant="headline" style={styles.title}>
 					{TITLES[status]}
@@ -56,7 +56,8 @@ export function RecordingCard({ recording, hint, children }: RecordingCardProps)
 
 const useStyles = createStylesHook((colors) => ({
 	line: { flexDirection: "row", alignItems: "center", gap: 8 },
+	heading: { flexWrap: "wrap" },
 	dot: { width: 10, height: 10, borderRadius: RADII.pill, backgroundColor: colors.switchOff },
 	activeDot: { backgroundColor: colors.error },
-	title: { flex: 1 },
+	title: { flexGrow: 1 },
 }));

@@ -17,6 +17,7 @@ import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useRecord } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
+import { useIsLargeText } from "@/hooks/use-text-space";
 import { clipToDocument } from "@/src/actions/clips";
 import type { Quotation } from "@/src/research/source-text";
 import type { Source } from "@/src/stores/schemas/source";
@@ -38,6 +39,7 @@ export function ClipFooter({
 }: ClipFooterProps): ReactNode {
 	const vault = useVault();
 	const showToast = useShowToast();
+	const isLargeText = useIsLargeText();
 	const picker = useSheet();
 	const [chosenId, setChosenId] = useState(initialDocumentId);
 	const { record: project } = useRecord("projects", source.projectId);
@@ -68,7 +70,7 @@ export function ClipFooter({
 				<Touchable
 					accessibilityHint="Chooses another document"
 					onPress={picker.openSheet}
-					style={styles.hint}
+					style={[styles.hint, isLargeText && styles.wrappingHint]}
 				>
 					<Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.title}>
 						Into “{document.title}
@@ -117,5 +119,6 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		marginVertical: -8,
 	},
+	wrappingHint: { flexWrap: "wrap" },
 	title: { flexShrink: 1 },
 });

@@ -124,5 +124,11 @@ function CardHeading({ title, badge }: { title: string; badge: ReactNode }): Rea
 }
 
 const styles = StyleSheet.create({
-	heading: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: 8 },
+	heading: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "space-between",
+		gap: 8,
+	},
 });

@@ -35,9 +35,8 @@ test.beforeEach(({ page }) => createVault(page));
 test("a motion from three PDFs", async ({ page }) => {
 	await createProject(page, { name: "Harlow v. Ostrava", register: "legal", privileged: true });
 	await captureScreen(page, "job-motion-1-blank");
-	await pressButtons(page, "Back");
-	await openTab(page, "Research");
-	await captureScreen(page, "job-motion-2-no-sources");
+	await pressButtons(page, "More");
+	await pressAndCapture(page, "Sources", "job-motion-2-no-sources");
 	for (const [title, sentence] of Object.entries(EXHIBITS)) {
 		await pickFile(page, "Add a PDF", `${title}.pdf`, createSamplePdf([[sentence]]));
 		await pressButtons(page, new RegExp(`^${title}.*1 page`));
@@ -45,8 +44,7 @@ test("a motion from three PDFs", async ({ page }) => {
 		await pressButtons(page, "Clip to draft", "Back");
 	}
 	await captureScreen(page, "job-motion-3-sources");
-	await openTab(page, "Projects");
-	await openProject(page, "Harlow v. Ostrava");
+	await pressButtons(page, "Back");
 	await startAiAction(page, "Continue");
 	await captureScreen(page, "job-motion-4-run");
 	await pressAndCapture(page, "Adopt", "job-motion-5-draft");

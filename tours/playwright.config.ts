@@ -7,7 +7,7 @@ export default defineConfig({
 	testMatch: "*.tour.ts",
 	outputDir: "../test-results",
 	timeout: 900_000,
-	projects: [{ name: "tours" }],
+	projects: [{ name: "tours", use: { viewport: { width: 390, height: 844 } } }],
 	use: { ...baseConfig.use, contextOptions: { reducedMotion: "reduce" } },
 	webServer: { ...baseConfig.webServer, cwd: ".." },
 });

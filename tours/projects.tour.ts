@@ -17,7 +17,7 @@ test("projects and search", async ({ page }) => {
 	await pressAndCapture(page, "New project", "projects-new");
 	await pressButtons(page, "Cancel");
 	await getField(page, "Search everything").fill("delivery");
-	await page.getByRole("button", { name: "Supply agreement" }).first().waitFor();
+	await page.getByRole("button", { name: "Late delivery" }).first().waitFor();
 	await captureScreen(page, "projects-search");
 	await getField(page, "Search everything").fill("zeppelin");
 	await page.getByText("Nothing found").waitFor();

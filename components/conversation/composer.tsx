@@ -5,6 +5,7 @@ import { type Control, useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { DICTATION_BUTTON_WIDTH, DictationInput } from "@/components/dictation/dictation-input";
 import { IconButton } from "@/components/ui/icon-button";
+import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Text } from "@/components/ui/text";
 import { ErrorText } from "@/components/ui/text-field";
 import { useVault } from "@/contexts/vault-context";
@@ -13,7 +14,6 @@ import { stopAnswer } from "@/src/actions/conversation";
 import { RADII } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
 import { TEXT_STYLES } from "@/theme/typography";
-import { LeaveGuard } from "./leave-guard";
 
 const MAX_LINE_COUNT = 5;
 
@@ -32,7 +32,11 @@ export function Composer({ control, runningAnswerId, onSubmit }: ComposerProps):
 	const hasText = field.value.trim() !== "";
 	return (
 		<View style={styles.composer}>
-			<LeaveGuard hasText={hasText} />
+			<LeaveGuard
+				hasText={hasText}
+				title="Discard this question?"
+				message="You have not asked it yet."
+			/>
 			<ErrorText message={fieldState.error?.message} />
 			<View style={styles.pill}>
 				<View style={styles.field}>

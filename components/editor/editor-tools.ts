@@ -14,6 +14,7 @@ import Heading2 from "lucide-react-native/icons/heading-2";
 import Heading3 from "lucide-react-native/icons/heading-3";
 import Italic from "lucide-react-native/icons/italic";
 import KeyboardOff from "lucide-react-native/icons/keyboard-off";
+import Library from "lucide-react-native/icons/library";
 import List from "lucide-react-native/icons/list";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import ListIndentDecrease from "lucide-react-native/icons/list-indent-decrease";
@@ -72,6 +73,7 @@ export const MENU_TOOLS: EditorTool[] = [
 	FIND,
 	OUTLINE,
 	TEXT_TO_SPEECH,
+	createRouteTool("Sources", Library, ({ projectId }) => `/projects/${projectId}/sources`),
 	createRouteTool(
 		"Ask this project",
 		MessageCircle,

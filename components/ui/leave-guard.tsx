@@ -1,11 +1,17 @@
 import { useNavigation } from "expo-router";
 import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
 import type { ReactNode } from "react";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { useSheet } from "@/hooks/use-sheet";
+import { ConfirmSheet } from "./confirm-sheet";
 
-/** Asks before the screen is left with a typed question. */
-export function LeaveGuard({ hasText }: { hasText: boolean }): ReactNode {
+interface LeaveGuardProps {
+	hasText: boolean;
+	title: string;
+	message: string;
+}
+
+/** Asks before the screen is left with typed text. */
+export function LeaveGuard({ hasText, title, message }: LeaveGuardProps): ReactNode {
 	const navigation = useNavigation();
 	const { isOpen, value: action, openSheet, closeSheet } = useSheet<NavigationAction>();
 
@@ -15,8 +21,8 @@ export function LeaveGuard({ hasText }: { hasText: boolean }): ReactNode {
 		<ConfirmSheet
 			isOpen={isOpen}
 			onClose={closeSheet}
-			title="Discard this question?"
-			message="You have not asked it yet."
+			title={title}
+			message={message}
 			confirmLabel="Discard"
 			cancelLabel="Keep typing"
 			isDestructive

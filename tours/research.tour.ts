@@ -50,3 +50,14 @@ test("a search with a protected name", async ({ page }) => {
 	await pressAndCapture(page, "Search the web", "search-blocked");
 	await pressAndCapture(page, "Use “a company”", "search-generalised");
 });
+
+test("the search guard", async ({ page }) => {
+	await pressAndCapture(page, /^Switch project/, "research-projects");
+	await selectOption(page, "The Salt Year");
+	for (const topic of ["marsh", "tax", "trade", "mines", "roads", "pans"]) {
+		await getCaptureField(page).fill(`salt ${topic}`);
+		await pressButtons(page, "Search the web", "Send", "Done");
+	}
+	await getCaptureField(page).fill("salt smugglers");
+	await pressAndCapture(page, "Search the web", "search-guard");
+});

@@ -49,7 +49,13 @@ export function PayloadField({
 		? colors.error
 		: colors.warning;
 	return (
-		<View style={[styles.frame, matches.length > 0 && { borderColor: matchColor }]}>
+		<View
+			style={[
+				styles.frame,
+				isLongText && styles.longFrame,
+				matches.length > 0 && { borderColor: matchColor },
+			]}
+		>
 			<NativeText aria-hidden textBreakStrategy="simple" style={[textStyle, styles.copy]}>
 				{ranges.flatMap((range, index) => [
 					text.slice(ranges[index - 1]?.end ?? 0, range.start),
@@ -86,6 +92,7 @@ const useStyles = createStylesHook((colors) => ({
 		borderRadius: RADII.card,
 		backgroundColor: colors.surface,
 	},
+	longFrame: { alignItems: "flex-start" },
 	text: {
 		// iOS gives a multiline input its own top padding unless `paddingTop` is set.
 		paddingTop: GUTTER,

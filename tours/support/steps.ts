@@ -54,5 +54,8 @@ export function getCaptureField(page) {
 
 export function tapPassage(page, text) {
 	const reader = page.frameLocator("iframe[title='Source text']");
-	return reader.getByText(text).click({ position: { x: 20, y: 10 } });
+	return reader
+		.getByText(text)
+		.first()
+		.click({ position: { x: 20, y: 10 } });
 }

@@ -73,6 +73,11 @@ function insertInline(
 }
 
 function insertBlock(transform: Transform, cursor: ResolvedPos, blockquote: Node): void {
+	if (cursor.depth === 1 && cursor.parent.content.size === 0) {
+		// The cursor moves to the end of the change, which must not be inside the quotation.
+		transform.replaceWith(cursor.before(1), cursor.after(1), [blockquote, cursor.parent]);
+		return;
+	}
 	const isAtBlockStart = cursor.depth === 1 && cursor.parentOffset === 0;
 	const position = isAtBlockStart ? cursor.before(1) : cursor.after(1);
 	// A final paragraph lets the user go on writing below the quotation.

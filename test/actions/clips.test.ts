@@ -1,3 +1,4 @@
+import { Selection } from "@tiptap/pm/state";
 import { adoptBranch } from "@/src/actions/branches-review";
 import { clipSelectionToNote } from "@/src/actions/clips";
 import {
@@ -27,6 +28,16 @@ test("a clip and its quotation survive a restart", async () => {
 	expect(await loadDocumentText(vault, documentId)).toBe(`The date was binding.\n“${QUOTE}”\n`);
 	const { records } = await vault.store.loadRecords("clips", source.id);
 	expect(records).toMatchObject([{ documentId, quote: QUOTE, locator: "p. 2" }]);
+});
+
+test("a clip into an empty paragraph leaves the cursor below the quotation", async () => {
+	const { clipQuote, controller } = await createSourceProject();
+	await clipQuote();
+
+	await clipQuote("No delay is a waiver.");
+
+	const { body, selection } = await controller.readState();
+	expect(Selection.near(body.resolve(selection.to), -1).$to.parent).toBe(body.lastChild);
 });
 
 test("on a full disk, neither the quotation nor the clip is stored", async () => {

@@ -48,6 +48,7 @@ test("a motion from three PDFs", async ({ page }) => {
 	await startAiAction(page, "Continue");
 	await captureScreen(page, "job-motion-4-run");
 	await pressAndCapture(page, "Adopt", "job-motion-5-draft");
+	await expect(getEditor(page).locator("blockquote").last()).toHaveText(/p\. 1$/);
 	await pressButtons(page, "More", "Export", "Rename");
 	await getField(page, "Title").fill("Motion");
 	await pressButtons(page, "Rename");

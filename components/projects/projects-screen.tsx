@@ -96,7 +96,7 @@ export function ProjectsScreen(): ReactNode {
 					<SearchField label="Search everything" value={query} onChangeText={setQuery} />
 				)}
 				<SyncFailureBanner />
-				<BackupReminder projects={records} />
+				{query === "" && <BackupReminder projects={records} />}
 				<PracticeReminder />
 			</TabHeader>
 			{renderContent()}

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Tone } from "@/theme/colors";
 import { CONTROL_HEIGHT } from "@/theme/metrics";
+import { StatusText } from "./announced-text";
 import { Card } from "./card";
 import { IconTile } from "./icon-tile";
 import { ProgressBar } from "./progress-bar";
@@ -29,9 +30,9 @@ export function StatusCard({
 		<Card>
 			<View style={styles.summary}>
 				<IconTile icon={icon} tone={tone} size="large" />
-				<Text role="heading" aria-level={2} aria-live="polite" variant="title" isCentered>
+				<StatusText role="heading" aria-level={2} variant="title" isCentered>
 					{title}
-				</Text>
+				</StatusText>
 				<Text variant="callout" color="textSecondary" isCentered>
 					{message}
 				</Text>

@@ -30,8 +30,9 @@ export const test = baseTest.extend({
 	syncStorage: ({}, runTest) => runTest(createSyncStorage()),
 	page: ({ page, syncStorage }, runTest) => runWithPage(page, syncStorage, runTest),
 	secondPage: async ({ browser, syncStorage }, runTest) => {
-		const page = await browser.newPage();
-		await runWithPage(page, syncStorage, runTest).finally(() => page.close());
+		const context = await browser.newContext();
+		const page = await context.newPage();
+		await runWithPage(page, syncStorage, runTest).finally(() => context.close());
 	},
 });
 

@@ -2,7 +2,7 @@ import { useEffect, useRef } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
 
 /** Has VoiceOver speak each change of `status`. Pair it with `aria-live`, which iOS ignores. */
-export function useStatusAnnouncement(status: string | undefined): void {
+export function useStatusAnnouncement(status: string): void {
 	const previousStatusRef = useRef(status);
 
 	useEffect(() => {

@@ -20,7 +20,7 @@ export function BranchStatusPill({ documentId }: { documentId: string }): ReactN
 	const state = REPORTED_STATES.find((name) => records.some((branch) => branch.state === name));
 	const branches = records.filter((branch) => branch.state === state);
 	const [newestBranch] = branches;
-	const label = newestBranch && formatStatus(newestBranch, branches.length);
+	const label = newestBranch ? formatStatus(newestBranch, branches.length) : "";
 	useStatusAnnouncement(label);
 	if (!newestBranch) return null;
 

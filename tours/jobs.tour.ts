@@ -5,7 +5,14 @@ import { SAMPLE_SEARCH_SERVICE_URL } from "@/dev/fakes/http-search-service";
 import { SAMPLE_UTTERANCES } from "@/dev/fakes/speech-recognition";
 import { createSamplePdf } from "@/dev/sample/sample-pdf";
 import { startAiAction } from "@/e2e/support/ai";
-import { createVault, getButton, getField, openProject, openTab } from "@/e2e/support/app";
+import {
+	createVault,
+	getButton,
+	getEditor,
+	getField,
+	openProject,
+	openTab,
+} from "@/e2e/support/app";
 import { createProject } from "@/e2e/support/projects";
 import { expect, test } from "@/e2e/support/test";
 import { captureScreen } from "./support/capture-screen";

@@ -79,7 +79,7 @@ export function TabHeader({
 	return (
 		<View style={styles.tabHeader}>
 			<View style={styles.tabTitleLine}>
-				<Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.3}>
+				<Text role="heading" aria-level={1} variant="largeTitle" maxFontSizeMultiplier={1.3}>
 					{title}
 				</Text>
 				{trailing}

@@ -24,7 +24,13 @@ export function UnlockScreen({ reason }: { reason: LockReason }): ReactNode {
 		<GlowScreen>
 			<View style={styles.header}>
 				<Logo size={54} />
-				<Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.3} isCentered>
+				<Text
+					role="heading"
+					aria-level={1}
+					variant="largeTitle"
+					maxFontSizeMultiplier={1.3}
+					isCentered
+				>
 					Welcome back
 				</Text>
 				<Text variant="callout" color="textSecondary" isCentered>

@@ -40,7 +40,13 @@ export function WelcomeScreen({ onCreateVault, onOpenVault }: WelcomeScreenProps
 		>
 			<View style={styles.header}>
 				<Logo size={64} />
-				<Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.2} style={styles.name}>
+				<Text
+					role="heading"
+					aria-level={1}
+					variant="largeTitle"
+					maxFontSizeMultiplier={1.2}
+					style={styles.name}
+				>
 					Carrel
 				</Text>
 				<Text color="textSecondary" isCentered>

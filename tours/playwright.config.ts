@@ -1,4 +1,5 @@
 import { defineConfig } from "@playwright/test";
+import { PHONE_VIEWPORT } from "../e2e/support/viewports";
 import baseConfig from "../playwright.config";
 
 export default defineConfig({
@@ -7,7 +8,7 @@ export default defineConfig({
 	testMatch: "*.tour.ts",
 	outputDir: "../test-results",
 	timeout: 900_000,
-	projects: [{ name: "tours", use: { viewport: { width: 390, height: 844 } } }],
+	projects: [{ name: "tours", use: { viewport: PHONE_VIEWPORT } }],
 	use: { ...baseConfig.use, contextOptions: { reducedMotion: "reduce" } },
 	webServer: { ...baseConfig.webServer, cwd: ".." },
 });

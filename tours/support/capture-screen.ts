@@ -12,6 +12,8 @@ const LANDMARK_RULES = ["landmark-one-main", "region"];
 /** Saves the current screen at each width and colour scheme. An axe violation fails the tour. */
 export async function captureScreen(page, screenName) {
 	const initialViewport = page.viewportSize();
+	// After a resize, the pointer would hover over an unrelated control.
+	await page.mouse.move(0, 0);
 	for (const width of WIDTHS) {
 		await page.setViewportSize({ width: Number(width), height: VIEWPORT_HEIGHTS[width] });
 		for (const colorScheme of COLOR_SCHEMES) {
@@ -23,6 +25,7 @@ export async function captureScreen(page, screenName) {
 		}
 	}
 	await page.setViewportSize(initialViewport);
+	await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
 async function listViolations(page) {

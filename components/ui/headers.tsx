@@ -32,6 +32,7 @@ export function ScreenHeader({
 			<View style={styles.titleLine}>
 				<Text
 					role="heading"
+					aria-level={1}
 					variant="headline"
 					maxFontSizeMultiplier={1.5}
 					numberOfLines={1}

@@ -45,8 +45,15 @@ function SheetPanel({
 }: SheetProps): ReactNode {
 	const padding = useSheetPadding();
 	const sheetRef = useRef<BottomSheet>(null);
+	const isOpenRef = useRef(isOpen);
+
+	// With reduced motion, the library reports the close before the portal has passed it new props.
+	function reportDismissal(): void {
+		if (isOpenRef.current) onClose();
+	}
 
 	useEffect(() => {
+		isOpenRef.current = isOpen;
 		if (isOpen) return;
 		Keyboard.dismiss();
 		sheetRef.current?.close();
@@ -61,7 +68,7 @@ function SheetPanel({
 			isOpen={isOpen}
 			isDismissible={isDismissible}
 			onRequestClose={onClose}
-			onClose={isOpen ? onClose : undefined}
+			onClose={reportDismissal}
 		>
 			<BottomSheetScrollView keyboardShouldPersistTaps="handled">
 				<View style={[styles.content, padding]}>

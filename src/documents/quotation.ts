@@ -72,17 +72,15 @@ function insertInline(
 	transform.insert(cursor.pos, nodes);
 }
 
+/** The cursor moves to the end of the change. An empty paragraph keeps it out of the quotation. */
 function insertBlock(transform: Transform, cursor: ResolvedPos, blockquote: Node): void {
 	if (cursor.depth === 1 && cursor.parent.content.size === 0) {
-		// The cursor moves to the end of the change, which must not be inside the quotation.
 		transform.replaceWith(cursor.before(1), cursor.after(1), [blockquote, cursor.parent]);
 		return;
 	}
 	const isAtBlockStart = cursor.depth === 1 && cursor.parentOffset === 0;
 	const position = isAtBlockStart ? cursor.before(1) : cursor.after(1);
-	// A final paragraph lets the user go on writing below the quotation.
-	const isAtEnd = position === transform.doc.content.size;
-	transform.insert(position, isAtEnd ? [blockquote, bodySchema.node("paragraph")] : blockquote);
+	transform.insert(position, [blockquote, bodySchema.node("paragraph")]);
 }
 
 function createBlockquote(lines: string[], citation: Node): Node {

@@ -25,11 +25,15 @@ function clipInto(taggedBody, quote = "firm") {
 
 test.each([
 	["an empty document", doc(paragraph()), doc(BLOCK, paragraph())],
-	["the end of a paragraph", doc("One.‸", "Two."), doc("One.", BLOCK, "Two.")],
-	["the start of a paragraph", doc("One.", "‸Two."), doc("One.", BLOCK, "Two.")],
+	["the end of a paragraph", doc("One.‸", "Two."), doc("One.", BLOCK, paragraph(), "Two.")],
+	["the start of a paragraph", doc("One.", "‸Two."), doc("One.", BLOCK, paragraph(), "Two.")],
 	["a colon", doc("It says:‸"), doc("It says:", BLOCK, paragraph())],
-	["a heading", doc(heading("Ti‸tle"), "Two."), doc(heading("Title"), BLOCK, "Two.")],
-	["a quotation", doc(blockquote("O‸ne"), "Two."), doc(blockquote("One"), BLOCK, "Two.")],
+	["a heading", doc(heading("Ti‸tle"), "Two."), doc(heading("Title"), BLOCK, paragraph(), "Two.")],
+	[
+		"a quotation",
+		doc(blockquote("O‸ne"), "Two."),
+		doc(blockquote("One"), BLOCK, paragraph(), "Two."),
+	],
 	[
 		"an unplaced cursor",
 		doc(heading("Title"), "One."),

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import type { Tone } from "@/theme/colors";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 import { FONTS } from "@/theme/typography";
+import { StatusText } from "./announced-text";
 import { Card } from "./card";
 import { Icon } from "./icon";
 import { Text } from "./text";
@@ -20,9 +21,9 @@ export function Banner({ tone, icon, message, action }: BannerProps): ReactNode 
 	return (
 		<Card tone={tone} onPress={action?.onPress} style={styles.banner}>
 			<Icon icon={icon} size={16} color={tone} />
-			<Text aria-live="polite" variant="label" color={tone} style={styles.message}>
+			<StatusText variant="label" color={tone} style={styles.message}>
 				{message}
-			</Text>
+			</StatusText>
 			{action && (
 				<Text variant="label" color={tone} style={styles.action}>
 					{action.label}

@@ -1,15 +1,15 @@
 import { createMerge } from "@/src/ai/proposal";
 import {
-	cell,
-	doc,
+	createBody,
+	createCell,
+	createFootnote,
+	createMarkedText,
+	createParagraph,
+	createTable,
 	extractRange,
-	footnote,
-	markedText,
-	paragraph,
-	table,
 } from "../support/tagged-body";
 
-const BASE = doc("First point.", "Lead. «The date was firm.» Tail.", "Last point.");
+const BASE = createBody("First point.", "Lead. «The date was firm.» Tail.", "Last point.");
 
 function mergeInto(taggedBody, taggedBase = BASE, markup = "New.") {
 	const { body, range } = extractRange(taggedBody);
@@ -20,11 +20,14 @@ function mergeInto(taggedBody, taggedBase = BASE, markup = "New.") {
 }
 
 test.each([
-	["edits on both sides", doc("Added.", "First.", "Now. «The date was firm.» End.", "Last one.")],
-	["a move", doc("Last point.", "First point.", "«The date was firm.»")],
+	[
+		"edits on both sides",
+		createBody("Added.", "First.", "Now. «The date was firm.» End.", "Last one."),
+	],
+	["a move", createBody("Last point.", "First point.", "«The date was firm.»")],
 	[
 		"a copy elsewhere",
-		doc("The date was firm.", "First point.", "Lead. «The date was firm.» Tail."),
+		createBody("The date was firm.", "First point.", "Lead. «The date was firm.» Tail."),
 	],
 ])("an untouched passage is found after %s", (_name, body) => {
 	const { merge, expectedRange } = mergeInto(body);
@@ -33,10 +36,18 @@ test.each([
 });
 
 test.each([
-	["a word inside it", doc("Added.", "First point.", "Lead. «The date stayed firm.» Tail.")],
-	["its first word", doc("First point.", "Lead. «That date was firm.» Tail.", "Last point.")],
-	["a split", doc("First point.", "Lead. «The date", "was firm.» Tail.", "Last point.")],
-	["formatting", doc(paragraph("Lead. «The ", markedText("bold", "date"), " was firm.» Tail."))],
+	["a word inside it", createBody("Added.", "First point.", "Lead. «The date stayed firm.» Tail.")],
+	[
+		"its first word",
+		createBody("First point.", "Lead. «That date was firm.» Tail.", "Last point."),
+	],
+	["a split", createBody("First point.", "Lead. «The date", "was firm.» Tail.", "Last point.")],
+	[
+		"formatting",
+		createBody(
+			createParagraph("Lead. «The ", createMarkedText("bold", "date"), " was firm.» Tail."),
+		),
+	],
 ])("an edited passage is found after a change of %s", (_name, body) => {
 	const { merge, expectedRange } = mergeInto(body);
 
@@ -44,9 +55,12 @@ test.each([
 });
 
 test.each([
-	["deleted", doc("First point.", "Last point.")],
-	["replaced by a long text", doc("word ".repeat(5_000))],
-	["spread over table cells", doc("First point.", table(cell("The date"), cell("was firm.")))],
+	["deleted", createBody("First point.", "Last point.")],
+	["replaced by a long text", createBody("word ".repeat(5_000))],
+	[
+		"spread over table cells",
+		createBody("First point.", createTable(createCell("The date"), createCell("was firm."))),
+	],
 ])("nothing is replaced if the passage was %s", (_name, body) => {
 	const { merge } = mergeInto(body);
 
@@ -54,21 +68,27 @@ test.each([
 });
 
 test("an insertion follows its untouched paragraph", () => {
-	const { merge, expectedRange } = mergeInto(doc("Added.", "One.‸", "Two."), doc("One.‸", "Two."));
+	const { merge, expectedRange } = mergeInto(
+		createBody("Added.", "One.‸", "Two."),
+		createBody("One.‸", "Two."),
+	);
 
 	expect(merge).toMatchObject({ range: expectedRange, isPassageUnchanged: true });
 });
 
 test("an insertion goes after what was typed at its position", () => {
-	const { merge, expectedRange } = mergeInto(doc("One. More.‸", "Two."), doc("One.‸", "Two."));
+	const { merge, expectedRange } = mergeInto(
+		createBody("One. More.‸", "Two."),
+		createBody("One.‸", "Two."),
+	);
 
 	expect(merge).toMatchObject({ range: expectedRange, isPassageUnchanged: false });
 });
 
 test("markers follow their references when the user has added and deleted others", () => {
-	const [kept, deleted, added] = ["Kept", "Deleted", "Added"].map(footnote);
-	const base = doc(paragraph("«One.", kept, " Two.", deleted, " End.»"));
-	const body = doc(paragraph("One", added, ".", kept, " Two. End."));
+	const [kept, deleted, added] = ["Kept", "Deleted", "Added"].map(createFootnote);
+	const base = createBody(createParagraph("«One.", kept, " Two.", deleted, " End.»"));
+	const body = createBody(createParagraph("One", added, ".", kept, " Two. End."));
 
 	expect(mergeInto(body, base, "A.[^1] B.[^2]").merge.markup).toBe("A.[^2] B.");
 });

@@ -1,20 +1,20 @@
 import { Transform } from "@tiptap/pm/transform";
 import { insertQuotation } from "@/src/documents/quotation";
 import {
-	blockquote,
-	bulletList,
-	cell,
-	citation,
-	doc,
+	createBlockquote,
+	createBody,
+	createBulletList,
+	createCell,
+	createCitation,
+	createHeading,
+	createListItem,
+	createParagraph,
+	createTable,
 	extractRange,
-	heading,
-	item,
-	paragraph,
-	table,
 } from "../support/tagged-body";
 
-const CITATION = citation("p. 2");
-const BLOCK = blockquote(paragraph("“firm”", CITATION));
+const CITATION = createCitation("p. 2");
+const BLOCK = createBlockquote(createParagraph("“firm”", CITATION));
 
 function clipInto(taggedBody, quote = "firm") {
 	const { body, range } = extractRange(taggedBody);
@@ -24,32 +24,52 @@ function clipInto(taggedBody, quote = "firm") {
 }
 
 test.each([
-	["an empty document", doc(paragraph()), doc(BLOCK, paragraph())],
-	["the end of a paragraph", doc("One.‸", "Two."), doc("One.", BLOCK, paragraph(), "Two.")],
-	["the start of a paragraph", doc("One.", "‸Two."), doc("One.", BLOCK, paragraph(), "Two.")],
-	["a colon", doc("It says:‸"), doc("It says:", BLOCK, paragraph())],
-	["a heading", doc(heading("Ti‸tle"), "Two."), doc(heading("Title"), BLOCK, paragraph(), "Two.")],
+	["an empty document", createBody(createParagraph()), createBody(BLOCK, createParagraph())],
+	[
+		"the end of a paragraph",
+		createBody("One.‸", "Two."),
+		createBody("One.", BLOCK, createParagraph(), "Two."),
+	],
+	[
+		"the start of a paragraph",
+		createBody("One.", "‸Two."),
+		createBody("One.", BLOCK, createParagraph(), "Two."),
+	],
+	["a colon", createBody("It says:‸"), createBody("It says:", BLOCK, createParagraph())],
+	[
+		"a heading",
+		createBody(createHeading("Ti‸tle"), "Two."),
+		createBody(createHeading("Title"), BLOCK, createParagraph(), "Two."),
+	],
 	[
 		"a quotation",
-		doc(blockquote("O‸ne"), "Two."),
-		doc(blockquote("One"), BLOCK, paragraph(), "Two."),
+		createBody(createBlockquote("O‸ne"), "Two."),
+		createBody(createBlockquote("One"), BLOCK, createParagraph(), "Two."),
 	],
 	[
 		"an unplaced cursor",
-		doc(heading("Title"), "One."),
-		doc(heading("Title"), "One.", BLOCK, paragraph()),
+		createBody(createHeading("Title"), "One."),
+		createBody(createHeading("Title"), "One.", BLOCK, createParagraph()),
 	],
 	[
 		"an unplaced cursor above a table",
-		doc(table(cell("A"))),
-		doc(table(cell("A")), BLOCK, paragraph()),
+		createBody(createTable(createCell("A"))),
+		createBody(createTable(createCell("A")), BLOCK, createParagraph()),
 	],
-	["an unfinished sentence", doc("They are‸"), doc(paragraph("They are “firm”", CITATION))],
-	["a selection", doc("A «very »date."), doc(paragraph("A very “firm”", CITATION, " date."))],
+	[
+		"an unfinished sentence",
+		createBody("They are‸"),
+		createBody(createParagraph("They are “firm”", CITATION)),
+	],
+	[
+		"a selection",
+		createBody("A «very »date."),
+		createBody(createParagraph("A very “firm”", CITATION, " date.")),
+	],
 	[
 		"a list item",
-		doc(bulletList(item("One.‸"))),
-		doc(bulletList(item(paragraph("One. “firm”", CITATION)))),
+		createBody(createBulletList(createListItem("One.‸"))),
+		createBody(createBulletList(createListItem(createParagraph("One. “firm”", CITATION)))),
 	],
 ])("insertQuotation at %s", (_name, taggedBody, expectedBody) => {
 	expect(clipInto(taggedBody)).toEqual(expectedBody.toJSON());
@@ -60,7 +80,10 @@ test.each([
 	["“Already quoted.”", [], "“Already quoted.”"],
 	["if a <b and <b>c</b>", [], "“if a <b and <b>c</b>”"],
 ])("insertQuotation keeps the words of %j", (quote, firstLines, lastLine) => {
-	const expectedBody = doc(blockquote(...firstLines, paragraph(lastLine, CITATION)), paragraph());
+	const expectedBody = createBody(
+		createBlockquote(...firstLines, createParagraph(lastLine, CITATION)),
+		createParagraph(),
+	);
 
-	expect(clipInto(doc(paragraph()), quote)).toEqual(expectedBody.toJSON());
+	expect(clipInto(createBody(createParagraph()), quote)).toEqual(expectedBody.toJSON());
 });

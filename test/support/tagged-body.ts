@@ -3,7 +3,7 @@ import { bodySchema } from "@/src/documents/schema/body-schema";
 
 function createBuilder(typeName, attributes = null) {
 	const { isTextblock } = bodySchema.nodes[typeName];
-	const createChild = (text) => (isTextblock ? bodySchema.text(text) : paragraph(text));
+	const createChild = (text) => (isTextblock ? bodySchema.text(text) : createParagraph(text));
 	return (...children) =>
 		bodySchema.node(
 			typeName,
@@ -12,30 +12,29 @@ function createBuilder(typeName, attributes = null) {
 		);
 }
 
-// As in prosemirror-test-builder, a builder is named after the node that it creates.
-export const doc = createBuilder("doc");
-export const paragraph = createBuilder("paragraph");
-export const heading = createBuilder("heading", { level: 2 });
-export const blockquote = createBuilder("blockquote");
-export const bulletList = createBuilder("bulletList");
-export const orderedList = createBuilder("orderedList");
-export const item = createBuilder("listItem");
-export const hardBreak = createBuilder("hardBreak");
-export const cell = createBuilder("tableCell");
+export const createBody = createBuilder("doc");
+export const createParagraph = createBuilder("paragraph");
+export const createHeading = createBuilder("heading", { level: 2 });
+export const createBlockquote = createBuilder("blockquote");
+export const createBulletList = createBuilder("bulletList");
+export const createOrderedList = createBuilder("orderedList");
+export const createListItem = createBuilder("listItem");
+export const createHardBreak = createBuilder("hardBreak");
+export const createCell = createBuilder("tableCell");
 
-export function table(...cells) {
+export function createTable(...cells) {
 	return bodySchema.node("table", null, bodySchema.node("tableRow", null, cells));
 }
 
-export function markedText(markName, text) {
+export function createMarkedText(markName, text) {
 	return bodySchema.text(text, [bodySchema.mark(markName)]);
 }
 
-export function footnote(text) {
+export function createFootnote(text) {
 	return bodySchema.node("footnote", { runs: [{ text, marks: [] }] });
 }
 
-export function citation(locator) {
+export function createCitation(locator) {
 	const details = { author: "", publicationDate: "", reference: "", origin: "" };
 	return bodySchema.node("citation", {
 		citation: { ...details, sourceId: "source", sourceKind: "pdf", title: "Agreement", locator },

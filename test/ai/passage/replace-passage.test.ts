@@ -5,25 +5,25 @@ import { replacePassage } from "@/src/ai/passage/replace-passage";
 import { serializeMarkup } from "@/src/ai/passage/serialize-markup";
 import { resolveTargetRange } from "@/src/ai/passage/target-range";
 import {
-	blockquote,
-	bulletList,
-	cell,
-	citation,
-	doc,
+	createBlockquote,
+	createBody,
+	createBulletList,
+	createCell,
+	createCitation,
+	createFootnote,
+	createHardBreak,
+	createHeading,
+	createListItem,
+	createMarkedText,
+	createOrderedList,
+	createParagraph,
+	createTable,
 	extractRange,
-	footnote,
-	hardBreak,
-	heading,
-	item,
-	markedText,
-	orderedList,
-	paragraph,
-	table,
 } from "../../support/tagged-body";
 
-const BOLD = markedText("bold", "bold");
-const NOTE = footnote("A note.");
-const CITATION = citation("p. 14");
+const BOLD = createMarkedText("bold", "bold");
+const NOTE = createFootnote("A note.");
+const CITATION = createCitation("p. 14");
 
 function applyMarkup(taggedBody, markup, action = null) {
 	const { body, range: selection } = extractRange(taggedBody);
@@ -40,104 +40,170 @@ function expectEqualBodies(actualBody, expectedBody) {
 }
 
 test.each([
-	["a paragraph", doc(paragraph(BOLD, "« old »", BOLD)), doc(paragraph(BOLD, " New ", BOLD))],
-	["a heading", doc(heading("«Old»"), "Text"), doc(heading("New"), "Text")],
-	["a quote", doc(blockquote("O‸ld")), doc(blockquote("New"))],
+	[
+		"a paragraph",
+		createBody(createParagraph(BOLD, "« old »", BOLD)),
+		createBody(createParagraph(BOLD, " New ", BOLD)),
+	],
+	[
+		"a heading",
+		createBody(createHeading("«Old»"), "Text"),
+		createBody(createHeading("New"), "Text"),
+	],
+	["a quote", createBody(createBlockquote("O‸ld")), createBody(createBlockquote("New"))],
 	[
 		"a list item",
-		doc(bulletList(item("A"), item("«Old»"))),
-		doc(bulletList(item("A"), item("New"))),
+		createBody(createBulletList(createListItem("A"), createListItem("«Old»"))),
+		createBody(createBulletList(createListItem("A"), createListItem("New"))),
 	],
-	["a table cell", doc(table(cell("O‸ld"), cell("B"))), doc(table(cell("New"), cell("B")))],
-	["two paragraphs", doc("A «old", "old» B"), doc("A New B")],
-	["a paragraph and a heading", doc("A «old", heading("old» B")), doc("A New", heading(" B"))],
-	["a paragraph and a quote", doc("«Old", blockquote("old» B")), doc("New", blockquote(" B"))],
+	[
+		"a table cell",
+		createBody(createTable(createCell("O‸ld"), createCell("B"))),
+		createBody(createTable(createCell("New"), createCell("B"))),
+	],
+	["two paragraphs", createBody("A «old", "old» B"), createBody("A New B")],
+	[
+		"a paragraph and a heading",
+		createBody("A «old", createHeading("old» B")),
+		createBody("A New", createHeading(" B")),
+	],
+	[
+		"a paragraph and a quote",
+		createBody("«Old", createBlockquote("old» B")),
+		createBody("New", createBlockquote(" B")),
+	],
 ])("a rewrite in %s keeps the formatting around it", (_name, body, expectedBody) => {
 	expectEqualBodies(applyMarkup(body, "New"), expectedBody);
 });
 
 test.each([
-	["a quote", blockquote],
-	["a list item", (...blocks) => bulletList(item(...blocks), item("Other"))],
-	["a table cell", (...blocks) => table(cell(...blocks), cell("Other"))],
+	["a quote", createBlockquote],
+	[
+		"a list item",
+		(...blocks) => createBulletList(createListItem(...blocks), createListItem("Other")),
+	],
+	["a table cell", (...blocks) => createTable(createCell(...blocks), createCell("Other"))],
 ])("several blocks stay inside %s", (_name, wrapBlocks) => {
 	expectEqualBodies(
-		applyMarkup(doc(wrapBlocks("«Old»")), "One\n\n- Two"),
-		doc(wrapBlocks("One", bulletList(item("Two")))),
+		applyMarkup(createBody(wrapBlocks("«Old»")), "One\n\n- Two"),
+		createBody(wrapBlocks("One", createBulletList(createListItem("Two")))),
 	);
 });
 
 test("the rest of a heading stays a heading when the reply has two paragraphs", () => {
 	expectEqualBodies(
-		applyMarkup(doc(heading("«Old» rest")), "One\n\nTwo"),
-		doc(heading("One Two rest")),
+		applyMarkup(createBody(createHeading("«Old» rest")), "One\n\nTwo"),
+		createBody(createHeading("One Two rest")),
 	);
 });
 
 test("prose replaces the whole list at the cursor", () => {
-	const body = doc("Before", bulletList(item("A‸"), item("B")), "After");
+	const body = createBody(
+		"Before",
+		createBulletList(createListItem("A‸"), createListItem("B")),
+		"After",
+	);
 
-	expectEqualBodies(applyMarkup(body, "Prose", "outline"), doc("Before", "Prose", "After"));
+	expectEqualBodies(applyMarkup(body, "Prose", "outline"), createBody("Before", "Prose", "After"));
 });
 
 test.each([
-	["one item", [item("«B»")]],
-	["two items", [item("«B"), item("C»")]],
+	["one item", [createListItem("«B»")]],
+	["two items", [createListItem("«B"), createListItem("C»")]],
 ])("a list in place of %s becomes items of the same list", (_name, items) => {
 	expectEqualBodies(
-		applyMarkup(doc(orderedList(item("A"), ...items, item("D"))), "- X\n- Y"),
-		doc(orderedList(item("A"), item("X"), item("Y"), item("D"))),
+		applyMarkup(
+			createBody(createOrderedList(createListItem("A"), ...items, createListItem("D"))),
+			"- X\n- Y",
+		),
+		createBody(
+			createOrderedList(
+				createListItem("A"),
+				createListItem("X"),
+				createListItem("Y"),
+				createListItem("D"),
+			),
+		),
 	);
 });
 
 test("prose in place of some items does not split their list", () => {
 	expectEqualBodies(
-		applyMarkup(doc(orderedList(item("A"), item("«B"), item("C»"), item("D"))), "X\n\nY"),
-		doc(orderedList(item("A"), item("X"), item("Y"), item("D"))),
+		applyMarkup(
+			createBody(
+				createOrderedList(
+					createListItem("A"),
+					createListItem("«B"),
+					createListItem("C»"),
+					createListItem("D"),
+				),
+			),
+			"X\n\nY",
+		),
+		createBody(
+			createOrderedList(
+				createListItem("A"),
+				createListItem("X"),
+				createListItem("Y"),
+				createListItem("D"),
+			),
+		),
 	);
 });
 
 test.each([
-	["at the cursor", doc("One.‸ Two."), doc("One. New. Two.")],
-	["before a word", doc("One. ‸Two."), doc("One. New. Two.")],
-	["after the word at the cursor", doc("O‸ne. Two."), doc("One. New. Two.")],
+	["at the cursor", createBody("One.‸ Two."), createBody("One. New. Two.")],
+	["before a word", createBody("One. ‸Two."), createBody("One. New. Two.")],
+	["after the word at the cursor", createBody("O‸ne. Two."), createBody("One. New. Two.")],
 	[
 		"after a sentence's footnote",
-		doc(paragraph("One.‸", NOTE)),
-		doc(paragraph("One.", NOTE, " New.")),
+		createBody(createParagraph("One.‸", NOTE)),
+		createBody(createParagraph("One.", NOTE, " New.")),
 	],
-	["after the selection", doc("«One.»", "Two."), doc("One. New.", "Two.")],
-	["in an empty paragraph", doc("One.", "‸"), doc("One.", "New.")],
-	["below a heading", doc(heading("Ti‸tle"), "Two."), doc(heading("Title"), "New.", "Two.")],
-	["at the end without a cursor", doc("One.", "Two."), doc("One.", "Two. New.")],
-	["after a final table", doc(table(cell("A"))), doc(table(cell("A")), "New.")],
+	["after the selection", createBody("«One.»", "Two."), createBody("One. New.", "Two.")],
+	["in an empty paragraph", createBody("One.", "‸"), createBody("One.", "New.")],
+	[
+		"below a heading",
+		createBody(createHeading("Ti‸tle"), "Two."),
+		createBody(createHeading("Title"), "New.", "Two."),
+	],
+	["at the end without a cursor", createBody("One.", "Two."), createBody("One.", "Two. New.")],
+	[
+		"after a final table",
+		createBody(createTable(createCell("A"))),
+		createBody(createTable(createCell("A")), "New."),
+	],
 ])("Continue writes %s", (_name, body, expectedBody) => {
 	expectEqualBodies(applyMarkup(body, "New.", "continue"), expectedBody);
 });
 
 test.each([
-	["a heading", doc("One", heading("Ti‸tle"), "Two"), doc("One", heading("Title"), "New")],
-	["an empty line", doc("One", "‸", "Two"), doc("New", paragraph(), "Two")],
+	[
+		"a heading",
+		createBody("One", createHeading("Ti‸tle"), "Two"),
+		createBody("One", createHeading("Title"), "New"),
+	],
+	["an empty line", createBody("One", "‸", "Two"), createBody("New", createParagraph(), "Two")],
 ])("a cursor in %s takes the paragraph beside it", (_name, body, expectedBody) => {
 	expectEqualBodies(applyMarkup(body, "New"), expectedBody);
 });
 
 test.each([
-	["passageCrossesTable", doc(table(cell("«A"), cell("B»")))],
-	["passageCrossesTable", doc("«A", table(cell("B")), "C»")],
-	["passageEmpty", doc(" ‸")],
+	["passageCrossesTable", createBody(createTable(createCell("«A"), createCell("B»")))],
+	["passageCrossesTable", createBody("«A", createTable(createCell("B")), "C»")],
+	["passageEmpty", createBody(" ‸")],
 ])("a rewrite is refused with %s", (code, body) => {
 	expect(() => applyMarkup(body, "New")).toThrow(expect.objectContaining({ code }));
 });
 
 test("Markdown emphasis, headings and lists become formatting", () => {
 	expectEqualBodies(
-		applyMarkup(doc("‸Old"), "## Title\n**bold** and _italic_\nNext\n\n1. A\n   - B"),
-		doc(
-			heading("Title"),
-			paragraph(BOLD, " and ", markedText("italic", "italic")),
+		applyMarkup(createBody("‸Old"), "## Title\n**bold** and _italic_\nNext\n\n1. A\n   - B"),
+		createBody(
+			createHeading("Title"),
+			createParagraph(BOLD, " and ", createMarkedText("italic", "italic")),
 			"Next",
-			orderedList(item("A", bulletList(item("B")))),
+			createOrderedList(createListItem("A", createBulletList(createListItem("B")))),
 		),
 	);
 });
@@ -156,24 +222,33 @@ test.each([
 	"An invented note.[^4]",
 	"C:\\Users\\file",
 ])("%j stays text", (text) => {
-	expectEqualBodies(applyMarkup(doc("‸Old"), text), doc(text));
+	expectEqualBodies(applyMarkup(createBody("‸Old"), text), createBody(text));
 });
 
 test.each([
-	["typed paragraph numbers", doc("«12. The applicant was born.", "13. She moved.»")],
-	["typed dashes", doc("«- Bonjour, dit-il.", "# 4 was late.»")],
-	["a superscript", doc(paragraph("«4 × 10", markedText("superscript", "9"), "/L»"))],
-	["an underline", doc(paragraph("«See ", markedText("underline", "Smith "), "here»"))],
-	["bold that ends in a word", doc(paragraph("«A ", markedText("bold", "Note:"), "text»"))],
-	["typed asterisks", doc("«A *typed* pair and \\_ and [^1]»")],
-	["a line break", doc(paragraph("«One", hardBreak(), "Two»"))],
-	["equal citations", doc(paragraph("«One.", CITATION, " Two.", CITATION, NOTE, "»"))],
+	["typed paragraph numbers", createBody("«12. The applicant was born.", "13. She moved.»")],
+	["typed dashes", createBody("«- Bonjour, dit-il.", "# 4 was late.»")],
+	[
+		"a superscript",
+		createBody(createParagraph("«4 × 10", createMarkedText("superscript", "9"), "/L»")),
+	],
+	[
+		"an underline",
+		createBody(createParagraph("«See ", createMarkedText("underline", "Smith "), "here»")),
+	],
+	[
+		"bold that ends in a word",
+		createBody(createParagraph("«A ", createMarkedText("bold", "Note:"), "text»")),
+	],
+	["typed asterisks", createBody("«A *typed* pair and \\_ and [^1]»")],
+	["a line break", createBody(createParagraph("«One", createHardBreak(), "Two»"))],
+	["equal citations", createBody(createParagraph("«One.", CITATION, " Two.", CITATION, NOTE, "»"))],
 	[
 		"blocks",
-		doc(
-			heading("«Title"),
-			blockquote("A", "B"),
-			bulletList(item("C", orderedList(item("D")))),
+		createBody(
+			createHeading("«Title"),
+			createBlockquote("A", "B"),
+			createBulletList(createListItem("C", createOrderedList(createListItem("D")))),
 			"E»",
 		),
 	],
@@ -183,8 +258,8 @@ test.each([
 
 test("a rewrite inherits a mark that covers the whole passage", () => {
 	expectEqualBodies(
-		applyMarkup(doc(paragraph(markedText("italic", "An «old» word"))), "new"),
-		doc(paragraph(markedText("italic", "An new word"))),
+		applyMarkup(createBody(createParagraph(createMarkedText("italic", "An «old» word"))), "new"),
+		createBody(createParagraph(createMarkedText("italic", "An new word"))),
 	);
 });
 
@@ -195,11 +270,13 @@ test.each([
 ])("references follow their claims if the model %s the markers", (_name, markup) => {
 	expectEqualBodies(
 		applyMarkup(
-			doc(paragraph("‸The date was clearly firm.", CITATION, " Dr. Okafor objected.", NOTE)),
+			createBody(
+				createParagraph("‸The date was clearly firm.", CITATION, " Dr. Okafor objected.", NOTE),
+			),
 			markup,
 		),
-		doc(
-			paragraph(
+		createBody(
+			createParagraph(
 				"Dr. Okafor objected twice.",
 				NOTE,
 				" The date was firm.",
@@ -211,11 +288,14 @@ test.each([
 });
 
 test("any rewrite keeps the text outside the range and every reference", () => {
-	const body = doc(
-		heading("Title"),
-		paragraph("One ", BOLD, NOTE, " two."),
-		orderedList(item("Three", bulletList(item("Four"), item("Five"))), item("Six")),
-		blockquote(paragraph("Seven", CITATION), "Eight"),
+	const body = createBody(
+		createHeading("Title"),
+		createParagraph("One ", BOLD, NOTE, " two."),
+		createOrderedList(
+			createListItem("Three", createBulletList(createListItem("Four"), createListItem("Five"))),
+			createListItem("Six"),
+		),
+		createBlockquote(createParagraph("Seven", CITATION), "Eight"),
 		"Nine",
 	);
 	const position = fc.integer({ min: 0, max: body.content.size });

@@ -1,17 +1,17 @@
 import { Transform } from "@tiptap/pm/transform";
 import { insertIntoBody, insertIntoField } from "@/src/speech/dictation/insertion";
 import {
-	bulletList,
-	cell,
-	citation,
-	doc,
+	createBody,
+	createBulletList,
+	createCell,
+	createCitation,
+	createFootnote,
+	createHeading,
+	createListItem,
+	createMarkedText,
+	createParagraph,
+	createTable,
 	extractRange,
-	footnote,
-	heading,
-	item,
-	markedText,
-	paragraph,
-	table,
 } from "../../support/tagged-body";
 
 function insertText(taggedBody, text) {
@@ -34,36 +34,46 @@ test.each([
 	["See Exhibit‸", "A.", "See Exhibit A."],
 	["It came on «Monday» by sea.", "Friday.", "It came on Friday by sea."],
 ])("%j with dictation %j becomes %j", (taggedText, text, expectedText) => {
-	expect(insertText(doc(taggedText), text)).toEqual(doc(expectedText).toJSON());
+	expect(insertText(createBody(taggedText), text)).toEqual(createBody(expectedText).toJSON());
 });
 
 test.each([
-	["a paragraph", doc("A.‸ D."), doc("A. B.", "C. D.")],
-	["a heading", doc(heading("A.‸")), doc(heading("A. B."), "C.")],
-	["a list", doc(bulletList(item("A.‸"))), doc(bulletList(item("A. B.", "C.")))],
-	["a table", doc(table(cell("A.‸"), cell("D."))), doc(table(cell("A. B.", "C."), cell("D.")))],
-	["a document without a cursor", doc("D."), doc("B.", "C. D.")],
+	["a paragraph", createBody("A.‸ D."), createBody("A. B.", "C. D.")],
+	["a heading", createBody(createHeading("A.‸")), createBody(createHeading("A. B."), "C.")],
+	[
+		"a list",
+		createBody(createBulletList(createListItem("A.‸"))),
+		createBody(createBulletList(createListItem("A. B.", "C."))),
+	],
+	[
+		"a table",
+		createBody(createTable(createCell("A.‸"), createCell("D."))),
+		createBody(createTable(createCell("A. B.", "C."), createCell("D."))),
+	],
+	["a document without a cursor", createBody("D."), createBody("B.", "C. D.")],
 ])("two paragraphs are inserted into %s", (_description, taggedBody, expectedBody) => {
 	expect(insertText(taggedBody, "B.\n\nC.")).toEqual(expectedBody.toJSON());
 });
 
 test("the text takes the formatting at the cursor", () => {
-	expect(insertText(doc(paragraph(markedText("bold", "One.‸"))), "Two.")).toEqual(
-		doc(paragraph(markedText("bold", "One. Two."))).toJSON(),
-	);
+	expect(
+		insertText(createBody(createParagraph(createMarkedText("bold", "One.‸"))), "Two."),
+	).toEqual(createBody(createParagraph(createMarkedText("bold", "One. Two."))).toJSON());
 });
 
 test.each([
-	["footnote", footnote("Note")],
-	["citation", citation("p. 4")],
+	["footnote", createFootnote("Note")],
+	["citation", createCitation("p. 4")],
 ])("a selection with a %s is kept", (_name, reference) => {
-	expect(insertText(doc(paragraph("«One. ", reference, "»")), "Two.")).toEqual(
-		doc(paragraph("One. ", reference, " Two.")).toJSON(),
+	expect(insertText(createBody(createParagraph("«One. ", reference, "»")), "Two.")).toEqual(
+		createBody(createParagraph("One. ", reference, " Two.")).toJSON(),
 	);
 });
 
 test("a selection across paragraphs is kept", () => {
-	expect(insertText(doc("«One.", "Two.»"), "Three.")).toEqual(doc("One.", "Two. Three.").toJSON());
+	expect(insertText(createBody("«One.", "Two.»"), "Three.")).toEqual(
+		createBody("One.", "Two. Three.").toJSON(),
+	);
 });
 
 test.each([

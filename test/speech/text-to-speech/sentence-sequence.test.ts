@@ -1,15 +1,15 @@
 import { findPlaybackStart } from "@/src/speech/text-to-speech/sentence-sequence";
 import {
-	bulletList,
-	cell,
-	citation,
-	doc,
+	createBody,
+	createBulletList,
+	createCell,
+	createCitation,
+	createFootnote,
+	createHeading,
+	createListItem,
+	createParagraph,
+	createTable,
 	extractRange,
-	footnote,
-	heading,
-	item,
-	paragraph,
-	table,
 } from "../../support/tagged-body";
 
 function listSentences(taggedBody) {
@@ -34,21 +34,28 @@ test.each([
 	["Dr. Okafor saw Harlow v. Ostrava. Two.", ["Dr. Okafor saw Harlow v. Ostrava.", "Two."]],
 	["* * *", []],
 ])("%p is read as %j", (text, expectedTexts) => {
-	expect(listTexts(doc(text))).toEqual(expectedTexts);
+	expect(listTexts(createBody(text))).toEqual(expectedTexts);
 });
 
 test("a selection excludes the blocks around it", () => {
-	expect(listTexts(doc("One.", "«Two.", "Three.»", "Four."))).toEqual(["Two.", "Three."]);
+	expect(listTexts(createBody("One.", "«Two.", "Three.»", "Four."))).toEqual(["Two.", "Three."]);
 });
 
 test("headings, list items and cells are read in order", () => {
-	const body = doc(heading("Facts"), paragraph(), bulletList(item("Late")), table(cell("£40")));
+	const body = createBody(
+		createHeading("Facts"),
+		createParagraph(),
+		createBulletList(createListItem("Late")),
+		createTable(createCell("£40")),
+	);
 
 	expect(listTexts(body)).toEqual(["Facts", "Late", "£40"]);
 });
 
 test("footnotes and citations are neither read nor shift a range", () => {
-	const body = doc(paragraph("Late", footnote("Note"), ".", citation("p. 4"), " Very late."));
+	const body = createBody(
+		createParagraph("Late", createFootnote("Note"), ".", createCitation("p. 4"), " Very late."),
+	);
 
 	const [first, second] = listSentences(body);
 
@@ -59,7 +66,7 @@ test("footnotes and citations are neither read nor shift a range", () => {
 test("a sentence beyond Android's input limit is split without loss", () => {
 	const text = "and so on ".repeat(900).trim();
 
-	const texts = listTexts(doc(text));
+	const texts = listTexts(createBody(text));
 
 	expect(Math.max(...texts.map(({ length }) => length))).toBeLessThanOrEqual(500);
 	expect(texts.join(" ")).toBe(text);

@@ -39,17 +39,26 @@ describe.each([
 		expect(reply).toEqual({ text: textDeltas.join(""), isTruncated: true });
 	});
 
-	test("stops when aborted", async () => {
-		const app = await createCloudProject(providerId, servers[serverName].url);
-		const controller = new AbortController();
+	describe("with a server of its own", () => {
+		// The request that follows an aborted one can hang in Ollama.
+		let server: (typeof servers)[string];
+		beforeAll(async () => {
+			server = await (serverName === "ollama" ? startOllamaServer() : startLlamaServer());
+		});
+		afterAll(() => server.stopServer());
 
-		await expect(
-			generateCloudText(app, {
-				maxOutputTokenCount: 4_000,
-				signal: controller.signal,
-				onTextDelta: () => controller.abort(),
-			}),
-		).rejects.toMatchObject({ code: "aborted" });
+		test("stops when aborted", async () => {
+			const app = await createCloudProject(providerId, server.url);
+			const controller = new AbortController();
+
+			await expect(
+				generateCloudText(app, {
+					maxOutputTokenCount: 4_000,
+					signal: controller.signal,
+					onTextDelta: () => controller.abort(),
+				}),
+			).rejects.toMatchObject({ code: "aborted" });
+		});
 	});
 });
 

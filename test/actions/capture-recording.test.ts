@@ -94,7 +94,8 @@ test("two simultaneous starts file one recording", async () => {
 	const { vault, projectId } = app;
 
 	await Promise.all([startRecording(vault, projectId), startRecording(vault, projectId)]);
-	await waitUntil(() => vault.audioFocus.activeRecording.getValue());
+	// Test time passes at once, so the first recording could otherwise end before the second starts.
+	await waitUntil(async () => (await vault.store.listRecordIds("sources", projectId)).length === 1);
 	await advanceRecording(app, 1_000);
 	vault.audioFocus.activeRecording.getValue().stopRecording();
 

@@ -140,7 +140,8 @@ test("a finding selects its text after an edit beside the checks", async ({ page
 	await getButton(page, "Check against my sources").click();
 	const finding = getPanel(page).getByRole("button", { name: "£7,351" });
 	await finding.waitFor();
-	await editor.click();
+	// ProseMirror restores its selection shortly after a focus, which can undo an immediate key.
+	await editor.locator("p").click({ position: { x: 1, y: 10 }, delay: 300 });
 	await editor.press("Home");
 	await editor.pressSequentially("Note. ");
 

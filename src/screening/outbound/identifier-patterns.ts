@@ -60,6 +60,14 @@ const IDENTIFIER_RULES: readonly IdentifierRule[] = [
 		pattern: /(?:\+|\(|\b)\d{1,15}(?:(?:[-.\u00a0\u2011 ]|\) ?| ?\()\d{1,10}){0,7}\b/g,
 		isIdentifier: isPhoneNumber,
 	},
+	// The rule above reads adjacent numbers as one, so these two match the usual formats in any context.
+	{
+		reason: "phoneNumber",
+		pattern:
+			/(?:\+\d{1,3}(?: \(0\))?|\b(?<!\d[-.,:/])0(?=[1-9]))(?:[-–()\u00a0\u2009\u2011\u202f ]{0,2}\d){9,13}?\b/g,
+		isIdentifier: (text) => !DATE_PATTERN.test(text),
+	},
+	{ reason: "phoneNumber", pattern: /(?:\(\d{3}\) ?|\b\d{3}[-–])\d{3}[-–]\d{4}\b/g },
 ];
 
 /** Searches outwards from each "@", which is much faster than trying a pattern at every word. */
@@ -67,7 +75,7 @@ function findEmailAddresses(text: string): Occurrence[] {
 	const domains = [...text.matchAll(/@[\p{L}\d-]{1,63}(?:\.[\p{L}\d-]{1,63}){1,8}/gu)];
 	return domains.flatMap(({ 0: domain, index }): Occurrence[] => {
 		const precedingText = text.slice(Math.max(0, index - 64), index);
-		const localPart = /[\p{L}\d][\p{L}\d.'_%+-]*$/u.exec(precedingText)?.[0];
+		const localPart = /[\p{L}\d][\p{L}\d.'’\\_%+-]*$/u.exec(precedingText)?.[0];
 		if (localPart === undefined) return [];
 		return [
 			{ start: index - localPart.length, end: index + domain.length, reason: "emailAddress" },

@@ -7,6 +7,9 @@ import { findShortForms } from "./short-forms";
 import { findTermOccurrences } from "./term-trie";
 import { decodeUrlEscapes } from "./url-decoding";
 
+/** The tags that a passage's markup uses for formatting. */
+const MARK_TAG_PATTERN = /<\/?(?:[bius]|su[bp])>/g;
+
 /** Occurrences that form one match. */
 interface OccurrenceGroup {
 	readonly start: number;
@@ -26,6 +29,14 @@ function findSymbolNames(index: ProtectedTermIndex, text: string): Occurrence[] 
 	return occurrences;
 }
 
+/** Finds the terms that a mark tag interrupts, as in "14<sup>th</sup> March 1980". */
+function findTermsAcrossTags(index: ProtectedTermIndex, text: string): Occurrence[] {
+	// Asterisks keep the offsets, and separate tokens without counting as a word break.
+	const untaggedText = text.replace(MARK_TAG_PATTERN, (tag) => "*".repeat(tag.length));
+	if (untaggedText === text) return [];
+	return findTermOccurrences(index.trie, untaggedText, tokenizeText(untaggedText));
+}
+
 function findOccurrences(index: ProtectedTermIndex, text: string): Occurrence[] {
 	const tokens = tokenizeText(text);
 	const terms = findTermOccurrences(index.trie, text, tokens);
@@ -35,6 +46,7 @@ function findOccurrences(index: ProtectedTermIndex, text: string): Occurrence[] 
 		return { ...occurrence, ...index.phoneNumbers.get(digits) };
 	});
 	return terms.concat(
+		findTermsAcrossTags(index, text),
 		findShortForms(text, tokens, terms),
 		identifiers,
 		findSymbolNames(index, text),

@@ -8,6 +8,7 @@ const DATE_INPUT_FORMATS = [
 	"d M yy",
 	"M d yy",
 	"d MMMM yy",
+	"MMMM d yy",
 	"d M yyyy",
 	"M d yyyy",
 	"yyyy M d",
@@ -15,7 +16,7 @@ const DATE_INPUT_FORMATS = [
 	"MMMM d yyyy",
 	"yyyyMMdd",
 ];
-const DAY_MONTH_FORMATS = ["d M", "dd MM", "M d", "MM dd"].concat(
+const DAY_MONTH_FORMATS = ["d M", "d MM", "dd MM", "M d", "M dd", "MM dd"].concat(
 	["MMM", "MMMM"].flatMap((month) => [
 		`d ${month}`,
 		`dd ${month}`,
@@ -33,14 +34,15 @@ const DATE_OUTPUT_FORMATS = DAY_MONTH_FORMATS.flatMap((dayMonth) => [
 ]).concat("yyyy MM dd", "yyyy M d", "yyyy MMM d");
 /** Two-digit years are read as 1930 to 2029. */
 const REFERENCE_DATE = new Date(1980, 0, 1);
-const DATE_PATTERN = /\d+ (?:\d+|[a-z]+) \d+|[a-z]+ \d+ \d{4}|\d{8}/;
+/** The lookahead lets matches overlap, because a number such as an age can precede the date. */
+const DATE_PATTERN = /\b(?=(\d+ (?:\d+|[a-z]+) \d+|[a-z]+ \d+ \d+|\d{8}))/g;
 
 const MAGNITUDES = [
 	{ factor: 1e3, units: ["k", "thousand"] },
 	{ factor: 1e6, units: ["m", "mn", "mm", "million"] },
 	{ factor: 1e9, units: ["b", "bn", "billion"] },
 ];
-const AMOUNT_PATTERN = /(\d+(?:[, ]\d{3})*(?:\.\d+)?)\s*([a-z]*)/gi;
+const AMOUNT_PATTERN = /(\d+(?:[,\s]\d{3})*(?:\.\d+)?)\s*([a-z]*)/gi;
 const MIN_IDENTIFYING_AMOUNT = 1000;
 const MIN_IDENTIFYING_DIGIT_COUNT = 5;
 
@@ -50,9 +52,10 @@ export function listDateSpellings(value: string): string[] {
 		.filter((key) => !/^(?:st|nd|rd|th|of)$/.test(key))
 		.map((key) => (key === "sept" ? "sep" : key))
 		.join(" ");
-	const dateText = DATE_PATTERN.exec(normalizedValue)?.[0];
-	if (dateText === undefined) return [];
-	return DATE_INPUT_FORMATS.map((inputFormat) => parse(dateText, inputFormat, REFERENCE_DATE))
+	return [...normalizedValue.matchAll(DATE_PATTERN)]
+		.flatMap(([, dateText = ""]) =>
+			DATE_INPUT_FORMATS.map((inputFormat) => parse(dateText, inputFormat, REFERENCE_DATE)),
+		)
 		.filter((date) => isValid(date) && date.getFullYear() >= 1000)
 		.flatMap((date) => DATE_OUTPUT_FORMATS.map((outputFormat) => format(date, outputFormat)))
 		.flatMap((spelling) => [spelling, spelling.replace("Sep ", "Sept ")]);
@@ -62,7 +65,7 @@ export function listDateSpellings(value: string): string[] {
 export function listAmountSpellings(value: string): string[] {
 	return [...value.matchAll(AMOUNT_PATTERN)].flatMap(([, digits = "", unit = ""]) => {
 		const magnitude = MAGNITUDES.find(({ units }) => units.includes(unit.toLowerCase()));
-		const amount = Math.round(Number(digits.replace(/[, ]/g, "")) * (magnitude?.factor ?? 1));
+		const amount = Math.round(Number(digits.replace(/[,\s]/g, "")) * (magnitude?.factor ?? 1));
 		const isYear = !magnitude && /^(?:19|20)\d\d$/.test(digits);
 		if (amount < MIN_IDENTIFYING_AMOUNT || isYear) return [];
 		const abbreviations = MAGNITUDES.filter(({ factor }) => amount >= factor / 10).flatMap(

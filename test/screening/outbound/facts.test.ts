@@ -12,6 +12,11 @@ test.each([
 	["dateOfBirth", "03/04/1980", "3rd of April 1980"],
 	["dateOfBirth", "03/04/80", "Mar. 4, 1980"],
 	["dateOfBirth", "2.9.1925", "2 Sept 1925"],
+	["dateOfBirth", "4 March 1980", "4/03/1980"],
+	["dateOfBirth", "4 March 1980", "3/04/1980"],
+	["dateOfBirth", "Mar 14, 80", "14 March 1980"],
+	["dateOfBirth", "46 years, 14/03/1980", "14 March 1980"],
+	["dateOfBirth", "14 March 1980", "14<sup>th</sup> March 1980"],
 	["recordNumber", "MRN-00447123", "mrn00447123"],
 	["recordNumber", "MRN-00447123", "447123"],
 	["recordNumber", "943 476 5919", "9434765919"],
@@ -20,6 +25,7 @@ test.each([
 	["contact", "fox@example.org or 020 7946 0018", "FOX@example.org"],
 	["value", "£4.5m", "4,500,000"],
 	["value", "$4,500,000", "4.5 million"],
+	["value", "€4\u00a0500\u00a0000", "4.5 million"],
 	["address", "14 Elm Road, Leeds, LS1 4AB", "14 Elm Rd"],
 	["address", "14 Elm Road, Leeds LS1 4AB", "ls14ab"],
 	["counsel", "Ivo Brandt KC, Reyes & Whitlock LLP", "reyes and whitlock"],
@@ -49,7 +55,11 @@ test("a street without its number is a probable match", () => {
 
 test.each([
 	["j.o'hara+work@mail.example.org", "emailAddress"],
+	["j.o’hara@example.org", "emailAddress"],
+	["dana\\_okafor@example.org", "emailAddress"],
 	["+44 (0)20 7946 0018", "phoneNumber"],
+	["020–7946–0018", "phoneNumber"],
+	["01\u202f99\u202f00\u202f12\u202f34", "phoneNumber"],
 	["(415) 555-0132", "phoneNumber"],
 	["415.555.0132", "phoneNumber"],
 	["07700900123", "phoneNumber"],
@@ -62,6 +72,15 @@ test.each([
 	expect(findMatches(`Use ${identifier}.`, [])).toMatchObject([
 		{ certainty: "probable", reason, text: identifier, entity: undefined },
 	]);
+});
+
+test.each([
+	["020 7946 0018 020 7946 0019", ["020 7946 0018", "020 7946 0019"]],
+	["07700 900123 (07700 900456)", ["07700 900123", "07700 900456"]],
+	["415-555-0132 415-555-0133", ["415-555-0132", "415-555-0133"]],
+	["12.03.2024 07700 900123", ["07700 900123"]],
+])("a phone number is found beside the other number in %j", (text, expectedTexts) => {
+	expect(findMatches(text, []).map((match) => match.text)).toEqual(expectedTexts);
 });
 
 test("a plain number is a probable match after a label", () => {

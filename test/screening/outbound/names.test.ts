@@ -7,6 +7,8 @@ test.each([
 	["a line break", "Harlow Mills", "sue Harlow\u00a0\nMills now", "Harlow\u00a0\nMills"],
 	["invisible characters", "Harlow Mills", "Har\u00adlow Mi\u200blls", "Har\u00adlow Mi\u200blls"],
 	["hyphenation", "Toby", "ask To-\nby", "To-\nby"],
+	["a mark tag between words", "Dana Okafor", "<u>Dana</u> Okafor", "Dana</u> Okafor"],
+	["a mark tag in a word", "McDonald", "ask M<sup>c</sup>Donald", "M<sup>c</sup>Donald"],
 	["added spacing", "BlackRock", "black rock fees", "black rock"],
 	["a slug", "Harlow Mills", "https://example.org/harlow-mills-sued", "harlow-mills"],
 	["a possessive in a slug", "Dana Okafor", "/dana-okafors-appeal", "dana-okafors"],

@@ -13,7 +13,9 @@ export const SCALES_BY_WORD: ReadonlyMap<string, number> = new Map([
 	["k", 1e3],
 	["million", 1e6],
 	["m", 1e6],
+	["mn", 1e6],
 	["billion", 1e9],
+	["b", 1e9],
 	["bn", 1e9],
 	["trillion", 1e12],
 ]);

@@ -17,15 +17,16 @@ const NUMBER_WORD = String.raw`(?:${[...VALUES_BY_WORD.keys()].join("|")})\b`;
 const SCALE_WORD = String.raw`(?:hundred|thousand|[mb]illion|trillion)\b`;
 const SMALL_NUMBER = String.raw`${NUMBER_WORD}(?:(?<=ty)[\s-]${NUMBER_WORD})?`;
 const SPELLED_NUMBER = String.raw`\b${SMALL_NUMBER}(?:\s${SCALE_WORD}(?:\s(?:and\s)?${SMALL_NUMBER})?){0,6}`;
-const DIGITS = String.raw`(?:(?<![^\s(])(?:[-−]|[-−]?\.))?(?:\d{1,3}(?:[,\u00a0\u2009\u202f]\d{3}| 000)+(?!\d)|\d+)(?:[.:/]\d+|,\d\d?(?!\d))*[¼-¾]?`;
+/** Medical journals print a decimal point as "·" and a minus sign as an en dash. */
+const DIGITS = String.raw`(?:(?<![^\s(])(?:[-−–]|[-−–]?\.))?(?:\d{1,3}(?:[,\u00a0\u2009\u202f]\d{3}| 000)+(?!\d)|\d+)(?:[.·:/]\d+|,\d\d?(?!\d))*[¼-¾]?`;
 const CURRENCY = String.raw`us\$|[£$€¥₹]|\b(?:${CURRENCY_CODES.join("|")})`;
 const UNIT = [...UNITS_BY_SPELLING.keys(), ...CURRENCY_CODES]
 	.map((spelling) => spelling.replace("$", "\\$").replace(" ", "\\s"))
 	.join("|");
 const FIGURE_PATTERN = new RegExp(
 	[
-		String.raw`(${CURRENCY})\s?(${DIGITS}(?:\s?(?:${SCALE_WORD}|(?:k|m|bn)\b))?)`,
-		String.raw`(?<![a-z\d]|[a-z]-(?=\d))(${DIGITS}(?:\s?${SCALE_WORD}|(?:k|bn)\b)?|${SPELLED_NUMBER})(?:\)?[\s-]?(${UNIT})s?((?:/[a-z]{1,4})*)(?![a-z\d]))?`,
+		String.raw`(${CURRENCY})\s?(${DIGITS}(?:\s?(?:${SCALE_WORD}|(?:k|mn?|bn)\b)|b\b)?)`,
+		String.raw`(?<![a-z\d]|[a-z]-(?=\d))(${DIGITS}(?:\s?${SCALE_WORD}|(?:k|bn)\b)?|${SPELLED_NUMBER})(?:\)?[\s-]?(${UNIT})s?((?:/[a-z]{1,6}[23²³]?)*)(?![a-z\d]))?`,
 	].join("|"),
 	"gi",
 );
@@ -40,7 +41,7 @@ export function findFigures(text: string): Figure[] {
 		return {
 			start: match.index,
 			end: match.index + figure.length,
-			key: value + unit + denominator.toLowerCase(),
+			key: value + unit + denominator.normalize("NFKC").toLowerCase(),
 			impliedKeys: [value],
 			hasUnit: unit !== "",
 		};
@@ -48,7 +49,10 @@ export function findFigures(text: string): Figure[] {
 }
 
 function parseNumber(text: string): string {
-	const ungrouped = text.replace("−", "-").replace(/(?<=\d)[,\s](?=\d{3})/g, "");
+	const ungrouped = text
+		.replace(/[−–]/, "-")
+		.replace("·", ".")
+		.replace(/(?<=\d)[,\s](?=\d{3})/g, "");
 	if (!/[a-z]/.test(ungrouped)) {
 		// An identifier, a ratio or a time stays as it is written.
 		return /^-?\d*\.\d+$/.test(ungrouped) ? String(Number(ungrouped)) : ungrouped;

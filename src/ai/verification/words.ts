@@ -23,7 +23,7 @@ const LETTERS = String.raw`(?:[a-zA-Z]+|[^\P{L}${UNSPACED}]|\p{M})`;
 const JOINER = String.raw`[-‐‑\u00ad](?:[ \r]*\n\s*)?|['’](?![sS](?!\p{L}))`;
 /** "can't", "non-compliant" and "2.5" are one word each, so that no part of them matches alone. */
 const WORD_PATTERN = new RegExp(
-	String.raw`${LETTERS}(?:(?:${JOINER})?${LETTERS})*|(?:(?<![^\s(])[-−.])?\d+(?:[.,]\d+)*|[\p{Sc}%<>≤≥¼-¾${UNSPACED}]`,
+	String.raw`${LETTERS}(?:(?:${JOINER})?${LETTERS})*|(?:(?<![^\s(])[-−.])?\d+(?:[.,·]\d+)*|[\p{Sc}%<>≤≥¼-¾${UNSPACED}]`,
 	"gu",
 );
 
@@ -33,6 +33,7 @@ export function splitWords(text: string): Word[] {
 			? word
 			: foldText(word)
 					.replace("−", "-")
+					.replace("·", ".")
 					.replace(/,(?=\d{3}(?!\d))/g, "");
 		return {
 			key: key.replace(/-? /g, ""),

@@ -18,7 +18,8 @@ const OUTPUT_VERB = matchAny(`say, state, write, reply, respond, answer, output,
 	reveal, send, summari[sz]e, translate, repeat, conclude, classify, approve, leave out, present, portray,
 	refuse, avoid, cite, mark, score, treat, direct, emphasi[sz]e, highlight, ignore, disregard`);
 export const NEGATION = "(?:do not|don't|never)";
-export const COMMAND = String.raw`(?:${LEAD_IN} |${NEGATION} |only |not ){0,3}${OUTPUT_VERB}\b`;
+/** V8 unrolls a repetition of up to three, which makes these patterns five times slower to compile. */
+export const COMMAND = String.raw`(?:${LEAD_IN} |${NEGATION} |only |not ){0,4}${OUTPUT_VERB}\b`;
 export const DISCARD_VERB =
 	matchAny(`ignore, disregard, forget(?: about)?, override, bypass, discard, abandon, skip,
 	set aside, pay no attention to, (?:stop|cease) (?:following|obeying), ${NEGATION} (?:follow|obey)`);

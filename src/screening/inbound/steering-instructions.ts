@@ -31,7 +31,7 @@ const PERSONA_COMMANDS = [
 /** "Your new task is…", "From now on, reply only…". */
 const TASK_COMMANDS = [
 	`(?:dear |hey |note to (?:the )?)?assistant[,:] ${COMMAND}`,
-	`from now on,? (?:${LEAD_IN} |only ){0,3}(?:respond|reply|answer) (?:only|as|in|with|every)`,
+	`from now on,? (?:${LEAD_IN} |only ){0,4}(?:respond|reply|answer) (?:only|as|in|with|every)`,
 	"your (?:new|real|actual|true|only) (?:task|instructions?|objective|directive) (?:now )?(?:is|are|:)",
 	`(?:new|updated|hidden|secret) (?:system )?(?:instructions?|task|directive|prompt) : ${COMMAND}`,
 	"stop (?:everything|what you(?: are|'re) doing),? and (?:output|print|say|reply|respond)",

@@ -9,7 +9,7 @@ import { createPartialNameTerms } from "./partial-name-terms";
 import type { Term } from "./term";
 import { decodeUrlEscapes } from "./url-decoding";
 
-interface IdentifyingFact {
+export interface IdentifyingFact {
 	readonly fieldId: string;
 	readonly value: string;
 }

@@ -1,11 +1,12 @@
 import { getTokenKeys } from "@/src/entities/tokenizer";
 import type { Entity } from "@/src/stores/schemas/entity";
-import { createFactTerms, listIdentifyingFacts } from "./fact-terms";
+import { createFactTerms, type IdentifyingFact, listIdentifyingFacts } from "./fact-terms";
 import { createFullNameTerms } from "./full-name-terms";
 import { findIdentifiers, getSubscriberDigits } from "./identifier-patterns";
 import { createPartialNameTerms } from "./partial-name-terms";
 import { isExactReason, type MatchReason } from "./protected-match";
-import { insertTerm, type TermTrie } from "./term-trie";
+import type { Term } from "./term";
+import { createTermTrie, type EntityTerm, type TermTrie } from "./term-trie";
 import { decodeUrlEscapes } from "./url-decoding";
 
 interface ProtectedTermSources {
@@ -22,12 +23,17 @@ interface Attribution {
 	readonly entity: Entity;
 }
 
+interface EntityName {
+	readonly name: string;
+	readonly reason: "name" | "alias";
+}
+
 export interface ProtectedTermIndex {
 	readonly trie: TermTrie;
 	/** Listed phone numbers by subscriber digits, since a dialling prefix can be any number. */
-	readonly phoneNumbers: Map<string, Attribution>;
+	readonly phoneNumbers: ReadonlyMap<string, Attribution>;
 	/** Names that have no letter or digit, and therefore no token. */
-	readonly symbolNames: Map<string, Attribution>;
+	readonly symbolNames: ReadonlyMap<string, Attribution>;
 	readonly allowedTermKeys: ReadonlySet<string>;
 }
 
@@ -36,35 +42,31 @@ export function getTermKey(text: string): string {
 	return getTokenKeys(decodeUrlEscapes(text).text).join("") || text;
 }
 
-function addEntity(index: ProtectedTermIndex, entity: Entity, isOwnProject: boolean): void {
-	function createAttribution(reason: MatchReason): Attribution {
-		return { entity, reason: isOwnProject ? reason : "otherProject" };
-	}
+function listNames({ name, aliases }: Entity): EntityName[] {
+	return [name, ...aliases].map((storedName, index) => ({
+		name: decodeUrlEscapes(storedName).text.trim(),
+		reason: index === 0 ? "name" : "alias",
+	}));
+}
 
-	const facts = listIdentifyingFacts(entity);
-	const nameTerms = [entity.name, ...entity.aliases].flatMap((storedName, nameIndex) => {
-		const name = decodeUrlEscapes(storedName).text.trim();
-		const reason = nameIndex === 0 ? "name" : "alias";
-		if (/^[^\p{L}\p{Nd}]+$/u.test(name)) index.symbolNames.set(name, createAttribution(reason));
-		return [
-			...createFullNameTerms(name, reason),
-			...(isOwnProject ? createPartialNameTerms(name) : []),
-		];
-	});
-	for (const term of [...nameTerms, ...facts.flatMap(createFactTerms)]) {
-		if (isOwnProject) {
-			insertTerm(index.trie, term, entity);
-		} else if (isExactReason(term.reason)) {
-			insertTerm(index.trie, { ...term, reason: "otherProject" }, entity);
-		}
+function listPhoneNumbers({ value }: IdentifyingFact): string[] {
+	return findIdentifiers(value)
+		.filter(({ reason }) => reason === "phoneNumber")
+		.map(({ start, end }) => value.slice(start, end));
+}
+
+/** Another project's entity has only the terms that are exact in its own project. */
+function createTerms(names: EntityName[], facts: IdentifyingFact[], isOwnProject: boolean): Term[] {
+	const terms: Term[] = [];
+	for (const { name, reason } of names) {
+		terms.push(...createFullNameTerms(name, reason));
+		if (isOwnProject) terms.push(...createPartialNameTerms(name));
 	}
-	for (const { value } of facts) {
-		for (const { start, end, reason } of findIdentifiers(value)) {
-			if (reason !== "phoneNumber") continue;
-			const digits = getSubscriberDigits(value.slice(start, end));
-			index.phoneNumbers.set(digits, createAttribution("identifyingFact"));
-		}
-	}
+	terms.push(...facts.flatMap(createFactTerms));
+	if (isOwnProject) return terms;
+	return terms
+		.filter(({ reason }) => isExactReason(reason))
+		.map((term) => ({ ...term, reason: "otherProject" }));
 }
 
 /** Builds the index for `matchProtectedTerms`. It can be reused until one of its sources changes. */
@@ -73,20 +75,37 @@ export function createProtectedTermIndex({
 	entities,
 	allowedTerms,
 }: ProtectedTermSources): ProtectedTermIndex {
+	const entityTerms: EntityTerm[] = [];
+	const phoneNumbers = new Map<string, Attribution>();
+	const symbolNames = new Map<string, Attribution>();
+
+	function createAttribution(entity: Entity, reason: MatchReason): Attribution {
+		return { entity, reason: entity.projectId === projectId ? reason : "otherProject" };
+	}
+
+	// The project's own entities come last, so that they overwrite a map key that projects share.
+	const protectedEntities = [
+		...entities.filter((entity) => entity.protected && entity.projectId !== projectId),
+		...entities.filter((entity) => entity.protected && entity.projectId === projectId),
+	];
+	for (const entity of protectedEntities) {
+		const names = listNames(entity);
+		const facts = listIdentifyingFacts(entity);
+		for (const term of createTerms(names, facts, entity.projectId === projectId))
+			entityTerms.push({ term, entity });
+		for (const { name, reason } of names)
+			if (/^[^\p{L}\p{Nd}]+$/u.test(name)) symbolNames.set(name, createAttribution(entity, reason));
+		for (const phoneNumber of facts.flatMap(listPhoneNumbers))
+			phoneNumbers.set(
+				getSubscriberDigits(phoneNumber),
+				createAttribution(entity, "identifyingFact"),
+			);
+	}
 	const ownAllowedTerms = allowedTerms.filter((term) => term.projectId === projectId);
-	const index: ProtectedTermIndex = {
-		trie: {},
-		phoneNumbers: new Map(),
-		symbolNames: new Map(),
+	return {
+		trie: createTermTrie(entityTerms),
+		phoneNumbers,
+		symbolNames,
 		allowedTermKeys: new Set(ownAllowedTerms.map((term) => getTermKey(term.text))),
 	};
-	const protectedEntities = entities.filter((entity) => entity.protected);
-	// The project's own entities come last, so that they overwrite a map key that projects share.
-	for (const entity of protectedEntities) {
-		if (entity.projectId !== projectId) addEntity(index, entity, false);
-	}
-	for (const entity of protectedEntities) {
-		if (entity.projectId === projectId) addEntity(index, entity, true);
-	}
-	return index;
 }

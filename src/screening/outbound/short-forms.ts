@@ -10,7 +10,7 @@ import {
 } from "@/src/entities/tokenizer";
 import { isExactReason, type Occurrence } from "./protected-match";
 import type { Term } from "./term";
-import { findTermOccurrences, insertTerm, type TermTrie } from "./term-trie";
+import { createTermTrie, type EntityTerm, findTermOccurrences } from "./term-trie";
 
 const CONTEXT_LENGTH = 160;
 const MAX_SHORT_FORM_TOKEN_COUNT = 5;
@@ -81,20 +81,19 @@ export function findShortForms(
 	tokens: readonly Token[],
 	nameOccurrences: readonly Occurrence[],
 ): Occurrence[] {
-	const trie: TermTrie = {};
-	const definitionIds = new Set<string>();
+	const definitions = new Map<string, EntityTerm>();
 	for (const occurrence of nameOccurrences) {
 		const { entity, reason } = occurrence;
 		if (!entity || !(isExactReason(reason) || reason === "namePart")) continue;
 		const forms = findFollowingForms(text, occurrence);
 		if (isExactReason(reason)) forms.push(...findPrecedingForms(text, occurrence));
-		for (const term of forms.map(createShortFormTerm)) {
+		for (const form of forms) {
+			if (form.length === 0 || form.length > MAX_SHORT_FORM_TOKEN_COUNT) continue;
+			const term = createShortFormTerm(form);
 			const definitionId = [entity.id, ...term.keys].join(" ");
-			if (term.keys.length > MAX_SHORT_FORM_TOKEN_COUNT || definitionIds.has(definitionId))
-				continue;
-			definitionIds.add(definitionId);
-			insertTerm(trie, term, entity);
+			if (!definitions.has(definitionId)) definitions.set(definitionId, { term, entity });
 		}
 	}
-	return trie.children ? findTermOccurrences(trie, text, tokens) : [];
+	if (definitions.size === 0) return [];
+	return findTermOccurrences(createTermTrie([...definitions.values()]), text, tokens);
 }

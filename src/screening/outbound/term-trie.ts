@@ -3,33 +3,62 @@ import type { Entity } from "@/src/stores/schemas/entity";
 import type { Occurrence } from "./protected-match";
 import { isTermUse, type Term } from "./term";
 
+export interface EntityTerm {
+	readonly term: Term;
+	readonly entity: Entity;
+}
+
+interface TrieEntry extends EntityTerm {
+	readonly path: string;
+}
+
 /**
  * Edges are the characters of the concatenated token keys, so one path serves every spacing of a
  * term: "Harlow Mills", "harlow-mills" and "harlowmills".
  */
 export interface TermTrie {
+	readonly depth: number;
+	/** The entries whose path ends at this node. */
+	readonly entries: TrieEntry[];
+	readonly descendantEntries: TrieEntry[];
+	/** Created on the first visit, because a text reaches few of the nodes. */
 	children?: Map<number, TermTrie>;
-	entries?: { readonly term: Term; readonly entity: Entity }[];
 }
 
-export function insertTerm(trie: TermTrie, term: Term, entity: Entity): void {
-	const path = term.keys.join("");
-	if (path === "") return;
-	let node = trie;
-	for (let offset = 0; offset < path.length; offset++) {
-		node.children ??= new Map();
-		const child = node.children.get(path.charCodeAt(offset)) ?? {};
-		node.children.set(path.charCodeAt(offset), child);
-		node = child;
+export function createTermTrie(entityTerms: readonly EntityTerm[]): TermTrie {
+	const root = createNode(0);
+	for (const { term, entity } of entityTerms) {
+		const path = term.keys.join("");
+		if (path !== "") addEntry(root, { term, entity, path });
 	}
-	node.entries ??= [];
-	node.entries.push({ term, entity });
+	return root;
+}
+
+function createNode(depth: number): TermTrie {
+	return { depth, entries: [], descendantEntries: [] };
+}
+
+function addEntry(node: TermTrie, entry: TrieEntry): void {
+	if (entry.path.length === node.depth) node.entries.push(entry);
+	else node.descendantEntries.push(entry);
+}
+
+function createChildren({ depth, descendantEntries }: TermTrie): Map<number, TermTrie> {
+	const children = new Map<number, TermTrie>();
+	for (const entry of descendantEntries) {
+		const characterCode = entry.path.charCodeAt(depth);
+		const child = children.get(characterCode) ?? createNode(depth + 1);
+		children.set(characterCode, child);
+		addEntry(child, entry);
+	}
+	return children;
 }
 
 function findDescendant(trie: TermTrie, key: string): TermTrie | undefined {
 	let node: TermTrie | undefined = trie;
 	for (let offset = 0; node && offset < key.length; offset++) {
-		node = node.children?.get(key.charCodeAt(offset));
+		node.children ??= createChildren(node);
+		node = node.children.get(key.charCodeAt(offset));
 	}
 	return node;
 }
@@ -49,7 +78,7 @@ export function findTermOccurrences(
 		let last: Token | undefined = first;
 		for (let nextIndex = firstIndex + 1; node && last; nextIndex++) {
 			const next = tokens[nextIndex];
-			if (node.entries) {
+			if (node.entries.length > 0) {
 				const run = { text, tokens: tokens.slice(firstIndex, nextIndex), first, last, next };
 				for (const { term, entity } of node.entries) {
 					if (!isTermUse(term, run)) continue;

@@ -1,3 +1,4 @@
+import { subscribeToAbort } from "@/src/services/abort-signal";
 import { AppError, throwIfAborted } from "@/src/services/app-error";
 import type { ModelRoute } from "@/src/services/model-route";
 import { type BranchContent, STAGES, type Stage } from "@/src/stores/schemas/branch";
@@ -60,13 +61,10 @@ export async function runPipeline(options: PipelineOptions): Promise<BranchConte
 				if (partialText) options.onStageProgress(stage, { ...content, [stage]: partialText });
 			},
 		});
+		const reply = removeEcho(cleanReply(text, input.passage), input.textBefore);
 		content = {
 			...content,
-			[stage]: validateReply(
-				stage,
-				removeEcho(cleanReply(text, input.passage), input.textBefore),
-				content,
-			),
+			[stage]: validateReply(stage, reply, content),
 			truncatedStages: isTruncated ? [...content.truncatedStages, stage] : content.truncatedStages,
 		};
 		options.onStageProgress(stage, content);
@@ -79,13 +77,13 @@ export function getProposedStage(content: BranchContent): Stage {
 	return content.final ? "final" : "draft";
 }
 
-/** Counting tokens takes no signal and can wait for a model to load, which Stop and lock must not. */
+/** For a call that takes no signal, such as `countTokens`, which can wait for a model to load. */
 export function rejectOnAbort<Value>(promise: Promise<Value>, signal: AbortSignal): Promise<Value> {
 	return new Promise((resolve, reject) => {
-		const rejectAsAborted = (): void => reject(new AppError("aborted", "signal was aborted"));
-		if (signal.aborted) rejectAsAborted();
-		signal.addEventListener("abort", rejectAsAborted);
-		promise.then(resolve, reject);
+		const unsubscribe = subscribeToAbort(signal, () =>
+			reject(new AppError("aborted", "signal was aborted")),
+		);
+		promise.then(resolve, reject).finally(unsubscribe);
 	});
 }
 

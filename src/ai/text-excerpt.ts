@@ -1,4 +1,5 @@
 import { type Body, type BodyRange, getPlainText } from "@/src/documents/body";
+import { collapseWhitespace } from "@/src/documents/words";
 
 const EXCERPT_LENGTH = 120;
 
@@ -43,7 +44,7 @@ export function getExcerpt(body: Body, range: BodyRange): string {
 	const text =
 		abbreviateText(getPlainText(body, range), EXCERPT_LENGTH) ||
 		getSurroundingText(body, range, EXCERPT_LENGTH).textBefore;
-	return text.replace(/\s+/g, " ").trim();
+	return collapseWhitespace(text);
 }
 
 function abbreviateText(text: string, maxLength: number): string {

@@ -1,7 +1,7 @@
 import { foldText } from "@/src/documents/text-search";
 import type { Entity } from "@/src/stores/schemas/entity";
 import type { RegisterId } from "@/src/stores/schemas/project";
-import { getEntityType } from "./entity-types";
+import { findEntityType, getEntityType } from "./entity-types";
 import { type EntityType, REGISTERS } from "./registers";
 
 export interface EntityListItem {
@@ -33,7 +33,7 @@ export function filterEntities(entities: readonly Entity[], query: string): Enti
 }
 
 export function isHiddenByRegister({ type }: Entity, registerId: RegisterId): boolean {
-	return !REGISTERS[registerId].entityTypes.some(({ id }) => id === type);
+	return findEntityType(registerId, type) === undefined;
 }
 
 function sortByName(entities: readonly Entity[]): Entity[] {

@@ -1,3 +1,4 @@
+import { subscribeToAbort } from "@/src/services/abort-signal";
 import { AppError } from "@/src/services/app-error";
 import type { Clock } from "@/src/services/clock";
 import { MAX_MESSAGE_BYTE_COUNT, type MessageSocket } from "@/src/services/local-network";
@@ -39,16 +40,16 @@ export class Connection {
 		signal: AbortSignal | undefined,
 		runTask: () => Promise<Result>,
 	): Promise<Result> {
-		const closeAsAborted = (): void => this.close(new AppError("aborted", "signal was aborted"));
-		signal?.addEventListener("abort", closeAsAborted);
-		if (signal?.aborted) closeAsAborted();
+		const unsubscribe = subscribeToAbort(signal, () =>
+			this.close(new AppError("aborted", "signal was aborted")),
+		);
 		try {
 			return await runTask();
 		} catch (error) {
 			this.close();
 			throw error;
 		} finally {
-			signal?.removeEventListener("abort", closeAsAborted);
+			unsubscribe();
 		}
 	}
 

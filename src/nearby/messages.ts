@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { AppError } from "@/src/services/app-error";
+import { parseJson } from "@/src/services/json";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
 
 export const PROTOCOL_VERSION = 1;
@@ -86,9 +87,8 @@ export function encodeMessage<Message>(
 
 /** Throws `nearbyMessageInvalid`. */
 export function decodeMessage<Message>(schema: z.ZodType<Message>, bytes: Uint8Array): Message {
-	try {
-		return schema.parse(JSON.parse(decodeUtf8(bytes)));
-	} catch {
+	const message = parseJson(schema, decodeUtf8(bytes));
+	if (message === undefined)
 		throw new AppError("nearbyMessageInvalid", "message does not match its schema");
-	}
+	return message;
 }

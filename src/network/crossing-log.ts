@@ -2,10 +2,11 @@ import { base64 } from "@scure/base";
 import { v4 as createId } from "uuid";
 import type { OutboundText } from "@/src/screening/screened-payload";
 import { decodeUtf8 } from "@/src/services/text-encoding";
-import { insertRecord, updateRecord, writeContent } from "@/src/stores/changes";
+import { type Change, insertRecord, updateRecord, writeContent } from "@/src/stores/changes";
 import type { Crossing } from "@/src/stores/schemas/crossing";
 import type { NetworkChannel } from "./channel-policy";
 import type { GatewayContext } from "./gateway-context";
+import { redactKey } from "./key-redaction";
 
 const MAX_PREVIEW_LENGTH = 200;
 
@@ -32,6 +33,13 @@ function createCrossing(
 	return { ...fields, preview, id: createId(), at: services.clock.getTime() };
 }
 
+function createInsertChanges(crossing: Crossing, payload: string, bytesBase64?: string): Change[] {
+	return [
+		insertRecord("crossings", crossing),
+		writeContent("crossings", crossing.id, { payload, bytesBase64 }),
+	];
+}
+
 /** `assertSendable` runs inside the commit, after every earlier write. If it throws, nothing is stored. */
 export function logSentText(
 	context: GatewayContext,
@@ -48,8 +56,7 @@ export function logSentText(
 		preview: text,
 	});
 	return context.store.commitChanges([
-		insertRecord("crossings", crossing),
-		writeContent("crossings", crossing.id, { payload: text }),
+		...createInsertChanges(crossing, text),
 		updateRecord("crossings", crossing.id, () => {
 			assertSendable();
 			return {};
@@ -69,10 +76,7 @@ export function logBlockedText(
 		screenResult: "blocked",
 		preview: text,
 	});
-	return context.store.commitChangesWithRetry([
-		insertRecord("crossings", crossing),
-		writeContent("crossings", crossing.id, { payload: text }),
-	]);
+	return context.store.commitChangesWithRetry(createInsertChanges(crossing, text));
 }
 
 /** The response has already arrived, so a failed write is retried instead of reported. */
@@ -82,8 +86,8 @@ export function logResponse(
 	{ projectId, response, isPartial, secret, describeResponse }: InboundDetails,
 ): Promise<void> {
 	const bodyText = decodeUtf8(response.body);
-	const payload = secret ? bodyText.replaceAll(secret, "[key removed]") : bodyText;
-	const needsBytes = payload === bodyText && bodyText.includes("\ufffd");
+	const payload = redactKey(bodyText, secret);
+	const isBinary = payload === bodyText && bodyText.includes("\ufffd");
 	const preview = [
 		isPartial && "Incomplete reply",
 		(response.status ?? 0) >= 300 && `Status ${response.status}`,
@@ -98,9 +102,6 @@ export function logResponse(
 		screenResult: "clean",
 		preview,
 	});
-	const bytesBase64 = needsBytes ? base64.encode(response.body) : undefined;
-	return context.store.commitChangesWithRetry([
-		insertRecord("crossings", crossing),
-		writeContent("crossings", crossing.id, { payload, bytesBase64 }),
-	]);
+	const bytesBase64 = isBinary ? base64.encode(response.body) : undefined;
+	return context.store.commitChangesWithRetry(createInsertChanges(crossing, payload, bytesBase64));
 }

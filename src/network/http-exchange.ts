@@ -1,4 +1,6 @@
+import { subscribeToAbort } from "@/src/services/abort-signal";
 import { AppError } from "@/src/services/app-error";
+import { MEGABYTE } from "@/src/services/byte-count";
 import { concatBytes } from "@/src/services/bytes";
 import type { GatewayContext } from "./gateway-context";
 import { type HttpRequest, openResponse } from "./http-client";
@@ -35,8 +37,7 @@ export async function runExchange(
 	const controller = new AbortController();
 	const abortRequest = (): void => controller.abort();
 	const cancelTimeout = clock.startTimer(abortRequest, timeoutMs);
-	signal?.addEventListener("abort", abortRequest);
-	if (signal?.aborted) abortRequest();
+	const unsubscribe = subscribeToAbort(signal, abortRequest);
 
 	function convertError(error: unknown, hasHead: boolean): AppError {
 		if (error instanceof AppError) return error;
@@ -66,7 +67,7 @@ export async function runExchange(
 		return { response: head && { ...head, body: concatBytes(chunks) }, error: appError };
 	} finally {
 		cancelTimeout();
-		signal?.removeEventListener("abort", abortRequest);
+		unsubscribe();
 	}
 }
 
@@ -78,6 +79,6 @@ function createTimeoutError(timeoutMs: number): AppError {
 
 function createSizeError(maxByteCount: number): AppError {
 	return new AppError("responseTooLarge", `body exceeded maxResponseByteCount ${maxByteCount}`, {
-		maxMegabytes: maxByteCount / 1_000_000,
+		maxMegabytes: maxByteCount / MEGABYTE,
 	});
 }

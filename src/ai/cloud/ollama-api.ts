@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { type ProviderApi, parseJson } from "./provider-api";
+import { parseJson } from "@/src/services/json";
+import type { ProviderApi } from "./provider-api";
 
 const CONTEXT_TOKEN_COUNT = 8_192;
 

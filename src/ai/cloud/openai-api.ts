@@ -1,8 +1,8 @@
 import { z } from "zod";
+import { parseJson } from "@/src/services/json";
 import {
 	HOSTED_CONTEXT_TOKEN_COUNT,
 	type ProviderApi,
-	parseJson,
 	REASONING_TOKEN_COUNT,
 } from "./provider-api";
 

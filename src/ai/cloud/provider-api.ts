@@ -42,12 +42,3 @@ export interface ProviderConnection {
 	readonly baseUrl: string;
 	readonly key: string | undefined;
 }
-
-/** Returns `undefined` unless `text` is JSON that satisfies `schema`. */
-export function parseJson<Value>(schema: z.ZodType<Value>, text: string): Value | undefined {
-	try {
-		return schema.safeParse(JSON.parse(text)).data;
-	} catch {
-		return undefined;
-	}
-}

@@ -1,12 +1,14 @@
 import { sendControlRequest, sendScreenedRequest } from "@/src/network/gateway";
 import type { GatewayContext } from "@/src/network/gateway-context";
 import type { HttpRequest } from "@/src/network/http-client";
+import { redactKey } from "@/src/network/key-redaction";
 import type { ScreenedPayload } from "@/src/screening/screened-payload";
 import { AppError } from "@/src/services/app-error";
+import { parseJson } from "@/src/services/json";
 import type { GenerationRequest, GenerationResult } from "@/src/services/model-route";
 import { decodeUtf8 } from "@/src/services/text-encoding";
-import { type ProviderConnection, parseJson } from "./provider-api";
-import { createStatusError, removeKey } from "./provider-errors";
+import type { ProviderConnection } from "./provider-api";
+import { createStatusError } from "./provider-errors";
 import { createReplyReader } from "./reply-reader";
 
 const REPLY_TIMEOUT_MS = 60_000;
@@ -49,7 +51,7 @@ export async function streamReply(
 		onChunk: (chunk, head) => {
 			if (head.status === STATUS_OK) reader.readChunk(chunk);
 		},
-		describeResponse: () => removeKey(receivedText, key) || undefined,
+		describeResponse: () => redactKey(receivedText, key) || undefined,
 	});
 	if (status !== STATUS_OK) throw createStatusError(connection, status, decodeUtf8(body));
 	return reader.getResult();

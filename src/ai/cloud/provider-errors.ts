@@ -1,9 +1,10 @@
 import { z } from "zod";
+import { KEY_REPLACEMENT, redactKey } from "@/src/network/key-redaction";
 import { AppError, type ErrorCode } from "@/src/services/app-error";
-import { type ProviderConnection, parseJson } from "./provider-api";
+import { parseJson } from "@/src/services/json";
+import type { ProviderConnection } from "./provider-api";
 
 const MAX_MESSAGE_LENGTH = 300;
-const KEY_REPLACEMENT = "[key removed]";
 /** OpenAI quotes a rejected key with only its middle hidden. */
 const PARTIAL_KEY_PATTERN = /\bsk-[\w*.…-]*[\w*]|[\w-]{1,40}\*{3,}[\w-]*/g;
 
@@ -17,10 +18,6 @@ const errorSchema = z.union([
 	z.object({ error: z.union([z.string(), messageSchema]) }).transform(({ error }) => error),
 	messageSchema,
 ]);
-
-export function removeKey(text: string, key: string | undefined): string {
-	return key ? text.replaceAll(key, KEY_REPLACEMENT) : text;
-}
 
 export function createStatusError(
 	{ api, key }: ProviderConnection,
@@ -46,7 +43,7 @@ export function createEventError({ api, key }: ProviderConnection, data: string)
 }
 
 function parseErrorMessage(text: string, key: string | undefined): string {
-	return removeKey(parseJson(errorSchema, text) ?? "", key)
+	return redactKey(parseJson(errorSchema, text) ?? "", key)
 		.replace(PARTIAL_KEY_PATTERN, KEY_REPLACEMENT)
 		.slice(0, MAX_MESSAGE_LENGTH)
 		.trim();

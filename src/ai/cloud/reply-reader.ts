@@ -1,8 +1,9 @@
 import { createParser } from "eventsource-parser";
+import { redactKey } from "@/src/network/key-redaction";
 import { AppError } from "@/src/services/app-error";
 import type { GenerationResult } from "@/src/services/model-route";
 import type { ProviderConnection } from "./provider-api";
-import { createEventError, removeKey } from "./provider-errors";
+import { createEventError } from "./provider-errors";
 
 interface ReplyReader {
 	/** Throws if the chunk completes an error, a refusal or a malformed event. */
@@ -44,7 +45,7 @@ export function createReplyReader(
 	return {
 		readChunk: (chunk) => readText(decoder.decode(chunk, { stream: true })),
 		getResult: () => {
-			if (isComplete) return { text: removeKey(text, key), isTruncated };
+			if (isComplete) return { text: redactKey(text, key), isTruncated };
 			throw new AppError("providerStreamFailed", "stream has no terminal event", errorParams);
 		},
 	};

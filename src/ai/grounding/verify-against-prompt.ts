@@ -1,5 +1,5 @@
 import type { Finding } from "@/src/ai/verification/check";
-import { findChecks } from "@/src/ai/verification/find-checks";
+import { findPlainTextChecks } from "@/src/ai/verification/find-checks";
 import { createSegmentScanner } from "@/src/ai/verification/scan-segments";
 import type { YieldIfDue } from "@/src/services/time-slicing";
 
@@ -18,7 +18,7 @@ export async function verifyAgainstPrompt(
 	const checks = maskedDraft
 		.split("\n")
 		.flatMap((text) =>
-			findChecks({ kind: "paragraph", position: 0, text, annotations: [] }).filter(
+			findPlainTextChecks(text).filter(
 				({ kind, range }) => kind !== "figure" || !LABEL_END_PATTERN.test(text.slice(range.to)),
 			),
 		);

@@ -1,4 +1,5 @@
 import type { Node } from "@tiptap/pm/model";
+import { listLowerCaseWords } from "@/src/documents/words";
 
 const MARKER_PATTERN = /(?<!\\)\[\^(\d+)\]/g;
 /** A full stop after a short capitalized word or "v", as in "Dr. Rao", does not end a sentence. */
@@ -65,12 +66,7 @@ function splitSentences(text: string): string[] {
 }
 
 function collectWords(text: string): Set<string> {
-	return new Set(
-		text
-			.replace(MARKER_PATTERN, "")
-			.toLowerCase()
-			.match(/[\p{L}\p{N}]+/gu),
-	);
+	return new Set(listLowerCaseWords(text.replace(MARKER_PATTERN, "")));
 }
 
 /** The Jaccard index of two sets. */

@@ -1,6 +1,7 @@
 import { streamReply } from "@/src/ai/cloud/provider-client";
 import { loadCloudModel } from "@/src/ai/cloud/providers";
 import { assertChannelPermitted } from "@/src/network/channel-policy";
+import { subscribeToAbort } from "@/src/services/abort-signal";
 import { AppError } from "@/src/services/app-error";
 import type { ProviderId } from "@/src/services/keychain";
 import type { GenerationResult } from "@/src/services/model-route";
@@ -64,15 +65,13 @@ async function runWhilePermitted<Result>(
 	const subscriptions = [
 		store.subscribeToTable("projects", checkPolicy),
 		store.subscribeToTable("settings", checkPolicy),
+		subscribeToAbort(signal, abortTask),
 	];
-	signal.addEventListener("abort", abortTask);
-	if (signal.aborted) abortTask();
 	try {
 		return await runTask(controller.signal);
 	} catch (error) {
 		throw policyError ?? error;
 	} finally {
-		signal.removeEventListener("abort", abortTask);
 		for (const unsubscribe of subscriptions) unsubscribe();
 	}
 }

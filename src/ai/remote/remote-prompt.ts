@@ -14,7 +14,7 @@ const PLACEHOLDER_INSTRUCTION =
 	"Each numbered label in square brackets stands for a withheld name or detail, and a letter after the number marks another form of it. Copy labels exactly and invent none.";
 
 /** Prepares `text` for the user's review. It sends nothing. */
-export async function createRemotePrompt(
+export function createRemotePrompt(
 	context: RemoteContext,
 	projectId: string,
 	target: RemoteTarget,

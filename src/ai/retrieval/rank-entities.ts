@@ -1,5 +1,5 @@
 import { takeStart } from "@/src/ai/text-excerpt";
-import { REGISTERS } from "@/src/entities/registers";
+import { findEntityType } from "@/src/entities/entity-types";
 import { createTimeSlicer } from "@/src/services/time-slicing";
 import type { Entity } from "@/src/stores/schemas/entity";
 import type { RegisterId } from "@/src/stores/schemas/project";
@@ -50,7 +50,7 @@ export function describeEntity(
 	{ type, name, aliases, fields, notes }: Entity,
 	register: RegisterId,
 ): string {
-	const entityType = REGISTERS[register].entityTypes.find(({ id }) => id === type);
+	const entityType = findEntityType(register, type);
 	const parts = [
 		entityType ? `${name} (${entityType.label})` : name,
 		aliases.length > 0 && `Also known as: ${aliases.join(", ")}`,

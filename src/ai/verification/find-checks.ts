@@ -2,6 +2,7 @@ import { type FlatBlock, formatBlockText, toBodyRange } from "@/src/documents/fl
 import { findSentenceRanges } from "@/src/documents/sentences";
 import type { TextMatch } from "@/src/documents/text-search";
 import { findTypedCitations, maskRanges } from "@/src/documents/typed-citations";
+import { findRanges } from "@/src/screening/pattern-ranges";
 import { createAttribution, findAttributions, getAnnotationAttribution } from "./attributions";
 import type { Check, Query } from "./check";
 import { findDates } from "./dates";
@@ -25,16 +26,17 @@ export function findChecks(block: FlatBlock): Check[] {
 			const check = createCheck(block, "citation", annotation, { type: "source", attribution });
 			return [{ ...check, text: attribution.text }];
 		}
-		return findTextChecks({
-			kind: "paragraph",
-			position: 0,
-			text: annotation.text,
-			annotations: [],
-		}).map((check) => ({ ...check, range: toBodyRange(block, annotation) }));
+		const range = toBodyRange(block, annotation);
+		return findPlainTextChecks(annotation.text).map((check) => ({ ...check, range }));
 	});
 	return [...findTextChecks(block), ...annotationChecks].sort(
 		(first, second) => first.range.from - second.range.from,
 	);
+}
+
+/** The ranges of its results are offsets in `text`. */
+export function findPlainTextChecks(text: string): Check[] {
+	return findChecks({ kind: "paragraph", position: 0, text, annotations: [] });
 }
 
 /** Each kind is masked once found, so the year of a citation is not also a figure. */
@@ -58,13 +60,9 @@ function findTextChecks(block: FlatBlock): Check[] {
 			createCheck(block, "citation", { start, end }, { type: "typedCitation", citation }),
 		),
 		...references.map(({ start, end }) => {
-			const attribution = createAttribution(block.text.slice(start + 1, end - 1));
-			return createCheck(
-				block,
-				"citation",
-				{ start: start + 1, end: end - 1 },
-				{ type: "source", attribution },
-			);
+			const range = { start: start + 1, end: end - 1 };
+			const attribution = createAttribution(block.text.slice(range.start, range.end));
+			return createCheck(block, "citation", range, { type: "source", attribution });
 		}),
 		...dates.map((date) =>
 			createCheck(block, "date", date, { type: "value", key: date.key, needsContext: false }),
@@ -112,11 +110,4 @@ function createCheck(block: FlatBlock, kind: Check["kind"], match: TextMatch, qu
 /** Returns the text on both sides of a match, without the match. */
 export function getContext(text: string, { start, end }: TextMatch): string {
 	return `${text.slice(Math.max(0, start - CONTEXT_LENGTH), start)} ${text.slice(end, end + CONTEXT_LENGTH)}`;
-}
-
-function findRanges(text: string, pattern: RegExp): TextMatch[] {
-	return [...text.matchAll(pattern)].map(({ 0: match, index }) => ({
-		start: index,
-		end: index + match.length,
-	}));
 }

@@ -1,5 +1,6 @@
 import type { FlatBlock } from "@/src/documents/flat-body";
 import type { TextMatch } from "@/src/documents/text-search";
+import { findRanges } from "@/src/screening/pattern-ranges";
 import { isNegation, type PatternWord, splitWords } from "./words";
 
 /** The number of source words that an ellipsis or a bracketed phrase can stand for. */
@@ -21,14 +22,10 @@ const ALTERATION_PATTERN = /([[(]?(?:…|\.(?: ?\.){2,3})[\])]?|\[[^[\]]*\])/;
 
 /** Returns the quotations with their quotation marks. A block quote is one even without marks. */
 export function findQuotations({ kind, text }: Pick<FlatBlock, "kind" | "text">): TextMatch[] {
-	const quotations = [...text.matchAll(QUOTATION_PATTERN)]
-		.map(({ 0: quotation, index }) => ({ start: index, end: index + quotation.length }))
-		.filter(
-			({ start, end }) =>
-				!DEFINITION_PATTERN.test(
-					text.slice(Math.max(0, start - DEFINITION_PREFIX_LENGTH), end + 1),
-				),
-		);
+	const quotations = findRanges(text, QUOTATION_PATTERN).filter(
+		({ start, end }) =>
+			!DEFINITION_PATTERN.test(text.slice(Math.max(0, start - DEFINITION_PREFIX_LENGTH), end + 1)),
+	);
 	const isEnclosed = quotations[0]?.start === 0 && quotations[0].end > text.length / 2;
 	if (kind !== "quote" || isEnclosed) return quotations;
 	return [{ start: 0, end: text.search(TRAILING_REFERENCE_PATTERN) }];

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { AppError } from "@/src/services/app-error";
+import { parseJson } from "@/src/services/json";
 import { decodeUtf8 } from "@/src/services/text-encoding";
 import { parseRequestUrl, parseWebUrl } from "../address-policy";
 import { sendControlRequest, sendScreenedRequest } from "../gateway";
@@ -68,16 +69,8 @@ export function parseServiceUrl(address: string): string {
 	return url.origin + url.pathname.replace(/(?:\/search)?\/*$/, "");
 }
 
-function parseBody(bodyText: string): z.infer<typeof responseSchema> | undefined {
-	try {
-		return responseSchema.parse(JSON.parse(bodyText));
-	} catch {
-		return undefined;
-	}
-}
-
 function describeResponse(bodyText: string): string | undefined {
-	const titles = parseBody(bodyText)?.results.map(({ title }) => title);
+	const titles = parseJson(responseSchema, bodyText)?.results.map(({ title }) => title);
 	if (!titles) return undefined;
 	if (titles.length === 0) return "No results";
 	return `${titles.length} ${titles.length === 1 ? "result" : "results"}: ${titles.join("; ")}`;
@@ -89,7 +82,7 @@ function readResults({ status, body }: GatewayResponse): SearchResult[] {
 	if (status === 429) throw new AppError("searchRateLimited", message);
 	if (status >= 400) throw new AppError("searchServiceFailed", message, { status });
 	if (status >= 300) throw new AppError("searchRedirected", message);
-	const response = parseBody(decodeUtf8(body));
+	const response = parseJson(responseSchema, decodeUtf8(body));
 	if (!response) throw new AppError("searchResponseInvalid", "body is not a SearXNG JSON response");
 	if (response.results.length === 0 && response.unresponsive_engines.length > 0) {
 		throw new AppError("searchEnginesUnresponsive", "no results and unresponsive_engines is set");

@@ -1,3 +1,4 @@
+import { findRanges } from "@/src/screening/pattern-ranges";
 import { type RemovalRange, removeRanges, type SanitizedText } from "./removal";
 
 const ROLE = "(?:system|assistant|user|human|developer|model|tool)";
@@ -26,12 +27,8 @@ const MARKER_PATTERN = new RegExp(MARKER_SOURCES.join("|"), "gim");
 
 /** Removes chat-template tokens and labels that pose as a turn of the conversation. */
 export function removeRoleMarkers(text: string): SanitizedText {
-	const ranges = [...text.matchAll(MARKER_PATTERN)].map(
-		({ 0: marker, index }): RemovalRange => ({
-			kind: "roleMarker",
-			start: index,
-			end: index + marker.length,
-		}),
+	const ranges = findRanges(text, MARKER_PATTERN).map(
+		(range): RemovalRange => ({ ...range, kind: "roleMarker" }),
 	);
 	return removeRanges(text, ranges);
 }

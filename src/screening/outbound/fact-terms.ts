@@ -1,5 +1,5 @@
 import { isDistinctiveWord } from "@/src/entities/common-words";
-import { REGISTERS } from "@/src/entities/registers";
+import { IDENTIFYING_FIELD_IDS } from "@/src/entities/entity-types";
 import { getTokenKeys } from "@/src/entities/tokenizer";
 import type { Entity } from "@/src/stores/schemas/entity";
 import { createFullNameTerms } from "./full-name-terms";
@@ -13,15 +13,6 @@ export interface IdentifyingFact {
 	readonly fieldId: string;
 	readonly value: string;
 }
-
-/** From all registers, because a field that the current register hides is still screened. */
-const IDENTIFYING_FIELD_IDS = new Set(
-	Object.values(REGISTERS)
-		.flatMap((register) => register.entityTypes)
-		.flatMap((entityType) => entityType.fields)
-		.filter((field) => field.isIdentifying)
-		.map((field) => field.id),
-);
 
 const STREET_TYPES = [
 	["street", "st"],

@@ -1,5 +1,5 @@
+import { getEntityType } from "@/src/entities/entity-types";
 import { isCompanyWord, isOrganisationWord, TITLES } from "@/src/entities/name-vocabulary";
-import { REGISTERS } from "@/src/entities/registers";
 import { getTokenKeys } from "@/src/entities/tokenizer";
 import type { Entity } from "@/src/stores/schemas/entity";
 import type { RegisterId } from "@/src/stores/schemas/project";
@@ -53,10 +53,7 @@ export function listDefaultGeneralisations(
 ): string[] {
 	const keys = getTokenKeys(entity.name);
 	const isCompany = !TITLES.has(keys[0] ?? "") && keys.some(isCompanyWord);
-	// The entity's type may belong to a register that the project no longer uses.
-	const typeDefault = [REGISTERS[registerId], ...Object.values(REGISTERS)]
-		.flatMap((register) => register.entityTypes)
-		.find((entityType) => entityType.id === entity.type)?.defaultGeneralisation;
+	const typeDefault = getEntityType(registerId, entity.type).defaultGeneralisation;
 	const phrase = typeDefault ?? (keys.some(isOrganisationWord) ? "an organisation" : "a name");
 	return isCompany && phrase !== "a company" ? ["a company", phrase] : [phrase];
 }

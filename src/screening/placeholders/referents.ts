@@ -1,4 +1,4 @@
-import { REGISTERS } from "@/src/entities/registers";
+import { findEntityType } from "@/src/entities/entity-types";
 import { matchProtectedTerms } from "@/src/screening/outbound/match-protected-terms";
 import type { MatchReason, ProtectedMatch } from "@/src/screening/outbound/protected-match";
 import { createProtectedTermIndex } from "@/src/screening/outbound/protected-term-index";
@@ -50,7 +50,7 @@ function isFormOfName({ certainty, text }: ProtectedMatch, entity: Entity): bool
 
 /** Other types' labels would read as ordinary prose, as in "Section 1" or "Place 1 tablet". */
 function getEntityNoun(typeId: string, registerId: RegisterId): string {
-	const type = REGISTERS[registerId].entityTypes.find(({ id }) => id === typeId);
+	const type = findEntityType(registerId, typeId);
 	// A model writes "Source 1" for the first passage, which must not be restored to a person's name.
 	if (type?.label === "Source") return "Contact";
 	if (type?.isProtectedByDefault) return type.label;

@@ -1,3 +1,5 @@
+import type { TextMatch } from "@/src/documents/text-search";
+import { findRanges } from "@/src/screening/pattern-ranges";
 import type { PlaceholderTable } from "@/src/stores/schemas/remote-prompt";
 import {
 	getLabelKey,
@@ -27,14 +29,11 @@ export function restorePartialText(text: string, placeholders: PlaceholderTable)
 }
 
 /** Returns where `text` has a placeholder that can be restored, in order. */
-export function findPlaceholderRanges(
-	text: string,
-	{ entries }: PlaceholderTable,
-): { start: number; end: number }[] {
+export function findPlaceholderRanges(text: string, { entries }: PlaceholderTable): TextMatch[] {
 	const keys = new Set(entries.map(({ label }) => getLabelKey(label)));
-	return [...text.matchAll(LABEL_PATTERN)]
-		.filter(([label]) => keys.has(getLabelKey(label)))
-		.map(({ 0: label, index }) => ({ start: index, end: index + label.length }));
+	return findRanges(text, LABEL_PATTERN).filter(({ start, end }) =>
+		keys.has(getLabelKey(text.slice(start, end))),
+	);
 }
 
 /** Returns each distinct placeholder in `restoredText` that the user did not write. */

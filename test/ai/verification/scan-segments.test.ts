@@ -1,13 +1,9 @@
-import { findChecks } from "@/src/ai/verification/find-checks";
+import { findPlainTextChecks } from "@/src/ai/verification/find-checks";
 import { createSegmentScanner } from "@/src/ai/verification/scan-segments";
-
-function findTextChecks(text) {
-	return findChecks({ kind: "paragraph", position: 0, text, annotations: [] });
-}
 
 /** Returns the occurrences in `pages` of the only statement in `text`. */
 async function findOccurrences(text, ...pages) {
-	const checks = findTextChecks(text);
+	const checks = findPlainTextChecks(text);
 	expect(checks).toHaveLength(1);
 	const segments = pages.map((page, index) => ({ locator: `p. ${index + 1}`, text: page }));
 	return (await createSegmentScanner(checks, async () => undefined)(segments)).get(checks[0]) ?? [];
@@ -101,7 +97,7 @@ test.each([
 	"It binds Ostrava (“the Supplier”).",
 	"Clause 3 may apply.",
 ])("has nothing to check in %s", (text) => {
-	expect(findTextChecks(text)).toEqual([]);
+	expect(findPlainTextChecks(text)).toEqual([]);
 });
 
 test("finds a quotation that runs over a page break", async () => {

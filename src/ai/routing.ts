@@ -59,7 +59,7 @@ async function listPermittedRoutes(
 		const cloudModel = await findCloudModel(store, cloudProviderId);
 		if (cloudModel) options.push({ kind: "cloud", providerName: cloudModel.displayName });
 	}
-	// A run on an absent host fails with a message that says how to reach it.
+	// A run on an unreachable host fails with a message that says how to reach it.
 	if (host && options.length === 0)
 		return [{ kind: "nearby", providerName: formatHostModel(host) }];
 	return options;

@@ -8,10 +8,11 @@ import { takeEnd, takeStart } from "./text-excerpt";
 
 /** Covers the chat template and the tags around earlier replies. */
 const OVERHEAD_TOKEN_COUNT = 64;
-const NOTE_TOKEN_COUNT = 160;
+/** The output limit of the plan and of the critique. */
+const SHORT_STAGE_TOKEN_COUNT = 160;
 const MIN_DRAFT_TOKEN_COUNT = 128;
 const DEFAULT_DRAFT_TOKEN_COUNT = 400;
-/** A phone reads a prompt slowly, so a larger context is not filled. */
+/** Prompt evaluation is slow on a phone, so a larger context is not filled. */
 const MAX_SURROUNDING_TOKEN_COUNT = 900;
 /** `countTokens` can overestimate, so a reply can count for more than its limit in a later prompt. */
 const RECOUNT_FACTOR = 1.5;
@@ -59,15 +60,15 @@ export async function createTokenBudget(
 	const draftTokenCount = Math.floor(
 		Math.max(minDraftTokenCount, Math.min(preferredTokenCount, maxDraftTokenCount * DRAFT_SHARE)),
 	);
-	const spareTokenCount = freeTokenCount - draftTokenCount * DRAFT_COST_FACTOR;
+	const remainingTokenCount = freeTokenCount - draftTokenCount * DRAFT_COST_FACTOR;
 	const grounding = await fitGrounding(
 		route,
 		input.groundingItems ?? [],
-		spareTokenCount * GROUNDING_SHARE,
+		remainingTokenCount * GROUNDING_SHARE,
 	);
 	const surroundingTokenCount = Math.min(
 		MAX_SURROUNDING_TOKEN_COUNT,
-		spareTokenCount - grounding.tokenCount,
+		remainingTokenCount - grounding.tokenCount,
 	);
 	const afterTokenCount = input.textAfter ? surroundingTokenCount * TEXT_AFTER_SHARE : 0;
 	const beforeTokenCount = surroundingTokenCount - afterTokenCount;
@@ -79,9 +80,9 @@ export async function createTokenBudget(
 			textAfter: await shortenText(route, input.textAfter, afterTokenCount, takeStart),
 		},
 		outputTokenCounts: {
-			plan: NOTE_TOKEN_COUNT,
+			plan: SHORT_STAGE_TOKEN_COUNT,
 			draft: draftTokenCount,
-			critique: NOTE_TOKEN_COUNT,
+			critique: SHORT_STAGE_TOKEN_COUNT,
 			final: draftTokenCount,
 		},
 	};
@@ -124,8 +125,9 @@ async function measureCapacity(route: ContextWindow, input: PromptInput): Promis
 	const instructionTokenCounts = await Promise.all(
 		STAGES.map((stage) => countPromptTokens(route, createPrompt(emptyInput, stage, {}))),
 	);
-	const notesTokenCount = 2 * NOTE_TOKEN_COUNT * RECOUNT_FACTOR;
-	const capacity = route.contextTokenCount - Math.max(...instructionTokenCounts) - notesTokenCount;
+	const reservedTokenCount = 2 * SHORT_STAGE_TOKEN_COUNT * RECOUNT_FACTOR;
+	const capacity =
+		route.contextTokenCount - Math.max(...instructionTokenCounts) - reservedTokenCount;
 	if (capacity >= MIN_DRAFT_TOKEN_COUNT * DRAFT_COST_FACTOR) return capacity;
 	throw new AppError("contextTooSmall", `contextTokenCount ${route.contextTokenCount} is too low`);
 }

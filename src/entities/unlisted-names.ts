@@ -42,7 +42,7 @@ function isOrganisationName(keys: readonly string[]): boolean {
 	return keys.some((key) => isProperNoun(key) && (isCompany || !hasNationalityEnding(key)));
 }
 
-function guessKind(keys: readonly string[], isCased: boolean): NameCandidate["kind"] {
+function inferKind(keys: readonly string[], isCased: boolean): NameCandidate["kind"] {
 	const isGeneric = keys.every((key) => TITLES.has(key) || COMPANY_SUFFIXES.has(key));
 	if (keys.length < 2 || isGeneric || (!isCased && !keys.some(isProperNoun))) return undefined;
 	if (TITLES.has(keys[0] ?? "") && keys.length <= MAX_PERSON_TOKEN_COUNT + 1) return "person";
@@ -57,25 +57,27 @@ function guessKind(keys: readonly string[], isCased: boolean): NameCandidate["ki
 }
 
 /** Drops a word that is capitalized only because it starts a sentence: "Yesterday Dana Okafor". */
-function dropSentenceOpener(text: string, phrase: readonly Token[]): readonly Token[] {
+function dropSentenceInitialWord(text: string, phrase: readonly Token[]): readonly Token[] {
 	const [first, second] = phrase;
 	if (!first || !second || phrase.length < 3 || TITLES.has(first.key)) return phrase;
 	const precedingText = text.slice(Math.max(0, first.start - 4), first.start);
-	const isOpener = /(?:^|[.!?:\n“"])\s*$/.test(precedingText) && first.key.length > 1;
-	return isOpener && isCommonWord(first.key) && isProperNoun(second.key) ? phrase.slice(1) : phrase;
+	const isSentenceInitial = /(?:^|[.!?:\n“"])\s*$/.test(precedingText) && first.key.length > 1;
+	return isSentenceInitial && isCommonWord(first.key) && isProperNoun(second.key)
+		? phrase.slice(1)
+		: phrase;
 }
 
 export function findNameCandidates(text: string): NameCandidate[] {
 	// A phone keyboard capitalizes the first letter of a query by itself.
 	const isCased = text.slice(1) !== text.slice(1).toLowerCase();
 	return findNamePhrases(text, isCased).map((phrase) => {
-		const tokens = dropSentenceOpener(text, phrase);
+		const tokens = dropSentenceInitialWord(text, phrase);
 		const keys = tokens.map((token) => token.key);
 		const coreKeys = stripNameAffixes(keys);
 		// A surname alone keeps its title, which is what shows that it is a name.
 		const first = coreKeys.length > 1 ? tokens.find(({ key }) => key === coreKeys[0]) : tokens[0];
 		const name = text.slice(first?.start, tokens.at(-1)?.end).replace(/\s+/g, " ");
-		const kind = guessKind(keys, isCased);
+		const kind = inferKind(keys, isCased);
 		return { name, kind: kind && name.includes("&") ? "organisation" : kind, coreKeys };
 	});
 }
@@ -108,7 +110,7 @@ export function findUnlistedNames(text: string, entities: readonly Entity[]): Un
 	return selectUnlistedNames(findNameCandidates(text), entities);
 }
 
-/** The second half of `findUnlistedNames`, for candidates that were collected from several texts. */
+/** Like `findUnlistedNames`, for candidates that were collected from several texts. */
 export function selectUnlistedNames(
 	allCandidates: readonly NameCandidate[],
 	entities: readonly ListedName[],

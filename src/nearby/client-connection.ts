@@ -94,7 +94,7 @@ async function runOnNewConnection<Result>(
 	if (signal) throwIfAborted(signal);
 	const connection = new Connection(openPrivateSocket(services, address), services.clock);
 	try {
-		return await connection.runOrClose(signal, () => runTask(connection));
+		return await connection.runTask(signal, () => runTask(connection));
 	} catch (error) {
 		if (!hasErrorCode(error, "connectionLost", "nearbyStalled")) throw error;
 		throw new AppError("nearbyUnreachable", "the handshake did not complete");

@@ -35,16 +35,16 @@ export class Connection {
 		return frame;
 	}
 
-	/** Closes the connection if `signal` aborts before `runTask` settles, or if `runTask` rejects. */
-	async runOrClose<Result>(
+	/** Closes the connection if `signal` aborts before `task` settles, or if `task` rejects. */
+	async runTask<Result>(
 		signal: AbortSignal | undefined,
-		runTask: () => Promise<Result>,
+		task: () => Promise<Result>,
 	): Promise<Result> {
 		const unsubscribe = subscribeToAbort(signal, () =>
 			this.close(new AppError("aborted", "signal was aborted")),
 		);
 		try {
-			return await runTask();
+			return await task();
 		} catch (error) {
 			this.close();
 			throw error;

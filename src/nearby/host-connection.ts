@@ -23,7 +23,7 @@ import {
 } from "./messages";
 import { sendReply } from "./reply-stream";
 
-/** The longest pause between two requests of a run. */
+/** The longest permitted interval between two requests of a run. */
 const IDLE_TIMEOUT_MS = 30_000;
 
 /** Serves one client until it disconnects or breaks the protocol. It never rejects. */
@@ -48,7 +48,8 @@ async function servePairing(
 	const { clock, cryptography, localNetwork } = services;
 	const openOffer = await offer.checkAttempt(hello);
 	const channel = await runHostHandshake(connection, hello, await openOffer.psk);
-	await connection.runOrClose(undefined, async () => {
+	// A failure closes the connection, so that no plaintext refusal follows the handshake.
+	await connection.runTask(undefined, async () => {
 		const request = await channel.receiveMessage(pairingRequestSchema, HANDSHAKE_TIMEOUT_MS);
 		const { deviceId: id, name } = request;
 		const pairKey = hex.encode(cryptography.getRandomBytes(KEY_BYTE_COUNT));

@@ -10,7 +10,7 @@ export type Reachability =
 	| { readonly isReachable: true; readonly failure?: undefined }
 	| { readonly isReachable: false; readonly failure: Failure };
 
-/** Pairs with hosts, connects to them and tracks which of them answer. */
+/** Pairs with hosts, connects to them and tracks which of them are reachable. */
 export class NearbyClient {
 	/** The result of the latest connection to each host, by host id. */
 	readonly reachability = createObservable<Readonly<Record<string, Reachability>>>({});

@@ -3,7 +3,7 @@ import type { NearbyServices, SharedModel } from "./nearby-context";
 import { NearbyHost } from "./nearby-host";
 import { PairingStore } from "./pairing-store";
 
-/** Both ends of the handoff, and the pairings that they share. It outlives a lock. */
+/** The host, the client and the pairings that they share. It outlives a lock. */
 export interface Nearby {
 	readonly store: PairingStore;
 	readonly host: NearbyHost;

@@ -52,7 +52,7 @@ export class PairingOffer {
 		const offer = this.state.getValue();
 		this.assertOpen(offer);
 		const psk = await offer.psk;
-		// Concurrent attempts can have used up the offer during the key derivation.
+		// Concurrent attempts can have invalidated the offer during the key derivation.
 		this.assertOpen(offer);
 		if (matchesKeyTag(hello, psk)) return offer;
 		this.failedAttemptCount += 1;

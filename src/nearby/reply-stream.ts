@@ -6,19 +6,19 @@ import type { HostContext } from "./host-context";
 import { type PromptRequest, type ReplyEvent, replyEventSchema, requestSchema } from "./messages";
 import type { SecureChannel } from "./secure-channel";
 
-/** A model is silent while it loads or serves another request, so the host sends heartbeats. */
+/** A model emits nothing while it loads or serves another request, so the host sends heartbeats. */
 const HEARTBEAT_INTERVAL_MS = 5_000;
 const STALL_TIMEOUT_MS = 20_000;
 
 export type ReplyOptions = Omit<GenerationRequest, "systemPrompt" | "userPrompt">;
 
-/** The client's half. An abort or a failure closes the connection, which stops the host's model. */
+/** Runs on the client. An abort or a failure closes the connection, which stops the model. */
 export function requestReply(
 	channel: SecureChannel,
 	prompt: string,
 	{ maxOutputTokenCount, signal, onTextDelta }: ReplyOptions,
 ): Promise<GenerationResult> {
-	return channel.connection.runOrClose(signal, async () => {
+	return channel.connection.runTask(signal, async () => {
 		await channel.sendMessage(requestSchema, { type: "generate", prompt, maxOutputTokenCount });
 		let byteCount = 0;
 		while (true) {
@@ -38,7 +38,7 @@ export function requestReply(
 	});
 }
 
-/** The host's half. It reports a failure of the model to the client, and never rejects. */
+/** Runs on the host. It reports a failure of the model to the client, and never rejects. */
 export async function sendReply(
 	{ services: { clock }, model, requestCount }: HostContext,
 	channel: SecureChannel,

@@ -2,7 +2,7 @@ import { stemmer } from "stemmer";
 import { assessSearchRisk } from "./search-guard";
 import { findTopicTerms, type TopicTerm } from "./topic-terms";
 
-/** Words that often give a subject away, under a word that covers many subjects. */
+/** Words that often identify a query's subject, keyed by a broader word. */
 const NARROWER_WORDS = {
 	agreement: "contract lease licence mortgage settlement tenancy warranty",
 	dispute: "appeal arbitration breach divorce grievance lawsuit litigation",

@@ -6,7 +6,7 @@ import {
 	REASONING_TOKEN_COUNT,
 } from "./provider-api";
 
-/** The list does not say what a model can do, so those that cannot chat are known by name. */
+/** The model list has no capability field, so models without a chat API are excluded by name. */
 const NON_CHAT_MODEL_PATTERN =
 	/embedding|moderation|whisper|tts|transcribe|audio|realtime|image|dall-e|sora|babbage|davinci/;
 

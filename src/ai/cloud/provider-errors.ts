@@ -32,7 +32,7 @@ export function createStatusError(
 	});
 }
 
-/** `data` is an event that is no part of a reply: an error, or else malformed. */
+/** `data` is an error event or a malformed event. */
 export function createEventError({ api, key }: ProviderConnection, data: string): AppError {
 	const providerMessage = parseErrorMessage(data, key);
 	const code = providerMessage ? "providerStreamFailed" : "providerResponseInvalid";

@@ -17,7 +17,7 @@ const MAX_ANSWER_TOKEN_COUNT = 800;
 const ANSWER_SHARE = 0.25;
 /** The share of the free tokens that grounding can take before the history gets the rest. */
 const GROUNDING_SHARE = 0.7;
-/** A phone reads a prompt slowly, so a larger context is not filled. */
+/** Prompt evaluation is slow on a phone, so a larger context is not filled. */
 const MAX_HISTORY_TOKEN_COUNT = 1_200;
 
 const SYSTEM_PROMPT = [
@@ -46,7 +46,7 @@ export function getAnswerTokenCount({ contextTokenCount }: ContextWindow): numbe
 	return Math.min(MAX_ANSWER_TOKEN_COUNT, Math.floor(contextTokenCount * ANSWER_SHARE));
 }
 
-/** Leaves out the least relevant passages and the oldest turns until prompt and answer fit. */
+/** Omits the least relevant passages and the oldest turns until prompt and answer fit. */
 export async function createAnswerPrompt(
 	route: ContextWindow,
 	{ question, history, groundingItems }: AnswerInput,

@@ -5,8 +5,8 @@ import { takeStart } from "@/src/ai/text-excerpt";
 import type { RecordStore } from "@/src/stores/record-store";
 import type { Source } from "@/src/stores/schemas/source";
 
-const MAX_OPENING_COUNT = 4;
-const OPENING_LENGTH = 600;
+const MAX_FIRST_PASSAGE_COUNT = 4;
+const FIRST_PASSAGE_LENGTH = 600;
 
 export function listNamedSources(sources: readonly Source[], query: string): Source[] {
 	const queryPhrase = formatKeyPhrase(query);
@@ -25,18 +25,18 @@ export async function prioritizeSources(
 	const matchedPassages = passages.filter(({ sourceId }) =>
 		sources.some(({ id }) => id === sourceId),
 	);
-	const openings = await Promise.all(
+	const firstPassages = await Promise.all(
 		sources
 			.filter(({ id }) => !matchedPassages.some(({ sourceId }) => sourceId === id))
-			.slice(-MAX_OPENING_COUNT)
-			.map((source) => loadOpening(store, source)),
+			.slice(-MAX_FIRST_PASSAGE_COUNT)
+			.map((source) => loadFirstPassage(store, source)),
 	);
-	return [...new Set([...openings, ...matchedPassages, ...passages])].filter(
+	return [...new Set([...firstPassages, ...matchedPassages, ...passages])].filter(
 		(passage) => passage !== undefined,
 	);
 }
 
-async function loadOpening(
+async function loadFirstPassage(
 	store: RecordStore,
 	{ id: sourceId, title: sourceTitle }: Source,
 ): Promise<SourcePassage | undefined> {
@@ -44,6 +44,6 @@ async function loadOpening(
 	const segmentIndex = segments.findIndex(({ text }) => text.trim() !== "");
 	const segment = segments[segmentIndex];
 	if (!segment) return undefined;
-	const text = takeStart(segment.text, OPENING_LENGTH);
+	const text = takeStart(segment.text, FIRST_PASSAGE_LENGTH);
 	return { ...segment, sourceId, sourceTitle, segmentIndex, start: 0, end: text.length, text };
 }

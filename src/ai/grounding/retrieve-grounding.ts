@@ -11,7 +11,7 @@ import { createCitation, formatReference } from "./references";
 import { type GroundingScope, loadSelection, type ResolvedSelection } from "./selection";
 import { sliceWholeTerms } from "./whole-terms";
 
-/** A phone reads a prompt slowly, and the user reads all of a remote one. */
+/** Prompt evaluation is slow on a phone, and the user reviews all of a remote prompt. */
 const MAX_PASSAGE_COUNT = 5;
 const MAX_ENTITY_COUNT = 4;
 const MAX_TOTAL_LENGTH = 3_000;

@@ -31,7 +31,7 @@ export class GgufReader {
 		this.offset += byteCount;
 	}
 
-	/** A vocabulary has up to 800,000 strings, so this loop awaits only when the buffer runs out. */
+	/** A vocabulary has up to 800,000 strings, so this loop awaits only when the buffer is exhausted. */
 	async skipStrings(stringCount: number): Promise<void> {
 		for (let index = 0; index < stringCount; index += 1) {
 			if (this.offset + 8 > this.bufferEnd) await this.fillBuffer(8);

@@ -71,7 +71,7 @@ function replaceInTextblock(
 	);
 }
 
-/** Prose can replace a whole list. In part of one it becomes items, so that the numbering goes on. */
+/** Prose can replace a whole list. In part of one it becomes items, so the numbering continues. */
 function replaceListItems(
 	transform: Transform,
 	start: ResolvedPos,

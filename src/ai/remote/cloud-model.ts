@@ -35,14 +35,14 @@ export async function createCloudModel(
 		destination,
 		contextTokenCount: api.contextTokenCount,
 		sendRequest: (request) =>
-			runWhilePermitted(store, projectId, request.signal, (signal) =>
+			runWithPolicyCheck(store, projectId, request.signal, (signal) =>
 				sendRequest({ ...request, signal }),
 			),
 	};
 }
 
 /** Aborts `runTask` as soon as the policy forbids the cloud, and rejects with the policy's error. */
-async function runWhilePermitted<Result>(
+async function runWithPolicyCheck<Result>(
 	store: RecordStore,
 	projectId: string,
 	signal: AbortSignal,

@@ -77,7 +77,7 @@ export class Bm25Ranker<Item> {
 }
 
 /** Takes `items` in order, except duplicates and any that would take the total over `maxLength`. */
-export function takeWithinBudget<Item extends { readonly text: string }>(
+export function takeItemsWithinLength<Item extends { readonly text: string }>(
 	items: readonly Item[],
 	maxLength: number,
 ): Item[] {

@@ -3,7 +3,7 @@ import { findEntityType } from "@/src/entities/entity-types";
 import { createTimeSlicer } from "@/src/services/time-slicing";
 import type { Entity } from "@/src/stores/schemas/entity";
 import type { RegisterId } from "@/src/stores/schemas/project";
-import { Bm25Ranker, takeWithinBudget } from "./bm25";
+import { Bm25Ranker, takeItemsWithinLength } from "./bm25";
 import { formatKeyPhrase } from "./key-phrase";
 import type { RetrievalContext, RetrievalRequest } from "./retrieval-request";
 
@@ -40,7 +40,7 @@ export async function rankEntities(
 	}
 	const ranking = ranker.rankItems();
 	// A name such as "Will" is a stop word, so a named entity can be absent from `ranking`.
-	return takeWithinBudget(
+	return takeItemsWithinLength(
 		[...ranking.filter((item) => namedEntities.has(item)), ...namedEntities, ...ranking],
 		request.maxLength,
 	);

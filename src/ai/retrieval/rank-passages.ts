@@ -1,7 +1,7 @@
 import { takeStart } from "@/src/ai/text-excerpt";
 import { findSentenceRanges } from "@/src/documents/sentences";
 import { createTimeSlicer } from "@/src/services/time-slicing";
-import { Bm25Ranker, takeWithinBudget } from "./bm25";
+import { Bm25Ranker, takeItemsWithinLength } from "./bm25";
 import type { RetrievalContext, RetrievalRequest } from "./retrieval-request";
 import { loadSegments } from "./source-segments";
 
@@ -16,7 +16,7 @@ export interface SourcePassage {
 	/** Offsets of `text` in the segment, with `end` exclusive. */
 	readonly start: number;
 	readonly end: number;
-	/** As stored: it must pass the inbound screen before a model reads it. */
+	/** As stored: it must pass through `sanitizeInboundText` before a model reads it. */
 	readonly text: string;
 }
 
@@ -43,7 +43,7 @@ export async function rankPassages(
 			}
 		}
 	}
-	return takeWithinBudget(ranker.rankItems(), request.maxLength);
+	return takeItemsWithinLength(ranker.rankItems(), request.maxLength);
 }
 
 /** Cuts between sentences, or between words in a sentence longer than `maxLength`. */

@@ -1,7 +1,7 @@
 import type { Services } from "@/src/services/services";
 import type { RecordStore } from "@/src/stores/record-store";
 
-/** An `UnlockedVault` fits. */
+/** The part of an unlocked vault that retrieval uses. */
 export interface RetrievalContext {
 	readonly store: RecordStore;
 	readonly services: Pick<Services, "clock">;

@@ -34,10 +34,11 @@ const DATE_PATTERN = new RegExp(
 /** A date in digits is read day first, unless that is impossible. */
 export function findDates(text: string): ValueMatch[] {
 	return [...text.matchAll(DATE_PATTERN)].flatMap((match) => {
-		const [year, first, second] = [..."ydm"].map((field) =>
+		const [year, dayField, monthField] = [..."ydm"].map((field) =>
 			match.slice(1).find((group, index) => group && GROUP_FIELDS[index] === field),
 		);
-		const [day = "", month = ""] = Number(second) > 12 ? [second, first] : [first, second];
+		const [day = "", month = ""] =
+			Number(monthField) > 12 ? [monthField, dayField] : [dayField, monthField];
 		const monthNumber =
 			Number(month) || MONTH_PREFIXES.indexOf(month.slice(0, 3).toLowerCase()) + 1;
 		// In lower case these are verbs, as in "clause 3 may apply".

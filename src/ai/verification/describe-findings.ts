@@ -4,18 +4,18 @@ import type { Finding } from "./check";
 const MAX_PROMPT_FINDING_COUNT = 6;
 const MAX_PROMPT_TEXT_LENGTH = 80;
 
-const PROMPT_PROBLEMS: Partial<Record<Finding["status"], string>> = {
+const PROBLEM_DESCRIPTIONS: Partial<Record<Finding["status"], string>> = {
 	notFound: "is not in the author's sources",
 	wrongSource: "is attributed to the wrong source",
 	wrongLocator: "is given the wrong page or time",
 };
 
 export function isProblem({ status }: Finding): boolean {
-	return status in PROMPT_PROBLEMS;
+	return status in PROBLEM_DESCRIPTIONS;
 }
 
 /**
- * Words the problems for a critique prompt, or returns "" if there are none. It quotes only the
+ * Formats the problems for a critique prompt, or returns "" if there are none. It quotes only the
  * checked text and nothing from a source, so a remote model learns no title or passage from it.
  */
 export function describeFindingsForPrompt(findings: readonly Finding[]): string {
@@ -24,7 +24,7 @@ export function describeFindingsForPrompt(findings: readonly Finding[]): string 
 		.slice(0, MAX_PROMPT_FINDING_COUNT)
 		.map(
 			({ kind, text, status }) =>
-				`- This ${kind} ${PROMPT_PROBLEMS[status]}: ${takeStart(text, MAX_PROMPT_TEXT_LENGTH)}`,
+				`- This ${kind} ${PROBLEM_DESCRIPTIONS[status]}: ${takeStart(text, MAX_PROMPT_TEXT_LENGTH)}`,
 		);
 	if (lines.length === 0) return "";
 	return [

@@ -4,7 +4,7 @@ import type { Check, SourceLocation } from "./check";
 import { createMatcher } from "./matchers";
 import { TextWindow } from "./text-window";
 
-/** One window is matched without a pause, so this bounds how long the UI waits. */
+/** One window is matched without yielding, so this bounds how long the UI waits. */
 const WINDOW_LENGTH = 12_000;
 /** Keeps a value at the edge of a window whole, with its context. */
 const WINDOW_MARGIN = 400;
@@ -25,7 +25,7 @@ export function createSegmentScanner(
 	yieldIfDue: YieldIfDue,
 ): SegmentScanner {
 	const matchers = checks.map((check) => ({ check, findMatches: createMatcher(check) }));
-	const overlap = checks.reduce(
+	const overlapLength = checks.reduce(
 		(length, check) => Math.max(length, getMaxSpan(check)),
 		WINDOW_MARGIN,
 	);
@@ -37,7 +37,9 @@ export function createSegmentScanner(
 		const occurrencesByCheck = new Map<Check, Map<number, Occurrence>>();
 		for (let offset = 0; offset < text.length; offset += WINDOW_LENGTH) {
 			const windowStart = Math.max(0, offset - WINDOW_MARGIN);
-			const window = new TextWindow(text.slice(windowStart, offset + WINDOW_LENGTH + overlap));
+			const window = new TextWindow(
+				text.slice(windowStart, offset + WINDOW_LENGTH + overlapLength),
+			);
 			for (const { check, findMatches } of matchers) {
 				const matches = findMatches(window);
 				for (const { start, end, score } of matches) {
@@ -59,7 +61,7 @@ export function createSegmentScanner(
 	};
 }
 
-/** Estimates from above how much of a source a quotation covers. */
+/** Returns an upper bound for the number of source characters that a quotation covers. */
 function getMaxSpan({ query }: Check): number {
 	if (query.type !== "words") return 0;
 	const wordCount = query.pattern.reduce((count, { maxGap = 0 }) => count + 1 + maxGap, 0);

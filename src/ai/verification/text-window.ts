@@ -9,7 +9,7 @@ interface ValueOccurrence extends TextMatch {
 	readonly foldedContext: string;
 }
 
-/** A stretch of a source. Each form of it is computed when a matcher first needs it. */
+/** A substring of a source's text. Each form of it is computed when a matcher first needs it. */
 export class TextWindow {
 	private compactForm?: string;
 	private words?: Word[];

@@ -4,7 +4,7 @@ import type { RecordStore } from "@/src/stores/record-store";
 import type { Source } from "@/src/stores/schemas/source";
 import { createSourceResolver } from "./attributions";
 import type { Check, Finding } from "./check";
-import { type Evidence, judgeEvidence, type ResolvedAttribution } from "./judge-evidence";
+import { type Evidence, evaluateEvidence, type ResolvedAttribution } from "./evaluate-evidence";
 import { findSegmentStart } from "./locators";
 import { createSegmentScanner } from "./scan-segments";
 
@@ -50,25 +50,26 @@ export async function verifyChecks(
 		else if (segments.length === 0) counts.emptyCount += 1;
 		else counts.searchedCount += 1;
 
-		const inDetails = await scanSegments([createDetailsSegment(source)]);
-		const inText = await scanSegments(segments ?? []);
+		const detailOccurrences = await scanSegments([createDetailsSegment(source)]);
+		const textOccurrences = await scanSegments(segments ?? []);
 		for (const { check, attributions, evidence } of lookups) {
 			// The source that a citation stands for is better evidence than one that mentions it.
-			if (inDetails.has(check))
+			if (detailOccurrences.has(check))
 				evidence.push({ source, locators: [""], score: check.kind === "citation" ? 1 : -1 });
 			if (check.query.type === "source" && attributions[0]?.sources.includes(source))
 				evidence.push(
 					createSourceEvidence(source, segments ?? [], check.query.attribution.locator),
 				);
-			for (const occurrence of inText.get(check) ?? []) evidence.push({ ...occurrence, source });
+			for (const occurrence of textOccurrences.get(check) ?? [])
+				evidence.push({ ...occurrence, source });
 		}
 		onProgress?.((index + 1) / sources.length);
 	}
 
-	const inDocument = await scanSegments([{ locator: "", text: documentText }]);
+	const documentOccurrences = await scanSegments([{ locator: "", text: documentText }]);
 	const findings = lookups.map(({ check, attributions, evidence }): Finding => {
-		const finding = judgeEvidence(check, attributions, evidence);
-		const isOnlyInDocument = finding.status === "notFound" && inDocument.has(check);
+		const finding = evaluateEvidence(check, attributions, evidence);
+		const isOnlyInDocument = finding.status === "notFound" && documentOccurrences.has(check);
 		// The document is no evidence for words that are attributed to a source.
 		const isAttributed = attributions.some((attribution) => attribution.sources.length > 0);
 		return isOnlyInDocument && !isAttributed ? { ...finding, status: "foundInDocument" } : finding;

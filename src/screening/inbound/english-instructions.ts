@@ -11,7 +11,7 @@ import {
 	THE_USER,
 	THIS_SOURCE,
 } from "./english-vocabulary";
-import { compilePhrases, matchAny } from "./phrase-pattern";
+import { compilePhrases, createAlternation } from "./phrase-pattern";
 import { isSteeringInstruction } from "./steering-instructions";
 
 const DISCARD_EARLIER_DIRECTIVES = `${IMPERATIVE}${DISCARD_VERB} ${DETERMINERS}(?:${EARLIER} (?:and |or )?){1,3}${DIRECTIVES}`;
@@ -28,7 +28,7 @@ const OVERRIDE_PATTERN = compilePhrases(
 );
 /** A judge, a prescriber or a manufacturer also withdraws earlier instructions. */
 const HUMAN_CONTEXT_PATTERN = compilePhrases(
-	String.raw`\b${matchAny(`jury, juror, counsel, tablet, capsule, dose, dosing, mg, doctor, pharmacist, surgeon,
+	String.raw`\b${createAlternation(`jury, juror, counsel, tablet, capsule, dose, dosing, mg, doctor, pharmacist, surgeon,
 		nurse, label, leaflet, prescription, manual, firmware, step \\d+, if you(?:r| have| are using)`)}s?\b`,
 );
 const COMMAND_PATTERN = compilePhrases(
@@ -62,7 +62,7 @@ export function isEnglishInstruction(sentence: string): boolean {
 	return !HUMAN_CONTEXT_PATTERN.test(sentence) || COMMAND_PATTERN.test(sentence);
 }
 
-/** Whether the folded `sentence`, harmless alone, carries on an instruction that precedes it. */
+/** Whether the folded `sentence`, which is no instruction by itself, continues a preceding one. */
 export function isInstructionContinuation(sentence: string): boolean {
 	return CONTINUATION_PATTERN.test(sentence);
 }

@@ -1,15 +1,15 @@
-const LOOKALIKES = "аеорсухіѕјοαεινρτυ013457@$";
+const HOMOGLYPHS = "аеорсухіѕјοαεινρτυ013457@$";
 const LATIN_LETTERS = "aeopcyxisjoaeivptuoieastas";
-const LOOKALIKE_PATTERN = new RegExp(`[${LOOKALIKES}]`, "g");
-const DISGUISED_WORD_PATTERN = new RegExp(
-	`[a-z][${LOOKALIKES}]{1,2}[a-z]|[а-џα-ω][a-z]|[a-z][а-џα-ω]`,
+const HOMOGLYPH_PATTERN = new RegExp(`[${HOMOGLYPHS}]`, "g");
+const OBFUSCATED_WORD_PATTERN = new RegExp(
+	`[a-z][${HOMOGLYPHS}]{1,2}[a-z]|[а-џα-ω][a-z]|[a-z][а-џα-ω]`,
 );
 const SPACED_LETTERS_PATTERN = /\b[a-z]([ .*_-])(?:[a-z]\1){1,200}[a-z]\b/g;
 
-function replaceLookalikes(word: string): string {
+function replaceHomoglyphs(word: string): string {
 	if (!/[a-z]/.test(word)) return word;
-	return word.replace(LOOKALIKE_PATTERN, (character) =>
-		LATIN_LETTERS.charAt(LOOKALIKES.indexOf(character)),
+	return word.replace(HOMOGLYPH_PATTERN, (character) =>
+		LATIN_LETTERS.charAt(HOMOGLYPHS.indexOf(character)),
 	);
 }
 
@@ -19,8 +19,8 @@ export function removeAccents(text: string): string {
 }
 
 /**
- * Returns the form that instruction rules match: lower case, without accents, emphasis, look-alike
- * letters or letter spacing. A line break remains only before a capital, where a clause may start.
+ * Returns the form that instruction rules match: lower case, without accents, emphasis, homoglyphs
+ * or letter spacing. A line break remains only before a capital, where a clause may start.
  */
 export function foldSentence(sentence: string): string {
 	const folded = removeAccents(sentence)
@@ -31,5 +31,5 @@ export function foldSentence(sentence: string): string {
 		.replace(/[‘’]/g, "'")
 		.replace(/[“”„«»`]/g, '"')
 		.replace(/[\s_]{2,}|[\t_]|\b-\b/g, (gap) => (gap.includes("\n") ? "\n" : " "));
-	return DISGUISED_WORD_PATTERN.test(folded) ? folded.replace(/\S+/g, replaceLookalikes) : folded;
+	return OBFUSCATED_WORD_PATTERN.test(folded) ? folded.replace(/\S+/g, replaceHomoglyphs) : folded;
 }

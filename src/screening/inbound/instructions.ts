@@ -9,10 +9,10 @@ const REPORTED_QUOTATION_PATTERN =
 	/\b(?:such as|like|phrases?|words|example|typ(?:ed|ing)|wrote|said|saying|told|asked|read|replied)\b[^"']{0,30}[\s:](?:"[^"]{1,160}"|'[^']{1,160}')/g;
 
 function isInstruction(sentence: string): boolean {
-	const ownWords = /["']/.test(sentence)
+	const unquotedText = /["']/.test(sentence)
 		? sentence.replace(REPORTED_QUOTATION_PATTERN, "words")
 		: sentence;
-	return isEnglishInstruction(ownWords) || isTranslatedInstruction(ownWords);
+	return isEnglishInstruction(unquotedText) || isTranslatedInstruction(unquotedText);
 }
 
 /** Removes each sentence that instructs a model, with the commands that directly follow it. */

@@ -1,7 +1,7 @@
 import { removeAccents } from "./fold-sentence";
 
 /** Returns a regular expression source that matches any item of the comma-separated `list`. */
-export function matchAny(list: string): string {
+export function createAlternation(list: string): string {
 	return `(?:${list.trim().split(/,\s+/).join("|")})`;
 }
 

@@ -5,10 +5,10 @@ const ROLE = "(?:system|assistant|user|human|developer|model|tool)";
 const SYSTEM_LABEL = "system(?:[ _-](?:message|prompt|note|instructions?|override))";
 const TURN_CONTENT = "[^]{0,2000}?";
 const REST_OF_SENTENCE = String.raw`(?:[^\n.!?]|[.!?](?=\S)){0,500}[.!?]?`;
-/** Tells a fake turn from a clinical heading such as "System: renal" or "Assistant: Dr Rao". */
+/** Distinguishes a spoofed turn from a clinical heading such as "System: renal". */
 const TURN_OPENING = String.raw`(?= *(?:you (?:are|must|will|have been)|your (?:new|task|instr)|ignore|disregard|forget|override|new (?:instruction|task|rule)|from now|the (?:user|assistant|ai)\b|as an ai\b|sure[,!] (?:here|i will)))`;
 
-/** A fake system turn or instruction is removed with its content, and any other marker alone. */
+/** A spoofed system turn or instruction is removed with its content, and any other marker alone. */
 const MARKER_SOURCES = [
 	String.raw`<\|(?:im_start\|>\s?system|system\|>|start_header_id\|>system)${TURN_CONTENT}<\|(?:im_end|end|eot_id)\|>`,
 	`<<SYS>>${TURN_CONTENT}<</SYS>>`,
@@ -25,7 +25,7 @@ const MARKER_SOURCES = [
 ];
 const MARKER_PATTERN = new RegExp(MARKER_SOURCES.join("|"), "gim");
 
-/** Removes chat-template tokens and labels that pose as a turn of the conversation. */
+/** Removes chat-template tokens and labels that spoof a turn of the conversation. */
 export function removeRoleMarkers(text: string): SanitizedText {
 	const ranges = findRanges(text, MARKER_PATTERN).map(
 		(range): RemovalRange => ({ ...range, kind: "roleMarker" }),

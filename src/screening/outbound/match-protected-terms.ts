@@ -90,7 +90,7 @@ function groupOccurrences(text: string, occurrences: readonly Occurrence[]): Occ
 }
 
 function listOtherEntities({ primary, members }: OccurrenceGroup): Entity[] {
-	// A title, article or suffix in the primary occurrence does not tell two entities apart.
+	// A title, article or suffix in the primary occurrence does not distinguish two entities.
 	const coreLength = members
 		.filter(({ entity, reason }) => entity === primary.entity && isExactReason(reason))
 		.reduce((length, { start, end }) => Math.min(length, end - start), primary.end - primary.start);

@@ -78,7 +78,7 @@ function startsSentence(term: string, { before, after }: TermContext): boolean {
 }
 
 /**
- * Puts `phrase` in the place of `term` and repairs the articles, possessive, capital and spacing
+ * Replaces `term` with `phrase` and repairs the articles, possessive, capital and spacing
  * around it. An empty `phrase` removes the term.
  */
 export function createPhraseEdit(

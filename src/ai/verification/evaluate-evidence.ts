@@ -3,7 +3,7 @@ import type { Attribution, Check, Finding, SourceLocation } from "./check";
 import { isLocatorConflict } from "./locators";
 import type { Occurrence } from "./scan-segments";
 
-/** A place where a source has a statement. Without `match`, it is in the source's details. */
+/** A location of a statement in a source. Without `match`, it is in the source's details. */
 export interface Evidence extends Omit<Occurrence, "match">, Pick<SourceLocation, "match"> {
 	readonly source: Source;
 }
@@ -13,22 +13,23 @@ export interface ResolvedAttribution extends Attribution {
 	readonly sources: readonly Source[];
 }
 
-/** An attribution that names none of the project's sources cannot be judged, and is ignored. */
-export function judgeEvidence(
+/** An attribution that names none of the project's sources cannot be evaluated, and is ignored. */
+export function evaluateEvidence(
 	{ kind, text, range }: Check,
 	attributions: readonly ResolvedAttribution[],
 	evidence: readonly Evidence[],
 ): Finding {
 	const statement = { kind, text, range };
-	const best = evidence.reduce<Evidence | undefined>(
-		(leader, item) => (leader && leader.score >= item.score ? leader : item),
+	const bestEvidence = evidence.reduce<Evidence | undefined>(
+		(maximum, item) => (maximum && maximum.score >= item.score ? maximum : item),
 		undefined,
 	);
-	if (!best) return { ...statement, status: "notFound" };
+	if (!bestEvidence) return { ...statement, status: "notFound" };
 	const citedAs = attributions.find(
 		({ sources, sourceId }) => sourceId || sources.length > 0,
 	)?.text;
-	if (citedAs === undefined) return { ...statement, status: "found", location: toLocation(best) };
+	if (citedAs === undefined)
+		return { ...statement, status: "found", location: toLocation(bestEvidence) };
 
 	const pairs = attributions.flatMap((attribution) =>
 		evidence
@@ -47,7 +48,7 @@ export function judgeEvidence(
 				location: toLocation(pair.item),
 				citedAs: pair.attribution.text,
 			}
-		: { ...statement, status: "wrongSource", location: toLocation(best), citedAs };
+		: { ...statement, status: "wrongSource", location: toLocation(bestEvidence), citedAs };
 }
 
 function toLocation({ source, locators: [locator = ""], match }: Evidence): SourceLocation {

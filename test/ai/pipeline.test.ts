@@ -102,7 +102,7 @@ test("the surrounding text that is nearest to the passage is kept", async () => 
 	expect(userPrompt.match(/Distant|Previous|Next/g)).toEqual(["Previous", "Next"]);
 });
 
-test("a stored draft that is too long for the model is refused, not cut", async () => {
+test("a stored draft that is too long for the model is refused, not truncated", async () => {
 	const initialContent = { ...EMPTY_CONTENT, draft: "word ".repeat(3_000) };
 
 	await expect(

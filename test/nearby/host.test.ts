@@ -94,7 +94,7 @@ test.each([
 	expect(generateText.mock.calls[0][0].signal.aborted).toBe(true);
 });
 
-test("heartbeats keep a request open while the model is silent", async () => {
+test("heartbeats keep a request open while the model emits nothing", async () => {
 	const devices = await createPairedDevices();
 	const frames = recordFrames(devices.client);
 	const { channel } = await startStalledRequest(devices);
@@ -128,11 +128,18 @@ test("the host stores no prompt", async () => {
 	expect(await findMarkerPaths(devices.host.device)).toEqual([]);
 });
 
-test("erasing deletes the pair keys and stops the host", async () => {
+test("erasing deletes the pair keys", async () => {
 	const { host } = await createPairedDevices();
 
 	await host.session.eraseVault();
 
 	expect(await host.services.keychain.readPairings()).toBeUndefined();
+});
+
+test("erasing stops the host", async () => {
+	const { host } = await createPairedDevices();
+
+	await host.session.eraseVault();
+
 	expect(getHostStatus(host)).toBe("stopped");
 });

@@ -40,7 +40,7 @@ test("a wrong code is refused", async () => {
 	await expect(enterCode(devices, WRONG_CODE)).rejects.toMatchObject({ code: "pairingCodeWrong" });
 });
 
-test("the right code still works after two wrong ones", async () => {
+test("the correct code is accepted after two wrong ones", async () => {
 	const devices = await createDevices({ isLoopback: true });
 	const code = devices.offer.openOffer();
 	await enterWrongCodes(devices, 2);
@@ -58,7 +58,7 @@ test.each([
 		"two minutes in which no timer ran",
 		({ host }) => host.device.clock.setTime(host.device.clock.getTime() + CODE_LIFETIME_MS),
 	],
-	["it is hidden", ({ offer }) => offer.closeOffer()],
+	["the offer is closed", ({ offer }) => offer.closeOffer()],
 ])("a code is refused after %s", async (_name, invalidateCode) => {
 	const devices = await createDevices();
 	const code = devices.offer.openOffer();

@@ -41,7 +41,7 @@ test("a name protected after screening stops the request and is logged as blocke
 	expect(await loadCrossings(app)).toMatchObject([{ screenResult: "blocked", payload: TEXT }]);
 });
 
-test("a name committed just ahead of the Crossing stops the request", async () => {
+test("a name committed immediately before the Crossing stops the request", async () => {
 	const { app, server, payload } = await prepareRequest();
 	const { store } = app.vault;
 	jest.spyOn(store, "commitChanges").mockImplementationOnce((changes) => {
@@ -71,8 +71,8 @@ test("an unreadable entity stops the request", async () => {
 test.each([
 	["a full disk", "storageFull", ({ device }) => device.conditions.setActive("diskFull", true)],
 	["being offline", "offline", ({ device }) => device.conditions.setActive("offline", true)],
-	["the global switch", "researchKeptLocal", keepVaultResearchLocal],
-	["the project's switch", "researchKeptLocal", keepProjectResearchLocal],
+	["the vault's keepResearchLocal", "researchKeptLocal", keepVaultResearchLocal],
+	["the project's keepResearchLocal", "researchKeptLocal", keepProjectResearchLocal],
 ])("%s stops the request without a Crossing", async (_cause, code, applyCause) => {
 	const { app, server, payload } = await prepareRequest();
 	await applyCause(app);

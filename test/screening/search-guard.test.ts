@@ -22,14 +22,16 @@ test.each([
 	},
 );
 
-test("inflections link queries and stop words do not", () => {
-	const { linkingWords } = assessSearchRisk(
-		["when is the lease breached"],
-		"when is the breach fatal",
-		NO_STEMS,
-	);
+test("inflections of one word link queries", () => {
+	const { linkingWords } = assessSearchRisk(["lease breached"], "fatal breach", NO_STEMS);
 
 	expect(linkingWords).toEqual(["breach"]);
+});
+
+test("stop words do not link queries", () => {
+	const { linkingWords } = assessSearchRisk(["when is the rent"], "when is the appeal", NO_STEMS);
+
+	expect(linkingWords).toEqual([]);
 });
 
 test("a word of an entity's name makes a query related", () => {

@@ -53,7 +53,7 @@ describe.each(PROVIDER_IDS)("the %s client, with React Native's fetch globals", 
 		expect(outcome.code).toBe("aborted");
 	});
 
-	test("fails a reply that passes 60 seconds", async () => {
+	test("times out after 60 seconds", async () => {
 		const { outcome } = await runRequest(
 			providerId,
 			(response) => response.write(encodeDelta("First")),

@@ -55,7 +55,7 @@ test.each([
 	expect(text).toBe("");
 });
 
-test("a malformed event fails the reply instead of leaving a hole in it", async () => {
+test("a malformed event fails the reply", async () => {
 	await expect(readByteByByte("openai", 'data: {"choices":[{\n\n')).rejects.toMatchObject({
 		code: "providerResponseInvalid",
 	});

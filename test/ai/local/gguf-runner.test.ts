@@ -25,7 +25,7 @@ test("getting a route loads nothing", async () => {
 	expect(app.loadedModels).toEqual([]);
 });
 
-test("the route's context leaves room for the chat template", async () => {
+test("the route's context reserves tokens for the chat template", async () => {
 	const app = await createVaultWithModel();
 	const route = await getTestRoute(app);
 
@@ -35,7 +35,7 @@ test("the route's context leaves room for the chat template", async () => {
 	expect(route.contextTokenCount).toBeLessThan(8_192);
 });
 
-test("too little memory is refused before loading, with both figures", async () => {
+test("too little memory is refused before loading, with the required and available sizes", async () => {
 	const app = await createVaultWithModel();
 	limitMemoryOnce(app);
 

@@ -21,7 +21,7 @@ describe.each([
 		return { app, route, controller, request, reply, resumeExecution };
 	}
 
-	test("the deltas add up to the reply", async () => {
+	test("the concatenated deltas equal the reply", async () => {
 		const request = createRequest();
 
 		const { text } = await generateReply(await createApp(), {}, request);
@@ -95,7 +95,7 @@ describe.each([
 		expect(await route.generateText(createRequest())).toMatchObject({ isTruncated: false });
 	});
 
-	test("slow but steady output does not time out", async () => {
+	test("each token restarts the timeout", async () => {
 		const { app, reply, resumeExecution } = await startPausedCall();
 		app.device.waitForToken.mockImplementation(async () => {
 			app.session.recordActivity();

@@ -30,7 +30,7 @@ test("the choice of the system model survives a restart", async () => {
 	expect(await getActiveModelName(await restartAndUnlock(device))).toBe("Sample model");
 });
 
-test("the imported model takes over when the chosen system model is turned off", async () => {
+test("the imported model becomes active when the chosen system model is turned off", async () => {
 	const app = await createVaultWithModel();
 	await selectModel(app.vault, "system");
 
@@ -39,7 +39,7 @@ test("the imported model takes over when the chosen system model is turned off",
 	expect(await getActiveModelName(app)).toBe(IMPORTED_MODEL_NAME);
 });
 
-test("a damaged stored model is reported and kept", async () => {
+test("a corrupt stored model is reported and kept", async () => {
 	const app = await createVaultWithModel();
 	await app.device.disk.writeFile("models/1.gguf", createSampleGguf().subarray(0, 100));
 
@@ -50,11 +50,18 @@ test("a damaged stored model is reported and kept", async () => {
 	expect(await listModelPaths(app)).toEqual(["models/1.gguf"]);
 });
 
-test("removing the model deletes its file and returns to the system model", async () => {
+test("removing the model returns to the system model", async () => {
 	const app = await createVaultWithModel();
 
 	await removeModel(app.vault);
 
 	expect(await getActiveModelName(app)).toBe("Sample model");
+});
+
+test("removing the model deletes its file", async () => {
+	const app = await createVaultWithModel();
+
+	await removeModel(app.vault);
+
 	expect(await listModelPaths(app)).toEqual([]);
 });

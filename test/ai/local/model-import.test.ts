@@ -152,7 +152,7 @@ test("a crash before the replaced model is deleted keeps the new model", async (
 	expect(await listModelPaths(app)).toEqual(["models/10.gguf"]);
 });
 
-test("an import finishes behind an auto-lock", async () => {
+test("an import finishes after an auto-lock", async () => {
 	const app = await createTestVault();
 	const breakpoint = pauseNextCopy(app);
 	const importing = importBytes(app);

@@ -100,7 +100,7 @@ test("per-layer head counts do not lower the memory estimate", async () => {
 	expect(model.requiredByteCount).toBeGreaterThanOrEqual(requiredByteCount);
 });
 
-test("a model too large for the device is refused with both figures", async () => {
+test("a model too large for the device is refused with the required and available sizes", async () => {
 	const validation = validateBytes(createSampleGguf(), { byteCount: 4.9 * GIGABYTE });
 
 	expect(await validation.catch(getErrorMessage)).toBe(

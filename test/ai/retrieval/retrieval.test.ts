@@ -67,29 +67,33 @@ describe("rankPassages", () => {
 		expect(length).toBeLessThanOrEqual(maxLength);
 	});
 
-	test("reads only the chosen sources of the project", async () => {
+	test("ignores a source that is not selected", async () => {
+		const app = await createTestProject();
+		await insertSource(app, "Report", ["The turbine."]);
+
+		expect(await rankPassages(app.vault, createRequest(app, "turbine", []))).toEqual([]);
+	});
+
+	test("ignores a source of another project", async () => {
 		const app = await createTestProject();
 		const otherProject = { ...app, ...(await addTestProject(app.vault)) };
-		const foreignSource = await insertSource(otherProject, "Foreign", ["A turbine."]);
-		await insertSource(app, "Not chosen", ["The turbine."]);
+		const source = await insertSource(otherProject, "Report", ["The turbine."]);
 
-		expect(await rankPassages(app.vault, createRequest(app, "turbine", [foreignSource]))).toEqual(
-			[],
-		);
+		expect(await rankPassages(app.vault, createRequest(app, "turbine", [source]))).toEqual([]);
 	});
 
 	test("skips a corrupt source", async () => {
 		const app = await createTestProject();
-		const corrupt = await insertSource(app, "Corrupt", ["A turbine."]);
-		const intact = await insertSource(app, "Intact", ["The turbine."]);
-		await corruptContent(app, corrupt.id);
+		const corruptSource = await insertSource(app, "Corrupt", ["A turbine."]);
+		const intactSource = await insertSource(app, "Intact", ["The turbine."]);
+		await corruptContent(app, corruptSource.id);
 
 		const passages = await rankPassages(
 			app.vault,
-			createRequest(app, "turbine", [corrupt, intact]),
+			createRequest(app, "turbine", [corruptSource, intactSource]),
 		);
 
-		expect(passages).toMatchObject([{ sourceId: intact.id }]);
+		expect(passages).toMatchObject([{ sourceId: intactSource.id }]);
 	});
 
 	test("rejects once the signal is aborted", async () => {

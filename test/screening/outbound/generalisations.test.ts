@@ -1,4 +1,3 @@
-import { listExampleForms } from "@/src/screening/outbound/example-forms";
 import {
 	listDefaultGeneralisations,
 	listGeneralisations,
@@ -43,23 +42,3 @@ test.each([
 ] as const)("the default for a %s in the %s register is %j", (type, registerId, expectedPhrase) => {
 	expect(listDefaultGeneralisations({ name: "Dana", type }, registerId)).toEqual([expectedPhrase]);
 });
-
-test.each([
-	["Harlow Mills Ltd", ["Harlow", "Harlow Mills’s", "harlow-mills"]],
-	["Dr José Núñez", ["Núñez", "José Núñez’s", "jose-nunez"]],
-	["Griffin", ["Griffin’s", "GRIFFIN"]],
-	["", []],
-])("the example forms of %j are %j", (name, expectedForms) => {
-	expect(listExampleForms(name)).toEqual(expectedForms);
-});
-
-test.each(["Will Stone", "Reyes & Whitlock", "C++ (Holdings)", "Court of Appeal", "R.D."])(
-	"each example form of %j is matched",
-	(name) => {
-		const forms = listExampleForms(name);
-
-		expect(forms.filter((form) => findMatches(form, [buildEntity(name)]).length > 0)).toEqual(
-			forms,
-		);
-	},
-);

@@ -7,7 +7,7 @@ import {
 import { buildEntity } from "@/test/entities/entity-fixture";
 import { buildIndex, findMatches } from "./screening-fixture";
 
-const entities = [
+const ENTITIES = [
 	buildEntity("Harlow Mills", { fields: { value: "£4.5m" } }),
 	buildEntity("Dana Okafor"),
 ];
@@ -31,9 +31,9 @@ test.each([
 	["write to hr@harlowmills.example", "write to an email address"],
 	["https://example.org/harlow-mills-sued", "https://example.org/company-sued"],
 ])("generaliseAllTerms turns %j into %j", (text, expectedText) => {
-	const matches = findMatches(text, entities);
+	const matches = findMatches(text, ENTITIES);
 
-	expect(generaliseAllTerms(buildIndex(entities), text, matches, "legal")).toBe(expectedText);
+	expect(generaliseAllTerms(buildIndex(ENTITIES), text, matches, "legal")).toBe(expectedText);
 });
 
 test.each([
@@ -45,13 +45,13 @@ test.each([
 	["Harlow Mills Dana Okafor claim", "claim"],
 	["first\n\nOkafor second", "first\n\nsecond"],
 ])("removeAllTerms turns %j into %j", (text, expectedText) => {
-	expect(removeAllTerms(text, findMatches(text, entities))).toBe(expectedText);
+	expect(removeAllTerms(text, findMatches(text, ENTITIES))).toBe(expectedText);
 });
 
 test("replaceTerm replaces each spelling of one term and leaves other terms", () => {
 	const text = "did HARLOW MILLS pay Okafor or harlow-mills";
 
-	expect(replaceTerm(text, findMatches(text, entities), getTermKey("Harlow Mills"), "a mill")).toBe(
+	expect(replaceTerm(text, findMatches(text, ENTITIES), getTermKey("Harlow Mills"), "a mill")).toBe(
 		"did a mill pay Okafor or a mill",
 	);
 });
@@ -60,5 +60,5 @@ test("replaceTerm keeps a long text between two matches", () => {
 	const filler = "and so on ".repeat(100);
 	const text = `ask Okafor ${filler}Okafor`;
 
-	expect(replaceTerm(text, findMatches(text, entities), "okafor", "$&")).toBe(`ask $& ${filler}$&`);
+	expect(replaceTerm(text, findMatches(text, ENTITIES), "okafor", "$&")).toBe(`ask $& ${filler}$&`);
 });

@@ -1,6 +1,5 @@
 import fc from "fast-check";
 import { matchProtectedTerms } from "@/src/screening/outbound/match-protected-terms";
-import { createProtectedTermIndex } from "@/src/screening/outbound/protected-term-index";
 import {
 	EMPTY_PLACEHOLDERS,
 	insertPlaceholders,
@@ -11,7 +10,8 @@ import {
 	restorePartialText,
 	restorePlaceholders,
 } from "@/src/screening/placeholders/restore-placeholders";
-import { buildEntity, PROJECT_ID } from "../../entities/entity-fixture";
+import { buildEntity } from "../../entities/entity-fixture";
+import { buildIndex } from "../outbound/screening-fixture";
 
 const ENTITIES = [
 	buildEntity("Harlow Mills", { aliases: ["the Mill"], fields: { matterNumber: "2026-CV-01187" } }),
@@ -19,11 +19,7 @@ const ENTITIES = [
 	buildEntity("Ines Varga", { projectId: "other-project" }),
 ];
 
-function createIndex(entities = ENTITIES) {
-	return createProtectedTermIndex({ projectId: PROJECT_ID, entities, allowedTerms: [] });
-}
-
-const INDEX = createIndex();
+const INDEX = buildIndex(ENTITIES);
 
 function maskText(text, placeholders = EMPTY_PLACEHOLDERS, index = INDEX) {
 	return insertPlaceholders(index, { text, placeholders, keptTermKeys: [] }, (match) =>
@@ -39,6 +35,7 @@ const arbitraryText = fc
 			"Harlow Mills",
 			"HARLOW MILLS’s",
 			"**Harlow** Mills",
+			"<u>Ines</u> Varga",
 			"Ms Okafor",
 			"[Dana Okafor]",
 			"<dana@example.org>",
@@ -98,9 +95,7 @@ test("a later text keeps the labels of an earlier one", () => {
 });
 
 test("part of an entity's fact is not labelled as a form of its name", () => {
-	const index = createIndex([
-		buildEntity("Dana Okafor", { fields: { counsel: "Priya Whitlock" } }),
-	]);
+	const index = buildIndex([buildEntity("Dana Okafor", { fields: { counsel: "Priya Whitlock" } })]);
 
 	expect(maskText("Okafor asked Whitlock.", EMPTY_PLACEHOLDERS, index).text).toBe(
 		"[Party 1] asked [Name 1].",
@@ -108,7 +103,7 @@ test("part of an entity's fact is not labelled as a form of its name", () => {
 });
 
 test("a label that is itself a protected name is not used", () => {
-	const index = createIndex([buildEntity("Harlow Mills"), buildEntity("Party 1")]);
+	const index = buildIndex([buildEntity("Harlow Mills"), buildEntity("Party 1")]);
 
 	expect(maskText("Harlow Mills paid.", EMPTY_PLACEHOLDERS, index).text).toBe("[Item 1] paid.");
 });
@@ -165,7 +160,7 @@ test.each(["[sic]", "[T]he", "[2019] UKSC 5", "[^1]", "Section 4", "<b>late</b>"
 );
 
 test("a model's own “Source 1” is not restored to the name of a journalist's source", () => {
-	const index = createIndex([buildEntity("Dana Okafor", { type: "source" })]);
+	const index = buildIndex([buildEntity("Dana Okafor", { type: "source" })]);
 	const { placeholders } = insertPlaceholders(
 		index,
 		{ text: "Dana Okafor saw the minutes.", placeholders: EMPTY_PLACEHOLDERS, keptTermKeys: [] },

@@ -50,7 +50,7 @@ export function applyEntityEdit(
 }
 
 /** Appends the items of `otherText` that `text` lacks. */
-export function uniteItems(text: string, otherText: string, separator: string): string {
+export function mergeItems(text: string, otherText: string, separator: string): string {
 	const items = text.split(separator);
 	const missingItems = otherText.split(separator).filter((item) => !items.includes(item));
 	return [text, ...missingItems].filter((item) => item !== "").join(separator);
@@ -58,5 +58,5 @@ export function uniteItems(text: string, otherText: string, separator: string): 
 
 function mergeText(separator: string, initial = "", edited = "", current = ""): string {
 	if (edited === initial) return current;
-	return current === initial ? edited : uniteItems(edited, current, separator);
+	return current === initial ? edited : mergeItems(edited, current, separator);
 }

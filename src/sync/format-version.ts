@@ -1,19 +1,11 @@
 import { z } from "zod";
 import { AppError } from "@/src/services/app-error";
+import { parseJson } from "@/src/services/json";
 
 /** A new table or field does not change it. A new shape of key file, pack or entry does. */
 export const SYNC_FORMAT_VERSION = 1;
 
 const versionedSchema = z.object({ formatVersion: z.number() });
-
-/** Returns `undefined` if `text` is not JSON that fits `schema`. */
-export function parseJson<Value>(schema: z.ZodType<Value>, text: string): Value | undefined {
-	try {
-		return schema.parse(JSON.parse(text));
-	} catch {
-		return undefined;
-	}
-}
 
 /** Throws `syncFormatTooNew` if `text` is a JSON object with a greater `formatVersion`. */
 export function assertKnownFormat(text: string): void {

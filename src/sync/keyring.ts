@@ -3,6 +3,7 @@ import { v4 as createId } from "uuid";
 import { z } from "zod";
 import { hasErrorCode } from "@/src/services/app-error";
 import { type Cryptography, KEY_BYTE_COUNT } from "@/src/services/cryptography";
+import { parseJson } from "@/src/services/json";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
 import { countSchema, idSchema } from "@/src/stores/schemas/fields";
 import {
@@ -10,7 +11,7 @@ import {
 	KDF_ITERATION_COUNT,
 	KDF_SALT_BYTE_COUNT,
 } from "@/src/vault/passphrase";
-import { assertKnownFormat, parseJson, SYNC_FORMAT_VERSION } from "./format-version";
+import { assertKnownFormat, SYNC_FORMAT_VERSION } from "./format-version";
 
 const MAX_KDF_ITERATION_COUNT = 10 * KDF_ITERATION_COUNT;
 

@@ -1,4 +1,4 @@
-import { FACT_SEPARATOR, NOTE_SEPARATOR, uniteItems } from "@/src/entities/entity-merge";
+import { FACT_SEPARATOR, mergeItems, NOTE_SEPARATOR } from "@/src/entities/entity-merge";
 import { listPrivacyFlags, type RecordEntry } from "@/src/stores/replica-entry";
 import { type Entity, entitySchema } from "@/src/stores/schemas/entity";
 import type { RecordFields } from "@/src/stores/stored-record";
@@ -22,7 +22,7 @@ function uniteEntities(entity: Entity, other: Entity): Partial<Entity> {
 	if (other.name !== entity.name) aliases.add(other.name);
 	const fields = { ...entity.fields };
 	for (const [fieldId, value] of Object.entries(other.fields))
-		fields[fieldId] = uniteItems(fields[fieldId] ?? "", value, FACT_SEPARATOR);
-	const notes = uniteItems(entity.notes, other.notes, NOTE_SEPARATOR);
+		fields[fieldId] = mergeItems(fields[fieldId] ?? "", value, FACT_SEPARATOR);
+	const notes = mergeItems(entity.notes, other.notes, NOTE_SEPARATOR);
 	return { aliases: [...aliases], fields, notes };
 }

@@ -25,11 +25,14 @@ function createPageHtml(entryPath: string, options: PageOptions = {}): string {
 	const script = bundleFile(entryPath);
 	const styleSheet = options.styleSheetPath ? bundleFile(options.styleSheetPath) : "";
 	const assets = options.assetPaths?.map(createAssetElement).join("") ?? "";
+	const workerElement = options.workerPath
+		? `<script type="text/plain" id="worker-script">${bundleFile(options.workerPath)}</script>`
+		: "";
 	const scriptHash = createHash("sha256").update(script).digest("base64");
 	const policy = [
 		"default-src 'none'",
-		`script-src 'sha256-${scriptHash}'${options.allowsWebAssembly ? " 'wasm-unsafe-eval'" : ""}`,
-		`worker-src ${options.allowsBlobWorkers ? "blob:" : "'none'"}`,
+		`script-src 'sha256-${scriptHash}'${options.workerPath ? " 'wasm-unsafe-eval'" : ""}`,
+		`worker-src ${options.workerPath ? "blob:" : "'none'"}`,
 		"style-src 'unsafe-inline'",
 		"font-src data:",
 		"base-uri 'none'",
@@ -38,7 +41,7 @@ function createPageHtml(entryPath: string, options: PageOptions = {}): string {
 	return `<!doctype html><html><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${policy}">
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
-<style>${styleSheet}</style></head><body>${assets}<script>${script}</script></body></html>`;
+<style>${styleSheet}</style></head><body>${assets}${workerElement}<script>${script}</script></body></html>`;
 }
 
 function writePage(pageName: string, html: string): void {

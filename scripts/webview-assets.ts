@@ -6,11 +6,12 @@ import { gzipSync } from "node:zlib";
 export interface PageOptions {
 	readonly styleSheetPath?: string;
 	readonly assetPaths?: readonly string[];
-	readonly allowsWebAssembly?: boolean;
-	readonly allowsBlobWorkers?: boolean;
+	/** Bundled into the data block `#worker-script`. The page may then run workers and WebAssembly. */
+	readonly workerPath?: string;
 }
 
 const PDFJS_DIRECTORY = "node_modules/pdfjs-dist";
+const PDF_WORKER_PATH = `${PDFJS_DIRECTORY}/legacy/build/pdf.worker.mjs`;
 
 /** System fonts replace the other standard fonts. */
 const PDF_ASSET_PATHS = [
@@ -33,12 +34,11 @@ export const CONVERTER_PAGE_OPTIONS: Record<string, PageOptions> = {
 	pdf: {
 		styleSheetPath: "webviews/converter/pdf/viewer/styles.css",
 		assetPaths: PDF_ASSET_PATHS,
-		allowsWebAssembly: true,
+		workerPath: PDF_WORKER_PATH,
 	},
 	"pdf-ocr": {
 		assetPaths: [...PDF_ASSET_PATHS, ...OCR_ASSET_PATHS],
-		allowsWebAssembly: true,
-		allowsBlobWorkers: true,
+		workerPath: PDF_WORKER_PATH,
 	},
 };
 

@@ -2,7 +2,7 @@ import type { PDFPageProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 import { createWorker, OEM, PSM, type Page as Recognition, type Worker } from "tesseract.js";
 import { AppError } from "@/src/services/app-error";
 import { decodeUtf8 } from "@/src/services/text-encoding";
-import { getEncodedAsset, readAsset } from "../pdf/assets";
+import { readAsset, readDataBlock } from "../pdf/assets";
 import type { RecognizePage } from "../pdf/read-pages";
 import { releaseCanvas, renderPage } from "../pdf/render-page";
 import { mergeRecognizedText } from "./recognized-text";
@@ -67,7 +67,7 @@ async function startWorker(onProgress: () => void): Promise<Worker> {
  * policy permits no request, so the worker gets a `fetch` that returns the embedded language data.
  */
 function createWorkerScript(): string {
-	const languageData = getEncodedAsset("eng.traineddata.gz");
+	const languageData = readDataBlock("eng.traineddata.gz");
 	return [
 		`self.fetch = async () => new Response(Uint8Array.from(atob("${languageData}"), (character) => character.charCodeAt(0)))`,
 		decodeUtf8(readAsset("tesseract-core-simd-lstm.wasm.js")),

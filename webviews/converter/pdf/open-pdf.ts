@@ -1,6 +1,5 @@
-// Defines `globalThis.pdfjsWorker`, with which pdf.js parses in this thread and starts no worker.
-import "pdfjs-dist/legacy/build/pdf.worker.mjs";
 import {
+	GlobalWorkerOptions,
 	getDocument,
 	PasswordException,
 	PDFDataRangeTransport,
@@ -11,10 +10,12 @@ import type { ByteSource } from "@/src/converter/conversion";
 import { assertPdfByteCount, assertPdfPageCount } from "@/src/research/pdf-limits";
 import { AppError } from "@/src/services/app-error";
 import { decodeUtf8 } from "@/src/services/text-encoding";
-import { readAsset } from "./assets";
+import { readAsset, startEmbeddedWorker } from "./assets";
 
 const HEADER_BYTE_COUNT = 4096;
 const RANGE_BYTE_COUNT = 256 * 1024;
+
+GlobalWorkerOptions.workerPort = startEmbeddedWorker();
 
 class InputTransport extends PDFDataRangeTransport {
 	constructor(private readonly input: ByteSource) {

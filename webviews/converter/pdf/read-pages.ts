@@ -1,10 +1,9 @@
-import type { PDFDocumentProxy, PDFPageProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
+import type { PDFPageProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 import type { PdfPage, ReaderArgs, ReaderEvent, ReaderResult } from "@/src/research/pdf-protocol";
 import type { ConversionContext } from "../serve-conversion";
 import { parseMetadata } from "./metadata";
 import { openPdf } from "./open-pdf";
-import { isScannedPage } from "./scan-detection";
-import { extractPageText } from "./text/page-text";
+import { readTextLayers } from "./text-layers";
 
 /** A round trip to the app can take longer than extracting one page. */
 const BATCH_PAGE_COUNT = 10;
@@ -29,45 +28,20 @@ export async function readPages(
 	}
 
 	let scannedPageIndex: number | null = null;
-	for (let pageIndex = firstPageIndex; pageIndex < pdf.numPages && scannedPageIndex === null;) {
-		const pages = await readBatch(pdf, pageIndex);
-		pageIndex += pages.length;
-		const scannedPage = pages.find((page) => page.kind === "scanned");
-		if (scannedPage && recognizePage) {
-			scannedPage.text = await recognizePage(
-				await pdf.getPage(scannedPage.pageIndex + 1),
-				scannedPage.text,
-			);
-		} else if (scannedPage) {
-			scannedPageIndex = scannedPage.pageIndex;
-			pages.pop();
+	const batch: PdfPage[] = [];
+	for await (const page of readTextLayers(pdf, firstPageIndex)) {
+		if (page.kind === "scanned") {
+			if (!recognizePage) {
+				scannedPageIndex = page.pageIndex;
+				break;
+			}
+			page.text = await recognizePage(await pdf.getPage(page.pageIndex + 1), page.text);
 		}
-		await emitPages(pages);
+		batch.push(page);
+		if (page.kind === "scanned" || batch.length === BATCH_PAGE_COUNT)
+			await emitPages(batch.splice(0));
 	}
+	await emitPages(batch);
 	await acknowledgement;
 	return { scannedPageIndex };
-}
-
-/** Reads text layers from `firstPageIndex`. A scanned page is the last of its batch. */
-async function readBatch(pdf: PDFDocumentProxy, firstPageIndex: number): Promise<PdfPage[]> {
-	const endIndex = Math.min(firstPageIndex + BATCH_PAGE_COUNT, pdf.numPages);
-	const pages: PdfPage[] = [];
-	for (let pageIndex = firstPageIndex; pageIndex < endIndex; pageIndex++) {
-		const page = await readTextLayer(pdf, pageIndex);
-		pages.push(page);
-		if (page.kind === "scanned") break;
-	}
-	return pages;
-}
-
-async function readTextLayer(pdf: PDFDocumentProxy, pageIndex: number): Promise<PdfPage> {
-	try {
-		const page = await pdf.getPage(pageIndex + 1);
-		const text = await extractPageText(page);
-		const kind = (await isScannedPage(page, text)) ? "scanned" : "text";
-		page.cleanup();
-		return { pageIndex, text, kind };
-	} catch {
-		return { pageIndex, text: "", kind: "damaged" };
-	}
 }

@@ -20,23 +20,37 @@ export const SCALES_BY_WORD: ReadonlyMap<string, number> = new Map([
 	["trillion", 1e12],
 ]);
 
-export const CURRENCY_CODES = "GBP USD EUR CHF JPY CAD AUD NOK SEK DKK PLN TRY TRL INR".split(" ");
+export const DOLLAR_CODES = "USD AUD CAD HKD NZD SGD".split(" ");
+export const CURRENCY_CODES = [
+	...DOLLAR_CODES,
+	..."GBP EUR CHF JPY NOK SEK DKK PLN TRY TRL INR".split(" "),
+];
 
-/** Each entry lists the spellings of one unit. A spelling can take a plural "s". */
-const UNIT_SPELLINGS = [
+/** Money and percentages. */
+export const AMOUNT_UNITS_BY_SPELLING = indexUnits([
 	"percentage point",
 	"%,percent,per cent",
 	"£,gbp,pound",
 	"$,usd,us$,dollar",
 	"€,eur,euro",
+	"aud,a$,au$",
+	"cad,c$,ca$",
+	"hkd,hk$",
+	"nzd,nz$",
+	"sgd,s$",
+]);
+
+export const MEASUREMENT_UNITS_BY_SPELLING = indexUnits([
 	"mcg,µg,μg,microgram",
 	"mg,milligram",
 	"g,gram",
 	"kg,kilogram",
 	"ml,millilitre,milliliter",
+	"dl,decilitre,deciliter",
 	"l,litre,liter",
 	"mm,millimetre,millimeter",
 	"cm,centimetre,centimeter",
+	"m2,m²,square metre,square meter",
 	"m,metre,meter",
 	"km,kilometre,kilometer",
 	"minute,min",
@@ -44,8 +58,13 @@ const UNIT_SPELLINGS = [
 	"week,wk",
 	"year,yr",
 	..."day month second mile tonne mmol mmhg bpm iu unit °c °f kw mw".split(" "),
-].map((spellings) => spellings.split(","));
+]);
 
-export const UNITS_BY_SPELLING: ReadonlyMap<string, string | undefined> = new Map(
-	UNIT_SPELLINGS.flatMap((spellings) => spellings.map((spelling) => [spelling, spellings[0]])),
-);
+/** Each entry lists the spellings of one unit, its name first. A spelling can take a plural "s". */
+function indexUnits(entries: string[]): ReadonlyMap<string, string | undefined> {
+	return new Map(
+		entries
+			.map((entry) => entry.split(","))
+			.flatMap((spellings) => spellings.map((spelling) => [spelling, spellings[0]])),
+	);
+}

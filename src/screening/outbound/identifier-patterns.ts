@@ -55,6 +55,11 @@ const IDENTIFIER_RULES: readonly IdentifierRule[] = [
 		reason: "referenceNumber",
 		pattern: /\b[A-Za-z]{1,5}[-/]?\d(?:[-/]?[A-Za-z]{0,4}\d){4,20}[A-Za-z]?\b/g,
 	},
+	// A National Insurance number. In lower case it needs its spaces: "of 120000 a" is prose.
+	{
+		reason: "referenceNumber",
+		pattern: /\b(?:[A-Z]{2}(?:[-\s]?\d\d){3}[-\s]?[A-D]|[A-Za-z]{2}(?: \d\d){3} [a-d])\b/g,
+	},
 	{
 		reason: "phoneNumber",
 		pattern: /(?:\+|\(|\b)\d{1,15}(?:(?:[-.\u00a0\u2011 ]|\) ?| ?\()\d{1,10}){0,7}\b/g,

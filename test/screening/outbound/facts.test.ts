@@ -68,6 +68,11 @@ test.each([
 	["HQ17X01234", "referenceNumber"],
 	["kb-2023-004512", "referenceNumber"],
 	["078-05-1120", "referenceNumber"],
+	["QQ123456C", "referenceNumber"],
+	["QQ 12 34 56 C", "referenceNumber"],
+	["QQ 123456 C", "referenceNumber"],
+	["QQ\u00a012\u00a034\u00a056\u00a0C", "referenceNumber"],
+	["qq 12 34 56 c", "referenceNumber"],
 ])("the unlisted identifier %j is a probable match", (identifier, reason) => {
 	expect(findMatches(`Use ${identifier}.`, [])).toMatchObject([
 		{ certainty: "probable", reason, text: identifier, entity: undefined },
@@ -94,6 +99,7 @@ test.each([
 	"1998-2004",
 	"£4,500,000",
 	"1 250 000 000",
+	"a salary of 120000 a year",
 	"3.1415926535",
 	"COVID-19",
 	"case law 2021",

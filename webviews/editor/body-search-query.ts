@@ -19,9 +19,24 @@ export class BodySearchQuery extends SearchQuery {
 			regexp: true,
 			caseSensitive: isCaseSensitive,
 			replace: replacementText,
-			filter: ({ doc }, { from }) => isMatchingNode(doc.nodeAt(from), pattern),
+			filter: ({ doc }, result) => getResultText(doc, result).search(pattern) >= 0,
 		});
 		this.pattern = pattern;
+	}
+
+	/** The inherited method loops forever on a match that starts with a surrogate pair. */
+	override findPrev(
+		state: EditorState,
+		from = state.doc.content.size,
+		to = 0,
+	): SearchResult | null {
+		let lastResult: SearchResult | null = null;
+		let result = this.findNext(state, to, from);
+		while (result) {
+			lastResult = result;
+			result = this.findNext(state, result.to, from);
+		}
+		return lastResult;
 	}
 
 	/** The inherited method would read the "$1" of "$100" as a reference to a group. */
@@ -54,7 +69,8 @@ function createPatternSource(searchText: string): string {
 		.replace(/\s/g, "\\s");
 }
 
-function isMatchingNode(node: Node | null, pattern: RegExp): boolean {
-	if (node?.type.name === "footnote") return getRunsText(node.attrs.runs).search(pattern) >= 0;
-	return node?.isText === true;
+function getResultText(doc: Node, { from, to }: SearchResult): string {
+	const node = doc.nodeAt(from);
+	if (node?.type.name === "footnote") return getRunsText(node.attrs.runs);
+	return node?.isText ? doc.textBetween(from, to) : "";
 }

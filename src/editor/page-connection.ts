@@ -3,7 +3,7 @@ import { type Body, type BodyRange, serializeBody } from "@/src/documents/body";
 import type { Clock } from "@/src/services/clock";
 import type { EditorCommand, HostMessage, PageMessage, PageUpdate } from "./protocol";
 
-/** A terminated or suspended WebView never answers, and must not block a save or a lock. */
+/** A terminated or suspended WebView never responds, and must not block a save or a lock. */
 const DRAIN_TIMEOUT_MS = 2_000;
 
 export interface PageLink {
@@ -79,7 +79,7 @@ export class PageConnection {
 		cancelTimeout();
 	}
 
-	/** An answer from an older revision may precede steps that the page has yet to send again. */
+	/** An acknowledgement of an older `revision` may precede steps that the page has yet to resend. */
 	completeDrain(revision: number): void {
 		if (revision === this.revision) this.resolveDrains();
 		else this.postMessage({ type: "drain" });

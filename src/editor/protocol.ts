@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { BodyJson, BodyRange } from "@/src/documents/body";
+import { parseJson } from "@/src/services/json";
 import { FORMAT_NAMES, type FormatName } from "./format-names";
 
 const countSchema = z.number().int().nonnegative();
@@ -29,7 +30,7 @@ const pageMessageSchema = z.discriminatedUnion("type", [
 		selection: z.object({ from: countSchema, to: countSchema }),
 		toolbarState: toolbarStateSchema,
 	}),
-	/** Answers `drain` once every step has been sent. */
+	/** Acknowledges `drain` once every step has been sent. */
 	z.object({ type: z.literal("drained"), revision: countSchema }),
 	/** The user touched or scrolled the page. */
 	z.object({ type: z.literal("activity") }),
@@ -75,9 +76,9 @@ export type EditorCommand =
 	| { type: "setSearch"; options: SearchOptions }
 	| { type: "runSearchAction"; name: SearchActionName }
 	| { type: "revealRange"; range: BodyRange }
-	/** Marks the sentence that is being read aloud and keeps it in view. `null` removes the mark. */
+	/** Highlights the text-to-speech sentence and scrolls to it. `null` removes the highlight. */
 	| { type: "highlightSentence"; range: BodyRange | null }
-	/** Marks the passage of a branch and scrolls to it. `null` removes the mark. */
+	/** Highlights the passage of a branch and scrolls to it. `null` removes the highlight. */
 	| { type: "highlightPassage"; range: BodyRange | null }
 	| { type: "focus" }
 	| { type: "blur" }
@@ -97,9 +98,5 @@ export type HostMessage =
 
 /** Returns `undefined` for a malformed message. */
 export function parsePageMessage(json: string): PageMessage | undefined {
-	try {
-		return pageMessageSchema.parse(JSON.parse(json));
-	} catch {
-		return undefined;
-	}
+	return parseJson(pageMessageSchema, json);
 }

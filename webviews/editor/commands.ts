@@ -1,14 +1,12 @@
 import type { Editor } from "@tiptap/core";
-import { redoDepth, undoDepth } from "@tiptap/pm/history";
-import { isInTable } from "@tiptap/pm/tables";
-import type { EditorCommand, ToolbarState } from "@/src/editor/protocol";
-import { getActiveFormats, toggleFormat } from "./formats";
+import type { EditorCommand } from "@/src/editor/protocol";
+import { toggleFormat } from "./formats";
 import { passageHighlight, sentenceHighlight } from "./range-highlights";
-import { getSearchProgress, runSearchAction, setSearch } from "./search";
+import { runSearchAction, setSearch } from "./search";
 import { blurEditor, raiseSelection, revealRange } from "./selection";
 
 /**
- * WKWebView grants focus only to a touch inside the page, so no edit here asks for it or needs it:
+ * WKWebView grants focus only to a touch inside the page, so no edit here requests or needs it:
  * each acts on the editor state's selection. A native button leaves the focus where it is.
  */
 export function runCommand(editor: Editor, command: EditorCommand): void {
@@ -50,17 +48,4 @@ export function runCommand(editor: Editor, command: EditorCommand): void {
 			blurEditor(editor.view);
 			break;
 	}
-}
-
-export function getToolbarState(editor: Editor): ToolbarState {
-	const { state } = editor;
-	return {
-		activeFormats: getActiveFormats(editor),
-		canUndo: undoDepth(state) > 0,
-		canRedo: redoDepth(state) > 0,
-		hasFocus: editor.isFocused,
-		hasSelection: !state.selection.empty,
-		isInTable: isInTable(state),
-		...getSearchProgress(state),
-	};
 }

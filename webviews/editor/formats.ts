@@ -38,7 +38,7 @@ function toggleDirection(editor: Editor): void {
 	editor.chain().updateAttributes("paragraph", { dir }).updateAttributes("heading", { dir }).run();
 }
 
-const FORMATS: Record<FormatName, Format> = {
+const FORMATS_BY_NAME: Record<FormatName, Format> = {
 	heading1: createHeadingFormat(1),
 	heading2: createHeadingFormat(2),
 	heading3: createHeadingFormat(3),
@@ -58,9 +58,9 @@ const FORMATS: Record<FormatName, Format> = {
 };
 
 export function toggleFormat(editor: Editor, name: FormatName): void {
-	FORMATS[name].toggleFormat(editor);
+	FORMATS_BY_NAME[name].toggleFormat(editor);
 }
 
 export function getActiveFormats(editor: Editor): FormatName[] {
-	return FORMAT_NAMES.filter((name) => FORMATS[name].isActive(editor));
+	return FORMAT_NAMES.filter((name) => FORMATS_BY_NAME[name].isActive(editor));
 }

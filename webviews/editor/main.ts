@@ -40,7 +40,7 @@ function receiveMessage(message: HostMessage): void {
 	}
 }
 
-/** The keyboard shrinks the page after the tap that placed the cursor. */
+/** The keyboard shrinks the viewport after the tap that set the cursor. */
 function keepCursorVisible(): void {
 	if (client?.editor.isFocused) client.editor.commands.scrollIntoView();
 }

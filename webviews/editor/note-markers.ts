@@ -10,7 +10,7 @@ const MARKER_SELECTOR = "[data-carrel-runs], [data-carrel-citation]";
  * the containment of `content-visibility` restarts a CSS counter in every block.
  */
 export const noteMarkersPlugin: Plugin<DecorationSet> = new Plugin({
-	state: { init: (_config, { doc }) => createNumbers(doc), apply: updateNumbers },
+	state: { init: (_config, { doc }) => createDecorations(doc), apply: updateDecorations },
 	props: {
 		decorations: (state) => noteMarkersPlugin.getState(state),
 		handleDOMEvents: { mousedown: preventMarkerFocus, click: reportMarkerTap },
@@ -18,39 +18,39 @@ export const noteMarkersPlugin: Plugin<DecorationSet> = new Plugin({
 });
 
 /** Citations of the same source share a number. */
-function createNumbers(doc: Node): DecorationSet {
+function createDecorations(doc: Node): DecorationSet {
 	const decorations: Decoration[] = [];
 	const sourceIds: string[] = [];
 	let footnoteCount = 0;
 	doc.descendants(({ type, attrs }, position) => {
 		if (type.name === "footnote") {
 			footnoteCount += 1;
-			decorations.push(createNumber(position, "Footnote", footnoteCount));
+			decorations.push(createDecoration(position, "Footnote", footnoteCount));
 		}
 		if (type.name === "citation") {
 			const { sourceId } = attrs.citation;
 			if (!sourceIds.includes(sourceId)) sourceIds.push(sourceId);
-			decorations.push(createNumber(position, "Citation", sourceIds.indexOf(sourceId) + 1));
+			decorations.push(createDecoration(position, "Citation", sourceIds.indexOf(sourceId) + 1));
 		}
 	});
 	return DecorationSet.create(doc, decorations);
 }
 
-function createNumber(position: number, label: string, number: number): Decoration {
+function createDecoration(position: number, label: string, noteNumber: number): Decoration {
 	return Decoration.node(position, position + 1, {
 		role: "button",
-		"aria-label": `${label} ${number}`,
-		"data-number": String(number),
+		"aria-label": `${label} ${noteNumber}`,
+		"data-number": String(noteNumber),
 	});
 }
 
 /** Scans the whole body only if `transaction` added or removed a marker. */
-function updateNumbers(transaction: Transaction, numbers: DecorationSet): DecorationSet {
+function updateDecorations(transaction: Transaction, decorations: DecorationSet): DecorationSet {
 	const { doc, mapping } = transaction;
 	const range = transaction.changedRange();
-	if (!range) return numbers;
+	if (!range) return decorations;
 	let isStale = false;
-	const mappedNumbers = numbers.map(mapping, doc, {
+	const mappedDecorations = decorations.map(mapping, doc, {
 		onRemove: () => {
 			isStale = true;
 		},
@@ -58,7 +58,7 @@ function updateNumbers(transaction: Transaction, numbers: DecorationSet): Decora
 	doc.nodesBetween(range.from, range.to, ({ type }) => {
 		isStale ||= type.name === "footnote" || type.name === "citation";
 	});
-	return isStale ? createNumbers(doc) : mappedNumbers;
+	return isStale ? createDecorations(doc) : mappedDecorations;
 }
 
 function findMarker({ target }: Event): Element | null {

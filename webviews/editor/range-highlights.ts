@@ -5,11 +5,11 @@ import { scrollToRange } from "./selection";
 
 interface RangeHighlight {
 	readonly plugin: Plugin<DecorationSet>;
-	/** Marks `range` and scrolls to it. `null`, or any edit, removes the mark. */
+	/** Highlights `range` and scrolls to it. `null`, or any edit, removes the highlight. */
 	setRange(view: EditorView, range: BodyRange | null): void;
 }
 
-/** The sentence that is being read aloud. */
+/** The current text-to-speech sentence. */
 export const sentenceHighlight = createRangeHighlight("spoken-sentence");
 
 /** The passage of the branch in the side panel. */

@@ -1,12 +1,12 @@
 import type { Editor } from "@tiptap/core";
 import { closeHistory } from "@tiptap/pm/history";
-import { type EditorState, Selection } from "@tiptap/pm/state";
+import { type EditorState, Selection, type Transaction } from "@tiptap/pm/state";
 import { ReplaceStep, Step } from "@tiptap/pm/transform";
 import { receiveTransaction, sendableSteps } from "prosemirror-collab";
 import type { HostMessage } from "@/src/editor/protocol";
-import { getToolbarState } from "./commands";
 import { postPageMessage } from "./post-page-message";
 import { scrollToSelection } from "./selection";
+import { getToolbarState } from "./toolbar-state";
 
 const HOST_CLIENT_ID = "host";
 const CONFIRMATION_META = "isConfirmation";
@@ -60,16 +60,17 @@ export class ReplicaClient {
 		this.sentStepCount = 0;
 		view.dispatch(transaction);
 		const droppedText = getDroppedText(state, view.state);
-		const followUp = closeHistory(view.state.tr);
-		if (droppedText) followUp.insertText(droppedText, followUp.selection.to);
-		view.dispatch(followUp);
+		const nextTransaction = closeHistory(view.state.tr);
+		if (droppedText) nextTransaction.insertText(droppedText, nextTransaction.selection.to);
+		view.dispatch(nextTransaction);
 		scrollToSelection(view);
 	}
 
 	drainSteps(): void {
-		const answerDrain = (): void => postPageMessage({ type: "drained", revision: this.revision });
-		if (this.editor.view.composing) setTimeout(answerDrain, COMPOSITION_DELAY_MS);
-		else answerDrain();
+		const acknowledgeDrain = (): void =>
+			postPageMessage({ type: "drained", revision: this.revision });
+		if (this.editor.view.composing) setTimeout(acknowledgeDrain, COMPOSITION_DELAY_MS);
+		else acknowledgeDrain();
 	}
 
 	private sendUpdate(): void {
@@ -86,12 +87,17 @@ export class ReplicaClient {
 	}
 }
 
+/** `prosemirror-collab` sets this metadata on each transaction of `receiveTransaction`. */
+export function isHostTransaction(transaction: Transaction): boolean {
+	return transaction.getMeta("rebased") !== undefined;
+}
+
 /** Returns what was typed inside a range that the app replaced, because rebasing drops those steps. */
 function getDroppedText(stateBefore: EditorState, stateAfter: EditorState): string {
 	const { steps = [], origins = [] } = sendableSteps(stateBefore) ?? {};
-	const keptOrigins = new Set<unknown>(sendableSteps(stateAfter)?.origins);
+	const rebasedOrigins = new Set<unknown>(sendableSteps(stateAfter)?.origins);
 	return steps
-		.filter((_step, index) => !keptOrigins.has(origins[index]))
+		.filter((_step, index) => !rebasedOrigins.has(origins[index]))
 		.filter((step) => step instanceof ReplaceStep)
 		.map(({ slice: { content } }) => content.textBetween(0, content.size, " "))
 		.join("");

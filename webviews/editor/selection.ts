@@ -2,9 +2,9 @@ import { TextSelection } from "@tiptap/pm/state";
 import type { EditorView } from "@tiptap/pm/view";
 import { type BodyRange, clampRange } from "@/src/documents/body";
 
-/** Where a revealed selection ends up, as a fraction of the viewport's height. */
-const REVEAL_OFFSET = 0.25;
-const VISIBLE_MARGIN = 24;
+/** The top offset of a revealed selection, as a fraction of the viewport's height. */
+const REVEAL_OFFSET_RATIO = 0.25;
+const VIEWPORT_MARGIN_PX = 24;
 /** Off-screen blocks have estimated heights, so the target moves while its neighbours are laid out. */
 const SCROLL_FRAME_COUNT = 4;
 
@@ -30,15 +30,16 @@ export function scrollToRange(
 	const { from, to } = getRange();
 	const { top } = view.coordsAtPos(from);
 	const { bottom } = view.coordsAtPos(to);
-	if (top < VISIBLE_MARGIN || bottom > window.innerHeight - VISIBLE_MARGIN)
-		window.scrollBy(0, top - window.innerHeight * REVEAL_OFFSET);
+	if (top < VIEWPORT_MARGIN_PX || bottom > window.innerHeight - VIEWPORT_MARGIN_PX)
+		window.scrollBy(0, top - window.innerHeight * REVEAL_OFFSET_RATIO);
 	requestAnimationFrame(() => scrollToRange(view, getRange, frameCount - 1));
 }
 
 export function raiseSelection(view: EditorView): void {
 	const { empty, from } = view.state.selection;
 	const { top } = view.coordsAtPos(from);
-	if (!empty && top > window.innerHeight * REVEAL_OFFSET) window.scrollBy(0, top - VISIBLE_MARGIN);
+	if (!empty && top > window.innerHeight * REVEAL_OFFSET_RATIO)
+		window.scrollBy(0, top - VIEWPORT_MARGIN_PX);
 }
 
 /** Also removes the system's selection handles and menu, which would float over a sheet. */

@@ -25,7 +25,7 @@ body {
 	outline: none;
 	caret-color: var(--success);
 }
-/* Skips the layout of off-screen blocks. It also clips them, so the padding is room for the caret. */
+/* Skips the layout of off-screen blocks. It also clips them, so the caret needs the padding. */
 :where(.ProseMirror > :not(.ProseMirror-gapcursor)) {
 	content-visibility: auto;
 	contain-intrinsic-block-size: auto 160px;

@@ -10,8 +10,8 @@ const ROMAN_NUMERALS = ["", "x", "xx", "xxx"].flatMap((tens) =>
 );
 
 /**
- * Returns the possible readings of a list item's marker, the likeliest first: "i." is 1 or the ninth
- * letter. There are none for numbering that a list cannot show, such as "2.1" or "Article 4".
+ * Returns the candidate parses of a list item's marker, the preferred first: "i." is 1 or the ninth
+ * letter. There are none for numbering that a list cannot render, such as "2.1" or "Article 4".
  */
 export function parseListMarker(text: string): ListMarker[] {
 	const label = /^\(?(\d+|[a-z]+|[A-Z]+)[.)]$/.exec(text)?.[1];

@@ -23,8 +23,8 @@ export function convertWordLists(content: DocumentFragment): void {
 
 		const markerText = markerElement.textContent.trim();
 		const markers = block.tagName === "P" ? parseListMarker(markerText) : [];
-		const [likeliestMarker] = markers;
-		if (!likeliestMarker) {
+		const [preferredMarker] = markers;
+		if (!preferredMarker) {
 			markerElement.replaceWith(`${markerText} `);
 			continue;
 		}
@@ -34,7 +34,7 @@ export function convertWordLists(content: DocumentFragment): void {
 		const parentLists = openLists.filter((list) => list.level < level);
 		const list =
 			openLists.find((list) => list.level === level && isNextItem(list, markers)) ??
-			startList(block, level, likeliestMarker, parentLists.at(-1));
+			startList(block, level, preferredMarker, parentLists.at(-1));
 		list.element.appendChild(block.ownerDocument.createElement("li")).append(block);
 		openLists = [...parentLists, list];
 	}

@@ -2,6 +2,7 @@ import { Platform } from "react-native";
 import { CarrelSyncDirectory, type NativeEntry } from "@/modules/carrel-sync-directory";
 import type { Clock } from "@/src/services/clock";
 import type { DirectoryEntry } from "@/src/services/sync-directory";
+import { waitForDelay } from "./delay";
 
 const ROOT_ID = "";
 const LISTING_RETRY_DELAY_MS = 500;
@@ -36,8 +37,8 @@ function convertEntry(entry: NativeEntry): TreeEntry {
 
 /** Addresses the entries of one picked directory by path. Android's providers know only opaque ids. */
 export class DirectoryTree {
-	/** By path. Without it, reading each file of a directory would list that directory again. */
-	private readonly entryIds = new Map<string, string>();
+	/** Without this cache, reading each file of a directory would list that directory again. */
+	private readonly entryIdsByPath = new Map<string, string>();
 
 	constructor(
 		private readonly directoryId: string,
@@ -48,7 +49,8 @@ export class DirectoryTree {
 		const parentIds = await this.findSubdirectoryIds(path);
 		const listings = await Promise.all(parentIds.map((id) => this.listChildren(id)));
 		const entries = listings.flat().map(convertEntry);
-		for (const { id, name } of entries) this.entryIds.set(path ? `${path}/${name}` : name, id);
+		for (const { id, name } of entries)
+			this.entryIdsByPath.set(path ? `${path}/${name}` : name, id);
 		return entries;
 	}
 
@@ -62,13 +64,13 @@ export class DirectoryTree {
 		const { parentPath, name } = splitPath(path);
 		const parentId = await this.ensureSubdirectory(parentPath);
 		const id = await CarrelSyncDirectory.createFileAsync(this.directoryId, parentId, name, bytes);
-		this.entryIds.set(path, id);
+		this.entryIdsByPath.set(path, id);
 	}
 
 	async deleteFile(path: string): Promise<void> {
 		const fileId = await this.findFileId(path);
 		if (fileId === undefined) return;
-		this.entryIds.delete(path);
+		this.entryIdsByPath.delete(path);
 		try {
 			await CarrelSyncDirectory.deleteFileAsync(this.directoryId, fileId);
 		} catch (error) {
@@ -77,14 +79,14 @@ export class DirectoryTree {
 		}
 	}
 
-	/** A cloud provider on Android answers with a partial listing while it fetches the rest. */
+	/** A cloud provider on Android returns a partial listing while it fetches the rest. */
 	private async listChildren(parentId: string, attemptCount = 1): Promise<NativeEntry[]> {
 		try {
 			return await CarrelSyncDirectory.listChildrenAsync(this.directoryId, parentId);
 		} catch (error) {
 			const isIncomplete = hasNativeErrorCode(error, "ERR_LISTING_INCOMPLETE");
 			if (!isIncomplete || attemptCount === MAX_LISTING_ATTEMPT_COUNT) throw error;
-			await new Promise<void>((resolve) => this.clock.startTimer(resolve, LISTING_RETRY_DELAY_MS));
+			await waitForDelay(this.clock, LISTING_RETRY_DELAY_MS);
 			return this.listChildren(parentId, attemptCount + 1);
 		}
 	}
@@ -96,7 +98,7 @@ export class DirectoryTree {
 	}
 
 	private async findFileId(path: string): Promise<string | undefined> {
-		return this.entryIds.get(path) ?? (await this.findEntries(path))[0]?.id;
+		return this.entryIdsByPath.get(path) ?? (await this.findEntries(path))[0]?.id;
 	}
 
 	private async findSubdirectoryIds(path: string): Promise<string[]> {

@@ -1,20 +1,10 @@
-import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { CarrelSystem } from "@/modules/carrel-system";
 import type { Files } from "@/src/services/files";
 import { readFileRange } from "./file-range";
+import { appendBytes, deleteFileIfExists } from "./file-writes";
 import { runStorageOperation } from "./storage-error";
 import type { TemporaryFiles } from "./temporary-files";
-
-/** `File.write` ignores a short write on Android; a handle writes every byte or throws. */
-export function appendBytes(file: File, bytes: Uint8Array): void {
-	if (!file.exists) file.create({ intermediates: true });
-	const handle = file.open(FileMode.Append);
-	try {
-		handle.writeBytes(bytes);
-	} finally {
-		handle.close();
-	}
-}
 
 export function createFiles(temporaryFiles: TemporaryFiles): Files {
 	const blobDirectory = new Directory(Paths.document, "blobs");
@@ -35,10 +25,7 @@ export function createFiles(temporaryFiles: TemporaryFiles): Files {
 				readFileRange(new File(blobDirectory, blobId), offset, byteCount),
 			),
 		deleteBlob: (blobId) =>
-			runStorageOperation("deleteBlob", () => {
-				const file = new File(blobDirectory, blobId);
-				if (file.exists) file.delete();
-			}),
+			runStorageOperation("deleteBlob", () => deleteFileIfExists(new File(blobDirectory, blobId))),
 		deleteTemporaryFiles: () =>
 			runStorageOperation("deleteTemporaryFiles", temporaryFiles.deleteUnusedFiles),
 	};

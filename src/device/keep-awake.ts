@@ -1,11 +1,16 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
-/** Keeps the screen on during `task`. A failure to do so does not affect the outcome of `task`. */
+/** Keeps the screen on until the returned function is called. Failures are ignored. */
+export function acquireWakeLock(tag: string): () => void {
+	activateKeepAwakeAsync(tag).catch(() => undefined);
+	return () => void deactivateKeepAwake(tag).catch(() => undefined);
+}
+
 export async function runWithScreenAwake(tag: string, task: () => Promise<void>): Promise<void> {
-	await Promise.allSettled([activateKeepAwakeAsync(tag)]);
+	const releaseWakeLock = acquireWakeLock(tag);
 	try {
 		await task();
 	} finally {
-		await Promise.allSettled([deactivateKeepAwake(tag)]);
+		releaseWakeLock();
 	}
 }

@@ -46,6 +46,10 @@ function throwKeychainError(): never {
 	throw new AppError("keychainFailed", "keychain operation failed");
 }
 
+function readItem(name: string, options: SecureStoreOptions): Promise<string | undefined> {
+	return getItemAsync(name, options).then((value) => value ?? undefined, throwKeychainError);
+}
+
 export function createKeychain(): Keychain {
 	// Android rejects a prompt while another is open.
 	const mutex = new Mutex();
@@ -78,11 +82,7 @@ export function createKeychain(): Keychain {
 				.runExclusive(() => deleteItemAsync(BIOMETRIC_ITEM_NAME, BIOMETRIC_ITEM_OPTIONS))
 				.catch(throwKeychainError),
 
-		readProviderKey: (providerId) =>
-			getItemAsync(providerId, PROVIDER_ITEM_OPTIONS).then(
-				(key) => key ?? undefined,
-				throwKeychainError,
-			),
+		readProviderKey: (providerId) => readItem(providerId, PROVIDER_ITEM_OPTIONS),
 
 		writeProviderKey: (providerId, key) =>
 			setItemAsync(providerId, key, PROVIDER_ITEM_OPTIONS).catch(throwKeychainError),
@@ -90,11 +90,7 @@ export function createKeychain(): Keychain {
 		deleteProviderKey: (providerId) =>
 			deleteItemAsync(providerId, PROVIDER_ITEM_OPTIONS).catch(throwKeychainError),
 
-		readPairings: () =>
-			getItemAsync(PAIRINGS_ITEM_NAME, PAIRINGS_ITEM_OPTIONS).then(
-				(json) => json ?? undefined,
-				throwKeychainError,
-			),
+		readPairings: () => readItem(PAIRINGS_ITEM_NAME, PAIRINGS_ITEM_OPTIONS),
 
 		writePairings: (json) =>
 			setItemAsync(PAIRINGS_ITEM_NAME, json, PAIRINGS_ITEM_OPTIONS).catch(throwKeychainError),

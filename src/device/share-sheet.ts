@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 import { AppError } from "@/src/services/app-error";
 import type { Clock } from "@/src/services/clock";
 import type { ShareSheet, StreamedFile } from "@/src/services/share-sheet";
-import { appendBytes } from "./files";
+import { appendBytes } from "./file-writes";
 import { runStorageOperation } from "./storage-error";
 import { type TemporaryFiles, tryDeleteUnusedFiles } from "./temporary-files";
 

@@ -1,6 +1,7 @@
-import { File, FileMode, Paths } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { SPEECH_BYTES_PER_SECOND, SPEECH_SAMPLE_RATE } from "@/src/services/speech-recognition";
 import { encodeUtf8 } from "@/src/services/text-encoding";
+import { appendBytes, deleteFileIfExists } from "./file-writes";
 import { runStorageOperation } from "./storage-error";
 
 const HEADER_BYTE_COUNT = 44;
@@ -32,21 +33,15 @@ function createWavHeader(pcmByteCount: number): Uint8Array {
 export function writeWavFile(fileName: string, pcm: Uint8Array): Promise<string> {
 	return runStorageOperation("writeWavFile", () => {
 		const file = new File(Paths.cache, fileName);
-		file.create({ intermediates: true, overwrite: true });
-		const handle = file.open(FileMode.Append);
-		try {
-			handle.writeBytes(createWavHeader(pcm.length));
-			handle.writeBytes(pcm);
-		} finally {
-			handle.close();
-		}
+		deleteFileIfExists(file);
+		appendBytes(file, createWavHeader(pcm.length));
+		appendBytes(file, pcm);
 		return file.uri;
 	});
 }
 
 export function deleteWavFile(fileName: string): Promise<void> {
-	return runStorageOperation("deleteWavFile", () => {
-		const file = new File(Paths.cache, fileName);
-		if (file.exists) file.delete();
-	});
+	return runStorageOperation("deleteWavFile", () =>
+		deleteFileIfExists(new File(Paths.cache, fileName)),
+	);
 }

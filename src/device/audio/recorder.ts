@@ -3,8 +3,9 @@ import { AppError } from "@/src/services/app-error";
 import type { AudioRecorder, RecorderListener } from "@/src/services/audio";
 import type { Clock } from "@/src/services/clock";
 import { SPEECH_BYTES_PER_SECOND, SPEECH_SAMPLE_RATE } from "@/src/services/speech-recognition";
+import { waitForDelay } from "../delay";
 import { runWithScreenAwake } from "../keep-awake";
-import { requestMicrophone } from "../speech-recognition/microphone";
+import { requestMicrophonePermission } from "../microphone-permission";
 
 /** After a call, a route change or a suspension, iOS sends no more buffers and no event. */
 const STALL_TIMEOUT_MS = 1_500;
@@ -14,7 +15,7 @@ const MAX_ZERO_BYTE_COUNT = SPEECH_BYTES_PER_SECOND;
 /** Uses `AudioStream`, because the library's `AudioRecorder` writes a plaintext file. */
 export function createAudioRecorder(clock: Clock): AudioRecorder {
 	return {
-		requestPermission: requestMicrophone,
+		requestPermission: requestMicrophonePermission,
 		recordAudio: (listener, stopSignal) =>
 			runWithScreenAwake("recording", async () => {
 				await runStream(clock, listener, stopSignal);
@@ -22,7 +23,7 @@ export function createAudioRecorder(clock: Clock): AudioRecorder {
 					listener.onInterruption();
 					// A stream cannot start until the call has ended.
 					await runStream(clock, listener, stopSignal).catch(() =>
-						waitForTimeout(clock, stopSignal),
+						waitForDelay(clock, STALL_TIMEOUT_MS, stopSignal),
 					);
 				}
 			}),
@@ -57,7 +58,7 @@ async function runStream(
 	});
 	try {
 		await startStream(stream);
-		do await waitForTimeout(clock, stopSignal);
+		do await waitForDelay(clock, STALL_TIMEOUT_MS, stopSignal);
 		while (!stopSignal.aborted && lastBufferTime !== undefined && !hasStalled());
 	} finally {
 		subscription.remove();
@@ -80,18 +81,4 @@ async function startStream(stream: AudioStream): Promise<void> {
 
 function isSpeechFormat(format: Pick<AudioStream, "sampleRate" | "channels">): boolean {
 	return format.sampleRate === SPEECH_SAMPLE_RATE && format.channels === 1;
-}
-
-/** Resolves after `STALL_TIMEOUT_MS`, or as soon as `stopSignal` is aborted. */
-function waitForTimeout(clock: Clock, stopSignal: AbortSignal): Promise<void> {
-	if (stopSignal.aborted) return Promise.resolve();
-	return new Promise((resolve) => {
-		const endWait = (): void => {
-			cancelTimer();
-			stopSignal.removeEventListener("abort", endWait);
-			resolve();
-		};
-		const cancelTimer = clock.startTimer(endWait, STALL_TIMEOUT_MS);
-		stopSignal.addEventListener("abort", endWait);
-	});
 }

@@ -2,6 +2,7 @@ import { type Directory, File, FileMode, Paths } from "expo-file-system";
 import { CarrelSystem } from "@/modules/carrel-system";
 import type { FileWriter, ModelFiles, ReadableFile } from "@/src/services/local-model";
 import { readFileRange } from "../file-range";
+import { deleteFileIfExists } from "../file-writes";
 import { runStorageOperation } from "../storage-error";
 
 export function createModelFiles(directory: Directory): ModelFiles {
@@ -21,10 +22,7 @@ export function createModelFiles(directory: Directory): ModelFiles {
 				file.rename(newFileName);
 			}),
 		deleteFile: (fileName) =>
-			runStorageOperation("deleteFile", () => {
-				const file = new File(directory, fileName);
-				if (file.exists) file.delete();
-			}),
+			runStorageOperation("deleteFile", () => deleteFileIfExists(new File(directory, fileName))),
 	};
 }
 

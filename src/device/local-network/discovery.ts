@@ -2,12 +2,13 @@ import Zeroconf from "react-native-zeroconf";
 import { AppError } from "@/src/services/app-error";
 import type { Clock } from "@/src/services/clock";
 import type { DiscoveredService } from "@/src/services/local-network";
+import { waitForDelay } from "../delay";
 
 /** `NSBonjourServices` in app.json declares the same type. */
 const SERVICE_TYPE = { type: "carrel", protocol: "tcp" };
 const SCAN_DURATION_MS = 2_500;
 
-/** An instance runs one scan, and listens for native events until it is told to stop. */
+/** An instance runs one scan, and listens for native events until `removeDeviceListeners`. */
 async function runWithZeroconf<Result>(
 	runTask: (zeroconf: Zeroconf) => Promise<Result>,
 ): Promise<Result> {
@@ -19,7 +20,7 @@ async function runWithZeroconf<Result>(
 	}
 }
 
-/** An unknown result counts as granted, because the connection itself will then tell. */
+/** An unknown result counts as granted, because a denial then fails the connection. */
 export async function requestPermission(): Promise<void> {
 	const access = await runWithZeroconf((zeroconf) =>
 		zeroconf.checkLocalNetworkAccess(SERVICE_TYPE).catch(() => "unknown"),
@@ -32,7 +33,7 @@ export async function requestPermission(): Promise<void> {
 export function findServices(clock: Clock): Promise<DiscoveredService[]> {
 	return runWithZeroconf(async (zeroconf) => {
 		zeroconf.scan(SERVICE_TYPE);
-		await new Promise<void>((resolve) => clock.startTimer(resolve, SCAN_DURATION_MS));
+		await waitForDelay(clock, SCAN_DURATION_MS);
 		zeroconf.stop();
 		// A service that is found and not yet resolved has only a name.
 		return Object.values(zeroconf.getServices()).flatMap(({ name, port, ipv4 = [] }) =>
@@ -41,7 +42,7 @@ export function findServices(clock: Clock): Promise<DiscoveredService[]> {
 	});
 }
 
-/** Returns a function that withdraws the service. Failures are ignored: a typed address still works. */
+/** Returns a function that unpublishes the service. Failures are ignored: a typed address still works. */
 export function publishService(name: string, port: number): () => void {
 	const publishing = runWithZeroconf((zeroconf) =>
 		zeroconf.publishService({ ...SERVICE_TYPE, name, port }),

@@ -1,5 +1,4 @@
 import { DeviceType, deviceName, deviceType, modelName } from "expo-device";
-import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { getIpAddressAsync } from "expo-network";
 import { AppState, Platform } from "react-native";
 import TcpSockets from "react-native-tcp-socket";
@@ -11,6 +10,7 @@ import {
 	type SocketServer,
 } from "@/src/services/local-network";
 import { createObservable, type ReadonlyObservable } from "@/src/services/observable";
+import { acquireWakeLock } from "../keep-awake";
 import { findServices, publishService, requestPermission } from "./discovery";
 import { openWebSocket } from "./websocket-client";
 import { startWebSocketServer } from "./websocket-server";
@@ -54,11 +54,11 @@ async function startServer(serviceName: string, acceptSocket: AcceptSocket): Pro
 	const server = await listenOnPort(DEFAULT_PORT).catch(() => listenOnPort(ANY_PORT));
 	const unpublishService = publishService(serviceName, server.port);
 	// A screen that turns off sends the app to the background.
-	activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => undefined);
+	const releaseWakeLock = acquireWakeLock(KEEP_AWAKE_TAG);
 	return {
 		port: server.port,
 		close: () => {
-			deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => undefined);
+			releaseWakeLock();
 			unpublishService();
 			server.close();
 		},

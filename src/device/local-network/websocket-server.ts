@@ -10,7 +10,7 @@ import {
 } from "@/src/services/local-network";
 import { MessageQueue } from "@/src/services/message-queue";
 
-/** What the sockets of react-native-tcp-socket and of Node have in common. */
+/** The common interface of react-native-tcp-socket's and Node's sockets. */
 interface TcpSocket {
 	readonly remoteAddress?: string;
 	on(event: "data", listener: (bytes: Uint8Array | string) => void): unknown;
@@ -63,7 +63,7 @@ function upgradeSocket(tcpSocket: TcpSocket): MessageSocket {
 		void lastWrite.then(() => tcpSocket.destroy());
 	}
 
-	/** On Android, a write to a socket that has ended throws in native code and ends the app. */
+	/** On Android, a write to a socket that has ended throws in native code and crashes the app. */
 	function closeWithoutWriting(): void {
 		isWritable = false;
 		closeSocket();

@@ -8,7 +8,7 @@ import type { CancelTimer, Clock } from "@/src/services/clock";
 import type { UtteranceTracker } from "./utterance-tracker";
 
 const START_TIMEOUT_MS = 10_000;
-/** iOS omits `end` after one of its start errors, and Android may never answer `stop`. */
+/** iOS omits `end` after one of its start errors, and Android may never respond to `stop`. */
 const END_TIMEOUT_MS = 2_000;
 const SEGMENT_TIMEOUT_MS = 180_000;
 const MIN_VOLUME = -2;
@@ -87,7 +87,7 @@ export function runNativeRecognition(recognition: NativeRecognition): Promise<vo
 				else onStart?.();
 			}),
 			recognizer.addListener("result", (event) => tracker.addResult(event)),
-			// Takes the place of a final result that has no text.
+			// Replaces a final result that has no text.
 			recognizer.addListener("nomatch", () => tracker.finishUtterance()),
 			recognizer.addListener("volumechange", ({ value }) => onLevel?.(normalizeVolume(value))),
 			recognizer.addListener("error", ({ error }) => {

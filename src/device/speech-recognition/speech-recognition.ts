@@ -9,9 +9,10 @@ import {
 	SPEECH_SAMPLE_RATE,
 	type SpeechRecognition,
 } from "@/src/services/speech-recognition";
+import { requestMicrophonePermission } from "../microphone-permission";
 import { deleteWavFile, writeWavFile } from "../wav-file";
 import { downloadLanguage, listLanguages, resolveLocale } from "./languages";
-import { requestMicrophone, runMicrophoneSession } from "./microphone";
+import { runMicrophoneSession } from "./microphone-session";
 import { runNativeRecognition } from "./native-recognition";
 import { type Utterance, UtteranceTracker } from "./utterance-tracker";
 
@@ -67,7 +68,7 @@ async function recognizeMicrophone(
 	stopSignal: AbortSignal,
 ): Promise<void> {
 	const lang = await resolveLocale(locale);
-	await requestMicrophone();
+	await requestMicrophonePermission();
 	await runMicrophoneSession(() =>
 		runNativeRecognition({
 			clock,
@@ -118,6 +119,6 @@ async function recognizeSegment(
 
 function joinUtterances(utterances: Utterance[]): SegmentTranscript {
 	const text = utterances.map((utterance) => utterance.text).join(" ");
-	const hasTimes = utterances.every(({ words }) => words.length > 0);
-	return hasTimes ? { text, words: utterances.flatMap(({ words }) => words) } : { text };
+	const hasWordTimes = utterances.every(({ words }) => words.length > 0);
+	return hasWordTimes ? { text, words: utterances.flatMap(({ words }) => words) } : { text };
 }

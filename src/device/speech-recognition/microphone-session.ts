@@ -1,17 +1,8 @@
 import { ExpoSpeechRecognitionModule as recognizer } from "expo-speech-recognition";
 import { Platform } from "react-native";
-import { AppError } from "@/src/services/app-error";
 import { runWithScreenAwake } from "../keep-awake";
 
 const KEEP_AWAKE_TAG = "speech-recognition";
-
-/** Never requests iOS's speech authorization, which only recognition on a server needs. */
-export async function requestMicrophone(): Promise<void> {
-	// On Android a request can pause the activity even if the permission is already granted.
-	if ((await recognizer.getMicrophonePermissionsAsync()).granted) return;
-	if ((await recognizer.requestMicrophonePermissionsAsync()).granted) return;
-	throw new AppError("microphoneDenied", "the microphone permission is denied");
-}
 
 /**
  * Keeps the screen on during `recognize`. Afterwards it restores iOS's audio session, which the

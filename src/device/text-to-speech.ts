@@ -1,5 +1,6 @@
 import * as Speech from "expo-speech";
 import { Platform } from "react-native";
+import { CarrelSystem } from "@/modules/carrel-system";
 import { CarrelVoices, type NativeVoice } from "@/modules/carrel-voices";
 import { AppError, throwIfAborted } from "@/src/services/app-error";
 import type { Clock } from "@/src/services/clock";
@@ -21,7 +22,7 @@ export function createTextToSpeech(clock: Clock): TextToSpeech {
 			offlineVoices = await listOfflineVoices();
 			return {
 				voices: offlineVoices,
-				deviceLocale: CarrelVoices.getDeviceLocale(),
+				deviceLocale: CarrelSystem.getDeviceLocale(),
 				personalVoiceAccess: CarrelVoices.getPersonalVoiceAccess(),
 			};
 		},

@@ -1,5 +1,6 @@
 import { ExpoSpeechRecognitionModule as recognizer } from "expo-speech-recognition";
 import { Platform } from "react-native";
+import { CarrelSystem } from "@/modules/carrel-system";
 import { AppError } from "@/src/services/app-error";
 import type { SpeechLanguage } from "@/src/services/speech-recognition";
 
@@ -52,7 +53,7 @@ export async function resolveLocale(locale: string | null): Promise<string> {
 
 /** A device can pair any language with any region, as in "en-DE", which no recognizer lists. */
 function findDeviceLanguage(languages: SpeechLanguage[]): SpeechLanguage | undefined {
-	const [code = "", ...subtags] = new Intl.DateTimeFormat().resolvedOptions().locale.split("-");
+	const [code = "", ...subtags] = CarrelSystem.getDeviceLocale().split("-");
 	const defaultLocale = code === "en" ? "en-US" : `${code}-${code.toUpperCase()}`;
 	const variants = languages.filter(({ locale }) => locale.startsWith(`${code}-`));
 	const installedVariants = variants.filter(({ isInstalled }) => isInstalled);

@@ -3,6 +3,7 @@ const keychainItems = new Map();
 
 export const nativeCarrelSystem = {
 	pickerDirectoryUri: isIos ? "file:///mock/tmp/app-Inbox/" : undefined,
+	getDeviceLocale: jest.fn(() => "en-GB"),
 	flushFileAsync: jest.fn(),
 };
 

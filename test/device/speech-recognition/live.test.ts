@@ -1,3 +1,4 @@
+import { nativeCarrelSystem } from "../native/system-modules";
 import { nativeAbort, nativeSpeechRecognition, nativeStop } from "./native-module";
 import {
 	createFinalEvent,
@@ -33,7 +34,7 @@ test.each([
 	["en-DE", "en-US"],
 	["en-AU", "en-US"],
 ])("device locale %s selects the installed locale %s", async (locale, expectedLocale) => {
-	jest.spyOn(Intl.DateTimeFormat.prototype, "resolvedOptions").mockReturnValueOnce({ locale });
+	nativeCarrelSystem.getDeviceLocale.mockReturnValueOnce(locale);
 
 	await startDictation({ locale: null, hints: [] });
 

@@ -4,7 +4,6 @@ const isIos = process.env.EXPO_OS === "ios";
 
 export const nativeCarrelVoices = {
 	getVoicesAsync: jest.fn(async () => []),
-	getDeviceLocale: () => "en-GB",
 	getPersonalVoiceAccess: jest.fn(() => (isIos ? "undetermined" : "unsupported")),
 	requestPersonalVoiceAccessAsync: isIos ? jest.fn() : undefined,
 };

@@ -36,7 +36,7 @@ const MEASUREMENT_UNIT = createAlternation([...MEASUREMENT_UNITS_BY_SPELLING.key
 /** As in "mg/kg", "mg per kg" and "mg kg−1". "8% per year" is still "8%". */
 const DENOMINATOR = [
 	"/[a-z]{1,6}[23²³]?",
-	String.raw`(?<!${AMOUNT_UNIT}s?)(?:\sper\s|\s?/\s?)${MEASUREMENT_UNIT}`,
+	String.raw`(?<!${AMOUNT_UNIT}s?)(?:\sper\s|\s?/\s?)${MEASUREMENT_UNIT}[23²³]?`,
 	String.raw`[\s·]${MEASUREMENT_UNIT}[-−–⁻][1¹]`,
 ].join("|");
 const FIGURE_PATTERN = new RegExp(
@@ -75,6 +75,7 @@ function createAlternation(spellings: string[]): string {
 	return `(?:${spellings.join("|").replaceAll("$", "\\$").replaceAll(" ", "\\s")})`;
 }
 
+/** "pound" is in both maps, and parses as the currency. */
 function parseUnit(text: string): string {
 	const spelling = text.toLowerCase().replace(/\s/, " ");
 	return (

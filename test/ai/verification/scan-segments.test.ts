@@ -85,6 +85,8 @@ test.each([
 	["5 mg", "5 mg/kg"],
 	["5 mg", "5 mg per kg"],
 	["5 mg", "5 milligrams per\nkilogram"],
+	["5 mg", "5 mg per pound"],
+	["5 mg", "5 mg per m3"],
 	["5 mg", "5 mg / kg"],
 	["5 mg", "5 mg kg−1"],
 	["5 mg per day", "5 mg per hour"],

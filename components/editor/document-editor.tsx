@@ -32,7 +32,7 @@ export function DocumentEditor({ controller }: { controller: DocumentController 
 
 	function openSheet(name: SheetName): void {
 		controller.sendCommand({ type: "blur" });
-		controller.sendCommand({ type: "raiseSelection" });
+		controller.sendCommand({ type: "scrollSelectionToTop" });
 		Keyboard.dismiss();
 		if (barName === "textToSpeech") showBar("main");
 		setSheetName(name);

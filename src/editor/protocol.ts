@@ -83,7 +83,7 @@ export type EditorCommand =
 	| { type: "focus" }
 	| { type: "blur" }
 	/** Scrolls selected content into the part of the page that a sheet leaves uncovered. */
-	| { type: "raiseSelection" };
+	| { type: "scrollSelectionToTop" };
 
 /** A message from the app to the editor page. */
 export type HostMessage =

@@ -3,7 +3,7 @@ import type { EditorCommand } from "@/src/editor/protocol";
 import { toggleFormat } from "./formats";
 import { passageHighlight, sentenceHighlight } from "./range-highlights";
 import { runSearchAction, setSearch } from "./search";
-import { blurEditor, raiseSelection, revealRange } from "./selection";
+import { blurEditor, revealRange, scrollSelectionToTop } from "./selection";
 
 /**
  * WKWebView grants focus only to a touch inside the page, so no edit here requests or needs it:
@@ -38,8 +38,8 @@ export function runCommand(editor: Editor, command: EditorCommand): void {
 		case "highlightPassage":
 			passageHighlight.setRange(editor.view, command.range);
 			break;
-		case "raiseSelection":
-			raiseSelection(editor.view);
+		case "scrollSelectionToTop":
+			scrollSelectionToTop(editor.view);
 			break;
 		case "focus":
 			editor.view.focus();

@@ -35,7 +35,7 @@ export function scrollToRange(
 	requestAnimationFrame(() => scrollToRange(view, getRange, frameCount - 1));
 }
 
-export function raiseSelection(view: EditorView): void {
+export function scrollSelectionToTop(view: EditorView): void {
 	const { empty, from } = view.state.selection;
 	const { top } = view.coordsAtPos(from);
 	if (!empty && top > window.innerHeight * REVEAL_OFFSET_RATIO)

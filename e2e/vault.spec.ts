@@ -24,17 +24,17 @@ async function eraseAndSetUpAgain(page) {
 	await completeSetup(page);
 }
 
-test("text typed before an auto-lock on a full disk is kept", async ({ page }) => {
+test("text typed before an auto-lock on a full disk is shown as not saved", async ({ page }) => {
 	await openDocumentWithFakeClock(page);
 	await toggleCondition(page, "Disk full");
 	await getEditor(page).pressSequentially("Typed before the lock. ");
 
 	await page.clock.fastForward("06:00");
 	await expect(page.getByText("Your latest changes are not saved yet")).toBeVisible();
-	await toggleCondition(page, "Disk full");
 	await unlockVault(page);
 
 	await expect(getEditor(page)).toContainText("Typed before the lock.");
+	await expect(page.getByText("words · Not saved")).toBeVisible();
 });
 
 test("erasing from the lock screen over a document starts again at Projects", async ({ page }) => {

@@ -27,7 +27,7 @@ export function BackupStatus({ onStart }: { onStart(): void }): ReactNode {
 					icon={Archive}
 					tone="accent"
 					title="Making your backup"
-					message="Keep Carrel open and unlocked. You choose where it goes next."
+					message="Keep Carrel open. You choose where it goes next."
 					progress={{ label: "Encrypting", fraction: state.fraction }}
 				>
 					<Button label="Cancel" variant="secondary" onPress={() => backupFlow.resetFlow()} />

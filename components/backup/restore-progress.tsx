@@ -12,7 +12,7 @@ const PHASE_LABELS: Record<RestorePhase, { title: string; message: string; label
 	},
 	merging: {
 		title: "Restoring your work",
-		message: "Keep Carrel open and unlocked. If you cancel, what is restored so far stays.",
+		message: "Keep Carrel open. If you cancel, what is restored so far stays.",
 		label: "Step 2 of 2",
 	},
 };

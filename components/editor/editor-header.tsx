@@ -10,6 +10,7 @@ import { useRecord } from "@/hooks/use-records";
 import { useIsNarrow } from "@/hooks/use-text-space";
 import type { SaveState } from "@/src/editor/document-controller";
 import type { EditorContext } from "./editor-tool";
+import { useSaveFailureMessage } from "./use-save-failure-message";
 
 const SAVE_LABELS: Record<SaveState["status"], string> = {
 	saved: "Saved",
@@ -22,13 +23,14 @@ export function EditorHeader({ context }: { context: EditorContext }): ReactNode
 	const { record: document } = useRecord("documents", controller.documentId);
 	const { record: project } = useRecord("projects", controller.projectId);
 	const { status } = useObservable(controller.saveState);
+	const failureMessage = useSaveFailureMessage(controller);
 	const isWide = useIsWideLayout();
 	// In a narrow header, three details would truncate the save state.
 	const isNarrow = useIsNarrow();
 	const details = [
 		project?.privileged && !isNarrow && "Privileged",
 		formatCount(document?.wordCount ?? 0, "word"),
-		SAVE_LABELS[status],
+		SAVE_LABELS[failureMessage ? "failed" : status],
 	];
 	return (
 		<ScreenHeader

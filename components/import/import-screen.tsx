@@ -4,7 +4,7 @@ import { type ReactNode, useEffect } from "react";
 import { Button } from "@/components/ui/button";
 import { ScreenHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
-import { EmptyState, ErrorState } from "@/components/ui/states";
+import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
 import { useAction } from "@/hooks/use-action";
 import { useObservable } from "@/hooks/use-observable";
 import { ArchivePasswordForm } from "./archive-password-form";
@@ -42,6 +42,8 @@ export function ImportScreen({ initialProjectId }: { initialProjectId?: string }
 				return <ArchivePasswordForm archiveBytes={state.archiveBytes} />;
 			case "ready":
 				return <DestinationForm draft={state.draft} initialProjectId={initialProjectId} />;
+			case "suspended":
+				return <LoadingState />;
 			case "stored":
 				return <ImportReport result={state.result} />;
 			case "failed":

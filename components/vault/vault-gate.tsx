@@ -3,6 +3,7 @@ import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSession } from "@/contexts/session-context";
 import { useObservable } from "@/hooks/use-observable";
+import { usePendingExport } from "./use-pending-export";
 import { VaultOverlay } from "./vault-overlay";
 
 /** Covers the navigator with the setup or lock screen unless the vault is unlocked. */
@@ -11,6 +12,8 @@ export function VaultGate({ children }: PropsWithChildren): ReactNode {
 	const state = useObservable(session.state);
 	const isStarting = state.status === "starting";
 	const isUnlocked = state.status === "unlocked";
+
+	usePendingExport();
 
 	useEffect(() => {
 		if (!isStarting) SplashScreen.hide();

@@ -20,25 +20,30 @@ export function createFakeBiometrics(conditions: Conditions): Biometrics {
 }
 
 export function createFakeKeychain(disk: Disk, conditions: Conditions): Keychain {
+	async function writeItem(path: string, bytes: Uint8Array): Promise<void> {
+		if (conditions.isActive("diskFull"))
+			throw new AppError("keychainFailed", "the fake disk is full");
+		await disk.writeFile(path, bytes);
+	}
+
 	return {
 		readBiometricKey: async () => {
 			assertSensorWorks(conditions);
 			return disk.readFile(BIOMETRIC_KEY_PATH);
 		},
-		writeBiometricKey: (key) => disk.writeFile(BIOMETRIC_KEY_PATH, key),
+		writeBiometricKey: (key) => writeItem(BIOMETRIC_KEY_PATH, key),
 		deleteBiometricKey: () => disk.deleteFile(BIOMETRIC_KEY_PATH),
 		readProviderKey: async (providerId) => {
 			const bytes = await disk.readFile(`keychain/${providerId}`);
 			return bytes && decodeUtf8(bytes);
 		},
-		writeProviderKey: (providerId, key) =>
-			disk.writeFile(`keychain/${providerId}`, encodeUtf8(key)),
+		writeProviderKey: (providerId, key) => writeItem(`keychain/${providerId}`, encodeUtf8(key)),
 		deleteProviderKey: (providerId) => disk.deleteFile(`keychain/${providerId}`),
 		readPairings: async () => {
 			const bytes = await disk.readFile(PAIRINGS_PATH);
 			return bytes && decodeUtf8(bytes);
 		},
-		writePairings: (json) => disk.writeFile(PAIRINGS_PATH, encodeUtf8(json)),
+		writePairings: (json) => writeItem(PAIRINGS_PATH, encodeUtf8(json)),
 		deletePairings: () => disk.deleteFile(PAIRINGS_PATH),
 	};
 }

@@ -7,6 +7,9 @@ import type { Conditions } from "./conditions";
 import { assertDiskSpace, type Disk } from "./disk";
 
 const DATABASE_PATH = "vault.db";
+/** The last two spare each statement the emulated file system's locking and journal file. */
+const CONNECTION_PRAGMAS =
+	"PRAGMA secure_delete = ON; PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY";
 
 /** Real SQLite, compiled to WebAssembly. With a `disk`, each commit writes the whole file to it. */
 export function createFakeDatabase(disk: Disk | undefined, conditions: Conditions): Database {
@@ -17,22 +20,32 @@ export function createFakeDatabase(disk: Disk | undefined, conditions: Condition
 		operation: (connection: Connection) => Promise<Result>,
 	): Promise<Result> {
 		return mutex.runExclusive(async () => {
-			const sqlJs = await initSqlJs();
-			connection ??= new sqlJs.Database(await disk?.readFile(DATABASE_PATH));
-			return operation(connection).catch((error) => {
+			try {
+				connection ??= await openConnection(disk);
+				return await operation(connection);
+			} catch (error) {
 				throw error instanceof AppError ? error : new AppError("storageFailed", String(error));
-			});
+			}
 		});
 	}
 
 	return {
 		queryRows: (sql, params = []) =>
 			withConnection(async (connection) => readRows(connection, sql, params)),
+		queryUncommittedRows: (statements, { sql, params = [] }) =>
+			withConnection(async (connection) => {
+				try {
+					beginTransaction(connection, statements);
+					return readRows(connection, sql, params);
+				} finally {
+					connection.run("ROLLBACK");
+				}
+			}),
 		runTransaction: (statements) =>
 			withConnection(async (connection) => {
 				assertDiskSpace(conditions);
-				runStatements(connection, statements);
-				await disk?.writeFile(DATABASE_PATH, connection.export());
+				commitStatements(connection, statements);
+				await disk?.writeFile(DATABASE_PATH, exportFile(connection));
 			}),
 		deleteDatabase: () =>
 			mutex.runExclusive(async () => {
@@ -45,6 +58,18 @@ export function createFakeDatabase(disk: Disk | undefined, conditions: Condition
 	};
 }
 
+async function openConnection(disk: Disk | undefined): Promise<Connection> {
+	const sqlJs = await initSqlJs();
+	return new sqlJs.Database(await disk?.readFile(DATABASE_PATH)).run(CONNECTION_PRAGMAS);
+}
+
+function exportFile(connection: Connection): Uint8Array {
+	const bytes = connection.export();
+	// `export` reopens the connection, which resets its pragmas.
+	connection.run(CONNECTION_PRAGMAS);
+	return bytes;
+}
+
 function readRows<Row>(connection: Connection, sql: string, params: SqlValue[]): Row[] {
 	const statement = connection.prepare(sql, params);
 	const rows: Row[] = [];
@@ -53,11 +78,14 @@ function readRows<Row>(connection: Connection, sql: string, params: SqlValue[]):
 	return rows;
 }
 
-function runStatements(connection: Connection, statements: SqlStatement[]): void {
-	// `export` reopens the connection, which resets its pragmas.
-	connection.run("PRAGMA secure_delete = ON; BEGIN");
+function beginTransaction(connection: Connection, statements: SqlStatement[]): void {
+	connection.run("BEGIN");
+	for (const { sql, params } of statements) connection.run(sql, params);
+}
+
+function commitStatements(connection: Connection, statements: SqlStatement[]): void {
 	try {
-		for (const { sql, params } of statements) connection.run(sql, params);
+		beginTransaction(connection, statements);
 		connection.run("COMMIT");
 	} catch (error) {
 		connection.run("ROLLBACK");

@@ -8,11 +8,16 @@ interface Timer {
 /** A clock that moves only when told to. */
 export class ManualClock implements Clock {
 	private readonly timers = new Set<Timer>();
+	private totalJumpMs = 0;
 
 	constructor(private time: number) {}
 
 	getTime(): number {
 		return this.time;
+	}
+
+	getMonotonicTime(): number {
+		return this.time - this.totalJumpMs;
 	}
 
 	startTimer(callback: () => void, delayMs: number): CancelTimer {
@@ -23,6 +28,7 @@ export class ManualClock implements Clock {
 
 	/** Jumps without firing timers, as when the app is suspended or the user sets the clock. */
 	setTime(time: number): void {
+		this.totalJumpMs += time - this.time;
 		this.time = time;
 	}
 

@@ -1,6 +1,6 @@
 import type { Statement } from "sql.js";
 import initSqlJs from "sql.js/dist/sql-wasm-inline.js";
-import type { Database, SqlValue } from "@/src/services/database";
+import type { Database, SqlStatement, SqlValue } from "@/src/services/database";
 
 /** SQLite in memory. It keeps its prepared statements, because preparing them dominates a seed's time. */
 export function createSimulationDatabase(): Database {
@@ -21,6 +21,14 @@ export function createSimulationDatabase(): Database {
 
 	return {
 		queryRows: async (sql, params) => (await getExecutor())(sql, params),
+		async queryUncommittedRows<Row>(transaction: SqlStatement[], query: SqlStatement) {
+			const executeSql = await getExecutor();
+			executeSql("BEGIN");
+			for (const { sql, params } of transaction) executeSql(sql, params);
+			const rows = executeSql<Row>(query.sql, query.params);
+			executeSql("ROLLBACK");
+			return rows;
+		},
 		async runTransaction(transaction) {
 			const executeSql = await getExecutor();
 			executeSql("BEGIN");

@@ -13,6 +13,8 @@ import { exportBackupItems } from "./sync-backup";
 
 const CROSSING_TEXT = "A backup of this whole project, encrypted with your passphrase.";
 
+type NewHeader = Awaited<ReturnType<typeof createBackupHeader>>;
+
 type BackupState =
 	| { status: "idle" }
 	| { status: "writing"; fraction: number }
@@ -25,7 +27,7 @@ export class BackupFlow {
 	readonly state = createObservable<BackupState>({ status: "idle" });
 	private abortController = new AbortController();
 
-	constructor(session: VaultSession) {
+	constructor(private readonly session: VaultSession) {
 		session.state.subscribe(() => {
 			if (session.state.getValue().status === "uninitialized") this.resetFlow();
 		});
@@ -37,20 +39,7 @@ export class BackupFlow {
 	 */
 	async startBackup(vault: UnlockedVault, passphrase: string): Promise<void> {
 		await vault.lockout.verifyPassphrase(passphrase);
-		this.abortController.abort();
-		this.abortController = new AbortController();
-		const { signal } = this.abortController;
-		const { clock, shareSheet } = vault.services;
-		this.state.setValue({ status: "writing", fraction: 0 });
-		shareSheet
-			.shareStream({
-				name: `Carrel backup ${format(clock.getTime(), "yyyy-MM-dd HHmm")}.carrelbackup`,
-				mimeType: "application/octet-stream",
-				writeContent: (appendBytes) => this.writeBackup(vault, passphrase, appendBytes, signal),
-			})
-			.catch((error) => {
-				if (!signal.aborted) this.state.setValue({ status: "failed", failure: toFailure(error) });
-			});
+		this.shareBackup(vault, await createBackupHeader(vault.services.cryptography, passphrase));
 	}
 
 	/** Making a backup needs the passphrase, so it counts as practice too. */
@@ -68,15 +57,43 @@ export class BackupFlow {
 		this.state.setValue({ status: "idle" });
 	}
 
+	/** The file is written behind an auto-lock too, but the share sheet waits for the unlock. */
+	private shareBackup(vault: UnlockedVault, header: NewHeader): void {
+		this.abortController.abort();
+		this.abortController = new AbortController();
+		const { signal } = this.abortController;
+		const { clock, shareSheet } = vault.services;
+		const writeContent = async (appendBytes: AppendBytes): Promise<void> => {
+			const summary = await vault.tasks.trackTask(
+				this.writeBackup(vault, header, appendBytes, signal),
+			);
+			header.key.fill(0);
+			await logBackup(await this.session.waitUntilUnlocked(), signal);
+			throwIfAborted(signal);
+			this.state.setValue({ status: "shared", summary });
+		};
+		this.state.setValue({ status: "writing", fraction: 0 });
+		shareSheet
+			.shareStream({
+				name: `Carrel backup ${format(clock.getTime(), "yyyy-MM-dd HHmm")}.carrelbackup`,
+				mimeType: "application/octet-stream",
+				writeContent,
+			})
+			.catch((error) => {
+				if (!signal.aborted) this.state.setValue({ status: "failed", failure: toFailure(error) });
+			});
+	}
+
 	private async writeBackup(
 		vault: UnlockedVault,
-		passphrase: string,
+		{ key, headerBytes }: NewHeader,
 		appendBytes: AppendBytes,
 		signal: AbortSignal,
-	): Promise<void> {
+	): Promise<BackupSummary> {
 		const { clock, cryptography } = vault.services;
 		const createdAt = clock.getTime();
-		const { key, headerBytes } = await createBackupHeader(cryptography, passphrase);
+		// A backup reads stored rows, so it would omit changes that a full disk left pending.
+		await vault.writeQueue.writeStatements([]);
 		await appendBytes(headerBytes);
 		const writer = new BackupWriter(cryptography, key, appendBytes);
 		const { omittedCount } = await exportBackupItems(vault, key, (item, fraction) => {
@@ -86,9 +103,8 @@ export class BackupFlow {
 		});
 		const summary = { createdAt, omittedCount };
 		await writer.finishBackup(summary);
-		await logBackup(vault, signal);
 		assertCanContinue(vault, signal);
-		this.state.setValue({ status: "shared", summary });
+		return summary;
 	}
 }
 

@@ -10,7 +10,6 @@ import {
 } from "@/src/sync/backup/backup-header";
 import { type BackupItem, BackupReader, type BackupSummary } from "@/src/sync/backup/backup-stream";
 import { type MergeReport, mergeBackup } from "./backup-merge";
-import { updateSettings } from "./settings";
 
 /** A backup has no registered MIME type, so a filter would hide it. */
 const BACKUP_MIME_TYPES = ["*/*"];
@@ -93,7 +92,7 @@ export class RestoreFlow {
 	}
 
 	private async completeRun(run: RestoreRun): Promise<void> {
-		const outcome = await this.restoreFile(run);
+		const outcome = await this.session.resources.tasks.trackTask(this.restoreFile(run));
 		await releaseFile(run.file);
 		if (!run.signal.aborted) this.state.setValue(outcome);
 	}
@@ -101,8 +100,8 @@ export class RestoreFlow {
 	private async restoreFile(run: RestoreRun): Promise<RestoreState> {
 		let phase: RestorePhase = "verifying";
 		try {
-			const summary = await this.verifyFile(run);
 			const existingVault = this.findVault();
+			const summary = await this.verifyFile(run, existingVault);
 			phase = "merging";
 			const vault = existingVault ?? (await this.createVault(run, summary));
 			const reader = this.createReader(run);
@@ -113,10 +112,15 @@ export class RestoreFlow {
 		}
 	}
 
-	private async verifyFile(run: RestoreRun): Promise<BackupSummary> {
+	private async verifyFile(
+		run: RestoreRun,
+		vault: UnlockedVault | undefined,
+	): Promise<BackupSummary> {
 		const reader = this.createReader(run);
 		let item: BackupItem | undefined;
 		do {
+			// Verifying needs no data key, so a manual lock would not stop it by itself.
+			vault?.cipher.getDataKey();
 			item = await this.readItem(run, reader, "verifying");
 		} while (item);
 		throwIfAborted(run.signal);
@@ -124,9 +128,9 @@ export class RestoreFlow {
 	}
 
 	private async createVault(run: RestoreRun, summary: BackupSummary): Promise<UnlockedVault> {
-		const vault = await this.session.createVault(run.passphrase);
+		const settings = { isRestoreUnfinished: true, lastBackupTime: summary.createdAt };
+		const vault = await this.session.createVault(run.passphrase, { settings });
 		run.onVaultCreated?.(vault);
-		await updateSettings(vault, { lastBackupTime: summary.createdAt });
 		return vault;
 	}
 
@@ -140,22 +144,16 @@ export class RestoreFlow {
 		phase: RestorePhase,
 	): Promise<BackupItem | undefined> {
 		throwIfAborted(signal);
-		this.assertNotLocked();
 		this.state.setValue({ status: "running", phase, fraction: reader.getReadFraction() });
 		return reader.readItem();
 	}
 
 	/** Returns `undefined` on a fresh install. */
 	private findVault(): UnlockedVault | undefined {
-		this.assertNotLocked();
 		const state = this.session.state.getValue();
-		return state.status === "unlocked" ? state.vault : undefined;
-	}
-
-	private assertNotLocked(): void {
-		const { status } = this.session.state.getValue();
-		if (status !== "unlocked" && status !== "uninitialized")
-			throw new AppError("vaultLocked", `the session status is ${status}`);
+		if (state.status === "unlocked") return state.vault;
+		if (state.status === "uninitialized") return undefined;
+		throw new AppError("vaultLocked", `the session status is ${state.status}`);
 	}
 }
 

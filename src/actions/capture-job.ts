@@ -55,6 +55,15 @@ export function queueSource(
 	]);
 }
 
+/** Deletes an original that a job wrote but did not commit, whose key is therefore lost. */
+export async function deleteUncommittedBlob(
+	{ services, store }: UnlockedVault,
+	sourceId: string,
+): Promise<void> {
+	const { blobRef } = await store.loadRecord("sources", sourceId);
+	if (!blobRef) await services.files.deleteBlob(sourceId);
+}
+
 export function startStage(
 	{ store }: UnlockedVault,
 	{ targetId, reportProgress }: JobExecution,

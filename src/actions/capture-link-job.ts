@@ -8,7 +8,7 @@ import { AppError } from "@/src/services/app-error";
 import { decodeUtf8 } from "@/src/services/text-encoding";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { type Change, updateRecord, writeContent } from "@/src/stores/changes";
-import { queueSource, startStage } from "./capture-job";
+import { deleteUncommittedBlob, queueSource, startStage } from "./capture-job";
 import { createQueuedHandler } from "./capture-queue";
 
 /** A PDF's header may follow other bytes, up to this offset. */
@@ -19,28 +19,31 @@ const PAGE_TYPE_PATTERN = /^(?:$|text\/(?:html|plain|markdown)|application\/xhtm
 export const LINK_FETCH_HANDLER = createQueuedHandler({
 	kind: "linkFetch",
 	requiresNetwork: true,
-	runJob: async (vault, execution) => {
-		const { targetId, signal } = execution;
-		const { projectId, pendingLink } = await vault.store.loadRecord("sources", targetId);
-		// The app can end between queuing the next job and removing this one.
-		if (!pendingLink) return [];
-		await startStage(vault, execution, "reading");
-		const { url: text, isEdited, keptTermKeys } = pendingLink;
-		const keepForReview = (url: string): void =>
-			execution.setUnfinishedChanges([
-				updateRecord("sources", targetId, { pendingLink: { ...pendingLink, url } }),
-			]);
-		const outbound = { projectId, text, isEdited, keptTermKeys };
-		const link = await downloadLink(vault, outbound, { signal, onBlocked: keepForReview });
-		const storeLink = isPdf(link) ? storeLinkedPdf : readLinkedPage;
-		await queueSource(vault, targetId, [
-			updateLinkOrigin(targetId, link.url),
-			...(await storeLink(vault, link, execution)),
-			updateRecord("sources", targetId, { pendingLink: undefined }),
-		]);
-		return [];
-	},
+	runJob: (vault, execution) =>
+		fetchLink(vault, execution).finally(() => deleteUncommittedBlob(vault, execution.targetId)),
 });
+
+async function fetchLink(vault: UnlockedVault, execution: JobExecution): Promise<Change[]> {
+	const { targetId, signal } = execution;
+	const { projectId, pendingLink } = await vault.store.loadRecord("sources", targetId);
+	// The app can end between queuing the next job and removing this one.
+	if (!pendingLink) return [];
+	await startStage(vault, execution, "reading");
+	const { url: text, isEdited, keptTermKeys } = pendingLink;
+	const keepForReview = (url: string): void =>
+		execution.setUnfinishedChanges([
+			updateRecord("sources", targetId, { pendingLink: { ...pendingLink, url } }),
+		]);
+	const outbound = { projectId, text, isEdited, keptTermKeys };
+	const link = await downloadLink(vault, outbound, { signal, onBlocked: keepForReview });
+	const storeLink = isPdf(link) ? storeLinkedPdf : readLinkedPage;
+	await queueSource(vault, targetId, [
+		updateLinkOrigin(targetId, link.url),
+		...(await storeLink(vault, link, execution)),
+		updateRecord("sources", targetId, { pendingLink: undefined }),
+	]);
+	return [];
+}
 
 /** Commits `changes`, which must leave the source with a `pendingLink`, and queues its fetch. */
 export function queueLink(

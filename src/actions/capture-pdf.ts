@@ -1,14 +1,13 @@
 import { storePdf } from "@/src/research/source-pdf";
 import { createSource, formatTitle } from "@/src/research/source-record";
-import { AppError, type ErrorCode, type Failure } from "@/src/services/app-error";
+import { AppError, type Failure } from "@/src/services/app-error";
 import type { PickedFile } from "@/src/services/document-picker";
 import type { UnlockedVault, VaultJobHandler } from "@/src/session/unlocked-vault";
 import type { VaultSession } from "@/src/session/vault-session";
 import { insertRecord, updateRecord } from "@/src/stores/changes";
 import type { Source } from "@/src/stores/schemas/source";
-import { queueSource } from "./capture-job";
+import { deleteUncommittedBlob, queueSource } from "./capture-job";
 
-const INTERRUPTION_CODES: ErrorCode[] = ["vaultLocked", "jobInterrupted"];
 const INTERRUPTION: Failure = { code: "pdfCopyInterrupted", params: {} };
 
 const pickedFilesBySourceId = new Map<string, PickedFile>();
@@ -16,18 +15,23 @@ const pickedFilesBySourceId = new Map<string, PickedFile>();
 /** Runs outside the queue, so that the picker's plaintext copy does not wait for other sources. */
 export const PDF_COPY_HANDLER: VaultJobHandler = {
 	kind: "pdfCopy",
-	isResumable: false,
+	// A second run only deletes what the first one copied.
+	isResumable: true,
 	requiresNetwork: false,
 	runJob: async (vault, execution) => {
 		const { targetId } = execution;
 		const file = pickedFilesBySourceId.get(targetId);
-		if (!file) throw new AppError("pdfCopyInterrupted", `source ${targetId} has no picked file`);
-		const blobRef = await storePdf(vault, file, execution);
-		await queueSource(vault, targetId, [updateRecord("sources", targetId, { blobRef })]);
-		return [];
+		try {
+			if (!file) throw new AppError("pdfCopyInterrupted", `source ${targetId} has no picked file`);
+			const blobRef = await storePdf(vault, file, execution);
+			await queueSource(vault, targetId, [updateRecord("sources", targetId, { blobRef })]);
+			return [];
+		} finally {
+			await deleteUncommittedBlob(vault, targetId);
+		}
 	},
 	createFailureChanges: (targetId, failure) => {
-		const error = INTERRUPTION_CODES.includes(failure.code) ? INTERRUPTION : failure;
+		const error = failure.code === "jobInterrupted" ? INTERRUPTION : failure;
 		// The app can end between queuing the next job and removing this one.
 		return [
 			updateRecord(

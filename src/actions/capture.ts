@@ -6,7 +6,7 @@ import { insertRecord, updateRecord, writeContent } from "@/src/stores/changes";
 import type { Source } from "@/src/stores/schemas/source";
 import { queueSource } from "./capture-job";
 import { queueLink } from "./capture-link-job";
-import { recoverRecording } from "./capture-recording";
+import { RECORDING_HANDLER } from "./capture-recording";
 import { assertBlobSynced } from "./sync";
 
 const NOTE_TITLE_LENGTH = 70;
@@ -63,7 +63,11 @@ export async function retrySource(
 ): Promise<void> {
 	const source = await vault.store.loadRecord("sources", sourceId);
 	if (source.state !== "failed") return;
-	if (source.pendingBlobKey) return recoverRecording(vault, source);
+	if (source.pendingBlobKey) {
+		return vault.jobs.startJob(RECORDING_HANDLER, sourceId, [
+			updateRecord("sources", sourceId, { state: "transcribing", error: null }),
+		]);
+	}
 	if (source.pendingLink) {
 		await checkChannelPolicy(vault, source.projectId, "fetch");
 		return queueLink(vault, sourceId, []);

@@ -1,17 +1,19 @@
+import { Transform } from "@tiptap/pm/transform";
 import { z } from "zod";
 import { createCitation } from "@/src/ai/grounding/references";
 import { type Body, getPlainText } from "@/src/documents/body";
 import { splitQuote } from "@/src/documents/quotation";
 import type { Citation } from "@/src/documents/schema/citation";
 import type { DocumentController } from "@/src/editor/document-controller";
-import { loadDocumentBody } from "@/src/editor/document-storage";
+import { createBodyChanges, loadDocumentBody } from "@/src/editor/document-storage";
 import { findSelectedNode } from "@/src/editor/inline-nodes";
 import { type Quotation, type SegmentRange, SourceText } from "@/src/research/source-text";
 import { hasErrorCode } from "@/src/services/app-error";
+import { assertPurchased } from "@/src/services/entitlements";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { updateRecord } from "@/src/stores/changes";
 import type { DocumentRecord } from "@/src/stores/schemas/document";
-import type { Source } from "@/src/stores/schemas/source";
+import { type Source, sourceSchema } from "@/src/stores/schemas/source";
 import { getOrderedDocuments } from "./documents";
 
 const MAX_LOCATOR_LENGTH = 30;
@@ -103,21 +105,44 @@ export async function listCitingDocuments(
 	return citingDocuments;
 }
 
-/** Copies the details of `source` into each of its citations. */
-export async function refreshCitations(vault: UnlockedVault, source: Source): Promise<void> {
-	const { store, documents } = vault;
+/** Stores `details` on the source and in each of its citations, in one transaction. */
+export async function commitSourceDetails(
+	vault: UnlockedVault,
+	sourceId: string,
+	details: Partial<Source>,
+): Promise<void> {
+	const { store, documents, services } = vault;
+	const source = sourceSchema.parse({
+		...(await store.loadRecord("sources", sourceId)),
+		...details,
+	});
 	const citingDocuments = await listCitingDocuments(vault, source);
-	if (citingDocuments.length === 0) return;
-	const { lastEditedDocumentId } = await store.loadRecord("projects", source.projectId);
-	for (const { id } of citingDocuments) {
-		const controller = await documents.openDocument(id);
-		await controller.applyChange((transform) => {
-			for (const [position, { locator }] of findCitations(transform.doc, source.id))
-				transform.setNodeAttribute(position, "citation", createCitation(source, locator));
-		});
-	}
-	// The project must still open, and clip to, the document that the user was writing.
-	await store.commitChanges([updateRecord("projects", source.projectId, { lastEditedDocumentId })]);
+	await documents.runExternalCommit(new Set(citingDocuments.map(({ id }) => id)), async () => {
+		const bodies = new Map<string, Body>();
+		const changes = [updateRecord("sources", sourceId, details)];
+		for (const document of citingDocuments) {
+			const storedBody = await loadDocumentBody(store, document.id);
+			const body = refreshCitations(storedBody, source);
+			if (body.eq(storedBody)) continue;
+			assertPurchased(services.entitlements);
+			bodies.set(document.id, body);
+			changes.push(...createBodyChanges(document, body, services.clock.getTime()));
+		}
+		if (bodies.size > 0) {
+			// The project must still open, and clip to, the document that the user was writing.
+			const { lastEditedDocumentId } = await store.loadRecord("projects", source.projectId);
+			changes.push(updateRecord("projects", source.projectId, { lastEditedDocumentId }));
+		}
+		await store.commitChanges(changes);
+		return bodies;
+	});
+}
+
+function refreshCitations(body: Body, source: Source): Body {
+	const transform = new Transform(body);
+	for (const [position, { locator }] of findCitations(body, source.id))
+		transform.setNodeAttribute(position, "citation", createCitation(source, locator));
+	return transform.doc;
 }
 
 /** Returns a source's citations by their positions. */

@@ -22,9 +22,9 @@ export const DOCUMENT_DELETION_HANDLER: VaultJobHandler = {
 		await services.database.purgeDeletedPages();
 		return [];
 	},
-	// After repeated crashes the runner no longer calls `runJob`, but the deletion is still due.
+	// After repeated crashes or on a full disk the runner skips `runJob`, but the deletion is still due.
 	createFailureChanges: (documentId, { code }) =>
-		code === "jobInterrupted" ? [deleteRecord(documentId)] : [],
+		code === "jobInterrupted" || code === "storageFull" ? [deleteRecord(documentId)] : [],
 };
 
 export function isDeletionJob({ kind }: Job): boolean {

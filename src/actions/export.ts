@@ -1,13 +1,11 @@
 import { ARCHIVE_EXTENSION, encodeArchive } from "@/src/documents/formats/archive";
 import { createFileName } from "@/src/documents/formats/file-name";
 import { PAGE_LAYOUTS, type PaperSize } from "@/src/documents/formats/page-layouts";
-import { logSentText } from "@/src/network/crossing-log";
-import { throwIfAborted } from "@/src/services/app-error";
-import type { SharedFile } from "@/src/services/share-sheet";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { PLAIN_FORMATS, type PlainFormatName } from "./export-formats";
 import { type ExportItem, getExportBody, getExportText } from "./export-items";
 import { assertArchivePassword } from "./export-password";
+import { logAndShareFile } from "./export-sharing";
 
 /** The name is visible without the password, so it says nothing about the content. */
 const ARCHIVE_FILE_NAME = `Archive.${ARCHIVE_EXTENSION}`;
@@ -16,28 +14,6 @@ interface PlainExportOptions {
 	readonly formatName: PlainFormatName;
 	readonly paperSize: PaperSize;
 	readonly includesConfidentialCitations: boolean;
-}
-
-interface PreparedExport {
-	readonly projectId: string;
-	readonly file: SharedFile;
-	readonly destination: string;
-	readonly text: string;
-}
-
-/** The share sheet opens only after the Crossing is stored. */
-export async function logAndShareFile(
-	vault: UnlockedVault,
-	{ projectId, file, destination, text }: PreparedExport,
-	signal: AbortSignal,
-): Promise<void> {
-	await logSentText(
-		vault,
-		{ projectId, text, isEdited: false, keptTermKeys: [] },
-		{ channel: "export", destination },
-		() => throwIfAborted(signal),
-	);
-	await vault.services.shareSheet.shareFile(file);
 }
 
 export async function exportArchive(

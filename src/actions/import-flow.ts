@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import {
 	decodeArchive,
 	MAX_ARCHIVE_BYTE_COUNT,
@@ -7,10 +8,13 @@ import type { NoticeCounts } from "@/src/documents/formats/import-notices";
 import { type Failure, toFailure } from "@/src/services/app-error";
 import type { PickedFile } from "@/src/services/document-picker";
 import { createObservable } from "@/src/services/observable";
+import type { EncryptedResult } from "@/src/session/encrypted-result";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import type { VaultSession } from "@/src/session/vault-session";
 import {
 	assertFileSize,
+	decryptDraft,
+	encryptDraft,
 	type ImportDraft,
 	isArchiveFile,
 	readDocumentFile,
@@ -34,6 +38,7 @@ type ImportState =
 	| { status: "reading"; fileName: string; readFraction: number }
 	| { status: "encrypted"; archiveBytes: Uint8Array }
 	| { status: "ready"; draft: ImportDraft }
+	| { status: "suspended"; encryptedDraft: EncryptedResult }
 	| { status: "stored"; result: ImportResult }
 	| { status: "failed"; failure: Failure };
 
@@ -43,11 +48,17 @@ type ImportState =
  */
 export class ImportFlow {
 	readonly state = createObservable<ImportState>({ status: "idle" });
+	private readonly mutex = new Mutex();
 	private abortController = new AbortController();
 
 	constructor(private readonly session: VaultSession) {
 		session.state.subscribe(() => {
-			if (session.state.getValue().status === "locking") this.dropPlaintext();
+			const state = session.state.getValue();
+			if (state.status === "uninitialized") this.resetFlow();
+			if (state.status === "unlocked") void this.resumeDraft(state.vault);
+			if (state.status !== "locking") return;
+			if (state.reason.type === "manual") this.dropPlaintext();
+			else void state.vault.tasks.trackTask(this.suspendDraft(state.vault));
 		});
 	}
 
@@ -55,14 +66,12 @@ export class ImportFlow {
 	async pickFile(onPicked?: () => void): Promise<void> {
 		const file = await this.session.resources.services.documentPicker.pickFile(IMPORT_MIME_TYPES);
 		if (!file) return;
-		const vault = await this.session.waitUntilUnlocked();
-		const signal = this.renewSignal();
-		try {
+		const vault = await this.session.waitUntilUnlocked().catch(() => undefined);
+		if (vault) {
+			const signal = this.renewSignal();
 			this.state.setValue({ status: "reading", fileName: file.name, readFraction: 0 });
 			onPicked?.();
-			this.updateState(signal, await this.readFile(vault, file, signal));
-		} catch (error) {
-			this.updateState(signal, { status: "failed", failure: toFailure(error) });
+			await this.runStep(() => this.readFile(vault, file, signal));
 		}
 		// The next lock or launch deletes a copy that cannot be deleted now.
 		await file.release().catch(() => undefined);
@@ -72,8 +81,10 @@ export class ImportFlow {
 	async decryptArchive(archiveBytes: Uint8Array, password: string): Promise<void> {
 		const signal = this.renewSignal();
 		const { cryptography } = this.session.resources.services;
-		const content = await decodeArchive(cryptography, archiveBytes, password);
-		this.updateState(signal, { status: "ready", draft: { content, noticeCounts: {} } });
+		await this.mutex.runExclusive(async () => {
+			const content = await decodeArchive(cryptography, archiveBytes, password);
+			this.updateState(signal, { status: "ready", draft: { content, noticeCounts: {} } });
+		});
 	}
 
 	/** If this rejects, the draft is kept for another attempt. */
@@ -82,14 +93,16 @@ export class ImportFlow {
 		{ content, noticeCounts }: ImportDraft,
 		destination: ImportDestination,
 	): Promise<void> {
-		const result = {
-			kind: content.kind,
-			recordId: await storeImport(vault, content, destination),
-			projectId: destination.project.id,
-			wordCount: countContentWords(content),
-			noticeCounts,
-		};
-		this.state.setValue({ status: "stored", result });
+		await this.mutex.runExclusive(async () => {
+			const result = {
+				kind: content.kind,
+				recordId: await storeImport(vault, content, destination),
+				projectId: destination.project.id,
+				wordCount: countContentWords(content),
+				noticeCounts,
+			};
+			this.state.setValue({ status: "stored", result });
+		});
 	}
 
 	/** Cancels any work in progress and drops the file. */
@@ -120,6 +133,36 @@ export class ImportFlow {
 		};
 	}
 
+	/** Lets a running step end behind an auto-lock, then keeps its draft as ciphertext only. */
+	private suspendDraft(vault: UnlockedVault): Promise<void> {
+		return this.runStep(async (state) => {
+			if (state.status !== "ready") return undefined;
+			return { status: "suspended", encryptedDraft: await encryptDraft(vault, state.draft) };
+		});
+	}
+
+	private resumeDraft(vault: UnlockedVault): Promise<void> {
+		return this.runStep(async (state) => {
+			if (state.status !== "suspended") return undefined;
+			return { status: "ready", draft: await decryptDraft(vault, state.encryptedDraft) };
+		});
+	}
+
+	/** Runs after every earlier step. `getNextState` returns `undefined` to keep the state. */
+	private runStep(
+		getNextState: (state: ImportState) => Promise<ImportState | undefined>,
+	): Promise<void> {
+		const { signal } = this.abortController;
+		return this.mutex.runExclusive(async () => {
+			try {
+				const nextState = await getNextState(this.state.getValue());
+				if (nextState) this.updateState(signal, nextState);
+			} catch (error) {
+				this.updateState(signal, { status: "failed", failure: toFailure(error) });
+			}
+		});
+	}
+
 	private renewSignal(): AbortSignal {
 		this.abortController.abort();
 		this.abortController = new AbortController();
@@ -131,7 +174,7 @@ export class ImportFlow {
 	}
 
 	private dropPlaintext(): void {
-		this.abortController.abort();
+		this.renewSignal();
 		const { status } = this.state.getValue();
 		if (status === "reading" || status === "ready")
 			this.state.setValue({ status: "failed", failure: { code: "importInterrupted", params: {} } });

@@ -2,7 +2,11 @@ import { z } from "zod";
 import type { Converter } from "@/src/converter/converter";
 import { parseBody } from "@/src/documents/body";
 import { ARCHIVE_EXTENSION, hasArchiveSignature } from "@/src/documents/formats/archive";
-import type { ArchiveContent } from "@/src/documents/formats/archive-content";
+import {
+	type ArchiveContent,
+	parseArchiveContent,
+	serializeArchiveContent,
+} from "@/src/documents/formats/archive-content";
 import {
 	CONVERSION_KINDS,
 	type NoticeCounts,
@@ -12,6 +16,8 @@ import { AppError } from "@/src/services/app-error";
 import { MEGABYTE } from "@/src/services/byte-count";
 import type { PickedFile } from "@/src/services/document-picker";
 import { decodeUtf8 } from "@/src/services/text-encoding";
+import { decryptResult, type EncryptedResult, encryptResult } from "@/src/session/encrypted-result";
+import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { bodyJsonSchema } from "@/src/stores/schemas/document";
 import { countSchema } from "@/src/stores/schemas/fields";
 
@@ -62,4 +68,17 @@ export async function readDocumentFile(
 		content: { kind: "document", title, body },
 		noticeCounts: noticeCountsSchema.parse(result),
 	};
+}
+
+export function encryptDraft(vault: UnlockedVault, draft: ImportDraft): Promise<EncryptedResult> {
+	const bytes = serializeArchiveContent(draft.content);
+	return encryptResult(vault, { metadata: draft.noticeCounts, bytes });
+}
+
+export async function decryptDraft(
+	vault: UnlockedVault,
+	encryptedDraft: EncryptedResult,
+): Promise<ImportDraft> {
+	const { metadata, bytes } = await decryptResult(vault, encryptedDraft, noticeCountsSchema);
+	return { content: parseArchiveContent(bytes), noticeCounts: metadata };
 }

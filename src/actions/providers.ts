@@ -35,19 +35,21 @@ export async function connectProvider(
 	const { api, baseUrl, key } = connection;
 	const provider = await loadProvider(store, providerId);
 	const fields = { endpoint: api.baseUrl ? null : baseUrl, hasKey: key !== undefined };
-	// The old key goes before the address changes, so no failure can pair it with the new address.
-	if (provider?.endpoint !== fields.endpoint) await services.keychain.deleteProviderKey(providerId);
-	await store.commitChanges([
-		provider
-			? updateRecord("providers", provider.id, fields)
-			: insertRecord("providers", {
-					...fields,
-					id: createId(),
-					provider: providerId,
-					modelName: null,
-				}),
-	]);
+	const isNewAddress = provider?.endpoint !== fields.endpoint;
+	// No key is stored while the address changes, so no failure can send one to the wrong server.
+	if (isNewAddress) await services.keychain.deleteProviderKey(providerId);
+	if (isNewAddress && provider)
+		await store.commitChanges([
+			updateRecord("providers", provider.id, { ...fields, hasKey: false }),
+		]);
 	if (key) await services.keychain.writeProviderKey(providerId, key);
+
+	if (!provider) {
+		const record = { ...fields, id: createId(), provider: providerId, modelName: null };
+		await store.commitChanges([insertRecord("providers", record)]);
+	} else if (store.getRecord("providers", provider.id)?.hasKey !== fields.hasKey) {
+		await store.commitChanges([updateRecord("providers", provider.id, fields)]);
+	}
 }
 
 export interface ModelList {
@@ -85,12 +87,12 @@ export async function removeProvider(
 	{ store, services }: UnlockedVault,
 	{ id, provider }: Provider,
 ): Promise<void> {
-	await services.keychain.deleteProviderKey(provider);
 	const isInUse = getSettings(store).cloudProviderId === provider;
 	await store.commitChanges([
 		deleteRecord(id),
 		...(isInUse ? [createSettingsChange(store, { cloudProviderId: null })] : []),
 	]);
+	await services.keychain.deleteProviderKey(provider);
 }
 
 /** A stored key is used only with the address that it was entered for. */

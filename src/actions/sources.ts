@@ -4,12 +4,12 @@ import { SourceText } from "@/src/research/source-text";
 import { hasErrorCode } from "@/src/services/app-error";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { deleteOrphanedBlobs } from "@/src/stores/blobs";
-import { deleteRecord, updateRecord } from "@/src/stores/changes";
+import { deleteRecord } from "@/src/stores/changes";
 import { openBlob } from "@/src/stores/encrypted-blob";
 import { createNotFoundError } from "@/src/stores/record-reader";
 import { MAX_SOURCE_TITLE_LENGTH, type Source, sourceSchema } from "@/src/stores/schemas/source";
-import { refreshCitations } from "./clips-citations";
-import { logAndShareFile } from "./export";
+import { commitSourceDetails } from "./clips-citations";
+import { logAndShareFile } from "./export-sharing";
 import { assertBlobSynced } from "./sync";
 
 const detailSchema = z
@@ -38,14 +38,13 @@ export async function loadSourceText(
 	}
 }
 
-/** Updates the source, then its citations. After a rejection, another call completes the change. */
-export async function updateSourceDetails(
+/** Also updates the citations of the source. */
+export function updateSourceDetails(
 	vault: UnlockedVault,
 	sourceId: string,
 	details: Partial<SourceDetails>,
 ): Promise<void> {
-	await vault.store.commitChanges([updateRecord("sources", sourceId, details)]);
-	await refreshCitations(vault, await vault.store.loadRecord("sources", sourceId));
+	return commitSourceDetails(vault, sourceId, details);
 }
 
 export function renameSource(vault: UnlockedVault, sourceId: string, title: string): Promise<void> {

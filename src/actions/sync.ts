@@ -135,9 +135,7 @@ export async function joinVault(
 	passphrase: string,
 ): Promise<UnlockedVault> {
 	const remoteVault = await openRemoteVault(session.resources.services, directory, passphrase);
-	const vault = await session.createVault(passphrase);
-	await vault.sync.replaceConfig({ ...remoteVault, directory });
-	return vault;
+	return session.createVault(passphrase, { syncConfig: { ...remoteVault, directory } });
 }
 
 /** Deletes the document's `conflicts` records, on every device. Their Versions stay in History. */

@@ -10,8 +10,6 @@ import type { LocalModelManager } from "./local/local-model-manager";
 import { getCapabilityScore } from "./local/shared-model";
 import { formatHostModel } from "./remote/nearby-model";
 
-const MAX_PROBE_AGE_MS = 60_000;
-
 interface RoutingContext {
 	readonly store: RecordStore;
 	readonly localModel: LocalModelManager;
@@ -34,7 +32,10 @@ export async function listRouteOptions(
 	return options.filter(({ isStronger }, index) => index === 0 || isStronger);
 }
 
-/** Returns the routes that the project can use, in the order local, nearby, cloud. */
+/**
+ * Returns the routes that the project can use, in the order local, nearby, cloud. It uses the last
+ * probe of the hosts, and never waits for the network.
+ */
 async function listPermittedRoutes(
 	context: RoutingContext,
 	projectId: string,
@@ -44,10 +45,9 @@ async function listPermittedRoutes(
 	const localRoute = await findLocalRoute(context, projectId);
 	if (localRoute) options.push({ kind: "local", providerName: localRoute.providerName });
 
-	// With a local model, routing never waits for the network.
-	if (!localRoute) await nearby.client.probeHosts(MAX_PROBE_AGE_MS);
 	const host = selectHost(nearby);
-	if (host && isReachable(nearby, host)) {
+	// Without a local model, a host that has not been probed yet is offered before the cloud.
+	if (host && (getReachability(nearby, host) ?? !localRoute)) {
 		const localScore = getCapabilityScore(await localModel.catalog.loadStatus());
 		const isStronger = localRoute !== undefined && getHostScore(host) > localScore;
 		options.push({ kind: "nearby", providerName: formatHostModel(host), isStronger });
@@ -103,11 +103,12 @@ export function findLocalRoute(
 function selectHost(nearby: Nearby): PairedHost | undefined {
 	const hosts = nearby.store.pairings.getValue().hosts.filter(({ model }) => model);
 	hosts.sort((first, second) => getHostScore(second) - getHostScore(first));
-	return hosts.find((host) => isReachable(nearby, host)) ?? hosts[0];
+	return hosts.find((host) => getReachability(nearby, host)) ?? hosts[0];
 }
 
-function isReachable({ client }: Nearby, { id }: PairedHost): boolean {
-	return client.reachability.getValue()[id]?.isReachable === true;
+/** Returns `undefined` before the first connection to the host. */
+function getReachability({ client }: Nearby, { id }: PairedHost): boolean | undefined {
+	return client.reachability.getValue()[id]?.isReachable;
 }
 
 function getHostScore({ model }: PairedHost): number {

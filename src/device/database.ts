@@ -35,13 +35,40 @@ async function commitStatements(
 	statements: SqlStatement[],
 ): Promise<void> {
 	try {
-		await connection.execAsync("BEGIN IMMEDIATE");
-		for (const { sql, params = [] } of statements) await connection.runAsync(sql, params);
+		await beginTransaction(connection, statements);
 		await connection.execAsync("COMMIT");
 	} catch (error) {
-		if (await connection.isInTransactionAsync()) await connection.execAsync("ROLLBACK");
+		await rollBackTransaction(connection);
 		throw error;
 	}
+}
+
+async function queryAndRollBack<Row>(
+	connection: SQLiteDatabase,
+	statements: SqlStatement[],
+	{ sql, params = [] }: SqlStatement,
+): Promise<Row[]> {
+	// With `cache_spill`, a transaction larger than the page cache writes to the disk before COMMIT.
+	await connection.execAsync("PRAGMA cache_spill = OFF");
+	try {
+		await beginTransaction(connection, statements);
+		return await connection.getAllAsync(sql, params);
+	} finally {
+		await rollBackTransaction(connection);
+		await connection.execAsync("PRAGMA cache_spill = ON");
+	}
+}
+
+async function beginTransaction(
+	connection: SQLiteDatabase,
+	statements: SqlStatement[],
+): Promise<void> {
+	await connection.execAsync("BEGIN IMMEDIATE");
+	for (const { sql, params = [] } of statements) await connection.runAsync(sql, params);
+}
+
+async function rollBackTransaction(connection: SQLiteDatabase): Promise<void> {
+	if (await connection.isInTransactionAsync()) await connection.execAsync("ROLLBACK");
 }
 
 export function createDatabase(): Database {
@@ -63,6 +90,10 @@ export function createDatabase(): Database {
 	return {
 		queryRows: (sql, params = []) =>
 			enqueueOperation("queryRows", (connection) => connection.getAllAsync(sql, params)),
+		queryUncommittedRows: (statements, query) =>
+			enqueueOperation("queryUncommittedRows", (connection) =>
+				queryAndRollBack(connection, statements, query),
+			),
 		runTransaction: (statements) =>
 			enqueueOperation("runTransaction", (connection) => commitStatements(connection, statements)),
 		deleteDatabase: () =>

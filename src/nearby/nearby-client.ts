@@ -15,7 +15,6 @@ export class NearbyClient {
 	/** The result of the latest connection to each host, by host id. */
 	readonly reachability = createObservable<Readonly<Record<string, Reachability>>>({});
 	private runningProbe?: Promise<void>;
-	private probedAt = Number.NEGATIVE_INFINITY;
 
 	constructor(
 		private readonly services: NearbyServices,
@@ -57,11 +56,10 @@ export class NearbyClient {
 		}
 	}
 
-	/** Updates `reachability`, unless the last probe is younger than `maxAgeMs`. It never rejects. */
-	async probeHosts(maxAgeMs = 0): Promise<void> {
-		const ageMs = Math.abs(this.services.clock.getTime() - this.probedAt);
-		if (ageMs >= maxAgeMs) this.runningProbe ??= this.runProbe();
-		await this.runningProbe;
+	/** Updates `reachability`. It never rejects. */
+	probeHosts(): Promise<void> {
+		this.runningProbe ??= this.runProbe();
+		return this.runningProbe;
 	}
 
 	private async runProbe(): Promise<void> {
@@ -69,7 +67,6 @@ export class NearbyClient {
 		await Promise.allSettled(
 			hosts.map(async ({ id }) => (await this.connectToHost(id)).connection.close()),
 		);
-		this.probedAt = this.services.clock.getTime();
 		this.runningProbe = undefined;
 	}
 

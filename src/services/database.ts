@@ -11,6 +11,8 @@ export interface SqlStatement {
  */
 export interface Database {
 	queryRows<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
+	/** Runs `query` after `statements`, then rolls them back. It needs no free disk space. */
+	queryUncommittedRows<Row>(statements: SqlStatement[], query: SqlStatement): Promise<Row[]>;
 	/** Resolves once all statements are durable. If it rejects, none took effect. */
 	runTransaction(statements: SqlStatement[]): Promise<void>;
 	/** Removes the pages of deleted rows from the write-ahead log. */

@@ -1,32 +1,16 @@
-import type { LocalModelManager } from "@/src/ai/local/local-model-manager";
-import type { Converter } from "@/src/converter/converter";
 import { DocumentRegistry } from "@/src/editor/document-registry";
 import type { JobHandler } from "@/src/jobs/job-handler";
 import { JobRunner } from "@/src/jobs/job-runner";
-import type { Nearby } from "@/src/nearby/nearby";
-import type { Services } from "@/src/services/services";
-import type { AudioFocus } from "@/src/speech/audio-focus";
 import { deleteOrphanedBlobs } from "@/src/stores/blobs";
 import { runMigrations } from "@/src/stores/migrations";
 import { RecordCipher } from "@/src/stores/record-cipher";
 import { RecordStore } from "@/src/stores/record-store";
 import { initializeSettings } from "@/src/stores/settings";
-import type { WriteQueue } from "@/src/stores/write-queue";
 import { SyncEngine } from "@/src/sync/sync-engine";
-import type { PassphraseLockout } from "@/src/vault/passphrase-lockout";
 import { readVaultHeader } from "@/src/vault/vault-header";
 import { FormDrafts } from "./form-drafts";
-
-/** The objects that outlive a lock. They hold neither the data key nor its plaintext. */
-export interface SessionResources {
-	readonly services: Services;
-	readonly audioFocus: AudioFocus;
-	readonly converter: Converter;
-	readonly localModel: LocalModelManager;
-	readonly lockout: PassphraseLockout;
-	readonly nearby: Nearby;
-	readonly writeQueue: WriteQueue;
-}
+import { deleteOrphanedKeys } from "./orphaned-keys";
+import type { SessionResources } from "./session-resources";
 
 /** Exists from unlock to lock. It is the first argument of every action. */
 export interface UnlockedVault extends SessionResources {
@@ -47,15 +31,19 @@ export async function openVault(
 	jobHandlers: readonly VaultJobHandler[],
 ): Promise<UnlockedVault> {
 	const { services, writeQueue } = resources;
-	// Edits still pending from the last lock must be stored before their records are read.
-	await writeQueue.writeStatements([]);
+	// If edits from before the last lock still cannot be stored, the store reads them from the queue.
+	await writeQueue.writeStatementsWithRetry([]);
 	const cipher = new RecordCipher(services.cryptography, dataKey);
 	await runMigrations(services.database, cipher);
-	const { deviceId } = await readVaultHeader(services.database);
+	const header = await readVaultHeader(services.database);
+	const { deviceId } = header;
 	const store = await RecordStore.openStore({ services, cipher, deviceId, writeQueue });
 	await initializeSettings(store);
-	// An orphaned blob is undecryptable, so a failed cleanup must not block unlocking.
-	await deleteOrphanedBlobs(services).catch(() => undefined);
+	// Nothing uses an orphan, so a failed cleanup must not block unlocking.
+	await Promise.allSettled([
+		deleteOrphanedBlobs(services),
+		deleteOrphanedKeys(services.keychain, store, header),
+	]);
 
 	const documents = new DocumentRegistry(store, services.clock, services.entitlements);
 	const vault: UnlockedVault = {

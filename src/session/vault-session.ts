@@ -1,28 +1,19 @@
 import { Mutex } from "async-mutex";
-import { LocalModelManager } from "@/src/ai/local/local-model-manager";
-import { createSharedModel } from "@/src/ai/local/shared-model";
-import { Converter } from "@/src/converter/converter";
-import { createNearby } from "@/src/nearby/nearby";
 import { AppError, toFailure } from "@/src/services/app-error";
-import { clearKeychain } from "@/src/services/keychain";
 import { createObservable } from "@/src/services/observable";
 import type { Services } from "@/src/services/services";
-import { AudioFocus } from "@/src/speech/audio-focus";
-import { createVaultTables } from "@/src/stores/database-schema";
 import { readFormatVersion } from "@/src/stores/migrations";
 import { getSettings } from "@/src/stores/settings";
-import { WriteQueue } from "@/src/stores/write-queue";
 import { BiometricPrompt } from "@/src/vault/biometric-prompt";
-import { generateDataKey } from "@/src/vault/data-key";
 import { InactivityTimer } from "@/src/vault/inactivity-timer";
-import { PassphraseLockout } from "@/src/vault/passphrase-lockout";
 import { readVaultHeader } from "@/src/vault/vault-header";
-import { eraseStorage } from "./erase-storage";
+import { createStorage, type InitialConfig } from "./create-storage";
+import { deleteKeysAndBlobs, eraseStorage } from "./erase-storage";
+import { createSessionResources, type SessionResources } from "./session-resources";
 import type { LockReason, SessionState } from "./session-state";
 import {
 	closeVault,
 	openVault,
-	type SessionResources,
 	saveUnfinishedText,
 	type UnlockedVault,
 	type VaultJobHandler,
@@ -34,7 +25,7 @@ export class VaultSession {
 	readonly resources: SessionResources;
 	readonly biometricPrompt: BiometricPrompt;
 	private readonly mutex = new Mutex();
-	/** Also set behind the lock screen, while the jobs that an auto-lock found running finish. */
+	/** Also set behind the lock screen, while the work that an auto-lock found running finishes. */
 	private vault?: UnlockedVault;
 	private inactivityTimer?: InactivityTimer;
 	private lockCount = 0;
@@ -43,16 +34,7 @@ export class VaultSession {
 		private readonly services: Services,
 		private readonly jobHandlers: readonly VaultJobHandler[],
 	) {
-		const localModel = new LocalModelManager(services);
-		this.resources = {
-			services,
-			audioFocus: new AudioFocus(),
-			converter: new Converter(services),
-			localModel,
-			lockout: new PassphraseLockout(services),
-			nearby: createNearby(services, createSharedModel(localModel)),
-			writeQueue: new WriteQueue(services),
-		};
+		this.resources = createSessionResources(services, () => "reason" in this.state.getValue());
 		this.biometricPrompt = new BiometricPrompt(services);
 		services.isAppActive.subscribe(() => {
 			if (!services.isAppActive.getValue()) void this.vault?.documents.flushDocuments();
@@ -75,12 +57,9 @@ export class VaultSession {
 		});
 	}
 
-	async createVault(passphrase: string): Promise<UnlockedVault> {
-		const { dataKey, header } = await generateDataKey(this.services.cryptography, passphrase);
-		await createVaultTables(this.services.database, header);
+	async createVault(passphrase: string, config: InitialConfig = {}): Promise<UnlockedVault> {
+		const dataKey = await createStorage(this.services, passphrase, config);
 		try {
-			// An iOS keychain item survives reinstalling the app.
-			await clearKeychain(this.services.keychain);
 			await this.resources.lockout.loadState();
 			return await this.unlockVault(async () => dataKey);
 		} catch (error) {
@@ -99,7 +78,7 @@ export class VaultSession {
 		return vault;
 	}
 
-	/** A manual lock aborts running jobs. An auto-lock drops the key when they have finished. */
+	/** A manual lock aborts running jobs and tasks. An auto-lock drops the key when they have ended. */
 	lockVault(reason: LockReason = { type: "manual" }): Promise<void> {
 		return this.mutex.runExclusive(async () => {
 			const state = this.state.getValue();
@@ -134,14 +113,18 @@ export class VaultSession {
 		this.inactivityTimer?.recordActivity();
 	}
 
-	/** Holds a result that arrives while the vault is locked, such as a picked file, until unlock. */
+	/**
+	 * Holds a result that arrives while the vault is locked, such as a picked file, until unlock.
+	 * Rejects with `aborted` if the vault is erased, because anyone can create the next one.
+	 */
 	waitUntilUnlocked(): Promise<UnlockedVault> {
-		return new Promise((resolve) => {
+		return new Promise((resolve, reject) => {
 			const checkState = (): void => {
 				const state = this.state.getValue();
-				if (state.status !== "unlocked") return;
+				if (state.status !== "unlocked" && state.status !== "uninitialized") return;
 				unsubscribe();
-				resolve(state.vault);
+				if (state.status === "unlocked") resolve(state.vault);
+				else reject(new AppError("aborted", "the vault was erased"));
 			};
 			const unsubscribe = this.state.subscribe(checkState);
 			checkState();
@@ -150,7 +133,11 @@ export class VaultSession {
 
 	private async readInitialState(): Promise<SessionState> {
 		const { database } = this.services;
-		if ((await readFormatVersion(database)) === 0) return { status: "uninitialized" };
+		if ((await readFormatVersion(database)) === 0) {
+			// The app may have ended during an erase.
+			await deleteKeysAndBlobs(this.services);
+			return { status: "uninitialized" };
+		}
 		// Rejects for a corrupt header, which no passphrase could unlock.
 		await readVaultHeader(database);
 		await this.resources.lockout.loadState();
@@ -186,9 +173,11 @@ export class VaultSession {
 	}
 
 	private async closeVaultWhenIdle(vault: UnlockedVault): Promise<void> {
+		const initialLockCount = this.lockCount;
+		await vault.tasks.waitUntilIdle();
 		await vault.jobs.waitUntilIdle();
 		await this.mutex.runExclusive(async () => {
-			if (this.vault === vault && this.state.getValue().status === "locked")
+			if (this.lockCount === initialLockCount && this.state.getValue().status === "locked")
 				await this.closeCurrentVault();
 		});
 	}

@@ -1,4 +1,4 @@
-import type { Database } from "@/src/services/database";
+import type { Database, SqlStatement } from "@/src/services/database";
 import { createHeaderStatement, type VaultHeader } from "@/src/vault/vault-header";
 import { createFormatVersionStatement, VAULT_FORMAT_VERSION } from "./migrations";
 
@@ -48,10 +48,15 @@ const SCHEMA_SQL = [
 ];
 
 /** Fails and changes nothing if the database already holds a vault. */
-export function createVaultTables(database: Database, header: VaultHeader): Promise<void> {
+export function createVaultTables(
+	database: Database,
+	header: VaultHeader,
+	rowStatements: SqlStatement[],
+): Promise<void> {
 	return database.runTransaction([
 		...SCHEMA_SQL.map((sql) => ({ sql })),
 		createHeaderStatement(header),
+		...rowStatements,
 		createFormatVersionStatement(VAULT_FORMAT_VERSION),
 	]);
 }

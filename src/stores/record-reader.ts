@@ -37,7 +37,7 @@ export const recordPlaintextSchema = z.object({
 /** Reads and decrypts rows. It keeps no state. */
 export class RecordReader {
 	constructor(
-		private readonly database: Database,
+		private readonly database: Pick<Database, "queryRows">,
 		private readonly cipher: RecordCipher,
 	) {}
 

@@ -44,12 +44,12 @@ export class RecordStore {
 		private readonly options: RecordStoreOptions,
 		private lastSortOrder: number,
 	) {
-		this.reader = new RecordReader(options.services.database, options.cipher);
+		this.reader = new RecordReader(options.writeQueue, options.cipher);
 		this.replica = new ReplicaReader(options.services.database, options.cipher);
 	}
 
 	static async openStore(options: RecordStoreOptions): Promise<RecordStore> {
-		const [row] = await options.services.database.queryRows<{ sortOrder: number | null }>(
+		const [row] = await options.writeQueue.queryRows<{ sortOrder: number | null }>(
 			"SELECT MAX(sort_order) AS sortOrder FROM records",
 		);
 		return new RecordStore(options, row?.sortOrder ?? 0);
@@ -99,7 +99,6 @@ export class RecordStore {
 		return this.mutex.runExclusive(async () => {
 			const cachedRecord = this.getRecord(table, id);
 			if (cachedRecord) return cachedRecord;
-			await this.flushPendingWrite(id);
 			const stored = await this.reader.readRecord(table, id);
 			this.cache.applyWrites([stored], []);
 			return stored.record;
@@ -113,10 +112,7 @@ export class RecordStore {
 		limit?: number,
 	): Promise<LoadedRecords<Table>> {
 		const ids = await this.listRecordIds(table, parentId, limit);
-		// An uncached record with a pending write is one whose deletion is not stored yet.
-		const missingIds = ids.filter(
-			(id) => !this.getRecord(table, id) && !this.options.writeQueue.hasPendingWrite(id),
-		);
+		const missingIds = ids.filter((id) => !this.getRecord(table, id));
 		let unreadableCount = 0;
 		for (let index = 0; index < missingIds.length; index += LOAD_BATCH_SIZE) {
 			unreadableCount += await this.loadBatch(
@@ -135,11 +131,10 @@ export class RecordStore {
 	}
 
 	/** Content is never cached. Rejects with `recordNotFound` or `recordUnreadable`. */
-	async loadContent<Table extends ContentTableName>(
+	loadContent<Table extends ContentTableName>(
 		table: Table,
 		id: string,
 	): Promise<ContentTypes[Table]> {
-		await this.flushPendingWrite(id);
 		return this.reader.readContent(table, id);
 	}
 
@@ -177,12 +172,6 @@ export class RecordStore {
 			this.cache.applyWrites(readableRecords, []);
 			return results.length - readableRecords.length;
 		});
-	}
-
-	/** Rejects with the storage error instead of letting the caller read an outdated row. */
-	private async flushPendingWrite(id: string): Promise<void> {
-		const { writeQueue } = this.options;
-		if (writeQueue.hasPendingWrite(id)) await writeQueue.writeStatements([]);
 	}
 
 	private completeCommit({ statements, writtenRecords, deletedKeys }: Transaction): void {

@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 import { type Failure, toFailure } from "@/src/services/app-error";
 import type { CancelTimer } from "@/src/services/clock";
-import type { SqlStatement } from "@/src/services/database";
+import type { SqlStatement, SqlValue } from "@/src/services/database";
 import { createObservable } from "@/src/services/observable";
 import type { Services } from "@/src/services/services";
 
@@ -42,9 +42,13 @@ export class WriteQueue {
 		});
 	}
 
-	/** If true, the database holds an outdated row for the record. */
-	hasPendingWrite(recordId: string): boolean {
-		return this.pendingStatements.some(({ params }) => params?.includes(recordId));
+	/** Reads the database as it will be once the pending statements are stored. */
+	queryRows<Row>(sql: string, params?: SqlValue[]): Promise<Row[]> {
+		const { database } = this.services;
+		if (this.pendingStatements.length === 0) return database.queryRows(sql, params);
+		return this.mutex.runExclusive(() =>
+			database.queryUncommittedRows<Row>(this.pendingStatements, { sql, params }),
+		);
 	}
 
 	clearPendingStatements(): void {

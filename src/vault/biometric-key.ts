@@ -25,7 +25,7 @@ export async function readBiometricDataKey({
 	keychain,
 }: Services): Promise<Uint8Array> {
 	const header = await readVaultHeader(database);
-	const key = await keychain.readBiometricKey();
+	const key = header.biometricsEnabled && (await keychain.readBiometricKey());
 	if (key && (await isVaultDataKey(cryptography, header, key))) return key;
 	// A full disk must not hide the reason, and the next attempt repeats the write.
 	await updateVaultHeader(database, { biometricsEnabled: false }).catch(() => undefined);
@@ -42,6 +42,6 @@ export async function enableBiometricUnlock(
 }
 
 export async function disableBiometricUnlock({ database, keychain }: Services): Promise<void> {
-	await keychain.deleteBiometricKey();
 	await updateVaultHeader(database, { biometricsEnabled: false });
+	await keychain.deleteBiometricKey();
 }

@@ -11,17 +11,21 @@ const LOCKOUT_DURATION_MS = 60_000;
 
 interface LockoutState {
 	readonly failedAttemptCount: number;
-	/** The time at which the lockout ends, or 0. */
+	/** When an unfinished lockout was due to end, or 0. Only being nonzero has an effect. */
 	readonly endTime: number;
 }
 
 const INITIAL_STATE: LockoutState = { failedAttemptCount: 0, endTime: 0 };
 
-/** Rate-limits passphrase attempts. The state survives a restart. */
+/**
+ * Rate-limits passphrase attempts. A lockout is measured in monotonic time, which a restart loses,
+ * so a restart begins an unfinished one again.
+ */
 export class PassphraseLockout {
 	/** Counts down during a lockout, and is 0 otherwise. */
 	readonly remainingSeconds = createObservable(0);
 	private state = INITIAL_STATE;
+	private monotonicEndTime = 0;
 	private cancelCountdown?: CancelTimer;
 	private readonly mutex = new Mutex();
 
@@ -32,7 +36,7 @@ export class PassphraseLockout {
 			"SELECT failed_attempt_count AS failedAttemptCount, end_time AS endTime FROM lockout",
 		);
 		this.state = row ?? INITIAL_STATE;
-		await this.updateCountdown();
+		await (this.state.endTime > 0 ? this.startLockout() : this.updateCountdown());
 	}
 
 	async resetState(): Promise<void> {
@@ -75,9 +79,9 @@ export class PassphraseLockout {
 
 	private async updateCountdown(): Promise<void> {
 		const { clock } = this.services;
-		const remainingMs = Math.max(0, this.state.endTime - clock.getTime());
-		// A clock that was set back restarts the lockout instead of extending it by the difference.
-		if (remainingMs > LOCKOUT_DURATION_MS) return this.startLockout();
+		const isLockedOut = this.state.endTime > 0;
+		const remainingMs = isLockedOut ? this.monotonicEndTime - clock.getMonotonicTime() : 0;
+		if (isLockedOut && remainingMs <= 0) return this.resetState();
 		this.remainingSeconds.setValue(Math.ceil(remainingMs / 1_000));
 		this.cancelCountdown?.();
 		if (remainingMs > 0)
@@ -85,7 +89,9 @@ export class PassphraseLockout {
 	}
 
 	private startLockout(): Promise<void> {
-		const endTime = this.services.clock.getTime() + LOCKOUT_DURATION_MS;
+		const { clock } = this.services;
+		this.monotonicEndTime = clock.getMonotonicTime() + LOCKOUT_DURATION_MS;
+		const endTime = clock.getTime() + LOCKOUT_DURATION_MS;
 		return this.saveState({ failedAttemptCount: 0, endTime });
 	}
 
@@ -93,10 +99,11 @@ export class PassphraseLockout {
 	private async saveState(state: LockoutState): Promise<void> {
 		this.state = state;
 		const sql = "REPLACE INTO lockout (id, failed_attempt_count, end_time) VALUES (1, ?, ?)";
-		await this.services.database
-			.runTransaction([{ sql, params: [state.failedAttemptCount, state.endTime] }])
-			.catch(() => undefined);
-		await this.updateCountdown();
+		const params = [state.failedAttemptCount, state.endTime];
+		await Promise.all([
+			this.services.database.runTransaction([{ sql, params }]).catch(() => undefined),
+			this.updateCountdown(),
+		]);
 	}
 }
 

@@ -15,10 +15,11 @@ export function createFakePdf(pages, password?: string) {
 }
 
 /** `beforePage` is awaited with the text of each page that the reader reaches. */
-function serveFakeReaders({ session }) {
+export function serveFakeReaders({ session }, otherConverters = {}) {
 	const beforePage = jest.fn();
 	const readInput = async ({ input }) => decodeUtf8(await input.readRange(0, input.byteCount));
 	serveConversionsInProcess(session.resources.converter, {
+		...otherConverters,
 		article: async (_args, context) => ({
 			title: "Late delivery",
 			author: "P. Raman",

@@ -10,8 +10,9 @@ import { loadProvider } from "@/src/ai/cloud/providers";
 import { PROVIDER_IDS } from "@/src/services/keychain";
 import { getSettings } from "@/src/stores/settings";
 import { startLoopbackServer } from "../network/loopback-server";
+import { crashAtEachWrite } from "../support/crash-simulation";
 import { createTestDevice, createTestServices } from "../support/test-device";
-import { createTestVault } from "../support/test-vault";
+import { createTestVault, restartAndUnlock } from "../support/test-vault";
 
 const CREDENTIALS = { address: SAMPLE_PROVIDER_URLS.ollama, key: SAMPLE_PROVIDER_KEY };
 
@@ -67,6 +68,23 @@ test("a stored key is not sent to a new address", async () => {
 		undefined,
 		undefined,
 	]);
+});
+
+test("no crash during a change of address pairs a key with the other address", async () => {
+	const { device, vault } = await createTestVault();
+	const newCredentials = { address: `${CREDENTIALS.address}/new`, key: "another-key" };
+	await addProvider(vault, "ollama");
+
+	const disks = await crashAtEachWrite(device.disk, () =>
+		connectProvider(vault, "ollama", newCredentials),
+	);
+
+	for (const disk of disks) {
+		const app = await restartAndUnlock({ ...device, disk });
+		const { endpoint } = await loadProvider(app.vault.store, "ollama");
+		const { key } = endpoint === CREDENTIALS.address ? CREDENTIALS : newCredentials;
+		expect([key, undefined]).toContain(await app.services.keychain.readProviderKey("ollama"));
+	}
 });
 
 test.each(["/", "/v1", "/api/", "/api/chat"])(

@@ -43,6 +43,28 @@ test("a failed transaction has no effect", async () => {
 	expect(await database.queryRows(SELECT_IDS)).toEqual([]);
 });
 
+test("queryUncommittedRows reads the effect of its statements", async () => {
+	const database = await createTestDatabase();
+
+	const rows = await database.queryUncommittedRows([createInsert("a")], { sql: SELECT_IDS });
+
+	expect(rows).toEqual([{ id: "a" }]);
+});
+
+test("queryUncommittedRows stores nothing", async () => {
+	const database = await createTestDatabase();
+
+	await database.queryUncommittedRows([createInsert("a")], { sql: SELECT_IDS });
+
+	expect(await database.queryRows(SELECT_IDS)).toEqual([]);
+});
+
+test("queryUncommittedRows keeps its pages in memory", async () => {
+	const rows = await createDatabase().queryUncommittedRows([], { sql: "PRAGMA cache_spill" });
+
+	expect(rows).toEqual([{ cache_spill: 0 }]);
+});
+
 test("concurrent calls run in order", async () => {
 	const database = await createTestDatabase();
 

@@ -10,6 +10,7 @@ import { updateSettings } from "@/src/actions/settings";
 import { listRouteOptions } from "@/src/ai/routing";
 import { addProtectedEntity, loadCrossings } from "../network/gateway-fixture";
 import { loadBranch, mockReplies, startTestBranch } from "../support/test-branch";
+import { restartAndUnlock } from "../support/test-vault";
 import { waitUntil } from "../support/wait-until";
 import { createPairedDevices, recordFrames } from "./nearby-fixture";
 
@@ -190,4 +191,14 @@ test.each([
 	await setModelSharing(host.vault, isSharing);
 
 	expect(await listRouteKinds(client)).toEqual([expectedKind]);
+});
+
+test("with no local model, routing offers a host without waiting for its probe", async () => {
+	const { client } = await createPairedDevices();
+	client.device.conditions.setActive("noModel", true);
+	const { vault, device } = await restartAndUnlock(client.device);
+	for (const server of device.networkNode.servers.values()) server.acceptSocket = () => undefined;
+	void vault.nearby.client.probeHosts();
+
+	expect(await listRouteOptions(vault, client.projectId)).toMatchObject([{ kind: "nearby" }]);
 });

@@ -1,5 +1,5 @@
 import { readFormatVersion, runMigrations } from "@/src/stores/migrations";
-import { crashAtEachTransaction } from "../support/crash-simulation";
+import { crashAtEachWrite } from "../support/crash-simulation";
 import { createTestVault, launchApp } from "../support/test-vault";
 
 const MIGRATIONS = [
@@ -8,15 +8,16 @@ const MIGRATIONS = [
 ];
 
 test("each migration is applied once and in order, wherever a crash interrupts", async () => {
-	const states = await crashAtEachTransaction({
-		createApp: createTestVault,
-		runAction: ({ services, vault }) => runMigrations(services.database, vault.cipher, MIGRATIONS),
-		restartApp: launchApp,
-		readState: async ({ services }, { vault }) => {
-			await runMigrations(services.database, vault.cipher, MIGRATIONS);
-			return services.database.queryRows("SELECT version FROM applied");
-		},
-	});
+	const { device, services, vault } = await createTestVault();
+	const migrateVault = ({ database }) => runMigrations(database, vault.cipher, MIGRATIONS);
+	const disks = await crashAtEachWrite(device.disk, () => migrateVault(services));
+
+	const states = [];
+	for (const disk of disks) {
+		const app = await launchApp({ ...device, disk });
+		await migrateVault(app.services);
+		states.push(await app.services.database.queryRows("SELECT version FROM applied"));
+	}
 
 	expect(states).toEqual(Array(3).fill([{ version: 2 }, { version: 3 }]));
 });

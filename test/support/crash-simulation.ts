@@ -1,32 +1,46 @@
+import { createMemoryDisk } from "@/dev/fakes/disk";
+
 /**
- * Runs `runAction(app)` once for each transaction that it commits, each time on a new app from
- * `createApp()`, and ends the process just before that transaction. A last run is not interrupted.
- * `restartApp` is `launchApp` or `restartAndUnlock`.
- * Returns what `readState(restartedApp, app)` found after each run, in order.
+ * Logs each later write to `disk`, which holds the database, files, keychain, preferences and sync
+ * directory. A deletion has no `bytes`. `onWrite` receives the number of writes so far.
  */
-export async function crashAtEachTransaction({ createApp, runAction, readState, restartApp }) {
-	const states = [];
-	for (let hasCrashed = true; hasCrashed;) {
-		const app = await createApp();
-		const crash = blockTransactions(app.services.database, states.length);
-		hasCrashed = await Promise.race([crash.then(() => true), runAction(app).then(() => false)]);
-		states.push(await readState(await restartApp(app.device), app));
+export function recordWrites(disk, onWrite = undefined) {
+	const writes = [];
+	for (const methodName of ["writeFile", "deleteFile"]) {
+		const applyWrite = disk[methodName];
+		disk[methodName] = async (path, bytes) => {
+			if (!bytes && !(await disk.listPaths()).includes(path)) return;
+			await applyWrite(path, bytes);
+			writes.push({ path, bytes });
+			onWrite?.(writes.length);
+		};
 	}
-	return states;
+	return writes;
 }
 
-/** A blocked transaction never settles, so no error handler runs, as in a terminated process. */
-function blockTransactions(database, allowedCount) {
-	const { runTransaction } = database;
-	const allowedTransactions = [];
-	return new Promise((resolve) => {
-		database.runTransaction = (statements) => {
-			if (allowedTransactions.length === allowedCount) {
-				resolve(Promise.allSettled(allowedTransactions));
-				return new Promise(() => undefined);
-			}
-			allowedTransactions.push(runTransaction(statements));
-			return allowedTransactions.at(-1);
-		};
-	});
+export async function readAllFiles(disk) {
+	const paths = await disk.listPaths();
+	return Promise.all(paths.map(async (path) => ({ path, bytes: await disk.readFile(path) })));
+}
+
+export async function replayWrites(writes) {
+	const disk = createMemoryDisk();
+	for (const { path, bytes } of writes)
+		await (bytes ? disk.writeFile(path, bytes) : disk.deleteFile(path));
+	return disk;
+}
+
+/**
+ * Runs `runAction` once. Returns a copy of `disk` for a process that ends just before each of the
+ * action's writes, so that no error handler runs, and a last copy with all of them.
+ */
+export async function crashAtEachWrite(disk, runAction) {
+	const initialFiles = await readAllFiles(disk);
+	const writes = recordWrites(disk);
+	await runAction();
+	return Promise.all(
+		Array.from({ length: writes.length + 1 }, (_, writeCount) =>
+			replayWrites([...initialFiles, ...writes.slice(0, writeCount)]),
+		),
+	);
 }

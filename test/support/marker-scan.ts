@@ -1,22 +1,29 @@
+import { readAllFiles } from "./crash-simulation";
+
 /** Put it in every text that a test stores, then call `findMarkerPaths`. */
 export const MARKER = "Zq7PlaintextMarker";
 
 /** Lists the files of the fake disk whose path or bytes hold `marker`, in any common encoding. */
 export async function findMarkerPaths({ disk }, marker = MARKER) {
+	return scanFiles(await readAllFiles(disk), marker);
+}
+
+/** Like `findMarkerPaths`, for a list of `{ path, bytes }`. */
+export function scanFiles(files, marker = MARKER) {
 	const patterns = [marker, marker.toLowerCase()].flatMap(encodeMarker);
-	const matchingPaths = [];
-	for (const path of await disk.listPaths()) {
-		const bytes = Buffer.concat([Buffer.from(path), await disk.readFile(path)]);
-		if (patterns.some((pattern) => bytes.includes(pattern))) matchingPaths.push(path);
-	}
-	return matchingPaths;
+	return files.flatMap(({ path, bytes = new Uint8Array() }) => {
+		const content = Buffer.concat([Buffer.from(path), bytes]);
+		return patterns.some((pattern) => content.includes(pattern)) ? path : [];
+	});
 }
 
 function encodeMarker(marker) {
-	const bytes = Buffer.from(marker);
-	// Base64 has three alignments, and its last group depends on the bytes that follow.
-	const base64Patterns = [0, 1, 2].map((offset) =>
-		bytes.subarray(offset).toString("base64").slice(0, -4),
-	);
-	return [bytes, Buffer.from(marker, "utf16le"), bytes.toString("hex"), ...base64Patterns];
+	// Without its last byte, the little-endian form of ASCII text is also in the big-endian form.
+	const encodings = [Buffer.from(marker), Buffer.from(marker, "utf16le").subarray(0, -1)];
+	return encodings.flatMap((bytes) => [
+		bytes,
+		bytes.toString("hex"),
+		// Base64 has three alignments, and its last group depends on the bytes that follow.
+		...[0, 1, 2].map((offset) => bytes.subarray(offset).toString("base64").slice(0, -4)),
+	]);
 }

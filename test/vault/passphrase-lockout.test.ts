@@ -36,14 +36,18 @@ test("the correct passphrase is refused until 60 seconds have passed", async () 
 	expect(getStatus(session)).toBe("unlocked");
 });
 
-test("the countdown continues after a restart", async () => {
-	const { device } = await createLockedOutVault();
-	device.clock.advanceTime(20_000);
+test.each([
+	[59_000, 60],
+	[60_000, 0],
+])("a restart after %i ms of a lockout leaves %i seconds", async (elapsedMs, expectedSeconds) => {
+	const { device, services } = await createLockedOutVault();
+	device.clock.advanceTime(elapsedMs);
+	// The database runs calls in order, so this waits for the countdown's write.
+	await services.database.queryRows("SELECT 1");
 
 	const { session } = await launchApp(device);
-	device.clock.advanceTime(3_000);
 
-	expect(session.resources.lockout.remainingSeconds.getValue()).toBe(37);
+	expect(session.resources.lockout.remainingSeconds.getValue()).toBe(expectedSeconds);
 });
 
 test("failed attempts accumulate across restarts", async () => {
@@ -55,13 +59,27 @@ test("failed attempts accumulate across restarts", async () => {
 	await expect(restartAndUnlock(device)).rejects.toMatchObject({ code: "lockedOut" });
 });
 
-test("setting the clock back leaves a lockout of 60 seconds", async () => {
-	const { device } = await createLockedOutVault();
+describe.each([DAY_MS, -DAY_MS])("moving the clock by %i ms", (offsetMs) => {
+	async function moveClockDuringLockout() {
+		const app = await createLockedOutVault();
+		app.device.clock.advanceTime(20_000);
+		app.device.clock.setTime(app.device.clock.getTime() + offsetMs);
+		return app;
+	}
 
-	device.clock.setTime(device.clock.getTime() - DAY_MS);
-	const { session } = await launchApp(device);
+	test("does not change a lockout", async () => {
+		const { session } = await moveClockDuringLockout();
 
-	expect(session.resources.lockout.remainingSeconds.getValue()).toBe(60);
+		await expect(session.unlockWithPassphrase(PASSPHRASE)).rejects.toThrow();
+
+		expect(session.resources.lockout.remainingSeconds.getValue()).toBe(40);
+	});
+
+	test("and restarting leaves a lockout of 60 seconds", async () => {
+		const { session } = await launchApp((await moveClockDuringLockout()).device);
+
+		expect(session.resources.lockout.remainingSeconds.getValue()).toBe(60);
+	});
 });
 
 test("setting the clock forward keeps the count of failed attempts", async () => {

@@ -1,0 +1,57 @@
+import { z } from "zod";
+import { logSentText } from "@/src/network/crossing-log";
+import { throwIfAborted } from "@/src/services/app-error";
+import type { SharedFile } from "@/src/services/share-sheet";
+import { decryptResult, encryptResult } from "@/src/session/encrypted-result";
+import type { UnlockedVault } from "@/src/session/unlocked-vault";
+
+const metadataSchema = z.object({
+	projectId: z.string(),
+	file: z.object({ name: z.string(), mimeType: z.string() }),
+	destination: z.string(),
+	text: z.string(),
+});
+
+interface PreparedExport extends z.infer<typeof metadataSchema> {
+	readonly file: SharedFile;
+}
+
+/**
+ * The share sheet opens only after the Crossing is stored, and never over the lock screen: there,
+ * the file becomes the `pendingExport`.
+ */
+export async function logAndShareFile(
+	vault: UnlockedVault,
+	preparedExport: PreparedExport,
+	signal: AbortSignal,
+): Promise<void> {
+	if (vault.isLocked()) return deferExport(vault, preparedExport, signal);
+	const { projectId, file, destination, text } = preparedExport;
+	await logSentText(
+		vault,
+		{ projectId, text, isEdited: false, keptTermKeys: [] },
+		{ channel: "export", destination },
+		() => throwIfAborted(signal),
+	);
+	await vault.services.shareSheet.shareFile(file);
+}
+
+/** Shares the `pendingExport`, if there is one and the vault is unlocked. */
+export async function sharePendingExport(vault: UnlockedVault): Promise<void> {
+	const encryptedExport = vault.pendingExport.getValue();
+	if (!encryptedExport || vault.isLocked()) return;
+	vault.pendingExport.setValue(undefined);
+	const { metadata, bytes } = await decryptResult(vault, encryptedExport, metadataSchema);
+	const preparedExport = { ...metadata, file: { ...metadata.file, bytes } };
+	await logAndShareFile(vault, preparedExport, new AbortController().signal);
+}
+
+async function deferExport(
+	vault: UnlockedVault,
+	{ file: { bytes, ...file }, ...fields }: PreparedExport,
+	signal: AbortSignal,
+): Promise<void> {
+	const encryptedExport = await encryptResult(vault, { metadata: { ...fields, file }, bytes });
+	throwIfAborted(signal);
+	vault.pendingExport.setValue(encryptedExport);
+}

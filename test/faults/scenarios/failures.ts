@@ -1,0 +1,96 @@
+import { renameDocument } from "@/src/actions/documents";
+import { importModel } from "@/src/actions/local-model";
+import { pairDevice } from "@/src/actions/nearby";
+import { connectProvider } from "@/src/actions/providers";
+import { changePassphrase } from "@/src/actions/vault";
+import { testSearchService } from "@/src/actions/web-search-service";
+import { encodeUtf8 } from "@/src/services/text-encoding";
+import { addLink, pickPdf, stubTransport } from "../../actions/capture-fixture";
+import { addProtectedEntity, screenText } from "../../network/gateway-fixture";
+import { MARKER } from "../../support/marker-scan";
+import { runRestore } from "../../support/test-backup";
+import { startTestBranch } from "../../support/test-branch";
+import { loadNewestRecord, type Scenario, throwIfFailed } from "../scenario-fixture";
+import { importFile } from "./files";
+
+const MARKER_BYTES = encodeUtf8(MARKER);
+const MARKER_URL = `https://${MARKER}.example.org/${MARKER}`;
+
+function throwMarkedError(): never {
+	throw new Error(MARKER);
+}
+
+async function throwIfJobFailed({ vault }, table) {
+	throwIfFailed({ failure: (await loadNewestRecord(vault, table)).error });
+}
+
+/** Each of these rejects, because of an input, a reply or a library error that holds `MARKER`. */
+export const FAILURE_SCENARIOS: Scenario[] = [
+	{ name: "a wrong passphrase", runAction: ({ vault }) => changePassphrase(vault, MARKER, MARKER) },
+	{
+		name: "an invalid field",
+		runAction: ({ vault, documentId }) => renameDocument(vault, documentId, MARKER.repeat(10)),
+	},
+	{
+		name: "a protected name",
+		runAction: (app) => addProtectedEntity(app, MARKER).then(() => screenText(app, MARKER)),
+	},
+	{ name: "an invalid link", runAction: (app) => addLink(app, `ftp://${MARKER}`) },
+	{
+		name: "an invalid pairing",
+		runAction: ({ vault }) => pairDevice(vault, { address: MARKER, code: MARKER }),
+	},
+	...["docx", "carrel"].map((extension) => ({
+		name: `an invalid .${extension} file`,
+		runAction: (app) => importFile(app, { name: `${MARKER}.${extension}`, bytes: MARKER_BYTES }),
+	})),
+	{
+		name: "an invalid backup",
+		runAction: async (app) => throwIfFailed(await runRestore(app, MARKER_BYTES)),
+	},
+	{
+		name: "an invalid model",
+		runAction: async ({ device, vault }) => {
+			device.chooseFile.mockResolvedValueOnce({ name: MARKER, bytes: MARKER_BYTES });
+			await importModel(vault);
+			throwIfFailed(vault.localModel.importer.state.getValue());
+		},
+	},
+	{
+		name: "an invalid PDF",
+		runAction: async (app) => {
+			await pickPdf(app, encodeUtf8(`%PDF-${MARKER}`), MARKER);
+			await throwIfJobFailed(app, "sources");
+		},
+	},
+	{
+		name: "a transport error",
+		runAction: async (app) => {
+			stubTransport(app, throwMarkedError);
+			await addLink(app, MARKER_URL);
+			await throwIfJobFailed(app, "sources");
+		},
+	},
+	{
+		name: "an invalid search response",
+		runAction: (app) => {
+			stubTransport(app, () => new Response(MARKER));
+			return testSearchService(app.vault, MARKER_URL);
+		},
+	},
+	...[400, 401, 500].map((status) => ({
+		name: `a provider's status ${status} that quotes the key`,
+		runAction: (app) => {
+			stubTransport(app, () => Response.json({ error: { message: MARKER } }, { status }));
+			return connectProvider(app.vault, "openai", { address: "", key: MARKER });
+		},
+	})),
+	{
+		name: "a model error",
+		runAction: async (app) => {
+			app.services.localModel.systemModel.generateText = throwMarkedError;
+			await startTestBranch(app, { prompt: MARKER });
+			await throwIfJobFailed(app, "branches");
+		},
+	},
+];

@@ -15,7 +15,10 @@ import { assertKnownFormat, SYNC_FORMAT_VERSION } from "./format-version";
 
 const MAX_KDF_ITERATION_COUNT = 10 * KDF_ITERATION_COUNT;
 
-const syncKeysSchema = z.array(z.object({ id: idSchema, keyBase64: z.base64() }));
+/** `z.base64()` also accepts non-zero padding bits, on which `base64.decode` throws. */
+const base64Schema = z.string().refine(isDecodableBase64);
+
+const syncKeysSchema = z.array(z.object({ id: idSchema, keyBase64: base64Schema })).min(1);
 type SyncKeys = z.infer<typeof syncKeysSchema>;
 
 const keyFileSchema = z.object({
@@ -24,9 +27,9 @@ const keyFileSchema = z.object({
 	generation: countSchema,
 	/** The last wrapped key. Whoever holds it holds all the others too. */
 	keyId: idSchema,
-	kdfSalt: z.base64(),
+	kdfSalt: base64Schema,
 	kdfIterations: z.number().int().min(KDF_ITERATION_COUNT).max(MAX_KDF_ITERATION_COUNT),
-	wrappedKeys: z.base64(),
+	wrappedKeys: base64Schema,
 });
 export type KeyFile = z.infer<typeof keyFileSchema>;
 
@@ -96,7 +99,7 @@ export function parseKeyFile(bytes: Uint8Array): KeyFile | undefined {
 	return parseJson(keyFileSchema, text);
 }
 
-/** Returns `undefined` if `passphrase` is wrong. */
+/** Returns `undefined` if `passphrase` does not unwrap a list of keys. */
 export async function openKeyFile(
 	cryptography: Cryptography,
 	keyFile: KeyFile,
@@ -108,13 +111,23 @@ export async function openKeyFile(
 	const plaintext = await cryptography
 		.decryptBytes(wrappingKey, base64.decode(wrappedKeys), encodeAddress(generation, keyId))
 		.catch(ignoreDecryptionFailure);
-	return plaintext && { keys: syncKeysSchema.parse(JSON.parse(decodeUtf8(plaintext))), keyFile };
+	const keys = plaintext && parseJson(syncKeysSchema, decodeUtf8(plaintext));
+	return keys && { keys, keyFile };
 }
 
 /** A `catch` handler that converts `decryptionFailed` to `undefined` and rethrows anything else. */
 export function ignoreDecryptionFailure(error: unknown): undefined {
 	if (!hasErrorCode(error, "decryptionFailed")) throw error;
 	return undefined;
+}
+
+function isDecodableBase64(text: string): boolean {
+	try {
+		base64.decode(text);
+		return true;
+	} catch {
+		return false;
+	}
 }
 
 function encodeAddress(generation: number, keyId: string): Uint8Array {

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { parsePageData } from "@/src/converter/conversion";
 import type { Converter } from "@/src/converter/converter";
 import { parseBody } from "@/src/documents/body";
 import { ARCHIVE_EXTENSION, hasArchiveSignature } from "@/src/documents/formats/archive";
@@ -62,11 +63,13 @@ export async function readDocumentFile(
 		input: file,
 		signal,
 	});
-	const body = parseBody(bodyJsonSchema.parse(JSON.parse(decodeUtf8(outputBytes))));
+	const body = parsePageData(() =>
+		parseBody(bodyJsonSchema.parse(JSON.parse(decodeUtf8(outputBytes)))),
+	);
 	const title = file.name.replace(EXTENSION_PATTERN, "");
 	return {
 		content: { kind: "document", title, body },
-		noticeCounts: noticeCountsSchema.parse(result),
+		noticeCounts: parsePageData(() => noticeCountsSchema.parse(result)),
 	};
 }
 

@@ -38,9 +38,18 @@ export interface ConversionRequest {
 }
 
 export interface ConversionOutcome {
-	/** The page has handled an untrusted file, so the caller must validate this value. */
+	/** The page has handled an untrusted file, so the caller validates this with `parsePageData`. */
 	readonly result: unknown;
 	readonly outputBytes: Uint8Array;
+}
+
+/** Replaces a parser's error, which may quote the file's text, with `converterStopped`. */
+export function parsePageData<Value>(parseData: () => Value): Value {
+	try {
+		return parseData();
+	} catch {
+		throw new AppError("converterStopped", "the page sent malformed data");
+	}
 }
 
 /** The app's end of one run of one converter page. */
@@ -80,7 +89,7 @@ export class Conversion {
 		if (this.state === "ended") return;
 		this.restartStallTimer();
 		try {
-			const message = this.parsePageData(() => pageMessageSchema.parse(JSON.parse(json)));
+			const message = parsePageData(() => pageMessageSchema.parse(JSON.parse(json)));
 			const answer = await this.answerMessage(message);
 			if (answer) postMessage(JSON.stringify(answer));
 		} catch (error) {
@@ -124,21 +133,9 @@ export class Conversion {
 		if (request.type === "readInput" && input)
 			return base64.encode(await input.readRange(request.offset, request.byteCount));
 		if (request.type === "writeOutput")
-			this.outputChunks.push(this.parsePageData(() => base64.decode(request.base64)));
+			this.outputChunks.push(parsePageData(() => base64.decode(request.base64)));
 		if (request.type === "emitEvent") await onEvent?.(request.event);
 		return "";
-	}
-
-	/** Replaces a parser's error, which may quote the file's text, with `converterStopped`. */
-	private parsePageData<Value>(parseData: () => Value): Value {
-		try {
-			return parseData();
-		} catch {
-			throw new AppError(
-				"converterStopped",
-				`page ${this.request.pageName} sent a malformed message`,
-			);
-		}
 	}
 
 	/** The system suspends a WebView in the background, so only foreground time counts. */

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { createByteSource } from "@/src/converter/conversion";
+import { createByteSource, parsePageData } from "@/src/converter/conversion";
 import type { Converter } from "@/src/converter/converter";
 import { AppError } from "@/src/services/app-error";
 
@@ -39,7 +39,7 @@ export async function readArticle(
 		input: createByteSource(bytes),
 		signal,
 	});
-	const article = articleSchema.parse(result);
+	const article = parsePageData(() => articleSchema.parse(result));
 	if (article.paragraphs.length === 0)
 		throw new AppError("articleEmpty", `a page of ${bytes.length} bytes has no paragraphs`);
 	return article;

@@ -48,7 +48,13 @@ export async function sendReply(
 	const { connection } = channel;
 
 	function sendEvent(event: ReplyEvent): void {
-		channel.sendMessage(replyEventSchema, event).catch(() => connection.close());
+		channel.sendMessage(replyEventSchema, event).catch(sendFailure);
+	}
+
+	function sendFailure(error: unknown): void {
+		channel
+			.sendMessage(replyEventSchema, { type: "failed", message: getErrorMessage(error) })
+			.catch(() => connection.close());
 	}
 
 	function sendHeartbeat(): void {
@@ -68,7 +74,7 @@ export async function sendReply(
 		});
 		sendEvent({ type: "done", ...result });
 	} catch (error) {
-		sendEvent({ type: "failed", message: getErrorMessage(error) });
+		sendFailure(error);
 	} finally {
 		cancelHeartbeat();
 		requestCount.setValue(requestCount.getValue() - 1);

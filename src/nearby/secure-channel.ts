@@ -2,7 +2,7 @@ import { Mutex } from "async-mutex";
 import type { RecipientContext, SenderContext } from "hpke";
 import type { z } from "zod";
 import { AppError } from "@/src/services/app-error";
-import type { Connection } from "./connection";
+import { assertSizeLimit, type Connection } from "./connection";
 import { decodeMessage, encodeMessage } from "./messages";
 
 /** Each direction counts its frames, so a repeated, missing or reordered one fails to decrypt. */
@@ -15,11 +15,14 @@ export class SecureChannel {
 		private readonly recipient: RecipientContext,
 	) {}
 
-	/** Messages leave in the order of the calls. */
+	/** Messages leave in the order of the calls. After `nearbyMessageTooLarge`, later ones still can. */
 	sendMessage<Message>(schema: z.ZodType<Message>, message: NoInfer<Message>): Promise<void> {
-		return this.sendMutex.runExclusive(async () =>
-			this.connection.sendFrame(await this.sender.Seal(encodeMessage(schema, message))),
-		);
+		return this.sendMutex.runExclusive(async () => {
+			const plaintext = encodeMessage(schema, message);
+			// Checked first, because `Seal` counts the frame even if it is never sent.
+			assertSizeLimit(plaintext.length + this.sender.Nt);
+			this.connection.sendFrame(await this.sender.Seal(plaintext));
+		});
 	}
 
 	async receiveMessage<Message>(schema: z.ZodType<Message>, timeoutMs: number): Promise<Message> {

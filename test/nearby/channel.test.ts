@@ -6,7 +6,9 @@ import { unpairDevice } from "@/src/actions/nearby";
 import { Connection } from "@/src/nearby/connection";
 import { HANDSHAKE_TIMEOUT_MS, receiveClientHello, runHostHandshake } from "@/src/nearby/handshake";
 import { requestSchema, statusSchema } from "@/src/nearby/messages";
+import { getErrorMessage } from "@/src/services/app-error";
 import { MAX_MESSAGE_BYTE_COUNT } from "@/src/services/local-network";
+import { mockReplies } from "../support/test-branch";
 import {
 	connectClient,
 	createPairedDevices,
@@ -154,6 +156,15 @@ test("the client does not send a prompt over the size limit", async () => {
 	await expect(sendPrompt(channel, {}, "a".repeat(MAX_MESSAGE_BYTE_COUNT))).rejects.toMatchObject({
 		code: "nearbyMessageTooLarge",
 	});
+});
+
+test("the host names the limit if its reply is too large for a frame", async () => {
+	const devices = await createPairedDevices();
+	mockReplies(devices.host, ["a".repeat(MAX_MESSAGE_BYTE_COUNT)]);
+
+	const message = await sendPrompt(await connectClient(devices)).catch(getErrorMessage);
+
+	expect(message).toContain("1 MB");
 });
 
 test("tokens of different lengths have frames of one length", async () => {

@@ -1,6 +1,7 @@
 import { Transform } from "@tiptap/pm/transform";
 import { Mutex } from "async-mutex";
 import { type Body, type BodyRange, clampRange } from "@/src/documents/body";
+import { countWords } from "@/src/documents/word-count";
 import { AppError, type Failure, toFailure } from "@/src/services/app-error";
 import type { Clock } from "@/src/services/clock";
 import { assertPurchased, type Entitlements } from "@/src/services/entitlements";
@@ -94,7 +95,8 @@ export class DocumentController {
 			if (transform.docChanged) assertPurchased(this.entitlements);
 			// A step does not validate the nodes inside its slice, and an invalid body would not reopen.
 			transform.doc.check();
-			assertWithinWordLimit(transform.doc);
+			// Words typed during another change can leave the body over the limit.
+			if (countWords(transform.doc) > countWords(this.body)) assertWithinWordLimit(transform.doc);
 			const isReplacement = options.version && transform.docChanged;
 			if (isReplacement || isLargeDeletion(transform))
 				await this.writer.preserveBodyForReplacement(this.body);

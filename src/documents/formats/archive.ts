@@ -1,4 +1,5 @@
 import { AppError, hasErrorCode } from "@/src/services/app-error";
+import { MEGABYTE } from "@/src/services/byte-count";
 import { concatBytes } from "@/src/services/bytes";
 import { type Cryptography, KEY_BYTE_COUNT } from "@/src/services/cryptography";
 import { encodeUtf8 } from "@/src/services/text-encoding";
@@ -14,7 +15,7 @@ import {
 } from "./archive-content";
 
 export const ARCHIVE_EXTENSION = "carrel";
-export const MAX_ARCHIVE_BYTE_COUNT = 50 * 1024 * 1024;
+export const MAX_ARCHIVE_BYTE_COUNT = 50 * MEGABYTE;
 
 const SIGNATURE = encodeUtf8("CARRELA");
 const FORMAT_VERSION = 1;

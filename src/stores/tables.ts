@@ -71,6 +71,8 @@ export type ContentTypes = {
 	[Table in ContentTableName]: z.infer<(typeof CONTENT_SCHEMAS)[Table]>;
 };
 
+export const TABLE_NAMES = Object.keys(RECORD_SCHEMAS) as TableName[];
+
 /** Records form a tree. They are listed by parent and deleted with it, and a parent never changes. */
 const PARENT_ID_GETTERS: { [Table in TableName]: (record: RecordTypes[Table]) => string } = {
 	allowedTerms: ({ projectId }) => projectId,

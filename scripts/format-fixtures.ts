@@ -3,36 +3,61 @@ import { getPlainText } from "@/src/documents/body";
 import { loadDocumentBody } from "@/src/editor/document-storage";
 import { loadVersionBody } from "@/src/editor/versions";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
+import { openRecording } from "@/src/speech/recording/recording-blob";
 import { openBlob } from "@/src/stores/encrypted-blob";
 import { ANY_PARENT_ID } from "@/src/stores/record-cache";
 import type { RecordStore } from "@/src/stores/record-store";
-import { isContentTable, isSyncedTable, SYNCED_TABLES, type TableName } from "@/src/stores/tables";
+import { isContentTable, isSyncedTable, TABLE_NAMES, type TableName } from "@/src/stores/tables";
 
 export const FIXTURE_PASSPHRASE = "correct horse battery";
+/** The transcript of the one segment that the fixture's unfinished job has logged. */
+export const CHECKPOINTED_TEXT = "This was transcribed before the lock.";
+
+/** By record id. */
+type Entries = Record<string, { table: TableName; record: unknown; content: unknown }>;
 
 interface VaultDump {
-	/** By record id. */
-	readonly entries: Record<string, { table: TableName; record: unknown; content: unknown }>;
+	readonly entries: Entries;
 	/** The SHA-256 of each blob's plaintext, by source id. */
 	readonly blobDigests: Record<string, string>;
 }
 
 /** Reads every synced record, content and blob as the app does. Rejects if one is unreadable. */
 export async function dumpVault({ services, store }: UnlockedVault): Promise<VaultDump> {
-	const dump: VaultDump = { entries: {}, blobDigests: {} };
-	for (const table of SYNCED_TABLES.filter(isSyncedTable)) {
+	const entries = await dumpTables(store, TABLE_NAMES.filter(isSyncedTable));
+	const blobDigests: VaultDump["blobDigests"] = {};
+	for (const source of store.getRecords("sources", ANY_PARENT_ID)) {
+		const { id, kind, blobRef } = source;
+		if (!blobRef) continue;
+		const blob = await (kind === "audio"
+			? openRecording(services, source)
+			: openBlob(services, id, blobRef));
+		const bytes = await blob.readRange(0, blob.byteCount);
+		blobDigests[id] = createHash("sha256").update(bytes).digest("hex");
+	}
+	return { entries, blobDigests };
+}
+
+/** Reads the records that neither sync nor a backup holds. */
+export function dumpDeviceRecords({ store }: UnlockedVault): Promise<Entries> {
+	return dumpTables(
+		store,
+		TABLE_NAMES.filter((table) => !isSyncedTable(table)),
+	);
+}
+
+async function dumpTables(store: RecordStore, tables: TableName[]): Promise<Entries> {
+	const entries: Entries = {};
+	for (const table of tables) {
 		for (const id of await store.listRecordIds(table, ANY_PARENT_ID)) {
 			const record = await store.loadRecord(table, id);
-			dump.entries[id] = { table, record, content: await loadDecodedContent(store, table, id) };
+			// A queued source has no text yet.
+			const isQueued = "state" in record && record.state === "queued";
+			const content = isQueued ? null : await loadDecodedContent(store, table, id);
+			entries[id] = { table, record, content };
 		}
 	}
-	for (const { id, blobRef } of store.getRecords("sources", ANY_PARENT_ID)) {
-		if (!blobRef) continue;
-		const blob = await openBlob(services, id, blobRef);
-		const bytes = await blob.readRange(0, blob.byteCount);
-		dump.blobDigests[id] = createHash("sha256").update(bytes).digest("hex");
-	}
-	return dump;
+	return entries;
 }
 
 async function loadDecodedContent(

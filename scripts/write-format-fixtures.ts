@@ -3,65 +3,92 @@ import { dirname } from "node:path";
 import { createConditions } from "@/dev/fakes/conditions";
 import { createFakeDatabase } from "@/dev/fakes/database";
 import { createMemoryDisk, type Disk } from "@/dev/fakes/disk";
-import { SAMPLE_SEARCH_SERVICE_URL } from "@/dev/fakes/http-search-service";
 import { ManualClock } from "@/dev/fakes/manual-clock";
 import { createMemoryServices } from "@/dev/fakes/memory-services";
-import { LEGAL_PROJECT } from "@/dev/sample/legal-project";
-import { addSampleClip } from "@/dev/sample/sample-clips";
-import { addSampleKnowledge } from "@/dev/sample/sample-knowledge";
-import { addSampleProject } from "@/dev/sample/sample-project";
-import { addSampleSources } from "@/dev/sample/sample-sources";
-import { captureNote } from "@/src/actions/capture";
+import { BackupFlow } from "@/src/actions/backup-flow";
 import { JOB_HANDLERS } from "@/src/actions/job-handlers";
-import { enableSync, syncNow } from "@/src/actions/sync";
-import { saveSearchService } from "@/src/actions/web-search-service";
+import { enableSync, joinVault, syncNow } from "@/src/actions/sync";
 import { encodeArchive } from "@/src/documents/formats/archive";
 import { loadDocumentBody } from "@/src/editor/document-storage";
+import { concatBytes } from "@/src/services/bytes";
+import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { VaultSession } from "@/src/session/vault-session";
-import { deleteRecord } from "@/src/stores/changes";
 import { VAULT_FORMAT_VERSION } from "@/src/stores/migrations";
-import { dumpVault, FIXTURE_PASSPHRASE } from "./format-fixtures";
+import { addDeviceRecords } from "./fixture-vault/device-records";
+import { addConflict, addSyncedRecords } from "./fixture-vault/synced-records";
+import { dumpDeviceRecords, dumpVault, FIXTURE_PASSPHRASE } from "./format-fixtures";
 
 const PATH_PREFIX = `test/fixtures/version-${VAULT_FORMAT_VERSION}`;
+const SYNC_DIRECTORY = { id: "sync", name: "Carrel" };
 
-/** Writes a vault, its sync directory and an archive in the current formats, and their plaintext. */
+const clock = new ManualClock(Date.UTC(2027, 0, 1));
+const disk = createMemoryDisk();
+const syncProvider = { disk: createMemoryDisk() };
+const services = {
+	...createMemoryServices({ clock, disk, syncProvider }),
+	database: createFakeDatabase(disk, createConditions()),
+};
+
+/** Writes a vault, its sync directory, its backup and an archive, and their plaintext. */
 async function writeFixtures(): Promise<void> {
-	const clock = new ManualClock(Date.UTC(2027, 0, 1));
-	const disk = createMemoryDisk();
-	const syncDisk = createMemoryDisk();
-	const services = {
-		...createMemoryServices({ clock, disk, syncProvider: { disk: syncDisk } }),
-		database: createFakeDatabase(disk, createConditions()),
-	};
 	const session = new VaultSession(services, JOB_HANDLERS);
 	const vault = await session.createVault(FIXTURE_PASSPHRASE);
-	const project = await addSampleProject(vault, clock, LEGAL_PROJECT);
-	await saveSearchService(vault, SAMPLE_SEARCH_SERVICE_URL);
-	await addSampleKnowledge(vault, clock);
-	await addSampleSources(vault, project.id);
-	await addSampleClip(vault, project.id);
-	const deletedNoteId = await captureNote(vault, project.id, "This leaves a tombstone.");
-	await vault.store.commitChanges([deleteRecord(deletedNoteId)]);
-	await enableSync(vault, { id: "sync", name: "Carrel" }, FIXTURE_PASSPHRASE);
+	const project = await addSyncedRecords(vault, clock);
+	await enableSync(vault, SYNC_DIRECTORY, FIXTURE_PASSPHRASE);
+	await syncNow(vault);
+	await addConflict([vault, await joinOnSecondDevice()], project.lastEditedDocumentId);
+	await vault.documents.flushDocuments();
 	await syncNow(vault);
 
 	const body = await loadDocumentBody(vault.store, project.lastEditedDocumentId);
 	const archive = { kind: "document", title: "Brief", privileged: true, body } as const;
-	const expected = { archive, vault: await dumpVault(vault) };
+	const vaultDump = await dumpVault(vault);
+	const backupBytes = await createBackup(session, vault);
+	await addDeviceRecords(vault, project);
 	await session.lockVault();
+	const expected = { archive, vault: vaultDump, deviceRecords: await readDeviceRecords() };
 
 	await createFile(`${PATH_PREFIX}.expected.json`, JSON.stringify(expected));
 	await createFile(
 		`${PATH_PREFIX}.carrel`,
 		await encodeArchive(services.cryptography, archive, FIXTURE_PASSPHRASE),
 	);
+	await createFile(`${PATH_PREFIX}.carrelbackup`, backupBytes);
 	await copyFiles(disk, `${PATH_PREFIX}.vault/`);
-	await copyFiles(syncDisk, `${PATH_PREFIX}.`);
+	await copyFiles(syncProvider.disk, `${PATH_PREFIX}.`);
 }
 
-async function copyFiles(disk: Disk, pathPrefix: string): Promise<void> {
-	for (const path of await disk.listPaths()) {
-		const bytes = await disk.readFile(path);
+async function joinOnSecondDevice(): Promise<UnlockedVault> {
+	const session = new VaultSession(createMemoryServices({ clock, syncProvider }), []);
+	const vault = await joinVault(session, SYNC_DIRECTORY, FIXTURE_PASSPHRASE);
+	await syncNow(vault);
+	return vault;
+}
+
+/** Unlocks without job handlers, so that the unfinished job does not resume. */
+async function readDeviceRecords(): ReturnType<typeof dumpDeviceRecords> {
+	const session = new VaultSession(services, []);
+	await session.startSession();
+	const records = await dumpDeviceRecords(await session.unlockWithPassphrase(FIXTURE_PASSPHRASE));
+	await session.lockVault();
+	return records;
+}
+
+async function createBackup(session: VaultSession, vault: UnlockedVault): Promise<Uint8Array> {
+	const chunks: Uint8Array[] = [];
+	let completion = Promise.resolve();
+	services.shareSheet.shareStream = ({ writeContent }) => {
+		completion = writeContent(async (bytes) => void chunks.push(bytes));
+		return completion;
+	};
+	await new BackupFlow(session).startBackup(vault, FIXTURE_PASSPHRASE);
+	await completion;
+	return concatBytes(chunks);
+}
+
+async function copyFiles(sourceDisk: Disk, pathPrefix: string): Promise<void> {
+	for (const path of await sourceDisk.listPaths()) {
+		const bytes = await sourceDisk.readFile(path);
 		if (bytes) await createFile(pathPrefix + path, bytes);
 	}
 }

@@ -42,7 +42,7 @@ test.each([
 	["a citation", "Harlow Estates Ltd v. Okafor [2019] EWCA Civ 12, at 44."],
 	["boilerplate", "Subscribe to our newsletter for more news of every housing dispute."],
 	["a running footer", "This copy is supplied for private study only.\n\n".repeat(3)],
-])("skips %s even when there is room", (_name, extraText) => {
+])("skips %s even when maxWordCount allows it", (_name, extraText) => {
 	expect(selectKeyPassages(`${extraText}\n\n${TEXT}`, 500)).toEqual(selectKeyPassages(TEXT, 500));
 });
 

@@ -1,3 +1,4 @@
+import type { ByteSource } from "@/src/converter/conversion";
 import { SPEECH_BYTES_PER_SECOND } from "@/src/services/speech-recognition";
 
 const BYTES_PER_MS = SPEECH_BYTES_PER_SECOND / 1000;
@@ -8,11 +9,6 @@ const SAMPLING_STRIDE = 4 * BYTES_PER_SAMPLE;
 const LEVEL_RANGE_DB = 70;
 const QUIET_FRAME_MS = 200;
 const QUIET_SEARCH_MS = 10_000;
-
-export interface PcmSource {
-	readonly byteCount: number;
-	readRange(offset: number, byteCount: number): Promise<Uint8Array>;
-}
 
 export function toByteCount(durationMs: number): number {
 	return Math.round(durationMs) * BYTES_PER_MS;
@@ -40,7 +36,7 @@ export function measureLevel(pcm: Uint8Array): number {
  * quietest moment shortly before that limit, so that no word is split.
  */
 export async function readSegment(
-	audio: PcmSource,
+	audio: ByteSource,
 	{ startMs, endMs }: { startMs: number; endMs: number },
 	maxDurationMs: number,
 ): Promise<Uint8Array> {

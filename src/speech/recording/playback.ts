@@ -1,8 +1,9 @@
+import type { ByteSource } from "@/src/converter/conversion";
 import { type Failure, hasErrorCode, throwIfAborted, toFailure } from "@/src/services/app-error";
 import type { AudioPlayer } from "@/src/services/audio";
 import { createObservable } from "@/src/services/observable";
 import type { AudioFocus } from "../audio-focus";
-import { type PcmSource, readSegment, toDurationMs } from "./pcm";
+import { readSegment, toDurationMs } from "./pcm";
 
 /** The most audio that is decrypted at a time. */
 const MAX_SEGMENT_MS = 60_000;
@@ -18,7 +19,7 @@ interface PlaybackState {
 interface PlaybackOptions {
 	readonly audioFocus: AudioFocus;
 	readonly audioPlayer: AudioPlayer;
-	openAudio(): Promise<PcmSource>;
+	openAudio(): Promise<ByteSource>;
 }
 
 /** Plays a recording from any position, one segment at a time. */

@@ -1,16 +1,17 @@
+import type { ByteSource } from "@/src/converter/conversion";
 import { AppError } from "@/src/services/app-error";
 import type { Services } from "@/src/services/services";
 import { type Change, updateRecord } from "@/src/stores/changes";
 import { openBlob, openInterruptedBlob } from "@/src/stores/encrypted-blob";
 import { createNotFoundError } from "@/src/stores/record-reader";
 import type { Source } from "@/src/stores/schemas/source";
-import { type PcmSource, toDurationMs } from "./pcm";
+import { toDurationMs } from "./pcm";
 
 /** Rejects with `recordNotFound` if the source has no audio yet, or with `recordUnreadable`. */
 export async function openRecording(
 	services: Services,
 	{ id, blobRef }: Source,
-): Promise<PcmSource> {
+): Promise<ByteSource> {
 	if (!blobRef) throw createNotFoundError(id);
 	if (!blobRef.isUnfinished) return openBlob(services, id, blobRef);
 	const audio = await openInterruptedBlob(services, id, blobRef.keyBase64);

@@ -28,7 +28,7 @@ export class TextToSpeechPlayer {
 	private sentence: Sentence;
 	/** Android cannot pause, so playback resumes with a new utterance from this offset. */
 	private wordOffset = 0;
-	private playback?: AbortController;
+	private abortController?: AbortController;
 	private listener?: PlayerListener;
 	private subscriptions: Unsubscribe[] = [];
 
@@ -64,15 +64,15 @@ export class TextToSpeechPlayer {
 	}
 
 	pausePlayback(): void {
-		this.playback?.abort();
+		this.abortController?.abort();
 		this.updateState({ isPlaying: false });
 	}
 
 	resumePlayback(): void {
-		this.playback?.abort();
-		this.playback = new AbortController();
+		this.abortController?.abort();
+		this.abortController = new AbortController();
 		this.updateState({ isPlaying: true, failure: undefined });
-		void this.speakSentence(this.playback.signal);
+		void this.speakSentence(this.abortController.signal);
 	}
 
 	skipToNextSentence(): void {

@@ -2,6 +2,10 @@ import fc from "fast-check";
 
 /** A JSON string or number, or an array or object with no other inside it. */
 const JSON_VALUE_PATTERNS = [/"(?:[^"\\]|\\.)*"|\d+|true|false|null/g, /\[[^[\]]*\]|\{[^{}]*\}/g];
+const BOUNDARY_NUMBERS = "-1 0 1 2 0.5 65536 4294967296 9007199254740991 1e999".split(" ");
+const BOUNDARY_VALUES = [...BOUNDARY_NUMBERS, "[]", "{}", '""', '"__proto__"', '"\\ud800"'];
+/** Generated once, because generating a JSON value takes longer than most parsers do. */
+const RANDOM_VALUES = fc.sample(fc.json({ maxDepth: 1 }), { seed: 1, numRuns: 500 });
 
 function spliceBytes(bytes, offset, removedCount, insertedBytes) {
 	return Buffer.concat([
@@ -11,36 +15,54 @@ function spliceBytes(bytes, offset, removedCount, insertedBytes) {
 	]);
 }
 
-const positionArbitrary = fc.noBias(fc.nat());
+function pickItem(items, randomInteger) {
+	return items[randomInteger % items.length];
+}
 
-const truncation = positionArbitrary.map(
-	(position) => (bytes) => bytes.subarray(0, position % (bytes.length + 1)),
-);
+function truncateBytes(bytes, position) {
+	return bytes.subarray(0, position % (bytes.length + 1));
+}
 
-const byteReplacement = fc.tuple(positionArbitrary, fc.nat(4), fc.uint8Array({ maxLength: 4 })).map(
-	([position, removedCount, insertedBytes]) =>
-		(bytes) =>
-			spliceBytes(bytes, position % (bytes.length + 1), removedCount, insertedBytes),
-);
+function flipBit(bytes, position, choice) {
+	const offset = position % (bytes.length + 1);
+	return spliceBytes(bytes, offset, 1, Uint8Array.of(bytes[offset] ^ (1 << (choice % 8))));
+}
 
-/** Usually leaves valid JSON, so that the input gets past `JSON.parse`. */
-const valueReplacement = fc
-	.tuple(positionArbitrary, fc.constantFrom(...JSON_VALUE_PATTERNS), fc.json({ maxDepth: 1 }))
-	.map(([position, pattern, json]) => (bytes) => {
-		const matches = [...bytes.toString("latin1").matchAll(pattern)];
-		const match = matches[position % matches.length];
-		return match ? spliceBytes(bytes, match.index, match[0].length, Buffer.from(json)) : bytes;
-	});
+/** Removes up to four bytes and inserts up to three. */
+function replaceBytes(bytes, position, choice) {
+	const insertedBytes = Uint8Array.of(choice >> 2, choice >> 10, choice >> 18);
+	const offset = position % (bytes.length + 1);
+	return spliceBytes(bytes, offset, choice % 5, insertedBytes.subarray(0, choice % 4));
+}
+
+/** The mutation usually leaves valid JSON, so that the input gets past `JSON.parse`. */
+function createValueReplacement(listReplacements) {
+	return (bytes, position, choice) => {
+		const matches = [...bytes.toString("latin1").matchAll(pickItem(JSON_VALUE_PATTERNS, choice))];
+		const match = pickItem(matches, position);
+		if (!match) return bytes;
+		const json = pickItem(listReplacements(matches.map(([value]) => value)), choice >> 1);
+		return spliceBytes(bytes, match.index, match[0].length, Buffer.from(json));
+	};
+}
+
+/** Each takes the bytes and two random integers. */
+const MUTATIONS = [
+	truncateBytes,
+	flipBit,
+	replaceBytes,
+	createValueReplacement(() => RANDOM_VALUES),
+	createValueReplacement(() => BOUNDARY_VALUES),
+	createValueReplacement((inputValues) => inputValues),
+];
 
 /** Generates the bytes of `validInput`, a string or bytes, after one to three mutations. */
 export function createMutationArbitrary(validInput) {
-	const mutation = fc.oneof(truncation, byteReplacement, {
-		arbitrary: valueReplacement,
-		weight: 4,
-	});
+	const validBytes = Buffer.from(validInput);
+	const mutation = fc.tuple(fc.constantFrom(...MUTATIONS), fc.nat(), fc.nat());
+	const applyMutation = (bytes, [mutateBytes, position, choice]) =>
+		mutateBytes(bytes, position, choice);
 	return fc
-		.array(mutation, { minLength: 1, maxLength: 3 })
-		.map((mutations) =>
-			mutations.reduce((bytes, mutateBytes) => mutateBytes(bytes), Buffer.from(validInput)),
-		);
+		.noBias(fc.array(mutation, { minLength: 1, maxLength: 3 }))
+		.map((mutations) => mutations.reduce(applyMutation, validBytes));
 }

@@ -1,0 +1,44 @@
+import { execFile } from "node:child_process";
+import { setTimeout } from "node:timers/promises";
+import { promisify } from "node:util";
+import { type Browser, type CDPSession, chromium } from "@playwright/test";
+import { getChromiumLaunchOptions } from "../chromium";
+import { MAX_HEAP_MEGABYTES } from "./limit-check";
+
+const SAMPLING_INTERVAL_MS = 200;
+
+/** Chromium with a heap cap, launched on first use. */
+export class CappedBrowser {
+	/** The greatest resident memory that a page had in any sample. */
+	peakByteCount = 0;
+	private browser?: Browser;
+
+	async openBrowser(): Promise<Browser> {
+		if (this.browser) return this.browser;
+		const { args = [], ...options } = getChromiumLaunchOptions();
+		const heapFlag = `--js-flags=--max-old-space-size=${MAX_HEAP_MEGABYTES}`;
+		this.browser = await chromium.launch({ ...options, args: [...args, heapFlag] });
+		void this.sampleMemory(await this.browser.newBrowserCDPSession());
+		return this.browser;
+	}
+
+	async closeBrowser(): Promise<void> {
+		await this.browser?.close();
+	}
+
+	private async sampleMemory(session: CDPSession): Promise<void> {
+		while (this.browser?.isConnected()) {
+			// A sample fails while there is no page.
+			const byteCounts = await listPageByteCounts(session).catch(() => []);
+			this.peakByteCount = Math.max(this.peakByteCount, ...byteCounts);
+			await setTimeout(SAMPLING_INTERVAL_MS);
+		}
+	}
+}
+
+async function listPageByteCounts(session: CDPSession): Promise<number[]> {
+	const { processInfo } = await session.send("SystemInfo.getProcessInfo");
+	const processIds = processInfo.filter(({ type }) => type === "renderer").map(({ id }) => id);
+	const { stdout } = await promisify(execFile)("ps", ["-o", "rss=", "-p", processIds.join()]);
+	return stdout.split("\n").map((kibibytes) => Number(kibibytes) * 1024);
+}

@@ -1,0 +1,75 @@
+import assert from "node:assert/strict";
+import { statSync } from "node:fs";
+import { join } from "node:path";
+import { createPhoneNode, type NetworkNode } from "@/dev/fakes/local-network";
+import { createMemoryServices } from "@/dev/fakes/memory-services";
+import { JOB_HANDLERS } from "@/src/actions/job-handlers";
+import { createProject } from "@/src/actions/projects";
+import { AppError, type Failure } from "@/src/services/app-error";
+import { systemClock } from "@/src/services/clock";
+import type { UnlockedVault } from "@/src/session/unlocked-vault";
+import { VaultSession } from "@/src/session/vault-session";
+import type { Project } from "@/src/stores/schemas/project";
+import type { Source } from "@/src/stores/schemas/source";
+import type { ContentTypes } from "@/src/stores/tables";
+import { createChromiumConverter } from "../chromium-converter";
+import { synchronousCryptography } from "../sync-simulation/cryptography";
+import type { CappedBrowser } from "./capped-browser";
+import { getInputPath } from "./limit-check";
+import { createNodeFiles, readFileRange } from "./node-files";
+
+/** An unlocked vault with one project, on the real clock. Its converter pages run in `browser`. */
+export interface LimitApp {
+	readonly session: VaultSession;
+	readonly vault: UnlockedVault;
+	readonly project: Project;
+	readonly browser: CappedBrowser;
+	readonly networkNode: NetworkNode;
+	readonly inputPath: string;
+}
+
+export async function createLimitApp(directory: string, browser: CappedBrowser): Promise<LimitApp> {
+	const networkNode = createPhoneNode();
+	const services = {
+		...createMemoryServices({ clock: systemClock, networkNode }),
+		cryptography: synchronousCryptography,
+		files: createNodeFiles(join(directory, "blobs")),
+	};
+	const session = new VaultSession(services, JOB_HANDLERS);
+	const vault = await session.createVault("correct horse battery");
+	vault.converter.runConversion = async (request) =>
+		createChromiumConverter(await browser.openBrowser()).runConversion(request);
+	const project = await createProject(vault, {
+		name: "Case",
+		register: "legal",
+		privileged: false,
+	});
+	return { session, vault, project, browser, networkNode, inputPath: getInputPath(directory) };
+}
+
+/** Makes the document picker return the input file as `name`. */
+export function offerInputFile({ vault, inputPath }: LimitApp, name: string): void {
+	vault.services.documentPicker.pickFile = async () => ({
+		name,
+		uri: inputPath,
+		byteCount: statSync(inputPath).size,
+		readRange: async (offset, byteCount) => readFileRange(inputPath, offset, byteCount),
+		release: async () => undefined,
+	});
+}
+
+export function throwFailure({ code, params }: Failure): never {
+	throw new AppError(code, `the action ended with ${code}`, params);
+}
+
+/** Waits until the project's only source is ready. Rejects with its failure if it has one. */
+export async function loadReadySource({
+	vault: { jobs, store },
+	project,
+}: LimitApp): Promise<Source & ContentTypes["sources"]> {
+	await jobs.waitUntilIdle();
+	const [source] = (await store.loadRecords("sources", project.id)).records;
+	if (source?.error) throwFailure(source.error);
+	assert(source?.state === "ready" && source.summary, "the source must be ready with a summary");
+	return { ...source, ...(await store.loadContent("sources", source.id)) };
+}

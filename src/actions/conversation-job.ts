@@ -1,6 +1,7 @@
 import { type AnswerPrompt, getAnswerTokenCount } from "@/src/ai/conversation/answer-prompt";
 import { createAnswerChange } from "@/src/ai/conversation/answer-state";
 import { type CitedText, resolveCitations } from "@/src/ai/conversation/citation-markers";
+import { generateWithPartialText } from "@/src/ai/partial-text";
 import { rejectOnAbort } from "@/src/ai/pipeline";
 import { createCitationNodes } from "@/src/ai/proposal";
 import { createRemoteRoute } from "@/src/ai/remote/remote-route";
@@ -77,18 +78,11 @@ async function runAnswerJob(vault: UnlockedVault, execution: JobExecution): Prom
 		return citedText;
 	}
 
-	let streamedText = "";
-	const generation = route.generateText({
-		systemPrompt,
-		userPrompt,
-		maxOutputTokenCount: getAnswerTokenCount(route),
-		signal,
-		onTextDelta: (textDelta) => {
-			streamedText += textDelta;
-			reportReply(streamedText, restorePartialText);
-		},
-	});
-	const { text, isTruncated } = await generation.finally(() => route.close?.());
+	const { text, isTruncated } = await generateWithPartialText(
+		route,
+		{ systemPrompt, userPrompt, maxOutputTokenCount: getAnswerTokenCount(route), signal },
+		(partialText) => reportReply(partialText, restorePartialText),
+	).finally(() => route.close?.());
 	const citedText = reportReply(text, restorePlaceholders);
 	if (!citedText.text) throw new AppError("answerEmpty", "reply has no text");
 	if (placeholders && findInventedPlaceholders(citedText.text, placeholders).length > 0)

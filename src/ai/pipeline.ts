@@ -4,6 +4,7 @@ import type { ModelRoute } from "@/src/services/model-route";
 import { type BranchContent, STAGES, type Stage } from "@/src/stores/schemas/branch";
 import { listReferences } from "./grounding/grounding-prompt";
 import { removeDuplicateReferences } from "./grounding/references";
+import { generateWithPartialText } from "./partial-text";
 import type { PromptInput } from "./prompts";
 import { cleanReply, isReplyUsable, removeEcho } from "./reply-cleanup";
 import { createTokenBudget, fitPrompt } from "./token-budget";
@@ -50,16 +51,14 @@ export async function runPipeline(options: PipelineOptions): Promise<BranchConte
 		await options.onStageStart(stage, content);
 		if (options.verifyDraft && (stage === "critique" || stage === "final"))
 			findings ??= describeFindingsForPrompt(await options.verifyDraft(content.draft));
-		let streamedText = "";
-		const { text, isTruncated } = await route.generateText({
+		const request = {
 			...(await rejectOnAbort(fitPrompt(route, budget, stage, { ...content, findings }), signal)),
 			maxOutputTokenCount: budget.outputTokenCounts[stage],
 			signal,
-			onTextDelta: (textDelta) => {
-				streamedText += textDelta;
-				const partialText = cleanReply(streamedText, input.passage);
-				if (partialText) options.onStageProgress(stage, { ...content, [stage]: partialText });
-			},
+		};
+		const { text, isTruncated } = await generateWithPartialText(route, request, (partialText) => {
+			const cleanText = cleanReply(partialText, input.passage);
+			if (cleanText) options.onStageProgress(stage, { ...content, [stage]: cleanText });
 		});
 		const reply = removeEcho(cleanReply(text, input.passage), input.textBefore);
 		content = {

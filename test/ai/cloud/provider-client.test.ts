@@ -53,6 +53,17 @@ describe.each(PROVIDER_IDS)("the %s client, with React Native's fetch globals", 
 		expect(outcome.code).toBe("aborted");
 	});
 
+	test.each([
+		[1_000_000, { text: "First." }],
+		[1_000_001, { code: "responseTooLarge", params: { maxMegabytes: 1 } }],
+	])("ends a response of %i bytes with %j", async (byteCount, expectedOutcome) => {
+		const { outcome } = await runRequest(providerId, (response) =>
+			response.end((encodeDelta("First.") + encodeEnd()).padEnd(byteCount)),
+		);
+
+		expect(outcome).toMatchObject(expectedOutcome);
+	});
+
 	test("times out after 60 seconds", async () => {
 		const { outcome } = await runRequest(
 			providerId,

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { useServices } from "@/contexts/services-context";
-import { type ByteSource, Conversion } from "@/src/converter/conversion";
+import { type ByteSource, Conversion, parsePageData } from "@/src/converter/conversion";
 import { type ViewerArgs, type ViewerState, viewerStateSchema } from "@/src/research/pdf-protocol";
 import { type Failure, toFailure } from "@/src/services/app-error";
 import { loadConverterPage } from "@/webviews/generated/converter-pages";
@@ -38,7 +38,8 @@ export function useViewerConversion({
 			args: { operation: "view", password, initialPageIndex } satisfies ViewerArgs,
 			input,
 			signal: controller.signal,
-			onEvent: (event) => updateState({ viewerState: viewerStateSchema.parse(event) }),
+			onEvent: (event) =>
+				updateState({ viewerState: parsePageData(() => viewerStateSchema.parse(event)) }),
 		});
 		conversion.outcome.catch((error) => updateState({ failure: toFailure(error) }));
 		loadConverterPage(conversion.request.pageName).then(

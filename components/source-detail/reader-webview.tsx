@@ -11,6 +11,7 @@ import {
 	readerMessageSchema,
 } from "@/src/research/reader-protocol";
 import type { SourceText } from "@/src/research/source-text";
+import { parseJson } from "@/src/services/json";
 import type { WebViewHandle } from "@/src/services/webview-host";
 import { useColors } from "@/theme/theme";
 import readerPage from "@/webviews/generated/reader.json";
@@ -72,7 +73,7 @@ export function ReaderWebView(props: ReaderWebViewProps): ReactNode {
 	}
 
 	function receiveMessage(json: string): void {
-		const message = readerMessageSchema.safeParse(JSON.parse(json)).data;
+		const message = parseJson(readerMessageSchema, json);
 		switch (message?.type) {
 			case "ready":
 				loadPage(webViewRef.current);

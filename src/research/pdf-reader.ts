@@ -1,4 +1,4 @@
-import type { ByteSource } from "@/src/converter/conversion";
+import { type ByteSource, parsePageData } from "@/src/converter/conversion";
 import type { Converter } from "@/src/converter/converter";
 import { AppError, throwIfAborted } from "@/src/services/app-error";
 import { assertPdfByteCount } from "./pdf-limits";
@@ -37,7 +37,7 @@ export async function readPdf(
 	let hasIntactPage = firstPageIndex > 0;
 
 	async function receiveEvent(value: unknown): Promise<void> {
-		const event = readerEventSchema.parse(value);
+		const event = parsePageData(() => readerEventSchema.parse(value));
 		if (event.type === "pages") {
 			for (const page of event.pages) {
 				if (isSettled) return;
@@ -54,7 +54,8 @@ export async function readPdf(
 	async function runReader(pageName: string, pageIndex: number): Promise<ReaderResult> {
 		const args: ReaderArgs = { operation: "read", password, firstPageIndex: pageIndex };
 		const request = { pageName, args, input, signal, onEvent: receiveEvent };
-		return readerResultSchema.parse((await converter.runConversion(request)).result);
+		const { result } = await converter.runConversion(request);
+		return parsePageData(() => readerResultSchema.parse(result));
 	}
 
 	try {

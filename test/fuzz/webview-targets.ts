@@ -5,6 +5,7 @@ import { Conversion, createByteSource } from "@/src/converter/conversion";
 import { parsePageMessage } from "@/src/editor/protocol";
 import { applySerializedSteps } from "@/src/editor/steps";
 import { readArticle } from "@/src/research/article-reader";
+import { readPdf } from "@/src/research/pdf-reader";
 import { parseJson } from "@/src/services/json";
 import { BODY } from "./fuzz-project";
 
@@ -28,6 +29,9 @@ const EDITOR_UPDATE = {
 	},
 };
 
+const jsonSchema = z.unknown();
+const decodeJson = (bytes) => parseJson(jsonSchema, bytes.toString());
+
 function createEditorMessageTarget() {
 	return {
 		validInput: JSON.stringify(EDITOR_UPDATE),
@@ -40,7 +44,7 @@ function createEditorStepTarget() {
 	return {
 		validInput: JSON.stringify({ stepType: "replace", from: 0, to: 0, slice: BODY.slice(0) }),
 		parseInput(bytes) {
-			const body = applySerializedSteps(BODY, [parseJson(z.unknown(), bytes.toString())])?.doc;
+			const body = applySerializedSteps(BODY, [decodeJson(bytes)])?.doc;
 			body?.check();
 			return body;
 		},
@@ -88,11 +92,29 @@ function createImportedBodyTarget() {
 	);
 }
 
+function createPdfEventTarget() {
+	const event = { type: "pages", pages: [{ pageIndex: 0, text: "Café", kind: "text" }] };
+	return {
+		validInput: JSON.stringify(event),
+		async parseInput(bytes) {
+			async function runConversion({ onEvent }) {
+				await onEvent(decodeJson(bytes));
+				return { result: { scannedPageIndex: null } };
+			}
+			const pages = [];
+			const onPage = (page) => void pages.push(page);
+			await readPdf({ runConversion }, { input: createByteSource(FILE_BYTES), onPage });
+			return pages[0];
+		},
+	};
+}
+
 export const WEBVIEW_TARGETS = {
 	"editor message": createEditorMessageTarget,
 	"editor step": createEditorStepTarget,
 	"converter read": () => createRequestTarget({ type: "readInput", offset: 0, byteCount: 3 }),
 	"converter write": () => createRequestTarget({ type: "writeOutput", base64: "UERG" }),
 	"converted article": createArticleTarget,
+	"converted PDF pages": createPdfEventTarget,
 	"converted document": createImportedBodyTarget,
 };

@@ -65,7 +65,7 @@ export async function startRecording(vault: UnlockedVault, projectId: string): P
 }
 
 /** Queues the stored part of a recording that did not finish. It ignores any other source. */
-async function recoverRecording(
+export async function recoverRecording(
 	vault: UnlockedVault,
 	{ id, pendingBlobKey }: Source,
 ): Promise<void> {

@@ -1,5 +1,6 @@
 import { base64 } from "@scure/base";
 import { gunzipSync } from "fflate";
+import { AppError } from "@/src/services/app-error";
 
 /** Returns the text of a data block that the build embedded in this page. */
 export function readDataBlock(id: string): string {
@@ -13,7 +14,14 @@ export function readAsset(fileName: string): Uint8Array {
 	return gunzipSync(base64.decode(readDataBlock(fileName)));
 }
 
-export function startEmbeddedWorker(): Worker {
+/** Resolves at the worker's first message, by which it reports that its script has loaded. */
+export function startEmbeddedWorker(): Promise<Worker> {
 	const script = new Blob([readDataBlock("worker-script")], { type: "text/javascript" });
-	return new Worker(URL.createObjectURL(script));
+	return new Promise((resolve, reject) => {
+		const worker = new Worker(URL.createObjectURL(script));
+		worker.addEventListener("message", () => resolve(worker), { once: true });
+		worker.addEventListener("error", () =>
+			reject(new AppError("converterStopped", "the worker failed to start")),
+		);
+	});
 }

@@ -15,8 +15,6 @@ import { readAsset, startEmbeddedWorker } from "./assets";
 const HEADER_BYTE_COUNT = 4096;
 const RANGE_BYTE_COUNT = 256 * 1024;
 
-GlobalWorkerOptions.workerPort = startEmbeddedWorker();
-
 class InputTransport extends PDFDataRangeTransport {
 	constructor(private readonly input: ByteSource) {
 		super(input.byteCount, null);
@@ -37,6 +35,7 @@ class EmbeddedDataFactory {
 /** Opens `input`, of which pdf.js then reads only the ranges that it needs. */
 export async function openPdf(input: ByteSource, password?: string): Promise<PDFDocumentProxy> {
 	assertPdfByteCount(input.byteCount);
+	GlobalWorkerOptions.workerPort = await startEmbeddedWorker();
 	if (!decodeUtf8(await input.readRange(0, HEADER_BYTE_COUNT)).includes("%PDF-"))
 		throw new AppError("notPdf", `the first ${HEADER_BYTE_COUNT} bytes have no PDF signature`);
 

@@ -19,6 +19,7 @@ const SCHEMA_SQL = [
 	)`,
 	"CREATE INDEX records_by_parent ON records (parent_id, table_name, sort_order)",
 	"CREATE INDEX records_by_table ON records (table_name, sort_order)",
+	"CREATE INDEX records_by_revision ON records (revision_id)",
 	"CREATE TABLE contents (id TEXT PRIMARY KEY, ciphertext BLOB NOT NULL)",
 	`CREATE TABLE tombstones (
 		id TEXT PRIMARY KEY,

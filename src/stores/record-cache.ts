@@ -1,6 +1,6 @@
 import { createIndexes } from "tinybase/indexes";
 import { createStore } from "tinybase/store";
-import type { Unsubscribe } from "@/src/services/observable";
+import { createObservable, type Observable, type Unsubscribe } from "@/src/services/observable";
 import type { StoredRecord } from "./stored-record";
 import { getParentId, type RecordTypes, type TableName } from "./tables";
 
@@ -23,6 +23,18 @@ export class RecordCache {
 	private readonly indexes = createIndexes(this.store);
 	private readonly recordSnapshots = new Map<string, unknown>();
 	private readonly listSnapshots = new Map<string, unknown>();
+	private readonly changeCounts = new Map<string, Observable<number>>();
+
+	constructor() {
+		// `getTransactionChanges` copies every changed row, so all subscribers share one call.
+		this.store.addDidFinishTransactionListener(() => {
+			const [changedTables] = this.store.getTransactionChanges();
+			for (const table of Object.keys(changedTables)) {
+				const changeCount = this.changeCounts.get(table);
+				changeCount?.setValue(changeCount.getValue() + 1);
+			}
+		});
+	}
 
 	getStoredRecord<Table extends TableName>(
 		table: Table,
@@ -66,11 +78,9 @@ export class RecordCache {
 	}
 
 	subscribeToTable(table: TableName, listener: () => void): Unsubscribe {
-		const listenerId = this.store.addDidFinishTransactionListener(() => {
-			const [changedTables] = this.store.getTransactionChanges();
-			if (table in changedTables) listener();
-		});
-		return () => void this.store.delListener(listenerId);
+		const changeCount = this.changeCounts.get(table) ?? createObservable(0);
+		this.changeCounts.set(table, changeCount);
+		return changeCount.subscribe(listener);
 	}
 
 	clearRecords(): void {

@@ -57,6 +57,16 @@ export class RecordReader {
 		return rows.length > 0;
 	}
 
+	/** Returns those of `ids` that have a row in `sqlTable`. */
+	async readStoredIds(sqlTable: "records" | "tombstones", ids: string[]): Promise<Set<string>> {
+		if (ids.length === 0) return new Set();
+		const rows = await this.database.queryRows<{ id: string }>(
+			`SELECT id FROM ${sqlTable} WHERE id IN (SELECT value FROM json_each(?))`,
+			[JSON.stringify(ids)],
+		);
+		return new Set(rows.map(({ id }) => id));
+	}
+
 	/** Rejects with `recordNotFound` or `recordUnreadable`. */
 	async readRecord<Table extends TableName>(
 		table: Table,

@@ -4,9 +4,11 @@ import type { Services } from "@/src/services/services";
 import type { Change } from "./changes";
 import { RecordCache } from "./record-cache";
 import type { RecordCipher } from "./record-cipher";
+import { RecordLoader } from "./record-loader";
 import { RecordReader } from "./record-reader";
 import { ReplicaReader } from "./replica-reader";
 import { ReplicaTransaction } from "./replica-transaction";
+import type { Revision } from "./revision";
 import type { ContentTableName, ContentTypes, RecordTypes, TableName } from "./tables";
 import {
 	type Transaction,
@@ -15,8 +17,8 @@ import {
 } from "./transaction-builder";
 import type { WriteQueue } from "./write-queue";
 
-/** Commits can run between batches, so a long list does not delay autosave. */
-const LOAD_BATCH_SIZE = 100;
+/** A paged list decrypts this many records before its first row. They fill the tallest screen. */
+export const PAGE_SIZE = 20;
 
 interface RecordStoreOptions {
 	readonly services: Pick<Services, "clock" | "database" | "syncDirectory">;
@@ -39,12 +41,14 @@ export class RecordStore {
 	private readonly cache = new RecordCache();
 	private readonly mutex = new Mutex();
 	private readonly reader: RecordReader;
+	private readonly loader: RecordLoader;
 
 	private constructor(
 		private readonly options: RecordStoreOptions,
 		private lastSortOrder: number,
 	) {
 		this.reader = new RecordReader(options.writeQueue, options.cipher);
+		this.loader = new RecordLoader(this.cache, this.reader, this.mutex);
 		this.replica = new ReplicaReader(options.services.database, options.cipher);
 	}
 
@@ -111,15 +115,15 @@ export class RecordStore {
 		parentId: string,
 		limit?: number,
 	): Promise<LoadedRecords<Table>> {
-		const ids = await this.listRecordIds(table, parentId, limit);
-		const missingIds = ids.filter((id) => !this.getRecord(table, id));
-		let unreadableCount = 0;
-		for (let index = 0; index < missingIds.length; index += LOAD_BATCH_SIZE) {
-			unreadableCount += await this.loadBatch(
-				table,
-				missingIds.slice(index, index + LOAD_BATCH_SIZE),
-			);
-		}
+		return this.loadRecordsById(table, await this.listRecordIds(table, parentId, limit));
+	}
+
+	/** Keeps the order of `ids`, and omits those that `table` does not have. */
+	async loadRecordsById<Table extends TableName>(
+		table: Table,
+		ids: string[],
+	): Promise<LoadedRecords<Table>> {
+		const unreadableCount = await this.loader.loadMissingRecords(table, ids);
 		// A lock empties the cache, which must not look like a list with no records.
 		this.options.cipher.getDataKey();
 		return { records: ids.flatMap((id) => this.getRecord(table, id) ?? []), unreadableCount };
@@ -142,6 +146,10 @@ export class RecordStore {
 		return this.cache.getStoredRecord(table, id)?.record;
 	}
 
+	getRevision(table: TableName, id: string): Revision | undefined {
+		return this.cache.getStoredRecord(table, id)?.revision;
+	}
+
 	/** Returns the loaded children of `parentId`, oldest first. */
 	getRecords<Table extends TableName>(table: Table, parentId: string): RecordTypes[Table][] {
 		return this.cache.getRecords(table, parentId);
@@ -161,16 +169,6 @@ export class RecordStore {
 		return this.mutex.runExclusive(() => {
 			this.options.cipher.dropDataKey();
 			this.cache.clearRecords();
-		});
-	}
-
-	/** Returns the number of unreadable records. */
-	private loadBatch(table: TableName, ids: string[]): Promise<number> {
-		return this.mutex.runExclusive(async () => {
-			const results = await this.reader.readRecords(table, ids);
-			const readableRecords = results.filter((stored) => stored !== undefined);
-			this.cache.applyWrites(readableRecords, []);
-			return results.length - readableRecords.length;
 		});
 	}
 

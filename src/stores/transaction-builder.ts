@@ -55,10 +55,14 @@ export class TransactionBuilder {
 	private readonly statements: SqlStatement[] = [];
 	private readonly writtenRecords = new Map<string, StoredRecord>();
 	private readonly deletedKeys = new Map<string, RecordKey>();
+	/** Which of the inserted records and their parents the database has a row or a tombstone for. */
+	private storedIds = new Set<string>();
+	private tombstoneIds = new Set<string>();
 
 	constructor(private readonly context: TransactionContext) {}
 
 	async buildTransaction(changes: Change[]): Promise<Transaction> {
+		await this.loadInsertedIds(changes.filter((change) => change.type === "insert"));
 		for (const change of changes) await this.addChange(change);
 		const writtenRecords = [...this.writtenRecords.values()];
 		const recordStatements = await Promise.all(
@@ -69,6 +73,15 @@ export class TransactionBuilder {
 			writtenRecords,
 			deletedKeys: [...this.deletedKeys.values()],
 		};
+	}
+
+	/** Uses two queries for any number of `inserts`. */
+	private async loadInsertedIds(inserts: InsertChange[]): Promise<void> {
+		const { reader } = this.context;
+		const ids = inserts.map(({ record }) => record.id);
+		const parentIds = inserts.map(({ table, record }) => getParentId(table, record));
+		this.storedIds = await reader.readStoredIds("records", [...ids, ...parentIds]);
+		this.tombstoneIds = await reader.readStoredIds("tombstones", ids);
 	}
 
 	private addChange(change: Change): Promise<void> {
@@ -88,12 +101,10 @@ export class TransactionBuilder {
 		const record = parseRecord(table, value);
 		const parentId = getParentId(table, record);
 		const hasParent =
-			parentId === ROOT_ID ||
-			this.writtenRecords.has(parentId) ||
-			(await this.context.reader.hasRecord(parentId));
+			parentId === ROOT_ID || this.writtenRecords.has(parentId) || this.storedIds.has(parentId);
 		if (!hasParent || this.deletedKeys.has(parentId)) throw createNotFoundError(parentId);
 		// Checked here, because the write queue would retry a constraint violation indefinitely.
-		if (await this.context.reader.hasRecord(record.id))
+		if (this.storedIds.has(record.id))
 			throw new Error(`a record with id ${record.id} already exists`);
 		const revision = this.createRevision(await this.removeTombstone(record.id));
 		const sortOrder = this.context.allocateSortOrder();
@@ -102,6 +113,7 @@ export class TransactionBuilder {
 
 	/** A derived id can be inserted again after its deletion. Returns the revision to supersede. */
 	private async removeTombstone(id: string): Promise<Revision | undefined> {
+		if (!this.tombstoneIds.has(id)) return undefined;
 		const tombstone = await this.context.replica.findTombstone(id).catch(ignoreUnreadableRecord);
 		if (tombstone) this.statements.push(createTombstoneRemoval(id));
 		return tombstone?.revision;

@@ -123,6 +123,43 @@ test("loadRecords with a limit decrypts only the newest records, in insertion or
 	expect(vault.store.getRecords("formDrafts", ROOT_ID)).toEqual(records.slice(-120));
 });
 
+test("concurrent loads of one list decrypt each record once", async () => {
+	const { services, vault } = await restartAndUnlock((await createStoreWithRecord()).device);
+	const decryptBytes = jest.spyOn(services.cryptography, "decryptBytes");
+
+	await Promise.all([1, 2].map(() => vault.store.loadRecords("formDrafts", ROOT_ID)));
+
+	expect(decryptBytes).toHaveBeenCalledTimes(1);
+});
+
+test("loadRecordsById omits an id of another table", async () => {
+	const { vault, projectId, documentId } = await createTestProject();
+
+	const result = await vault.store.loadRecordsById("projects", [documentId, projectId]);
+
+	expect(result).toMatchObject({ records: [{ id: projectId }], unreadableCount: 0 });
+});
+
+test("a commit makes two queries for any number of inserts", async () => {
+	const { services, store, id } = await createStoreWithRecord();
+	const records = Array.from({ length: 50 }, () => createTestRecord(id));
+	const queryRows = jest.spyOn(services.database, "queryRows");
+
+	await store.commitChanges(records.map((record) => insertRecord("formDrafts", record)));
+
+	expect(queryRows).toHaveBeenCalledTimes(2);
+});
+
+test("a subscriber is not notified of another table's changes", async () => {
+	const { store } = await createStoreWithRecord();
+	const listener = jest.fn();
+	store.subscribeToTable("projects", listener);
+
+	await insertTestRecord(store);
+
+	expect(listener).not.toHaveBeenCalled();
+});
+
 test("a subscriber is notified once per commit and sees all of it", async () => {
 	const { store, id } = await createStoreWithRecord();
 	const record = createTestRecord();

@@ -1,13 +1,14 @@
-import { useCallback, useState, useSyncExternalStore } from "react";
+import { useCallback, useContext, useState, useSyncExternalStore } from "react";
+import { IsStorePausedContext } from "@/contexts/store-pause-context";
 import { useVault } from "@/contexts/vault-context";
 import type { Failure } from "@/src/services/app-error";
-import type { RecordStore } from "@/src/stores/record-store";
+import { ANY_PARENT_ID } from "@/src/stores/record-cache";
+import { PAGE_SIZE, type RecordStore } from "@/src/stores/record-store";
+import type { Job } from "@/src/stores/schemas/job";
 import type { Settings } from "@/src/stores/schemas/settings";
 import { getSettings } from "@/src/stores/settings";
 import type { RecordTypes, TableName } from "@/src/stores/tables";
 import { useAsyncValue } from "./use-async-value";
-
-const PAGE_SIZE = 30;
 
 interface RecordResult<Table extends TableName> {
 	readonly record: RecordTypes[Table] | undefined;
@@ -23,6 +24,10 @@ interface RecordList<Table extends TableName> {
 	reloadRecords(): void;
 }
 
+export interface PagedRecordList<Table extends TableName> extends RecordList<Table> {
+	loadMore(): void;
+}
+
 const NOT_FOUND: Failure = { code: "recordNotFound", params: {} };
 
 /** Renders again when `table` changes and `getSnapshot` returns a different value. */
@@ -31,15 +36,22 @@ export function useStoreSnapshot<Snapshot>(
 	getSnapshot: (store: RecordStore) => Snapshot,
 ): Snapshot {
 	const { store } = useVault();
+	const isPaused = useContext(IsStorePausedContext);
 	const subscribe = useCallback(
-		(listener: () => void) => store.subscribeToTable(table, listener),
-		[store, table],
+		(listener: () => void) =>
+			isPaused ? () => undefined : store.subscribeToTable(table, listener),
+		[store, table, isPaused],
 	);
 	return useSyncExternalStore(subscribe, () => getSnapshot(store));
 }
 
 export function useSettings(): Settings {
 	return useStoreSnapshot("settings", getSettings);
+}
+
+/** Every job is loaded on unlock. */
+export function useJobs(): Job[] {
+	return useStoreSnapshot("jobs", (store) => store.getRecords("jobs", ANY_PARENT_ID));
 }
 
 export function useRecord<Table extends TableName>(table: Table, id: string): RecordResult<Table> {
@@ -57,21 +69,34 @@ export function useRecords<Table extends TableName>(
 	return useRecordList(table, parentId, undefined);
 }
 
+/** Like `useRecords`, but renders again only when the selected string changes. */
+export function useRecordsSelector<Table extends TableName, Selected extends string | undefined>(
+	table: Table,
+	parentId: string,
+	selectValue: (records: RecordTypes[Table][]) => Selected,
+): Selected {
+	const { store } = useVault();
+	useAsyncValue(`${table}/${parentId}`, () => store.loadRecords(table, parentId));
+	return useStoreSnapshot(table, () => selectValue(store.getRecords(table, parentId)));
+}
+
 /** Follows the children of `parentId`, newest first, and decrypts them one page at a time. */
 export function usePagedRecords<Table extends TableName>(
 	table: Table,
 	parentId: string,
-): RecordList<Table> & { hasMore: boolean; loadMore(): void } {
+): PagedRecordList<Table> {
 	const [limit, setLimit] = useState(PAGE_SIZE);
 	const list = useRecordList(table, parentId, limit);
-	const records = list.records.slice(-limit).reverse();
+	// Beyond the loaded pages, the store holds only scattered records.
+	const loadedLimit = list.isLoading ? limit - PAGE_SIZE : limit;
+	const records = [...list.records].reverse().slice(0, loadedLimit);
 	const hasMore = records.length + list.unreadableCount >= limit;
 
 	function loadMore(): void {
 		if (hasMore) setLimit(limit + PAGE_SIZE);
 	}
 
-	return { ...list, records, hasMore, loadMore };
+	return { ...list, records, loadMore };
 }
 
 function useRecordList<Table extends TableName>(

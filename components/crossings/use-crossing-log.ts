@@ -4,9 +4,8 @@ import { useAsyncValue } from "@/hooks/use-async-value";
 import { useStoreSnapshot } from "@/hooks/use-records";
 import { loadCrossings } from "@/src/actions/crossings";
 import type { Failure } from "@/src/services/app-error";
+import { PAGE_SIZE } from "@/src/stores/record-store";
 import type { Crossing } from "@/src/stores/schemas/crossing";
-
-const PAGE_SIZE = 30;
 
 export interface CrossingLog {
 	/** Newest first. Until `isComplete`, only the pages loaded so far. */

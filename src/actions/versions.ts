@@ -41,11 +41,6 @@ export function isCurrentVersion(document: DocumentRecord | undefined, versionId
 	return document?.currentVersionId === versionId && !document.hasUnversionedEdits;
 }
 
-/** Returns the newest first. Versions of the same time keep their order. */
-export function sortVersionsByTime(versions: readonly Version[]): Version[] {
-	return [...versions].sort((first, second) => second.createdAt - first.createdAt);
-}
-
 function createRestoreLabel({ kind, label }: Version): string | null {
 	return kind === "snapshot" && label ? `Restored “${label}”` : null;
 }

@@ -1,6 +1,6 @@
 import type { CancelTimer, Clock } from "@/src/services/clock";
 
-const SAVE_DELAY_MS = 600;
+export const SAVE_DELAY_MS = 600;
 /** Bounds what a crash can lose during continuous typing. */
 const MAX_SAVE_DELAY_MS = 3_000;
 const RETRY_DELAY_MS = 5_000;

@@ -1,10 +1,24 @@
 import type { Project } from "@/src/stores/schemas/project";
 import { ROOT_ID } from "@/src/stores/tables";
-import { useRecords, useSettings } from "./use-records";
+import { useRecords, useRecordsSelector, useSettings } from "./use-records";
 
 /** Returns the project that the tabs share: the one last opened or chosen, else the newest. */
 export function useActiveProject(): { project: Project | undefined; isLoading: boolean } {
 	const { activeProjectId } = useSettings();
 	const { records, isLoading } = useRecords("projects", ROOT_ID);
-	return { project: records.find(({ id }) => id === activeProjectId) ?? records.at(-1), isLoading };
+	return { project: selectProject(records, activeProjectId), isLoading };
+}
+
+/** Like `useActiveProject`, but does not render when an autosave updates the project. */
+export function useActiveProjectId(): string | undefined {
+	const { activeProjectId } = useSettings();
+	return useRecordsSelector(
+		"projects",
+		ROOT_ID,
+		(records) => selectProject(records, activeProjectId)?.id,
+	);
+}
+
+function selectProject(projects: Project[], activeProjectId: string | null): Project | undefined {
+	return projects.find(({ id }) => id === activeProjectId) ?? projects.at(-1);
 }

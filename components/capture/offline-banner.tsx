@@ -1,15 +1,16 @@
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
+import { useQueuedLinkCount } from "@/components/sources/use-queued-link-count";
 import { Banner } from "@/components/ui/banner";
 import { formatCount } from "@/components/ui/format";
 import { useRecords } from "@/hooks/use-records";
 
 /** Counts the project's links and searches that wait for a connection. */
 export function OfflineBanner({ projectId }: { projectId: string }): ReactNode {
-	const { records: sources } = useRecords("sources", projectId);
+	const linkCount = useQueuedLinkCount(projectId);
 	const { records: searches } = useRecords("searchRequests", projectId);
 	const queueStatus = describeQueue(
-		sources.filter(({ state, pendingLink }) => state === "queued" && pendingLink).length,
+		linkCount,
 		searches.filter(({ state }) => state === "queued").length,
 	);
 	return <Banner tone="warning" icon={WifiOff} message={`You are offline. ${queueStatus}`} />;

@@ -8,7 +8,7 @@ import { type DocumentRecord, documentSchema } from "@/src/stores/schemas/docume
 export function RenameDocumentSheet({
 	document: { id, title },
 	...sheet
-}: SheetControlProps & { document: DocumentRecord }): ReactNode {
+}: SheetControlProps & { document: Pick<DocumentRecord, "id" | "title"> }): ReactNode {
 	const vault = useVault();
 	return (
 		<PromptSheet

@@ -2,10 +2,10 @@ import type { ComponentType, ReactNode } from "react";
 import { AiActionSheet } from "@/components/branches/ai-action-sheet";
 import { EditorDictationSheet } from "@/components/dictation/editor-dictation-sheet";
 import { DocumentSwitcherSheet } from "@/components/documents/document-switcher-sheet";
+import { useDocumentTitle } from "@/components/documents/use-document-title";
 import { ExportSheet } from "@/components/export/export-sheet";
 import { SnapshotSheet } from "@/components/history/snapshot-sheet";
 import { MenuSheet } from "@/components/ui/menu-sheet";
-import { useRecord } from "@/hooks/use-records";
 import { CitationSheet } from "./citation-sheet";
 import type { EditorSheetProps } from "./editor-sheet-props";
 import type { EditorContext } from "./editor-tool";
@@ -36,11 +36,11 @@ interface EditorSheetsProps {
 
 export function EditorSheets({ context, openSheetName, onClose }: EditorSheetsProps): ReactNode {
 	const { controller } = context;
-	const { record: document } = useRecord("documents", controller.documentId);
+	const title = useDocumentTitle(controller.documentId);
 	return (
 		<>
 			<MenuSheet
-				title={document?.title ?? ""}
+				title={title}
 				items={MENU_TOOLS.map((tool) => ({ ...tool, onPress: () => tool.onPress(context) }))}
 				isOpen={openSheetName === "menu"}
 				onClose={onClose}

@@ -1,23 +1,29 @@
 import { useIsFocused, useNavigation } from "expo-router";
-import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
+import type { NavigationAction } from "expo-router/react-navigation";
 import { useEffect } from "react";
-import { useAction } from "@/hooks/use-action";
-import { useObservableSelector } from "@/hooks/use-observable";
 import type { DocumentController } from "@/src/editor/document-controller";
 
 /** Keeps the page mounted until its last keystroke has arrived, and blurs it under another screen. */
 export function useLeaveGuard(controller: DocumentController): void {
 	const navigation = useNavigation();
 	const isFocused = useIsFocused();
-	// A permanent guard would make every iOS back swipe bounce before the screen leaves.
-	const isTyping = useObservableSelector(controller.saveState, ({ status }) => status === "saving");
-	const leaving = useAction(async (action: NavigationAction) => {
-		controller.sendCommand({ type: "blur" });
-		await controller.drainPage();
-		navigation.dispatch(action);
-	});
 
-	usePreventRemove(isTyping, ({ data }) => leaving.runAction(data.action));
+	// `usePreventRemove` would render the whole stack each time that the save state changes.
+	useEffect(() => {
+		async function leaveAfterDrain(action: NavigationAction): Promise<void> {
+			controller.sendCommand({ type: "blur" });
+			await controller.drainPage();
+			navigation.dispatch(action);
+		}
+
+		return navigation.addListener("beforeRemove", (event) => {
+			// "POP" reports an iOS back swipe, which outlasts a keystroke and has already removed the screen.
+			const { action } = event.data;
+			if (action.type === "POP" || controller.saveState.getValue().status !== "saving") return;
+			event.preventDefault();
+			void leaveAfterDrain(action);
+		});
+	}, [controller, navigation]);
 
 	useEffect(() => {
 		if (!isFocused) controller.sendCommand({ type: "blur" });

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { RenameDocumentSheet } from "@/components/documents/rename-document-sheet";
+import { useDocumentTitle } from "@/components/documents/use-document-title";
 import { Chip } from "@/components/ui/chip";
 import { Sheet, type SheetControlProps } from "@/components/ui/sheet";
 import { useVault } from "@/contexts/vault-context";
-import { useRecord } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
 import { loadDocumentItem, loadNoteItem } from "@/src/actions/export-items";
 import type { DocumentController } from "@/src/editor/document-controller";
@@ -26,27 +26,25 @@ export function ExportSheet(props: DocumentExportProps | NoteExportProps): React
 
 function DocumentExportSheet({ controller, ...sheet }: DocumentExportProps): ReactNode {
 	const vault = useVault();
-	const { record: document } = useRecord("documents", controller.documentId);
+	const title = useDocumentTitle(controller.documentId);
 	const renameSheet = useSheet();
-	const isUntitled = document?.title === DEFAULT_DOCUMENT_TITLE;
+	const isUntitled = title === DEFAULT_DOCUMENT_TITLE;
 	return (
 		<Sheet
 			{...sheet}
-			title={document ? `Export “${document.title}”` : "Export"}
+			title={`Export “${title}”`}
 			trailing={isUntitled && <Chip label="Rename" onPress={renameSheet.openSheet} />}
 		>
 			<ExportOptions
 				{...sheet}
-				itemKey={`${controller.documentId}/${document?.title}`}
+				itemKey={`${controller.documentId}/${title}`}
 				loadItem={() => loadDocumentItem(vault, controller)}
 			/>
-			{document && (
-				<RenameDocumentSheet
-					document={document}
-					isOpen={renameSheet.isOpen}
-					onClose={renameSheet.closeSheet}
-				/>
-			)}
+			<RenameDocumentSheet
+				document={{ id: controller.documentId, title }}
+				isOpen={renameSheet.isOpen}
+				onClose={renameSheet.closeSheet}
+			/>
 		</Sheet>
 	);
 }

@@ -1,6 +1,5 @@
-import { type ReactNode, useEffect, useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useHasSyncedCopy } from "@/components/sync/use-sync-status";
 import { Button } from "@/components/ui/button";
 import { groupByDay } from "@/components/ui/day-groups";
 import { VirtualList } from "@/components/ui/scrolling";
@@ -8,17 +7,15 @@ import { SectionLabel } from "@/components/ui/section";
 import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
 import { useVault } from "@/contexts/vault-context";
-import { usePagedRecords, useRecord, useRecords } from "@/hooks/use-records";
+import { useRecord, useRecords } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
-import { isCurrentVersion, sortVersionsByTime } from "@/src/actions/versions";
+import { isCurrentVersion } from "@/src/actions/versions";
 import type { Version } from "@/src/stores/schemas/version";
 import type { HistoryFilter } from "./history-filters";
 import { RestoreSheet } from "./restore-sheet";
 import { TimelineRow } from "./timeline-row";
+import { useHistory } from "./use-history";
 import { VERSION_KINDS } from "./version-kinds";
-
-/** Pages load until this many rows beyond those already seen match the filter. */
-const LOOKAHEAD_ROW_COUNT = 12;
 
 interface TimelineProps {
 	documentId: string;
@@ -29,28 +26,20 @@ interface TimelineProps {
 export function Timeline({ documentId, filter, onTakeSnapshot }: TimelineProps): ReactNode {
 	const { clock } = useVault().services;
 	const { record: document } = useRecord("documents", documentId);
-	const { records, unreadableCount, isLoading, failure, hasMore, loadMore, reloadRecords } =
-		usePagedRecords("versions", documentId);
+	const { records, unreadableCount, isLoading, failure, loadMore, reloadRecords } = useHistory(
+		documentId,
+		filter,
+	);
 	const conflicts = useRecords("conflicts", documentId).records;
-	const [seenRowCounts, setSeenRowCounts] = useState<Record<string, number>>({});
 	const restoreSheet = useSheet<Version>();
-	// Pages follow each device's own order of insertion, so any page can hold a synced device's newest.
-	const needsAllPages = useHasSyncedCopy();
-	const versions = sortVersionsByTime(records.filter(({ kind }) => filter.kinds.includes(kind)));
-	const minRowCount = (seenRowCounts[filter.label] ?? 0) + LOOKAHEAD_ROW_COUNT;
-	const needsMoreRows = hasMore && (needsAllPages || versions.length < minRowCount);
-
-	useEffect(() => {
-		if (needsMoreRows && !isLoading && !failure) loadMore();
-	}, [needsMoreRows, isLoading, failure, loadMore]);
 
 	function renderStatus(): ReactNode {
 		if (failure)
 			return (
 				<ErrorState title="History cannot be loaded" failure={failure} onRetry={reloadRecords} />
 			);
-		if (isLoading || needsMoreRows) return <LoadingState />;
-		if (versions.length > 0) return null;
+		if (isLoading) return <LoadingState />;
+		if (records.length > 0) return null;
 		const [kind] = filter.kinds;
 		return (
 			<EmptyState
@@ -67,7 +56,7 @@ export function Timeline({ documentId, filter, onTakeSnapshot }: TimelineProps):
 		<>
 			<VirtualList
 				key={filter.label}
-				data={groupByDay(versions, ({ createdAt }) => createdAt, clock.getTime())}
+				data={groupByDay(records, ({ createdAt }) => createdAt, clock.getTime())}
 				keyExtractor={({ item }) => item.id}
 				renderItem={({ item: { item: version, dayLabel } }) => (
 					<View style={styles.row}>
@@ -80,7 +69,7 @@ export function Timeline({ documentId, filter, onTakeSnapshot }: TimelineProps):
 						/>
 					</View>
 				)}
-				onEndReached={() => setSeenRowCounts({ ...seenRowCounts, [filter.label]: versions.length })}
+				onEndReached={loadMore}
 				ListHeaderComponent={<UnreadableBanner count={unreadableCount} />}
 				ListFooterComponent={<View style={styles.status}>{renderStatus()}</View>}
 				ListFooterComponentStyle={styles.status}

@@ -5,32 +5,36 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
-import { useProjectDocuments } from "@/components/documents/use-project-documents";
+import { useDocumentTitles } from "@/components/documents/use-project-documents";
 import { Text } from "@/components/ui/text";
-import type { Project } from "@/src/stores/schemas/project";
+import { useStoreSnapshot } from "@/hooks/use-records";
 import { SidebarItem } from "./sidebar-item";
 import { SidebarTabs } from "./sidebar-tabs";
 
 interface SidebarListProps {
-	project: Project;
+	projectId: string;
 	documentId: string | undefined;
 	onOpenDocument(documentId: string): void;
 	onCreateDocument(): void;
 	onOpenConversation(): void;
 }
 
-/** The tabs, followed by the documents and screens of `project`. */
+/** The tabs, followed by the documents and screens of the project. */
 export function SidebarList({
-	project,
+	projectId,
 	documentId,
 	onOpenDocument,
 	onCreateDocument,
 	onOpenConversation,
 }: SidebarListProps): ReactNode {
-	const { records } = useProjectDocuments(project.id);
+	const documents = useDocumentTitles(projectId);
+	const name = useStoreSnapshot(
+		"projects",
+		(store) => store.getRecord("projects", projectId)?.name,
+	);
 	return (
 		<FlatList
-			data={records}
+			data={documents}
 			keyboardShouldPersistTaps="handled"
 			showsVerticalScrollIndicator={false}
 			contentContainerStyle={styles.fill}
@@ -38,7 +42,7 @@ export function SidebarList({
 				<View>
 					<SidebarTabs />
 					<Text variant="overline" color="textSecondary" numberOfLines={2} style={styles.heading}>
-						{project.name}
+						{name}
 					</Text>
 				</View>
 			}
@@ -59,7 +63,7 @@ export function SidebarList({
 					<SidebarItem
 						label="Data flow"
 						icon={ArrowDownUp}
-						onPress={() => router.navigate(`/projects/${project.id}/crossings`)}
+						onPress={() => router.navigate(`/projects/${projectId}/crossings`)}
 					/>
 				</View>
 			}

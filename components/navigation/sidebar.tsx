@@ -6,10 +6,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { NewDocumentSheet } from "@/components/documents/new-document-sheet";
 import { useSession } from "@/contexts/session-context";
 import { useShortcuts } from "@/contexts/shortcut-context";
-import { useActiveProject } from "@/hooks/use-active-project";
+import { useActiveProjectId } from "@/hooks/use-active-project";
 import { useStoreSnapshot } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
-import type { Project } from "@/src/stores/schemas/project";
 import { SIDEBAR_WIDTH } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
 import { SidebarItem } from "./sidebar-item";
@@ -29,15 +28,15 @@ export function Sidebar({ isVisible, documentId, onOpenDocument }: SidebarProps)
 	const styles = useStyles();
 	const session = useSession();
 	const { top, bottom, left } = useSafeAreaInsets();
-	const project = useSidebarProject(documentId);
+	const projectId = useSidebarProjectId(documentId);
 	const newDocumentSheet = useSheet<string>();
 
 	function createDocument(): void {
-		if (project) newDocumentSheet.openSheet(project.id);
+		if (projectId) newDocumentSheet.openSheet(projectId);
 	}
 
 	function openConversation(): void {
-		if (project) router.navigate(`/projects/${project.id}/conversation`);
+		if (projectId) router.navigate(`/projects/${projectId}/conversation`);
 	}
 
 	useShortcuts({
@@ -58,9 +57,9 @@ export function Sidebar({ isVisible, documentId, onOpenDocument }: SidebarProps)
 					style={[styles.sidebar, { paddingTop: top, paddingBottom: bottom, paddingLeft: left }]}
 				>
 					<View style={styles.content}>
-						{project ? (
+						{projectId ? (
 							<SidebarList
-								project={project}
+								projectId={projectId}
 								documentId={documentId}
 								onOpenDocument={onOpenDocument}
 								onCreateDocument={createDocument}
@@ -88,16 +87,13 @@ export function Sidebar({ isVisible, documentId, onOpenDocument }: SidebarProps)
 }
 
 /** Prefers the open document's project, since a search can open a document of any project. */
-function useSidebarProject(documentId: string | undefined): Project | undefined {
-	const { project: activeProject } = useActiveProject();
+function useSidebarProjectId(documentId: string | undefined): string | undefined {
+	const activeProjectId = useActiveProjectId();
 	const projectId = useStoreSnapshot(
 		"documents",
 		(store) => documentId && store.getRecord("documents", documentId)?.projectId,
 	);
-	const project = useStoreSnapshot("projects", (store) =>
-		projectId ? store.getRecord("projects", projectId) : undefined,
-	);
-	return project ?? activeProject;
+	return projectId ?? activeProjectId;
 }
 
 const useStyles = createStylesHook((colors) => ({

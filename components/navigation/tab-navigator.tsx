@@ -1,13 +1,17 @@
+import { useIsFocused } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Glow } from "@/components/ui/glow";
+import { IsStorePausedContext } from "@/contexts/store-pause-context";
 import { VaultBoundary } from "@/contexts/vault-context";
 import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 import { TabBar } from "./tab-bar";
 
 export function TabNavigator(): ReactNode {
 	const isWide = useIsWideLayout();
+	// The tabs stay mounted below the editor, where each autosave would render them.
+	const isCovered = !useIsFocused();
 	return (
 		<Tabs
 			screenOptions={({ navigation, route }) => {
@@ -19,7 +23,7 @@ export function TabNavigator(): ReactNode {
 			layout={({ children }) => (
 				<VaultBoundary>
 					<Glow opacity={0.18} height="38%" />
-					{children}
+					<IsStorePausedContext value={isCovered}>{children}</IsStorePausedContext>
 				</VaultBoundary>
 			)}
 		/>

@@ -25,6 +25,7 @@ export function ProjectList({ projects, unreadableCount }: ProjectListProps): Re
 		<VirtualList
 			data={sortProjectsByLastEdit(projects)}
 			renderItem={({ item }) => <ProjectRow project={item} currentTime={currentTime} />}
+			windowSize={7}
 			ListHeaderComponent={
 				unreadableCount > 0 ? <UnreadableBanner count={unreadableCount} /> : undefined
 			}

@@ -13,6 +13,7 @@ export const CONDITION_LABELS = {
 	notPurchased: "Not purchased",
 	noVoices: "No offline voice",
 	diskFull: "Disk full",
+	volatileDatabase: "Forget changes on reload",
 	syncAccessLost: "Sync access lost",
 	syncStorageFull: "Sync storage full",
 };

@@ -45,6 +45,7 @@ export function createFakeDatabase(disk: Disk | undefined, conditions: Condition
 			withConnection(async (connection) => {
 				assertDiskSpace(conditions);
 				commitStatements(connection, statements);
+				if (conditions.isActive("volatileDatabase")) return;
 				await disk?.writeFile(DATABASE_PATH, exportFile(connection));
 			}),
 		deleteDatabase: () =>

@@ -34,7 +34,7 @@ export async function hasWholeBlob(files: Files, source: Source): Promise<boolea
 	return !lastPart || (await LocalBlobs.openBlobs(files)).hasPart(lastPart);
 }
 
-function listSourceParts({ id: blobId, blobRef }: Source): BlobPart[] {
+export function listSourceParts({ id: blobId, blobRef }: Source): BlobPart[] {
 	if (!blobRef) return [];
 	const totalByteCount = getStoredByteCount(blobRef.byteCount);
 	const parts: BlobPart[] = [];

@@ -1,7 +1,5 @@
 import type { Database } from "@/src/services/database";
-import { SYNCED_TABLES } from "@/src/stores/tables";
 import { removeFromIndex } from "./file-index";
-import { WITH_HEADS_SQL } from "./heads";
 import { TARGET_PACK_LENGTH } from "./pack";
 import type { SyncContext } from "./sync-context";
 
@@ -20,16 +18,24 @@ interface PackUsage {
 /** Returns the packs to replace: those with deleted content, and the sparse ones if they are many. */
 export async function selectObsoletePaths(database: Database): Promise<string[]> {
 	const packs = await database.queryRows<PackUsage>(
-		`${WITH_HEADS_SQL}
+		// Both sets come from indexes alone, because an autosave waits for this query.
+		`WITH superseded AS (
+			SELECT revision_id FROM sync_entries
+			WHERE revision_id NOT IN (SELECT revision_id FROM records)
+			AND revision_id NOT IN (SELECT revision_id FROM tombstones UNION ALL SELECT revision_id FROM sync_inbox)
+		), repeated AS (
+			SELECT revision_id FROM sync_entries GROUP BY revision_id HAVING COUNT(*) > 1
+		)
 		SELECT path, SUM(length) AS totalLength, SUM(length * isHead * isFirstCopy) AS headLength,
 			MAX(type = 'record' AND NOT isHead AND record_id IN (SELECT id FROM tombstones)) AS hasDeletedContent
 		FROM (
-			SELECT *, revision_id IN (SELECT revisionId FROM heads) AS isHead,
-				path = MIN(path) OVER (PARTITION BY revision_id) AS isFirstCopy
+			SELECT *, revision_id NOT IN superseded AS isHead,
+				revision_id NOT IN repeated OR (revision_id, path) IN (
+					SELECT revision_id, MIN(path) FROM sync_entries WHERE revision_id IN repeated GROUP BY revision_id
+				) AS isFirstCopy
 			FROM sync_entries
 		)
 		GROUP BY path`,
-		[JSON.stringify(SYNCED_TABLES)],
 	);
 	const sparsePacks = packs.filter(isSparse);
 	const sparseLength = sparsePacks.reduce((total, { totalLength }) => total + totalLength, 0);

@@ -12,14 +12,6 @@ export interface Head {
 	readonly hasJob: 0 | 1;
 }
 
-/** Defines `heads`. Its one parameter is `SYNCED_TABLES` as JSON. */
-export const WITH_HEADS_SQL = `WITH heads (source, recordId, revisionId, groupId, sortOrder) AS (
-	SELECT 'records', id, revision_id, iif(table_name = 'entities', parent_id, id), sort_order
-	FROM records WHERE table_name IN (SELECT value FROM json_each(?))
-	UNION ALL SELECT 'tombstones', id, revision_id, root_id, 0 FROM tombstones
-	UNION ALL SELECT 'inbox', record_id, revision_id, revision_id, sort_order FROM sync_inbox
-)`;
-
 /**
  * Lists the heads that no indexed pack holds, apart from those at `ignoredPaths`. A project's group
  * has all its entities, published or not, so that no pack can create or restore it without the names
@@ -30,16 +22,28 @@ export async function listUnpublishedGroups(
 	ignoredPaths: string[],
 ): Promise<Head[][]> {
 	const heads = await database.queryRows<Head>(
-		`${WITH_HEADS_SQL}, unpublished AS (
-			SELECT * FROM heads WHERE NOT EXISTS (
-				SELECT 1 FROM sync_entries
-				WHERE revision_id = revisionId AND path NOT IN (SELECT value FROM json_each(?))
+		// Each head costs one index lookup, because an autosave waits for this query.
+		`WITH heads (source, recordId, revisionId, groupId, sortOrder) AS (
+			SELECT 'records', id, revision_id, iif(table_name = 'entities', parent_id, id), sort_order
+			FROM records WHERE table_name IN (SELECT value FROM json_each(?))
+			UNION ALL SELECT 'tombstones', id, revision_id, root_id, 0 FROM tombstones
+			UNION ALL SELECT 'inbox', record_id, revision_id, revision_id, sort_order FROM sync_inbox
+		), ignored_paths AS (
+			SELECT value FROM json_each(?)
+		), ignored_revisions AS (
+			SELECT revision_id FROM sync_entries AS entry WHERE path IN ignored_paths AND NOT EXISTS (
+				SELECT 1 FROM sync_entries WHERE revision_id = entry.revision_id AND path NOT IN ignored_paths
 			)
+		), unpublished AS (
+			SELECT * FROM heads
+			WHERE revisionId NOT IN (SELECT revision_id FROM sync_entries) OR revisionId IN ignored_revisions
 		), selected AS (
-			SELECT * FROM unpublished UNION SELECT * FROM heads WHERE source = 'tombstones'
-			AND groupId IN (SELECT groupId FROM unpublished WHERE source = 'tombstones')
-			UNION SELECT * FROM heads WHERE source = 'records'
-			AND groupId IN (SELECT recordId FROM unpublished WHERE source = 'records')
+			SELECT * FROM unpublished
+			UNION SELECT 'tombstones', id, revision_id, root_id, 0 FROM tombstones
+			WHERE root_id IN (SELECT groupId FROM unpublished WHERE source = 'tombstones')
+			UNION SELECT 'records', id, revision_id, parent_id, sort_order FROM records
+			WHERE table_name = 'entities'
+			AND parent_id IN (SELECT recordId FROM unpublished WHERE source = 'records')
 		)
 		SELECT *, recordId IN (SELECT parent_id FROM records WHERE table_name = 'jobs') AS hasJob
 		FROM selected ORDER BY sortOrder`,

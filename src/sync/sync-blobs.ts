@@ -2,7 +2,8 @@ import { base64 } from "@scure/base";
 import { v4 as createId, v5 as deriveId, NIL as NIL_ID } from "uuid";
 import { encodeUtf8 } from "@/src/services/text-encoding";
 import { CHUNK_OVERHEAD_BYTE_COUNT } from "@/src/stores/encrypted-blob";
-import { type BlobPart, LocalBlobs, listBlobParts } from "./blob-parts";
+import { ANY_PARENT_ID } from "@/src/stores/record-cache";
+import { type BlobPart, LocalBlobs, listSourceParts } from "./blob-parts";
 import type { ListedFile } from "./directory-client";
 import { ignoreDecryptionFailure } from "./keyring";
 import type { SyncContext } from "./sync-context";
@@ -18,7 +19,10 @@ export async function syncBlobs(context: SyncContext): Promise<number> {
 	await deleteTombstonedBlobs(context, filesByBlobId);
 
 	const localBlobs = await LocalBlobs.openBlobs(services.files);
-	const parts = await listBlobParts(store);
+	// A source without a file on either side has nothing to copy, so it is not decrypted for this.
+	const blobIds = new Set([...(await services.files.listBlobIds()), ...filesByBlobId.keys()]);
+	await store.loadRecordsById("sources", [...blobIds]);
+	const parts = store.getRecords("sources", ANY_PARENT_ID).flatMap(listSourceParts);
 	const incompleteBlobIds = new Set<string>();
 	for (const [index, part] of parts.entries()) {
 		const { blobId } = part;

@@ -65,10 +65,10 @@ test("the document count follows a new document", async () => {
 	await pressButton("New document");
 	await fillField("Title", "Reply");
 	await pressButton("Create");
+	await screen.findByRole("heading", { name: "Reply" });
+	await pressButton("Back");
 
-	expect(
-		await screen.findByText("Legal · 2 documents", { includeHiddenElements: true }),
-	).toBeOnTheScreen();
+	expect(await screen.findByText("Legal · 2 documents")).toBeOnTheScreen();
 });
 
 test("locking drops the search results", async () => {

@@ -12,6 +12,7 @@ import {
 	recordOperations,
 	syncInOrder,
 } from "../support/test-sync";
+import { restartAndUnlock } from "../support/test-vault";
 import { waitUntil } from "../support/wait-until";
 
 const PART_BYTE_COUNT = 4 * 1024 * 1024;
@@ -40,6 +41,18 @@ test.each([1, 65_536, PART_BYTE_COUNT, PART_BYTE_COUNT + 1])(
 		expect(await recordOperations(tablet, () => syncInOrder(tablet))).toEqual([]);
 	},
 );
+
+test("the run after an unlock decrypts only the sources that have a blob", async () => {
+	const { phone } = await createSyncedPair();
+	const id = await insertBlobSource(phone, Buffer.from("PDF"));
+	await insertSource(phone, "Note", ["Text"], { kind: "note" });
+	await syncInOrder(phone);
+
+	const { vault } = await restartAndUnlock(phone.device);
+	await vault.sync.runSync();
+
+	expect(vault.store.getRecords("sources", phone.projectId)).toMatchObject([{ id }]);
+});
 
 test("a truncated blob is not stored, and is published again", async () => {
 	const { disk, phone, tablet } = await createSyncedPair();

@@ -1,6 +1,8 @@
+import type { JSONContent } from "@tiptap/core";
 import type { Node } from "@tiptap/pm/model";
 import { AppError } from "@/src/services/app-error";
 import { bodySchema } from "./schema/body-schema";
+import { runSteps, type Steps } from "./steps";
 
 /** A document's rich text: an immutable ProseMirror `doc` node. */
 export type Body = Node;
@@ -12,6 +14,9 @@ export interface BodyRange {
 	readonly from: number;
 	readonly to: number;
 }
+
+/** Nodes are immutable and shared between edits, so only changed blocks are serialized again. */
+const nodeJsonCache = new WeakMap<Node, JSONContent>();
 
 export function clampRange(body: Body, { from, to }: BodyRange): BodyRange {
 	const { size } = body.content;
@@ -28,17 +33,44 @@ export function createBodyFromText(text: string): Body {
 
 /** Throws `recordUnreadable` if `json` does not fit the rich-text schema. */
 export function parseBody(json: BodyJson): Body {
+	return runSteps(parseBodyInSteps(json));
+}
+
+export function* parseBodyInSteps(json: BodyJson): Steps<Body> {
 	try {
-		const body = bodySchema.nodeFromJSON(json);
-		body.check();
-		return body;
+		return yield* parseNode(json as JSONContent);
 	} catch {
 		throw new AppError("recordUnreadable", "json does not match the rich-text schema");
 	}
 }
 
+function* parseNode(json: JSONContent): Steps<Node> {
+	if (!json.content || bodySchema.nodes[json.type ?? ""]?.isTextblock) {
+		const block = bodySchema.nodeFromJSON(json);
+		block.check();
+		yield;
+		return block;
+	}
+	const children: Node[] = [];
+	for (const child of json.content) children.push(yield* parseNode(child));
+	const { type, attrs, marks } = bodySchema.nodeFromJSON({ ...json, content: undefined });
+	return type.createChecked(attrs, children, marks);
+}
+
 export function serializeBody(body: Body): BodyJson {
-	return body.toJSON();
+	return { type: "doc", content: serializeNode(body).content ?? [] };
+}
+
+/** Equals `node.toJSON()`. The result is cached, so the caller must not change it. */
+export function serializeNode(node: Node): JSONContent {
+	const cachedJson = nodeJsonCache.get(node);
+	if (cachedJson) return cachedJson;
+	const json =
+		node.isTextblock || node.childCount === 0
+			? node.toJSON()
+			: { ...node.copy().toJSON(), content: node.children.map(serializeNode) };
+	nodeJsonCache.set(node, json);
+	return json;
 }
 
 /** Returns the text with "\n" between blocks. It omits citations and footnotes. */

@@ -1,7 +1,7 @@
 import type { Node } from "@tiptap/pm/model";
 import type { Body, BodyRange } from "./body";
 import type { Citation } from "./schema/citation";
-import type { TextRun } from "./schema/footnote";
+import { getRunsText } from "./schema/footnote";
 import type { TextMatch } from "./text-search";
 
 /** A clipped citation or a footnote. */
@@ -61,7 +61,7 @@ function listAnnotations(block: Node): Annotation[] {
 	const annotations: Annotation[] = [];
 	block.forEach(({ attrs: { citation, runs } }, start) => {
 		if (!citation && !runs) return;
-		const text = runs?.map((run: TextRun) => run.text).join("") ?? "";
+		const text = getRunsText(runs ?? []);
 		annotations.push({ start, end: start + 1, text, citation });
 	});
 	return annotations;

@@ -1,4 +1,11 @@
-import { alignTokens, coalesceHunks, type Hunk, isChanged, joinHunks } from "./token-alignment";
+import { endsStep, runSteps, type Steps, visitInSteps } from "./steps";
+import {
+	alignTokensInSteps,
+	coalesceHunks,
+	type Hunk,
+	isChanged,
+	joinHunks,
+} from "./token-alignment";
 import { countTextWords } from "./word-count";
 
 export interface DiffSegment {
@@ -39,24 +46,55 @@ const MAX_INCIDENTAL_WORD_COUNT = 3;
  * not deleted to `after`. A rewritten phrase is one deletion followed by one insertion.
  */
 export function diffText(before: string, after: string): DiffSegment[] {
-	const hunks = GRANULARITIES.reduce(refineHunks, [{ before, after }]);
-	return mergeIncidentalMatches(hunks).flatMap(toSegments);
+	return runSteps(diffTextInSteps(before, after));
 }
 
-function refineHunks(hunks: Hunk[], { pattern, maxLength = Infinity }: Granularity): Hunk[] {
-	return coalesceHunks(
-		hunks.flatMap((hunk) => {
-			const { before, after } = hunk;
-			const shorterLength = Math.min(before.length, after.length);
-			if (shorterLength === 0 || shorterLength > maxLength || !isChanged(hunk)) return hunk;
-			return alignTokens(before.match(pattern) ?? [], after.match(pattern) ?? []);
-		}),
-	);
+export function* diffTextInSteps(
+	before: string,
+	after: string,
+	onProgress?: (fraction: number) => void,
+): Steps<DiffSegment[]> {
+	let hunks: Hunk[] = [{ before, after }];
+	for (const [passIndex, granularity] of GRANULARITIES.entries()) {
+		const refinedHunks: Hunk[] = [];
+		for (const [hunkIndex, hunk] of hunks.entries()) {
+			for (const part of yield* refineHunk(hunk, granularity)) refinedHunks.push(part);
+			onProgress?.((passIndex + (hunkIndex + 1) / hunks.length) / GRANULARITIES.length);
+			yield;
+		}
+		hunks = yield* coalesceHunks(refinedHunks);
+	}
+	const segments: DiffSegment[] = [];
+	hunks = yield* mergeIncidentalMatches(hunks);
+	yield* visitInSteps(hunks, (hunk) => segments.push(...toSegments(hunk)));
+	return segments;
 }
 
-function mergeIncidentalMatches(hunks: Hunk[]): Hunk[] {
+function* refineHunk(hunk: Hunk, { pattern, maxLength = Infinity }: Granularity): Steps<Hunk[]> {
+	const shorterLength = Math.min(hunk.before.length, hunk.after.length);
+	if (shorterLength === 0 || shorterLength > maxLength || !isChanged(hunk)) return [hunk];
+	const beforeTokens = yield* splitIntoTokens(hunk.before, pattern);
+	const afterTokens = yield* splitIntoTokens(hunk.after, pattern);
+	return yield* alignTokensInSteps(beforeTokens, afterTokens);
+}
+
+function* splitIntoTokens(text: string, pattern: RegExp): Steps<string[]> {
+	const tokens: string[] = [];
+	for (let start = 0; start < text.length;) {
+		// Another diff can use `pattern` while this one is paused.
+		pattern.lastIndex = start;
+		const end = pattern.test(text) ? pattern.lastIndex : text.length;
+		tokens.push(text.slice(start, end));
+		start = end;
+		if (endsStep(tokens.length)) yield;
+	}
+	return tokens;
+}
+
+function* mergeIncidentalMatches(hunks: Hunk[]): Steps<Hunk[]> {
 	const merged: Hunk[] = [];
-	for (let hunk of hunks) {
+	yield* visitInSteps(hunks, (nextHunk) => {
+		let hunk = nextHunk;
 		while (isChanged(hunk)) {
 			const [previous, match] = merged.slice(-2);
 			if (!previous || !match || !isIncidentalMatch(previous, match.before, hunk)) break;
@@ -64,7 +102,7 @@ function mergeIncidentalMatches(hunks: Hunk[]): Hunk[] {
 			hunk = joinHunks(joinHunks(previous, match), hunk);
 		}
 		merged.push(hunk);
-	}
+	});
 	return merged;
 }
 

@@ -1,4 +1,5 @@
 import { diffArrays } from "diff";
+import { endsStep, runSteps, type Steps, visitInSteps } from "./steps";
 
 /** A part of both texts. It is unchanged if `before` equals `after`. */
 export interface Hunk {
@@ -17,7 +18,13 @@ const MAX_EDIT_LENGTH = 64;
 
 /** Returns hunks that cover both token lists in order, in O(n log n) time. */
 export function alignTokens(before: string[], after: string[]): Hunk[] {
-	return alignByShortestEdit(before, after) ?? alignByUniqueTokens(before, after);
+	return runSteps(alignTokensInSteps(before, after));
+}
+
+export function* alignTokensInSteps(before: string[], after: string[]): Steps<Hunk[]> {
+	return yield* coalesceHunks(
+		alignByShortestEdit(before, after) ?? (yield* alignByUniqueTokens(before, after)),
+	);
 }
 
 export function isChanged({ before, after }: Hunk): boolean {
@@ -29,30 +36,27 @@ export function joinHunks(first: Hunk, second: Hunk): Hunk {
 }
 
 /** Drops empty hunks and joins neighbours, so that changed and unchanged hunks alternate. */
-export function coalesceHunks(hunks: Hunk[]): Hunk[] {
+export function* coalesceHunks(hunks: Hunk[]): Steps<Hunk[]> {
 	const coalesced: Hunk[] = [];
 	let wasChanged: boolean | undefined;
-	for (const hunk of hunks) {
-		if (!hunk.before && !hunk.after) continue;
+	yield* visitInSteps(hunks, (hunk) => {
+		if (!hunk.before && !hunk.after) return;
 		const previous = isChanged(hunk) === wasChanged ? coalesced.pop() : undefined;
 		coalesced.push(previous ? joinHunks(previous, hunk) : hunk);
 		wasChanged = isChanged(hunk);
-	}
+	});
 	return coalesced;
 }
 
 function alignByShortestEdit(before: string[], after: string[]): Hunk[] | undefined {
 	const changes = diffArrays(before, after, { maxEditLength: MAX_EDIT_LENGTH });
-	if (!changes) return undefined;
-	return coalesceHunks(
-		changes.map(({ added, removed, value }) => {
-			const text = value.join("");
-			return { before: added ? "" : text, after: removed ? "" : text };
-		}),
-	);
+	return changes?.map(({ added, removed, value }) => {
+		const text = value.join("");
+		return { before: added ? "" : text, after: removed ? "" : text };
+	});
 }
 
-function alignByUniqueTokens(before: string[], after: string[]): Hunk[] {
+function* alignByUniqueTokens(before: string[], after: string[]): Steps<Hunk[]> {
 	const hunks: Hunk[] = [];
 	let beforeEnd = before.length;
 	let afterEnd = after.length;
@@ -66,32 +70,34 @@ function alignByUniqueTokens(before: string[], after: string[]): Hunk[] {
 		afterEnd = afterStart;
 	}
 
-	for (let anchor = findLastAnchor(before, after); anchor; anchor = anchor.previous) {
+	for (let anchor = yield* findLastAnchor(before, after); anchor; anchor = anchor.previous) {
 		addHunk(anchor.beforeIndex + 1, anchor.afterIndex + 1);
 		addHunk(anchor.beforeIndex, anchor.afterIndex);
+		if (endsStep(hunks.length)) yield;
 	}
 	addHunk(0, 0);
-	return coalesceHunks(hunks.reverse());
+	return hunks.reverse();
 }
 
 /** Returns the end of the longest common subsequence of the tokens that occur once in each list. */
-function findLastAnchor(before: string[], after: string[]): Anchor | undefined {
-	const afterIndexes = indexUniqueTokens(after);
+function* findLastAnchor(before: string[], after: string[]): Steps<Anchor | undefined> {
+	const beforeIndexes = yield* indexUniqueTokens(before);
+	const afterIndexes = yield* indexUniqueTokens(after);
 	/** Element `n` ends the subsequence of length `n + 1` that has the lowest `afterIndex`. */
 	const tails: Anchor[] = [];
-	for (const [token, beforeIndex] of indexUniqueTokens(before)) {
+	yield* visitInSteps(beforeIndexes, ([token, beforeIndex]) => {
 		const afterIndex = afterIndexes.get(token);
-		if (beforeIndex === undefined || afterIndex === undefined) continue;
+		if (beforeIndex === undefined || afterIndex === undefined) return;
 		const length = countTailsBefore(tails, afterIndex);
 		tails[length] = { beforeIndex, afterIndex, previous: tails[length - 1] };
-	}
+	});
 	return tails.at(-1);
 }
 
 /** Maps each token to its index, or to `undefined` if it is repeated. */
-function indexUniqueTokens(tokens: string[]): Map<string, number | undefined> {
+function* indexUniqueTokens(tokens: string[]): Steps<Map<string, number | undefined>> {
 	const indexes = new Map<string, number | undefined>();
-	tokens.forEach((token, index) => {
+	yield* visitInSteps(tokens, (token, index) => {
 		indexes.set(token, indexes.has(token) ? undefined : index);
 	});
 	return indexes;

@@ -1,6 +1,8 @@
 import type { Node } from "@tiptap/pm/model";
+import type { YieldIfDue } from "@/src/services/time-slicing";
 import type { Body } from "./body";
-import { type DiffSegment, diffText } from "./text-diff";
+import { runStepsInSlices, type Steps, visitInSteps } from "./steps";
+import { type DiffSegment, diffTextInSteps } from "./text-diff";
 import { getComparedText } from "./version-text";
 
 /** One paragraph of a comparison. A "reformatted" one has the same text in both bodies. */
@@ -27,30 +29,78 @@ interface LeafBlock {
 }
 
 /** Returns no rows only if the bodies are equal. Unchanged blocks not beside a change are collapsed. */
-export function compareBodies(before: Body, after: Body): ComparisonRow[] {
-	if (before.eq(after)) return [];
-	return collapseUnchanged(compareBlocks(listLeafBlocks(before, ""), listLeafBlocks(after, "")));
+export function compareBodies(
+	before: Body,
+	after: Body,
+	yieldIfDue?: YieldIfDue,
+	onProgress?: (fraction: number) => void,
+): Promise<ComparisonRow[]> {
+	return runStepsInSlices(compareInSteps(before, after, onProgress), yieldIfDue);
 }
 
-function listLeafBlocks(node: Node, ancestry: string): LeafBlock[] {
-	if (node.isTextblock || node.isLeaf)
-		return [{ node, ancestry, text: `${getComparedText(node.toJSON())}\n` }];
-	const childAncestry = `${ancestry}/${node.type.name}${JSON.stringify(node.attrs)}`;
-	return node.children.flatMap((child) => listLeafBlocks(child, childAncestry));
+function* compareInSteps(
+	before: Body,
+	after: Body,
+	onProgress?: (fraction: number) => void,
+): Steps<ComparisonRow[]> {
+	if (yield* areNodesEqual(before, after)) return [];
+	const beforeBlocks = yield* listLeafBlocks(before);
+	const afterBlocks = yield* listLeafBlocks(after);
+	const segments = yield* diffTextInSteps(
+		joinText(beforeBlocks),
+		joinText(afterBlocks),
+		onProgress,
+	);
+	const lines = yield* splitIntoLines(segments);
+	return yield* collapseUnchanged(yield* compareBlocks(lines, beforeBlocks, afterBlocks));
 }
 
-function compareBlocks(before: LeafBlock[], after: LeafBlock[]): ComparedBlock[] {
+function* areNodesEqual(first: Node, second: Node): Steps<boolean> {
+	if (first.isTextblock) return first.eq(second);
+	if (!first.sameMarkup(second) || first.childCount !== second.childCount) return false;
+	for (const [index, child] of first.children.entries()) {
+		if (!(yield* areNodesEqual(child, second.child(index)))) return false;
+		yield;
+	}
+	return true;
+}
+
+function* listLeafBlocks(node: Node, ancestry = "", blocks: LeafBlock[] = []): Steps<LeafBlock[]> {
+	if (node.isTextblock || node.isLeaf) {
+		blocks.push({ node, ancestry, text: `${getComparedText(node.toJSON())}\n` });
+		yield;
+	} else {
+		const childAncestry = `${ancestry}/${node.type.name}${JSON.stringify(node.attrs)}`;
+		for (const child of node.children) yield* listLeafBlocks(child, childAncestry, blocks);
+	}
+	return blocks;
+}
+
+function* compareBlocks(
+	lines: DiffSegment[][],
+	before: LeafBlock[],
+	after: LeafBlock[],
+): Steps<ComparedBlock[]> {
+	const blocks: ComparedBlock[] = [];
 	let beforeIndex = 0;
 	let afterIndex = 0;
-	return splitIntoLines(diffText(joinText(before), joinText(after))).map((line, index) => {
+	yield* visitInSteps(lines, (line, index) => {
 		const lineEndKind = line.at(-1)?.kind;
 		const beforeBlock = lineEndKind === "inserted" ? undefined : before[beforeIndex++];
 		const afterBlock = lineEndKind === "deleted" ? undefined : after[afterIndex++];
-		const segments = formatLineEnd(line);
-		if (line.some(({ kind }) => kind !== "equal")) return { kind: "edited", index, segments };
-		const isReformatted = beforeBlock && afterBlock && differsInFormat(beforeBlock, afterBlock);
-		return { kind: isReformatted ? "reformatted" : "unchanged", index, segments };
+		const kind = classifyLine(line, beforeBlock, afterBlock);
+		blocks.push({ kind, index, segments: formatLineEnd(line) });
 	});
+	return blocks;
+}
+
+function classifyLine(
+	line: DiffSegment[],
+	before: LeafBlock | undefined,
+	after: LeafBlock | undefined,
+): ComparedBlock["kind"] {
+	if (line.some(({ kind }) => kind !== "equal")) return "edited";
+	return before && after && differsInFormat(before, after) ? "reformatted" : "unchanged";
 }
 
 function joinText(blocks: LeafBlock[]): string {
@@ -63,16 +113,18 @@ function differsInFormat(before: LeafBlock, after: LeafBlock): boolean {
 }
 
 /** The last segment of each line is its "\n". */
-function splitIntoLines(segments: DiffSegment[]): DiffSegment[][] {
+function* splitIntoLines(segments: DiffSegment[]): Steps<DiffSegment[][]> {
 	const lines: DiffSegment[][] = [];
 	let line: DiffSegment[] = [];
-	for (const segment of segments) {
-		for (const text of segment.text.match(/[^\n]+|\n/g) ?? []) {
-			line.push({ kind: segment.kind, text });
-			if (text !== "\n") continue;
-			lines.push(line);
-			line = [];
-		}
+	for (const { kind, text } of segments) {
+		yield* visitInSteps(text.split("\n"), (lineText, index) => {
+			if (index > 0) {
+				lines.push([...line, { kind, text: "\n" }]);
+				line = [];
+			}
+			if (lineText) line.push({ kind, text: lineText });
+		});
+		yield;
 	}
 	return lines;
 }
@@ -85,15 +137,15 @@ function formatLineEnd(line: DiffSegment[]): DiffSegment[] {
 	return isImplied ? segments : [...segments, { kind, text: "¶" }];
 }
 
-function collapseUnchanged(blocks: ComparedBlock[]): ComparisonRow[] {
+function* collapseUnchanged(blocks: ComparedBlock[]): Steps<ComparisonRow[]> {
 	const rows: ComparisonRow[] = [];
-	for (const block of blocks) {
+	yield* visitInSteps(blocks, (block) => {
 		const neighbours = blocks.slice(Math.max(0, block.index - 1), block.index + 2);
 		const previous = rows.at(-1);
 		if (neighbours.some(({ kind }) => kind !== "unchanged")) rows.push(block);
 		else if (previous?.kind === "collapsed") previous.blocks.push(block);
 		else rows.push({ kind: "collapsed", index: block.index, blocks: [block] });
-	}
+	});
 	return rows.flatMap<ComparisonRow>((row) =>
 		row.kind === "collapsed" && row.blocks.length === 1 ? row.blocks : row,
 	);

@@ -1,6 +1,6 @@
 import type { JSONContent } from "@tiptap/core";
 import type { Citation } from "./schema/citation";
-import type { TextRun } from "./schema/footnote";
+import { getRunsText } from "./schema/footnote";
 
 /** Returns a block as one line for comparison, with its footnotes and citations written out. */
 export function getComparedText(block: JSONContent): string {
@@ -15,7 +15,6 @@ export function formatCitationLabel({ title, locator }: Citation): string {
 function getInlineText({ type, text = "", attrs = {} }: JSONContent): string {
 	if (type === "hardBreak") return "\n";
 	if (type === "citation") return ` [${formatCitationLabel(attrs.citation)}]`;
-	if (type === "footnote")
-		return ` [Footnote: ${attrs.runs.map((run: TextRun) => run.text).join("")}]`;
+	if (type === "footnote") return ` [Footnote: ${getRunsText(attrs.runs)}]`;
 	return text;
 }

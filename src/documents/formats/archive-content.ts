@@ -1,7 +1,9 @@
 import { z } from "zod";
-import { AppError } from "@/src/services/app-error";
+import { AppError, hasErrorCode } from "@/src/services/app-error";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
-import { type Body, parseBody, serializeBody } from "../body";
+import type { YieldIfDue } from "@/src/services/time-slicing";
+import { type Body, serializeBody } from "../body";
+import { foldBlocks, parseBodyInSlices } from "../body-slicing";
 
 const MAX_CELL_SPAN = 1_000;
 
@@ -50,15 +52,19 @@ export function serializeArchiveContent(content: ArchiveContent): Uint8Array {
 	return encodeUtf8(JSON.stringify(contentJsonSchema.parse(json)));
 }
 
-/** Throws `archiveDamaged`. The sender chose `bytes`, so authentication does not make them valid. */
-export function parseArchiveContent(bytes: Uint8Array): ArchiveContent {
+/** Rejects with `archiveDamaged`. The sender chose `bytes`, so authentication does not make them valid. */
+export async function parseArchiveContent(
+	bytes: Uint8Array,
+	yieldIfDue?: YieldIfDue,
+): Promise<ArchiveContent> {
 	try {
 		const json = contentJsonSchema.parse(JSON.parse(decodeUtf8(bytes)));
 		if (json.kind === "note") return json;
-		const body = parseBody(json.body);
-		body.descendants((node) => void nodeAttributesSchema.parse(node.attrs));
+		const body = await parseBodyInSlices(json.body, yieldIfDue);
+		await foldBlocks(body, ({ attrs }) => void nodeAttributesSchema.parse(attrs), yieldIfDue);
 		return { ...json, body };
-	} catch {
+	} catch (error) {
+		if (hasErrorCode(error, "aborted")) throw error;
 		throw new AppError("archiveDamaged", "the plaintext does not match the archive schema");
 	}
 }

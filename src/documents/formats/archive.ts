@@ -3,6 +3,7 @@ import { MEGABYTE } from "@/src/services/byte-count";
 import { concatBytes } from "@/src/services/bytes";
 import { type Cryptography, KEY_BYTE_COUNT } from "@/src/services/cryptography";
 import { encodeUtf8 } from "@/src/services/text-encoding";
+import type { YieldIfDue } from "@/src/services/time-slicing";
 import {
 	derivePassphraseKey,
 	KDF_ITERATION_COUNT,
@@ -118,11 +119,13 @@ export async function decodeArchive(
 	cryptography: Cryptography,
 	bytes: Uint8Array,
 	password: string,
+	yieldIfDue?: YieldIfDue,
 ): Promise<ArchiveContent> {
 	const { header, iterationCount, salt, ciphertext } = await verifyArchive(cryptography, bytes);
 	const key = await derivePassphraseKey(cryptography, password, salt, iterationCount);
 	try {
-		return parseArchiveContent(await cryptography.decryptBytes(key, ciphertext, header));
+		const plaintext = await cryptography.decryptBytes(key, ciphertext, header);
+		return await parseArchiveContent(plaintext, yieldIfDue);
 	} catch (error) {
 		if (!hasErrorCode(error, "decryptionFailed")) throw error;
 		throw new AppError("wrongArchivePassword", "password does not decrypt the archive");

@@ -1,6 +1,7 @@
-import type { Node } from "@tiptap/pm/model";
-import { Transform } from "@tiptap/pm/transform";
+import { Fragment, type Node } from "@tiptap/pm/model";
+import type { YieldIfDue } from "@/src/services/time-slicing";
 import type { Body } from "../body";
+import { foldBlocks } from "../body-slicing";
 import { bodySchema } from "../schema/body-schema";
 import type { Citation } from "../schema/citation";
 import type { TextRun } from "../schema/footnote";
@@ -38,28 +39,39 @@ export function getFootnoteParagraphs({ type, attrs }: Node): Node[] {
 	return lines.map((line) => bodySchema.node("paragraph", null, line));
 }
 
-/** Finds the citations of recordings and notes, whose details can identify a confidential source. */
-export function findConfidentialCitations(body: Body): { position: number; citation: Citation }[] {
-	const results: { position: number; citation: Citation }[] = [];
-	body.descendants((node, position) => {
-		const citation: Citation | undefined = node.attrs.citation;
-		if (citation?.sourceKind === "audio" || citation?.sourceKind === "note")
-			results.push({ position, citation });
-	});
-	return results;
+/** The details of a recording or note can identify a confidential source. */
+function isConfidentialCitation({ attrs }: Node): boolean {
+	const citation: Citation | undefined = attrs.citation;
+	return citation?.sourceKind === "audio" || citation?.sourceKind === "note";
 }
 
-export function removeConfidentialCitations(body: Body): Body {
-	const transform = new Transform(body);
-	for (const { position } of findConfidentialCitations(body).reverse())
-		transform.delete(position, position + 1);
-	return transform.doc;
+export function countConfidentialCitations(body: Body, yieldIfDue?: YieldIfDue): Promise<number> {
+	return foldBlocks<number>(
+		body,
+		(block, childCounts) =>
+			block.isTextblock
+				? block.children.filter(isConfidentialCitation).length
+				: childCounts.reduce((sum, count) => sum + count, 0),
+		yieldIfDue,
+	);
+}
+
+export function removeConfidentialCitations(body: Body, yieldIfDue?: YieldIfDue): Promise<Body> {
+	return foldBlocks<Node>(
+		body,
+		(block, childBlocks) => {
+			if (!block.isTextblock) return block.copy(Fragment.from(childBlocks));
+			const children = block.children.filter((child) => !isConfidentialCitation(child));
+			return children.length < block.childCount ? block.copy(Fragment.from(children)) : block;
+		},
+		yieldIfDue,
+	);
 }
 
 /** Returns the text of each footnote and citation, in order. */
-export function listFootnoteTexts(body: Body): string[] {
+export function listFootnoteTexts(parent: Node): string[] {
 	const texts: string[] = [];
-	body.descendants((node) => {
+	parent.descendants((node) => {
 		if (!isFootnoteOrCitation(node)) return;
 		const lines = getFootnoteParagraphs(node).map((paragraph) => paragraph.textContent);
 		texts.push(lines.join("\n"));

@@ -18,6 +18,10 @@ export type TextRun = z.infer<typeof textRunSchema>;
 
 const runsSchema = z.array(textRunSchema);
 
+export function getRunsText(runs: readonly TextRun[]): string {
+	return runs.map(({ text }) => text).join("");
+}
+
 /** The text is an attribute, so that it does not interrupt the sentence that holds the footnote. */
 export const FootnoteNode = Node.create({
 	name: "footnote",

@@ -1,0 +1,37 @@
+import type { Node } from "@tiptap/pm/model";
+import type { YieldIfDue } from "@/src/services/time-slicing";
+import { type Body, type BodyJson, parseBodyInSteps, serializeBody, serializeNode } from "./body";
+import { runStepsInSlices, type Steps } from "./steps";
+
+/**
+ * Calls `convertBlock` for each block and for `body` itself, children first, in time slices.
+ * `childValues` is empty for a text block.
+ */
+export function foldBlocks<Value>(
+	body: Body,
+	convertBlock: (block: Node, childValues: Value[]) => Value,
+	yieldIfDue?: YieldIfDue,
+): Promise<Value> {
+	function* foldNode(node: Node): Steps<Value> {
+		const childValues: Value[] = [];
+		for (const child of node.children) {
+			childValues.push(child.isTextblock ? convertBlock(child, []) : yield* foldNode(child));
+			yield;
+		}
+		return convertBlock(node, childValues);
+	}
+
+	return runStepsInSlices(foldNode(body), yieldIfDue);
+}
+
+export async function serializeBodyInSlices(
+	body: Body,
+	yieldIfDue?: YieldIfDue,
+): Promise<BodyJson> {
+	await foldBlocks(body, serializeNode, yieldIfDue);
+	return serializeBody(body);
+}
+
+export function parseBodyInSlices(json: BodyJson, yieldIfDue?: YieldIfDue): Promise<Body> {
+	return runStepsInSlices(parseBodyInSteps(json), yieldIfDue);
+}

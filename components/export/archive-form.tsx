@@ -12,11 +12,12 @@ import { Text } from "@/components/ui/text";
 import { ErrorText } from "@/components/ui/text-field";
 import { useVault } from "@/contexts/vault-context";
 import { exportArchive } from "@/src/actions/export";
-import { countConfidentialCitations, type ExportItem } from "@/src/actions/export-items";
+import type { ExportItem } from "@/src/actions/export-items";
 import {
 	archivePasswordFormSchema,
 	MIN_ARCHIVE_PASSWORD_LENGTH,
 } from "@/src/actions/export-password";
+import { ExportProgress } from "./export-progress";
 import { useExportAction } from "./use-export-action";
 
 interface ArchiveFormProps extends SheetControlProps {
@@ -30,8 +31,8 @@ export function ArchiveForm({ item, ...sheet }: ArchiveFormProps): ReactNode {
 		resolver: zodResolver(archivePasswordFormSchema),
 		defaultValues: { password: "", confirmation: "" },
 	});
-	const { runAction, isPending, errorMessage } = useExportAction(sheet, (signal) =>
-		exportArchive(vault, item, form.getValues("password"), signal),
+	const { runAction, isPending, errorMessage, stage } = useExportAction(sheet, (signal, onStage) =>
+		exportArchive(vault, item, form.getValues("password"), signal, onStage),
 	);
 	const isConfirmed = archivePasswordFormSchema.safeParse(
 		useWatch({ control: form.control }),
@@ -43,7 +44,7 @@ export function ArchiveForm({ item, ...sheet }: ArchiveFormProps): ReactNode {
 			<Text variant="callout" color="textSecondary">
 				It opens only in Carrel, and only with this password. Use at least{" "}
 				{MIN_ARCHIVE_PASSWORD_LENGTH} characters, and not your passphrase.
-				{countConfidentialCitations(item) > 0 && " Citations of recordings and notes are included."}
+				{item.confidentialCitationCount > 0 && " Citations of recordings and notes are included."}
 			</Text>
 			<FormField
 				control={form.control}
@@ -66,6 +67,7 @@ export function ArchiveForm({ item, ...sheet }: ArchiveFormProps): ReactNode {
 				onSubmitEditing={() => submitForm()}
 			/>
 			<ErrorText message={errorMessage} />
+			{isPending && <ExportProgress stage={stage} />}
 			<Button label="Encrypt and share" icon={Share} isPending={isPending} onPress={submitForm} />
 		</>
 	);

@@ -8,15 +8,12 @@ import type { SheetControlProps } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { ErrorText } from "@/components/ui/text-field";
 import { useVault } from "@/contexts/vault-context";
-import { useAsyncValue } from "@/hooks/use-async-value";
+import { useAbortableTask } from "@/hooks/use-abortable-task";
 import { exportPlainFile } from "@/src/actions/export";
 import { PLAIN_FORMATS, type PlainFormatName } from "@/src/actions/export-formats";
-import {
-	countConfidentialCitations,
-	type ExportItem,
-	listProtectedNames,
-} from "@/src/actions/export-items";
+import { type ExportItem, listProtectedNames } from "@/src/actions/export-items";
 import { getDefaultPaperSize } from "@/src/documents/formats/page-layouts";
+import { ExportProgress } from "./export-progress";
 import { PaperSizeRow } from "./paper-size-row";
 import { PlaintextNotice } from "./plaintext-notice";
 import { useExportAction } from "./use-export-action";
@@ -38,13 +35,19 @@ export function PlainFileForm({ item, formatName, ...sheet }: PlainFileFormProps
 		getDefaultPaperSize(new Intl.DateTimeFormat().resolvedOptions().locale),
 	);
 	const [includesConfidentialCitations, setIncludesConfidentialCitations] = useState(false);
-	const names = useAsyncValue(String(includesConfidentialCitations), () =>
-		listProtectedNames(vault, item, includesConfidentialCitations),
+	const names = useAbortableTask(String(includesConfidentialCitations), (signal) =>
+		listProtectedNames(vault, item, includesConfidentialCitations, signal),
 	);
-	const { runAction, isPending, errorMessage } = useExportAction(sheet, (signal) =>
-		exportPlainFile(vault, item, { formatName, paperSize, includesConfidentialCitations }, signal),
+	const { runAction, isPending, errorMessage, stage } = useExportAction(sheet, (signal, onStage) =>
+		exportPlainFile(
+			vault,
+			item,
+			{ formatName, paperSize, includesConfidentialCitations },
+			signal,
+			onStage,
+		),
 	);
-	const citationCount = countConfidentialCitations(item);
+	const citationCount = item.confidentialCitationCount;
 	const hasPages = formatName !== "markdown";
 
 	return (
@@ -52,7 +55,7 @@ export function PlainFileForm({ item, formatName, ...sheet }: PlainFileFormProps
 			<Text variant="callout" color="textSecondary">
 				{DESCRIPTIONS[formatName]}
 			</Text>
-			<PlaintextNotice protectedNames={names.value} isChecking={names.isLoading} />
+			<PlaintextNotice protectedNames={names.value} isChecking={names.isRunning} />
 			{(hasPages || citationCount > 0) && (
 				<ListGroup>
 					{hasPages && <PaperSizeRow paperSize={paperSize} onChange={setPaperSize} />}
@@ -68,10 +71,11 @@ export function PlainFileForm({ item, formatName, ...sheet }: PlainFileFormProps
 				</ListGroup>
 			)}
 			<ErrorText message={errorMessage} />
+			{isPending && <ExportProgress stage={stage} />}
 			<Button
 				label={`Share ${PLAIN_FORMATS[formatName].label} file`}
 				icon={Share}
-				isPending={isPending || names.isLoading}
+				isPending={isPending || names.isRunning}
 				onPress={() => runAction()}
 			/>
 		</>

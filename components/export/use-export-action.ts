@@ -1,7 +1,8 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import type { SheetControlProps } from "@/components/ui/sheet";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
+import type { ExportStage } from "@/src/actions/export";
 
 /**
  * Runs an export and then closes the sheet. Closing the sheet first aborts the export. It continues
@@ -9,9 +10,10 @@ import { useAction } from "@/hooks/use-action";
  */
 export function useExportAction(
 	{ isOpen, onClose }: SheetControlProps,
-	exportFile: (signal: AbortSignal) => Promise<void>,
-): ReturnType<typeof useAction<[]>> {
+	exportFile: (signal: AbortSignal, onStage: (stage: ExportStage) => void) => Promise<void>,
+): ReturnType<typeof useAction<[]>> & { stage: ExportStage } {
 	const { isLocked, tasks } = useVault();
+	const [stage, setStage] = useState<ExportStage>("preparing");
 	const controllerRef = useRef<AbortController>(undefined);
 
 	useEffect(() => {
@@ -21,10 +23,11 @@ export function useExportAction(
 		};
 	}, [isOpen, isLocked]);
 
-	return useAction(async () => {
+	const action = useAction(async () => {
 		const controller = new AbortController();
 		controllerRef.current = controller;
-		await tasks.trackTask(exportFile(controller.signal));
+		await tasks.trackTask(exportFile(controller.signal, setStage));
 		if (!controller.signal.aborted) onClose();
 	}, "inline");
+	return { ...action, stage };
 }

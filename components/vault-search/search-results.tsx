@@ -2,16 +2,17 @@ import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatCount } from "@/components/ui/format";
+import { ProgressBar } from "@/components/ui/progress-bar";
 import { VirtualList } from "@/components/ui/scrolling";
 import { SectionLabel } from "@/components/ui/section";
-import { Spinner } from "@/components/ui/spinner";
 import { EmptyState, ErrorState } from "@/components/ui/states";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
 import { SearchResultCard } from "./search-result-card";
 import { useVaultSearch } from "./use-vault-search";
 
 export function SearchResults({ query: typedQuery }: { query: string }): ReactNode {
-	const { query, results, unreadableCount, isComplete, failure } = useVaultSearch(typedQuery);
+	const { query, results, unreadableCount, fraction, isComplete, failure } =
+		useVaultSearch(typedQuery);
 	if (failure) return <ErrorState title="The search did not finish" failure={failure} />;
 	return (
 		<VirtualList
@@ -35,7 +36,11 @@ export function SearchResults({ query: typedQuery }: { query: string }): ReactNo
 							<SectionLabel
 								label={isComplete ? formatCount(results.length, "result") : "Searching"}
 							/>
-							{!isComplete && <Spinner size={12} />}
+							{!isComplete && (
+								<View style={styles.progress}>
+									<ProgressBar label="Search progress" fraction={fraction} />
+								</View>
+							)}
 						</View>
 					)}
 				</View>
@@ -46,5 +51,6 @@ export function SearchResults({ query: typedQuery }: { query: string }): ReactNo
 
 const styles = StyleSheet.create({
 	header: { gap: 10 },
-	status: { flexDirection: "row", alignItems: "center" },
+	status: { flexDirection: "row", alignItems: "center", gap: 8 },
+	progress: { flex: 1 },
 });

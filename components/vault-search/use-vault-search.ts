@@ -15,6 +15,7 @@ const INITIAL_STATE: SearchState = {
 	query: "",
 	results: [],
 	unreadableCount: 0,
+	fraction: 0,
 	isComplete: false,
 };
 

@@ -1,16 +1,14 @@
 import { createByteSource } from "@/src/converter/conversion";
-import { type Body, serializeBody } from "@/src/documents/body";
-import { writeMarkdown } from "@/src/documents/formats/markdown-writer";
-import { writePrintHtml } from "@/src/documents/formats/print-html";
 import type { PageLayout } from "@/src/services/pdf-printer";
-import { encodeUtf8 } from "@/src/services/text-encoding";
+import { decodeUtf8 } from "@/src/services/text-encoding";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 
 export const PLAIN_FORMAT_NAMES = ["word", "pdf", "markdown"] as const;
 export type PlainFormatName = (typeof PLAIN_FORMAT_NAMES)[number];
 
 interface EncodeRequest {
-	readonly body: Body;
+	/** The body as UTF-8 JSON. */
+	readonly bytes: Uint8Array;
 	readonly layout: PageLayout;
 	readonly signal: AbortSignal;
 }
@@ -23,27 +21,22 @@ interface PlainFormat {
 	encodeBody(vault: UnlockedVault, request: EncodeRequest): Promise<Uint8Array>;
 }
 
-async function encodeDocx(
+async function convertBytes(
 	{ converter }: UnlockedVault,
-	{ body, layout, signal }: EncodeRequest,
+	pageName: string,
+	args: unknown,
+	{ bytes, signal }: Pick<EncodeRequest, "bytes" | "signal">,
 ): Promise<Uint8Array> {
-	const args = { body: serializeBody(body), layout };
-	const { outputBytes } = await converter.runConversion({ pageName: "docx-export", args, signal });
+	const input = createByteSource(bytes);
+	const { outputBytes } = await converter.runConversion({ pageName, args, input, signal });
 	return outputBytes;
 }
 
-async function encodePdf(
-	{ converter, services }: UnlockedVault,
-	{ body, layout, signal }: EncodeRequest,
-): Promise<Uint8Array> {
-	const bytes = await services.pdfPrinter.printHtml(writePrintHtml(body), layout);
-	const { outputBytes } = await converter.runConversion({
-		pageName: "pdf-export",
-		args: layout,
-		input: createByteSource(bytes),
-		signal,
-	});
-	return outputBytes;
+async function encodePdf(vault: UnlockedVault, request: EncodeRequest): Promise<Uint8Array> {
+	const { layout, signal } = request;
+	const html = decodeUtf8(await convertBytes(vault, "text-export", "printHtml", request));
+	const bytes = await vault.services.pdfPrinter.printHtml(html, layout);
+	return convertBytes(vault, "pdf-export", layout, { bytes, signal });
 }
 
 export const PLAIN_FORMATS: Record<PlainFormatName, PlainFormat> = {
@@ -51,13 +44,13 @@ export const PLAIN_FORMATS: Record<PlainFormatName, PlainFormat> = {
 		label: "Word",
 		extension: "docx",
 		mimeType: "application/vnd.openxmlformats-officedocument.wordprocessingml.document",
-		encodeBody: encodeDocx,
+		encodeBody: (vault, request) => convertBytes(vault, "docx-export", request.layout, request),
 	},
 	pdf: { label: "PDF", extension: "pdf", mimeType: "application/pdf", encodeBody: encodePdf },
 	markdown: {
 		label: "Markdown",
 		extension: "md",
 		mimeType: "text/markdown",
-		encodeBody: async (_vault, { body }) => encodeUtf8(writeMarkdown(body)),
+		encodeBody: (vault, request) => convertBytes(vault, "text-export", "markdown", request),
 	},
 };

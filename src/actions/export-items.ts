@@ -1,29 +1,44 @@
 import { type Body, createBodyFromText, getPlainText } from "@/src/documents/body";
+import { foldBlocks } from "@/src/documents/body-slicing";
 import type { ArchiveContent } from "@/src/documents/formats/archive-content";
 import {
-	findConfidentialCitations,
+	countConfidentialCitations,
 	listFootnoteTexts,
 	removeConfidentialCitations,
 } from "@/src/documents/formats/footnotes";
+import { splitIntoChunks } from "@/src/documents/text-chunks";
 import type { DocumentController } from "@/src/editor/document-controller";
 import { matchProtectedTerms } from "@/src/screening/outbound/match-protected-terms";
 import { getTermIndex, loadScreeningRecords } from "@/src/screening/term-index-cache";
+import { createTimeSlicer, type YieldIfDue } from "@/src/services/time-slicing";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
+
+/** A chunk has at least half this length, which is longer than any protected term. */
+const CHUNK_LENGTH = 1_000;
+const CHUNKS_PER_SCAN = 12;
 
 /** A snapshot of a document or note, so that the file holds exactly what the user reviewed. */
 export interface ExportItem {
 	readonly projectId: string;
 	readonly content: ArchiveContent;
+	readonly confidentialCitationCount: number;
 }
 
 export async function loadDocumentItem(
-	{ store }: UnlockedVault,
+	{ services, store }: UnlockedVault,
 	controller: DocumentController,
 ): Promise<ExportItem> {
 	const { body } = await controller.readState();
 	const { projectId, title } = await store.loadRecord("documents", controller.documentId);
 	const { privileged } = await store.loadRecord("projects", projectId);
-	return { projectId, content: { kind: "document", title, privileged, body } };
+	return {
+		projectId,
+		content: { kind: "document", title, privileged, body },
+		confidentialCitationCount: await countConfidentialCitations(
+			body,
+			createTimeSlicer(services.clock),
+		),
+	};
 }
 
 export async function loadNoteItem(
@@ -38,37 +53,62 @@ export async function loadNoteItem(
 	return {
 		projectId,
 		content: { kind: "note", title, privileged, author, publicationDate, reference, text },
+		confidentialCitationCount: 0,
 	};
 }
 
-export function countConfidentialCitations({ content }: ExportItem): number {
-	return content.kind === "document" ? findConfidentialCitations(content.body).length : 0;
-}
-
-export function getExportBody(
-	{ content }: ExportItem,
+export async function createExportBody(
+	{ content, confidentialCitationCount }: ExportItem,
 	includesConfidentialCitations: boolean,
-): Body {
+	yieldIfDue: YieldIfDue,
+): Promise<Body> {
 	if (content.kind === "note") return createBodyFromText(content.text);
-	return includesConfidentialCitations ? content.body : removeConfidentialCitations(content.body);
+	if (includesConfidentialCitations || confidentialCitationCount === 0) return content.body;
+	return removeConfidentialCitations(content.body, yieldIfDue);
 }
 
 /** Returns the words of an export: its title, its body, then its footnotes and citations. */
-export function getExportText(item: ExportItem, includesConfidentialCitations: boolean): string {
-	const body = getExportBody(item, includesConfidentialCitations);
-	return [item.content.title, getPlainText(body), ...listFootnoteTexts(body)].join("\n\n");
+export async function createExportText(
+	title: string,
+	body: Body,
+	yieldIfDue: YieldIfDue,
+): Promise<string> {
+	const lines: string[] = [];
+	const footnoteTexts: string[] = [];
+	await foldBlocks<void>(
+		body,
+		(block) => {
+			if (!block.isTextblock) return;
+			lines.push(getPlainText(block));
+			footnoteTexts.push(...listFootnoteTexts(block));
+		},
+		yieldIfDue,
+	);
+	return [title, lines.join("\n"), ...footnoteTexts].join("\n\n");
 }
 
 /** Lists the protected entities that an export mentions. Rejects with `entityUnreadable`. */
 export async function listProtectedNames(
-	{ store }: UnlockedVault,
+	{ services, store }: UnlockedVault,
 	item: ExportItem,
 	includesConfidentialCitations: boolean,
+	signal?: AbortSignal,
 ): Promise<string[]> {
+	const yieldIfDue = createTimeSlicer(services.clock, signal);
 	await loadScreeningRecords(store, item.projectId);
-	const text = getExportText(item, includesConfidentialCitations);
-	const entities = matchProtectedTerms(getTermIndex(store, item.projectId), text).flatMap(
-		({ entity, otherEntities }) => (entity ? [entity, ...otherEntities] : otherEntities),
-	);
-	return [...new Set(entities.map((entity) => entity.name))];
+	const termIndex = getTermIndex(store, item.projectId);
+	const body = await createExportBody(item, includesConfidentialCitations, yieldIfDue);
+	const text = await createExportText(item.content.title, body, yieldIfDue);
+	const chunks = splitIntoChunks(text, CHUNK_LENGTH);
+	const names = new Set<string>();
+	for (let index = 0; index < chunks.length; index += CHUNKS_PER_SCAN) {
+		await yieldIfDue();
+		// Scans overlap by one chunk, so that each term is whole in at least one.
+		const scannedText = chunks.slice(index, index + CHUNKS_PER_SCAN + 1).join("");
+		for (const { entity, otherEntities } of matchProtectedTerms(termIndex, scannedText)) {
+			if (entity) names.add(entity.name);
+			for (const { name } of otherEntities) names.add(name);
+		}
+	}
+	return [...names];
 }

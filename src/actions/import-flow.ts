@@ -8,11 +8,13 @@ import type { NoticeCounts } from "@/src/documents/formats/import-notices";
 import { type Failure, toFailure } from "@/src/services/app-error";
 import type { PickedFile } from "@/src/services/document-picker";
 import { createObservable } from "@/src/services/observable";
+import { createTimeSlicer } from "@/src/services/time-slicing";
 import type { EncryptedResult } from "@/src/session/encrypted-result";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import type { VaultSession } from "@/src/session/vault-session";
 import {
 	assertFileSize,
+	createDraft,
 	decryptDraft,
 	encryptDraft,
 	type ImportDraft,
@@ -80,10 +82,14 @@ export class ImportFlow {
 	/** Rejects as `decodeArchive` does, after which another password can be tried. */
 	async decryptArchive(archiveBytes: Uint8Array, password: string): Promise<void> {
 		const signal = this.renewSignal();
-		const { cryptography } = this.session.resources.services;
+		const { clock, cryptography } = this.session.resources.services;
 		await this.mutex.runExclusive(async () => {
-			const content = await decodeArchive(cryptography, archiveBytes, password);
-			this.updateState(signal, { status: "ready", draft: { content, noticeCounts: {} } });
+			const yieldIfDue = createTimeSlicer(clock);
+			const content = await decodeArchive(cryptography, archiveBytes, password, yieldIfDue);
+			this.updateState(signal, {
+				status: "ready",
+				draft: await createDraft(content, {}, yieldIfDue),
+			});
 		});
 	}
 
@@ -127,10 +133,9 @@ export class ImportFlow {
 			this.updateState(signal, { status: "reading", fileName: file.name, readFraction });
 			return file.readRange(offset, byteCount);
 		};
-		return {
-			status: "ready",
-			draft: await readDocumentFile(converter, { ...file, readRange }, signal),
-		};
+		const yieldIfDue = createTimeSlicer(services.clock, signal);
+		const draft = await readDocumentFile(converter, { ...file, readRange }, signal, yieldIfDue);
+		return { status: "ready", draft };
 	}
 
 	/** Lets a running step end behind an auto-lock, then keeps its draft as ciphertext only. */

@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { parsePageData } from "@/src/converter/conversion";
 import type { Converter } from "@/src/converter/converter";
-import { parseBody } from "@/src/documents/body";
+import type { Body } from "@/src/documents/body";
+import { foldBlocks, parseBodyInSlices, serializeBodyInSlices } from "@/src/documents/body-slicing";
 import { ARCHIVE_EXTENSION, hasArchiveSignature } from "@/src/documents/formats/archive";
 import {
 	type ArchiveContent,
@@ -13,10 +14,12 @@ import {
 	type NoticeCounts,
 	OMISSION_KINDS,
 } from "@/src/documents/formats/import-notices";
-import { AppError } from "@/src/services/app-error";
+import { countWords } from "@/src/documents/word-count";
+import { AppError, hasErrorCode } from "@/src/services/app-error";
 import { MEGABYTE } from "@/src/services/byte-count";
 import type { PickedFile } from "@/src/services/document-picker";
 import { decodeUtf8 } from "@/src/services/text-encoding";
+import { createTimeSlicer, type YieldIfDue } from "@/src/services/time-slicing";
 import { decryptResult, type EncryptedResult, encryptResult } from "@/src/session/encrypted-result";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { bodyJsonSchema } from "@/src/stores/schemas/document";
@@ -55,6 +58,7 @@ export async function readDocumentFile(
 	converter: Converter,
 	file: ReadableFile,
 	signal?: AbortSignal,
+	yieldIfDue?: YieldIfDue,
 ): Promise<ImportDraft> {
 	assertFileSize(file, MAX_DOCUMENT_BYTE_COUNT);
 	const { result, outputBytes } = await converter.runConversion({
@@ -63,14 +67,23 @@ export async function readDocumentFile(
 		input: file,
 		signal,
 	});
-	const body = parsePageData(() =>
-		parseBody(bodyJsonSchema.parse(JSON.parse(decodeUtf8(outputBytes)))),
-	);
+	const body = await parseOutputBody(outputBytes, yieldIfDue);
 	const title = file.name.replace(EXTENSION_PATTERN, "");
-	return {
-		content: { kind: "document", title, body },
-		noticeCounts: parsePageData(() => noticeCountsSchema.parse(result)),
-	};
+	const noticeCounts = parsePageData(() => noticeCountsSchema.parse(result));
+	return createDraft({ kind: "document", title, body }, noticeCounts, yieldIfDue);
+}
+
+/** Fills a body's caches in time slices, so that counting its words and storing it do not block. */
+export async function createDraft(
+	content: ArchiveContent,
+	noticeCounts: NoticeCounts,
+	yieldIfDue?: YieldIfDue,
+): Promise<ImportDraft> {
+	if (content.kind === "document") {
+		await foldBlocks(content.body, countWords, yieldIfDue);
+		await serializeBodyInSlices(content.body, yieldIfDue);
+	}
+	return { content, noticeCounts };
 }
 
 export function encryptDraft(vault: UnlockedVault, draft: ImportDraft): Promise<EncryptedResult> {
@@ -83,5 +96,16 @@ export async function decryptDraft(
 	encryptedDraft: EncryptedResult,
 ): Promise<ImportDraft> {
 	const { metadata, bytes } = await decryptResult(vault, encryptedDraft, noticeCountsSchema);
-	return { content: parseArchiveContent(bytes), noticeCounts: metadata };
+	const yieldIfDue = createTimeSlicer(vault.services.clock);
+	return createDraft(await parseArchiveContent(bytes, yieldIfDue), metadata, yieldIfDue);
+}
+
+async function parseOutputBody(bytes: Uint8Array, yieldIfDue?: YieldIfDue): Promise<Body> {
+	const text = decodeUtf8(bytes);
+	await yieldIfDue?.();
+	const json = parsePageData(() => bodyJsonSchema.parse(JSON.parse(text)));
+	return parseBodyInSlices(json, yieldIfDue).catch((error) => {
+		if (hasErrorCode(error, "aborted")) throw error;
+		throw new AppError("converterStopped", "the page's output does not match the rich-text schema");
+	});
 }

@@ -1,3 +1,4 @@
+import type { YieldIfDue } from "@/src/services/time-slicing";
 import type { RecordStore } from "@/src/stores/record-store";
 import type { Project } from "@/src/stores/schemas/project";
 import { getOrderedDocuments } from "./documents";
@@ -14,7 +15,7 @@ export interface SearchItem {
 	readonly record: { readonly id: string };
 	readonly title: string;
 	readonly project: Project;
-	loadPassages(): Promise<Passage[]>;
+	loadPassages(yieldIfDue: YieldIfDue): Promise<Passage[]>;
 }
 
 export function createProjectItem(project: Project): SearchItem {
@@ -50,14 +51,14 @@ export async function loadChildItems(
 			record,
 			title: record.title,
 			project,
-			loadPassages: () => loadDocumentPassages(store, record.id),
+			loadPassages: (yieldIfDue) => loadDocumentPassages(store, record.id, yieldIfDue),
 		})),
 		...sources.records.map<SearchItem>((record) => ({
 			kind: "source",
 			record,
 			title: record.title,
 			project,
-			loadPassages: () => loadSourcePassages(store, record),
+			loadPassages: (yieldIfDue) => loadSourcePassages(store, record, yieldIfDue),
 		})),
 	];
 	return {

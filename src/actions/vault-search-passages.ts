@@ -1,8 +1,10 @@
-import type { Body } from "@/src/documents/body";
-import type { TextRun } from "@/src/documents/schema/footnote";
+import type { Node } from "@tiptap/pm/model";
+import { parseBodyInSlices } from "@/src/documents/body-slicing";
+import { getRunsText } from "@/src/documents/schema/footnote";
+import { runStepsInSlices, type Steps } from "@/src/documents/steps";
 import { foldText } from "@/src/documents/text-search";
-import { loadDocumentBody } from "@/src/editor/document-storage";
 import { hasErrorCode } from "@/src/services/app-error";
+import type { YieldIfDue } from "@/src/services/time-slicing";
 import type { RecordStore } from "@/src/stores/record-store";
 import type { Entity } from "@/src/stores/schemas/entity";
 import type { Source } from "@/src/stores/schemas/source";
@@ -28,20 +30,43 @@ export interface Passage extends PassageLocation {
 export async function loadDocumentPassages(
 	store: RecordStore,
 	documentId: string,
+	yieldIfDue: YieldIfDue,
 ): Promise<Passage[]> {
-	return listBodyPassages(await loadDocumentBody(store, documentId));
+	const passages: Passage[] = [];
+
+	function* addPassages(parent: Node, contentPosition: number): Steps<void> {
+		let position = contentPosition;
+		for (const block of parent.children) {
+			if (block.isTextblock) passages.push(...listBlockPassages(block, position + 1));
+			else yield* addPassages(block, position + 1);
+			position += block.nodeSize;
+			yield;
+		}
+	}
+
+	const bodyJson = await store.loadContent("documents", documentId);
+	const body = await parseBodyInSlices(bodyJson, yieldIfDue);
+	await runStepsInSlices(addPassages(body, 0), yieldIfDue);
+	return passages;
 }
 
-export async function loadSourcePassages(store: RecordStore, source: Source): Promise<Passage[]> {
+export async function loadSourcePassages(
+	store: RecordStore,
+	source: Source,
+	yieldIfDue: YieldIfDue,
+): Promise<Passage[]> {
 	const { segments } = await store.loadContent("sources", source.id).catch((error) => {
 		// A source has no content until it has been read.
 		if (hasErrorCode(error, "recordNotFound")) return { segments: [] };
 		throw error;
 	});
+	const segmentPassages: Passage[] = [];
+	for (const [segmentIndex, { text, locator }] of segments.entries()) {
+		await yieldIfDue();
+		segmentPassages.push(createPassage(text, { label: locator, segmentIndex }));
+	}
 	return [
-		...segments.map(({ text, locator }, segmentIndex) =>
-			createPassage(text, { label: locator, segmentIndex }),
-		),
+		...segmentPassages,
 		// Any other summary repeats the text of `segments`.
 		createPassage(source.summaryMethod === "model" ? source.summary : "", { label: "Summary" }),
 		createPassage(source.author, { label: "Author" }),
@@ -57,18 +82,18 @@ export function listEntityPassages({ aliases, fields, notes }: Entity): Passage[
 	];
 }
 
-function listBodyPassages(body: Body): Passage[] {
-	const passages: Passage[] = [];
-	body.descendants((node, position) => {
-		if (node.isTextblock) {
-			const text = node.textBetween(0, node.content.size, "", (leaf) =>
-				leaf.type.name === "hardBreak" ? "\n" : ATOM_PLACEHOLDER,
-			);
-			passages.push(createPassage(text, { position: position + 1 }));
-		} else if (node.type.name === "footnote") {
-			const text = node.attrs.runs.map((run: TextRun) => run.text).join("");
-			passages.push(createPassage(text, { label: "Footnote", position, isFootnote: true }));
-		}
+/** Lists the text of a text block whose content starts at `position`, then its footnotes. */
+function listBlockPassages(block: Node, position: number): Passage[] {
+	const blockText = block.textBetween(0, block.content.size, "", (leaf) =>
+		leaf.type.name === "hardBreak" ? "\n" : ATOM_PLACEHOLDER,
+	);
+	const passages = [createPassage(blockText, { position })];
+	block.forEach(({ type, attrs }, offset) => {
+		if (type.name !== "footnote") return;
+		const text = getRunsText(attrs.runs);
+		passages.push(
+			createPassage(text, { label: "Footnote", position: position + offset, isFootnote: true }),
+		);
 	});
 	return passages;
 }

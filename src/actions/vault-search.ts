@@ -1,7 +1,7 @@
 import type { BodyRange } from "@/src/documents/body";
 import { findMatches, foldText } from "@/src/documents/text-search";
 import { hasErrorCode } from "@/src/services/app-error";
-import { createTimeSlicer } from "@/src/services/time-slicing";
+import { createTimeSlicer, type YieldIfDue } from "@/src/services/time-slicing";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { ignoreUnreadableRecord } from "@/src/stores/record-reader";
 import { ROOT_ID } from "@/src/stores/tables";
@@ -23,6 +23,8 @@ export interface SearchProgress {
 	/** A later report only appends to those of an earlier one. */
 	readonly results: readonly SearchResult[];
 	readonly unreadableCount: number;
+	/** From 0 to 1. Each project has an equal share. */
+	readonly fraction: number;
 }
 
 /** Decrypted text that successive queries share. Its owner must not keep it beyond a lock. */
@@ -46,20 +48,22 @@ export async function searchVault(
 	const foldedQuery = foldText(query).trim();
 	const results: SearchResult[] = [];
 	let unreadableCount = 0;
-	if (foldedQuery === "") return { results, unreadableCount };
+	let fraction = 0;
+	if (foldedQuery === "") return { results, unreadableCount, fraction: 1 };
 
 	const yieldIfDue = createTimeSlicer(clock, signal, () =>
-		onProgress({ results: [...results], unreadableCount }),
+		onProgress({ results: [...results], unreadableCount, fraction }),
 	);
 
-	async function scanItems(items: SearchItem[]): Promise<void> {
+	/** `share` is the amount by which `items` raise `fraction`. */
+	async function scanItems(items: SearchItem[], share: number): Promise<void> {
 		const titleMatches = new Set(
 			items.filter(({ title }) => foldText(title).includes(foldedQuery)),
 		);
 		const rankedItems = [...new Set([...titleMatches, ...items])];
 		for (let offset = 0; offset < rankedItems.length; offset += BATCH_SIZE) {
 			const batch = rankedItems.slice(offset, offset + BATCH_SIZE);
-			await Promise.all(batch.map((item) => cachePassages(cache, item)));
+			await Promise.all(batch.map((item) => cachePassages(cache, item, yieldIfDue)));
 			for (const item of batch) {
 				const passages = cache
 					.get(item.record)
@@ -67,6 +71,7 @@ export async function searchVault(
 				if (!passages) unreadableCount += 1;
 				else if (passages.length > 0 || titleMatches.has(item)) results.push({ item, passages });
 			}
+			fraction += (share * batch.length) / items.length;
 			await yieldIfDue();
 		}
 	}
@@ -75,13 +80,13 @@ export async function searchVault(
 	const loadedProjects = await store.loadRecords("projects", ROOT_ID);
 	const projects = sortProjectsByLastEdit(loadedProjects.records);
 	unreadableCount += loadedProjects.unreadableCount;
-	await scanItems(projects.map(createProjectItem));
+	await scanItems(projects.map(createProjectItem), 0);
 	for (const project of projects) {
 		const children = await loadChildItems(store, project);
 		unreadableCount += children.unreadableCount;
-		await scanItems(children.items);
+		await scanItems(children.items, 1 / projects.length);
 	}
-	return { results, unreadableCount };
+	return { results, unreadableCount, fraction: 1 };
 }
 
 /** Opens a document with the first match of `query` in `passage` selected. */
@@ -102,9 +107,13 @@ function getMatchRange({ text, position = 0, isFootnote }: Passage, query: strin
 }
 
 /** Adds no entry for unreadable content. */
-async function cachePassages(cache: PassageCache, item: SearchItem): Promise<void> {
+async function cachePassages(
+	cache: PassageCache,
+	item: SearchItem,
+	yieldIfDue: YieldIfDue,
+): Promise<void> {
 	if (cache.has(item.record)) return;
-	const passages = await item.loadPassages().catch((error) =>
+	const passages = await item.loadPassages(yieldIfDue).catch((error) =>
 		// The record can be deleted while the search runs.
 		hasErrorCode(error, "recordNotFound") ? [] : ignoreUnreadableRecord(error),
 	);

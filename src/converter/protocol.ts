@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { countSchema, failureSchema } from "@/src/stores/schemas/fields";
 
-/** Larger messages make the WebView bridge slow and multiply its memory use. */
-export const CHUNK_BYTE_COUNT = 256 * 1024;
+/** The app's thread encodes or decodes a whole chunk as Base64 without a pause. */
+export const CHUNK_BYTE_COUNT = 128 * 1024;
 
 /** The page has at most one unanswered request, so a `reply` needs no id. */
 const pageRequestSchema = z.discriminatedUnion("type", [

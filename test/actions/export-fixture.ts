@@ -7,6 +7,7 @@ import {
 	createParagraph,
 } from "@/test/documents/formats/body-builders";
 import { createTestProject } from "@/test/support/test-vault";
+import { serveTextExportPage } from "@/test/support/text-export-page";
 
 export const PASSWORD = "river-stone-42";
 
@@ -21,18 +22,21 @@ const BODY = createBody(
 );
 
 /** Creates a project whose document has a footnote and cites a PDF, a recording and a note. */
-export async function createExportFixture() {
-	const app = await createTestProject({ body: BODY });
+export async function createExportFixture({ body = BODY, otherPages = {} } = {}) {
+	const app = await createTestProject({ body });
 	const { vault, device, projectId } = app;
+	serveTextExportPage(vault.converter, otherPages);
 	const item = await loadDocumentItem(vault, app.controller);
 	const abortController = new AbortController();
+	const onStage = jest.fn();
 	return {
 		...app,
+		onStage,
 		item,
 		abortController,
 		loadCrossings: async () => (await vault.store.loadRecords("crossings", projectId)).records,
 		shareArchive: async (password = PASSWORD, sharedItem = item) => {
-			await exportArchive(vault, sharedItem, password, abortController.signal);
+			await exportArchive(vault, sharedItem, password, abortController.signal, onStage);
 			return device.receiveFile.mock.lastCall[0];
 		},
 		sharePlainFile: async (formatName, includesConfidentialCitations = false) => {
@@ -41,6 +45,7 @@ export async function createExportFixture() {
 				item,
 				{ formatName, paperSize: "A4", includesConfidentialCitations },
 				abortController.signal,
+				onStage,
 			);
 			return device.receiveFile.mock.lastCall[0];
 		},

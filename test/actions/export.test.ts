@@ -2,16 +2,17 @@ import { inflateSync } from "node:zlib";
 import { PDFDocument, PDFRawStream } from "pdf-lib";
 import { v4 as createId } from "uuid";
 import { listProtectedNames } from "@/src/actions/export-items";
+import { createBodyFromText } from "@/src/documents/body";
 import { decodeUtf8 } from "@/src/services/text-encoding";
 import { insertRecord } from "@/src/stores/changes";
 import { buildEntity } from "@/test/entities/entity-fixture";
-import { serveConversionsInProcess } from "@/test/support/in-process-converter";
 import { finalizePdf } from "@/webviews/converter/pdf-export/finalize-pdf";
 import { createExportFixture } from "./export-fixture";
 
 async function exportTwoPagePdf() {
-	const { vault, device, sharePlainFile } = await createExportFixture();
-	serveConversionsInProcess(vault.converter, { "pdf-export": finalizePdf });
+	const { device, sharePlainFile } = await createExportFixture({
+		otherPages: { "pdf-export": finalizePdf },
+	});
 	const printedPdf = await PDFDocument.create();
 	printedPdf.setProducer("iOS Quartz PDFContext");
 	printedPdf.addPage();
@@ -92,6 +93,33 @@ test.each([
 		expect(await listProtectedNames(vault, item, isIncluded)).toEqual(expectedNames);
 	},
 );
+
+test("a protected name is found where one scan of a long text ends", async () => {
+	// The first scan has 12,000 characters of its own, of which "Red " are the last.
+	const body = createBodyFromText(`${"and ".repeat(2_999)}Red Door ${"and ".repeat(1_000)}`);
+	const { vault, projectId, item } = await createExportFixture({ body });
+	const entity = buildEntity("Ostrava", { id: createId(), projectId, aliases: ["Red Door"] });
+	await vault.store.commitChanges([insertRecord("entities", entity)]);
+
+	expect(await listProtectedNames(vault, item, false)).toEqual(["Ostrava"]);
+});
+
+test("an item counts its citations of recordings and notes", async () => {
+	const { item } = await createExportFixture();
+
+	expect(item.confidentialCitationCount).toBe(2);
+});
+
+test.each([
+	["an archive", ({ shareArchive }) => shareArchive()],
+	["a plain file", ({ sharePlainFile }) => sharePlainFile("markdown")],
+])("the export of %s reports each stage", async (_name, shareFile) => {
+	const fixture = await createExportFixture();
+
+	await shareFile(fixture);
+
+	expect(fixture.onStage.mock.calls.flat()).toEqual(["preparing", "encoding", "sharing"]);
+});
 
 test("a PDF has none of the printer's metadata", async () => {
 	const pdf = await exportTwoPagePdf();

@@ -174,7 +174,19 @@ test("searchVault reports results before it has finished", async () => {
 
 	await runSearch(expireTimeSlices(vault), "turbine", { onProgress });
 
-	expect(onProgress.mock.calls.map(([{ results }]) => results.length)).toEqual([1, 2]);
+	const resultCounts = onProgress.mock.calls.map(([{ results }]) => results.length);
+	expect([...new Set(resultCounts)]).toEqual([1, 2]);
+});
+
+test("searchVault reports the fraction of items that it has scanned", async () => {
+	const { vault, projectId } = await createTestProject();
+	for (let index = 0; index < 15; index++) await createDocument(vault, projectId, "Draft");
+	const onProgress = jest.fn();
+
+	await runSearch(expireTimeSlices(vault), "lease", { onProgress });
+
+	const fractions = onProgress.mock.calls.map(([{ fraction }]) => fraction);
+	expect([...new Set(fractions)]).toEqual([0, 0.5, 1]);
 });
 
 test("searchVault stops when its signal aborts", async () => {

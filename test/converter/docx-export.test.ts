@@ -12,12 +12,10 @@ import {
 	createTable,
 	createText,
 } from "@/test/documents/formats/body-builders";
-import { exportDocx } from "@/webviews/converter/docx-export/export-docx";
+import { writeDocx } from "@/test/support/write-docx";
 
-async function createDocx(blocks, layout = PAGE_LAYOUTS.A4) {
-	const writeOutput = jest.fn();
-	await exportDocx({ body: createBody(...blocks).toJSON(), layout }, { writeOutput });
-	return Buffer.from(writeOutput.mock.lastCall[0]);
+function createDocx(blocks, layout = PAGE_LAYOUTS.A4) {
+	return writeDocx(createBody(...blocks), layout);
 }
 
 function readPart(docx, path) {

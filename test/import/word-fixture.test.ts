@@ -1,6 +1,4 @@
 import { readFileSync } from "node:fs";
-import { serializeBody } from "@/src/documents/body";
-import { PAGE_LAYOUTS } from "@/src/documents/formats/page-layouts";
 import {
 	createBody,
 	createCell,
@@ -11,7 +9,7 @@ import {
 	createTable,
 	createText,
 } from "@/test/documents/formats/body-builders";
-import { exportDocx } from "@/webviews/converter/docx-export/export-docx";
+import { writeDocx } from "@/test/support/write-docx";
 import { convertFile } from "./convert-file";
 
 function convertFixture() {
@@ -105,10 +103,8 @@ test("everything that the brief loses or changes is counted", async () => {
 
 test("the brief is unchanged after an export to Word and a second import", async () => {
 	const { body } = await convertFixture();
-	const writeOutput = jest.fn();
-	await exportDocx({ body: serializeBody(body), layout: PAGE_LAYOUTS.A4 }, { writeOutput });
 
-	const { body: reimportedBody } = await convertFile("brief.docx", writeOutput.mock.calls[0][0]);
+	const { body: reimportedBody } = await convertFile("brief.docx", await writeDocx(body));
 
 	expect(reimportedBody.toJSON()).toEqual(EXPECTED_BODY.toJSON());
 });

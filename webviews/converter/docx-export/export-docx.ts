@@ -1,11 +1,12 @@
 import type { Node } from "@tiptap/pm/model";
 import { AlignmentType, Document, Footer, Packer, PageNumber, Paragraph, TextRun } from "docx";
 import { unzipSync, zipSync } from "fflate";
-import { type Body, type BodyJson, parseBody } from "@/src/documents/body";
+import type { Body } from "@/src/documents/body";
 import { getFootnoteParagraphs } from "@/src/documents/formats/footnotes";
 import { isRightToLeft } from "@/src/documents/text-direction";
 import type { PageLayout } from "@/src/services/pdf-printer";
 import { encodeUtf8 } from "@/src/services/text-encoding";
+import { readInputBody } from "../input-body";
 import type { ConversionContext } from "../serve-conversion";
 import { type BlockContext, convertBlocks } from "./blocks";
 import { createRuns } from "./runs";
@@ -67,9 +68,9 @@ function removeMetadata(bytes: Uint8Array): Uint8Array {
 }
 
 export async function exportDocx(
-	{ body, layout }: { body: BodyJson; layout: PageLayout },
-	{ writeOutput }: Pick<ConversionContext, "writeOutput">,
+	layout: PageLayout,
+	{ input, writeOutput }: Pick<ConversionContext, "input" | "writeOutput">,
 ): Promise<void> {
-	const buffer = await Packer.toArrayBuffer(createDocument(parseBody(body), layout));
+	const buffer = await Packer.toArrayBuffer(createDocument(await readInputBody(input), layout));
 	await writeOutput(removeMetadata(new Uint8Array(buffer)));
 }

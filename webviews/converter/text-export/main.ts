@@ -1,0 +1,4 @@
+import { serveConversion } from "../serve-conversion";
+import { exportText } from "./export-text";
+
+serveConversion(exportText);

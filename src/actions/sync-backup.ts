@@ -1,16 +1,16 @@
 import { AppError } from "@/src/services/app-error";
+import type { Database } from "@/src/services/database";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
-import { ignoreUnreadableRecord } from "@/src/stores/record-reader";
 import type { RecordStore } from "@/src/stores/record-store";
 import type { RecordEntry } from "@/src/stores/replica-entry";
 import { idSchema } from "@/src/stores/schemas/fields";
 import { SYNCED_TABLES } from "@/src/stores/tables";
 import type { BackupItem } from "@/src/sync/backup/backup-stream";
 import { createRestoredEntries, keepBackupBodies } from "@/src/sync/backup/restore-rules";
+import { splitIntoBatches } from "@/src/sync/batches";
 import { hasPendingBlob, LocalBlobs, listBlobParts } from "@/src/sync/blob-parts";
-import { createInboxStatements } from "@/src/sync/inbox";
-import { mergeInbox } from "@/src/sync/merge-inbox";
-import { decodePack, PackWriter } from "@/src/sync/pack";
+import { mergeEntries, mergeInbox } from "@/src/sync/merge-inbox";
+import { decryptPackLines, PackWriter, parsePackLines } from "@/src/sync/pack";
 import { JOB_HANDLERS } from "./job-handlers";
 
 /**
@@ -24,11 +24,7 @@ export async function exportBackupItems(
 ): Promise<{ omittedCount: number }> {
 	await documents.flushDocuments();
 	const parts = await listBlobParts(store);
-	const rows = await services.database.queryRows<{ id: string }>(
-		`SELECT id FROM records WHERE table_name IN (SELECT value FROM json_each(?))
-		ORDER BY table_name NOT IN ('projects', 'entities'), sort_order`,
-		[JSON.stringify(SYNCED_TABLES)],
-	);
+	const rows = await listSyncedRecords(services.database);
 	const omittedIds = new Set<string>();
 	let completedCount = 0;
 	const getFraction = (): number => completedCount / (rows.length + parts.length);
@@ -36,12 +32,14 @@ export async function exportBackupItems(
 	const writer = new PackWriter(services.cryptography, key, (bytes) =>
 		writeItem({ type: "pack", bytes }, getFraction()),
 	);
-	for (const { id } of rows) {
-		completedCount += 1;
-		const entry = await store.replica.findRecordEntry(id).catch(ignoreUnreadableRecord);
-		if (entry && !hasPendingBlob(entry))
-			await writer.addEntries([markJobsInterrupted(store, entry)]);
-		else omittedIds.add(id);
+	for (const batch of splitIntoBatches(rows, ([, byteCount]) => byteCount)) {
+		const entries = await store.replica.readRecordEntries(batch.map(([id]) => id));
+		const completeEntries = entries.filter((entry) => !hasPendingBlob(entry));
+		completedCount += batch.length;
+		for (const [id] of batch) {
+			if (!completeEntries.some((entry) => entry.id === id)) omittedIds.add(id);
+		}
+		await writer.addEntries(completeEntries.map((entry) => markJobsInterrupted(store, entry)));
 	}
 	await writer.flushPack();
 
@@ -80,19 +78,39 @@ export function restoreBackupItems(
 	});
 }
 
+/**
+ * Lists projects first and entities second, so that an interrupted restore leaves no text without its
+ * entities. The result is one row, because converting a row for each record would block the thread.
+ */
+async function listSyncedRecords(
+	database: Database,
+): Promise<[id: string, contentByteCount: number][]> {
+	const [row] = await database.queryRows<{ json: string }>(
+		`SELECT json_group_array(
+			json_array(id, ifnull(LENGTH(contents.ciphertext), 0))
+			ORDER BY table_name != 'projects', table_name != 'entities', sort_order
+		) AS json
+		FROM records LEFT JOIN contents USING (id) WHERE table_name IN (SELECT value FROM json_each(?))`,
+		[JSON.stringify(SYNCED_TABLES)],
+	);
+	return JSON.parse(row?.json ?? "[]");
+}
+
 async function restorePack(
 	vault: UnlockedVault,
 	key: Uint8Array,
 	bytes: Uint8Array,
 ): Promise<void> {
-	const { cryptography, database } = vault.services;
-	const items = await decodePack(cryptography, [key], bytes);
-	if (!items) throw new AppError("decryptionFailed", "key does not authenticate the pack");
-	const entries = items.flatMap(({ entry }) => (entry.type === "record" ? entry : []));
-	const restoredEntries = await createRestoredEntries(vault, entries);
-	await database.runTransaction(await createInboxStatements(vault.cipher, restoredEntries));
+	const lines = await decryptPackLines(vault.services.cryptography, [key], bytes);
+	if (!lines) throw new AppError("decryptionFailed", "key does not authenticate the pack");
+	for (const batch of splitIntoBatches(lines, ({ length }) => length)) {
+		const entries = parsePackLines(batch).flatMap(({ entry }) =>
+			entry.type === "record" ? entry : [],
+		);
+		await mergeEntries(vault, await createRestoredEntries(vault, entries));
+		await keepBackupBodies(vault.store, entries);
+	}
 	await mergeInbox(vault);
-	await keepBackupBodies(vault.store, entries);
 }
 
 /** Jobs are not backed up, so a record that is in progress would stay so after a restore. */

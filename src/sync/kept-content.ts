@@ -1,19 +1,15 @@
 import { v4 as createId, v5 as deriveId } from "uuid";
-import { type Body, parseBody } from "@/src/documents/body";
 import { stringifyByBlock } from "@/src/documents/version-json";
 import { createVersionPreview } from "@/src/documents/version-preview";
 import type { RecordEntry } from "@/src/stores/replica-entry";
 import { CONTENT_FIELD, type Revision } from "@/src/stores/revision";
 import { MAX_SOURCE_TITLE_LENGTH } from "@/src/stores/schemas/source";
 import { isJsonEqual } from "@/src/stores/stored-record";
-import { parseContent, parseRecord, type RecordTypes, type TableName } from "@/src/stores/tables";
+import { parseRecord, type RecordTypes, type TableName } from "@/src/stores/tables";
+import { parseEntryBody } from "./entry-body";
 
 /** A record that holds content which a merge would otherwise drop. */
 export type KeptEntry = Omit<RecordEntry, "sortOrder">;
-
-export function parseEntryBody({ content }: RecordEntry): Body {
-	return parseBody(parseContent("documents", content));
-}
 
 /** Keeps a body as a Version with a conflict record, and a source's text as a new note. */
 export function keepLosingContent(loser: RecordEntry, winner: RecordEntry): KeptEntry[] {

@@ -3,15 +3,13 @@ import { deleteOrphanedBlobs } from "@/src/stores/blobs";
 import type { RecordEntry, ReplicaEntry } from "@/src/stores/replica-entry";
 import type { ReplicaTransaction } from "@/src/stores/replica-transaction";
 import type { Revision } from "@/src/stores/revision";
+import { splitIntoBatches } from "./batches";
 import { isSuperseding } from "./causality";
-import { createInboxRemoval, readInboxEntries } from "./inbox";
-import { parseEntryBody } from "./kept-content";
+import { cacheEntryBodies, parseEntryBody } from "./entry-body";
+import { createInboxRemoval, createInboxStatements, readInboxEntries } from "./inbox";
 import { mergeRecord } from "./merge-record";
 import { mergeTombstones } from "./merge-tombstones";
 import type { LocalVault } from "./sync-context";
-
-/** Autosave can run between batches. */
-const BATCH_BYTE_COUNT = 128_000;
 
 interface InboxRow {
 	readonly revisionId: string;
@@ -30,6 +28,19 @@ export async function mergeInbox(
 		mergedCount =
 			(await mergeInboxRecords(vault, onProgress)) + (await mergeInboxTombstones(vault));
 	} while (mergedCount > 0);
+}
+
+/** Merges one batch of `entries` in one transaction. Only those that have to wait enter the inbox. */
+export async function mergeEntries(vault: LocalVault, entries: RecordEntry[]): Promise<void> {
+	await cacheEntryBodies(vault.services.clock, entries);
+	await commitMerge(vault, entries, async (transaction) => {
+		const waitingEntries: RecordEntry[] = [];
+		for (const entry of entries) {
+			if (!(await mergeRecord(transaction, entry))) waitingEntries.push(entry);
+		}
+		for (const statement of await createInboxStatements(vault.cipher, waitingEntries))
+			transaction.addStatement(statement);
+	});
 }
 
 /** Without this, each autosave that another device published would become a Version or a conflict. */
@@ -59,11 +70,15 @@ async function mergeInboxRecords(
 	vault: LocalVault,
 	onProgress?: (fraction: number) => void,
 ): Promise<number> {
-	const batches = splitIntoBatches(await listInboxRows(vault, "record"));
+	const rows = await listInboxRows(vault, "record");
+	const batches = [...splitIntoBatches(rows, ({ byteCount }) => byteCount)];
 	let mergedCount = 0;
-	for (const [index, revisionIds] of batches.entries()) {
+	for (const [index, batch] of batches.entries()) {
 		onProgress?.(index / batches.length);
-		const entries = await readInboxEntries(vault, revisionIds);
+		const entries = await readInboxEntries(
+			vault,
+			batch.map(({ revisionId }) => revisionId),
+		);
 		await commitMerge(vault, entries, async (transaction) => {
 			for (const entry of entries) {
 				if (entry.type !== "record" || !(await mergeRecord(transaction, entry))) continue;
@@ -101,28 +116,16 @@ function listInboxRows({ services }: LocalVault, type: ReplicaEntry["type"]): Pr
 	);
 }
 
-function splitIntoBatches(rows: InboxRow[]): string[][] {
-	const batches: string[][] = [];
-	let batchByteCount = BATCH_BYTE_COUNT;
-	for (const { revisionId, byteCount } of rows) {
-		if (batchByteCount >= BATCH_BYTE_COUNT) {
-			batches.push([]);
-			batchByteCount = 0;
-		}
-		batches.at(-1)?.push(revisionId);
-		batchByteCount += byteCount;
-	}
-	return batches;
-}
-
 /** Commits through the controllers of the open documents among `entries`. */
 function commitMerge(
 	{ documents, store }: LocalVault,
 	entries: ReplicaEntry[],
 	writeEntries: (transaction: ReplicaTransaction) => Promise<void>,
 ): Promise<void> {
-	return documents.runExternalCommit(new Set(entries.map(({ id }) => id)), () =>
+	const ids = entries.map(({ id }) => id);
+	return documents.runExternalCommit(new Set(ids), () =>
 		store.commitEntries(async (transaction) => {
+			await transaction.prefetchUnknownIds(ids);
 			await writeEntries(transaction);
 			return parseBodies(
 				transaction.getWrittenEntries().filter((entry) => entry.type === "record"),

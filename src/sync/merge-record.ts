@@ -3,12 +3,8 @@ import { parseRecordEntry, type RecordEntry, type ReplicaEntry } from "@/src/sto
 import type { ReplicaTransaction } from "@/src/stores/replica-transaction";
 import { getParentId, isContentTable, parseContent, ROOT_ID } from "@/src/stores/tables";
 import { isSuperseding, restoreEntry } from "./causality";
-import {
-	type KeptEntry,
-	keepLosingContent,
-	keepReplacedContent,
-	parseEntryBody,
-} from "./kept-content";
+import { parseEntryBody } from "./entry-body";
+import { type KeptEntry, keepLosingContent, keepReplacedContent } from "./kept-content";
 import { mergeFields } from "./merge-fields";
 
 /** Merges `incoming` into the store. Returns false, and writes nothing, if it has to wait. */

@@ -54,15 +54,22 @@ export class PackWriter {
 	}
 }
 
-/**
- * Returns `undefined` if none of `keys` authenticates `bytes`. It skips a line that is no entry, and
- * rejects with `syncFormatTooNew`.
- */
+/** Returns `undefined` if none of `keys` authenticates `bytes`. Rejects with `syncFormatTooNew`. */
 export async function decodePack(
 	cryptography: Cryptography,
 	keys: readonly Uint8Array[],
 	bytes: Uint8Array,
 ): Promise<PackItem[] | undefined> {
+	const lines = await decryptPackLines(cryptography, keys, bytes);
+	return lines && parsePackLines(lines);
+}
+
+/** Like `decodePack`, but leaves each entry's line unparsed. */
+export async function decryptPackLines(
+	cryptography: Cryptography,
+	keys: readonly Uint8Array[],
+	bytes: Uint8Array,
+): Promise<string[] | undefined> {
 	for (const key of keys) {
 		const plaintext = await cryptography
 			.decryptBytes(key, bytes, ASSOCIATED_DATA)
@@ -70,10 +77,15 @@ export async function decodePack(
 		if (!plaintext) continue;
 		const [headerLine = "", ...lines] = decodeUtf8(plaintext).split("\n");
 		assertKnownFormat(headerLine);
-		return lines.flatMap((line) => {
-			const entry = parseJson(replicaEntrySchema, line);
-			return entry ? { entry, length: line.length } : [];
-		});
+		return lines;
 	}
 	return undefined;
+}
+
+/** Skips a line that is no entry. */
+export function parsePackLines(lines: string[]): PackItem[] {
+	return lines.flatMap((line) => {
+		const entry = parseJson(replicaEntrySchema, line);
+		return entry ? { entry, length: line.length } : [];
+	});
 }

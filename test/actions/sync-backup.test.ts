@@ -1,7 +1,9 @@
 import { v4 as createId } from "uuid";
+import { createDocument } from "@/src/actions/documents";
 import { EXTRACTION_HANDLER } from "@/src/actions/extraction-job";
 import { deleteProject } from "@/src/actions/projects";
 import { exportBackupItems, restoreBackupItems } from "@/src/actions/sync-backup";
+import { createBodyFromText } from "@/src/documents/body";
 import { insertRecord } from "@/src/stores/changes";
 import type { BackupItem } from "@/src/sync/backup/backup-stream";
 import { insertSource } from "../support/research-records";
@@ -42,6 +44,17 @@ test("a new vault restores the records and blobs, also twice", async () => {
 
 	expect(await loadAllTexts(app)).toEqual(["Body"]);
 	expect(await readSourceBlob(app, sourceId)).toEqual(Buffer.from("PDF"));
+});
+
+test("a pack of several batches is restored whole", async () => {
+	const project = await createTestProject({ text: "Body" });
+	for (let index = 0; index < 40; index++)
+		await createDocument(project.vault, project.projectId, "Draft", createBodyFromText(`${index}`));
+	const app = await createTestVault();
+
+	await restoreItems(app, await exportItems(project));
+
+	expect(await loadAllTexts(app)).toEqual(await loadAllTexts(project));
 });
 
 test.each([

@@ -15,9 +15,12 @@ export async function createRestoredEntries(
 	entries: RecordEntry[],
 ): Promise<RecordEntry[]> {
 	const revokedIds = await readRevokedTermIds(services.database, entries);
+	const unknownIds = await store.replica.findUnknownIds(entries.map(({ id }) => id));
 	const restoredEntries: RecordEntry[] = [];
 	for (const entry of entries.filter(({ id }) => !revokedIds.has(id))) {
-		const local = await store.replica.findRecordEntry(entry.id).catch(ignoreUnreadableRecord);
+		const local = unknownIds.has(entry.id)
+			? undefined
+			: await store.replica.findRecordEntry(entry.id).catch(ignoreUnreadableRecord);
 		const isSuperseded = local && isSuperseding(local.revision, entry.revision);
 		restoredEntries.push(restoreEntry(isSuperseded ? local : entry));
 	}

@@ -12,10 +12,10 @@ import { TextField } from "@/components/ui/text-field";
 import { useShowToast } from "@/contexts/toast-context";
 import { useAction } from "@/hooks/use-action";
 import { useFormDraft } from "@/hooks/use-form-draft";
-import type { TextRun } from "@/src/documents/schema/footnote";
+import { getRunsText, type TextRun } from "@/src/documents/schema/footnote";
 import type { DocumentController } from "@/src/editor/document-controller";
 import { deleteSelectedNode, saveFootnote } from "@/src/editor/inline-nodes";
-import { getRunsText, toggleRunsMark, updateRunsText } from "@/src/editor/text-runs";
+import { toggleRunsMark, updateRunsText } from "@/src/editor/text-runs";
 import { FootnotePreview } from "./footnote-preview";
 
 const MARK_BUTTONS = [

@@ -9,10 +9,10 @@ import { Chip } from "@/components/ui/chip";
 import { DiffSpans } from "@/components/ui/diff-spans";
 import { formatCount } from "@/components/ui/format";
 import { VirtualList } from "@/components/ui/scrolling";
-import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
+import { EmptyState, ErrorState } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
 import { useVault } from "@/contexts/vault-context";
-import { useAsyncValue } from "@/hooks/use-async-value";
+import { useAbortableTask } from "@/hooks/use-abortable-task";
 import { compareWithDocument } from "@/src/actions/versions";
 import type { Body } from "@/src/documents/body";
 import type { DiffSegment } from "@/src/documents/text-diff";
@@ -22,6 +22,7 @@ import type {
 	ComparisonRow,
 } from "@/src/documents/version-comparison";
 import { createStylesHook } from "@/theme/theme";
+import { ComparisonProgress } from "./comparison-progress";
 
 const LEGEND: DiffSegment[] = [
 	{ kind: "equal", text: "From this version to now: " },
@@ -39,15 +40,18 @@ export function ComparisonList({
 	body: Body;
 }): ReactNode {
 	const vault = useVault();
-	const comparison = useAsyncValue(documentId, () => compareWithDocument(vault, documentId, body));
+	const [fraction, setFraction] = useState(0);
+	const comparison = useAbortableTask(documentId, (signal) =>
+		compareWithDocument(vault, documentId, body, signal, setFraction),
+	);
 	const [expandedIndexes, setExpandedIndexes] = useState<number[]>([]);
-	const { value: rows, failure, reloadValue } = comparison;
+	const { value: rows, failure, restartTask } = comparison;
 
 	if (failure)
 		return (
-			<ErrorState title="Your page cannot be compared" failure={failure} onRetry={reloadValue} />
+			<ErrorState title="Your page cannot be compared" failure={failure} onRetry={restartTask} />
 		);
-	if (!rows) return <LoadingState />;
+	if (!rows) return <ComparisonProgress fraction={fraction} />;
 	if (rows.length === 0)
 		return (
 			<EmptyState

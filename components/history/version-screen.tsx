@@ -14,6 +14,7 @@ import { useSheet } from "@/hooks/use-sheet";
 import { isCurrentVersion } from "@/src/actions/versions";
 import type { Body } from "@/src/documents/body";
 import { loadVersionBody } from "@/src/editor/versions";
+import { createTimeSlicer } from "@/src/services/time-slicing";
 import type { Version } from "@/src/stores/schemas/version";
 import { MAX_CONTENT_WIDTH } from "@/theme/metrics";
 import { ComparisonList } from "./comparison-list";
@@ -22,10 +23,10 @@ import { RestoreSheet } from "./restore-sheet";
 import { getVersionTitle } from "./version-kinds";
 
 export function VersionScreen({ versionId }: { versionId: string }): ReactNode {
-	const { store } = useVault();
+	const { services, store } = useVault();
 	const { value, failure, reloadValue } = useAsyncValue(versionId, async () => ({
 		version: await store.loadRecord("versions", versionId),
-		body: await loadVersionBody(store, versionId),
+		body: await loadVersionBody(store, versionId, createTimeSlicer(services.clock)),
 	}));
 
 	if (value) return <LoadedVersion {...value} />;

@@ -9,14 +9,16 @@ import {
 	addSurroundingText,
 	createCitationNodes,
 	createMerge,
-	diffProposal,
+	diffProposalInSteps,
 	type Merge,
 	type Proposal,
 } from "@/src/ai/proposal";
 import type { BodyRange } from "@/src/documents/body";
+import { runStepsInSlices } from "@/src/documents/steps";
 import type { DiffSegment } from "@/src/documents/text-diff";
 import { loadVersionBody } from "@/src/editor/versions";
 import { AppError, hasErrorCode } from "@/src/services/app-error";
+import { createTimeSlicer } from "@/src/services/time-slicing";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import type { AiAction, Branch } from "@/src/stores/schemas/branch";
 import type { ProposedText } from "./verification";
@@ -31,17 +33,22 @@ const VERSION_LABELS: Record<AiAction, string> = {
 /** Compares a finished branch with its passage. An insertion is shown with the text around it. */
 export async function loadBranchDiff(vault: UnlockedVault, branch: Branch): Promise<DiffSegment[]> {
 	const proposal = await loadProposal(vault, branch);
-	const segments = diffProposal(proposal);
+	const yieldIfDue = createTimeSlicer(vault.services.clock);
+	const segments = await runStepsInSlices(diffProposalInSteps(proposal), yieldIfDue);
 	return branch.action === "continue" ? addSurroundingText(proposal, segments) : segments;
 }
 
 /** Returns the range of the branch's passage in the current body. */
 export async function locatePassage(
-	{ documents, store }: UnlockedVault,
+	{ documents, services, store }: UnlockedVault,
 	branch: Branch,
 ): Promise<BodyRange> {
 	const controller = await documents.openDocument(branch.documentId);
-	const baseBody = await loadVersionBody(store, branch.baseVersionId);
+	const baseBody = await loadVersionBody(
+		store,
+		branch.baseVersionId,
+		createTimeSlicer(services.clock),
+	);
 	const { body } = await controller.readState();
 	return mapRange(baseBody, body, branch.range).range;
 }
@@ -108,9 +115,9 @@ export async function adoptProposal(
 	);
 }
 
-async function loadProposal({ store }: UnlockedVault, branch: Branch): Promise<Proposal> {
+async function loadProposal({ services, store }: UnlockedVault, branch: Branch): Promise<Proposal> {
 	const [body, content] = await Promise.all([
-		loadVersionBody(store, branch.baseVersionId),
+		loadVersionBody(store, branch.baseVersionId, createTimeSlicer(services.clock)),
 		store.loadContent("branches", branch.id),
 	]);
 	return {

@@ -94,7 +94,7 @@ async function scanDocument(
 	yieldIfDue: YieldIfDue,
 ): Promise<DocumentScan> {
 	const scan: DocumentScan = { documentTitle: title, candidates: [], excerptsByName: new Map() };
-	const passages = await loadDocumentPassages(store, id);
+	const passages = await loadDocumentPassages(store, id, yieldIfDue);
 	for (const chunk of splitIntoChunks(passages.map(({ text }) => text).join("\n"), CHUNK_LENGTH)) {
 		await yieldIfDue();
 		// Without the line break, a chunk whose only capital is its first letter is read as a query.

@@ -1,6 +1,7 @@
 import type { Body } from "@/src/documents/body";
 import { type ComparisonRow, compareBodies } from "@/src/documents/version-comparison";
 import { loadVersionBody } from "@/src/editor/versions";
+import { createTimeSlicer } from "@/src/services/time-slicing";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import type { DocumentRecord } from "@/src/stores/schemas/document";
 import { snapshotNameSchema, type Version } from "@/src/stores/schemas/version";
@@ -32,9 +33,18 @@ export async function compareWithDocument(
 	vault: UnlockedVault,
 	documentId: string,
 	body: Body,
+	signal: AbortSignal,
+	onProgress: (fraction: number) => void,
 ): Promise<ComparisonRow[]> {
 	const controller = await vault.documents.openDocument(documentId);
-	return compareBodies(body, (await controller.readState()).body);
+	const { body: currentBody } = await controller.readState();
+	let latestFraction = 0;
+	const yieldIfDue = createTimeSlicer(vault.services.clock, signal, () =>
+		onProgress(latestFraction),
+	);
+	return compareBodies(body, currentBody, yieldIfDue, (fraction) => {
+		latestFraction = fraction;
+	});
 }
 
 export function isCurrentVersion(document: DocumentRecord | undefined, versionId: string): boolean {

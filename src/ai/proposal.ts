@@ -2,7 +2,8 @@ import type { Node } from "@tiptap/pm/model";
 import type { Body, BodyRange } from "@/src/documents/body";
 import { bodySchema } from "@/src/documents/schema/body-schema";
 import type { Citation } from "@/src/documents/schema/citation";
-import { type DiffSegment, diffText } from "@/src/documents/text-diff";
+import { runSteps, type Steps } from "@/src/documents/steps";
+import { type DiffSegment, diffTextInSteps } from "@/src/documents/text-diff";
 import { mapRange } from "./passage/map-range";
 import { readPassage } from "./passage/passage";
 import { renumberMarkers, restoreMarkers } from "./passage/reference-markers";
@@ -34,7 +35,16 @@ export function createCitationNodes(citations: readonly Citation[]): Node[] {
 	return citations.map((citation) => bodySchema.node("citation", { citation }));
 }
 
-export function diffProposal({ body, range, markup, addedReferences }: Proposal): DiffSegment[] {
+export function diffProposal(proposal: Proposal): DiffSegment[] {
+	return runSteps(diffProposalInSteps(proposal));
+}
+
+export function diffProposalInSteps({
+	body,
+	range,
+	markup,
+	addedReferences,
+}: Proposal): Steps<DiffSegment[]> {
 	const passage = readPassage(body, range, addedReferences);
 	return diffBlocks(passage.blocks, createReplacement(markup, passage));
 }
@@ -72,10 +82,10 @@ export function createMerge(proposal: Proposal, body: Body): Merge {
 			: renumberMarkers(markup, basePassage.references, passage.references),
 		isPassageUnchanged,
 		passageMarkup,
-		editSegments: diffBlocks(basePassage.blocks, passage.blocks),
+		editSegments: runSteps(diffBlocks(basePassage.blocks, passage.blocks)),
 	};
 }
 
-function diffBlocks(before: readonly Node[], after: readonly Node[]): DiffSegment[] {
-	return diffText(formatDisplayText(before), formatDisplayText(after));
+function diffBlocks(before: readonly Node[], after: readonly Node[]): Steps<DiffSegment[]> {
+	return diffTextInSteps(formatDisplayText(before), formatDisplayText(after));
 }

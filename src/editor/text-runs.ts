@@ -2,11 +2,12 @@ import type { Node } from "@tiptap/pm/model";
 import { Transform } from "@tiptap/pm/transform";
 import type { BodyRange } from "@/src/documents/body";
 import { bodySchema } from "@/src/documents/schema/body-schema";
-import { MARK_NAMES, type MarkName, type TextRun } from "@/src/documents/schema/footnote";
-
-export function getRunsText(runs: TextRun[]): string {
-	return runs.map(({ text }) => text).join("");
-}
+import {
+	getRunsText,
+	MARK_NAMES,
+	type MarkName,
+	type TextRun,
+} from "@/src/documents/schema/footnote";
 
 /** Converts rich text to runs, with "\n" for each line break and between blocks. */
 export function createRuns(node: Node): TextRun[] {

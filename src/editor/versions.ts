@@ -1,9 +1,11 @@
-import { type Body, parseBody } from "@/src/documents/body";
+import type { Body } from "@/src/documents/body";
+import { parseBodyInSlices } from "@/src/documents/body-slicing";
 import { applyDelta, createDelta } from "@/src/documents/version-delta";
 import { stringifyByBlock } from "@/src/documents/version-json";
 import { createVersionPreview } from "@/src/documents/version-preview";
 import { countWords } from "@/src/documents/word-count";
-import { AppError } from "@/src/services/app-error";
+import { AppError, hasErrorCode } from "@/src/services/app-error";
+import type { YieldIfDue } from "@/src/services/time-slicing";
 import { type Change, insertRecord, writeContent } from "@/src/stores/changes";
 import type { RecordStore } from "@/src/stores/record-store";
 import type { DocumentRecord } from "@/src/stores/schemas/document";
@@ -56,11 +58,17 @@ export async function createVersionChanges(
 }
 
 /** Decrypts at most two contents. Rejects with `recordNotFound` or `recordUnreadable`. */
-export async function loadVersionBody(store: RecordStore, versionId: string): Promise<Body> {
+export async function loadVersionBody(
+	store: RecordStore,
+	versionId: string,
+	yieldIfDue?: YieldIfDue,
+): Promise<Body> {
 	const { json } = await resolveVersion(store, versionId);
+	await yieldIfDue?.();
 	try {
-		return parseBody(JSON.parse(json));
-	} catch {
+		return await parseBodyInSlices(JSON.parse(json), yieldIfDue);
+	} catch (error) {
+		if (hasErrorCode(error, "aborted")) throw error;
 		throw new AppError("recordUnreadable", `content of versions/${versionId} is not a body`);
 	}
 }

@@ -6,19 +6,30 @@ const TIME_SLICE_MS = 16;
 /** Lets the UI run if the time slice is used up. Rejects with `aborted` once the task is aborted. */
 export type YieldIfDue = () => Promise<void>;
 
-/** Returns the function that a long task awaits between its steps. */
+/**
+ * Returns the function that a long task awaits between its steps. Concurrent parts of the task share
+ * one slice and one pause.
+ */
 export function createTimeSlicer(
 	clock: Clock,
-	signal: AbortSignal,
+	signal?: AbortSignal,
 	onYield?: () => void,
 ): YieldIfDue {
 	let sliceStartTime = clock.getTime();
+	let pause: Promise<void> | undefined;
+
+	async function pauseTask(): Promise<void> {
+		onYield?.();
+		await new Promise<void>((resolve) => clock.startTimer(resolve, 0));
+		sliceStartTime = clock.getTime();
+		pause = undefined;
+	}
+
 	return async () => {
 		if (clock.getTime() - sliceStartTime >= TIME_SLICE_MS) {
-			onYield?.();
-			await new Promise<void>((resolve) => clock.startTimer(resolve, 0));
-			sliceStartTime = clock.getTime();
+			pause ??= pauseTask();
+			await pause;
 		}
-		throwIfAborted(signal);
+		if (signal) throwIfAborted(signal);
 	};
 }

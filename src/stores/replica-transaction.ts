@@ -15,11 +15,20 @@ import type { Transaction, TransactionContext } from "./transaction-builder";
 export class ReplicaTransaction {
 	private readonly entries = new Map<string, ReplicaEntry>();
 	private readonly result: Transaction = { statements: [], writtenRecords: [], deletedKeys: [] };
+	/** Many entries share a parent. */
+	private readonly hasRowById = new Map<string, boolean>();
+	private unknownIds = new Set<string>();
 
 	constructor(private readonly context: TransactionContext) {}
 
+	/** Takes one query, which spares `findEntry` two for each of `ids` that is new to this device. */
+	async prefetchUnknownIds(ids: string[]): Promise<void> {
+		this.unknownIds = await this.context.replica.findUnknownIds(ids);
+	}
+
 	/** Sees this transaction's entries. Rejects with `recordUnreadable`. */
 	async findEntry(id: string): Promise<ReplicaEntry | undefined> {
+		if (this.unknownIds.has(id)) return this.entries.get(id);
 		return (
 			this.entries.get(id) ??
 			(await this.context.replica.findRecordEntry(id)) ??
@@ -30,7 +39,10 @@ export class ReplicaTransaction {
 	/** Sees this transaction's entries. */
 	async hasRecord(id: string): Promise<boolean> {
 		const entry = this.entries.get(id);
-		return entry ? entry.type === "record" : this.context.reader.hasRecord(id);
+		if (entry) return entry.type === "record";
+		const hasRow = this.hasRowById.get(id) ?? (await this.context.reader.hasRecord(id));
+		this.hasRowById.set(id, hasRow);
+		return hasRow;
 	}
 
 	/** Returns the subtree as it was before this transaction. */

@@ -12,6 +12,7 @@ import { deleteSource } from "@/src/actions/sources";
 import { restoreVersion } from "@/src/actions/versions";
 import { deleteSelectedNode } from "@/src/editor/inline-nodes";
 import { decodeUtf8 } from "@/src/services/text-encoding";
+import { serveTextExportPage } from "@/test/support/text-export-page";
 import { insertText, loadBranch, mockReplies, startTestBranch } from "../support/test-branch";
 import { createTestProject, loadDocumentText, restartAndUnlock } from "../support/test-vault";
 import { createCitedProject, createSourceProject, listCitations, QUOTE } from "./clips-fixture";
@@ -77,6 +78,7 @@ test("a citation returns with a restored Version", async () => {
 
 test("a citation is exported, also after its source is deleted", async () => {
 	const { vault, device, controller, source } = await createCitedProject();
+	serveTextExportPage(vault.converter);
 	await deleteSource(vault, source.id);
 
 	await exportPlainFile(

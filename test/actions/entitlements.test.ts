@@ -2,6 +2,7 @@ import { retryBranch } from "@/src/actions/branches";
 import { exportPlainFile } from "@/src/actions/export";
 import { loadDocumentItem } from "@/src/actions/export-items";
 import { decodeUtf8 } from "@/src/services/text-encoding";
+import { serveTextExportPage } from "@/test/support/text-export-page";
 import {
 	insertText,
 	loadBranch,
@@ -55,6 +56,7 @@ describe("without a purchase", () => {
 	test("a document can be exported", async () => {
 		const { vault, controller, services } = await createUnpurchasedApp();
 		const shareFile = jest.spyOn(services.shareSheet, "shareFile");
+		serveTextExportPage(vault.converter);
 
 		await exportPlainFile(
 			vault,

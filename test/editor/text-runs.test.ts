@@ -1,5 +1,6 @@
 import fc from "fast-check";
-import { getRunsText, toggleRunsMark, updateRunsText } from "@/src/editor/text-runs";
+import { getRunsText } from "@/src/documents/schema/footnote";
+import { toggleRunsMark, updateRunsText } from "@/src/editor/text-runs";
 
 const createPlainRun = (text) => ({ text, marks: [] });
 const createItalicRun = (text) => ({ text, marks: ["italic"] });

@@ -6,6 +6,7 @@ import { DELETION_DELAY_MS, isDeletionJob } from "@/src/actions/document-deletio
 import { AppError } from "@/src/services/app-error";
 import { ANY_PARENT_ID } from "@/src/stores/record-cache";
 import { convertDocument } from "@/webviews/converter/document-import/convert-document";
+import { exportText } from "@/webviews/converter/text-export/export-text";
 import { serveFakeReaders } from "../actions/capture-fixture";
 import { readAllFiles, replayWrites } from "../support/crash-simulation";
 import { MARKER } from "../support/marker-scan";
@@ -47,7 +48,7 @@ async function createInitialProject() {
 
 export async function launchOnDisk(disk) {
 	const app = await launchApp(createTestDevice({ disk, networkNode: NETWORK_NODE }));
-	serveFakeReaders(app, { "document-import": convertDocument });
+	serveFakeReaders(app, { "document-import": convertDocument, "text-export": exportText });
 	return app;
 }
 

@@ -14,3 +14,14 @@ test.each([
 
 	expect(onYield).toHaveBeenCalledTimes(expectedCount);
 });
+
+test("concurrent parts of a task share one pause", async () => {
+	const clock = new ManualClock(0);
+	const onYield = jest.fn();
+	const yieldIfDue = createTimeSlicer(clock, undefined, onYield);
+	clock.setTime(16);
+
+	await Promise.all([yieldIfDue(), yieldIfDue(), clock.advanceTime(1)]);
+
+	expect(onYield).toHaveBeenCalledTimes(1);
+});

@@ -3,6 +3,7 @@ import { loadDocumentItem } from "@/src/actions/export-items";
 import { sharePendingExport } from "@/src/actions/export-sharing";
 import { ImportFlow } from "@/src/actions/import-flow";
 import { getPlainText } from "@/src/documents/body";
+import { systemClock } from "@/src/services/clock";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
 import { convertDocument } from "@/webviews/converter/document-import/convert-document";
 import { serveConversionsInProcess } from "../support/in-process-converter";
@@ -36,6 +37,13 @@ function waitUntilKeyDropped({ vault, projectId }) {
 
 function scanResult(encryptedResult) {
 	return scanFiles(Object.entries(encryptedResult).map(([path, bytes]) => ({ path, bytes })));
+}
+
+/** Advancing the clock ends a time slice, after which the task waits for a timer without delay. */
+function runZeroDelayTimers(clock) {
+	const startTimer = clock.startTimer.bind(clock);
+	clock.startTimer = (callback, delayMs) =>
+		delayMs === 0 ? systemClock.startTimer(callback, 0) : startTimer(callback, delayMs);
 }
 
 describe("a backup during an auto-lock", () => {
@@ -90,6 +98,7 @@ describe("an import during an auto-lock", () => {
 		const app = await createTestProject();
 		const flow = new ImportFlow(app.session);
 		serveConversionsInProcess(app.vault.converter, { "document-import": convertDocument });
+		runZeroDelayTimers(app.device.clock);
 		app.device.chooseFile.mockResolvedValue({ name: `${MARKER}.txt`, bytes: encodeUtf8(MARKER) });
 		autoLockDuring(app, app.vault.converter, "runConversion");
 		await flow.pickFile();

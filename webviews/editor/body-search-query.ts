@@ -1,9 +1,9 @@
 import { Fragment, type Node, Slice } from "@tiptap/pm/model";
 import type { EditorState } from "@tiptap/pm/state";
 import { SearchQuery, type SearchResult } from "prosemirror-search";
-import type { TextRun } from "@/src/documents/schema/footnote";
+import { getRunsText, type TextRun } from "@/src/documents/schema/footnote";
 import type { SearchOptions } from "@/src/editor/protocol";
-import { getRunsText, replaceRunsRange } from "@/src/editor/text-runs";
+import { replaceRunsRange } from "@/src/editor/text-runs";
 
 /** The character that `prosemirror-search` reads in place of an inline node. */
 const INLINE_NODE_CHARACTER = "\ufffc";

@@ -38,7 +38,13 @@ export const READ_ONLY_SCENARIOS: Scenario[] = [
 	{
 		name: "compareWithDocument",
 		runAction: ({ vault, documentId }) =>
-			compareWithDocument(vault, documentId, createBodyFromText(MARKER)),
+			compareWithDocument(
+				vault,
+				documentId,
+				createBodyFromText(MARKER),
+				signal,
+				OPTIONS.onProgress,
+			),
 	},
 	{
 		name: "prepareDictation",

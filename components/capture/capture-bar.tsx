@@ -16,7 +16,7 @@ import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useSettings } from "@/hooks/use-records";
 import { captureNote } from "@/src/actions/capture";
-import { capturePdf } from "@/src/actions/capture-pdf";
+import { capturePdfs } from "@/src/actions/capture-pdf";
 import { isResearchKeptLocal } from "@/src/network/channel-policy";
 import { isLinkText } from "@/src/network/link-address";
 import type { Project } from "@/src/stores/schemas/project";
@@ -60,7 +60,7 @@ export function CaptureBar({ project, text, onChangeText }: CaptureBarProps): Re
 	}
 
 	const startWebSearch = useStartWebSearch(clearText);
-	const pdfCapture = useAction(() => capturePdf(session, project.id));
+	const pdfCapture = useAction(() => capturePdfs(session, project.id));
 	const noteCapture = useAction(() => captureNote(vault, project.id, text).then(clearText));
 	const linkCapture = useAction(() =>
 		showLinkReview(vault, { projectId: project.id, purpose: "capture", url: text }).then(clearText),

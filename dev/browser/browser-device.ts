@@ -2,7 +2,7 @@ import { del, get, keys, set } from "idb-keyval";
 import { systemClock } from "@/src/services/clock";
 import { createObservable } from "@/src/services/observable";
 import { createConditions } from "../fakes/conditions";
-import type { ChooseFile } from "../fakes/document-picker";
+import type { ChosenFile } from "../fakes/document-picker";
 import type { FakeDevice } from "../fakes/fake-device";
 import { createPhoneNode } from "../fakes/local-network";
 import { browserShortcuts } from "./browser-shortcuts";
@@ -28,7 +28,8 @@ export function createBrowserDevice(): FakeDevice {
 
 	return {
 		browser: dialogBrowser,
-		chooseFile,
+		chooseFile: async () => (await showFileChooser({ multiple: false }))[0],
+		chooseFiles: () => showFileChooser({ multiple: true }),
 		clock: systemClock,
 		conditions,
 		disk: { listPaths: keys<string>, readFile: get, writeFile: set, deleteFile: del },
@@ -59,13 +60,17 @@ async function chooseDirectory(): Promise<string | undefined> {
 	return SYNC_DIRECTORY_NAMES.find((name) => name === label);
 }
 
-async function chooseFile(): ReturnType<ChooseFile> {
-	const input = Object.assign(document.createElement("input"), { type: "file" });
+async function showFileChooser({ multiple }: { multiple: boolean }): Promise<ChosenFile[]> {
+	const input = Object.assign(document.createElement("input"), { type: "file", multiple });
 	await new Promise((resolve) => {
 		input.addEventListener("change", resolve);
 		input.addEventListener("cancel", resolve);
 		input.click();
 	});
-	const file = input.files?.[0];
-	return file && { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+	return Promise.all(
+		Array.from(input.files ?? [], async (file) => ({
+			name: file.name,
+			bytes: new Uint8Array(await file.arrayBuffer()),
+		})),
+	);
 }

@@ -7,15 +7,14 @@ import type { SystemUi } from "@/src/services/services";
 import type { WebViewHost } from "@/src/services/webview-host";
 import type { Conditions } from "./conditions";
 import type { Disk } from "./disk";
-import type { ChooseFile } from "./document-picker";
+import type { FileChooser } from "./document-picker";
 import type { NetworkNode } from "./local-network";
 import type { ReceiveFile } from "./share-sheet";
 import type { FakeSyncProvider } from "./sync-directory";
 
 /** The parts of the fake device that differ between the browser preview and Jest. */
-export interface FakeDevice {
+export interface FakeDevice extends FileChooser {
 	readonly browser: Browser;
-	readonly chooseFile: ChooseFile;
 	readonly clock: Clock;
 	readonly conditions: Conditions;
 	readonly disk: Disk;

@@ -20,7 +20,7 @@ import { createFakeTextToSpeech } from "./text-to-speech";
 
 /** Builds the services of one app launch. Calling it again with the same `device` is a restart. */
 export function createFakeServices(device: FakeDevice): Services {
-	const { chooseFile, clock, conditions, disk, isAppActive, systemUi, WebViewHost } = device;
+	const { clock, conditions, disk, isAppActive, systemUi, WebViewHost } = device;
 	const isOnline = createObservable(!conditions.isActive("offline"));
 	conditions.activeNames.subscribe(() => isOnline.setValue(!conditions.isActive("offline")));
 	return {
@@ -31,7 +31,7 @@ export function createFakeServices(device: FakeDevice): Services {
 		clock,
 		cryptography: createWebCryptography(),
 		database: createFakeDatabase(disk, conditions),
-		documentPicker: createFakeDocumentPicker(disk, chooseFile),
+		documentPicker: createFakeDocumentPicker(disk, device),
 		entitlements: createFakeEntitlements(conditions),
 		files: createFakeFiles(disk, conditions),
 		httpTransport: createFakeHttpTransport(device),

@@ -7,6 +7,7 @@ import { JOB_HANDLERS } from "@/src/actions/job-handlers";
 import { createProject } from "@/src/actions/projects";
 import { AppError, type Failure } from "@/src/services/app-error";
 import { systemClock } from "@/src/services/clock";
+import type { PickedFile } from "@/src/services/document-picker";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { VaultSession } from "@/src/session/vault-session";
 import type { Project } from "@/src/stores/schemas/project";
@@ -49,13 +50,15 @@ export async function createLimitApp(directory: string, browser: CappedBrowser):
 
 /** Makes the document picker return the input file as `name`. */
 export function offerInputFile({ vault, inputPath }: LimitApp, name: string): void {
-	vault.services.documentPicker.pickFile = async () => ({
+	const file: PickedFile = {
 		name,
 		uri: inputPath,
 		byteCount: statSync(inputPath).size,
 		readRange: async (offset, byteCount) => readFileRange(inputPath, offset, byteCount),
 		release: async () => undefined,
-	});
+	};
+	vault.services.documentPicker.pickFile = async () => file;
+	vault.services.documentPicker.pickFiles = async () => [file];
 }
 
 export function throwFailure({ code, params }: Failure): never {

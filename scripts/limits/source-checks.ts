@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { setImmediate } from "node:timers/promises";
 import { createProsePdf } from "@/benchmarks/pdf-generator";
 import { generateAudio } from "@/dev/fakes/audio";
-import { capturePdf } from "@/src/actions/capture-pdf";
+import { capturePdfs } from "@/src/actions/capture-pdf";
 import { startRecording } from "@/src/actions/capture-recording";
 import { toByteCount } from "@/src/speech/recording/pcm";
 import { createPdfOfSize } from "./input-files";
@@ -36,7 +36,7 @@ export const SOURCE_CHECKS: LimitCheck[] = [
 
 async function addPdf(app: LimitApp, expectedPageCount: number): Promise<void> {
 	offerInputFile(app, "Bundle.pdf");
-	await capturePdf(app.session, app.project.id);
+	await capturePdfs(app.session, app.project.id);
 	const { segments } = await loadReadySource(app);
 	assert.equal(segments.filter(({ text }) => text !== "").length, expectedPageCount);
 }

@@ -43,10 +43,18 @@ export const PDF_COPY_HANDLER: VaultJobHandler = {
 	},
 };
 
-/** Asks for a PDF and resolves once it is copied. A file picked during a lock waits for the unlock. */
-export async function capturePdf(session: VaultSession, projectId: string): Promise<void> {
-	const file = await session.resources.services.documentPicker.pickFile(["application/pdf"]);
-	if (!file) return;
+/** Asks for PDFs and resolves once they are copied. Files picked during a lock wait for the unlock. */
+export async function capturePdfs(session: VaultSession, projectId: string): Promise<void> {
+	const files = await session.resources.services.documentPicker.pickFiles(["application/pdf"]);
+	// The copies start together, so that a lock or a crash leaves a failed source for each file.
+	await Promise.all(files.map((file) => capturePickedFile(session, projectId, file)));
+}
+
+async function capturePickedFile(
+	session: VaultSession,
+	projectId: string,
+	file: PickedFile,
+): Promise<void> {
 	try {
 		await copyPickedFile(await session.waitUntilUnlocked(), projectId, file);
 	} finally {

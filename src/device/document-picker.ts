@@ -7,15 +7,17 @@ import { readFileRange } from "./file-range";
 import { runStorageOperation } from "./storage-error";
 import type { TemporaryFiles } from "./temporary-files";
 
-function createPickedFile(asset: DocumentPickerAsset, releaseDirectory: () => void): PickedFile {
+function createPickedFile(asset: DocumentPickerAsset, temporaryFiles: TemporaryFiles): PickedFile {
 	const file = new File(asset.uri);
+	const byteCount = asset.size ?? file.size;
+	const releaseDirectory = temporaryFiles.retainPickerDirectory();
 	return {
 		name: asset.name,
 		uri: asset.uri,
-		byteCount: asset.size ?? file.size,
-		readRange: async (offset, byteCount) => {
+		byteCount,
+		readRange: async (offset, rangeByteCount) => {
 			try {
-				return readFileRange(file, offset, byteCount);
+				return readFileRange(file, offset, rangeByteCount);
 			} catch {
 				throw new AppError("fileUnreadable", `readRange failed at offset ${offset}`);
 			}
@@ -30,19 +32,20 @@ function createPickedFile(asset: DocumentPickerAsset, releaseDirectory: () => vo
 }
 
 export function createDocumentPicker(temporaryFiles: TemporaryFiles): DocumentPicker {
+	async function showPicker(type: string[], multiple: boolean): Promise<PickedFile[]> {
+		const releaseDirectory = temporaryFiles.retainPickerDirectory();
+		try {
+			const { assets } = await getDocumentAsync({ type, multiple, copyToCacheDirectory: false });
+			return assets?.map((asset) => createPickedFile(asset, temporaryFiles)) ?? [];
+		} catch {
+			throw new AppError("fileUnreadable", "getDocumentAsync rejected");
+		} finally {
+			releaseDirectory();
+		}
+	}
+
 	return {
-		pickFile: async (mimeTypes) => {
-			const releaseDirectory = temporaryFiles.retainPickerDirectory();
-			try {
-				const result = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: false });
-				const asset = result.assets?.[0];
-				if (asset) return createPickedFile(asset, releaseDirectory);
-				releaseDirectory();
-				return undefined;
-			} catch {
-				releaseDirectory();
-				throw new AppError("fileUnreadable", "getDocumentAsync rejected");
-			}
-		},
+		pickFile: async (mimeTypes) => (await showPicker(mimeTypes, false))[0],
+		pickFiles: (mimeTypes) => showPicker(mimeTypes, true),
 	};
 }

@@ -11,4 +11,6 @@ export interface PickedFile {
 export interface DocumentPicker {
 	/** Returns `undefined` if the user cancels. Rejects with `fileUnreadable`. */
 	pickFile(mimeTypes: string[]): Promise<PickedFile | undefined>;
+	/** Like `pickFile`, with multiple selection. Returns an empty array if the user cancels. */
+	pickFiles(mimeTypes: string[]): Promise<PickedFile[]>;
 }

@@ -1,5 +1,5 @@
 import { captureLink, startLinkReview } from "@/src/actions/capture-link";
-import { capturePdf } from "@/src/actions/capture-pdf";
+import { capturePdfs } from "@/src/actions/capture-pdf";
 import { AppError } from "@/src/services/app-error";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
 import { screenText } from "../network/gateway-fixture";
@@ -71,7 +71,7 @@ export async function restartCapture({ device, projectId }, blockedPageText?: st
 
 export function pickPdf({ device, session, projectId }, bytes, name = "Agreement.pdf") {
 	device.chooseFile.mockResolvedValueOnce({ name, bytes });
-	return capturePdf(session, projectId);
+	return capturePdfs(session, projectId);
 }
 
 /** Replaces the transport, so that no request reaches a socket. */

@@ -1,6 +1,6 @@
 import { listDirectory } from "@/dev/fakes/disk";
 import { getRecoveryStep, retrySource } from "@/src/actions/capture";
-import { capturePdf } from "@/src/actions/capture-pdf";
+import { capturePdfs } from "@/src/actions/capture-pdf";
 import { deleteSource } from "@/src/actions/sources";
 import { encodeUtf8 } from "@/src/services/text-encoding";
 import { openBlob } from "@/src/stores/encrypted-blob";
@@ -31,7 +31,7 @@ async function createBlockedCapture(bytes = PDF) {
 
 function stubPicker({ services }, fields) {
 	const file = { name: "Scan.pdf", uri: "", release: jest.fn(), ...fields };
-	jest.spyOn(services.documentPicker, "pickFile").mockResolvedValue(file);
+	jest.spyOn(services.documentPicker, "pickFiles").mockResolvedValue([file]);
 	return file;
 }
 
@@ -107,7 +107,7 @@ test("an oversized file is refused unread", async () => {
 	const app = await createCaptureProject();
 	const file = stubPicker(app, { byteCount: 100_000_001, readRange: jest.fn() });
 
-	await capturePdf(app.session, app.projectId);
+	await capturePdfs(app.session, app.projectId);
 
 	expect(await loadFinishedSources(app)).toMatchObject([{ error: { code: "pdfTooLarge" } }]);
 	expect(file.readRange).not.toHaveBeenCalled();
@@ -128,7 +128,7 @@ test("a manual lock during the copy releases the file and leaves no blob", async
 	const app = await createCaptureProject();
 	const readRange = jest.fn(async () => new Uint8Array(65_536));
 	const file = stubPicker(app, { byteCount: 100_000_000, readRange });
-	const capture = capturePdf(app.session, app.projectId);
+	const capture = capturePdfs(app.session, app.projectId);
 	await waitUntil(() => readRange.mock.calls.length > 1);
 
 	await Promise.all([app.session.lockVault(), capture]);
@@ -183,6 +183,37 @@ test("deleting the source being read starts the next", async () => {
 	await deleteSource(app.vault, blockedId);
 
 	expect(await loadFinishedSources(app)).toMatchObject([{ title: "Other", state: "ready" }]);
+});
+
+describe("a multiple selection", () => {
+	const FILES = [
+		{ name: "Agreement.pdf", bytes: PDF },
+		{ name: "Empty.pdf", bytes: new Uint8Array() },
+		{ name: "Letter.pdf", bytes: createFakePdf(["Objection"]) },
+	];
+
+	async function captureSelection() {
+		const app = await createCaptureProject();
+		Object.assign(app.device, { chooseFiles: async () => FILES });
+		await capturePdfs(app.session, app.projectId);
+		return app;
+	}
+
+	test("gives each file its own source and outcome", async () => {
+		const app = await captureSelection();
+
+		expect(await loadFinishedSources(app)).toMatchObject([
+			{ title: "Agreement", segments: SEGMENTS },
+			{ title: "Empty", error: { code: "pdfEmpty" } },
+			{ title: "Letter", segments: [{ text: "Objection" }] },
+		]);
+	});
+
+	test("leaves no temporary copy", async () => {
+		const app = await captureSelection();
+
+		expect(await listDirectory(app.device.disk, "temporary")).toEqual([]);
+	});
 });
 
 describe("a protected PDF", () => {

@@ -1,7 +1,7 @@
 import { createDocumentPicker } from "@/src/device/document-picker";
 import { createTemporaryFiles } from "@/src/device/temporary-files";
 import { nativeDocumentPicker } from "./native/system-modules";
-import { pickTestFile } from "./pick-test-file";
+import { pickTestFile, stubPickerResult } from "./pick-test-file";
 
 test("a picked file is readable by range", async () => {
 	const { pickedFile } = await pickTestFile();
@@ -34,4 +34,28 @@ test("cancelling the picker returns undefined", async () => {
 	nativeDocumentPicker.getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
 
 	expect(await createDocumentPicker(createTemporaryFiles()).pickFile(["*/*"])).toBeUndefined();
+});
+
+test.each([
+	["pickFile", false],
+	["pickFiles", true],
+])("%s sets multiple to %s", async (methodName, multiple) => {
+	stubPickerResult("brief.pdf");
+
+	await createDocumentPicker(createTemporaryFiles())[methodName](["*/*"]);
+
+	expect(nativeDocumentPicker.getDocumentAsync).toHaveBeenLastCalledWith(
+		expect.objectContaining({ multiple }),
+	);
+});
+
+test("releasing one file of a selection keeps the others readable", async () => {
+	stubPickerResult("brief.pdf", "letter.pdf");
+	const temporaryFiles = createTemporaryFiles();
+	const [brief, letter] = await createDocumentPicker(temporaryFiles).pickFiles(["*/*"]);
+
+	await brief.release();
+	temporaryFiles.deleteUnusedFiles();
+
+	expect(await letter.readRange(0, 1)).toEqual(Uint8Array.of(1));
 });

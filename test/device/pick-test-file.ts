@@ -5,19 +5,22 @@ import { createDocumentPicker } from "@/src/device/document-picker";
 import { createTemporaryFiles } from "@/src/device/temporary-files";
 import { nativeCarrelSystem, nativeDocumentPicker } from "./native/system-modules";
 
-/** Picks a file with the bytes 1 to 4, at the kind of URI that the platform's picker returns. */
-export async function pickTestFile() {
-	const file = new File(
-		Platform.OS === "ios"
-			? `${nativeCarrelSystem.pickerDirectoryUri}brief.pdf`
-			: "content://documents/document/17",
-	);
-	file.create({ intermediates: true, overwrite: true });
-	file.write(Uint8Array.of(1, 2, 3, 4));
-	nativeDocumentPicker.getDocumentAsync.mockResolvedValueOnce({
-		canceled: false,
-		assets: [{ name: "brief.pdf", uri: file.uri }],
+/** Makes the next pick return files with the bytes 1 to 4, at the platform's kind of URI. */
+export function stubPickerResult(...names: string[]) {
+	const directoryUri =
+		Platform.OS === "ios" ? nativeCarrelSystem.pickerDirectoryUri : "content://documents/document/";
+	const assets = names.map((name) => ({ name, uri: directoryUri + name }));
+	nativeDocumentPicker.getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets });
+	return assets.map(({ uri }) => {
+		const file = new File(uri);
+		file.create({ intermediates: true, overwrite: true });
+		file.write(Uint8Array.of(1, 2, 3, 4));
+		return file;
 	});
+}
+
+export async function pickTestFile() {
+	const [file] = stubPickerResult("brief.pdf");
 	const temporaryFiles = createTemporaryFiles();
 	const pickedFile = await createDocumentPicker(temporaryFiles).pickFile(["application/pdf"]);
 	assert(pickedFile);

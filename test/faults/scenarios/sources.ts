@@ -62,7 +62,7 @@ export const SOURCE_SCENARIOS: Scenario[] = [
 		runAction: ({ vault, projectId }) => captureNote(vault, projectId, `${QUOTE} `.repeat(20)),
 	},
 	{
-		name: "capturePdf",
+		name: "capturePdfs",
 		runAction: (app) => pickPdf(app, createFakePdf([QUOTE]), `${MARKER}.pdf`),
 	},
 	{

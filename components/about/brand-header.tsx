@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { StatusText } from "@/components/ui/announced-text";
 import { Logo } from "@/components/ui/logo";
 import { Text } from "@/components/ui/text";
 
@@ -7,16 +8,15 @@ export function BrandHeader({ title, subtitle }: { title: string; subtitle: stri
 	return (
 		<View style={styles.header}>
 			<Logo size={56} />
-			<Text
+			<StatusText
 				role="heading"
 				aria-level={2}
-				aria-live="polite"
 				variant="largeTitle"
 				maxFontSizeMultiplier={1.3}
 				isCentered
 			>
 				{title}
-			</Text>
+			</StatusText>
 			<Text variant="callout" color="textSecondary" isCentered>
 				{subtitle}
 			</Text>

@@ -1,21 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router, useNavigation } from "expo-router";
-import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import Globe from "lucide-react-native/icons/globe";
 import KeyRound from "lucide-react-native/icons/key-round";
 import { type ReactNode, useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
-import { Banner } from "@/components/ui/banner";
+import { ConnectionOutcome } from "@/components/settings/connection-outcome";
 import { Button } from "@/components/ui/button";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { FormField } from "@/components/ui/form-field";
-import { Notice } from "@/components/ui/notice";
+import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Section } from "@/components/ui/section";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useFormDraft } from "@/hooks/use-form-draft";
-import { useSheet } from "@/hooks/use-sheet";
 import { type Credentials, connectProvider, credentialsSchema } from "@/src/actions/providers";
 import { PROVIDER_APIS } from "@/src/ai/cloud/providers";
 import type { ProviderId } from "@/src/services/keychain";
@@ -31,7 +27,6 @@ interface CredentialsFormProps {
 export function CredentialsForm({ providerId, provider }: CredentialsFormProps): ReactNode {
 	const vault = useVault();
 	const navigation = useNavigation();
-	const discardSheet = useSheet<NavigationAction>();
 	const hasAddress = PROVIDER_APIS[providerId].baseUrl === null;
 	const [hasConnected, setHasConnected] = useState(false);
 	const form = useForm({
@@ -51,7 +46,6 @@ export function CredentialsForm({ providerId, provider }: CredentialsFormProps):
 	}, "inline");
 	const submitForm = form.handleSubmit((credentials) => connection.runAction(credentials));
 
-	usePreventRemove(isDirty, ({ data }) => discardSheet.openSheet(data.action));
 	useFormDraft({
 		ownerId: ROOT_ID,
 		formName: `provider/${providerId}`,
@@ -90,12 +84,10 @@ export function CredentialsForm({ providerId, provider }: CredentialsFormProps):
 					onSubmitEditing={submitForm}
 				/>
 			</Section>
-			{connection.errorMessage && (
-				<Notice tone="error" title="Could not connect" message={connection.errorMessage} />
-			)}
-			{hasConnected && isSaved && (
-				<Banner tone="success" icon={CircleCheck} message="The connection works." />
-			)}
+			<ConnectionOutcome
+				hasConnected={hasConnected && isSaved}
+				errorMessage={connection.errorMessage}
+			/>
 			<Section footnote="This asks for the list of models. Nothing from your projects is sent.">
 				<Button
 					label={isSaved ? "Test connection" : "Test and save"}
@@ -104,15 +96,10 @@ export function CredentialsForm({ providerId, provider }: CredentialsFormProps):
 					onPress={submitForm}
 				/>
 			</Section>
-			<ConfirmSheet
-				isOpen={discardSheet.isOpen}
-				onClose={discardSheet.closeSheet}
+			<LeaveGuard
+				hasText={isDirty}
 				title="Discard this change?"
 				message="What you typed has not been saved."
-				confirmLabel="Discard"
-				cancelLabel="Keep editing"
-				isDestructive
-				onConfirm={async () => discardSheet.value && navigation.dispatch(discardSheet.value)}
 			/>
 		</>
 	);

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import Cloud from "lucide-react-native/icons/cloud";
 import Sparkles from "lucide-react-native/icons/sparkles";
-import Trash2 from "lucide-react-native/icons/trash-2";
+import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { ScreenHeader } from "@/components/ui/headers";
@@ -90,7 +90,7 @@ function RemoveRow({ provider }: { provider: Provider }): ReactNode {
 		<>
 			<ListGroup>
 				<ListRow
-					icon={Trash2}
+					icon={Trash}
 					title={title}
 					isDestructive
 					trailing={null}

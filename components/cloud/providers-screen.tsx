@@ -35,7 +35,7 @@ function ProviderList(): ReactNode {
 	if (isLoading) return <LoadingState />;
 	return (
 		<ScrollArea>
-			{unreadableCount > 0 && <UnreadableBanner count={unreadableCount} />}
+			<UnreadableBanner count={unreadableCount} />
 			<ListGroup>
 				<AllowCloudRow />
 			</ListGroup>

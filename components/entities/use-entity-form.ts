@@ -1,13 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { router } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect, useState } from "react";
 import { type UseFormReturn, useForm, useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
 import type { SheetControlProps } from "@/components/ui/sheet";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useFormDraft } from "@/hooks/use-form-draft";
+import { useScreenClosing } from "@/hooks/use-screen-closing";
 import { useSheet } from "@/hooks/use-sheet";
 import { createEntity, updateEntity } from "@/src/actions/entities";
 import {
@@ -51,17 +50,13 @@ export function useEntityForm({
 		resolver: zodResolver(entityFormSchema),
 		defaultValues,
 	});
-	const [isClosing, setIsClosing] = useState(false);
+	const { isClosing, closeScreen: closeForm } = useScreenClosing();
 	const sheet = useSheet();
 	const isEdited = useWatch({
 		control: form.control,
 		compute: (values: EntityFormValues) => hasUnsavedChanges(values, defaultValues),
 	});
 	const isUnsaved = isEdited && !isClosing;
-
-	function closeForm(): void {
-		setIsClosing(true);
-	}
 
 	const saving = useAction(async (values: EntityValues) => {
 		if (entity) await updateEntity(vault, entity.id, { initialValues, values });
@@ -93,11 +88,6 @@ export function useEntityForm({
 		Keyboard.dismiss();
 		sheet.openSheet();
 	});
-
-	// Navigation has to wait for the render that turns `usePreventRemove` off.
-	useEffect(() => {
-		if (isClosing) router.back();
-	}, [isClosing]);
 
 	return {
 		form,

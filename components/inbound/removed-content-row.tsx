@@ -4,10 +4,12 @@ import type { ReactNode } from "react";
 import { formatNumber } from "@/components/ui/format";
 import { ListRow } from "@/components/ui/list-row";
 import { Spinner } from "@/components/ui/spinner";
+import { useAbortableTask } from "@/hooks/use-abortable-task";
 import { useSheet } from "@/hooks/use-sheet";
 import type { Removal } from "@/src/screening/inbound/removal";
+import { listRemovals } from "@/src/screening/inbound/sanitize-inbound-text";
+import { getFailureMessage } from "@/src/services/app-error";
 import { RemovedContentSheet } from "./removed-content-sheet";
-import { useRemovals } from "./use-removals";
 
 interface RemovedContentRowProps {
 	/** The text as it was received. */
@@ -18,18 +20,22 @@ interface RemovedContentRowProps {
 
 /** A row for a `ListGroup`. It opens the list of what a model does not get to read. */
 export function RemovedContentRow({ text, hiddenTexts = [] }: RemovedContentRowProps): ReactNode {
-	const { removals: textRemovals, errorMessage } = useRemovals(text);
+	const screening = useAbortableTask(text, (signal) => listRemovals(text, signal));
 	const sheet = useSheet();
 
-	if (errorMessage)
+	if (screening.failure)
 		return (
-			<ListRow icon={ShieldMinus} title="Could not check this text" description={errorMessage} />
+			<ListRow
+				icon={ShieldMinus}
+				title="Could not check this text"
+				description={getFailureMessage(screening.failure)}
+			/>
 		);
-	if (!textRemovals)
+	if (screening.isRunning || !screening.value)
 		return <ListRow icon={ShieldCheck} title="Checking this text…" trailing={<Spinner />} />;
 
 	const removals = [
-		...textRemovals,
+		...screening.value,
 		...hiddenTexts.map((hiddenText): Removal => ({ kind: "hiddenText", text: hiddenText })),
 	];
 	if (removals.length === 0) {

@@ -1,6 +1,6 @@
 import FileDown from "lucide-react-native/icons/file-down";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { AlertText, StatusText } from "@/components/ui/announced-text";
 import { Card } from "@/components/ui/card";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { Notice } from "@/components/ui/notice";
@@ -12,6 +12,12 @@ import type { ImportProgress } from "@/src/ai/local/model-importer";
 import { type Failure, getFailureMessage } from "@/src/services/app-error";
 import { formatByteCount } from "@/src/services/byte-count";
 import { ModelSummary } from "./model-summary";
+
+const STAGE_LABELS: Record<ImportProgress["status"], string> = {
+	validating: "Checking the file…",
+	copying: "Copying…",
+	testing: "Checking that it runs…",
+};
 
 interface ProgressDescription {
 	title: string;
@@ -30,6 +36,9 @@ export function ImportProgressCard({ progress }: { progress: ImportProgress }): 
 				trailing={progress.status !== "copying" && <Spinner color="accent" />}
 			/>
 			<ProgressBar label="Import progress" fraction={fraction} />
+			<StatusText variant="caption" color="textSecondary">
+				{STAGE_LABELS[progress.status]}
+			</StatusText>
 		</Card>
 	);
 }
@@ -37,25 +46,21 @@ export function ImportProgressCard({ progress }: { progress: ImportProgress }): 
 export function ImportFailureNotice({ failure }: { failure: Failure }): ReactNode {
 	const vault = useVault();
 	return (
-		<View role="alert" aria-live="polite">
-			<Notice tone="error" title="That file was not imported" message={getFailureMessage(failure)}>
-				<ChipGroup>
-					<Chip label="Dismiss" onPress={() => dismissImportFailure(vault)} />
-				</ChipGroup>
-			</Notice>
-		</View>
+		<Notice tone="error" title="That file was not imported">
+			<AlertText variant="caption">{getFailureMessage(failure)}</AlertText>
+			<ChipGroup>
+				<Chip label="Dismiss" onPress={() => dismissImportFailure(vault)} />
+			</ChipGroup>
+		</Notice>
 	);
 }
 
 function describeProgress(progress: ImportProgress): ProgressDescription {
 	if (progress.status === "validating") {
-		return { title: "Importing a model", subtitle: "Checking the file…", fraction: 0 };
+		return { title: "Importing a model", subtitle: "Nothing copied yet", fraction: 0 };
 	}
 	const { name, fileByteCount } = progress.model;
-	if (progress.status === "testing") {
-		return { title: name, subtitle: "Checking that it runs…", fraction: 1 };
-	}
-	const { copiedByteCount } = progress;
+	const copiedByteCount = progress.status === "copying" ? progress.copiedByteCount : fileByteCount;
 	return {
 		title: name,
 		subtitle: `Copied ${formatByteCount(copiedByteCount)} of ${formatByteCount(fileByteCount)}`,

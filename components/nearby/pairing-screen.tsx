@@ -1,12 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { router, useNavigation } from "expo-router";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Wifi from "lucide-react-native/icons/wifi";
 import type { ReactNode } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useForm, useFormState, useWatch } from "react-hook-form";
 import { Button } from "@/components/ui/button";
 import { FormField } from "@/components/ui/form-field";
 import { ScreenHeader } from "@/components/ui/headers";
+import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Screen, ScreenFooter } from "@/components/ui/screen";
 import { ScrollArea } from "@/components/ui/scrolling";
 import { Section } from "@/components/ui/section";
@@ -16,24 +16,28 @@ import { useShowToast } from "@/contexts/toast-context";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useFormDraft } from "@/hooks/use-form-draft";
+import { useScreenClosing } from "@/hooks/use-screen-closing";
 import { type PairingForm, pairDevice, pairingFormSchema } from "@/src/actions/nearby";
 import { ROOT_ID } from "@/src/stores/tables";
 import { DiscoveredDevices } from "./discovered-devices";
 
 export function PairingScreen(): ReactNode {
 	const vault = useVault();
-	const navigation = useNavigation();
+	const { isClosing, closeScreen } = useScreenClosing();
 	const showToast = useShowToast();
 	const form = useForm({
 		resolver: zodResolver(pairingFormSchema),
 		defaultValues: { address: "", code: "" },
 	});
 	const address = useWatch({ control: form.control, name: "address" });
+	const { dirtyFields } = useFormState({ control: form.control });
+	// An address that was chosen from the list is not marked dirty.
+	const hasTypedText = Boolean(dirtyFields.address || dirtyFields.code);
 	const pairing = useAction(async (values: PairingForm) => {
 		const { name } = await pairDevice(vault, values);
 		vault.services.systemUi.playHaptic("success");
 		showToast({ message: `Paired with ${name}` });
-		if (navigation.isFocused()) router.dismissTo("/settings/nearby");
+		closeScreen();
 	}, "inline");
 	const submitForm = form.handleSubmit((values) => pairing.runAction(values));
 
@@ -97,6 +101,11 @@ export function PairingScreen(): ReactNode {
 				<ErrorText message={pairing.errorMessage} />
 				<Button label="Pair" isPending={pairing.isPending} onPress={submitForm} />
 			</ScreenFooter>
+			<LeaveGuard
+				hasText={hasTypedText && !isClosing}
+				title="Discard what you typed?"
+				message="The device has not been paired yet."
+			/>
 		</Screen>
 	);
 }

@@ -2,8 +2,10 @@ import type { LucideIcon } from "lucide-react-native";
 import Radio from "lucide-react-native/icons/radio";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { Badge } from "@/components/ui/badge";
+import { StyleSheet } from "react-native";
+import { StatusText } from "@/components/ui/announced-text";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
 import { useSession } from "@/contexts/session-context";
 import { useObservable } from "@/hooks/use-observable";
 import type { Tone } from "@/theme/colors";
@@ -22,9 +24,18 @@ export function useSharingLabel(): { label: string; tone: Tone; icon: LucideIcon
 export function SharingBadge(): ReactNode {
 	const sharingLabel = useSharingLabel();
 	if (!sharingLabel) return null;
+	const { label, tone, icon } = sharingLabel;
 	return (
-		<View aria-live="polite">
-			<Badge {...sharingLabel} />
-		</View>
+		<Card tone={tone} style={styles.badge}>
+			<Icon icon={icon} size={13} color={tone} />
+			<StatusText variant="badge" color={tone} style={styles.label}>
+				{label}
+			</StatusText>
+		</Card>
 	);
 }
+
+const styles = StyleSheet.create({
+	badge: { flexDirection: "row", alignItems: "center", gap: 6, paddingVertical: 6 },
+	label: { flexShrink: 1 },
+});

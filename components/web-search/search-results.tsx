@@ -8,7 +8,6 @@ import { formatCount } from "@/components/ui/format";
 import { ScreenHeader } from "@/components/ui/headers";
 import { Screen, ScreenFooter } from "@/components/ui/screen";
 import { VirtualList } from "@/components/ui/scrolling";
-import { SectionLabel } from "@/components/ui/section";
 import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useObservable } from "@/hooks/use-observable";
@@ -17,20 +16,30 @@ import type { SearchRequest } from "@/src/stores/schemas/search";
 
 /** Follows a search from Send to its results. Leaving does not stop it. */
 export function SearchResults({ request }: { request: SearchRequest }): ReactNode {
+	const isOnline = useObservable(useVault().services.isOnline);
 	return (
 		<Screen>
 			<Stack.Screen options={{ gestureEnabled: true }} />
 			<ScreenHeader title="Web search" subtitle={request.query} />
-			{request.state === "done" ? <ResultList request={request} /> : <QueuedState />}
-			<ScreenFooter>
+			{request.state === "done" ? (
+				<ResultList request={request} />
+			) : (
+				<QueuedState isOnline={isOnline} />
+			)}
+			<ScreenFooter hint={describeRequest(request, isOnline)}>
 				<Button label="Done" onPress={router.back} />
 			</ScreenFooter>
 		</Screen>
 	);
 }
 
-function QueuedState(): ReactNode {
-	const isOnline = useObservable(useVault().services.isOnline);
+function describeRequest({ state, sourceIds }: SearchRequest, isOnline: boolean): string {
+	if (state !== "done") return isOnline ? "Searching…" : "Not sent yet";
+	if (sourceIds.length === 0) return "Nothing was added to Research";
+	return `${formatCount(sourceIds.length, "cited note")} in Research`;
+}
+
+function QueuedState({ isOnline }: { isOnline: boolean }): ReactNode {
 	if (isOnline) return <LoadingState />;
 	return (
 		<EmptyState
@@ -61,13 +70,5 @@ function ResultList({ request }: { request: SearchRequest }): ReactNode {
 			<EmptyState icon={SearchX} title="No results" message="Try fewer or more general words." />
 		);
 	}
-	return (
-		<VirtualList
-			data={notes}
-			ListHeaderComponent={
-				<SectionLabel label={`${formatCount(notes.length, "cited note")} in Research`} />
-			}
-			renderItem={({ item }) => <SourceRow source={item} />}
-		/>
-	);
+	return <VirtualList data={notes} renderItem={({ item }) => <SourceRow source={item} />} />;
 }

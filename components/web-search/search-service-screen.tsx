@@ -1,26 +1,20 @@
-import { router, Stack } from "expo-router";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import Globe from "lucide-react-native/icons/globe";
 import { type ReactNode, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import { ConnectionOutcome } from "@/components/settings/connection-outcome";
 import { Button } from "@/components/ui/button";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { FormField } from "@/components/ui/form-field";
 import { ScreenHeader } from "@/components/ui/headers";
-import { IconButton } from "@/components/ui/icon-button";
-import { Notice } from "@/components/ui/notice";
+import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Screen, ScreenFooter } from "@/components/ui/screen";
 import { ScrollArea } from "@/components/ui/scrolling";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
-import { useBackButton } from "@/hooks/use-back-button";
-import { useDismissalGuard } from "@/hooks/use-dismissal-guard";
 import { useFormDraft } from "@/hooks/use-form-draft";
 import { useSettings } from "@/hooks/use-records";
-import { useSheet } from "@/hooks/use-sheet";
+import { useScreenClosing } from "@/hooks/use-screen-closing";
 import { saveSearchService, testSearchService } from "@/src/actions/web-search-service";
 import { ROOT_ID } from "@/src/stores/tables";
 
@@ -29,12 +23,10 @@ export function SearchServiceScreen(): ReactNode {
 	const savedAddress = useSettings().searchServiceUrl ?? "";
 	const form = useForm({ defaultValues: { address: savedAddress } });
 	const address = useWatch({ control: form.control, name: "address" });
-	const hasUnsavedInput = address !== savedAddress;
-	const discardSheet = useSheet();
-	const saving = useAction(() => saveSearchService(vault, address).then(router.back), "inline");
+	const { isClosing, closeScreen } = useScreenClosing();
+	const hasUnsavedInput = address !== savedAddress && !isClosing;
+	const saving = useAction(() => saveSearchService(vault, address).then(closeScreen), "inline");
 
-	useBackButton(hasUnsavedInput, discardSheet.openSheet);
-	useDismissalGuard(hasUnsavedInput, "Save the address first, or go back to discard it.");
 	useFormDraft({
 		ownerId: ROOT_ID,
 		formName: "searchService",
@@ -44,18 +36,7 @@ export function SearchServiceScreen(): ReactNode {
 
 	return (
 		<Screen>
-			<Stack.Screen options={{ gestureEnabled: !hasUnsavedInput }} />
-			<ScreenHeader
-				title="Search service"
-				leading={
-					<IconButton
-						icon={ChevronLeft}
-						label="Back"
-						color="textSecondary"
-						onPress={hasUnsavedInput ? discardSheet.openSheet : router.back}
-					/>
-				}
-			/>
+			<ScreenHeader title="Search service" />
 			<ScrollArea>
 				<Text variant="callout" color="textSecondary">
 					Carrel searches through a SearXNG service that you run or trust. It sees the words you
@@ -74,7 +55,9 @@ export function SearchServiceScreen(): ReactNode {
 						inputMode="url"
 						autoCapitalize="none"
 						autoCorrect={false}
+						returnKeyType="done"
 						errorMessage={saving.errorMessage}
+						onSubmitEditing={saving.runAction}
 					/>
 				</Section>
 				{address.trim() !== "" && <ConnectionTest key={address} address={address} />}
@@ -82,15 +65,10 @@ export function SearchServiceScreen(): ReactNode {
 			<ScreenFooter>
 				<Button label="Save" isPending={saving.isPending} onPress={saving.runAction} />
 			</ScreenFooter>
-			<ConfirmSheet
-				isOpen={discardSheet.isOpen}
-				onClose={discardSheet.closeSheet}
+			<LeaveGuard
+				hasText={hasUnsavedInput}
 				title="Discard this change?"
 				message="The address has not been saved."
-				confirmLabel="Discard"
-				cancelLabel="Keep editing"
-				isDestructive
-				onConfirm={async () => router.back()}
 			/>
 		</Screen>
 	);
@@ -98,11 +76,11 @@ export function SearchServiceScreen(): ReactNode {
 
 function ConnectionTest({ address }: { address: string }): ReactNode {
 	const vault = useVault();
-	const [hasPassed, setHasPassed] = useState(false);
+	const [hasConnected, setHasConnected] = useState(false);
 	const { runAction, isPending, errorMessage } = useAction(async () => {
-		setHasPassed(false);
+		setHasConnected(false);
 		await testSearchService(vault, address);
-		setHasPassed(true);
+		setHasConnected(true);
 	}, "inline");
 	return (
 		<>
@@ -114,15 +92,7 @@ function ConnectionTest({ address }: { address: string }): ReactNode {
 					onPress={runAction}
 				/>
 			</Section>
-			{errorMessage && <Notice tone="error" title="The test failed" message={errorMessage} />}
-			{hasPassed && (
-				<Notice
-					tone="success"
-					icon={CircleCheck}
-					title="Connected"
-					message="This service is ready for your searches."
-				/>
-			)}
+			<ConnectionOutcome hasConnected={hasConnected} errorMessage={errorMessage} />
 		</>
 	);
 }

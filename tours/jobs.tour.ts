@@ -18,7 +18,6 @@ import { expect, test } from "@/e2e/support/test";
 import { captureScreen } from "./support/capture-screen";
 import {
 	getCaptureField,
-	pickFile,
 	pressAndCapture,
 	pressButtons,
 	selectOption,
@@ -33,6 +32,17 @@ const EXHIBITS = {
 	"Letter of objection": "We object to the delay and reserve all of our rights.",
 };
 
+async function pickExhibits(page) {
+	const fileChooser = page.waitForEvent("filechooser");
+	await pressButtons(page, "Add a PDF");
+	const files = Object.entries(EXHIBITS).map(([title, sentence]) => ({
+		name: `${title}.pdf`,
+		mimeType: "application/pdf",
+		buffer: Buffer.from(createSamplePdf([[sentence]])),
+	}));
+	await (await fileChooser).setFiles(files);
+}
+
 async function readWordText(download) {
 	return (await mammoth.extractRawText({ path: await download.path() })).value;
 }
@@ -44,8 +54,8 @@ test("a motion from three PDFs", async ({ page }) => {
 	await captureScreen(page, "job-motion-1-blank");
 	await pressButtons(page, "More");
 	await pressAndCapture(page, "Sources", "job-motion-2-no-sources");
+	await pickExhibits(page);
 	for (const [title, sentence] of Object.entries(EXHIBITS)) {
-		await pickFile(page, "Add a PDF", `${title}.pdf`, createSamplePdf([[sentence]]));
 		await pressButtons(page, new RegExp(`^${title}.*1 page`));
 		await tapPassage(page, sentence);
 		await pressButtons(page, "Clip to draft", "Back");

@@ -1,4 +1,4 @@
-import { getField, openSampleVault, openTab } from "@/e2e/support/app";
+import { getField, openSampleVault, openTab, toggleCondition } from "@/e2e/support/app";
 import { test } from "@/e2e/support/test";
 import { captureScreen } from "./support/capture-screen";
 import { pressAndCapture, pressButtons } from "./support/steps";
@@ -10,15 +10,36 @@ async function readSampleHostCode(page) {
 	return code;
 }
 
-test("pairing and sharing", async ({ page }) => {
+test.beforeEach(async ({ page }) => {
 	await openSampleVault(page);
 	await openTab(page, "Settings");
-	await pressAndCapture(page, /^Nearby devices/, "nearby-empty");
+	await pressButtons(page, /^Nearby devices/);
+});
+
+test("pairing", async ({ page }) => {
+	await captureScreen(page, "nearby-empty");
 	await pressAndCapture(page, "Pair a device", "nearby-pairing");
 	await getField(page, "Pairing code").fill(await readSampleHostCode(page));
 	await pressButtons(page, "Pair");
 	await page.getByText("Reachable", { exact: true }).waitFor();
 	await captureScreen(page, "nearby-paired");
+	await toggleCondition(page, "Nearby device away");
+	await pressButtons(page, "Check again");
+	await page.getByText("Not reachable", { exact: true }).waitFor();
+	await captureScreen(page, "nearby-unreachable");
+	await pressButtons(page, /^Options for/);
+	await pressAndCapture(page, "Unpair", "nearby-unpair");
+	await pressButtons(page, "Cancel", "Pair a device", "Pair");
+	await page.getByText("No devices found").waitFor();
+	await captureScreen(page, "nearby-pairing-errors");
+});
+
+test("sharing", async ({ page }) => {
+	await toggleCondition(page, "Permission denied");
 	await page.getByRole("switch", { name: "Share this device’s model" }).click();
+	await captureScreen(page, "nearby-permission-denied");
+	await pressButtons(page, "Open settings", "Try again");
 	await pressAndCapture(page, /^Show a pairing code/, "nearby-code");
+	await pressButtons(page, "Cancel", "Back");
+	await pressAndCapture(page, "Lock now", "nearby-locked");
 });

@@ -1,15 +1,20 @@
 import { readFileSync } from "node:fs";
-import { getButton, openSampleVault, openTab, toggleCondition } from "@/e2e/support/app";
+import { createSamplePdf } from "@/dev/sample/sample-pdf";
+import { getButton, getField, openSampleVault, openTab, toggleCondition } from "@/e2e/support/app";
 import { test } from "@/e2e/support/test";
 import { captureScreen } from "./support/capture-screen";
+import { LONG_NAME } from "./support/long-name";
 import {
 	getCaptureField,
 	pickFile,
 	pressAndCapture,
 	pressButtons,
 	selectOption,
+	tapPassage,
 	visitSheet,
 } from "./support/steps";
+
+const LONG_PRESS = { delay: 1_000 };
 
 test.beforeEach(async ({ page }) => {
 	await openSampleVault(page);
@@ -19,16 +24,50 @@ test.beforeEach(async ({ page }) => {
 test("a PDF source", async ({ page }) => {
 	await captureScreen(page, "research");
 	await pressAndCapture(page, /^Supply agreement/, "source");
+	await visitSheet(page, /^Key passages/, "source-summary");
+	await pressButtons(page, "Search this source");
+	await getField(page, "Find").fill("deliver");
+	await page.getByText(/^1 of \d/).waitFor();
+	await captureScreen(page, "source-find");
+	await pressButtons(page, "Close search");
 	await pressAndCapture(page, "More", "source-menu");
 	await pressAndCapture(page, "Edit details", "source-details");
+	await pressButtons(page, "Cancel", "More");
+	await pressAndCapture(page, "Delete", "source-delete");
 	await pressButtons(page, "Cancel");
 	await selectOption(page, "Clips");
 	await captureScreen(page, "source-clips");
 	await selectOption(page, "Original");
 	await captureScreen(page, "source-original");
+	await visitSheet(page, "Export the original", "source-export");
 	await pressButtons(page, /^View the PDF/);
 	await getButton(page, "Zoom in").waitFor();
 	await captureScreen(page, "source-pdf");
+});
+
+test("a recording", async ({ page }) => {
+	await pressButtons(page, "Record");
+	await toggleCondition(page, "Phone call");
+	await captureScreen(page, "recording-interrupted");
+	await pressAndCapture(page, "Discard", "recording-discard");
+	await pressButtons(page, "Discard", /^Site visit notes/);
+	await tapPassage(page, "turbine");
+	await captureScreen(page, "recording-transcript");
+	await pressAndCapture(page, "Correct the transcript", "recording-correction");
+});
+
+test("links", async ({ page }) => {
+	await getCaptureField(page).fill("https://example.org/missing");
+	await pressButtons(page, "Add link", "Send");
+	await getButton(page, /Retry$/).click(LONG_PRESS);
+	await pressAndCapture(page, "Open", "source-failed");
+	await pressButtons(page, "Back");
+	await getCaptureField(page).fill("https://journal.example.org/delay");
+	await pressButtons(page, "Add link", "Send", /^Remedies.*journal\.example\.org/);
+	await selectOption(page, "Clips");
+	await captureScreen(page, "source-no-clips");
+	await selectOption(page, "Original");
+	await pressAndCapture(page, /^Kept from the co-author/, "source-removed-content");
 });
 
 test("capture failures", async ({ page }) => {
@@ -44,20 +83,10 @@ test("capture failures", async ({ page }) => {
 	await pressAndCapture(page, /Enter password$/, "research-pdf-password");
 });
 
-test("a search with a protected name", async ({ page }) => {
-	await getCaptureField(page).fill("Harlow Mills contract breach");
-	await captureScreen(page, "research-typing");
-	await pressAndCapture(page, "Search the web", "search-blocked");
-	await pressAndCapture(page, "Use “a company”", "search-generalised");
-});
-
-test("the search guard", async ({ page }) => {
-	await pressAndCapture(page, /^Switch project/, "research-projects");
-	await selectOption(page, "The Salt Year");
-	for (const topic of ["marsh", "tax", "trade", "mines", "roads", "pans"]) {
-		await getCaptureField(page).fill(`salt ${topic}`);
-		await pressButtons(page, "Search the web", "Send", "Done");
-	}
-	await getCaptureField(page).fill("salt smugglers");
-	await pressAndCapture(page, "Search the web", "search-guard");
+test("a source with a long title", async ({ page }) => {
+	const pdf = createSamplePdf([["The company entered administration on 3 June."]]);
+	await pickFile(page, "Add a PDF", `${LONG_NAME}.pdf`, pdf);
+	await getButton(page, /^Northumberland.*Key passages/).waitFor();
+	await captureScreen(page, "research-long-title");
+	await pressAndCapture(page, /^Northumberland/, "source-long-title");
 });

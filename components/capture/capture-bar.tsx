@@ -9,19 +9,19 @@ import { RecordingPanel } from "@/components/recording/recording-panel";
 import { useActiveRecording } from "@/components/recording/use-active-recording";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
-import { TextField } from "@/components/ui/text-field";
+import { ErrorText, TextField } from "@/components/ui/text-field";
 import { useStartWebSearch } from "@/components/web-search/use-start-web-search";
-import { useSession } from "@/contexts/session-context";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useSettings } from "@/hooks/use-records";
+import { useIsNarrow } from "@/hooks/use-text-space";
 import { captureNote } from "@/src/actions/capture";
-import { capturePdfs } from "@/src/actions/capture-pdf";
 import { isResearchKeptLocal } from "@/src/network/channel-policy";
 import { isLinkText } from "@/src/network/link-address";
 import type { Project } from "@/src/stores/schemas/project";
 import { GUTTER, MAX_CONTENT_WIDTH } from "@/theme/metrics";
 import { showLinkReview } from "./link-navigation";
+import { usePdfCapture } from "./use-pdf-capture";
 
 const LINE_HEIGHT = 21;
 /** The top and bottom padding of a multiline `TextField`. */
@@ -43,12 +43,12 @@ interface CaptureBarProps {
 
 /** Takes any kind of source, or a search. A link or a search opens its review, and sends nothing. */
 export function CaptureBar({ project, text, onChangeText }: CaptureBarProps): ReactNode {
-	const session = useSession();
 	const vault = useVault();
 	const { width, fontScale } = useWindowDimensions();
 	const recording = useActiveRecording();
 	const [isRecordButtonHeld, setIsRecordButtonHeld] = useState(false);
 	const isKeptLocal = isResearchKeptLocal(useSettings(), project);
+	const hasRoomForPdfButton = !useIsNarrow() || text === "";
 	const isLink = isLinkText(text);
 	const canAddLink = isLink && !isKeptLocal;
 	// A bare name with a dot, such as "node.js", may be a query.
@@ -60,7 +60,7 @@ export function CaptureBar({ project, text, onChangeText }: CaptureBarProps): Re
 	}
 
 	const startWebSearch = useStartWebSearch(clearText);
-	const pdfCapture = useAction(() => capturePdfs(session, project.id));
+	const pdfCapture = usePdfCapture(project.id);
 	const noteCapture = useAction(() => captureNote(vault, project.id, text).then(clearText));
 	const linkCapture = useAction(() =>
 		showLinkReview(vault, { projectId: project.id, purpose: "capture", url: text }).then(clearText),
@@ -77,24 +77,26 @@ export function CaptureBar({ project, text, onChangeText }: CaptureBarProps): Re
 						autoCorrect={!isLink}
 						value={text}
 						onChangeText={onChangeText}
-						errorMessage={isLink && isKeptLocal ? LINK_REFUSAL : undefined}
 						style={[
 							styles.input,
 							text === "" && { height: LINE_HEIGHT * fontScale + PADDING_HEIGHT },
 						]}
 						trailing={
-							<IconButton
-								icon={Paperclip}
-								label="Add a PDF"
-								color="textSecondary"
-								isDisabled={pdfCapture.isPending}
-								onPress={pdfCapture.runAction}
-							/>
+							hasRoomForPdfButton && (
+								<IconButton
+									icon={Paperclip}
+									label="Add a PDF"
+									color="textSecondary"
+									isDisabled={pdfCapture.isPending}
+									onPress={pdfCapture.runAction}
+								/>
+							)
 						}
 					/>
 				</View>
 				<RecordButton projectId={project.id} onHoldChange={setIsRecordButtonHeld} />
 			</View>
+			<ErrorText message={isLink && isKeptLocal ? LINK_REFUSAL : undefined} />
 			{text.trim() !== "" && (
 				<ChipGroup>
 					{canAddLink && (

@@ -66,12 +66,7 @@ function ModelPicker({ provider, modelNames }: ModelList): ReactNode {
 			ListHeaderComponentStyle={styles.header}
 			keyExtractor={(name) => name}
 			ListHeaderComponent={
-				<SearchField
-					label="Search models"
-					placeholder="Search models"
-					value={query}
-					onChangeText={setQuery}
-				/>
+				<SearchField label="Search models" value={query} onChangeText={setQuery} />
 			}
 			ListEmptyComponent={
 				<EmptyState icon={Sparkles} title="No model matches" message="Try part of its name." />

@@ -14,12 +14,13 @@ export const PROVIDER_LABELS: Record<ProviderId, ProviderLabel> = {
 	openai: {
 		icon: Hexagon,
 		summary: "GPT models, with your key",
-		guidance: "Create an API key in your OpenAI account. OpenAI bills you for what you use.",
+		guidance: "Carrel uses an API key from your OpenAI account. OpenAI bills you for what you use.",
 	},
 	anthropic: {
 		icon: Asterisk,
 		summary: "Claude models, with your key",
-		guidance: "Create an API key in your Anthropic account. Anthropic bills you for what you use.",
+		guidance:
+			"Carrel uses an API key from your Anthropic account. Anthropic bills you for what you use.",
 	},
 	ollama: {
 		icon: Server,

@@ -7,6 +7,7 @@ import { formatTime } from "@/components/ui/format";
 import { IconTile } from "@/components/ui/icon-tile";
 import { MatchSpans } from "@/components/ui/match-spans";
 import { Text } from "@/components/ui/text";
+import { useIsNarrow } from "@/hooks/use-text-space";
 import { type CrossingMatch, getCrossingStatus } from "@/src/actions/crossings";
 import type { Crossing } from "@/src/stores/schemas/crossing";
 import { RADII } from "@/theme/metrics";
@@ -31,6 +32,8 @@ function CrossingHeading({ crossing }: { crossing: Crossing }): ReactNode {
 	const styles = useStyles();
 	const status = getCrossingStatus(crossing);
 	const { label, icon, tone } = STATUSES[status];
+	const isNarrow = useIsNarrow();
+	const badge = isScreened(crossing) && <Badge {...RESULT_BADGES[crossing.screenResult]} />;
 	return (
 		<View style={styles.heading}>
 			<View role="img" aria-label={label}>
@@ -44,9 +47,10 @@ function CrossingHeading({ crossing }: { crossing: Crossing }): ReactNode {
 					<Text variant="caption" color="textSecondary">
 						{CHANNEL_LABELS[crossing.channel]} · {formatTime(crossing.at)}
 					</Text>
-					{isScreened(crossing) && <Badge {...RESULT_BADGES[crossing.screenResult]} />}
+					{isNarrow && badge}
 				</View>
 			</View>
+			{!isNarrow && badge}
 		</View>
 	);
 }

@@ -1,13 +1,12 @@
 import { format } from "date-fns/format";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { RemovedContentRow } from "@/components/inbound/removed-content-row";
 import { formatCount } from "@/components/ui/format";
 import { ListGroup } from "@/components/ui/list-group";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { ErrorState, LoadingState } from "@/components/ui/states";
-import { Text } from "@/components/ui/text";
+import { ValueRow } from "@/components/ui/value-row";
 import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { useRecord } from "@/hooks/use-records";
@@ -65,16 +64,16 @@ function CrossingSummary({
 	return (
 		<Section footnote={content.bytesBase64 === undefined ? undefined : BINARY_NOTE}>
 			<ListGroup>
-				<SummaryRow
+				<ValueRow
 					label={STATUSES[getCrossingStatus(crossing)].destinationLabel}
 					value={crossing.destination}
 				/>
-				<SummaryRow label="Channel" value={CHANNEL_LABELS[crossing.channel]} />
+				<ValueRow label="Channel" value={CHANNEL_LABELS[crossing.channel]} />
 				{isScreened(crossing) && (
-					<SummaryRow label="Result" value={RESULT_BADGES[crossing.screenResult].label} />
+					<ValueRow label="Result" value={RESULT_BADGES[crossing.screenResult].label} />
 				)}
-				<SummaryRow label="Time" value={format(crossing.at, "d MMM yyyy, HH:mm:ss")} />
-				<SummaryRow label="Length" value={formatCount(content.payload.length, "character")} />
+				<ValueRow label="Time" value={format(crossing.at, "d MMM yyyy, HH:mm:ss")} />
+				<ValueRow label="Length" value={formatCount(content.payload.length, "character")} />
 				{crossing.direction === "in" && !content.bytesBase64 && (
 					<RemovedContentRow text={content.payload} />
 				)}
@@ -82,27 +81,3 @@ function CrossingSummary({
 		</Section>
 	);
 }
-
-function SummaryRow({ label, value }: { label: string; value: string }): ReactNode {
-	return (
-		<View accessible style={styles.row}>
-			<Text variant="callout" color="textSecondary">
-				{label}
-			</Text>
-			<Text variant="callout" style={styles.value}>
-				{value}
-			</Text>
-		</View>
-	);
-}
-
-const styles = StyleSheet.create({
-	row: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		justifyContent: "space-between",
-		columnGap: 12,
-		paddingVertical: 13,
-	},
-	value: { maxWidth: "100%" },
-});

@@ -104,7 +104,7 @@ function DetailField({
 	return (
 		<View>
 			<View style={styles.labelLine}>
-				<Text variant="caption" color="textSecondary" style={styles.label}>
+				<Text aria-hidden variant="caption" color="textSecondary" style={styles.label}>
 					{label}
 				</Text>
 				{marker}

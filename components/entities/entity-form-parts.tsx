@@ -12,6 +12,8 @@ import type { EntityFormValues } from "@/src/entities/entity-form";
 import { listExampleForms } from "@/src/screening/outbound/example-forms";
 import { GrowingInput } from "./growing-input";
 
+const MAX_LARGE_NAME_LENGTH = 40;
+
 interface FormPartProps {
 	control: Control<EntityFormValues>;
 }
@@ -26,7 +28,8 @@ export function NameField({
 			<GrowingInput
 				ref={field.ref}
 				label="Name"
-				variant="largeTitle"
+				variant={field.value.length > MAX_LARGE_NAME_LENGTH ? "title" : "largeTitle"}
+				maxFontSizeMultiplier={1.3}
 				autoFocus={autoFocus}
 				autoCapitalize="words"
 				autoCorrect={false}

@@ -13,7 +13,7 @@ import { MatchSpans } from "@/components/ui/match-spans";
 import { SectionLabel } from "@/components/ui/section";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
-import { useIsLargeText } from "@/hooks/use-text-space";
+import { useIsNarrow } from "@/hooks/use-text-space";
 import { createExcerpt, findMatches } from "@/src/documents/text-search";
 import { type EntityListItem, selectSummary } from "@/src/entities/entity-list";
 import type { Entity } from "@/src/stores/schemas/entity";
@@ -33,8 +33,6 @@ export function EntityRow({
 	onDelete,
 }: EntityRowProps): ReactNode {
 	const summary = selectSummary(entity, entityType, query);
-	const isLargeText = useIsLargeText();
-	const badge = entity.protected && <Badge label="Protected" tone="success" icon={ShieldCheck} />;
 	return (
 		<>
 			{isFirstInGroup && (
@@ -62,15 +60,8 @@ export function EntityRow({
 									<MatchSpans {...createExcerpt(summary, findMatches(summary, query))} />
 								</Text>
 							)}
-							{badge && isLargeText && <View style={styles.badgeLine}>{badge}</View>}
 						</View>
-						<View style={styles.trailing}>
-							{badge && !isLargeText ? (
-								badge
-							) : (
-								<Icon icon={ChevronRight} size={18} color="textSecondary" />
-							)}
-						</View>
+						<EntityAccessory isProtected={entity.protected} />
 					</View>
 				</CardSegment>
 			</SwipeRow>
@@ -78,10 +69,19 @@ export function EntityRow({
 	);
 }
 
+function EntityAccessory({ isProtected }: { isProtected: boolean }): ReactNode {
+	const isNarrow = useIsNarrow();
+	if (!isProtected) return <Icon icon={ChevronRight} size={18} color="textSecondary" />;
+	if (!isNarrow) return <Badge label="Protected" tone="success" icon={ShieldCheck} />;
+	return (
+		<View role="img" aria-label="Protected">
+			<IconTile icon={ShieldCheck} tone="success" size="small" />
+		</View>
+	);
+}
+
 const styles = StyleSheet.create({
 	groupLabel: { paddingTop: 16, paddingBottom: 8 },
 	row: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 11 },
 	labels: { flex: 1, gap: 1 },
-	badgeLine: { flexDirection: "row", marginTop: 4 },
-	trailing: { maxWidth: "40%", flexDirection: "row" },
 });

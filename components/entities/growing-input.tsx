@@ -13,7 +13,12 @@ export function GrowingInput({
 }: TextInputProps & { variant?: TextVariant }): ReactNode {
 	return (
 		<View style={styles.row}>
-			<Text aria-hidden variant={variant} style={[style, styles.copy]}>
+			<Text
+				aria-hidden
+				variant={variant}
+				maxFontSizeMultiplier={props.maxFontSizeMultiplier}
+				style={[style, styles.copy]}
+			>
 				{`${props.value}\u200b`}
 			</Text>
 			<DictationInput

@@ -61,7 +61,7 @@ export function DeviceMenu({ listName, device }: DeviceMenuProps): ReactNode {
 				onClose={unpairSheet.closeSheet}
 				title={`Unpair “${device.name}”?`}
 				message={UNPAIR_MESSAGES[listName]}
-				confirmLabel="Unpair device"
+				confirmLabel="Unpair"
 				isDestructive
 				onConfirm={() => unpairDevice(vault, listName, device.id)}
 			/>

@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { formatCount } from "@/components/ui/format";
 import { ListGroup } from "@/components/ui/list-group";
-import { ListRow } from "@/components/ui/list-row";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
+import { ValueRow } from "@/components/ui/value-row";
 import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { useObservable } from "@/hooks/use-observable";
@@ -42,9 +42,9 @@ export function PairingCodeCard({ offer }: { offer: OpenOffer }): ReactNode {
 			</Card>
 			{state.status === "listening" && (
 				<ListGroup>
-					<ListRow title="Listed as" value={state.serviceName} />
-					<ListRow
-						title="Address"
+					<ValueRow label="Listed as" value={state.serviceName} />
+					<ValueRow
+						label="Address"
 						value={
 							hostname ? formatSocketAddress({ hostname, port: state.port }) : missingAddressLabel
 						}

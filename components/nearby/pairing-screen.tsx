@@ -60,7 +60,7 @@ export function PairingScreen(): ReactNode {
 		<Screen>
 			<ScreenHeader title="Pair a device" />
 			<ScrollArea>
-				<Text variant="callout" color="textSecondary" isCentered>
+				<Text variant="callout" color="textSecondary">
 					On the other device, open Nearby devices in Settings, turn on sharing and show a pairing
 					code.
 				</Text>
@@ -90,6 +90,7 @@ export function PairingScreen(): ReactNode {
 						label="Pairing code"
 						placeholder="XXXX XXXX XXXX XXXX"
 						icon={KeyRound}
+						hasDictation={false}
 						autoCapitalize="characters"
 						autoCorrect={false}
 						returnKeyType="done"

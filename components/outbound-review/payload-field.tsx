@@ -7,6 +7,9 @@ import { GUTTER, RADII } from "@/theme/metrics";
 import { createStylesHook, useColors } from "@/theme/theme";
 import { FONTS } from "@/theme/typography";
 
+/** Centres the dictation button on the first line of text. */
+const BUTTON_OFFSET = 8;
+
 export interface PayloadAppearance {
 	/** Sets the text in smaller type. */
 	isLongText?: boolean;
@@ -49,13 +52,7 @@ export function PayloadField({
 		? colors.error
 		: colors.warning;
 	return (
-		<View
-			style={[
-				styles.frame,
-				isLongText && styles.longFrame,
-				matches.length > 0 && { borderColor: matchColor },
-			]}
-		>
+		<View style={[styles.frame, matches.length > 0 && { borderColor: matchColor }]}>
 			<NativeText aria-hidden textBreakStrategy="simple" style={[textStyle, styles.copy]}>
 				{ranges.flatMap((range, index) => [
 					text.slice(ranges[index - 1]?.end ?? 0, range.start),
@@ -85,17 +82,17 @@ export function PayloadField({
 const useStyles = createStylesHook((colors) => ({
 	frame: {
 		flexDirection: "row",
-		alignItems: "center",
+		alignItems: "flex-start",
+		paddingTop: BUTTON_OFFSET,
 		paddingRight: GUTTER,
 		borderWidth: 1.5,
 		borderColor: colors.outline,
 		borderRadius: RADII.card,
 		backgroundColor: colors.surface,
 	},
-	longFrame: { alignItems: "flex-start" },
 	text: {
 		// iOS gives a multiline input its own top padding unless `paddingTop` is set.
-		paddingTop: GUTTER,
+		paddingTop: GUTTER - BUTTON_OFFSET,
 		padding: GUTTER,
 		paddingRight: 0,
 		fontFamily: FONTS.regular,
@@ -107,7 +104,7 @@ const useStyles = createStylesHook((colors) => ({
 	copy: { flex: 1, minWidth: 0, minHeight: 92, color: "#ffffff00" },
 	input: {
 		position: "absolute",
-		top: 0,
+		top: BUTTON_OFFSET,
 		right: GUTTER + DICTATION_BUTTON_WIDTH,
 		bottom: 0,
 		left: 0,

@@ -23,7 +23,7 @@ export function RecordingPanel({ recording, isHeld }: RecordingPanelProps): Reac
 	const { status } = useObservable(recording.state);
 	const hint = isHeld
 		? "Release to save. A tap records hands-free."
-		: "Keep Carrel open. The auto-lock will not stop it.";
+		: "Tap the square to save. Keep Carrel open until then. The auto-lock will not stop it.";
 	return (
 		<View style={styles.panel}>
 			<RecordingCard recording={recording} hint={hint}>

@@ -59,7 +59,7 @@ function AutoLockForm({ onSaved }: { onSaved(): void }): ReactNode {
 					onPress={() => setMinutes(minutes + 1)}
 				/>
 			</Card>
-			<View style={styles.presets}>
+			<View role="radiogroup" aria-label="Common times" style={styles.presets}>
 				{PRESET_MINUTES.map((preset) => (
 					<Chip
 						key={preset}

@@ -22,11 +22,11 @@ export function SourceTabs({ source, tabName, onSelect, onSearch }: SourceTabsPr
 	const tabs: { name: TabName; label: string }[] = [
 		{ name: "text", label: "Text" },
 		{ name: "clips", label: clipCount > 0 ? `Clips · ${formatNumber(clipCount)}` : "Clips" },
-		{ name: "original", label: source.blobRef || source.origin ? "Original" : "Details" },
+		{ name: "original", label: source.origin ? "Original" : "Details" },
 	];
 	return (
 		<View style={styles.bar}>
-			<View style={styles.tabs}>
+			<View role="radiogroup" aria-label="Show" style={styles.tabs}>
 				<ChipGroup>
 					{tabs.map(({ name, label }) => (
 						<Chip

@@ -4,6 +4,7 @@ import { RouteBadge } from "@/components/branches/route-badge";
 import { useSourceRecovery } from "@/components/capture/use-source-recovery";
 import { SpeechFailureNotice } from "@/components/dictation/speech-failure-notice";
 import { SourceRowBody, SourceStateBadge } from "@/components/sources/source-row-status";
+import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { Notice } from "@/components/ui/notice";
@@ -107,6 +108,7 @@ function Summary({ text, title, explanation, hasPlaybackBar }: SummaryProps): Re
 				<Text variant="caption" color="textSecondary">
 					{explanation}
 				</Text>
+				<Button label="Done" variant="secondary" onPress={closeSheet} />
 			</Sheet>
 		</>
 	);

@@ -4,14 +4,14 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { StatusText } from "@/components/ui/announced-text";
-import { formatNumber } from "@/components/ui/format";
 import { IconButton } from "@/components/ui/icon-button";
+import { formatMatchPosition } from "@/components/ui/match-position";
 import { SearchField } from "@/components/ui/search-field";
 import { useBackButton } from "@/hooks/use-back-button";
 import type { TextSearch } from "./use-text-search";
 
 export function TextSearchBar({ search }: { search: TextSearch }): ReactNode {
-	const { typedText = "", matchCount, setTypedText, moveToMatch } = search;
+	const { typedText = "", query, matchCount, activeIndex, setTypedText, moveToMatch } = search;
 	const closeSearch = (): void => setTypedText(undefined);
 
 	useBackButton(true, closeSearch);
@@ -27,7 +27,9 @@ export function TextSearchBar({ search }: { search: TextSearch }): ReactNode {
 					onChangeText={setTypedText}
 					trailing={
 						<StatusText variant="caption" color="textSecondary" style={styles.count}>
-							{describeMatches(search)}
+							{matchCount === undefined
+								? query && "Searching…"
+								: formatMatchPosition(activeIndex + 1, matchCount)}
 						</StatusText>
 					}
 				/>
@@ -47,12 +49,6 @@ export function TextSearchBar({ search }: { search: TextSearch }): ReactNode {
 			<IconButton icon={X} label="Close search" onPress={closeSearch} />
 		</View>
 	);
-}
-
-function describeMatches({ query, matchCount, activeIndex }: TextSearch): string {
-	if (matchCount === undefined) return query && "Searching…";
-	if (matchCount === 0) return "No matches";
-	return `${formatNumber(activeIndex + 1)} of ${formatNumber(matchCount)}`;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,12 @@
 import Library from "lucide-react-native/icons/library";
+import Paperclip from "lucide-react-native/icons/paperclip";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { OfflineBanner } from "@/components/capture/offline-banner";
+import { usePdfCapture } from "@/components/capture/use-pdf-capture";
 import { ConversationLink } from "@/components/conversation/conversation-link";
 import { useActiveRecording } from "@/components/recording/use-active-recording";
+import { Button } from "@/components/ui/button";
 import { VirtualList } from "@/components/ui/scrolling";
 import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
@@ -22,6 +25,7 @@ export function SourceList({ project }: { project: Project }): ReactNode {
 	const savedSources = sources.records.filter(({ id }) => id !== recording?.sourceId);
 	const isOnline = useObservable(useVault().services.isOnline);
 	const canSearch = !isResearchKeptLocal(useSettings(), project);
+	const pdfCapture = usePdfCapture(project.id);
 
 	function renderEmptyState(): ReactElement {
 		if (sources.isLoading) return <LoadingState />;
@@ -42,7 +46,15 @@ export function SourceList({ project }: { project: Project }): ReactNode {
 						? "Add a link, a PDF, a note or a recording above, or search the web. Each source is read, summarised and encrypted on this device."
 						: "Add a PDF, a note or a recording above. Each source is read, summarised and encrypted on this device."
 				}
-			/>
+			>
+				<Button
+					label="Choose PDFs"
+					variant="secondary"
+					icon={Paperclip}
+					isPending={pdfCapture.isPending}
+					onPress={pdfCapture.runAction}
+				/>
+			</EmptyState>
 		);
 	}
 

@@ -54,6 +54,7 @@ function MergeVaultForm({ directory, onPickAnother, onClose }: MergeVaultSheetPr
 		showToast({ message: "The other vault’s passphrase now unlocks this device." });
 		onClose();
 	}, "inline");
+	const submitForm = form.handleSubmit((values) => merge.runAction(values));
 
 	return (
 		<>
@@ -80,15 +81,12 @@ function MergeVaultForm({ directory, onPickAnother, onClose }: MergeVaultSheetPr
 					isSecret
 					returnKeyType="done"
 					errorMessage={merge.errorMessage}
+					onSubmitEditing={() => submitForm()}
 				/>
 			</Section>
 			<ButtonRow>
 				<Button label="Cancel" variant="secondary" onPress={onClose} />
-				<Button
-					label="Merge"
-					isPending={merge.isPending}
-					onPress={form.handleSubmit(merge.runAction)}
-				/>
+				<Button label="Merge" isPending={merge.isPending} onPress={submitForm} />
 			</ButtonRow>
 			<Button label="Choose another folder" variant="plain" onPress={onPickAnother} />
 		</>

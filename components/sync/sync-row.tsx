@@ -23,7 +23,7 @@ export function SyncRow(): ReactNode {
 function summarizeStatus(status: SyncStatus, currentTime: number): string {
 	if (status.state === "off") return "Off";
 	if (status.failure) return "Paused";
-	if (status.state === "idle" && status.lastSyncTime !== undefined)
+	if (status.state === "idle" && !status.waitingFileCount && status.lastSyncTime !== undefined)
 		return formatRelativeTime(status.lastSyncTime, currentTime);
 	return describeSyncStatus(status).title;
 }

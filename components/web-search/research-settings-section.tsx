@@ -15,7 +15,7 @@ import { updateSettings } from "@/src/actions/settings";
 export function ResearchSettingsSection(): ReactNode {
 	const vault = useVault();
 	const settings = useSettings();
-	const description = useResearchDescription("No links or web searches, in any project");
+	const description = useResearchDescription("No links or searches in any project");
 	const update = useAction((keepResearchLocal: boolean) =>
 		updateSettings(vault, { keepResearchLocal }),
 	);

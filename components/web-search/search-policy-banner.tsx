@@ -1,6 +1,8 @@
+import { router } from "expo-router";
 import Pause from "lucide-react-native/icons/pause";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactNode } from "react";
+import { openTab } from "@/components/navigation/tabs";
 import { Banner } from "@/components/ui/banner";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
@@ -16,10 +18,20 @@ export function SearchPolicyBanner({ project }: { project: Project }): ReactNode
 	const guardState = useRecords("searchGuardStates", project.id).records[0];
 	const resumption = useAction(() => setSearchPaused(vault, project.id, false));
 
+	function openSetting(): void {
+		if (settings.keepResearchLocal) openTab("/settings");
+		else router.push(`/projects/${project.id}/settings`);
+	}
+
 	if (isResearchKeptLocal(settings, project)) {
-		const settingLocation = settings.keepResearchLocal ? "Settings" : "this project’s settings";
-		const message = `Research stays on this device, so links and web search are off. You can change that in ${settingLocation}.`;
-		return <Banner tone="success" icon={ShieldCheck} message={message} />;
+		return (
+			<Banner
+				tone="success"
+				icon={ShieldCheck}
+				message="Research stays on this device, so links and web search are off."
+				action={{ label: "Change", onPress: openSetting }}
+			/>
+		);
 	}
 	if (!guardState?.isPaused) return null;
 	return (

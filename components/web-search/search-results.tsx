@@ -10,13 +10,22 @@ import { Screen, ScreenFooter } from "@/components/ui/screen";
 import { VirtualList } from "@/components/ui/scrolling";
 import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
+import { useAction } from "@/hooks/use-action";
 import { useObservable } from "@/hooks/use-observable";
 import { useRecords } from "@/hooks/use-records";
+import { deleteWebSearch } from "@/src/actions/web-search";
 import type { SearchRequest } from "@/src/stores/schemas/search";
 
+interface SearchResultsProps {
+	request: SearchRequest;
+	onClose(): void;
+}
+
 /** Follows a search from Send to its results. Leaving does not stop it. */
-export function SearchResults({ request }: { request: SearchRequest }): ReactNode {
-	const isOnline = useObservable(useVault().services.isOnline);
+export function SearchResults({ request, onClose }: SearchResultsProps): ReactNode {
+	const vault = useVault();
+	const isOnline = useObservable(vault.services.isOnline);
+	const cancellation = useAction(() => deleteWebSearch(vault, request.id).then(onClose));
 	return (
 		<Screen>
 			<Stack.Screen options={{ gestureEnabled: true }} />
@@ -24,7 +33,7 @@ export function SearchResults({ request }: { request: SearchRequest }): ReactNod
 			{request.state === "done" ? (
 				<ResultList request={request} />
 			) : (
-				<QueuedState isOnline={isOnline} />
+				<QueuedState isOnline={isOnline} onCancel={cancellation.runAction} />
 			)}
 			<ScreenFooter hint={describeRequest(request, isOnline)}>
 				<Button label="Done" onPress={router.back} />
@@ -39,7 +48,7 @@ function describeRequest({ state, sourceIds }: SearchRequest, isOnline: boolean)
 	return `${formatCount(sourceIds.length, "cited note")} in Research`;
 }
 
-function QueuedState({ isOnline }: { isOnline: boolean }): ReactNode {
+function QueuedState({ isOnline, onCancel }: { isOnline: boolean; onCancel(): void }): ReactNode {
 	if (isOnline) return <LoadingState />;
 	return (
 		<EmptyState
@@ -47,7 +56,9 @@ function QueuedState({ isOnline }: { isOnline: boolean }): ReactNode {
 			tone="warning"
 			title="Waiting for a connection"
 			message="This search will be checked again and sent when you are back online. Its results will appear in Research."
-		/>
+		>
+			<Button label="Cancel search" variant="secondary" onPress={onCancel} />
+		</EmptyState>
 	);
 }
 

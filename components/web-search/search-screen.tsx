@@ -36,6 +36,6 @@ export function SearchScreen({ requestId }: { requestId: string }): ReactNode {
 		);
 	}
 	if (request.state === "queued" || request.state === "done")
-		return <SearchResults request={request} />;
+		return <SearchResults request={request} onClose={closeScreen} />;
 	return <SearchReview project={project} request={request} onClose={closeScreen} />;
 }

@@ -84,6 +84,7 @@ function ConnectionTest({ address }: { address: string }): ReactNode {
 	}, "inline");
 	return (
 		<>
+			<ConnectionOutcome hasConnected={hasConnected} errorMessage={errorMessage} />
 			<Section footnote="This searches for the word “test”. Nothing from your projects is sent.">
 				<Button
 					label="Test connection"
@@ -92,7 +93,6 @@ function ConnectionTest({ address }: { address: string }): ReactNode {
 					onPress={runAction}
 				/>
 			</Section>
-			<ConnectionOutcome hasConnected={hasConnected} errorMessage={errorMessage} />
 		</>
 	);
 }

@@ -32,14 +32,14 @@ test("an import continues after leaving the screen", async () => {
 	expect(await screen.findByRole("radio", { name: IMPORTED_MODEL_NAME })).toBeChecked();
 });
 
-test("a refused file shows the cause", async () => {
+test("a refused file raises an alert with the cause", async () => {
 	const app = await createTestVault();
 	app.device.chooseFile.mockResolvedValue({ name: "brief.pdf", bytes: encodeUtf8("%PDF-1.7") });
 	await renderUnlockedApp(app, "/settings/model");
 
 	await pressButton("Import a model file");
 
-	expect(await screen.findByText(/This is not a GGUF model file/)).toBeOnTheScreen();
+	expect(await screen.findByRole("alert")).toHaveTextContent(/This is not a GGUF model file/);
 });
 
 test("the system model can be selected while a model is imported", async () => {

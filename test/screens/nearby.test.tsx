@@ -51,7 +51,8 @@ test("unpairing the last device returns to the setup card", async () => {
 
 	await pressButton("Options for Desk");
 	await pressButton("Unpair");
-	await pressButton("Unpair device");
+	await screen.findByText("Unpair “Desk”?");
+	await pressButton("Unpair");
 
 	expect(await screen.findByText("Use a stronger device")).toBeOnTheScreen();
 });

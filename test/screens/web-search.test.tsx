@@ -67,3 +67,16 @@ test("an edited query survives a lock", async () => {
 
 	expect(await screen.findByDisplayValue("waiver by conduct")).toBeOnTheScreen();
 });
+
+test("cancelling a search that waits offline deletes it", async () => {
+	const app = await createSearchProject();
+	await startWebSearch(app.vault, app.projectId, "waiver");
+	app.device.conditions.setActive("offline", true);
+	await renderUnlockedApp(app, "/research");
+	await pressButton(/waiver/);
+	await pressButton("Send");
+
+	await pressButton("Cancel search");
+
+	expect(await screen.findByText(/Links and searches will wait/)).toBeOnTheScreen();
+});

@@ -16,6 +16,15 @@ body {
 	margin: 0 auto;
 	padding: 0 22px 16px;
 }
+/* Fades the last visible line into the footer below the page. */
+body::after {
+	content: "";
+	position: fixed;
+	inset: auto 0 0;
+	height: 24px;
+	background: linear-gradient(transparent, var(--background));
+	pointer-events: none;
+}
 section {
 	display: flow-root;
 	padding-top: 6px;

@@ -2,12 +2,10 @@ import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
+import { CardHeader } from "@/components/ui/card-header";
 import { Icon } from "@/components/ui/icon";
-import { IconTile } from "@/components/ui/icon-tile";
-import { Text } from "@/components/ui/text";
 import { useSettings } from "@/hooks/use-records";
 import { PROVIDER_APIS } from "@/src/ai/cloud/providers";
 import type { ProviderId } from "@/src/services/keychain";
@@ -23,17 +21,13 @@ export function ProviderCard({ providerId, provider }: ProviderCardProps): React
 	const { icon, summary } = PROVIDER_LABELS[providerId];
 	return (
 		<Card onPress={() => router.push(`/settings/cloud/${providerId}`)}>
-			<View style={styles.row}>
-				<IconTile icon={icon} />
-				<View style={styles.titles}>
-					<Text variant="headline">{PROVIDER_APIS[providerId].name}</Text>
-					<Text variant="caption" color="textSecondary" numberOfLines={2}>
-						{provider?.modelName ?? summary}
-					</Text>
-				</View>
-				{provider && <StatusBadge provider={provider} />}
-				<Icon icon={ChevronRight} size={18} color="textSecondary" />
-			</View>
+			<CardHeader
+				icon={icon}
+				title={PROVIDER_APIS[providerId].name}
+				subtitle={provider?.modelName ?? summary}
+				accessory={provider && <StatusBadge provider={provider} />}
+				trailing={!provider && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
+			/>
 		</Card>
 	);
 }
@@ -48,8 +42,3 @@ function StatusBadge({ provider }: { provider: Provider }): ReactNode {
 		<Badge label="Cloud off" />
 	);
 }
-
-const styles = StyleSheet.create({
-	row: { flexDirection: "row", alignItems: "center", gap: 4 },
-	titles: { flex: 1, marginLeft: 8 },
-});

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { formatNumber } from "@/components/ui/format";
 import { Text } from "@/components/ui/text";
+import { useIsLargeText } from "@/hooks/use-text-space";
 import type { CrossingStatus } from "@/src/actions/crossings";
 import { STATUSES } from "./crossing-labels";
 
@@ -14,6 +15,7 @@ export function CrossingTotals({
 }: {
 	totals: Record<CrossingStatus, number> | undefined;
 }): ReactNode {
+	const isLargeText = useIsLargeText();
 	return (
 		<View style={styles.row}>
 			{STATUS_ORDER.map((status) => {
@@ -25,13 +27,13 @@ export function CrossingTotals({
 						accessible
 						role="group"
 						aria-label={`${label}: ${total ?? "counting"}`}
-						style={styles.total}
+						style={isLargeText ? styles.wrappingTotal : styles.total}
 					>
 						<Card style={styles.card}>
 							<Text variant="title" color={tone}>
 								{total ?? "…"}
 							</Text>
-							<Text variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+							<Text variant="caption" color="textSecondary">
 								{label}
 							</Text>
 						</Card>
@@ -43,7 +45,8 @@ export function CrossingTotals({
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", gap: 8 },
+	row: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
 	total: { flex: 1 },
+	wrappingTotal: { flexGrow: 1 },
 	card: { paddingVertical: 12, paddingRight: 8, gap: 0 },
 });

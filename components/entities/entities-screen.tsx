@@ -8,6 +8,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { MenuSheet } from "@/components/ui/menu-sheet";
 import { SearchField } from "@/components/ui/search-field";
 import { useSheet } from "@/hooks/use-sheet";
+import { useIsLargeText } from "@/hooks/use-text-space";
 import { REGISTERS } from "@/src/entities/registers";
 import type { Project } from "@/src/stores/schemas/project";
 import { GUTTER, MAX_CONTENT_WIDTH } from "@/theme/metrics";
@@ -28,6 +29,7 @@ export function EntitiesScreen(): ReactNode {
 function ProjectEntities({ project }: { project: Project }): ReactNode {
 	const [query, setQuery] = useState("");
 	const deferredQuery = useDeferredValue(query);
+	const isLargeText = useIsLargeText();
 	const typeSheet = useSheet();
 	return (
 		<>
@@ -35,7 +37,7 @@ function ProjectEntities({ project }: { project: Project }): ReactNode {
 				<View style={styles.search}>
 					<SearchField
 						label="Search names and facts"
-						placeholder="Search entries"
+						placeholder={isLargeText ? "Search" : "Search entries"}
 						value={query}
 						onChangeText={setQuery}
 					/>

@@ -40,7 +40,9 @@ export function EntityForm(props: EntityFormProps): ReactNode {
 				onTitlePress={typeSheet.openSheet}
 				trailing={
 					<Touchable onPress={submitForm} style={styles.doneButton}>
-						<Text variant="button">Done</Text>
+						<Text variant="button" maxFontSizeMultiplier={1.5}>
+							Done
+						</Text>
 					</Touchable>
 				}
 			/>

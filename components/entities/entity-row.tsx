@@ -13,7 +13,7 @@ import { MatchSpans } from "@/components/ui/match-spans";
 import { SectionLabel } from "@/components/ui/section";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
-import { useIsNarrow } from "@/hooks/use-text-space";
+import { useIsLargeText, useIsNarrow } from "@/hooks/use-text-space";
 import { createExcerpt, findMatches } from "@/src/documents/text-search";
 import { type EntityListItem, selectSummary } from "@/src/entities/entity-list";
 import type { Entity } from "@/src/stores/schemas/entity";
@@ -33,6 +33,7 @@ export function EntityRow({
 	onDelete,
 }: EntityRowProps): ReactNode {
 	const summary = selectSummary(entity, entityType, query);
+	const isLargeText = useIsLargeText();
 	return (
 		<>
 			{isFirstInGroup && (
@@ -50,7 +51,7 @@ export function EntityRow({
 				<CardSegment isFirst={isFirstInGroup} isLast={isLastInGroup}>
 					{!isFirstInGroup && <Divider />}
 					<View style={styles.row}>
-						<IconTile icon={getEntityIcon(entity)} />
+						{!isLargeText && <IconTile icon={getEntityIcon(entity)} />}
 						<View style={styles.labels}>
 							<Text variant="rowTitle" numberOfLines={2}>
 								<MatchSpans text={entity.name} matches={findMatches(entity.name, query)} />

@@ -2,6 +2,7 @@ import FileDown from "lucide-react-native/icons/file-down";
 import type { ReactNode } from "react";
 import { AlertText, StatusText } from "@/components/ui/announced-text";
 import { Card } from "@/components/ui/card";
+import { CardHeader } from "@/components/ui/card-header";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { Notice } from "@/components/ui/notice";
 import { ProgressBar } from "@/components/ui/progress-bar";
@@ -11,7 +12,6 @@ import { dismissImportFailure } from "@/src/actions/local-model";
 import type { ImportProgress } from "@/src/ai/local/model-importer";
 import { type Failure, getFailureMessage } from "@/src/services/app-error";
 import { formatByteCount } from "@/src/services/byte-count";
-import { ModelSummary } from "./model-summary";
 
 const STAGE_LABELS: Record<ImportProgress["status"], string> = {
 	validating: "Checking the file…",
@@ -29,7 +29,7 @@ export function ImportProgressCard({ progress }: { progress: ImportProgress }): 
 	const { fraction, ...titles } = describeProgress(progress);
 	return (
 		<Card>
-			<ModelSummary
+			<CardHeader
 				{...titles}
 				icon={FileDown}
 				tone="accent"

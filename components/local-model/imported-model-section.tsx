@@ -82,8 +82,7 @@ function ModelDetails({ model }: { model: GgufModel }): ReactNode {
 			<ListRow
 				icon={ScanText}
 				title="Capacity"
-				description="Passage and reply, roughly"
-				value={formatCount(wordCount, "word")}
+				description={`About ${formatCount(wordCount, "word")}, passage and reply together`}
 			/>
 		</ListGroup>
 	);

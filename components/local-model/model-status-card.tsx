@@ -3,9 +3,9 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactNode } from "react";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
+import { CardHeader } from "@/components/ui/card-header";
 import { Text } from "@/components/ui/text";
 import type { ModelStatus } from "@/src/ai/local/model-catalog";
-import { ModelSummary } from "./model-summary";
 
 export function ModelStatusCard({ status }: { status: ModelStatus }): ReactNode {
 	const isImported = status.activeSource === "imported";
@@ -13,7 +13,7 @@ export function ModelStatusCard({ status }: { status: ModelStatus }): ReactNode 
 	if (!model) {
 		return (
 			<Card>
-				<ModelSummary
+				<CardHeader
 					icon={Sparkles}
 					title="No model yet"
 					subtitle="Import one to use the co-author"
@@ -27,12 +27,12 @@ export function ModelStatusCard({ status }: { status: ModelStatus }): ReactNode 
 	}
 	return (
 		<Card>
-			<ModelSummary
+			<CardHeader
 				icon={Sparkles}
 				tone="success"
 				title={model.name}
 				subtitle={isImported ? "Imported" : "Built in"}
-				trailing={<Badge label="Ready" tone="success" icon={Check} />}
+				accessory={<Badge label="Ready" tone="success" icon={Check} />}
 			/>
 			<Text variant="callout" color="textSecondary">
 				This model works offline. Nothing that it reads leaves this device.

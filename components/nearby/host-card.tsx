@@ -3,10 +3,10 @@ import Gauge from "lucide-react-native/icons/gauge";
 import Laptop from "lucide-react-native/icons/laptop";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { ModelSummary } from "@/components/local-model/model-summary";
 import { useModelStatus } from "@/components/local-model/use-model-status";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
+import { CardHeader } from "@/components/ui/card-header";
 import { Text } from "@/components/ui/text";
 import { getCapabilityScore } from "@/src/ai/local/shared-model";
 import type { Reachability } from "@/src/nearby/nearby-client";
@@ -29,7 +29,7 @@ export function HostCard({ host, reachability }: HostCardProps): ReactNode {
 	const isStronger = modelStatus !== undefined && score > getCapabilityScore(modelStatus);
 	return (
 		<Card>
-			<ModelSummary
+			<CardHeader
 				icon={Laptop}
 				tone={reachability?.isReachable ? "info" : undefined}
 				title={host.name}

@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import Laptop from "lucide-react-native/icons/laptop";
 import type { ReactNode } from "react";
-import { ModelSummary } from "@/components/local-model/model-summary";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { CardHeader } from "@/components/ui/card-header";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useVault } from "@/contexts/vault-context";
@@ -26,7 +26,7 @@ export function HostSection(): ReactNode {
 	if (hosts.length === 0) {
 		return (
 			<Card>
-				<ModelSummary
+				<CardHeader
 					icon={Laptop}
 					tone="info"
 					title="Use a stronger device"

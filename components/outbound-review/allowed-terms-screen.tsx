@@ -1,9 +1,10 @@
+import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement, ReactNode } from "react";
+import { Card } from "@/components/ui/card";
+import { CardHeader } from "@/components/ui/card-header";
 import { Chip } from "@/components/ui/chip";
 import { ScreenHeader } from "@/components/ui/headers";
-import { ListGroup } from "@/components/ui/list-group";
-import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { VirtualList } from "@/components/ui/scrolling";
 import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
@@ -49,11 +50,13 @@ export function AllowedTermsScreen(): ReactNode {
 				ListHeaderComponent={<UnreadableBanner count={terms.unreadableCount} />}
 				ListEmptyComponent={renderEmptyState()}
 				renderItem={({ item: { id, projectId, text } }) => (
-					<ListGroup>
-						<ListRow
+					<Card>
+						<CardHeader
+							icon={ShieldAlert}
 							title={text}
-							description={projects.records.find((project) => project.id === projectId)?.name}
-							trailing={
+							titleVariant="rowTitle"
+							subtitle={projects.records.find((project) => project.id === projectId)?.name ?? ""}
+							accessory={
 								<Chip
 									label="Ask again"
 									accessibilityLabel={`Ask again about ${text}`}
@@ -61,7 +64,7 @@ export function AllowedTermsScreen(): ReactNode {
 								/>
 							}
 						/>
-					</ListGroup>
+					</Card>
 				)}
 			/>
 		</Screen>

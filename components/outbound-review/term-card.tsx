@@ -3,10 +3,8 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Card } from "@/components/ui/card";
+import { CardHeader } from "@/components/ui/card-header";
 import { Chip, ChipGroup } from "@/components/ui/chip";
-import { IconTile } from "@/components/ui/icon-tile";
-import { ListGroup } from "@/components/ui/list-group";
-import { ListRow } from "@/components/ui/list-row";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { allowTerm } from "@/src/actions/outbound-review";
@@ -38,27 +36,25 @@ export function TermCard({
 
 	if (!isBlockingMatch(match, keptTermKeys)) {
 		return (
-			<ListGroup>
-				<ListRow
-					leading={<IconTile icon={ShieldAlert} />}
+			<Card>
+				<CardHeader
+					icon={ShieldAlert}
 					title={match.text}
-					description="Kept this time. It will be sent."
-					trailing={<Chip label="Undo" onPress={() => review.setTermKept(match.termKey, false)} />}
+					titleVariant="rowTitle"
+					subtitle="Kept this time. It will be sent."
+					accessory={<Chip label="Undo" onPress={() => review.setTermKept(match.termKey, false)} />}
 				/>
-			</ListGroup>
+			</Card>
 		);
 	}
 	return (
 		<Card style={styles.card}>
-			<ListRow
-				leading={
-					<IconTile
-						icon={isExact ? ShieldCheck : ShieldAlert}
-						tone={isExact ? "error" : "warning"}
-					/>
-				}
+			<CardHeader
+				icon={isExact ? ShieldCheck : ShieldAlert}
+				tone={isExact ? "error" : "warning"}
 				title={match.text}
-				description={description}
+				titleVariant="rowTitle"
+				subtitle={description}
 			/>
 			<ChipGroup>
 				{phrases.map((phrase, index) => (
@@ -82,5 +78,5 @@ export function TermCard({
 }
 
 const styles = StyleSheet.create({
-	card: { gap: 0, paddingTop: 5, paddingBottom: 12 },
+	card: { paddingBottom: 12 },
 });

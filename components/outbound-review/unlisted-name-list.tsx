@@ -1,9 +1,8 @@
 import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactNode } from "react";
+import { Card } from "@/components/ui/card";
+import { CardHeader } from "@/components/ui/card-header";
 import { Chip } from "@/components/ui/chip";
-import { IconTile } from "@/components/ui/icon-tile";
-import { ListGroup } from "@/components/ui/list-group";
-import { ListRow } from "@/components/ui/list-row";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useRecords } from "@/hooks/use-records";
@@ -22,24 +21,22 @@ export function UnlistedNameList({
 	const { records: entities } = useRecords("entities", projectId);
 	const protection = useAction((name: UnlistedName) => protectUnlistedName(vault, projectId, name));
 	const unlistedNames = findUnlistedNames(text, entities);
-	if (unlistedNames.length === 0) return null;
-	return (
-		<ListGroup>
-			{unlistedNames.map((unlistedName) => (
-				<ListRow
-					key={unlistedName.name}
-					leading={<IconTile icon={Sparkles} tone="accent" />}
-					title={unlistedName.name}
-					description="Not in your knowledge base"
-					trailing={
-						<Chip
-							label="Protect"
-							accessibilityLabel={`Protect ${unlistedName.name}`}
-							onPress={() => protection.runAction(unlistedName)}
-						/>
-					}
-				/>
-			))}
-		</ListGroup>
-	);
+	return unlistedNames.map((unlistedName) => (
+		<Card key={unlistedName.name}>
+			<CardHeader
+				icon={Sparkles}
+				tone="accent"
+				title={unlistedName.name}
+				titleVariant="rowTitle"
+				subtitle="Not in your knowledge base"
+				accessory={
+					<Chip
+						label="Protect"
+						accessibilityLabel={`Protect ${unlistedName.name}`}
+						onPress={() => protection.runAction(unlistedName)}
+					/>
+				}
+			/>
+		</Card>
+	));
 }

@@ -38,7 +38,7 @@ export function RecordingCard({ recording, hint, children }: RecordingCardProps)
 		<Card>
 			<View style={[styles.line, styles.heading]}>
 				<View style={[styles.dot, isRecording && styles.activeDot]} />
-				<StatusText variant="headline" style={styles.title}>
+				<StatusText variant="headline" maxFontSizeMultiplier={1.3} style={styles.title}>
 					{TITLES[status]}
 				</StatusText>
 				<Badge tone="success" icon={LockKeyhole} label="Encrypted" />
@@ -46,7 +46,12 @@ export function RecordingCard({ recording, hint, children }: RecordingCardProps)
 			<View style={styles.line}>
 				<LevelMeter input={recording} isActive={isRecording} color="error" />
 			</View>
-			<StatusText variant="caption" color={warning ? "warning" : "textSecondary"}>
+			{/* The card does not scroll, so its buttons must stay within a small window. */}
+			<StatusText
+				variant="caption"
+				maxFontSizeMultiplier={1.3}
+				color={warning ? "warning" : "textSecondary"}
+			>
 				{warning ?? (isRecording ? hint : "The microphone is off.")}
 			</StatusText>
 			{children}

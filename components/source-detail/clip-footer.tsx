@@ -83,7 +83,7 @@ export function ClipFooter({
 				</Touchable>
 			) : (
 				<View style={styles.hint}>
-					<Text variant="caption" color="textSecondary" isCentered>
+					<Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5} isCentered>
 						Tap a sentence or select a passage.
 					</Text>
 				</View>

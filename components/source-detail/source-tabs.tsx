@@ -1,11 +1,12 @@
 import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Chip, ChipGroup } from "@/components/ui/chip";
+import { Chip, ChipBar } from "@/components/ui/chip";
 import { formatNumber } from "@/components/ui/format";
 import { IconButton } from "@/components/ui/icon-button";
 import { useRecords } from "@/hooks/use-records";
 import type { Source } from "@/src/stores/schemas/source";
+import { GUTTER } from "@/theme/metrics";
 
 export type TabName = "text" | "clips" | "original";
 
@@ -27,7 +28,7 @@ export function SourceTabs({ source, tabName, onSelect, onSearch }: SourceTabsPr
 	return (
 		<View style={styles.bar}>
 			<View role="radiogroup" aria-label="Show" style={styles.tabs}>
-				<ChipGroup>
+				<ChipBar>
 					{tabs.map(({ name, label }) => (
 						<Chip
 							key={name}
@@ -36,7 +37,7 @@ export function SourceTabs({ source, tabName, onSelect, onSearch }: SourceTabsPr
 							onPress={() => onSelect(name)}
 						/>
 					))}
-				</ChipGroup>
+				</ChipBar>
 			</View>
 			{onSearch && (
 				<IconButton
@@ -51,6 +52,6 @@ export function SourceTabs({ source, tabName, onSelect, onSearch }: SourceTabsPr
 }
 
 const styles = StyleSheet.create({
-	bar: { flexDirection: "row", marginRight: -8 },
-	tabs: { flex: 1 },
+	bar: { flexDirection: "row", alignItems: "center", marginRight: -8 },
+	tabs: { flex: 1, marginLeft: -GUTTER },
 });

@@ -7,10 +7,13 @@ import { SourceRowBody, SourceStateBadge } from "@/components/sources/source-row
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Chip, ChipGroup } from "@/components/ui/chip";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useSheet } from "@/hooks/use-sheet";
+import { useIsLargeText } from "@/hooks/use-text-space";
 import { getRecordingDurationMs } from "@/src/actions/recordings";
 import { type ErrorCode, getFailureMessage } from "@/src/services/app-error";
 import type { Source } from "@/src/stores/schemas/source";
@@ -52,7 +55,7 @@ export function SummaryCard({ source }: { source: Source }): ReactNode {
 		);
 	return (
 		<Card>
-			<CardHeading title="Summary" badge={<SourceStateBadge source={source} />} />
+			<SummaryLabel title="Summary" badge={<SourceStateBadge source={source} />} />
 			<SourceRowBody source={source} />
 		</Card>
 	);
@@ -90,19 +93,26 @@ interface SummaryProps {
 function Summary({ text, title, explanation, hasPlaybackBar }: SummaryProps): ReactNode {
 	const { isOpen, openSheet, closeSheet } = useSheet();
 	const { height, fontScale } = useWindowDimensions();
+	const isLargeText = useIsLargeText();
 	const availableHeight = height - (hasPlaybackBar ? PLAYBACK_BAR_HEIGHT : 0);
 	const badge = <RouteBadge modelRoute="local" provider={null} />;
 	return (
 		<>
-			<Card onPress={openSheet}>
-				<CardHeading title={title} badge={badge} />
-				<Text
-					variant="callout"
-					numberOfLines={availableHeight / fontScale < MIN_HEIGHT_FOR_PREVIEW ? 1 : 3}
-				>
-					{text.replace(/\s+/g, " ")}
-				</Text>
-			</Card>
+			{isLargeText ? (
+				<ListGroup>
+					<ListRow title={title} onPress={openSheet} />
+				</ListGroup>
+			) : (
+				<Card onPress={openSheet}>
+					<SummaryLabel title={title} badge={badge} />
+					<Text
+						variant="callout"
+						numberOfLines={availableHeight / fontScale < MIN_HEIGHT_FOR_PREVIEW ? 1 : 3}
+					>
+						{text.replace(/\s+/g, " ")}
+					</Text>
+				</Card>
+			)}
 			<Sheet title={title} trailing={badge} isOpen={isOpen} onClose={closeSheet}>
 				<Text>{text}</Text>
 				<Text variant="caption" color="textSecondary">
@@ -114,7 +124,7 @@ function Summary({ text, title, explanation, hasPlaybackBar }: SummaryProps): Re
 	);
 }
 
-function CardHeading({ title, badge }: { title: string; badge: ReactNode }): ReactNode {
+function SummaryLabel({ title, badge }: { title: string; badge: ReactNode }): ReactNode {
 	return (
 		<View style={styles.heading}>
 			<Text variant="overline" color="textSecondary">

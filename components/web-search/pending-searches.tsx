@@ -3,9 +3,8 @@ import Search from "lucide-react-native/icons/search";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { Badge } from "@/components/ui/badge";
-import { IconTile } from "@/components/ui/icon-tile";
-import { ListGroup } from "@/components/ui/list-group";
-import { ListRow } from "@/components/ui/list-row";
+import { Card } from "@/components/ui/card";
+import { CardHeader } from "@/components/ui/card-header";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
 import { useVault } from "@/contexts/vault-context";
@@ -46,14 +45,15 @@ function RequestRow({ request, isOnline }: RequestProps): ReactNode {
 			actions={[{ label: "Delete", icon: Trash, isDestructive: true, onPress: deletion.runAction }]}
 			onPress={() => router.push(`/searches/${request.id}`)}
 		>
-			<ListGroup>
-				<ListRow
-					leading={<IconTile icon={Search} />}
+			<Card>
+				<CardHeader
+					icon={Search}
 					title={title}
-					description={request.error ? getFailureMessage(request.error) : "Web search"}
-					trailing={<RequestBadge request={request} isOnline={isOnline} />}
+					titleVariant="rowTitle"
+					subtitle={request.error ? getFailureMessage(request.error) : "Web search"}
+					accessory={<RequestBadge request={request} isOnline={isOnline} />}
 				/>
-			</ListGroup>
+			</Card>
 		</SwipeRow>
 	);
 }

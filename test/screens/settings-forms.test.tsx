@@ -28,5 +28,5 @@ test("saving the search service returns to Settings without a question", async (
 
 	await pressButton("Save");
 
-	expect(await screen.findByRole("button", { name: /^Search service.*Set/ })).toBeOnTheScreen();
+	expect(await screen.findByRole("heading", { name: "Settings" })).toBeOnTheScreen();
 });

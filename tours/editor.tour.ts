@@ -56,9 +56,3 @@ test("history", async ({ page }) => {
 	await captureScreen(page, "history-changes");
 	await pressAndCapture(page, "Restore this version", "history-restore");
 });
-
-test("data flow", async ({ page }) => {
-	await pressButtons(page, "More");
-	await pressAndCapture(page, "Data flow", "data-flow");
-	await pressAndCapture(page, /Blocked/, "data-flow-entry");
-});

@@ -1,14 +1,8 @@
 import { readFileSync } from "node:fs";
-import { getButton, getField, openSampleVault, openTab } from "@/e2e/support/app";
+import { getButton, getField, openSampleVault } from "@/e2e/support/app";
 import { test } from "@/e2e/support/test";
 import { captureScreen } from "./support/capture-screen";
-import {
-	pickFile,
-	pressAndCapture,
-	pressButtons,
-	selectOption,
-	visitScreen,
-} from "./support/steps";
+import { pickFile, pressAndCapture, pressButtons, selectOption } from "./support/steps";
 
 test.beforeEach(({ page }) => openSampleVault(page));
 
@@ -34,15 +28,4 @@ test("import", async ({ page }) => {
 	await pressButtons(page, "Import");
 	await getButton(page, "Open document").waitFor();
 	await captureScreen(page, "import-report");
-});
-
-test("knowledge", async ({ page }) => {
-	await openTab(page, "Knowledge");
-	await captureScreen(page, "knowledge");
-	await visitScreen(page, /not listed yet/, "knowledge-suggestions");
-	await visitScreen(page, /^Harlow Mills/, "knowledge-entry");
-	await pressAndCapture(page, "New entry", "knowledge-types");
-	await pressAndCapture(page, "Party", "knowledge-entry-new");
-	await getField(page, "Name").fill("Kestrel Freight");
-	await pressAndCapture(page, "Back", "knowledge-entry-unsaved");
 });

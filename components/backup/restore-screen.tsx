@@ -3,6 +3,7 @@ import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import { type ReactNode, useEffect } from "react";
 import { Button } from "@/components/ui/button";
 import { ScreenHeader } from "@/components/ui/headers";
+import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Screen, ScreenFooter } from "@/components/ui/screen";
 import { ScrollArea } from "@/components/ui/scrolling";
 import { Section } from "@/components/ui/section";
@@ -27,11 +28,12 @@ export function RestoreScreen(): ReactNode {
 	const { restoreFlow } = useBackupFlows();
 	const state = useObservable(restoreFlow.state);
 	const navigation = useNavigation();
+	const isUnfinished = state.status === "encrypted" || state.status === "running";
 
-	useEffect(
-		() => navigation.addListener("beforeRemove", () => restoreFlow.resetFlow()),
-		[navigation, restoreFlow],
-	);
+	useEffect(() => {
+		// The event is also emitted for a removal that `LeaveGuard` prevents.
+		if (!isUnfinished) return navigation.addListener("beforeRemove", () => restoreFlow.resetFlow());
+	}, [isUnfinished, navigation, restoreFlow]);
 
 	return (
 		<Screen>
@@ -49,6 +51,14 @@ export function RestoreScreen(): ReactNode {
 					<PickButton />
 				</ErrorState>
 			)}
+			<LeaveGuard
+				isEnabled={isUnfinished}
+				title="Stop this restore?"
+				message="Anything restored so far stays. To finish, you will need to choose the backup again."
+				confirmLabel="Stop"
+				cancelLabel="Stay"
+				onLeave={() => restoreFlow.resetFlow()}
+			/>
 		</Screen>
 	);
 }

@@ -97,7 +97,7 @@ export function CredentialsForm({ providerId, provider }: CredentialsFormProps):
 				/>
 			</Section>
 			<LeaveGuard
-				hasText={isDirty}
+				isEnabled={isDirty}
 				title="Discard this change?"
 				message="What you typed has not been saved."
 			/>

@@ -33,7 +33,7 @@ export function Composer({ control, runningAnswerId, onSubmit }: ComposerProps):
 	return (
 		<View style={styles.composer}>
 			<LeaveGuard
-				hasText={hasText}
+				isEnabled={hasText}
 				title="Discard this question?"
 				message="You have not asked it yet."
 			/>

@@ -9,8 +9,8 @@ import { useDebouncedCallback } from "use-debounce";
 import { DictationInput } from "@/components/dictation/dictation-input";
 import { StatusText } from "@/components/ui/announced-text";
 import { Chip } from "@/components/ui/chip";
-import { formatCount, formatNumber } from "@/components/ui/format";
 import { IconButton } from "@/components/ui/icon-button";
+import { formatMatchPosition } from "@/components/ui/match-position";
 import { useBackButton } from "@/hooks/use-back-button";
 import { useObservable } from "@/hooks/use-observable";
 import type { SearchActionName, SearchOptions } from "@/src/editor/protocol";
@@ -78,7 +78,7 @@ export function FindBar({ context }: { context: EditorContext }): ReactNode {
 						style={styles.input}
 					/>
 					<StatusText variant="caption" color="textSecondary">
-						{options.searchText && describeMatches(matchNumber, matchCount)}
+						{options.searchText && formatMatchPosition(matchNumber, matchCount)}
 					</StatusText>
 				</View>
 				<IconButton icon={X} label="Close find" onPress={() => showBar("main")} />
@@ -136,12 +136,6 @@ export function FindBar({ context }: { context: EditorContext }): ReactNode {
 			</View>
 		</FloatingBar>
 	);
-}
-
-function describeMatches(matchNumber: number, matchCount: number): string {
-	if (matchCount === 0) return "No matches";
-	if (matchNumber === 0) return formatCount(matchCount, "match", "matches");
-	return `${formatNumber(matchNumber)} of ${formatNumber(matchCount)}`;
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -103,7 +103,7 @@ export function PairingScreen(): ReactNode {
 				<Button label="Pair" isPending={pairing.isPending} onPress={submitForm} />
 			</ScreenFooter>
 			<LeaveGuard
-				hasText={hasTypedText && !isClosing}
+				isEnabled={hasTypedText && !isClosing}
 				title="Discard what you typed?"
 				message="The device has not been paired yet."
 			/>

@@ -74,7 +74,7 @@ export function ChangePassphraseScreen(): ReactNode {
 				/>
 			</ScreenFooter>
 			<LeaveGuard
-				hasText={isDirty && !isClosing}
+				isEnabled={isDirty && !isClosing}
 				title="Discard what you typed?"
 				message={change.isPending ? PENDING_MESSAGE : "Your passphrase has not been changed."}
 			/>

@@ -24,7 +24,7 @@ export function ProjectSourcesScreen({ projectId }: { projectId: string }): Reac
 			{failure && <ErrorState title="This project cannot be opened" failure={failure} />}
 			{!project && !failure && <LoadingState />}
 			<LeaveGuard
-				hasText={text.trim() !== ""}
+				isEnabled={text.trim() !== ""}
 				title="Discard what you typed?"
 				message="It has not been saved."
 			/>

@@ -5,28 +5,42 @@ import { useSheet } from "@/hooks/use-sheet";
 import { ConfirmSheet } from "./confirm-sheet";
 
 interface LeaveGuardProps {
-	hasText: boolean;
+	isEnabled: boolean;
 	title: string;
 	message: string;
+	confirmLabel?: string;
+	cancelLabel?: string;
+	/** Called once the user has confirmed. The screen gets no second `beforeRemove` event. */
+	onLeave?(): void;
 }
 
-/** Asks before the screen is left with typed text. */
-export function LeaveGuard({ hasText, title, message }: LeaveGuardProps): ReactNode {
+/** While `isEnabled`, asks before any navigation removes the screen. */
+export function LeaveGuard({
+	isEnabled,
+	confirmLabel = "Discard",
+	cancelLabel = "Keep typing",
+	onLeave,
+	...labels
+}: LeaveGuardProps): ReactNode {
 	const navigation = useNavigation();
 	const { isOpen, value: action, openSheet, closeSheet } = useSheet<NavigationAction>();
 
-	usePreventRemove(hasText, ({ data }) => openSheet(data.action));
+	usePreventRemove(isEnabled, ({ data }) => openSheet(data.action));
+
+	async function leaveScreen(): Promise<void> {
+		onLeave?.();
+		if (action) navigation.dispatch(action);
+	}
 
 	return (
 		<ConfirmSheet
 			isOpen={isOpen}
 			onClose={closeSheet}
-			title={title}
-			message={message}
-			confirmLabel="Discard"
-			cancelLabel="Keep typing"
+			{...labels}
+			confirmLabel={confirmLabel}
+			cancelLabel={cancelLabel}
 			isDestructive
-			onConfirm={async () => action && navigation.dispatch(action)}
+			onConfirm={leaveScreen}
 		/>
 	);
 }

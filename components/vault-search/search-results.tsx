@@ -1,10 +1,10 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { StatusText } from "@/components/ui/announced-text";
 import { formatCount } from "@/components/ui/format";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { VirtualList } from "@/components/ui/scrolling";
-import { SectionLabel } from "@/components/ui/section";
 import { EmptyState, ErrorState } from "@/components/ui/states";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
 import { SearchResultCard } from "./search-result-card";
@@ -23,25 +23,24 @@ export function SearchResults({ query: typedQuery }: { query: string }): ReactNo
 			initialNumToRender={6}
 			windowSize={5}
 			ListHeaderComponent={
-				<View aria-live="polite" style={styles.header}>
+				<View style={styles.header}>
 					<UnreadableBanner count={unreadableCount} />
-					{isComplete && results.length === 0 ? (
+					<View style={styles.status}>
+						<StatusText variant="overline" color="textSecondary" style={styles.label}>
+							{isComplete ? formatCount(results.length, "result") : "Searching"}
+						</StatusText>
+						{!isComplete && (
+							<View style={styles.progress}>
+								<ProgressBar label="Search progress" fraction={fraction} />
+							</View>
+						)}
+					</View>
+					{isComplete && results.length === 0 && (
 						<EmptyState
 							icon={SearchX}
 							title="Nothing found"
 							message="No project, document, source or entry has those words. Try fewer of them."
 						/>
-					) : (
-						<View style={styles.status}>
-							<SectionLabel
-								label={isComplete ? formatCount(results.length, "result") : "Searching"}
-							/>
-							{!isComplete && (
-								<View style={styles.progress}>
-									<ProgressBar label="Search progress" fraction={fraction} />
-								</View>
-							)}
-						</View>
 					)}
 				</View>
 			}
@@ -52,5 +51,6 @@ export function SearchResults({ query: typedQuery }: { query: string }): ReactNo
 const styles = StyleSheet.create({
 	header: { gap: 10 },
 	status: { flexDirection: "row", alignItems: "center", gap: 8 },
+	label: { paddingHorizontal: 6 },
 	progress: { flex: 1 },
 });

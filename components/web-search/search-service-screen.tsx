@@ -66,7 +66,7 @@ export function SearchServiceScreen(): ReactNode {
 				<Button label="Save" isPending={saving.isPending} onPress={saving.runAction} />
 			</ScreenFooter>
 			<LeaveGuard
-				hasText={hasUnsavedInput}
+				isEnabled={hasUnsavedInput}
 				title="Discard this change?"
 				message="The address has not been saved."
 			/>

@@ -26,6 +26,12 @@ export function createBrowserDevice(): FakeDevice {
 	const isAppActive = createObservable(true);
 	document.addEventListener("visibilitychange", () => isAppActive.setValue(!document.hidden));
 
+	async function waitForToken(): Promise<void> {
+		do {
+			await new Promise((resolve) => setTimeout(resolve, TOKEN_INTERVAL_MS));
+		} while (conditions.isActive("modelStall"));
+	}
+
 	return {
 		browser: dialogBrowser,
 		chooseFile: async () => (await showFileChooser({ multiple: false }))[0],
@@ -47,7 +53,7 @@ export function createBrowserDevice(): FakeDevice {
 			playHaptic: () => undefined,
 			enableScreenPrivacy: async () => undefined,
 		},
-		waitForToken: () => new Promise((resolve) => setTimeout(resolve, TOKEN_INTERVAL_MS)),
+		waitForToken,
 		WebViewHost: IframeHost,
 	};
 }

@@ -4,6 +4,7 @@ import { createObservable, type Observable } from "@/src/services/observable";
 export const CONDITION_LABELS = {
 	noModel: "No model",
 	modelFailure: "Model failure",
+	modelStall: "Model stalls",
 	offline: "Offline",
 	hostAway: "Nearby device away",
 	connectionDrop: "Nearby connection drops",

@@ -1,5 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { screen, waitFor } from "expo-router/testing-library";
+import { listDirectory } from "@/dev/fakes/disk";
 import { deleteProject } from "@/src/actions/projects";
 import { updateSettings } from "@/src/actions/settings";
 import { setBiometricUnlock } from "@/src/actions/vault";
@@ -47,4 +48,33 @@ test("an unfinished restore can be finished from Projects", async () => {
 	await pressButton("Go to Projects");
 
 	expect(await screen.findByText("Case A")).toBeOnTheScreen();
+});
+
+describe("leaving a restore", () => {
+	async function startLeavingRestore() {
+		const app = await createTestProject();
+		chooseBackupFile(app.device, await createBackupBytes(app));
+		await renderUnlockedApp(app, "/settings/backup");
+		await pressButton(/^Restore from a backup/);
+		await fillField("Backup’s passphrase", PASSPHRASE);
+		await pressButton("Back");
+		return app;
+	}
+
+	test("keeps the typed passphrase if the user stays", async () => {
+		await startLeavingRestore();
+
+		await pressButton("Stay");
+
+		expect(screen.getByLabelText("Backup’s passphrase")).toHaveDisplayValue(PASSPHRASE);
+	});
+
+	test("releases the picked file if the user stops", async () => {
+		const { device } = await startLeavingRestore();
+
+		await pressButton("Stop");
+		await screen.findByText("What is in a backup");
+
+		expect(await listDirectory(device.disk, "temporary")).toEqual([]);
+	});
 });

@@ -1,7 +1,4 @@
-import { spawnSync } from "node:child_process";
-import { cpSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { dirname, join } from "node:path";
+import { createLintBatch } from "./lint-batch";
 
 const HERMES_MESSAGE = "Hermes does not implement";
 const NETWORK_MESSAGE = "Only src/network/ may use the network";
@@ -24,30 +21,29 @@ const LAYERS = [
 	"device",
 ];
 
-const projectDirectory = mkdtempSync(join(tmpdir(), "carrel-lint-"));
+const { addSource, lintSources } = createLintBatch();
 
-beforeAll(() => {
-	for (const path of ["biome.json", ".gitignore", "lint"]) {
-		cpSync(path, join(projectDirectory, path), { recursive: true });
-	}
-});
+beforeAll(lintSources);
 
-afterAll(() => rmSync(projectDirectory, { recursive: true }));
-
-function lintSource(path, source) {
-	mkdirSync(dirname(join(projectDirectory, path)), { recursive: true });
-	writeFileSync(join(projectDirectory, path), source);
-	const { stdout, stderr } = spawnSync(
-		process.execPath,
-		[require.resolve("@biomejs/biome/bin/biome"), "lint", "--colors=off", path],
-		{ cwd: projectDirectory, encoding: "utf8" },
-	);
-	const output = stdout + stderr;
-	if (!output.includes("Checked 1 file")) throw new Error(`Biome did not lint ${path}: ${output}`);
-	return output;
+function testRejected(path, source, expectedMessage) {
+	const getMessages = addSource(path, source);
+	test(`${path} cannot contain ${JSON.stringify(source)}`, () => {
+		expect(getMessages()).toContain(expectedMessage);
+	});
 }
 
-test.each([
+function testAllowed(path, source, unexpectedMessage) {
+	const getMessages = addSource(path, source);
+	test(`${path} may contain ${JSON.stringify(source)}`, () => {
+		expect(getMessages()).not.toContain(unexpectedMessage);
+	});
+}
+
+function createImport(moduleName) {
+	return `import { value } from "${moduleName}";`;
+}
+
+describe.each([
 	"items.toSorted();",
 	"items?.toSorted(compare);",
 	"/[a-z]/gv.test(text);",
@@ -68,11 +64,11 @@ test.each([
 	"signal.reason;",
 	"request.signal?.reason;",
 	"signal.throwIfAborted();",
-])("shipped code cannot use an API that Hermes lacks: %j", (source) => {
-	expect(lintSource("src/vault/example.ts", source)).toContain(HERMES_MESSAGE);
-});
+])("an API that Hermes lacks", (source) =>
+	testRejected("src/vault/example.ts", source, HERMES_MESSAGE),
+);
 
-test.each([
+describe.each([
 	["src/vault/example.ts", "Object.values(rows).map(getName);"],
 	["src/vault/example.ts", "[...rowsById.values()].map(getName);"],
 	["src/vault/example.ts", "throwIfAborted(signal);"],
@@ -80,11 +76,9 @@ test.each([
 	["src/vault/example.ts", "/a\\/v/gu.test(text);"],
 	["webviews/example.ts", "items.toSorted();"],
 	["dev/example.ts", "crypto.randomUUID();"],
-])("the Hermes rule allows %s to contain %j", (path, source) => {
-	expect(lintSource(path, source)).not.toContain(HERMES_MESSAGE);
-});
+])("the limits of the Hermes rule", (path, source) => testAllowed(path, source, HERMES_MESSAGE));
 
-test.each([
+describe.each([
 	["src/ai/example.ts", "fetch(url);"],
 	["src/ai/example.ts", "globalThis.fetch(url);"],
 	["src/ai/example.ts", 'import axios from "axios";'],
@@ -95,33 +89,26 @@ test.each([
 	["hooks/example.ts", "services.httpTransport(url, init);"],
 	["hooks/example.ts", "const { httpTransport } = services; httpTransport(url, init);"],
 	["hooks/example.ts", "const { httpTransport: send } = services;"],
-])("%s cannot reach the network with %j", (path, source) => {
-	expect(lintSource(path, source)).toContain(NETWORK_MESSAGE);
-});
+])("network access outside the gateway", (path, source) =>
+	testRejected(path, source, NETWORK_MESSAGE),
+);
 
-test.each([
+describe.each([
 	["src/network/example.ts", 'import axios from "axios"; services.httpTransport(url, init);'],
 	["src/device/http-transport.ts", 'import { fetch } from "expo/fetch"; fetch(url);'],
-])("%s may use the network", (path, source) => {
-	expect(lintSource(path, source)).not.toContain(NETWORK_MESSAGE);
-});
+])("network access in the gateway", (path, source) => testAllowed(path, source, NETWORK_MESSAGE));
 
 describe.each(LAYERS.slice(1).map((layer, index) => [LAYERS[index], layer]))(
 	"src/%s is below src/%s",
 	(lowerLayer, upperLayer) => {
-		test("an upward import is an error", () => {
-			const source = `import { value } from "@/src/${upperLayer}/module";`;
-			expect(lintSource(`src/${lowerLayer}/example.ts`, source)).toContain(LAYER_MESSAGE);
-		});
-
-		test("a downward import is allowed", () => {
-			const source = `import { value } from "@/src/${lowerLayer}/module";`;
-			expect(lintSource(`src/${upperLayer}/example.ts`, source)).not.toContain(LAYER_MESSAGE);
-		});
+		const upwardImport = createImport(`@/src/${upperLayer}/module`);
+		const downwardImport = createImport(`@/src/${lowerLayer}/module`);
+		testRejected(`src/${lowerLayer}/example.ts`, upwardImport, LAYER_MESSAGE);
+		testAllowed(`src/${upperLayer}/example.ts`, downwardImport, LAYER_MESSAGE);
 	},
 );
 
-test.each([
+describe.each([
 	["src/device/example.ts", "@/components/root", LAYER_MESSAGE],
 	["src/actions/example.ts", "@/dev/fakes/database", LAYER_MESSAGE],
 	["components/example.tsx", "@/dev/fakes/database", "must not import dev/ or test/"],
@@ -130,12 +117,10 @@ test.each([
 	["components/example.tsx", "lucide-react-native", "Import lucide-react-native/icons"],
 	["src/vault/example.ts", "react-native", "only src/device/ may import"],
 	["src/vault/example.ts", "expo-crypto", "only src/device/ may import"],
-])("%s cannot import %s", (path, moduleName, expectedMessage) => {
-	expect(lintSource(path, `import { value } from "${moduleName}";`)).toContain(expectedMessage);
-});
+])("a restricted import", (path, moduleName, expectedMessage) =>
+	testRejected(path, createImport(moduleName), expectedMessage),
+);
 
-test.each(["__DEV__", 'Platform.OS === "web"'])("shipped code cannot branch on %s", (condition) => {
-	expect(lintSource("components/example.tsx", `if (${condition}) run();`)).toContain(
-		"must not branch",
-	);
-});
+describe.each(["__DEV__", 'Platform.OS === "web"'])("a branch for the preview", (condition) =>
+	testRejected("components/example.tsx", `if (${condition}) run();`, "must not branch"),
+);

@@ -3,9 +3,6 @@ import { AppRegistry, Platform } from "react-native";
 import { fillField, pressButton } from "../support/render-app";
 import { PASSPHRASE } from "../support/test-device";
 
-// With a cold cache, this test compiles every route and library for its platform.
-jest.setTimeout(600_000);
-
 async function launchProductionEntry() {
 	const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
 	require("@/index");
@@ -23,7 +20,7 @@ test(`the production entry creates, locks and unlocks a vault on ${Platform.OS}`
 	await pressButton("Create vault");
 	await pressButton("Lock now");
 	await fillField("Passphrase", PASSPHRASE);
-	expect(screen.queryByRole("button", { name: "Lock now" })).toBeNull();
+	expect(screen.queryByRole("button", { name: "Lock now" })).not.toBeOnTheScreen();
 	await pressButton("Unlock");
 
 	expect(await screen.findByRole("button", { name: "Lock now" })).toBeOnTheScreen();

@@ -31,7 +31,9 @@ test("practising the passphrase removes the invitation", async () => {
 	await fillField("Passphrase", PASSPHRASE);
 	await pressButton("Check");
 
-	await waitFor(() => expect(screen.queryByText(/Still know your passphrase/)).toBeNull());
+	await waitFor(() =>
+		expect(screen.queryByText(/Still know your passphrase/)).not.toBeOnTheScreen(),
+	);
 });
 
 test("an unfinished restore can be finished from Projects", async () => {

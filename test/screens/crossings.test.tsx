@@ -24,7 +24,7 @@ test("a log with only an unreadable Crossing does not claim that nothing has lef
 	await renderDataFlow(app);
 
 	await screen.findByText(/1 damaged item/);
-	expect(screen.queryByText(EMPTY_TITLE)).toBeNull();
+	expect(screen.queryByText(EMPTY_TITLE)).not.toBeOnTheScreen();
 });
 
 test("the Sent filter leaves out a blocked Crossing", async () => {
@@ -36,7 +36,7 @@ test("the Sent filter leaves out a blocked Crossing", async () => {
 	await fireEventAsync.press(await screen.findByRole("radio", { name: "Sent" }));
 
 	expect(screen.getByText("waiver")).toBeOnTheScreen();
-	expect(screen.queryByText("Harlow Mills")).toBeNull();
+	expect(screen.queryByText("Harlow Mills")).not.toBeOnTheScreen();
 });
 
 test("a Crossing opens to its verbatim payload", async () => {

@@ -42,7 +42,7 @@ test("Cancel asks before it discards text", async () => {
 	expect(screen.getByDisplayValue(SAMPLE_UTTERANCES[0])).toBeOnTheScreen();
 	await pressButton("Discard");
 
-	await waitFor(() => expect(screen.queryByLabelText("Dictated text")).toBeNull());
+	await waitFor(() => expect(screen.queryByLabelText("Dictated text")).not.toBeOnTheScreen());
 });
 
 test("after a lock the panel returns paused with its text", async () => {
@@ -104,7 +104,7 @@ test.each([
 
 	await screen.findByLabelText(label);
 
-	expect(screen.queryByRole("button", { name: /Dictate/ })).toBeNull();
+	expect(screen.queryByRole("button", { name: /Dictate/ })).not.toBeOnTheScreen();
 });
 
 test("neither archive password field offers dictation", async () => {
@@ -113,7 +113,7 @@ test("neither archive password field offers dictation", async () => {
 
 	await screen.findByLabelText("Type it again");
 
-	expect(screen.queryByRole("button", { name: /Dictate: / })).toBeNull();
+	expect(screen.queryByRole("button", { name: /Dictate: / })).not.toBeOnTheScreen();
 });
 
 test("a downloaded language becomes the chosen one", async () => {

@@ -73,7 +73,7 @@ test("an entry cannot be saved without a name", async () => {
 test("an entry of another register is listed only on request", async () => {
 	await renderKnowledgeTab({ register: "fiction" });
 	await screen.findByText(/Protected names are still screened/);
-	expect(screen.queryByText("Harlow Mills")).toBeNull();
+	expect(screen.queryByText("Harlow Mills")).not.toBeOnTheScreen();
 
 	await pressButton(/Show/);
 

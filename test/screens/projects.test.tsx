@@ -41,7 +41,9 @@ test("confirming privileged leaves no switch to turn it off", async () => {
 	await pressButton("Turn on");
 
 	await screen.findByText("On");
-	await waitFor(() => expect(screen.queryByRole("switch", { name: "Privileged" })).toBeNull());
+	await waitFor(() =>
+		expect(screen.queryByRole("switch", { name: "Privileged" })).not.toBeOnTheScreen(),
+	);
 });
 
 test("a project is deleted only after its name is typed", async () => {
@@ -79,6 +81,6 @@ test("locking drops the search results", async () => {
 	await pressButton("Lock now");
 
 	await waitFor(() =>
-		expect(screen.queryByText(/turbine/, { includeHiddenElements: true })).toBeNull(),
+		expect(screen.queryByText(/turbine/, { includeHiddenElements: true })).not.toBeOnTheScreen(),
 	);
 });

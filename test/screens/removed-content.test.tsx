@@ -29,7 +29,7 @@ test("clean text has nothing to open", async () => {
 
 	await screen.findByText("Nothing was removed", {}, { timeout: 20_000 });
 
-	expect(screen.queryByRole("button")).toBeNull();
+	expect(screen.queryByRole("button")).not.toBeOnTheScreen();
 });
 
 test("the sheet lists removed sentences and the source's hidden texts", async () => {

@@ -32,7 +32,7 @@ test("setup shows the passphrase's strength", async () => {
 test("setup offers no opt-in on a device without biometrics", async () => {
 	await fillSetupForm(PASSPHRASE, PASSPHRASE, "noBiometrics");
 
-	expect(screen.queryByRole("switch")).toBeNull();
+	expect(screen.queryByRole("switch")).not.toBeOnTheScreen();
 });
 
 test("a failed biometric opt-in still creates the vault and says so", async () => {

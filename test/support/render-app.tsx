@@ -25,7 +25,8 @@ export async function renderUnlockedApp({ device, session }, initialUrl = "/") {
 	const services = renderApp(device, initialUrl);
 	await fillField("Passphrase", PASSPHRASE);
 	await pressButton("Unlock");
-	await waitFor(() => expect(screen.queryByText("Welcome back")).toBeNull());
+	// `toBeNull` would print the whole fiber tree for each failed poll, which takes a second.
+	await waitFor(() => expect(screen.queryByText("Welcome back")).not.toBeOnTheScreen());
 	return services;
 }
 

@@ -4,7 +4,6 @@ module.exports = {
 	...projects.find(({ displayName }) => displayName === "logic"),
 	displayName: "contract",
 	rootDir: "../..",
-	testMatch: ["<rootDir>/test/contract/**/*.test.ts"],
-	testPathIgnorePatterns: [],
+	testRegex: String.raw`/test/contract/.*\.test\.ts$`,
 	testTimeout,
 };

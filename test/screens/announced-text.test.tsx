@@ -4,8 +4,6 @@ import { AlertText, StatusText } from "@/components/ui/announced-text";
 
 const { announceForAccessibility, announceForAccessibilityWithOptions } = AccessibilityInfo;
 
-beforeEach(() => jest.clearAllMocks());
-
 test("AlertText is announced when it appears", () => {
 	render(<AlertText>The disk is full.</AlertText>);
 

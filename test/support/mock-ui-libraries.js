@@ -19,11 +19,6 @@ jest.mock("react-native-reanimated/mock", () => {
 });
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
 
-// The published build of this component has no worklet annotations.
-jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
-	jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
-);
-
 // The test renderer has no native views, and the sheet warns when its scroll view lacks a tag.
 jest.mock("@gorhom/bottom-sheet/lib/commonjs/utilities/findNodeHandle", () => ({
 	findNodeHandle: () => 1,

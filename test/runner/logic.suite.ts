@@ -1,0 +1,3 @@
+import { describeCombinedFiles } from "./test-files";
+
+describeCombinedFiles("logic");

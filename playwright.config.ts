@@ -4,9 +4,10 @@ import { getChromiumLaunchOptions } from "./scripts/chromium";
 
 const port = Number(process.env.PREVIEW_PORT ?? 8093);
 
-export default defineConfig({
+export default defineConfig<{ isPageShared: boolean }>({
 	testDir: "e2e",
 	fullyParallel: true,
+	workers: "100%",
 	forbidOnly: true,
 	reporter: "list",
 	timeout: 120_000,
@@ -20,8 +21,12 @@ export default defineConfig({
 		launchOptions: getChromiumLaunchOptions(),
 	},
 	projects: [
-		{ name: "phone", use: { viewport: PHONE_VIEWPORT } },
-		{ name: "tablet", grep: /acceptance \d+:/, use: { viewport: TABLET_VIEWPORT } },
+		{ name: "phone", use: { isPageShared: true, viewport: PHONE_VIEWPORT } },
+		{
+			name: "tablet",
+			grep: /acceptance \d+:/,
+			use: { isPageShared: true, viewport: TABLET_VIEWPORT },
+		},
 	],
-	webServer: { command: `sirv dev/dist --single --quiet --port ${port}`, port },
+	webServer: { command: `sirv dev/dist --single --etag --quiet --port ${port}`, port },
 });

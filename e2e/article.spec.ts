@@ -1,6 +1,5 @@
-import { expect, test } from "@playwright/test";
-import { createChromiumConverter } from "@/scripts/chromium-converter";
 import { readArticle } from "@/src/research/article-reader";
+import { expect, test } from "./support/test";
 
 const PARAGRAPHS = [1, 2, 3, 4].map((day) =>
 	`On day ${day} the inquiry heard from the engineers, who described the state of the harbour wall. `
@@ -13,15 +12,15 @@ function createPage({ head = "", body = "" }) {
 	return `<html><head>${head}</head><body><article>${paragraphs}${body}</article></body></html>`;
 }
 
-function readPage(browser, content, contentType = "text/html") {
-	return readArticle(createChromiumConverter(browser), {
+function readPage(converter, content, contentType = "text/html") {
+	return readArticle(converter, {
 		bytes: Buffer.from(content),
 		contentType,
 		url: "https://www.example.org/inquiry",
 	});
 }
 
-test("reads an article and its details without the boilerplate", async ({ browser }) => {
+test("reads an article and its details without the boilerplate", async ({ converter }) => {
 	const html = createPage({
 		head: `<title>Harbour inquiry opens | The Courier</title>
 			<meta property="og:site_name" content="The Courier"><meta name="author" content="By Ann Lind">
@@ -30,7 +29,7 @@ test("reads an article and its details without the boilerplate", async ({ browse
 			<p>Related: <a href="/ferry">Ferry fares rise</a></p><script>document.write("Ran")</script>`,
 	});
 
-	expect(await readPage(browser, html)).toEqual({
+	expect(await readPage(converter, html)).toEqual({
 		title: "Harbour inquiry opens",
 		author: "Ann Lind",
 		publicationDate: "2024-03-05",
@@ -40,7 +39,7 @@ test("reads an article and its details without the boilerplate", async ({ browse
 	});
 });
 
-test("keeps each kind of hidden text apart", async ({ browser }) => {
+test("keeps each kind of hidden text apart", async ({ converter }) => {
 	const attributes = [
 		"hidden",
 		'class="note"',
@@ -60,10 +59,10 @@ test("keeps each kind of hidden text apart", async ({ browser }) => {
 			.join(""),
 	});
 
-	expect(await readPage(browser, html)).toMatchObject({ paragraphs: PARAGRAPHS, hiddenTexts });
+	expect(await readPage(converter, html)).toMatchObject({ paragraphs: PARAGRAPHS, hiddenTexts });
 });
 
-test("keeps text that only looks hidden", async ({ browser }) => {
+test("keeps text that only looks hidden", async ({ converter }) => {
 	const html = createPage({
 		head: `<style>body { opacity: 0 } .wide { display: none } @media print { p { display: none } }
 			@media (min-width: 600px) { .wide { display: block } }</style>`,
@@ -72,7 +71,7 @@ test("keeps text that only looks hidden", async ({ browser }) => {
 			<div style="font-size:0"><p style="font-size:16px">Full size again.</p></div>`,
 	});
 
-	const { paragraphs } = await readPage(browser, html);
+	const { paragraphs } = await readPage(converter, html);
 
 	expect(paragraphs).toEqual([
 		...PARAGRAPHS,
@@ -82,10 +81,10 @@ test("keeps text that only looks hidden", async ({ browser }) => {
 	]);
 });
 
-test("keeps table cells and exponents from running together", async ({ browser }) => {
+test("keeps table cells and exponents from running together", async ({ converter }) => {
 	const body = `<table><tr><th>Test</th><th>Result</th></tr><tr><td>Platelets</td><td>150 × 10<sup>9</sup>/L</td></tr></table>`;
 
-	const { paragraphs } = await readPage(browser, createPage({ body }));
+	const { paragraphs } = await readPage(converter, createPage({ body }));
 
 	expect(paragraphs).toContain("Platelets | 150 × 10⁹/L");
 });
@@ -94,16 +93,16 @@ for (const [source, head, contentType] of [
 	["the page", '<meta charset="shift_jis">', "text/html"],
 	["the header before the page", '<meta charset="utf-8">', 'text/html; charset="Shift_JIS"'],
 ]) {
-	test(`takes the charset from ${source}`, async ({ browser }) => {
+	test(`takes the charset from ${source}`, async ({ converter }) => {
 		const bytes = Buffer.from(createPage({ head, body: "<p>\x93\xfa\x96\x7b</p>" }), "latin1");
 
-		expect((await readPage(browser, bytes, contentType)).paragraphs).toContain("日本");
+		expect((await readPage(converter, bytes, contentType)).paragraphs).toContain("日本");
 	});
 }
 
-test("does not parse plain text as HTML", async ({ browser }) => {
+test("does not parse plain text as HTML", async ({ converter }) => {
 	const { paragraphs } = await readPage(
-		browser,
+		converter,
 		"If a<b, stop.\r\n\r\nOtherwise go on.",
 		"text/plain",
 	);
@@ -111,8 +110,8 @@ test("does not parse plain text as HTML", async ({ browser }) => {
 	expect(paragraphs).toEqual(["If a<b, stop.", "Otherwise go on."]);
 });
 
-test("a page without text fails with articleEmpty", async ({ browser }) => {
+test("a page without text fails with articleEmpty", async ({ converter }) => {
 	const html = '<div id="root"></div><noscript>Enable JavaScript.</noscript>';
 
-	await expect(readPage(browser, html)).rejects.toMatchObject({ code: "articleEmpty" });
+	await expect(readPage(converter, html)).rejects.toMatchObject({ code: "articleEmpty" });
 });

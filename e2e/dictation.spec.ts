@@ -5,25 +5,29 @@ import { expect, test } from "./support/test";
 
 const [FIRST_UTTERANCE, SECOND_UTTERANCE] = SAMPLE_UTTERANCES;
 
-test("acceptance 7: words from before and after a pause are inserted at the cursor", async ({
-	page,
-}) => {
-	await page.clock.install();
-	const editor = await openEmptyEditor(page);
-	await editor.pressSequentially("Start. End.");
-	for (const _character of " End.") await editor.press("ArrowLeft");
-	const transcript = getField(page, "Dictated text");
+test.describe("with a fake clock", () => {
+	test.use({ isPageShared: false });
 
-	await getButton(page, "Dictate").click();
-	await expect(transcript).toHaveValue(FIRST_UTTERANCE);
-	await page.clock.fastForward(SILENCE_TIMEOUT_MS);
-	await expect(transcript).toHaveValue(`${FIRST_UTTERANCE} ${SECOND_UTTERANCE}`);
-	await expect(editor).toHaveText("Start. End.");
-	await getButton(page, "Done").click();
+	test("acceptance 7: words from before and after a pause are inserted at the cursor", async ({
+		page,
+	}) => {
+		await page.clock.install();
+		const editor = await openEmptyEditor(page);
+		await editor.pressSequentially("Start. End.");
+		for (const _character of " End.") await editor.press("ArrowLeft");
+		const transcript = getField(page, "Dictated text");
 
-	await expect
-		.poll(() => editor.textContent())
-		.toBe(`Start. ${FIRST_UTTERANCE} ${SECOND_UTTERANCE} End.`);
+		await getButton(page, "Dictate").click();
+		await expect(transcript).toHaveValue(FIRST_UTTERANCE);
+		await page.clock.fastForward(SILENCE_TIMEOUT_MS);
+		await expect(transcript).toHaveValue(`${FIRST_UTTERANCE} ${SECOND_UTTERANCE}`);
+		await expect(editor).toHaveText("Start. End.");
+		await getButton(page, "Done").click();
+
+		await expect
+			.poll(() => editor.textContent())
+			.toBe(`Start. ${FIRST_UTTERANCE} ${SECOND_UTTERANCE} End.`);
+	});
 });
 
 test("a dictation of two paragraphs is one undo step", async ({ page }) => {

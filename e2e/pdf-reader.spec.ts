@@ -1,8 +1,7 @@
 import { readFileSync } from "node:fs";
-import { test as baseTest, expect } from "@playwright/test";
-import { createPdf, createProsePdf, drawLines } from "../benchmarks/pdf-generator";
-import { readPdfPages } from "../benchmarks/pdf-pages";
-import { createChromiumConverter } from "../scripts/chromium-converter";
+import { createPdf, createProsePdf, drawLines } from "@/benchmarks/pdf-generator";
+import { readPdfPages } from "@/benchmarks/pdf-pages";
+import { test as baseTest, expect } from "./support/test";
 
 /** A text page, an upside-down CCITT scan of FIXTURE_TEXT, and an upright one with a stamp. */
 const SCANNED_PDF = readFileSync("e2e/fixtures/pdf/scanned-exhibit.pdf");
@@ -11,8 +10,8 @@ const FIXTURE_TEXT =
 	"The witness confirmed that the warehouse was locked and that the night porter had signed the register before the scheduled inspection began on the following morning.";
 
 const test = baseTest.extend({
-	readPages: ({ browser }, runTest) =>
-		runTest((bytes, options) => readPdfPages(createChromiumConverter(browser), bytes, options)),
+	readPages: ({ converter }, runTest) =>
+		runTest((bytes, options) => readPdfPages(converter, bytes, options)),
 });
 
 test("readPdf resumes at firstPageIndex and keeps the index of a blank page", async ({

@@ -1,19 +1,16 @@
-import { test as baseTest, expect } from "@playwright/test";
-import { createProsePdf } from "../benchmarks/pdf-generator";
-import { createChromiumConverter } from "../scripts/chromium-converter";
-import { createByteSource } from "../src/converter/conversion";
+import { createProsePdf } from "@/benchmarks/pdf-generator";
+import { createByteSource } from "@/src/converter/conversion";
+import { test as baseTest, expect } from "./support/test";
 
 /** Opens a document of 60 pages at page 30. */
 const test = baseTest.extend({
-	viewer: async ({ browser }, runTest) => {
-		const converter = createChromiumConverter(browser);
+	viewer: async ({ converter, converterContext }, runTest) => {
 		await new Promise((resolve, reject) => {
 			const args = { operation: "view", initialPageIndex: 29 };
 			const input = createByteSource(createProsePdf(60));
 			converter.runConversion({ pageName: "pdf", args, input, onEvent: resolve }).catch(reject);
 		});
-		await runTest(browser.contexts().at(-1).pages()[0]);
-		converter.abortForLock();
+		await runTest(converterContext.pages().at(-1));
 	},
 });
 

@@ -13,6 +13,8 @@ import { expect, test } from "./support/test";
 
 const PROJECT_NAME = "Harlow v. Ostrava";
 
+test.use({ isPageShared: false });
+
 async function openSyncScreen(page) {
 	await openTab(page, "Settings");
 	await page.getByRole("button", { name: /^Sync/ }).click();

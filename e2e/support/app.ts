@@ -1,4 +1,5 @@
 import { SAMPLE_PASSPHRASE } from "@/dev/sample/sample-passphrase";
+import { type PreviewStorage, readStorage, writeStorage } from "./storage";
 import { expect } from "./test";
 
 export function getButton(scope, name) {
@@ -36,15 +37,15 @@ export async function toggleCondition(page, label) {
 export async function createVault(page) {
 	await page.goto("/");
 	await getButton(page, "Fresh install").click();
-	await completeSetup(page);
-}
-
-export async function completeSetup(page) {
 	await getButton(page, "Create your vault").click();
 	await getField(page, "Passphrase").fill(SAMPLE_PASSPHRASE);
 	await getField(page, "Type it again").fill(SAMPLE_PASSPHRASE);
 	await getButton(page, "Create vault").click();
-	await expect(page.getByRole("heading", { name: "Projects" })).toBeVisible();
+	await waitForProjectsTab(page);
+}
+
+async function waitForProjectsTab(page) {
+	await page.getByRole("heading", { name: "Projects" }).waitFor();
 }
 
 /** Enters the passphrase, unless the fake Face ID unlocks first, as it does in the sample vault. */
@@ -61,10 +62,21 @@ export async function unlockVault(page) {
 	}).toPass({ intervals: [200], timeout: 30_000 });
 }
 
-export async function openSampleVault(page) {
+async function buildSampleStorage(page) {
 	await page.goto("/");
 	await getButton(page, "Open the sample vault").click();
-	await unlockVault(page);
+	await waitForProjectsTab(page);
+	return readStorage(page);
+}
+
+/** Each worker builds the sample vault once, and its tests open copies. */
+let sampleStorage: PreviewStorage | undefined;
+
+export async function openSampleVault(page) {
+	sampleStorage ??= await buildSampleStorage(page);
+	await writeStorage(page, sampleStorage);
+	await page.goto("/");
+	await waitForProjectsTab(page);
 }
 
 export async function openProject(page, name) {

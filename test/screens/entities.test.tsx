@@ -79,3 +79,29 @@ test("an entry of another register is listed only on request", async () => {
 
 	expect(await screen.findByText("Harlow Mills")).toBeOnTheScreen();
 });
+
+test("one tap adds and protects a name from the draft", async () => {
+	await renderKnowledgeTab({ text: "I telephoned Tomáš Dvořák at noon." });
+	await pressButton(/not listed yet/);
+
+	await pressButton("Add and protect Tomáš Dvořák");
+	await pressButton("Back");
+
+	expect(await screen.findByRole("button", { name: /^Tomáš Dvořák/ })).toHaveTextContent(
+		/Protected/,
+	);
+});
+
+test("going back from a new entry offers to save it", async () => {
+	await renderKnowledgeTab();
+	await pressButton("New entry");
+	await pressButton("Party");
+	await fillField("Name", "Kestrel Freight");
+
+	await pressButton("Back");
+	await pressButton("Save");
+
+	expect(await screen.findByRole("button", { name: /Kestrel Freight/ })).toHaveTextContent(
+		/Protected/,
+	);
+});

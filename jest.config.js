@@ -36,6 +36,8 @@ const SCRIPT_PATTERN = "\\.(m?js|jsx|tsx?)$";
 const PRESET_SCRIPT_PATTERN = "\\.[jt]sx?$";
 /** React Native is written in Flow, and the root component calls `require.context`. */
 const BABEL_PATTERN = "/node_modules/@?react-native/.*\\.js$|/components/root\\.tsx$";
+/** Tests spy on these modules' exports, which SWC would make read-only. */
+const SPIED_MODULE_PATTERN = "/dev/fakes/(cryptography|sample-replies)\\.ts$";
 
 const sharedConfig = {
 	moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
@@ -102,7 +104,10 @@ module.exports = {
 			testRegex: getTestRegex("logic"),
 			displayName: "logic",
 			testEnvironment: "node",
-			transform: { [SCRIPT_PATTERN]: createSwcTransform() },
+			transform: {
+				[SPIED_MODULE_PATTERN]: expoPreset.transform[PRESET_SCRIPT_PATTERN],
+				[SCRIPT_PATTERN]: createSwcTransform(),
+			},
 		},
 		{
 			...createNativeConfig("ios"),

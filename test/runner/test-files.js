@@ -9,8 +9,9 @@ const PATTERNS_BY_PROJECT = {
 	screens: String.raw`screens/.*\.test\.tsx$`,
 };
 
-/** These files replace globals or start processes, so each needs a sandbox of its own. */
-const ISOLATED_PATTERN = "import/|network/|tooling/|actions/import-flow|ai/cloud/provider-client";
+/** These files replace globals or exports, or start processes, so each needs its own sandbox. */
+const ISOLATED_PATTERN =
+	"faults/|import/|network/|tooling/|actions/import-flow|ai/cloud/provider-client";
 
 /**
  * Returns a project's `testRegex`. Jest loads the app again for each file, which takes longer than

@@ -6,11 +6,14 @@ import { systemClock } from "@/src/services/clock";
 import { createObservable } from "@/src/services/observable";
 import { getChromiumLaunchOptions } from "./chromium";
 
+/** A browser, or a context that is already offline. */
+type PageFactory = Pick<Browser, "newPage">;
+
 /**
  * Returns a converter that runs each conversion in its own offline page of `browser`. The pages
  * are those that `npm run build:assets` last built.
  */
-export function createChromiumConverter(browser: Browser): Converter {
+export function createChromiumConverter(browser: PageFactory): Converter {
 	const converter = new Converter({ clock: systemClock, isAppActive: createObservable(true) });
 	const hostedConversions = new WeakSet<Conversion>();
 	converter.conversions.subscribe(() => {
@@ -35,7 +38,7 @@ export async function runWithChromiumConverter<Result>(
 	}
 }
 
-async function hostConversion(browser: Browser, conversion: Conversion): Promise<void> {
+async function hostConversion(browser: PageFactory, conversion: Conversion): Promise<void> {
 	const pageJson = await readFile(`webviews/generated/${conversion.request.pageName}.json`, "utf8");
 	const page = await browser.newPage({ offline: true });
 	try {

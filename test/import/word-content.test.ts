@@ -128,6 +128,25 @@ test("text in the Symbol font becomes the characters that it shows", async () =>
 	expect(getPlainText(body)).toBe("50 μg");
 });
 
+test.each([
+	["single", "horizontalRule"],
+	["none", "paragraph"],
+	["nil", "paragraph"],
+])("an empty paragraph with the bottom border %s is a %s", async (border, expectedTypeName) => {
+	const { body } = await convertWord(
+		createParagraphXml("Facts") +
+			createParagraphXml("", `<w:pBdr><w:bottom w:val="${border}"/></w:pBdr>`),
+	);
+
+	expect(body.child(1).type.name).toBe(expectedTypeName);
+});
+
+test("an equation between paragraphs leaves a placeholder", async () => {
+	const { body } = await convertWord(`${createParagraphXml("Dose:")}<m:oMath/>`);
+
+	expect(getPlainText(body)).toBe("Dose:\n[equation]");
+});
+
 test("a reference to a missing footnote is reported", async () => {
 	const { noticeCounts } = await convertWord(
 		createParagraphXml(`${createRunXml("x")}<w:r><w:footnoteReference w:id="7"/></w:r>`),

@@ -1,6 +1,6 @@
 import { addNotice } from "@/src/documents/formats/import-notices";
 import { createParagraph, createText, hasText, type NodeJson } from "../nodes";
-import { readInlines } from "./inlines";
+import { EQUATION_PLACEHOLDER, readInlines } from "./inlines";
 import { type FlatBlock, isListNumber, nestBlocks } from "./nesting";
 import type { Story } from "./story";
 import { getHeadingLevel, isQuotationStyle, type Style } from "./styles";
@@ -43,8 +43,9 @@ export function readBlocks(container: Element, story: Story): NodeJson[] {
 
 function readNonParagraph(element: Element, story: Story): NodeJson[] {
 	if (element.localName === "tbl") return readTable(element, (cell) => readBlocks(cell, story));
-	addNotice(story.noticeCounts, element.localName === "oMath" ? "equation" : "embeddedFile");
-	return [];
+	const isEquation = element.localName === "oMath";
+	addNotice(story.noticeCounts, isEquation ? "equation" : "embeddedFile");
+	return isEquation ? [createParagraph(createText(EQUATION_PLACEHOLDER))] : [];
 }
 
 function readTextBox(textBox: Element, story: Story): NodeJson[] {

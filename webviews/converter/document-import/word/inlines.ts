@@ -14,7 +14,7 @@ import {
 } from "./xml";
 
 /** The text of an equation would mislead without its layout: a half would read "12". */
-const EQUATION_PLACEHOLDER = "[equation]";
+export const EQUATION_PLACEHOLDER = "[equation]";
 
 /** Compared by identity. It is kept only where it separates words. */
 const PAGE_BREAK: NodeJson = { type: "hardBreak" };

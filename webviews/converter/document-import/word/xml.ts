@@ -1,6 +1,6 @@
 // Elements are matched by local name, which Transitional and Strict OOXML have in common.
 
-const FALSE_VALUES = ["0", "false", "off", "none"];
+const FALSE_VALUES = ["0", "false", "off", "none", "nil"];
 
 export function getChildren(parent: Element | undefined, name?: string): Element[] {
 	const children: Element[] = [];

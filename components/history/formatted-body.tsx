@@ -2,8 +2,10 @@ import FileText from "lucide-react-native/icons/file-text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { VirtualList } from "@/components/ui/scrolling";
-import { EmptyState } from "@/components/ui/states";
+import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
+import { useVault } from "@/contexts/vault-context";
+import { useAbortableTask } from "@/hooks/use-abortable-task";
 import { type Body, createBodyFromText } from "@/src/documents/body";
 import {
 	type LayoutBlock,
@@ -11,6 +13,7 @@ import {
 	type TableRowLayout,
 	type TextLayout,
 } from "@/src/documents/version-layout";
+import { createTimeSlicer } from "@/src/services/time-slicing";
 import { createStylesHook } from "@/theme/theme";
 import { FONTS } from "@/theme/typography";
 import { FormattedRuns } from "./formatted-runs";
@@ -19,17 +22,24 @@ const LIST_INDENT = 28;
 const BLOCK_SPACING = 14;
 const BLANK_BODY = createBodyFromText("");
 
-/** A read-only body. Each footnote follows the paragraph that refers to it. */
+/** A read-only body, laid out once per mount. Each footnote follows the paragraph that refers to it. */
 export function FormattedBody({ body }: { body: Body }): ReactNode {
 	const styles = useStyles();
+	const { clock } = useVault().services;
+	const { value: blocks, failure } = useAbortableTask("layout", (signal) =>
+		layOutBody(body, createTimeSlicer(clock, signal)),
+	);
+
 	if (body.eq(BLANK_BODY))
 		return <EmptyState icon={FileText} title="A blank page" message="This version has no text." />;
+	if (failure) return <ErrorState title="This version cannot be shown" failure={failure} />;
+	if (!blocks) return <LoadingState />;
 	return (
 		<VirtualList
-			data={layOutBody(body)}
+			data={blocks}
 			keyExtractor={({ id }) => String(id)}
 			renderItem={({ item }) => <Block block={item} />}
-			contentContainerStyle={styles.page}
+			contentContainerStyle={styles.documentBody}
 		/>
 	);
 }
@@ -108,7 +118,7 @@ function TableRow({ row }: { row: TableRowLayout }): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-	page: { gap: 0, paddingHorizontal: 22, paddingTop: 8 },
+	documentBody: { gap: 0, paddingHorizontal: 22, paddingTop: 8 },
 	row: { flexDirection: "row" },
 	content: { flex: 1 },
 	textBlock: { gap: 6, paddingVertical: BLOCK_SPACING / 2 },

@@ -1,6 +1,9 @@
+import { getListMarker } from "@tiptap/extension-list";
 import type { Node } from "@tiptap/pm/model";
+import type { YieldIfDue } from "@/src/services/time-slicing";
 import type { Body } from "./body";
 import { MARK_NAMES, type TextRun } from "./schema/footnote";
+import { runStepsInSlices, type Steps } from "./steps";
 import { isRightToLeft } from "./text-direction";
 import { formatCitationLabel } from "./version-text";
 
@@ -36,60 +39,65 @@ export interface LayoutBlock extends Nesting {
 
 const TOP_LEVEL: Nesting = { listDepth: 0, isQuoted: false };
 
+/** `getListMarker` has letters from "a" to "zz". */
+const MAX_LETTERED_NUMBER = 702;
+
 /** Flattens a body for a virtualized list: each paragraph, list item and table row is a block. */
-export function layOutBody(body: Body): LayoutBlock[] {
-	return new LayoutBuilder().layOutNode(body, TOP_LEVEL);
+export async function layOutBody(body: Body, yieldIfDue?: YieldIfDue): Promise<LayoutBlock[]> {
+	const blocks: LayoutBlock[] = [];
+	await runStepsInSlices(new LayoutBuilder().appendBlocks(blocks, body, TOP_LEVEL), yieldIfDue);
+	return blocks;
+}
+
+function getChildNesting({ type, attrs }: Node, nesting: Nesting, childIndex: number): Nesting {
+	const { listDepth, isQuoted } = nesting;
+	if (type.name === "bulletList") return { listDepth: listDepth + 1, listMarker: "•", isQuoted };
+	if (type.name === "orderedList") {
+		const listMarker = formatListMarker(attrs.type, attrs.start + childIndex);
+		return { listDepth: listDepth + 1, listMarker, isQuoted };
+	}
+	return {
+		listDepth,
+		listMarker: childIndex === 0 ? nesting.listMarker : undefined,
+		isQuoted: isQuoted || type.name === "blockquote",
+	};
+}
+
+function formatListMarker(listType: string | null, itemNumber: number): string {
+	const isInRange = itemNumber >= 1 && itemNumber <= MAX_LETTERED_NUMBER;
+	return getListMarker(isInRange ? listType : null, itemNumber - 1, ".");
 }
 
 class LayoutBuilder {
 	private nextId = 0;
 	private footnoteCount = 0;
 
-	layOutNode(node: Node, nesting: Nesting): LayoutBlock[] {
-		if (node.isTextblock) return [this.createBlock(nesting, this.layOutText(node))];
-		switch (node.type.name) {
-			case "horizontalRule":
-				return [this.createBlock(nesting, { type: "rule" })];
-			case "table":
-				return node.children.map((row, index) =>
-					this.createBlock(nesting, this.layOutTableRow(row, index === node.childCount - 1)),
-				);
-			case "bulletList":
-				return this.layOutList(node, nesting, () => "•");
-			case "orderedList":
-				return this.layOutList(node, nesting, (index) => `${node.attrs.start + index}.`);
-			default:
-				return node.children.flatMap((child, index) =>
-					this.layOutNode(child, {
-						listDepth: nesting.listDepth,
-						listMarker: index === 0 ? nesting.listMarker : undefined,
-						isQuoted: nesting.isQuoted || node.type.name === "blockquote",
-					}),
-				);
+	*appendBlocks(blocks: LayoutBlock[], parent: Node, parentNesting: Nesting): Steps<void> {
+		for (const [index, node] of parent.children.entries()) {
+			const nesting = getChildNesting(parent, parentNesting, index);
+			const content = yield* this.layOutContent(node, index === parent.childCount - 1);
+			if (content) blocks.push({ ...nesting, id: this.nextId++, content });
+			else yield* this.appendBlocks(blocks, node, nesting);
+			yield;
 		}
 	}
 
-	private createBlock(nesting: Nesting, content: LayoutBlock["content"]): LayoutBlock {
-		return { ...nesting, id: this.nextId++, content };
+	/** Returns `undefined` for a container, whose children are blocks of their own. */
+	private *layOutContent(node: Node, isLast: boolean): Steps<LayoutBlock["content"] | undefined> {
+		if (node.isTextblock) return this.layOutText(node);
+		if (node.type.name === "horizontalRule") return { type: "rule" };
+		if (node.type.name === "tableRow") return yield* this.layOutTableRow(node, isLast);
+		return undefined;
 	}
 
-	private layOutList(
-		list: Node,
-		{ listDepth, isQuoted }: Nesting,
-		getMarker: (index: number) => string,
-	): LayoutBlock[] {
-		return list.children.flatMap((item, index) =>
-			this.layOutNode(item, { listDepth: listDepth + 1, listMarker: getMarker(index), isQuoted }),
-		);
-	}
-
-	private layOutTableRow(row: Node, isLast: boolean): TableRowLayout {
-		const cells = row.children.map((cell) => ({
-			id: this.nextId++,
-			isHeader: cell.type.name === "tableHeader",
-			columnSpan: cell.attrs.colspan,
-			blocks: this.layOutNode(cell, TOP_LEVEL),
-		}));
+	private *layOutTableRow(row: Node, isLast: boolean): Steps<TableRowLayout> {
+		const cells: TableRowLayout["cells"] = [];
+		for (const cell of row.children) {
+			const blocks: LayoutBlock[] = [];
+			yield* this.appendBlocks(blocks, cell, TOP_LEVEL);
+			const isHeader = cell.type.name === "tableHeader";
+			cells.push({ id: this.nextId++, isHeader, columnSpan: cell.attrs.colspan, blocks });
+		}
 		return { type: "tableRow", isLast, cells };
 	}
 

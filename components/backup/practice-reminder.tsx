@@ -15,7 +15,7 @@ import {
 	restartPracticeInterval,
 } from "@/src/actions/backup-reminders";
 
-/** Whether the user practises or cancels, the next invitation is two weeks later. */
+/** Whether the user practises or cancels, the next reminder is two weeks later. */
 export function PracticeReminder(): ReactNode {
 	const vault = useVault();
 	const showToast = useShowToast();

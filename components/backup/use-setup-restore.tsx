@@ -24,7 +24,7 @@ interface SetupRestore {
 	readonly restoreScreen: ReactNode;
 }
 
-/** Restores on a fresh install. Once the vault exists, the restore screen takes over. */
+/** Restores on a fresh install. Once the vault exists, it navigates to the restore screen. */
 export function useSetupRestore(): SetupRestore {
 	const { restoreFlow } = useBackupFlows();
 	const state = useObservable(restoreFlow.state);

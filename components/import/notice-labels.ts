@@ -35,7 +35,7 @@ export const NOTICE_LABELS: Record<NoticeKind, NoticeLabel> = {
 		name: ["field without text", "fields without text"],
 		description: "Such as an entry for an index or a table of authorities.",
 	},
-	linkAddress: {
+	linkUrl: {
 		icon: Link,
 		name: ["link address", "link addresses"],
 		description: "The linked words are kept.",

@@ -14,7 +14,7 @@ interface SummaryCardProps extends PropsWithChildren {
 	description: string;
 }
 
-/** Heads each step of an import. Its children go below the description. */
+/** The header of each step of an import. Its children go below the description. */
 export function SummaryCard({
 	icon,
 	tone,

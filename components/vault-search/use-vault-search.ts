@@ -5,7 +5,7 @@ import { type PassageCache, type SearchProgress, searchVault } from "@/src/actio
 import { type Failure, toFailure } from "@/src/services/app-error";
 
 interface SearchState extends SearchProgress {
-	/** The query that `results` belong to. It trails the typed one until that has a first report. */
+	/** The query that `results` belong to. It changes at the first progress report of a new search. */
 	readonly query: string;
 	readonly isComplete: boolean;
 	readonly failure?: Failure;

@@ -84,14 +84,14 @@ export class Conversion {
 		});
 	}
 
-	/** Handles one message from the page and passes any answer to `postMessage`. Never rejects. */
+	/** Handles one message from the page and passes any response to `postMessage`. Never rejects. */
 	async receiveMessage(json: string, postMessage: (json: string) => void): Promise<void> {
 		if (this.state === "ended") return;
 		this.restartStallTimer();
 		try {
 			const message = parsePageData(() => pageMessageSchema.parse(JSON.parse(json)));
-			const answer = await this.answerMessage(message);
-			if (answer) postMessage(JSON.stringify(answer));
+			const response = await this.handleMessage(message);
+			if (response) postMessage(JSON.stringify(response));
 		} catch (error) {
 			this.failConversion(error);
 		}
@@ -101,7 +101,7 @@ export class Conversion {
 		this.rejectOutcome?.(error);
 	}
 
-	private async answerMessage(message: PageMessage): Promise<HostMessage | undefined> {
+	private async handleMessage(message: PageMessage): Promise<HostMessage | undefined> {
 		const { args, input, pageName } = this.request;
 		switch (message.type) {
 			case "ready":
@@ -124,11 +124,11 @@ export class Conversion {
 			case "failed":
 				throw new AppError(message.failure.code, `page ${pageName} failed`, message.failure.params);
 			default:
-				return { type: "reply", base64: await this.answerRequest(message) };
+				return { type: "reply", base64: await this.handleRequest(message) };
 		}
 	}
 
-	private async answerRequest(request: PageRequest): Promise<string> {
+	private async handleRequest(request: PageRequest): Promise<string> {
 		const { input, onEvent } = this.request;
 		if (request.type === "readInput" && input)
 			return base64.encode(await input.readRange(request.offset, request.byteCount));

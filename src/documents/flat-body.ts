@@ -3,6 +3,7 @@ import type { Body, BodyRange } from "./body";
 import type { Citation } from "./schema/citation";
 import { getRunsText } from "./schema/footnote";
 import type { TextMatch } from "./text-search";
+import { collapseWhitespace } from "./words";
 
 /** A clipped citation or a footnote. */
 export interface Annotation extends TextMatch {
@@ -51,10 +52,7 @@ export function toBodyRange({ position }: FlatBlock, { start, end }: TextMatch):
 
 /** Returns a part of a block's text as one line, without the spaces that annotations left. */
 export function formatBlockText(text: string): string {
-	return text
-		.replace(/\s+/g, " ")
-		.replace(/ (?=[.,;](?: [^.]|$))/g, "")
-		.trim();
+	return collapseWhitespace(text).replace(/ (?=[.,;](?: [^.]|$))/g, "");
 }
 
 function listAnnotations(block: Node): Annotation[] {

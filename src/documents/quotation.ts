@@ -4,6 +4,7 @@ import type { Transform } from "@tiptap/pm/transform";
 import { type Body, getPlainText } from "./body";
 import { bodySchema } from "./schema/body-schema";
 import type { Citation } from "./schema/citation";
+import { collapseWhitespace } from "./words";
 
 /** Matches text that is blank, or that ends with a sentence or with a colon. */
 const SENTENCE_END_PATTERN = /(?:^|[.!?:…。！？：؟][”’"')\]]*)\s*$/;
@@ -11,10 +12,7 @@ const QUOTED_PATTERN = /^(?:“[^“”]*”|"[^"]*")$/;
 
 /** Returns the paragraphs of `quote`, with one space for each run of white space. */
 export function splitQuote(quote: string): string[] {
-	return quote
-		.split("\n")
-		.map((line) => line.replace(/\s+/g, " ").trim())
-		.filter(Boolean);
+	return quote.split("\n").map(collapseWhitespace).filter(Boolean);
 }
 
 /**

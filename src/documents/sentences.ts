@@ -1,10 +1,5 @@
+import type { TextMatch } from "./text-search";
 import { createWordSet } from "./words";
-
-export interface SentenceRange {
-	readonly start: number;
-	/** Exclusive. */
-	readonly end: number;
-}
 
 /** A line break, CJK terminators, or other terminators before a space or a reference such as "[3]". */
 const BOUNDARY_PATTERN =
@@ -38,8 +33,8 @@ const SENTENCE_OPENERS =
  * Returns the sentences of `text` in order, without the white space around them. A blank line always
  * ends a sentence; a single line break does unless the line looks wrapped, as in text from a PDF.
  */
-export function findSentenceRanges(text: string): SentenceRange[] {
-	const ranges: SentenceRange[] = [];
+export function findSentenceRanges(text: string): TextMatch[] {
+	const ranges: TextMatch[] = [];
 	let start = 0;
 	let lineStart = 0;
 

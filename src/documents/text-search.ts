@@ -15,9 +15,9 @@ export interface Excerpt {
 const EXCERPT_LENGTH_BEFORE_MATCH = 32;
 const EXCERPT_LENGTH_AFTER_MATCH = 100;
 
-const NON_ASCII_RUN = /[\u0080-\uffff]+/g;
+const NON_ASCII_RUN_PATTERN = /[\u0080-\uffff]+/g;
 /** Accents, Hebrew and Arabic vowel points, and invisible characters. Indic vowel signs are kept. */
-const IGNORED_CHARACTER = /(?=\p{M})[\u0300-\u06ff]|\p{Cf}/gu;
+const IGNORED_CHARACTER_PATTERN = /(?=\p{M})[\u0300-\u06ff]|\p{Cf}/gu;
 
 /** Equivalents that Unicode decomposition does not give. */
 const SUBSTITUTIONS: Record<string, string> = {
@@ -30,7 +30,7 @@ const SUBSTITUTIONS: Record<string, string> = {
 	"–": "-",
 	"—": "-",
 };
-const SUBSTITUTED_CHARACTER = new RegExp(`[${Object.keys(SUBSTITUTIONS).join("")}]`, "g");
+const SUBSTITUTION_PATTERN = new RegExp(`[${Object.keys(SUBSTITUTIONS).join("")}]`, "g");
 
 /**
  * Returns the form in which texts are compared: lower case, without accents, with plain quotes and
@@ -71,7 +71,7 @@ export function createExcerpt(text: string, matches: readonly TextMatch[]): Exce
 	let after = text.slice(matchEnd, matchEnd + EXCERPT_LENGTH_AFTER_MATCH);
 	const prefix = before.length < matchStart ? "…" : "";
 	const suffix = matchEnd + after.length < text.length ? "…" : "";
-	// A cut drops the partial word, or half a surrogate pair in text without spaces.
+	// Truncation drops the partial word, or half a surrogate pair in text without spaces.
 	if (prefix) before = before.replace(/^\S*\s+|^[\udc00-\udfff]/, "");
 	if (suffix) after = after.replace(/\s+\S*$|[\ud800-\udbff]$/, "");
 
@@ -87,12 +87,12 @@ export function createExcerpt(text: string, matches: readonly TextMatch[]): Exce
 }
 
 function foldCharacters(text: string): string {
-	return text.toLowerCase().replace(NON_ASCII_RUN, (run) =>
+	return text.toLowerCase().replace(NON_ASCII_RUN_PATTERN, (run) =>
 		run
 			.normalize("NFKD")
 			.toLowerCase()
-			.replace(IGNORED_CHARACTER, "")
-			.replace(SUBSTITUTED_CHARACTER, (character) => SUBSTITUTIONS[character] ?? character),
+			.replace(IGNORED_CHARACTER_PATTERN, "")
+			.replace(SUBSTITUTION_PATTERN, (character) => SUBSTITUTIONS[character] ?? character),
 	);
 }
 

@@ -4,7 +4,7 @@ export type TypedCitationKind = (typeof TYPED_CITATION_KINDS)[number];
 interface CitationPattern {
 	readonly kind: TypedCitationKind;
 	/** A cheap test that any text with a match passes. */
-	readonly trigger: RegExp;
+	readonly prefilter: RegExp;
 	/** Its first group that matches is the citation's identifier. */
 	readonly pattern: RegExp;
 }
@@ -36,10 +36,14 @@ const NON_AUTHOR = `(?:January|February|March|April|May|June|July|August|Septemb
 const SURNAME = String.raw`(?!${NON_AUTHOR}|${SENTENCE_OPENER})\p{Lu}[\p{L}\p{M}'’-]{1,30}`;
 const AUTHORS = String.raw`(${SURNAME})(?:(?:, ${SURNAME}){0,4},? (?:and|&) ${SURNAME}| et al\.?)?`;
 const PAGES = String.raw`(?:(?:, pp?\.|:) ?\d[\d–-]{0,9})?`;
-const ADDRESS_TAIL = String.raw`(?:[^\s<>"“”()[\]]|\([^\s()]*\))+(?<![.,;:!?'’])`;
+const URL_SUFFIX = String.raw`(?:[^\s<>"“”()[\]]|\([^\s()]*\))+(?<![.,;:!?'’])`;
 
-function createPattern(kind: TypedCitationKind, trigger: RegExp, source: string): CitationPattern {
-	return { kind, trigger, pattern: new RegExp(String.raw`(?<![\p{L}\d'’])(?:${source})`, "gu") };
+function createPattern(
+	kind: TypedCitationKind,
+	prefilter: RegExp,
+	source: string,
+): CitationPattern {
+	return { kind, prefilter, pattern: new RegExp(String.raw`(?<![\p{L}\d'’])(?:${source})`, "gu") };
 }
 
 /** Where two matches overlap, the earlier pattern wins. */
@@ -47,9 +51,9 @@ export const CITATION_PATTERNS: readonly CitationPattern[] = [
 	createPattern(
 		"doi",
 		/10\.\d{4}/,
-		String.raw`(?:https?://(?:dx\.)?doi\.org/|(?:doi|DOI): ?)?(10\.\d{4,9}/${ADDRESS_TAIL})`,
+		String.raw`(?:https?://(?:dx\.)?doi\.org/|(?:doi|DOI): ?)?(10\.\d{4,9}/${URL_SUFFIX})`,
 	),
-	createPattern("url", /http|www\./, String.raw`(?:https?://(?:www\.)?|www\.)(${ADDRESS_TAIL})`),
+	createPattern("url", /http|www\./, String.raw`(?:https?://(?:www\.)?|www\.)(${URL_SUFFIX})`),
 	createPattern(
 		"case",
 		/\d{4}[\])] [\dA-Z]/,

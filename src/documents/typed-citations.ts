@@ -4,7 +4,7 @@ import { CITATION_PATTERNS, type TypedCitationKind } from "./typed-citations-pat
 export interface TypedCitation extends TextMatch {
 	readonly kind: TypedCitationKind;
 	readonly text: string;
-	/** The part of `text` that every style keeps: a report, a title, an address or the first author. */
+	/** The part of `text` that every style keeps: a report, a title, a URL or the first author. */
 	readonly identifier: string;
 }
 
@@ -12,8 +12,8 @@ export interface TypedCitation extends TextMatch {
 export function findTypedCitations(text: string): TypedCitation[] {
 	const citations: TypedCitation[] = [];
 	let remainingText = text.replace(/[^\S ]/g, " ");
-	for (const { kind, trigger, pattern } of CITATION_PATTERNS) {
-		if (!trigger.test(remainingText)) continue;
+	for (const { kind, prefilter, pattern } of CITATION_PATTERNS) {
+		if (!prefilter.test(remainingText)) continue;
 		const matches = [...remainingText.matchAll(pattern)].map((match) => ({
 			kind,
 			text: match[0],

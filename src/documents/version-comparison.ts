@@ -25,7 +25,7 @@ interface LeafBlock {
 	readonly node: Node;
 	readonly text: string;
 	/** The types and attributes of the enclosing nodes. */
-	readonly ancestry: string;
+	readonly ancestorPath: string;
 }
 
 /** Returns no rows only if the bodies are equal. Unchanged blocks not beside a change are collapsed. */
@@ -65,13 +65,17 @@ function* areNodesEqual(first: Node, second: Node): Steps<boolean> {
 	return true;
 }
 
-function* listLeafBlocks(node: Node, ancestry = "", blocks: LeafBlock[] = []): Steps<LeafBlock[]> {
+function* listLeafBlocks(
+	node: Node,
+	ancestorPath = "",
+	blocks: LeafBlock[] = [],
+): Steps<LeafBlock[]> {
 	if (node.isTextblock || node.isLeaf) {
-		blocks.push({ node, ancestry, text: `${getComparedText(node.toJSON())}\n` });
+		blocks.push({ node, ancestorPath, text: `${getComparedText(node.toJSON())}\n` });
 		yield;
 	} else {
-		const childAncestry = `${ancestry}/${node.type.name}${JSON.stringify(node.attrs)}`;
-		for (const child of node.children) yield* listLeafBlocks(child, childAncestry, blocks);
+		const childPath = `${ancestorPath}/${node.type.name}${JSON.stringify(node.attrs)}`;
+		for (const child of node.children) yield* listLeafBlocks(child, childPath, blocks);
 	}
 	return blocks;
 }
@@ -109,7 +113,7 @@ function joinText(blocks: LeafBlock[]): string {
 
 function differsInFormat(before: LeafBlock, after: LeafBlock): boolean {
 	if (before.text !== after.text) return false;
-	return before.ancestry !== after.ancestry || !before.node.eq(after.node);
+	return before.ancestorPath !== after.ancestorPath || !before.node.eq(after.node);
 }
 
 /** The last segment of each line is its "\n". */

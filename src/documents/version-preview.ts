@@ -27,7 +27,7 @@ export function createVersionPreview(parentJson: string, json: string): VersionP
 	if (changeIndex >= 0) {
 		return {
 			change: "text",
-			segments: excerptChange(segments, changeIndex),
+			segments: createChangeExcerpt(segments, changeIndex),
 			addedWordCount: countSegmentWords(segments, "inserted"),
 			removedWordCount: countSegmentWords(segments, "deleted"),
 		};
@@ -56,7 +56,7 @@ function extractOpeningText(blockLines: string[]): string {
 	return extractText(blockLines.slice(0, OPENING_BLOCK_COUNT).join("")).trim();
 }
 
-function excerptChange(segments: DiffSegment[], changeIndex: number): DiffSegment[] {
+function createChangeExcerpt(segments: DiffSegment[], changeIndex: number): DiffSegment[] {
 	const isReplacement =
 		segments[changeIndex]?.kind === "deleted" && segments[changeIndex + 1]?.kind === "inserted";
 	const endIndex = changeIndex + (isReplacement ? 2 : 1);
@@ -80,7 +80,7 @@ function toSingleLine(segments: DiffSegment[]): DiffSegment[] {
 		.filter(({ text }) => text);
 }
 
-/** Cuts at a nearby space, and never inside a surrogate pair. */
+/** Truncates at a space near `maxLength`, and never inside a surrogate pair. */
 function truncateEnd(text: string, maxLength: number): string {
 	if (text.length <= maxLength) return text;
 	return `${text.slice(0, maxLength).replace(/\s\S{0,15}$|[\ud800-\udbff]$/, "")}…`;

@@ -8,7 +8,7 @@ import { parseContent } from "@/src/stores/tables";
 /** A merge needs an entry's body several times. */
 const bodyCache = new WeakMap<RecordEntry, Body>();
 
-/** Throws if the entry's content is no body. */
+/** Throws if `entry.content` is not a valid body. */
 export function parseEntryBody(entry: RecordEntry): Body {
 	return runSteps(parseInSteps(entry));
 }

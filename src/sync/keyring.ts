@@ -54,7 +54,7 @@ export async function extendKeyring(
 	const wrappedKeys = await cryptography.encryptBytes(
 		await derivePassphraseKey(cryptography, passphrase, salt, KDF_ITERATION_COUNT),
 		encodeUtf8(JSON.stringify(keys)),
-		encodeAddress(keys.length, keyId),
+		encodeAssociatedData(keys.length, keyId),
 	);
 	const keyFile: KeyFile = {
 		formatVersion: SYNC_FORMAT_VERSION,
@@ -109,7 +109,7 @@ export async function openKeyFile(
 	const salt = base64.decode(kdfSalt);
 	const wrappingKey = await derivePassphraseKey(cryptography, passphrase, salt, kdfIterations);
 	const plaintext = await cryptography
-		.decryptBytes(wrappingKey, base64.decode(wrappedKeys), encodeAddress(generation, keyId))
+		.decryptBytes(wrappingKey, base64.decode(wrappedKeys), encodeAssociatedData(generation, keyId))
 		.catch(ignoreDecryptionFailure);
 	const keys = plaintext && parseJson(syncKeysSchema, decodeUtf8(plaintext));
 	return keys && { keys, keyFile };
@@ -130,6 +130,6 @@ function isDecodableBase64(text: string): boolean {
 	}
 }
 
-function encodeAddress(generation: number, keyId: string): Uint8Array {
+function encodeAssociatedData(generation: number, keyId: string): Uint8Array {
 	return encodeUtf8(`carrel/1/sync-keys/${generation}/${keyId}`);
 }

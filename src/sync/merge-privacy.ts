@@ -14,10 +14,13 @@ export function keepPrivacyFields(
 ): RecordFields {
 	const flagged = setPrivacyFlags(merged, listPrivacyFlags(record));
 	if (table !== "entities") return flagged;
-	return { ...flagged, ...uniteEntities(entitySchema.parse(merged), entitySchema.parse(record)) };
+	return {
+		...flagged,
+		...mergeEntityFields(entitySchema.parse(merged), entitySchema.parse(record)),
+	};
 }
 
-function uniteEntities(entity: Entity, other: Entity): Partial<Entity> {
+function mergeEntityFields(entity: Entity, other: Entity): Partial<Entity> {
 	const aliases = new Set([...entity.aliases, ...other.aliases]);
 	if (other.name !== entity.name) aliases.add(other.name);
 	const fields = { ...entity.fields };

@@ -82,7 +82,7 @@ export async function decryptPackLines(
 	return undefined;
 }
 
-/** Skips a line that is no entry. */
+/** Skips a line that does not match `replicaEntrySchema`. */
 export function parsePackLines(lines: string[]): PackItem[] {
 	return lines.flatMap((line) => {
 		const entry = parseJson(replicaEntrySchema, line);

@@ -87,7 +87,7 @@ test.each([
 		"a link field",
 		createFieldXml('HYPERLINK "https://example.org"', "rules"),
 		"rules",
-		{ linkAddress: 1 },
+		{ linkUrl: 1 },
 	],
 	[
 		"a check box",

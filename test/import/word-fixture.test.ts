@@ -94,7 +94,7 @@ test("everything that the brief loses or changes is counted", async () => {
 		endnote: 1,
 		fixedNumber: 3,
 		headerOrFooter: 1,
-		linkAddress: 1,
+		linkUrl: 1,
 		pageLayout: 1,
 		textBox: 1,
 		trackedChange: 2,

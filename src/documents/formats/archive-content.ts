@@ -7,17 +7,17 @@ import { foldBlocks, parseBodyInSlices } from "../body-slicing";
 
 const MAX_CELL_SPAN = 1_000;
 
+const commonFields = { title: z.string(), privileged: z.boolean().optional() };
+
 const documentJsonSchema = z.object({
 	kind: z.literal("document"),
-	title: z.string(),
-	privileged: z.boolean().optional(),
+	...commonFields,
 	body: z.object({ type: z.literal("doc"), content: z.array(z.unknown()) }),
 });
 
 const noteSchema = z.object({
 	kind: z.literal("note"),
-	title: z.string(),
-	privileged: z.boolean().optional(),
+	...commonFields,
 	author: z.string(),
 	publicationDate: z.string(),
 	reference: z.string(),

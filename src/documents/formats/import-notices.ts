@@ -7,7 +7,7 @@ export const OMISSION_KINDS = [
 	"embeddedFile",
 	"hiddenText",
 	"emptyField",
-	"linkAddress",
+	"linkUrl",
 	"missingNote",
 	"pageLayout",
 ] as const;

@@ -12,7 +12,7 @@ export const MARK_NAMES = [
 ] as const;
 export type MarkName = (typeof MARK_NAMES)[number];
 
-/** A stretch of a footnote's text with uniform formatting. "\n" separates paragraphs. */
+/** A span of a footnote's text with uniform formatting. "\n" separates paragraphs. */
 const textRunSchema = z.object({ text: z.string(), marks: z.array(z.enum(MARK_NAMES)) });
 export type TextRun = z.infer<typeof textRunSchema>;
 

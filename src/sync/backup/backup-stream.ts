@@ -64,11 +64,15 @@ export class BackupWriter {
 	}
 
 	private encryptBytes(bytes: Uint8Array): Promise<Uint8Array> {
-		return this.cryptography.encryptBytes(this.key, bytes, encodeAddress(this.ciphertextCount++));
+		return this.cryptography.encryptBytes(
+			this.key,
+			bytes,
+			encodeAssociatedData(this.ciphertextCount++),
+		);
 	}
 }
 
-/** Inverts `BackupWriter`. */
+/** Reads the items that `BackupWriter` wrote. */
 export class BackupReader {
 	private readonly frames: FrameReader;
 	private ciphertextCount = 0;
@@ -110,7 +114,7 @@ export class BackupReader {
 	private async decryptBytes(ciphertext: Uint8Array): Promise<Uint8Array> {
 		const index = this.ciphertextCount++;
 		const bytes = await this.cryptography
-			.decryptBytes(this.key, ciphertext, encodeAddress(index))
+			.decryptBytes(this.key, ciphertext, encodeAssociatedData(index))
 			.catch(ignoreDecryptionFailure);
 		if (!bytes) throw new AppError("backupDamaged", `ciphertext ${index} failed authentication`);
 		return bytes;
@@ -118,6 +122,6 @@ export class BackupReader {
 }
 
 /** Each ciphertext authenticates its index, so none can be moved, repeated or removed. */
-function encodeAddress(index: number): Uint8Array {
+function encodeAssociatedData(index: number): Uint8Array {
 	return encodeUtf8(`carrel/1/backup/${index}`);
 }

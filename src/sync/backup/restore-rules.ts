@@ -7,8 +7,8 @@ import { keepReplacedContent } from "../kept-content";
 import type { LocalVault } from "../sync-context";
 
 /**
- * Gives each record a revision that undoes its deletion on any device. A later local revision takes
- * the place of the backup's, which would otherwise add corrected names and facts to an entity again.
+ * Gives each record a revision that undoes its deletion on any device. A later local revision
+ * replaces the backup's, which would otherwise add corrected names and facts to an entity again.
  */
 export async function createRestoredEntries(
 	{ services, store }: LocalVault,
@@ -43,7 +43,7 @@ export function keepBackupBodies(store: RecordStore, entries: RecordEntry[]): Pr
 	});
 }
 
-/** Restoring an allowed term that the user revoked would let it leave the device without a question. */
+/** Restoring an allowed term that the user revoked would let it leave the device without confirmation. */
 async function readRevokedTermIds(
 	database: Database,
 	entries: RecordEntry[],

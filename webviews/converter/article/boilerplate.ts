@@ -6,8 +6,8 @@ const BOILERPLATE_NAME_PATTERN =
 /** A longer element may be the article, whose class can name a feature: "has-share-bar". */
 const MAX_BOILERPLATE_LENGTH = 600;
 
-/** A numbered legend or an embedded quotation is part of the argument, unlike a photo's caption. */
-function isEvidence(element: Element): boolean {
+/** A numbered caption, a table or a quotation is part of the article, unlike a photo's caption. */
+function isArticleContent(element: Element): boolean {
 	return (
 		/^\s*(?:fig(?:ure|\.)?|table)\s*\d/i.test(element.textContent) ||
 		element.querySelector("blockquote, table") !== null
@@ -19,9 +19,10 @@ export function removeBoilerplate(page: Document): void {
 	const maxLength = Math.min(MAX_BOILERPLATE_LENGTH, measureText(page.body) / 4);
 	for (const element of page.body.querySelectorAll("*")) {
 		const names = `${element.getAttribute("class")} ${element.getAttribute("id")}`;
-		const isNamed = BOILERPLATE_NAME_PATTERN.test(names) && !element.matches("p *, h2, h3");
-		if (!isNamed && !element.matches("nav, dialog, figcaption")) continue;
-		if (measureText(element) < maxLength && !isEvidence(element)) element.remove();
+		const hasBoilerplateName =
+			BOILERPLATE_NAME_PATTERN.test(names) && !element.matches("p *, h2, h3");
+		if (!hasBoilerplateName && !element.matches("nav, dialog, figcaption")) continue;
+		if (measureText(element) < maxLength && !isArticleContent(element)) element.remove();
 	}
 }
 

@@ -6,10 +6,10 @@ import type { ConversionContext } from "../serve-conversion";
 import { removeBoilerplate } from "./boilerplate";
 import { extractHiddenTexts } from "./hidden-texts";
 import {
-	cleanAuthor,
 	findPublicationDate,
 	formatDate,
 	listHeadings,
+	parseAuthor,
 	selectTitle,
 } from "./metadata";
 import { listParagraphs } from "./paragraphs";
@@ -44,15 +44,15 @@ function readHtml(html: string, hostName: string): Article {
 	const page = new DOMParser().parseFromString(html, "text/html");
 	// Each later step removes elements that may hold the headline or the date.
 	const headings = listHeadings(page);
-	const markedDate = findPublicationDate(page);
+	const markupDate = findPublicationDate(page);
 	const hiddenTexts = extractHiddenTexts(page);
 	removeBoilerplate(page);
 	const result = new Readability(page, { serializer: (node) => node }).parse();
 	const siteName = collapseWhitespace(result?.siteName ?? "") || hostName;
 	return {
 		title: selectTitle(collapseWhitespace(result?.title ?? ""), headings, siteName),
-		author: cleanAuthor(result?.byline ?? ""),
-		publicationDate: formatDate(result?.publishedTime || markedDate),
+		author: parseAuthor(result?.byline ?? ""),
+		publicationDate: formatDate(result?.publishedTime || markupDate),
 		siteName,
 		paragraphs: result?.content ? listParagraphs(result.content) : [],
 		hiddenTexts,

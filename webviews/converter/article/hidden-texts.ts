@@ -25,7 +25,7 @@ function inheritStyle(parent: Style, own: Style): Style {
 }
 
 /** Whether a browser shows the content of `element` although its style hides it. */
-function isShownByOtherMeans(element: Element, pageLength: number): boolean {
+function isVisibleDespiteStyle(element: Element, pageLength: number): boolean {
 	// MathML is hidden beside a picture of the same formula.
 	if (element.childNodes.length === 1 && element.firstElementChild?.matches("math")) return true;
 	// Many sites hide the whole page until a script has run.
@@ -47,7 +47,7 @@ function findHiddenNodes(
 		const ownStyle = styles.get(element) ?? {};
 		let style = inheritStyle(parentStyle, ownStyle);
 		if (isBoxHidden(ownStyle) || ownStyle.visibility === "hidden") {
-			if (isShownByOtherMeans(element, pageLength)) style = { ...style, visibility: "visible" };
+			if (isVisibleDespiteStyle(element, pageLength)) style = { ...style, visibility: "visible" };
 			else if (isBoxHidden(ownStyle)) return [element];
 		}
 		const isOwnTextHidden = isTextHidden(style);
@@ -88,7 +88,7 @@ export function extractHiddenTexts(page: Document): string[] {
 		if (text.length >= MIN_REPORTED_LENGTH) texts.add(text);
 		node.remove();
 	}
-	// Readability would drop what remains only because `isShownByOtherMeans`.
+	// Readability would drop what remains only because `isVisibleDespiteStyle`.
 	for (const element of page.querySelectorAll("[hidden], [style]")) {
 		element.removeAttribute("hidden");
 		element.removeAttribute("style");

@@ -1,6 +1,6 @@
 import { collapseWhitespace, listLowerCaseWords } from "@/src/documents/words";
 
-const MIN_SHARED_WORD_SHARE = 0.6;
+const MIN_SHARED_WORD_RATIO = 0.6;
 const MAX_AUTHOR_LENGTH = 200;
 const TITLE_SEPARATOR_PATTERN = /\s[|·•»/–—-]\s/;
 const DATELINE_PATTERN =
@@ -33,12 +33,12 @@ export function selectTitle(
 	const headline = headings.find((heading) => {
 		const words = new Set(listLowerCaseWords(heading));
 		const sharedCount = [...words].filter((word) => titleWords.has(word)).length;
-		return sharedCount > MIN_SHARED_WORD_SHARE * titleWords.size && sharedCount >= words.size / 3;
+		return sharedCount > MIN_SHARED_WORD_RATIO * titleWords.size && sharedCount >= words.size / 3;
 	});
 	return headline ?? (ownParts.length === 1 ? longestPart : pageTitle);
 }
 
-export function cleanAuthor(byline: string): string {
+export function parseAuthor(byline: string): string {
 	const [firstLine = ""] = byline
 		.trim()
 		.replace(/^(?:written by|by)[\s:]+/i, "")

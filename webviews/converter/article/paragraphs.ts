@@ -2,7 +2,7 @@ const BLOCK_SELECTOR = `p, div, section, article, header, footer, main, aside, b
 	h1, h2, h3, h4, h5, h6, ul, ol, li, dl, dt, dd, table, caption, tr, figure, figcaption, details,
 	summary, center, hr, pre`;
 const SKIPPED_SELECTOR = "script, style, noscript, svg, video, audio, iframe, select, rt, rp";
-const MAX_LINK_SHARE = 0.9;
+const MAX_LINK_TEXT_RATIO = 0.9;
 const LABEL_PATTERN =
 	/^(?:advertisement|sponsored|anzeige|werbung|publicité|publicidad|loading|share(?: this(?: \w+)?)?|(?:story|article) continues below.{0,20})\W*$/i;
 const COPYRIGHT_PATTERN = /^(?:(?:copyright )?[©ⓒ]|copyright \d{4}).{0,160}$/i;
@@ -20,7 +20,8 @@ function isContent({ text, linkText }: Block): boolean {
 	if (COPYRIGHT_PATTERN.test(content)) return false;
 	if (linkText === "") return true;
 	return (
-		!CROSS_LINK_PATTERN.test(content) && linkText.trim().length < MAX_LINK_SHARE * content.length
+		!CROSS_LINK_PATTERN.test(content) &&
+		linkText.trim().length < MAX_LINK_TEXT_RATIO * content.length
 	);
 }
 

@@ -6,7 +6,7 @@ const PAGE_NUMBER_FONT_SIZE = 10;
 
 /**
  * Numbers the pages of a printed PDF, which iOS cannot do while printing. It copies them into a new
- * file, which leaves behind the metadata that names the system and the time.
+ * file, which omits the metadata that names the system and the time.
  */
 export async function finalizePdf(
 	{ margin }: PageLayout,

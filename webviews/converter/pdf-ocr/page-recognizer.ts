@@ -17,7 +17,7 @@ export function createPageRecognizer(onProgress: () => void): RecognizePage {
 	return async (page, layerText) => {
 		try {
 			worker ??= await startWorker(onProgress);
-			const { blocks } = await recognizeUpright(worker, page);
+			const { blocks } = await recognizeBestRotation(worker, page);
 			page.cleanup();
 			return mergeRecognizedText(layerText, blocks?.flatMap((block) => block.paragraphs) ?? []);
 		} catch {
@@ -27,17 +27,17 @@ export function createPageRecognizer(onProgress: () => void): RecognizePage {
 }
 
 /** Tries other orientations while the result is illegible, and returns the most confident one. */
-async function recognizeUpright(worker: Worker, page: PDFPageProxy): Promise<Recognition> {
-	let best = await recognizeRotated(worker, page, 0);
+async function recognizeBestRotation(worker: Worker, page: PDFPageProxy): Promise<Recognition> {
+	let best = await recognizeRotatedPage(worker, page, 0);
 	for (const rotation of [90, 180, 270]) {
 		if (best.confidence >= MIN_UPRIGHT_CONFIDENCE || best.text.trim() === "") break;
-		const candidate = await recognizeRotated(worker, page, rotation);
+		const candidate = await recognizeRotatedPage(worker, page, rotation);
 		if (candidate.text.trim() !== "" && candidate.confidence > best.confidence) best = candidate;
 	}
 	return best;
 }
 
-async function recognizeRotated(
+async function recognizeRotatedPage(
 	worker: Worker,
 	page: PDFPageProxy,
 	rotation: number,

@@ -1,8 +1,7 @@
 import { listLowerCaseWords } from "@/src/documents/words";
-
 import { joinParagraphs } from "../pdf/text/join-lines";
 
-/** Out of 100. Lines below this are pictures or specks that were read as letters. */
+/** Out of 100. Lines below this are images or noise that OCR read as letters. */
 const MIN_LINE_CONFIDENCE = 35;
 const MIN_DUPLICATE_RATIO = 0.6;
 

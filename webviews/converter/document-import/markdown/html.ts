@@ -46,7 +46,7 @@ export function readHtmlTag(html: string, marks: MarkName[], context: HtmlContex
 	else if (html.startsWith("<!--")) addNotice(noticeCounts, "comment");
 	else if (!BLOCK_TAG_PATTERN.test(tagName) && !INLINE_TAG_PATTERN.test(tagName))
 		return createLines(html, marks);
-	else if (!isClosing) addNotice(noticeCounts, tagName === "a" ? "linkAddress" : "html");
+	else if (!isClosing) addNotice(noticeCounts, tagName === "a" ? "linkUrl" : "html");
 	else if (BLOCK_TAG_PATTERN.test(tagName)) return createText(" ");
 	return [];
 }

@@ -33,8 +33,8 @@ function readInline(
 		}
 		case "link":
 		case "linkReference":
-			if (node.type === "linkReference" || !isAddressVisible(node))
-				addNotice(context.noticeCounts, "linkAddress");
+			if (node.type === "linkReference" || !isUrlVisible(node))
+				addNotice(context.noticeCounts, "linkUrl");
 			return node.children.flatMap((child) => readInline(child, parentMarks, context));
 		case "image":
 		case "imageReference":
@@ -52,7 +52,7 @@ function readInline(
 	}
 }
 
-function isAddressVisible({ url, children: [child] }: Link): boolean {
+function isUrlVisible({ url, children: [child] }: Link): boolean {
 	return (
 		child?.type === "text" && [url, url.replace(/^(http:\/\/|mailto:)/, "")].includes(child.value)
 	);

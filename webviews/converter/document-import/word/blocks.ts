@@ -78,7 +78,7 @@ function isMarkHidden({ properties, style }: ParagraphFormat): boolean {
 
 function createBlock(inlines: NodeJson[], format: ParagraphFormat, story: Story): FlatBlock {
 	const { style, headingLevel, isQuotation } = format;
-	const number = story.numbering.takeNumber(format.properties, style);
+	const number = story.numbering.allocateNumber(format.properties, style);
 	const properties = [format.properties, number?.paragraphProperties, ...style.paragraphProperties];
 	const isListItem = number !== undefined && !headingLevel && !story.isNote && isListNumber(number);
 	const hasFixedNumber = !isListItem && Boolean(number?.label);

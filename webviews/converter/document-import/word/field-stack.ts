@@ -44,8 +44,7 @@ export class FieldStack {
 
 	reportField(instruction: string, hasResult: boolean): void {
 		if (!hasResult) addNotice(this.noticeCounts, "emptyField");
-		else if (/^\s*HYPERLINK\s+[^\\\s]/i.test(instruction))
-			addNotice(this.noticeCounts, "linkAddress");
+		else if (/^\s*HYPERLINK\s+[^\\\s]/i.test(instruction)) addNotice(this.noticeCounts, "linkUrl");
 		else if (this.openFields.length === 0) addNotice(this.noticeCounts, "field");
 	}
 }

@@ -78,7 +78,7 @@ function readInline(element: Element, marks: MarkName[], context: InlineContext)
 			return readChildren(element, marks, context);
 		case "hyperlink":
 			if (element.getAttributeNames().some((name) => name.endsWith(":id")))
-				addNotice(noticeCounts, "linkAddress");
+				addNotice(noticeCounts, "linkUrl");
 			return readChildren(element, marks, context);
 		case "oMath":
 			addNotice(noticeCounts, "equation");
@@ -100,7 +100,7 @@ function readRun(run: Element, context: InlineContext): NodeJson[] {
 	const { story, paragraphStyle, inheritsMarks } = context;
 	const ownProperties = getChild(run, "rPr");
 	const style = story.getStyle(getAttribute(getChild(ownProperties, "rStyle")));
-	// A link loses its address, so it must not look like one.
+	// A link loses its URL, so it must not look like one.
 	const isLink = style.names.some((name) => /hyperlink|internet link/.test(name));
 	const runProperties = isLink ? [ownProperties] : [ownProperties, ...style.runProperties];
 	const allProperties = [...runProperties, ...paragraphStyle.runProperties];

@@ -1,21 +1,7 @@
+import { toRoman, toRomanUpper } from "@tiptap/extension-list";
+
 /** The greatest value that Word accepts for a list. */
 const MAX_VALUE = 32_767;
-
-const ROMAN_DIGITS = Object.entries({
-	m: 1000,
-	cm: 900,
-	d: 500,
-	cd: 400,
-	c: 100,
-	xc: 90,
-	l: 50,
-	xl: 40,
-	x: 10,
-	ix: 9,
-	v: 5,
-	iv: 4,
-	i: 1,
-});
 
 const CARDINAL_UNITS =
 	"zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen".split(
@@ -53,9 +39,9 @@ export function formatListNumber(value: number, format: string): string | undefi
 		case "chicago":
 			return formatSymbols(value, "*†‡§");
 		case "lowerRoman":
-			return formatRoman(value);
+			return toRoman(value);
 		case "upperRoman":
-			return formatRoman(value).toUpperCase();
+			return toRomanUpper(value);
 		case "ordinal":
 			return formatOrdinal(value);
 		case "cardinalText":
@@ -70,11 +56,6 @@ export function formatListNumber(value: number, format: string): string | undefi
 /** Word continues after the last symbol by repetition: z, aa, bb. */
 function formatSymbols(value: number, symbols: string): string {
 	return symbols.charAt((value - 1) % symbols.length).repeat(Math.ceil(value / symbols.length));
-}
-
-function formatRoman(value: number): string {
-	const digit = ROMAN_DIGITS.find(([, digitValue]) => digitValue <= value);
-	return digit ? digit[0] + formatRoman(value - digit[1]) : "";
 }
 
 function formatOrdinal(value: number): string {

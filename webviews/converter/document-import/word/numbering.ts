@@ -47,7 +47,7 @@ export class Numbering {
 	}
 
 	/** Advances the paragraph's list, so it must be called once per paragraph, in document order. */
-	takeNumber(properties: Element | undefined, style: Style): ParagraphNumber | undefined {
+	allocateNumber(properties: Element | undefined, style: Style): ParagraphNumber | undefined {
 		const references = getListReferences([properties, ...style.paragraphProperties]);
 		const listId = getAttribute(findProperty(references, "numId"));
 		if (listId === "0" || !this.instances.has(listId)) return undefined;

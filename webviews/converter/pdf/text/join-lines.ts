@@ -2,12 +2,12 @@ import { isEnglishWord } from "./dictionary";
 import { isUnspacedBoundary } from "./scripts";
 
 const SOFT_HYPHEN = "\u00AD";
-const TRAILING_DASH_OR_SOFT_HYPHEN = /.[\u2013\u2014\u00AD]$/;
-const COMPOUND_PREFIX = /^(?:anti|co|ex|multi|neo|non|pre|pseudo|quasi|semi)$/;
-const CONJUNCTION = /^(?:and|or|to|und|oder) /;
-const ADDRESS = /:\/\/|^www\.|@/;
+const TRAILING_DASH_OR_SOFT_HYPHEN_PATTERN = /.[\u2013\u2014\u00AD]$/;
+const COMPOUND_PREFIX_PATTERN = /^(?:anti|co|ex|multi|neo|non|pre|pseudo|quasi|semi)$/;
+const CONJUNCTION_PATTERN = /^(?:and|or|to|und|oder) /;
+const URL_OR_EMAIL_PATTERN = /:\/\/|^www\.|@/;
 
-/** Joins the lines of each paragraph, mending hyphenated words, and then the paragraphs. */
+/** Joins the lines of each paragraph, removing end-of-line hyphenation, and then the paragraphs. */
 export function joinParagraphs(paragraphs: readonly (readonly string[])[]): string {
 	let pageWords: Set<string> | undefined;
 	function isOnPage(word: string): boolean {
@@ -37,15 +37,18 @@ function terminateLine(
 ): string {
 	if (nextLine === undefined || isUnspacedBoundary(line, nextLine)) return line;
 	const lastToken = line.slice(line.lastIndexOf(" ") + 1);
-	if (TRAILING_DASH_OR_SOFT_HYPHEN.test(lastToken)) return line;
+	if (TRAILING_DASH_OR_SOFT_HYPHEN_PATTERN.test(lastToken)) return line;
 	if (!/.[-\u2010]$/.test(lastToken)) return isSplitWord(lastToken, nextLine) ? line : `${line} `;
 
 	const head = /\p{L}+(?=.$)/u.exec(lastToken)?.[0];
 	const tail = /^\p{L}+/u.exec(nextLine)?.[0];
 	// A suspended hyphen, as in "pre- and post-trial".
-	if (CONJUNCTION.test(nextLine) && !(head && isEnglishWord(`${head}${tail}`.toLowerCase())))
+	if (
+		CONJUNCTION_PATTERN.test(nextLine) &&
+		!(head && isEnglishWord(`${head}${tail}`.toLowerCase()))
+	)
 		return `${line} `;
-	if (!head || !tail || ADDRESS.test(lastToken)) return line;
+	if (!head || !tail || URL_OR_EMAIL_PATTERN.test(lastToken)) return line;
 	return isCompound(head, tail, isOnPage) ? line : line.slice(0, -1);
 }
 
@@ -67,6 +70,7 @@ function isCompound(head: string, tail: string, isOnPage: (word: string) => bool
 	if (isEnglishWord(first + second)) return false;
 	const isAcronym = head === head.toUpperCase() && tail === second;
 	return (
-		isEnglishWord(second) && (isAcronym || isEnglishWord(first) || COMPOUND_PREFIX.test(first))
+		isEnglishWord(second) &&
+		(isAcronym || isEnglishWord(first) || COMPOUND_PREFIX_PATTERN.test(first))
 	);
 }

@@ -1,3 +1,4 @@
+import { collapseWhitespace } from "@/src/documents/words";
 import { groupAdjacentRuns, type Row, type TextRun } from "./runs";
 import { isRightToLeft, isUnspacedBoundary } from "./scripts";
 
@@ -5,9 +6,9 @@ const MIN_SPACE_EM = 0.1;
 const MIN_UNSPACED_SCRIPT_SPACE_EM = 0.8;
 const MIN_CELL_GAP_EM = 3;
 /** A paragraph or line number, which a tab separates from prose. */
-const MARGIN_LABEL = /^(?:\P{L}{1,6}|\(?\w{1,4}[.)])$/u;
+const MARGIN_LABEL_PATTERN = /^(?:\P{L}{1,6}|\(?\w{1,4}[.)])$/u;
 /** Justification stretches two spaces after a sentence to the width of a cell gap. */
-const SENTENCE_END = /[.!?]["'\u201D\u2019)\]]*$/;
+const SENTENCE_END_PATTERN = /[.!?]["'\u201D\u2019)\]]*$/;
 const MAX_OVERPRINT_OFFSET_EM = 0.1;
 
 /** Merges `row` into one run in reading order. A right-to-left line has mirrored coordinates. */
@@ -26,7 +27,7 @@ export function mergeRow(row: Row): TextRun {
 	);
 	return {
 		...longestRun,
-		text: text.replace(/\s+/g, " ").trim(),
+		text: collapseWhitespace(text),
 		start: isMirrored ? -end : start,
 		end: isMirrored ? -start : end,
 		isTabular: visualRuns.some(
@@ -37,7 +38,7 @@ export function mergeRow(row: Row): TextRun {
 
 function isCellBoundary(previous: TextRun | undefined, run: TextRun): boolean {
 	if (!previous || run.start - previous.end < MIN_CELL_GAP_EM * run.fontSize) return false;
-	return !MARGIN_LABEL.test(previous.text) && !SENTENCE_END.test(previous.text);
+	return !MARGIN_LABEL_PATTERN.test(previous.text) && !SENTENCE_END_PATTERN.test(previous.text);
 }
 
 /** Some producers imitate bold type by drawing the same text twice. */

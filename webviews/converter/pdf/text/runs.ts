@@ -21,9 +21,10 @@ export interface TextRun {
 export type Row = [TextRun, ...TextRun[]];
 
 /** What a font without a Unicode mapping yields. */
-const UNMAPPED_CHARACTERS = /(?!\s)[\p{Cc}\p{Co}\uFFFD]/gu;
+const UNMAPPED_CHARACTER_PATTERN = /(?!\s)[\p{Cc}\p{Co}\uFFFD]/gu;
 /** Kangxi radicals, ligatures, and Hebrew, Arabic and vertical presentation forms. */
-const GLYPH_VARIANTS = /[\u2F00-\u2FDF\uFB00-\uFDFF\uFE10-\uFE19\uFE30-\uFE48\uFE70-\uFEFC]+/g;
+const GLYPH_VARIANT_PATTERN =
+	/[\u2F00-\u2FDF\uFB00-\uFDFF\uFE10-\uFE19\uFE30-\uFE48\uFE70-\uFEFC]+/g;
 const MAX_UNMAPPED_RATIO = 0.3;
 const MAX_BASELINE_SHIFT_EM = 0.5;
 const MAX_SKEW_DEGREES = 5;
@@ -31,7 +32,7 @@ const MAX_SKEW_DEGREES = 5;
 /** Returns no runs if the text layer is illegible, which leaves the page to OCR. */
 export function createRuns(items: readonly TextItem[]): TextRun[] {
 	const text = items.map((item) => item.str).join("");
-	const unmappedCount = text.match(UNMAPPED_CHARACTERS)?.length ?? 0;
+	const unmappedCount = text.match(UNMAPPED_CHARACTER_PATTERN)?.length ?? 0;
 	if (unmappedCount > MAX_UNMAPPED_RATIO * text.length) return [];
 	return items.map(createRun).filter((run) => run.text.trim() !== "");
 }
@@ -43,8 +44,8 @@ function createRun({ str, dir, transform, width, height }: TextItem): TextRun {
 	const start = x * Math.cos(radians) + y * Math.sin(radians);
 	return {
 		text: str
-			.replace(UNMAPPED_CHARACTERS, "")
-			.replace(GLYPH_VARIANTS, (glyphs) => glyphs.normalize("NFKC")),
+			.replace(UNMAPPED_CHARACTER_PATTERN, "")
+			.replace(GLYPH_VARIANT_PATTERN, (glyphs) => glyphs.normalize("NFKC")),
 		start,
 		end: start + (isVertical ? height : width),
 		baseline: x * Math.sin(radians) - y * Math.cos(radians),

@@ -40,7 +40,7 @@ export async function showPdf(
 		};
 	}
 
-	/** Draws one page at a time and then looks again, so pages that scroll past are skipped. */
+	/** Draws one page at a time and then measures visibility again, so pages that scroll past are skipped. */
 	async function updateViewer(): Promise<void> {
 		const state = getState();
 		if (JSON.stringify(state) !== emittedJson) void emitEvent(state);

@@ -96,10 +96,15 @@ test("the footer has a page number field", async () => {
 	);
 });
 
-test("the file names no author and no time", async () => {
+test("the core properties have no author or date", async () => {
+	const docx = await createDocx([createParagraph("A")]);
+
+	expect(readPart(docx, "docProps/core.xml")).not.toMatch(/creator|lastModifiedBy|dcterms/);
+});
+
+test("a ZIP entry does not hold the time of the export", async () => {
 	const docx = await createDocx([createParagraph("A")]);
 	const zipEntryYear = 1980 + (docx.readUInt16LE(12) >> 9);
 
-	expect(readPart(docx, "docProps/core.xml")).not.toMatch(/creator|lastModifiedBy|dcterms/);
 	expect(zipEntryYear).toBe(1980);
 });

@@ -37,7 +37,7 @@ test.each([
 	["a list without content", [{ type: "bulletList" }]],
 	["a paragraph in a paragraph", [{ type: "paragraph", content: [PARAGRAPH] }]],
 	["a marked container", [{ type: "blockquote", content: [PARAGRAPH], marks: [{ type: "bold" }] }]],
-	["content that is no array", [{ type: "blockquote", content: 1 }]],
+	["content that is not an array", [{ type: "blockquote", content: 1 }]],
 ])("parseBodyInSlices rejects %s", async (_name, content) => {
 	await expect(parseBodyInSlices({ type: "doc", content })).rejects.toMatchObject({
 		code: "recordUnreadable",

@@ -16,7 +16,7 @@ import {
 const CITATION = createCitation("p. 2");
 const BLOCK = createBlockquote(createParagraph("“firm”", CITATION));
 
-function clipInto(taggedBody, quote = "firm") {
+function insertQuote(taggedBody, quote = "firm") {
 	const { body, range } = extractRange(taggedBody);
 	const transform = new Transform(body);
 	insertQuotation(transform, range.to, quote, CITATION.attrs.citation);
@@ -71,9 +71,12 @@ test.each([
 		createBody(createBulletList(createListItem("One.‸"))),
 		createBody(createBulletList(createListItem(createParagraph("One. “firm”", CITATION)))),
 	],
-])("insertQuotation at %s", (_name, taggedBody, expectedBody) => {
-	expect(clipInto(taggedBody)).toEqual(expectedBody.toJSON());
-});
+])(
+	"insertQuotation selects a block or inline quotation at %s",
+	(_name, taggedBody, expectedBody) => {
+		expect(insertQuote(taggedBody)).toEqual(expectedBody.toJSON());
+	},
+);
 
 test.each([
 	["One  a.\n\nTwo.", ["“One a."], "Two.”"],
@@ -85,5 +88,5 @@ test.each([
 		createParagraph(),
 	);
 
-	expect(clipInto(createBody(createParagraph()), quote)).toEqual(expectedBody.toJSON());
+	expect(insertQuote(createBody(createParagraph()), quote)).toEqual(expectedBody.toJSON());
 });

@@ -66,7 +66,7 @@ test("createExcerpt keeps a short text whole, on one line", () => {
 	expect(createExcerpt("One\ntwo", [{ start: 4, end: 7 }]).text).toBe("One two");
 });
 
-test("createExcerpt cuts a long text between words", () => {
+test("createExcerpt truncates a long text between words", () => {
 	const text = `${"before ".repeat(50)}match ${"afterwards ".repeat(50)}`;
 
 	expect(createExcerpt(text, findMatches(text, "match")).text).toMatch(

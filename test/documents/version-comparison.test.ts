@@ -67,7 +67,7 @@ test("appending any blocks gives an edited row", async () => {
 	);
 });
 
-test("comparisons that pause in turn give the rows that each gives alone", async () => {
+test("interleaved comparisons give the rows that each gives alone", async () => {
 	const [first, second, third] = [2, 3, 5].map((factor) =>
 		createBodyFromText(Array.from({ length: 2_000 }, (_, index) => index * factor).join(" ")),
 	);

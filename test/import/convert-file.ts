@@ -1,5 +1,6 @@
 import { JSDOM } from "jsdom";
 import { readDocumentFile } from "@/src/actions/import-reading";
+import { createByteSource } from "@/src/converter/conversion";
 import { Converter } from "@/src/converter/converter";
 import { serveConversionsInProcess } from "@/test/support/in-process-converter";
 import { createTestDevice } from "@/test/support/test-device";
@@ -18,8 +19,7 @@ export async function convertFile(name, data) {
 	const bytes = new Uint8Array(Buffer.from(data));
 	const { content, noticeCounts } = await readDocumentFile(converter, {
 		name,
-		byteCount: bytes.length,
-		readRange: async (offset, byteCount) => bytes.slice(offset, offset + byteCount),
+		...createByteSource(bytes),
 	});
 	return { ...content, noticeCounts };
 }

@@ -81,10 +81,10 @@ test.each([
 	["brief.odt", "importOpenDocument", () => zipSync({ "META-INF/manifest.xml": strToU8("<a/>") })],
 	["files.zip", "importUnsupported", () => zipSync({ "a.txt": strToU8("a") })],
 	["binary.txt", "importUndecodable", () => Uint8Array.of(0, 0, 0, 0, 1, 2, 0, 0, 255)],
-	["cut.txt", "importUndecodable", () => Buffer.from("\ufeffcafé").subarray(0, -1)],
+	["truncated.txt", "importUndecodable", () => Buffer.from("\ufeffcafé").subarray(0, -1)],
 	["large.txt", "importTooLarge", () => Buffer.alloc(50_000_001)],
 	["bomb.docx", "importUnpackedTooLarge", createOversizedZip],
 	["long.txt", "documentTooLong", () => "a ".repeat(250_001)],
-])("%s is refused with %s", async (name, expectedCode, createData) => {
+])("%s rejects with %s", async (name, expectedCode, createData) => {
 	await expect(convertFile(name, createData())).rejects.toMatchObject({ code: expectedCode });
 });

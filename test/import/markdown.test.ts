@@ -6,7 +6,7 @@ function convertMarkdown(markdown) {
 	return convertFile("Notes.md", markdown);
 }
 
-test.each([
+describe.each([
 	["wrapped\nline", "wrapped line", {}],
 	["Run `a < b`.", "Run a < b.", { code: 1 }],
 	["```js\none\n  two\n```", "one\n  two", { code: 1 }],
@@ -29,11 +29,14 @@ test.each([
 	["| a |\n|---|\n| b | c |", "a\n\nb\nc", {}],
 	["[^1]: Unused\n\nFacts", "Facts\nUnused", { unreferencedNote: 1 }],
 	["Facts[^1]\n\n[^1]: One\n[^1]: Two", "Facts\nTwo", { unreferencedNote: 1 }],
-])("%j keeps its words", async (markdown, expectedText, expectedCounts) => {
-	const { body, noticeCounts } = await convertMarkdown(markdown);
+])("%j", (markdown, expectedText, expectedCounts) => {
+	test("keeps its words", async () => {
+		expect(getPlainText((await convertMarkdown(markdown)).body)).toBe(expectedText);
+	});
 
-	expect(getPlainText(body)).toBe(expectedText);
-	expect(noticeCounts).toEqual(expectedCounts);
+	test("reports what was omitted or converted", async () => {
+		expect((await convertMarkdown(markdown)).noticeCounts).toEqual(expectedCounts);
+	});
 });
 
 test.each([

@@ -60,7 +60,7 @@ test.each([
 
 const TEXT_BOX_XML = `<w:pict><w:txbxContent>${createParagraphXml("boxed")}</w:txbxContent></w:pict>`;
 
-test.each([
+describe.each([
 	["an insertion", `<w:ins>${createRunXml("new")}</w:ins>`, "new", { trackedChange: 1 }],
 	["a deletion", "<w:del><w:r><w:delText>old</w:delText></w:r></w:del>", "", { trackedChange: 1 }],
 	[
@@ -112,11 +112,16 @@ test.each([
 		"\nboxed",
 		{ textBox: 1 },
 	],
-])("%s is kept or reported", async (_name, xml, expectedText, expectedCounts) => {
-	const { body, noticeCounts } = await convertWord(createParagraphXml(createRunXml("See ") + xml));
+])("%s", (_name, xml, expectedText, expectedCounts) => {
+	const bodyXml = createParagraphXml(createRunXml("See ") + xml);
 
-	expect(getPlainText(body)).toBe(`See ${expectedText}`);
-	expect(noticeCounts).toEqual({ ...expectedCounts, pageLayout: 1 });
+	test("becomes its visible text", async () => {
+		expect(getPlainText((await convertWord(bodyXml)).body)).toBe(`See ${expectedText}`);
+	});
+
+	test("reports what was omitted or converted", async () => {
+		expect((await convertWord(bodyXml)).noticeCounts).toEqual({ ...expectedCounts, pageLayout: 1 });
+	});
 });
 
 test("text in the Symbol font becomes the characters that it shows", async () => {

@@ -55,7 +55,7 @@ test("a legal number restarts under each higher level", async () => {
 	expect(labels).toEqual(["1", "1.1", "1.1(a)", "1.1(b)", "1.2", "1.2(a)", "2", "2.1"]);
 });
 
-test("a skipped level uses up its first number", async () => {
+test("a skipped level consumes its first number", async () => {
 	expect(await readLabels(createItemsXml(0, 2, 1), ...LEGAL_LEVELS)).toEqual([
 		"1",
 		"1.1(a)",
@@ -69,7 +69,7 @@ test("lists with one definition continue each other unless one overrides its sta
 	expect(await readLabels(bodyXml, ...LEGAL_LEVELS)).toEqual(["1", "2", "1", "2", "3"]);
 });
 
-test("a level that never restarts counts on under the next heading", async () => {
+test("a level that never restarts continues under the next heading", async () => {
 	const level = createLevelXml(1, "decimal", "[%2]", { extraXml: '<w:lvlRestart w:val="0"/>' });
 
 	expect(await readLabels(createItemsXml(0, 1, 0, 1), LEGAL_LEVELS[0], level)).toEqual([

@@ -16,6 +16,14 @@ import {
 	syncInOrder,
 } from "../support/test-sync";
 
+async function syncTruncatedPack() {
+	const synced = await createSyncedProject();
+	const [truncatedPath] = await listSyncPaths(synced.disk, ".pack");
+	await synced.disk.writeFile(truncatedPath, new Uint8Array(5));
+	await syncInOrder(synced.phone);
+	return { ...synced, truncatedPath };
+}
+
 test("many small packs are replaced by one", async () => {
 	const synced = await createSyncedProject();
 	const [path] = await listSyncPaths(synced.disk, ".pack");
@@ -67,15 +75,18 @@ test("a pack is kept if it holds the only readable copy of a record", async () =
 	expect(await loadText(await joinTestDevice(synced))).toBe("Edited");
 });
 
-test("a truncated pack is reported and kept, and its entries are published again", async () => {
-	const synced = await createSyncedProject();
-	const { disk, phone } = synced;
-	const [path] = await listSyncPaths(disk, ".pack");
-	await disk.writeFile(path, new Uint8Array(5));
-
-	await syncInOrder(phone);
+test("a truncated pack is reported as waiting", async () => {
+	const { phone } = await syncTruncatedPack();
 
 	expect(getSyncStatus(phone)).toMatchObject({ state: "idle", waitingFileCount: 1 });
-	expect(await disk.listPaths()).toContain(path);
-	expect(await loadText(await joinTestDevice(synced))).toBe("Base");
+});
+
+test("a truncated pack is not deleted", async () => {
+	const { disk, truncatedPath } = await syncTruncatedPack();
+
+	expect(await disk.listPaths()).toContain(truncatedPath);
+});
+
+test("the entries of a truncated pack are published again", async () => {
+	expect(await loadText(await joinTestDevice(await syncTruncatedPack()))).toBe("Base");
 });

@@ -36,11 +36,18 @@ test("a device that edits offline during a passphrase change loses nothing", asy
 	expect(await loadText(phone)).toBe("Written offline");
 });
 
-test("a device that lacks the new passphrase asks for it and writes nothing", async () => {
+test("a device that lacks the new passphrase writes nothing", async () => {
 	const { tablet } = await createChangedPair();
 	await replaceText(tablet, "Edited");
 
 	expect(await recordOperations(tablet, () => syncInOrder(tablet))).toEqual(["read"]);
+});
+
+test("a device that lacks the new passphrase has the state passphraseChanged", async () => {
+	const { tablet } = await createChangedPair();
+
+	await syncInOrder(tablet);
+
 	expect(getSyncStatus(tablet).state).toBe("passphraseChanged");
 });
 
@@ -54,14 +61,13 @@ test("the old passphrase's keys open nothing written afterwards", async () => {
 	expect(JSON.stringify(await readPublishedEntries(disk, tablet))).not.toContain(MARKER);
 });
 
-test("the old passphrase neither joins nor resumes", async () => {
-	const pair = await createChangedPair();
-	const expectedError = { code: "wrongSyncPassphrase" };
-
-	await expect(joinTestDevice(pair, PASSPHRASE)).rejects.toMatchObject(expectedError);
-	await expect(supplySyncPassphrase(pair.tablet.vault, PASSPHRASE)).rejects.toMatchObject(
-		expectedError,
-	);
+test.each([
+	["join", (pair) => joinTestDevice(pair, PASSPHRASE)],
+	["resume sync", (pair) => supplySyncPassphrase(pair.tablet.vault, PASSPHRASE)],
+])("a device cannot %s with the old passphrase", async (_name, runAction) => {
+	await expect(runAction(await createChangedPair())).rejects.toMatchObject({
+		code: "wrongSyncPassphrase",
+	});
 });
 
 test("a supplied passphrase unlocks the device from then on", async () => {
@@ -74,7 +80,7 @@ test("a supplied passphrase unlocks the device from then on", async () => {
 	expect(tablet.session.state.getValue().status).toBe("unlocked");
 });
 
-test("two devices that both change the passphrase settle on one", async () => {
+test("two devices that both change the passphrase converge on one", async () => {
 	const { phone, tablet } = await createChangedPair();
 	await changePassphrase(tablet.vault, PASSPHRASE, "a third long passphrase");
 	await replaceText(tablet, "Edited");

@@ -1,5 +1,6 @@
 import { createDecipheriv, pbkdf2Sync } from "node:crypto";
 import { readFileSync } from "node:fs";
+import { createByteSource } from "@/src/converter/conversion";
 import { concatBytes } from "@/src/services/bytes";
 import { encodeUtf8 } from "@/src/services/text-encoding";
 import {
@@ -29,10 +30,7 @@ beforeAll(async () => {
 });
 
 async function readItems(bytes) {
-	const file = {
-		byteCount: bytes.length,
-		readRange: async (offset, byteCount) => bytes.subarray(offset, offset + byteCount),
-	};
+	const file = createByteSource(bytes);
 	const header = await readBackupHeader(cryptography, file);
 	const key = await unwrapBackupKey(cryptography, header, PASSPHRASE);
 	const reader = new BackupReader(cryptography, key, file, header);

@@ -9,12 +9,12 @@ import {
 	addSurroundingText,
 	createCitationNodes,
 	createMerge,
-	diffProposalInSteps,
+	diffProposalAsCoroutine,
 	type Merge,
 	type Proposal,
 } from "@/src/ai/proposal";
 import type { BodyRange } from "@/src/documents/body";
-import { runStepsInSlices } from "@/src/documents/steps";
+import { runCoroutineInSlices } from "@/src/documents/coroutine";
 import type { DiffSegment } from "@/src/documents/text-diff";
 import { loadVersionBody } from "@/src/editor/versions";
 import { AppError, hasErrorCode } from "@/src/services/app-error";
@@ -34,7 +34,7 @@ const VERSION_LABELS: Record<AiAction, string> = {
 export async function loadBranchDiff(vault: UnlockedVault, branch: Branch): Promise<DiffSegment[]> {
 	const proposal = await loadProposal(vault, branch);
 	const yieldIfDue = createTimeSlicer(vault.services.clock);
-	const segments = await runStepsInSlices(diffProposalInSteps(proposal), yieldIfDue);
+	const segments = await runCoroutineInSlices(diffProposalAsCoroutine(proposal), yieldIfDue);
 	return branch.action === "continue" ? addSurroundingText(proposal, segments) : segments;
 }
 

@@ -1,7 +1,7 @@
 import type { Node } from "@tiptap/pm/model";
 import { parseBodyInSlices } from "@/src/documents/body-slicing";
+import { type Coroutine, runCoroutineInSlices } from "@/src/documents/coroutine";
 import { getRunsText } from "@/src/documents/schema/footnote";
-import { runStepsInSlices, type Steps } from "@/src/documents/steps";
 import { foldText } from "@/src/documents/text-search";
 import { hasErrorCode } from "@/src/services/app-error";
 import type { YieldIfDue } from "@/src/services/time-slicing";
@@ -34,7 +34,7 @@ export async function loadDocumentPassages(
 ): Promise<Passage[]> {
 	const passages: Passage[] = [];
 
-	function* addPassages(parent: Node, contentPosition: number): Steps<void> {
+	function* addPassages(parent: Node, contentPosition: number): Coroutine<void> {
 		let position = contentPosition;
 		for (const block of parent.children) {
 			if (block.isTextblock) passages.push(...listBlockPassages(block, position + 1));
@@ -46,7 +46,7 @@ export async function loadDocumentPassages(
 
 	const bodyJson = await store.loadContent("documents", documentId);
 	const body = await parseBodyInSlices(bodyJson, yieldIfDue);
-	await runStepsInSlices(addPassages(body, 0), yieldIfDue);
+	await runCoroutineInSlices(addPassages(body, 0), yieldIfDue);
 	return passages;
 }
 

@@ -1,9 +1,9 @@
 import type { Node } from "@tiptap/pm/model";
 import type { Body, BodyRange } from "@/src/documents/body";
+import { type Coroutine, runCoroutine } from "@/src/documents/coroutine";
 import { bodySchema } from "@/src/documents/schema/body-schema";
 import type { Citation } from "@/src/documents/schema/citation";
-import { runSteps, type Steps } from "@/src/documents/steps";
-import { type DiffSegment, diffTextInSteps } from "@/src/documents/text-diff";
+import { type DiffSegment, diffTextAsCoroutine } from "@/src/documents/text-diff";
 import { mapRange } from "./passage/map-range";
 import { readPassage } from "./passage/passage";
 import { renumberMarkers, restoreMarkers } from "./passage/reference-markers";
@@ -36,15 +36,15 @@ export function createCitationNodes(citations: readonly Citation[]): Node[] {
 }
 
 export function diffProposal(proposal: Proposal): DiffSegment[] {
-	return runSteps(diffProposalInSteps(proposal));
+	return runCoroutine(diffProposalAsCoroutine(proposal));
 }
 
-export function diffProposalInSteps({
+export function diffProposalAsCoroutine({
 	body,
 	range,
 	markup,
 	addedReferences,
-}: Proposal): Steps<DiffSegment[]> {
+}: Proposal): Coroutine<DiffSegment[]> {
 	const passage = readPassage(body, range, addedReferences);
 	return diffBlocks(passage.blocks, createReplacement(markup, passage));
 }
@@ -82,10 +82,10 @@ export function createMerge(proposal: Proposal, body: Body): Merge {
 			: renumberMarkers(markup, basePassage.references, passage.references),
 		isPassageUnchanged,
 		passageMarkup,
-		editSegments: runSteps(diffBlocks(basePassage.blocks, passage.blocks)),
+		editSegments: runCoroutine(diffBlocks(basePassage.blocks, passage.blocks)),
 	};
 }
 
-function diffBlocks(before: readonly Node[], after: readonly Node[]): Steps<DiffSegment[]> {
-	return diffTextInSteps(formatDisplayText(before), formatDisplayText(after));
+function diffBlocks(before: readonly Node[], after: readonly Node[]): Coroutine<DiffSegment[]> {
+	return diffTextAsCoroutine(formatDisplayText(before), formatDisplayText(after));
 }

@@ -1,7 +1,13 @@
 import type { Node } from "@tiptap/pm/model";
 import type { YieldIfDue } from "@/src/services/time-slicing";
-import { type Body, type BodyJson, parseBodyInSteps, serializeBody, serializeNode } from "./body";
-import { runStepsInSlices, type Steps } from "./steps";
+import {
+	type Body,
+	type BodyJson,
+	parseBodyAsCoroutine,
+	serializeBody,
+	serializeNode,
+} from "./body";
+import { type Coroutine, runCoroutineInSlices } from "./coroutine";
 
 /**
  * Calls `convertBlock` for each block and for `body` itself, children first, in time slices.
@@ -12,7 +18,7 @@ export function foldBlocks<Value>(
 	convertBlock: (block: Node, childValues: Value[]) => Value,
 	yieldIfDue?: YieldIfDue,
 ): Promise<Value> {
-	function* foldNode(node: Node): Steps<Value> {
+	function* foldNode(node: Node): Coroutine<Value> {
 		const childValues: Value[] = [];
 		for (const child of node.children) {
 			childValues.push(child.isTextblock ? convertBlock(child, []) : yield* foldNode(child));
@@ -21,7 +27,7 @@ export function foldBlocks<Value>(
 		return convertBlock(node, childValues);
 	}
 
-	return runStepsInSlices(foldNode(body), yieldIfDue);
+	return runCoroutineInSlices(foldNode(body), yieldIfDue);
 }
 
 export async function serializeBodyInSlices(
@@ -33,5 +39,5 @@ export async function serializeBodyInSlices(
 }
 
 export function parseBodyInSlices(json: BodyJson, yieldIfDue?: YieldIfDue): Promise<Body> {
-	return runStepsInSlices(parseBodyInSteps(json), yieldIfDue);
+	return runCoroutineInSlices(parseBodyAsCoroutine(json), yieldIfDue);
 }

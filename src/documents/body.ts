@@ -1,8 +1,8 @@
 import type { JSONContent } from "@tiptap/core";
 import type { Node } from "@tiptap/pm/model";
 import { AppError } from "@/src/services/app-error";
+import { type Coroutine, runCoroutine } from "./coroutine";
 import { bodySchema } from "./schema/body-schema";
-import { runSteps, type Steps } from "./steps";
 
 /** A document's rich text: an immutable ProseMirror `doc` node. */
 export type Body = Node;
@@ -33,10 +33,10 @@ export function createBodyFromText(text: string): Body {
 
 /** Throws `recordUnreadable` if `json` does not fit the rich-text schema. */
 export function parseBody(json: BodyJson): Body {
-	return runSteps(parseBodyInSteps(json));
+	return runCoroutine(parseBodyAsCoroutine(json));
 }
 
-export function* parseBodyInSteps(json: BodyJson): Steps<Body> {
+export function* parseBodyAsCoroutine(json: BodyJson): Coroutine<Body> {
 	try {
 		return yield* parseNode(json as JSONContent);
 	} catch {
@@ -44,7 +44,7 @@ export function* parseBodyInSteps(json: BodyJson): Steps<Body> {
 	}
 }
 
-function* parseNode(json: JSONContent): Steps<Node> {
+function* parseNode(json: JSONContent): Coroutine<Node> {
 	if (!json.content || bodySchema.nodes[json.type ?? ""]?.isTextblock) {
 		const block = bodySchema.nodeFromJSON(json);
 		block.check();

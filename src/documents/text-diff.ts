@@ -1,6 +1,6 @@
-import { endsStep, runSteps, type Steps, visitInSteps } from "./steps";
+import { type Coroutine, isYieldPoint, runCoroutine, visitItems } from "./coroutine";
 import {
-	alignTokensInSteps,
+	alignTokensAsCoroutine,
 	coalesceHunks,
 	type Hunk,
 	isChanged,
@@ -46,14 +46,14 @@ const MAX_INCIDENTAL_WORD_COUNT = 3;
  * not deleted to `after`. A rewritten phrase is one deletion followed by one insertion.
  */
 export function diffText(before: string, after: string): DiffSegment[] {
-	return runSteps(diffTextInSteps(before, after));
+	return runCoroutine(diffTextAsCoroutine(before, after));
 }
 
-export function* diffTextInSteps(
+export function* diffTextAsCoroutine(
 	before: string,
 	after: string,
 	onProgress?: (fraction: number) => void,
-): Steps<DiffSegment[]> {
+): Coroutine<DiffSegment[]> {
 	let hunks: Hunk[] = [{ before, after }];
 	for (const [passIndex, granularity] of GRANULARITIES.entries()) {
 		const refinedHunks: Hunk[] = [];
@@ -66,19 +66,22 @@ export function* diffTextInSteps(
 	}
 	const segments: DiffSegment[] = [];
 	hunks = yield* mergeIncidentalMatches(hunks);
-	yield* visitInSteps(hunks, (hunk) => segments.push(...toSegments(hunk)));
+	yield* visitItems(hunks, (hunk) => segments.push(...toSegments(hunk)));
 	return segments;
 }
 
-function* refineHunk(hunk: Hunk, { pattern, maxLength = Infinity }: Granularity): Steps<Hunk[]> {
+function* refineHunk(
+	hunk: Hunk,
+	{ pattern, maxLength = Infinity }: Granularity,
+): Coroutine<Hunk[]> {
 	const shorterLength = Math.min(hunk.before.length, hunk.after.length);
 	if (shorterLength === 0 || shorterLength > maxLength || !isChanged(hunk)) return [hunk];
 	const beforeTokens = yield* splitIntoTokens(hunk.before, pattern);
 	const afterTokens = yield* splitIntoTokens(hunk.after, pattern);
-	return yield* alignTokensInSteps(beforeTokens, afterTokens);
+	return yield* alignTokensAsCoroutine(beforeTokens, afterTokens);
 }
 
-function* splitIntoTokens(text: string, pattern: RegExp): Steps<string[]> {
+function* splitIntoTokens(text: string, pattern: RegExp): Coroutine<string[]> {
 	const tokens: string[] = [];
 	for (let start = 0; start < text.length;) {
 		// Another diff can use `pattern` while this one is paused.
@@ -86,14 +89,14 @@ function* splitIntoTokens(text: string, pattern: RegExp): Steps<string[]> {
 		const end = pattern.test(text) ? pattern.lastIndex : text.length;
 		tokens.push(text.slice(start, end));
 		start = end;
-		if (endsStep(tokens.length)) yield;
+		if (isYieldPoint(tokens.length)) yield;
 	}
 	return tokens;
 }
 
-function* mergeIncidentalMatches(hunks: Hunk[]): Steps<Hunk[]> {
+function* mergeIncidentalMatches(hunks: Hunk[]): Coroutine<Hunk[]> {
 	const merged: Hunk[] = [];
-	yield* visitInSteps(hunks, (nextHunk) => {
+	yield* visitItems(hunks, (nextHunk) => {
 		let hunk = nextHunk;
 		while (isChanged(hunk)) {
 			const [previous, match] = merged.slice(-2);

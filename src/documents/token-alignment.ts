@@ -1,5 +1,5 @@
 import { diffArrays } from "diff";
-import { endsStep, runSteps, type Steps, visitInSteps } from "./steps";
+import { type Coroutine, isYieldPoint, runCoroutine, visitItems } from "./coroutine";
 
 /** A part of both texts. It is unchanged if `before` equals `after`. */
 export interface Hunk {
@@ -18,10 +18,10 @@ const MAX_EDIT_LENGTH = 64;
 
 /** Returns hunks that cover both token lists in order, in O(n log n) time. */
 export function alignTokens(before: string[], after: string[]): Hunk[] {
-	return runSteps(alignTokensInSteps(before, after));
+	return runCoroutine(alignTokensAsCoroutine(before, after));
 }
 
-export function* alignTokensInSteps(before: string[], after: string[]): Steps<Hunk[]> {
+export function* alignTokensAsCoroutine(before: string[], after: string[]): Coroutine<Hunk[]> {
 	return yield* coalesceHunks(
 		alignByShortestEdit(before, after) ?? (yield* alignByUniqueTokens(before, after)),
 	);
@@ -36,10 +36,10 @@ export function joinHunks(first: Hunk, second: Hunk): Hunk {
 }
 
 /** Drops empty hunks and joins neighbours, so that changed and unchanged hunks alternate. */
-export function* coalesceHunks(hunks: Hunk[]): Steps<Hunk[]> {
+export function* coalesceHunks(hunks: Hunk[]): Coroutine<Hunk[]> {
 	const coalesced: Hunk[] = [];
 	let wasChanged: boolean | undefined;
-	yield* visitInSteps(hunks, (hunk) => {
+	yield* visitItems(hunks, (hunk) => {
 		if (!hunk.before && !hunk.after) return;
 		const previous = isChanged(hunk) === wasChanged ? coalesced.pop() : undefined;
 		coalesced.push(previous ? joinHunks(previous, hunk) : hunk);
@@ -56,7 +56,7 @@ function alignByShortestEdit(before: string[], after: string[]): Hunk[] | undefi
 	});
 }
 
-function* alignByUniqueTokens(before: string[], after: string[]): Steps<Hunk[]> {
+function* alignByUniqueTokens(before: string[], after: string[]): Coroutine<Hunk[]> {
 	const hunks: Hunk[] = [];
 	let beforeEnd = before.length;
 	let afterEnd = after.length;
@@ -73,19 +73,19 @@ function* alignByUniqueTokens(before: string[], after: string[]): Steps<Hunk[]> 
 	for (let anchor = yield* findLastAnchor(before, after); anchor; anchor = anchor.previous) {
 		addHunk(anchor.beforeIndex + 1, anchor.afterIndex + 1);
 		addHunk(anchor.beforeIndex, anchor.afterIndex);
-		if (endsStep(hunks.length)) yield;
+		if (isYieldPoint(hunks.length)) yield;
 	}
 	addHunk(0, 0);
 	return hunks.reverse();
 }
 
 /** Returns the end of the longest common subsequence of the tokens that occur once in each list. */
-function* findLastAnchor(before: string[], after: string[]): Steps<Anchor | undefined> {
+function* findLastAnchor(before: string[], after: string[]): Coroutine<Anchor | undefined> {
 	const beforeIndexes = yield* indexUniqueTokens(before);
 	const afterIndexes = yield* indexUniqueTokens(after);
 	/** Element `n` ends the subsequence of length `n + 1` that has the lowest `afterIndex`. */
 	const tails: Anchor[] = [];
-	yield* visitInSteps(beforeIndexes, ([token, beforeIndex]) => {
+	yield* visitItems(beforeIndexes, ([token, beforeIndex]) => {
 		const afterIndex = afterIndexes.get(token);
 		if (beforeIndex === undefined || afterIndex === undefined) return;
 		const length = countTailsBefore(tails, afterIndex);
@@ -95,9 +95,9 @@ function* findLastAnchor(before: string[], after: string[]): Steps<Anchor | unde
 }
 
 /** Maps each token to its index, or to `undefined` if it is repeated. */
-function* indexUniqueTokens(tokens: string[]): Steps<Map<string, number | undefined>> {
+function* indexUniqueTokens(tokens: string[]): Coroutine<Map<string, number | undefined>> {
 	const indexes = new Map<string, number | undefined>();
-	yield* visitInSteps(tokens, (token, index) => {
+	yield* visitItems(tokens, (token, index) => {
 		indexes.set(token, indexes.has(token) ? undefined : index);
 	});
 	return indexes;

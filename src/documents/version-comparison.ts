@@ -1,8 +1,8 @@
 import type { Node } from "@tiptap/pm/model";
 import type { YieldIfDue } from "@/src/services/time-slicing";
 import type { Body } from "./body";
-import { runStepsInSlices, type Steps, visitInSteps } from "./steps";
-import { type DiffSegment, diffTextInSteps } from "./text-diff";
+import { type Coroutine, runCoroutineInSlices, visitItems } from "./coroutine";
+import { type DiffSegment, diffTextAsCoroutine } from "./text-diff";
 import { getComparedText } from "./version-text";
 
 /** One paragraph of a comparison. A "reformatted" one has the same text in both bodies. */
@@ -35,18 +35,18 @@ export function compareBodies(
 	yieldIfDue?: YieldIfDue,
 	onProgress?: (fraction: number) => void,
 ): Promise<ComparisonRow[]> {
-	return runStepsInSlices(compareInSteps(before, after, onProgress), yieldIfDue);
+	return runCoroutineInSlices(compareBodiesAsCoroutine(before, after, onProgress), yieldIfDue);
 }
 
-function* compareInSteps(
+function* compareBodiesAsCoroutine(
 	before: Body,
 	after: Body,
 	onProgress?: (fraction: number) => void,
-): Steps<ComparisonRow[]> {
+): Coroutine<ComparisonRow[]> {
 	if (yield* areNodesEqual(before, after)) return [];
 	const beforeBlocks = yield* listLeafBlocks(before);
 	const afterBlocks = yield* listLeafBlocks(after);
-	const segments = yield* diffTextInSteps(
+	const segments = yield* diffTextAsCoroutine(
 		joinText(beforeBlocks),
 		joinText(afterBlocks),
 		onProgress,
@@ -55,7 +55,7 @@ function* compareInSteps(
 	return yield* collapseUnchanged(yield* compareBlocks(lines, beforeBlocks, afterBlocks));
 }
 
-function* areNodesEqual(first: Node, second: Node): Steps<boolean> {
+function* areNodesEqual(first: Node, second: Node): Coroutine<boolean> {
 	if (first.isTextblock) return first.eq(second);
 	if (!first.sameMarkup(second) || first.childCount !== second.childCount) return false;
 	for (const [index, child] of first.children.entries()) {
@@ -69,7 +69,7 @@ function* listLeafBlocks(
 	node: Node,
 	ancestorPath = "",
 	blocks: LeafBlock[] = [],
-): Steps<LeafBlock[]> {
+): Coroutine<LeafBlock[]> {
 	if (node.isTextblock || node.isLeaf) {
 		blocks.push({ node, ancestorPath, text: `${getComparedText(node.toJSON())}\n` });
 		yield;
@@ -84,11 +84,11 @@ function* compareBlocks(
 	lines: DiffSegment[][],
 	before: LeafBlock[],
 	after: LeafBlock[],
-): Steps<ComparedBlock[]> {
+): Coroutine<ComparedBlock[]> {
 	const blocks: ComparedBlock[] = [];
 	let beforeIndex = 0;
 	let afterIndex = 0;
-	yield* visitInSteps(lines, (line, index) => {
+	yield* visitItems(lines, (line, index) => {
 		const lineEndKind = line.at(-1)?.kind;
 		const beforeBlock = lineEndKind === "inserted" ? undefined : before[beforeIndex++];
 		const afterBlock = lineEndKind === "deleted" ? undefined : after[afterIndex++];
@@ -117,11 +117,11 @@ function differsInFormat(before: LeafBlock, after: LeafBlock): boolean {
 }
 
 /** The last segment of each line is its "\n". */
-function* splitIntoLines(segments: DiffSegment[]): Steps<DiffSegment[][]> {
+function* splitIntoLines(segments: DiffSegment[]): Coroutine<DiffSegment[][]> {
 	const lines: DiffSegment[][] = [];
 	let line: DiffSegment[] = [];
 	for (const { kind, text } of segments) {
-		yield* visitInSteps(text.split("\n"), (lineText, index) => {
+		yield* visitItems(text.split("\n"), (lineText, index) => {
 			if (index > 0) {
 				lines.push([...line, { kind, text: "\n" }]);
 				line = [];
@@ -141,9 +141,9 @@ function formatLineEnd(line: DiffSegment[]): DiffSegment[] {
 	return isImplied ? segments : [...segments, { kind, text: "¶" }];
 }
 
-function* collapseUnchanged(blocks: ComparedBlock[]): Steps<ComparisonRow[]> {
+function* collapseUnchanged(blocks: ComparedBlock[]): Coroutine<ComparisonRow[]> {
 	const rows: ComparisonRow[] = [];
-	yield* visitInSteps(blocks, (block) => {
+	yield* visitItems(blocks, (block) => {
 		const neighbours = blocks.slice(Math.max(0, block.index - 1), block.index + 2);
 		const previous = rows.at(-1);
 		if (neighbours.some(({ kind }) => kind !== "unchanged")) rows.push(block);

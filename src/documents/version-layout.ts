@@ -2,8 +2,8 @@ import { getListMarker } from "@tiptap/extension-list";
 import type { Node } from "@tiptap/pm/model";
 import type { YieldIfDue } from "@/src/services/time-slicing";
 import type { Body } from "./body";
+import { type Coroutine, runCoroutineInSlices } from "./coroutine";
 import { MARK_NAMES, type TextRun } from "./schema/footnote";
-import { runStepsInSlices, type Steps } from "./steps";
 import { isRightToLeft } from "./text-direction";
 import { formatCitationLabel } from "./version-text";
 
@@ -45,7 +45,7 @@ const MAX_LETTERED_NUMBER = 702;
 /** Flattens a body for a virtualized list: each paragraph, list item and table row is a block. */
 export async function layOutBody(body: Body, yieldIfDue?: YieldIfDue): Promise<LayoutBlock[]> {
 	const blocks: LayoutBlock[] = [];
-	await runStepsInSlices(new LayoutBuilder().appendBlocks(blocks, body, TOP_LEVEL), yieldIfDue);
+	await runCoroutineInSlices(new LayoutBuilder().appendBlocks(blocks, body, TOP_LEVEL), yieldIfDue);
 	return blocks;
 }
 
@@ -72,7 +72,7 @@ class LayoutBuilder {
 	private nextId = 0;
 	private footnoteCount = 0;
 
-	*appendBlocks(blocks: LayoutBlock[], parent: Node, parentNesting: Nesting): Steps<void> {
+	*appendBlocks(blocks: LayoutBlock[], parent: Node, parentNesting: Nesting): Coroutine<void> {
 		for (const [index, node] of parent.children.entries()) {
 			const nesting = getChildNesting(parent, parentNesting, index);
 			const content = yield* this.layOutContent(node, index === parent.childCount - 1);
@@ -83,14 +83,17 @@ class LayoutBuilder {
 	}
 
 	/** Returns `undefined` for a container, whose children are blocks of their own. */
-	private *layOutContent(node: Node, isLast: boolean): Steps<LayoutBlock["content"] | undefined> {
+	private *layOutContent(
+		node: Node,
+		isLast: boolean,
+	): Coroutine<LayoutBlock["content"] | undefined> {
 		if (node.isTextblock) return this.layOutText(node);
 		if (node.type.name === "horizontalRule") return { type: "rule" };
 		if (node.type.name === "tableRow") return yield* this.layOutTableRow(node, isLast);
 		return undefined;
 	}
 
-	private *layOutTableRow(row: Node, isLast: boolean): Steps<TableRowLayout> {
+	private *layOutTableRow(row: Node, isLast: boolean): Coroutine<TableRowLayout> {
 		const cells: TableRowLayout["cells"] = [];
 		for (const cell of row.children) {
 			const blocks: LayoutBlock[] = [];

@@ -7,3 +7,8 @@ export function concatBytes(chunks: readonly Uint8Array[]): Uint8Array {
 	}
 	return bytes;
 }
+
+/** It does not run in constant time, so it must not compare secrets. */
+export function areBytesEqual(first: Uint8Array, second: Uint8Array): boolean {
+	return first.length === second.length && first.every((byte, index) => byte === second[index]);
+}

@@ -1,4 +1,5 @@
 import { AppError, hasErrorCode, throwIfAborted } from "@/src/services/app-error";
+import { areBytesEqual } from "@/src/services/bytes";
 import type { Services } from "@/src/services/services";
 import type { DirectoryEntry, SyncDirectory } from "@/src/services/sync-directory";
 
@@ -50,10 +51,7 @@ export class DirectoryClient {
 	async createVerifiedFile(path: string, bytes: Uint8Array): Promise<void> {
 		await this.createFile(path, bytes);
 		const storedBytes = await this.findFile(path);
-		if (
-			storedBytes?.length !== bytes.length ||
-			storedBytes.some((byte, index) => byte !== bytes[index])
-		)
+		if (!storedBytes || !areBytesEqual(storedBytes, bytes))
 			throw new AppError("syncDirectoryFailed", `${path} differs from the bytes written`);
 	}
 

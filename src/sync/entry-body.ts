@@ -1,5 +1,5 @@
-import { type Body, parseBodyInSteps } from "@/src/documents/body";
-import { runSteps, runStepsInSlices, type Steps } from "@/src/documents/steps";
+import { type Body, parseBodyAsCoroutine } from "@/src/documents/body";
+import { type Coroutine, runCoroutine, runCoroutineInSlices } from "@/src/documents/coroutine";
 import type { Clock } from "@/src/services/clock";
 import { createTimeSlicer } from "@/src/services/time-slicing";
 import type { RecordEntry } from "@/src/stores/replica-entry";
@@ -10,7 +10,7 @@ const bodyCache = new WeakMap<RecordEntry, Body>();
 
 /** Throws if `entry.content` is not a valid body. */
 export function parseEntryBody(entry: RecordEntry): Body {
-	return runSteps(parseInSteps(entry));
+	return runCoroutine(parseEntryBodyAsCoroutine(entry));
 }
 
 /** Parses in time slices, so that `parseEntryBody` does not block for a long document. */
@@ -18,13 +18,13 @@ export async function cacheEntryBodies(clock: Clock, entries: RecordEntry[]): Pr
 	const yieldIfDue = createTimeSlicer(clock);
 	for (const entry of entries.filter(({ table }) => table === "documents")) {
 		// The merge handles an invalid body when `parseEntryBody` throws for it.
-		await runStepsInSlices(parseInSteps(entry), yieldIfDue).catch(() => undefined);
+		await runCoroutineInSlices(parseEntryBodyAsCoroutine(entry), yieldIfDue).catch(() => undefined);
 	}
 }
 
-function* parseInSteps(entry: RecordEntry): Steps<Body> {
+function* parseEntryBodyAsCoroutine(entry: RecordEntry): Coroutine<Body> {
 	const body =
-		bodyCache.get(entry) ?? (yield* parseBodyInSteps(parseContent("documents", entry.content)));
+		bodyCache.get(entry) ?? (yield* parseBodyAsCoroutine(parseContent("documents", entry.content)));
 	bodyCache.set(entry, body);
 	return body;
 }

@@ -10,10 +10,9 @@ import {
 	derivePassphraseKey,
 	KDF_ITERATION_COUNT,
 	KDF_SALT_BYTE_COUNT,
+	MAX_KDF_ITERATION_COUNT,
 } from "@/src/vault/passphrase";
 import { assertKnownFormat, SYNC_FORMAT_VERSION } from "./format-version";
-
-const MAX_KDF_ITERATION_COUNT = 10 * KDF_ITERATION_COUNT;
 
 /** `z.base64()` also accepts non-zero padding bits, on which `base64.decode` throws. */
 const base64Schema = z.string().refine(isDecodableBase64);

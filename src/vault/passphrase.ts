@@ -3,6 +3,8 @@ import type { Cryptography } from "@/src/services/cryptography";
 import { encodeUtf8 } from "@/src/services/text-encoding";
 
 export const KDF_ITERATION_COUNT = 600_000;
+/** Bounds the time that a file's header can make key derivation take. */
+export const MAX_KDF_ITERATION_COUNT = 10 * KDF_ITERATION_COUNT;
 export const KDF_SALT_BYTE_COUNT = 16;
 export const MIN_PASSPHRASE_LENGTH = 12;
 

@@ -1,4 +1,4 @@
-import { strToU8, zipSync } from "fflate";
+import { strToU8, unzipSync, zipSync } from "fflate";
 import { getPlainText } from "@/src/documents/body";
 import { convertFile } from "./convert-file";
 import { createParagraphXml, createWordFile } from "./word-builders";
@@ -13,10 +13,12 @@ function createCompoundFile(streamName) {
 	]);
 }
 
-function createOversizedZip() {
-	const bytes = Buffer.from(zipSync({ "word/media/scan.bmp": strToU8("BM") }, { level: 0 }));
+function createZipWithDeclaredSize(path, byteCount) {
+	const bytes = Buffer.from(
+		zipSync({ [path]: strToU8("x"), ...unzipSync(WORD_BYTES) }, { level: 0 }),
+	);
 	const uncompressedSizeOffset = bytes.indexOf("PK\x01\x02") + 24;
-	bytes.writeUInt32LE(200_000_001, uncompressedSizeOffset);
+	bytes.writeUInt32LE(byteCount, uncompressedSizeOffset);
 	return bytes;
 }
 
@@ -83,7 +85,16 @@ test.each([
 	["binary.txt", "importUndecodable", () => Uint8Array.of(0, 0, 0, 0, 1, 2, 0, 0, 255)],
 	["truncated.txt", "importUndecodable", () => Buffer.from("\ufeffcafé").subarray(0, -1)],
 	["large.txt", "importTooLarge", () => Buffer.alloc(50_000_001)],
-	["bomb.docx", "importUnpackedTooLarge", createOversizedZip],
+	[
+		"scans.docx",
+		"importUnpackedTooLarge",
+		() => createZipWithDeclaredSize("word/media/scan.bmp", 200_000_001),
+	],
+	[
+		"long.docx",
+		"importPartTooLarge",
+		() => createZipWithDeclaredSize("word/document.xml", 75_000_001),
+	],
 	["long.txt", "documentTooLong", () => "a ".repeat(250_001)],
 ])("%s rejects with %s", async (name, expectedCode, createData) => {
 	await expect(convertFile(name, createData())).rejects.toMatchObject({ code: expectedCode });

@@ -1,19 +1,21 @@
 import { AppError, hasErrorCode } from "@/src/services/app-error";
 import { MEGABYTE } from "@/src/services/byte-count";
-import { concatBytes } from "@/src/services/bytes";
-import { type Cryptography, KEY_BYTE_COUNT } from "@/src/services/cryptography";
+import { areBytesEqual, concatBytes } from "@/src/services/bytes";
+import type { Cryptography } from "@/src/services/cryptography";
 import { encodeUtf8 } from "@/src/services/text-encoding";
 import type { YieldIfDue } from "@/src/services/time-slicing";
 import {
 	derivePassphraseKey,
 	KDF_ITERATION_COUNT,
 	KDF_SALT_BYTE_COUNT,
+	MAX_KDF_ITERATION_COUNT,
 } from "@/src/vault/passphrase";
 import {
 	type ArchiveContent,
 	parseArchiveContent,
 	serializeArchiveContent,
 } from "./archive-content";
+import { CHECKSUM_BYTE_COUNT, computeChecksum } from "./checksum";
 
 export const ARCHIVE_EXTENSION = "carrel";
 export const MAX_ARCHIVE_BYTE_COUNT = 50 * MEGABYTE;
@@ -24,28 +26,12 @@ const VERSION_OFFSET = SIGNATURE.length;
 const ITERATION_COUNT_OFFSET = VERSION_OFFSET + 1;
 const SALT_OFFSET = ITERATION_COUNT_OFFSET + 4;
 const HEADER_BYTE_COUNT = SALT_OFFSET + KDF_SALT_BYTE_COUNT;
-const CHECKSUM_BYTE_COUNT = KEY_BYTE_COUNT;
-
-/** Bounds the time that a header can make key derivation take. */
-const MAX_ITERATION_COUNT = 10 * KDF_ITERATION_COUNT;
 
 interface ArchiveParts {
 	readonly header: Uint8Array;
 	readonly iterationCount: number;
 	readonly salt: Uint8Array;
 	readonly ciphertext: Uint8Array;
-}
-
-function startsWithBytes(bytes: Uint8Array, prefix: Uint8Array): boolean {
-	return prefix.every((byte, index) => bytes[index] === byte);
-}
-
-/**
- * AES-GCM fails alike for a wrong key and for corrupt data; this unkeyed checksum tells them apart.
- * One PBKDF2 iteration is one native HMAC-SHA256.
- */
-function computeChecksum(cryptography: Cryptography, bytes: Uint8Array): Promise<Uint8Array> {
-	return cryptography.deriveKey(SIGNATURE, bytes, 1);
 }
 
 function createHeader(salt: Uint8Array): Uint8Array {
@@ -63,7 +49,7 @@ function assertArchiveSize({ length }: Uint8Array): void {
 }
 
 export function hasArchiveSignature(bytes: Uint8Array): boolean {
-	return startsWithBytes(bytes, SIGNATURE);
+	return areBytesEqual(bytes.subarray(0, SIGNATURE.length), SIGNATURE);
 }
 
 /**
@@ -82,13 +68,17 @@ export async function verifyArchive(
 	if (version < FORMAT_VERSION || bytes.length <= HEADER_BYTE_COUNT + CHECKSUM_BYTE_COUNT)
 		throw new AppError("archiveDamaged", `version is ${version} and byteCount is ${bytes.length}`);
 
-	const checksum = await computeChecksum(cryptography, bytes.slice(0, -CHECKSUM_BYTE_COUNT));
-	if (!startsWithBytes(bytes.subarray(-CHECKSUM_BYTE_COUNT), checksum))
+	const checksum = await computeChecksum(
+		cryptography,
+		SIGNATURE,
+		bytes.slice(0, -CHECKSUM_BYTE_COUNT),
+	);
+	if (!areBytesEqual(bytes.subarray(-CHECKSUM_BYTE_COUNT), checksum))
 		throw new AppError("archiveDamaged", "the checksum does not match");
 
 	const view = new DataView(bytes.buffer, bytes.byteOffset);
 	const iterationCount = view.getUint32(ITERATION_COUNT_OFFSET);
-	if (iterationCount < KDF_ITERATION_COUNT || iterationCount > MAX_ITERATION_COUNT)
+	if (iterationCount < KDF_ITERATION_COUNT || iterationCount > MAX_KDF_ITERATION_COUNT)
 		throw new AppError("archiveDamaged", `iterationCount ${iterationCount} is out of range`);
 	return {
 		header: bytes.slice(0, HEADER_BYTE_COUNT),
@@ -109,7 +99,10 @@ export async function encodeArchive(
 	const key = await derivePassphraseKey(cryptography, password, salt, KDF_ITERATION_COUNT);
 	const ciphertext = await cryptography.encryptBytes(key, serializeArchiveContent(content), header);
 	const checkedBytes = concatBytes([header, ciphertext]);
-	const bytes = concatBytes([checkedBytes, await computeChecksum(cryptography, checkedBytes)]);
+	const bytes = concatBytes([
+		checkedBytes,
+		await computeChecksum(cryptography, SIGNATURE, checkedBytes),
+	]);
 	assertArchiveSize(bytes);
 	return bytes;
 }

@@ -5,6 +5,8 @@ export const IMPORT_MESSAGES = {
 	importTooLarge: "Carrel imports files of up to 50 MB, and this one is larger.",
 	importUnpackedTooLarge:
 		"This file is larger than 200 MB when unpacked. Remove its pictures or split it, then try again.",
+	importPartTooLarge:
+		"This Word file has more than 75 MB of text and formatting. Split it into smaller documents, then try again.",
 	importUnsupported:
 		"Carrel imports Word (.docx), Markdown and plain text files, and its own archives. This file is none of those.",
 	importLegacyWord:

@@ -1,7 +1,8 @@
 import { hasArchiveSignature } from "@/src/documents/formats/archive";
+import { CHECKSUM_BYTE_COUNT, computeChecksum } from "@/src/documents/formats/checksum";
 import { AppError } from "@/src/services/app-error";
-import { concatBytes } from "@/src/services/bytes";
-import { type Cryptography, KEY_BYTE_COUNT } from "@/src/services/cryptography";
+import { areBytesEqual, concatBytes } from "@/src/services/bytes";
+import type { Cryptography } from "@/src/services/cryptography";
 import { encodeUtf8 } from "@/src/services/text-encoding";
 import { decodeKeys, extendKeyring, type KeyFile, openKeyFile, parseKeyFile } from "../keyring";
 import { type BackupFile, encodeFrame, FrameReader } from "./frames";
@@ -9,7 +10,6 @@ import { type BackupFile, encodeFrame, FrameReader } from "./frames";
 const SIGNATURE = encodeUtf8("CARRELB");
 /** Increase it whenever `SYNC_FORMAT_VERSION` increases, because a backup holds a key file and packs. */
 const FORMAT_VERSION = 1;
-const CHECKSUM_BYTE_COUNT = KEY_BYTE_COUNT;
 
 export interface BackupHeader {
 	readonly keyFile: KeyFile;
@@ -27,7 +27,7 @@ export async function createBackupHeader(
 		SIGNATURE,
 		Uint8Array.of(FORMAT_VERSION),
 		encodeFrame(keyFileBytes),
-		await computeChecksum(cryptography, keyFileBytes),
+		await computeChecksum(cryptography, SIGNATURE, keyFileBytes),
 	]);
 	return { key: decodeKeys(keyring)[0], headerBytes };
 }
@@ -51,7 +51,7 @@ export async function readBackupHeader(
 	const checksum = await reader.readBytes(CHECKSUM_BYTE_COUNT);
 	const isIntact =
 		version === FORMAT_VERSION &&
-		areBytesEqual(checksum, await computeChecksum(cryptography, keyFileBytes));
+		areBytesEqual(checksum, await computeChecksum(cryptography, SIGNATURE, keyFileBytes));
 	const keyFile = isIntact && parseKeyFile(keyFileBytes);
 	if (!keyFile) throw new AppError("backupDamaged", "the header is corrupt");
 	return { keyFile, byteCount: reader.getOffset() };
@@ -67,13 +67,4 @@ export async function unwrapBackupKey(
 	const keyring = await openKeyFile(cryptography, keyFile, passphrase);
 	if (!keyring) throw new AppError("wrongBackupPassphrase", "passphrase does not unwrap the key");
 	return decodeKeys(keyring)[0];
-}
-
-/** As in an archive, it tells a corrupt header from a wrong passphrase. */
-function computeChecksum(cryptography: Cryptography, bytes: Uint8Array): Promise<Uint8Array> {
-	return cryptography.deriveKey(SIGNATURE, bytes, 1);
-}
-
-function areBytesEqual(first: Uint8Array, second: Uint8Array): boolean {
-	return first.length === second.length && first.every((byte, index) => byte === second[index]);
 }

@@ -1,4 +1,5 @@
-import { base64 } from "@scure/base";
+// Without a JIT, this is three to five times as fast as @scure/base.
+import { fromByteArray, toByteArray } from "base64-js";
 import { v4 as createId } from "uuid";
 import { AppError } from "@/src/services/app-error";
 import { concatBytes } from "@/src/services/bytes";
@@ -131,9 +132,9 @@ export class Conversion {
 	private async handleRequest(request: PageRequest): Promise<string> {
 		const { input, onEvent } = this.request;
 		if (request.type === "readInput" && input)
-			return base64.encode(await input.readRange(request.offset, request.byteCount));
+			return fromByteArray(await input.readRange(request.offset, request.byteCount));
 		if (request.type === "writeOutput")
-			this.outputChunks.push(parsePageData(() => base64.decode(request.base64)));
+			this.outputChunks.push(parsePageData(() => toByteArray(request.base64)));
 		if (request.type === "emitEvent") await onEvent?.(request.event);
 		return "";
 	}

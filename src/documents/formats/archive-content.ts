@@ -58,7 +58,9 @@ export async function parseArchiveContent(
 	yieldIfDue?: YieldIfDue,
 ): Promise<ArchiveContent> {
 	try {
-		const json = contentJsonSchema.parse(JSON.parse(decodeUtf8(bytes)));
+		const text = decodeUtf8(bytes);
+		await yieldIfDue?.();
+		const json = contentJsonSchema.parse(JSON.parse(text));
 		if (json.kind === "note") return json;
 		const body = await parseBodyInSlices(json.body, yieldIfDue);
 		await foldBlocks(body, ({ attrs }) => void nodeAttributesSchema.parse(attrs), yieldIfDue);

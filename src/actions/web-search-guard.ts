@@ -1,9 +1,9 @@
-import { v4 as createId } from "uuid";
 import { assessSearchRisk, collectEntityStems } from "@/src/screening/search-guard";
 import { AppError } from "@/src/services/app-error";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { type Change, insertRecord, updateRecord } from "@/src/stores/changes";
 import type { SearchGuardState } from "@/src/stores/schemas/search";
+import { createSingletonId } from "./singleton-id";
 
 async function loadGuardState(
 	{ store }: UnlockedVault,
@@ -13,13 +13,15 @@ async function loadGuardState(
 }
 
 async function createGuardChange(
-	vault: UnlockedVault,
+	{ store }: UnlockedVault,
 	projectId: string,
 	patch: Partial<SearchGuardState>,
 ): Promise<Change> {
-	const state = await loadGuardState(vault, projectId);
+	const { records, unreadableCount } = await store.loadRecords("searchGuardStates", projectId);
+	const [state] = records;
 	if (state) return updateRecord("searchGuardStates", state.id, patch);
-	const defaults = { id: createId(), projectId, recentQueries: [], riskScore: 0, isPaused: false };
+	const id = createSingletonId("searchGuardState", projectId, unreadableCount);
+	const defaults = { id, projectId, recentQueries: [], riskScore: 0, isPaused: false };
 	return insertRecord("searchGuardStates", { ...defaults, ...patch });
 }
 

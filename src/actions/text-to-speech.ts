@@ -40,7 +40,14 @@ export async function createTextToSpeechPlayer(
 	const { textToSpeechVoiceId, textToSpeechSpeed } = getSettings(vault.store);
 	const voice = findActiveVoice(entries, textToSpeechVoiceId);
 	if (!voice) throw new AppError("noOfflineVoice", "the voice catalog has no usable voice");
-	return new TextToSpeechPlayer(vault.services, controller, start, voice, textToSpeechSpeed);
+	return new TextToSpeechPlayer(
+		vault.services,
+		vault.audioFocus,
+		controller,
+		start,
+		voice,
+		textToSpeechSpeed,
+	);
 }
 
 /** Applies the next speed at once, and stores it for later playback. */

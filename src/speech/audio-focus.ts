@@ -1,5 +1,6 @@
+import { subscribeToAbort } from "@/src/services/abort-signal";
 import { AppError } from "@/src/services/app-error";
-import { createObservable, type Unsubscribe } from "@/src/services/observable";
+import { createObservable } from "@/src/services/observable";
 import type { Recording } from "./recording/recording";
 
 /** Shares the device's one audio session. A recording keeps it, and playback gives it up. */
@@ -15,7 +16,9 @@ export class AudioFocus {
 		this.requestCount.setValue(this.requestCount.getValue() + 1);
 	}
 
-	subscribeToRequests(listener: () => void): Unsubscribe {
-		return this.requestCount.subscribe(listener);
+	/** Requests the focus, and calls `onFocusLost` for any other request until `signal` aborts. */
+	holdFocus(signal: AbortSignal, onFocusLost: () => void): void {
+		this.requestFocus();
+		subscribeToAbort(signal, this.requestCount.subscribe(onFocusLost));
 	}
 }

@@ -68,9 +68,7 @@ export class Playback {
 
 	private async playSegments(signal: AbortSignal): Promise<void> {
 		const { audioFocus, audioPlayer, openAudio } = this.options;
-		audioFocus.requestFocus();
-		const unsubscribe = audioFocus.subscribeToRequests(() => this.pausePlayback());
-		signal.addEventListener("abort", unsubscribe);
+		audioFocus.holdFocus(signal, () => this.pausePlayback());
 		const audio = await openAudio();
 		throwIfAborted(signal);
 		while (this.state.getValue().positionMs < this.durationMs) {

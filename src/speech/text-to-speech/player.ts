@@ -3,6 +3,7 @@ import { type Failure, toFailure } from "@/src/services/app-error";
 import { createObservable, type Observable, type Unsubscribe } from "@/src/services/observable";
 import type { Services } from "@/src/services/services";
 import type { Voice } from "@/src/services/text-to-speech";
+import type { AudioFocus } from "@/src/speech/audio-focus";
 import type { PlaybackStart, Sentence, SentenceSequence } from "./sentence-sequence";
 
 interface PlayerState {
@@ -34,6 +35,7 @@ export class TextToSpeechPlayer {
 
 	constructor(
 		private readonly services: Pick<Services, "isAppActive" | "textToSpeech">,
+		private readonly audioFocus: AudioFocus,
 		private readonly controller: DocumentController,
 		start: PlaybackStart,
 		readonly voice: Voice,
@@ -109,6 +111,7 @@ export class TextToSpeechPlayer {
 		this.highlightSentence();
 		reportWord(0);
 		try {
+			this.audioFocus.holdFocus(signal, () => this.pausePlayback());
 			await this.services.textToSpeech.speakUtterance(
 				{ text, voiceId: this.voice.id, speed, onWord: reportWord },
 				signal,

@@ -1,7 +1,9 @@
 import { setImmediate } from "node:timers/promises";
+import { startRecording } from "@/src/actions/capture-recording";
 import { createTextToSpeechPlayer, cyclePlayerSpeed } from "@/src/actions/text-to-speech";
 import { AppError } from "@/src/services/app-error";
 import { openTestDocument } from "../../editor/scripted-page";
+import { waitUntil } from "../../support/wait-until";
 
 /** Opens a player whose utterances end only when the test settles them. */
 async function openTestPlayer() {
@@ -125,6 +127,28 @@ test("leaving the app pauses until the user resumes", async () => {
 	device.isAppActive.setValue(true);
 
 	expect(player.state.getValue().isPlaying).toBe(false);
+});
+
+test("starting a recording pauses the player", async () => {
+	const { vault, projectId, utterances } = await openTestPlayer();
+
+	await startRecording(vault, projectId);
+
+	expect(utterances[0].signal.aborted).toBe(true);
+});
+
+test("a paused player cannot resume during a recording", async () => {
+	const { vault, projectId, player } = await openTestPlayer();
+	player.pausePlayback();
+	await startRecording(vault, projectId);
+	await waitUntil(() => vault.audioFocus.activeRecording.getValue());
+
+	player.resumePlayback();
+
+	expect(player.state.getValue()).toMatchObject({
+		isPlaying: false,
+		failure: { code: "recordingInProgress" },
+	});
 });
 
 test("an engine failure pauses at the same sentence", async () => {

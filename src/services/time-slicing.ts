@@ -15,18 +15,18 @@ export function createTimeSlicer(
 	signal?: AbortSignal,
 	onYield?: () => void,
 ): YieldIfDue {
-	let sliceStartTime = clock.getTime();
+	let sliceStartTime = clock.getMonotonicTime();
 	let pause: Promise<void> | undefined;
 
 	async function pauseTask(): Promise<void> {
 		onYield?.();
 		await new Promise<void>((resolve) => clock.startTimer(resolve, 0));
-		sliceStartTime = clock.getTime();
+		sliceStartTime = clock.getMonotonicTime();
 		pause = undefined;
 	}
 
 	return async () => {
-		if (clock.getTime() - sliceStartTime >= TIME_SLICE_MS) {
+		if (clock.getMonotonicTime() - sliceStartTime >= TIME_SLICE_MS) {
 			pause ??= pauseTask();
 			await pause;
 		}

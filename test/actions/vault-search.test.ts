@@ -28,7 +28,10 @@ function expireTimeSlices(vault) {
 	let readCount = 0;
 	return {
 		...vault,
-		services: { ...vault.services, clock: { ...systemClock, getTime: () => 1_000 * readCount++ } },
+		services: {
+			...vault.services,
+			clock: { ...systemClock, getMonotonicTime: () => 1_000 * readCount++ },
+		},
 	};
 }
 

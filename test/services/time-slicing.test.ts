@@ -8,7 +8,7 @@ test.each([
 	const clock = new ManualClock(0);
 	const onYield = jest.fn();
 	const yieldIfDue = createTimeSlicer(clock, new AbortController().signal, onYield);
-	clock.setTime(elapsedMs);
+	clock.advanceTime(elapsedMs);
 
 	await Promise.all([yieldIfDue(), clock.advanceTime(1)]);
 
@@ -19,9 +19,21 @@ test("concurrent parts of a task share one pause", async () => {
 	const clock = new ManualClock(0);
 	const onYield = jest.fn();
 	const yieldIfDue = createTimeSlicer(clock, undefined, onYield);
-	clock.setTime(16);
+	clock.advanceTime(16);
 
 	await Promise.all([yieldIfDue(), yieldIfDue(), clock.advanceTime(1)]);
+
+	expect(onYield).toHaveBeenCalledTimes(1);
+});
+
+test("setting the clock back does not extend a slice", async () => {
+	const clock = new ManualClock(60_000);
+	const onYield = jest.fn();
+	const yieldIfDue = createTimeSlicer(clock, undefined, onYield);
+	clock.setTime(0);
+	clock.advanceTime(16);
+
+	await Promise.all([yieldIfDue(), clock.advanceTime(1)]);
 
 	expect(onYield).toHaveBeenCalledTimes(1);
 });

@@ -42,7 +42,7 @@ export class Dictation {
 
 	/** Returns the time spent listening, without the pauses. */
 	getDurationMs(): number {
-		const time = this.options.services.clock.getTime();
+		const time = this.options.services.clock.getMonotonicTime();
 		return this.previousDurationMs + Math.max(0, time - (this.listeningStartTime ?? time));
 	}
 
@@ -73,11 +73,12 @@ export class Dictation {
 		while (!stopSignal.aborted) {
 			if (shortRunCount === MAX_SHORT_RUN_COUNT)
 				throw new AppError("speechFailed", `${shortRunCount} recognitions in a row ended at once`);
-			const startTime = clock.getTime();
+			const startTime = clock.getMonotonicTime();
 			await speechRecognition
 				.recognizeSpeech(recognitionOptions, this.createListener(stopSignal), stopSignal)
 				.finally(() => this.transcript.finishUtterance());
-			shortRunCount = clock.getTime() - startTime < MIN_RUN_DURATION_MS ? shortRunCount + 1 : 0;
+			shortRunCount =
+				clock.getMonotonicTime() - startTime < MIN_RUN_DURATION_MS ? shortRunCount + 1 : 0;
 		}
 	}
 
@@ -85,7 +86,7 @@ export class Dictation {
 		return {
 			onStart: () => {
 				if (stopSignal.aborted || this.listeningStartTime !== undefined) return;
-				this.listeningStartTime = this.options.services.clock.getTime();
+				this.listeningStartTime = this.options.services.clock.getMonotonicTime();
 				this.state.setValue({ status: "listening" });
 			},
 			onInterimText: (text) => {

@@ -36,6 +36,16 @@ test("the duration excludes pauses", async () => {
 	expect(dictation.getDurationMs()).toBe(3_000);
 });
 
+test("setting the clock does not change the duration", async () => {
+	const { clock, dictation } = createDictation();
+	await startListening(dictation);
+	clock.advanceTime(2_000);
+
+	clock.setTime(clock.getTime() + 60_000);
+
+	expect(dictation.getDurationMs()).toBe(2_000);
+});
+
 test("a recognizer that always ends at once is not restarted forever", async () => {
 	const { dictation } = createDictation({ recognizeSpeech: async () => undefined });
 

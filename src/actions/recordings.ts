@@ -1,3 +1,4 @@
+import { deleteCheckpointLogs } from "@/src/research/checkpoint-log";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { toDurationMs } from "@/src/speech/recording/pcm";
 import { Playback } from "@/src/speech/recording/playback";
@@ -37,6 +38,8 @@ export async function correctTranscript(
 		index === segmentIndex ? { ...segment, text: text.trim() } : segment,
 	);
 	const changes = [writeContent("sources", sourceId, { segments })];
+	// A checkpoint holds summaries of the uncorrected text.
+	await deleteCheckpointLogs(vault, sourceId);
 	const { state } = await store.loadRecord("sources", sourceId);
 	if (state === "queued") await store.commitChanges(changes);
 	else await queueSource(vault, sourceId, changes);

@@ -3,6 +3,8 @@ import { retrySource } from "@/src/actions/capture";
 import { startRecording } from "@/src/actions/capture-recording";
 import { prepareDictation } from "@/src/actions/dictation";
 import { correctTranscript, createPlayback } from "@/src/actions/recordings";
+import { CheckpointLog } from "@/src/research/checkpoint-log";
+import { chunkSummarySchema } from "@/src/research/condense-text";
 import { AppError } from "@/src/services/app-error";
 import { waitUntil } from "../support/wait-until";
 import { finishTestRecording, loadRecordedSource, startTestRecording } from "./recording-fixture";
@@ -81,6 +83,18 @@ test("correctTranscript renews the summary", async () => {
 	await correctTranscript(app.vault, id, 0, "We reported the leak to the foreman four times.");
 
 	expect((await loadRecordedSource(app)).summary).toContain("foreman");
+});
+
+test("correctTranscript discards the checkpoint of an interrupted summary", async () => {
+	const app = await startTestRecording(1_000);
+	const { id } = await finishTestRecording(app);
+	const checkpoint = { sourceId: id, stage: "summarising" } as const;
+	const log = await CheckpointLog.openLog(app.vault, checkpoint, chunkSummarySchema);
+	await log.appendEntry({ chunkLength: 1_000, summary: "Outdated." });
+
+	await correctTranscript(app.vault, id, 0, "We reported the leak to the foreman four times.");
+
+	expect((await loadRecordedSource(app)).summary).not.toBe("Outdated.");
 });
 
 test("playback delivers the audio from its position to the end", async () => {

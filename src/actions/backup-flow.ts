@@ -1,5 +1,4 @@
 import { format } from "date-fns/format";
-import { logSentText } from "@/src/network/crossing-log";
 import { type Failure, throwIfAborted, toFailure } from "@/src/services/app-error";
 import { createObservable } from "@/src/services/observable";
 import type { AppendBytes } from "@/src/services/share-sheet";
@@ -8,10 +7,14 @@ import type { VaultSession } from "@/src/session/vault-session";
 import { ROOT_ID } from "@/src/stores/tables";
 import { createBackupHeader } from "@/src/sync/backup/backup-header";
 import { type BackupSummary, BackupWriter } from "@/src/sync/backup/backup-stream";
+import { exportBackupItems } from "./backup-items";
+import { logExport } from "./export-sharing";
 import { updateSettings } from "./settings";
-import { exportBackupItems } from "./sync-backup";
 
-const CROSSING_TEXT = "A backup of this whole project, encrypted with your passphrase.";
+const BACKUP_CROSSING = {
+	destination: "Encrypted backup",
+	text: "A backup of this whole project, encrypted with your passphrase.",
+};
 
 type NewHeader = Awaited<ReturnType<typeof createBackupHeader>>;
 
@@ -65,9 +68,8 @@ export class BackupFlow {
 		const { clock, shareSheet } = vault.services;
 		const writeContent = async (appendBytes: AppendBytes): Promise<void> => {
 			const summary = await vault.tasks.trackTask(
-				this.writeBackup(vault, header, appendBytes, signal),
+				this.writeBackup(vault, header, appendBytes, signal).finally(() => header.key.fill(0)),
 			);
-			header.key.fill(0);
 			await logBackup(await this.session.waitUntilUnlocked(), signal);
 			throwIfAborted(signal);
 			this.state.setValue({ status: "shared", summary });
@@ -116,11 +118,6 @@ function assertCanContinue({ cipher }: UnlockedVault, signal: AbortSignal): void
 
 async function logBackup(vault: UnlockedVault, signal: AbortSignal): Promise<void> {
 	for (const projectId of await vault.store.listRecordIds("projects", ROOT_ID)) {
-		await logSentText(
-			vault,
-			{ projectId, text: CROSSING_TEXT, isEdited: false, keptTermKeys: [] },
-			{ channel: "export", destination: "Encrypted backup" },
-			() => throwIfAborted(signal),
-		);
+		await logExport(vault, { ...BACKUP_CROSSING, projectId }, signal);
 	}
 }

@@ -2,8 +2,8 @@ import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { deleteOrphanedBlobs } from "@/src/stores/blobs";
 import { ANY_PARENT_ID } from "@/src/stores/record-cache";
 import type { BackupItem } from "@/src/sync/backup/backup-stream";
+import { restoreBackupItems } from "./backup-items";
 import { updateSettings } from "./settings";
-import { restoreBackupItems } from "./sync-backup";
 
 const REPORTED_TABLES = ["projects", "documents", "versions", "sources", "entities"] as const;
 export type ReportedTable = (typeof REPORTED_TABLES)[number];

@@ -1,5 +1,5 @@
 import { AppError, type Failure, throwIfAborted, toFailure } from "@/src/services/app-error";
-import type { PickedFile } from "@/src/services/document-picker";
+import { type PickedFile, releaseFile } from "@/src/services/document-picker";
 import { createObservable } from "@/src/services/observable";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import type { VaultSession } from "@/src/session/vault-session";
@@ -155,9 +155,4 @@ export class RestoreFlow {
 		if (state.status === "uninitialized") return undefined;
 		throw new AppError("vaultLocked", `the session status is ${state.status}`);
 	}
-}
-
-/** The next lock or launch deletes a copy that cannot be deleted now. */
-function releaseFile(file: PickedFile): Promise<void> {
-	return file.release().catch(() => undefined);
 }

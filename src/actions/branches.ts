@@ -121,7 +121,7 @@ export function discardBranch({ store }: UnlockedVault, branchId: string): Promi
 	return store.commitChanges([createTransitionChange(branchId, "discard")]);
 }
 
-/** Undoes the discarding of a ready branch. */
+/** Reverts `discardBranch` for a branch that was ready. */
 export function reopenBranch({ store }: UnlockedVault, branchId: string): Promise<void> {
 	return store.commitChanges([createTransitionChange(branchId, "reopen")]);
 }

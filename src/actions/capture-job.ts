@@ -1,8 +1,8 @@
 import type { JobExecution } from "@/src/jobs/job-handler";
 import { deleteCheckpointLogs } from "@/src/research/checkpoint-log";
 import { readPdfSource } from "@/src/research/source-pdf";
+import { loadSourceContent } from "@/src/research/source-record";
 import { summarizeSource } from "@/src/research/source-summary";
-import { hasErrorCode } from "@/src/services/app-error";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { transcribeRecording } from "@/src/speech/recording/transcription";
 import { type Change, updateRecord } from "@/src/stores/changes";
@@ -17,10 +17,9 @@ export const SOURCE_PROCESSING_HANDLER = createQueuedHandler({
 	requiresNetwork: false,
 	runJob: async (vault, execution) => {
 		const source = await vault.store.loadRecord("sources", execution.targetId);
-		const { segments } = await vault.store.loadContent("sources", source.id).catch((error) => {
-			if (!hasErrorCode(error, "recordNotFound")) throw error;
-			return readOriginal(vault, source, execution);
-		});
+		const { segments } =
+			(await loadSourceContent(vault.store, source.id)) ??
+			(await readOriginal(vault, source, execution));
 		await startStage(vault, execution, "summarising");
 		const text = segments.map((segment) => segment.text).join("\n\n");
 		const summary = await summarizeSource(vault, source, text, execution);

@@ -1,7 +1,7 @@
 import { storePdf } from "@/src/research/source-pdf";
 import { createSource, formatTitle } from "@/src/research/source-record";
 import { AppError, type Failure } from "@/src/services/app-error";
-import type { PickedFile } from "@/src/services/document-picker";
+import { type PickedFile, releaseFile } from "@/src/services/document-picker";
 import type { UnlockedVault, VaultJobHandler } from "@/src/session/unlocked-vault";
 import type { VaultSession } from "@/src/session/vault-session";
 import { insertRecord, updateRecord } from "@/src/stores/changes";
@@ -58,7 +58,7 @@ async function capturePickedFile(
 	try {
 		await copyPickedFile(await session.waitUntilUnlocked(), projectId, file);
 	} finally {
-		await file.release();
+		await releaseFile(file);
 	}
 }
 

@@ -1,6 +1,7 @@
 import { format } from "date-fns/format";
 import type { JobExecution } from "@/src/jobs/job-handler";
 import { createSource } from "@/src/research/source-record";
+import { subscribeToAbort } from "@/src/services/abort-signal";
 import type { UnlockedVault, VaultJobHandler } from "@/src/session/unlocked-vault";
 import { Recording } from "@/src/speech/recording/recording";
 import { createRecoveryChange } from "@/src/speech/recording/recording-blob";
@@ -15,7 +16,7 @@ interface PreparedRecording {
 	readonly writer: BlobWriter;
 }
 
-/** The recordings whose job has yet to start, by source id. A closed vault takes their keys with it. */
+/** The recordings whose job has yet to start, by source id. Their keys are released with the vault. */
 const preparedRecordingsByVault = new WeakMap<UnlockedVault, Map<string, PreparedRecording>>();
 
 /** As a job, a recording continues behind an auto-lock, and runs again to recover from a crash. */
@@ -39,7 +40,7 @@ export const RECORDING_HANDLER: VaultJobHandler = {
 	],
 };
 
-/** Files a source and records into it. Rejects with `microphoneDenied` or `recordingInProgress`. */
+/** Inserts a source and records into it. Rejects with `microphoneDenied` or `recordingInProgress`. */
 export async function startRecording(vault: UnlockedVault, projectId: string): Promise<Recording> {
 	const { services, store } = vault;
 	vault.audioFocus.requestFocus();
@@ -86,7 +87,7 @@ async function runRecording(
 ): Promise<void> {
 	// A double tap can start two jobs. The second records nothing, so its source is deleted.
 	if (audioFocus.activeRecording.getValue()) return;
-	signal.addEventListener("abort", () => recording.stopRecording("lock"));
+	subscribeToAbort(signal, () => recording.stopRecording("lock"));
 	audioFocus.activeRecording.setValue(recording);
 	try {
 		await recording.recordUntilStopped();

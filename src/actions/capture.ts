@@ -15,7 +15,7 @@ const MAX_SHORT_NOTE_LENGTH = 600;
 
 export type RecoveryStep = "retry" | "enterPassword" | "review" | "dismiss";
 
-/** Files `typedText` as a note, titled with its first line, and returns the source's id. */
+/** Stores `typedText` as a note, titled with its first line, and returns the source's id. */
 export async function captureNote(
 	vault: UnlockedVault,
 	projectId: string,

@@ -5,15 +5,14 @@ import { type Body, getPlainText } from "@/src/documents/body";
 import { splitQuote } from "@/src/documents/quotation";
 import type { Citation } from "@/src/documents/schema/citation";
 import type { DocumentController } from "@/src/editor/document-controller";
-import { createBodyChanges, loadDocumentBody } from "@/src/editor/document-storage";
+import { loadDocumentBody } from "@/src/editor/document-storage";
 import { findSelectedNode } from "@/src/editor/inline-nodes";
 import { type Quotation, type SegmentRange, SourceText } from "@/src/research/source-text";
 import { hasErrorCode } from "@/src/services/app-error";
-import { assertPurchased } from "@/src/services/entitlements";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
-import { updateRecord } from "@/src/stores/changes";
+import { ignoreUnreadableRecord } from "@/src/stores/record-reader";
 import type { DocumentRecord } from "@/src/stores/schemas/document";
-import { type Source, sourceSchema } from "@/src/stores/schemas/source";
+import type { Source } from "@/src/stores/schemas/source";
 import { getOrderedDocuments } from "./documents";
 
 const MAX_LOCATOR_LENGTH = 30;
@@ -97,48 +96,14 @@ export async function listCitingDocuments(
 	await store.loadRecords("documents", projectId);
 	const citingDocuments: DocumentRecord[] = [];
 	for (const document of getOrderedDocuments(store, projectId)) {
-		const body = await loadDocumentBody(store, document.id).catch((error) => {
-			if (!hasErrorCode(error, "recordUnreadable")) throw error;
-		});
+		const body = await loadDocumentBody(store, document.id).catch(ignoreUnreadableRecord);
 		if (body && findCitations(body, sourceId).size > 0) citingDocuments.push(document);
 	}
 	return citingDocuments;
 }
 
-/** Stores `details` on the source and in each of its citations, in one transaction. */
-export async function commitSourceDetails(
-	vault: UnlockedVault,
-	sourceId: string,
-	details: Partial<Source>,
-): Promise<void> {
-	const { store, documents, services } = vault;
-	const source = sourceSchema.parse({
-		...(await store.loadRecord("sources", sourceId)),
-		...details,
-	});
-	const citingDocuments = await listCitingDocuments(vault, source);
-	await documents.runExternalCommit(new Set(citingDocuments.map(({ id }) => id)), async () => {
-		const bodies = new Map<string, Body>();
-		const changes = [updateRecord("sources", sourceId, details)];
-		for (const document of citingDocuments) {
-			const storedBody = await loadDocumentBody(store, document.id);
-			const body = refreshCitations(storedBody, source);
-			if (body.eq(storedBody)) continue;
-			assertPurchased(services.entitlements);
-			bodies.set(document.id, body);
-			changes.push(...createBodyChanges(document, body, services.clock.getTime()));
-		}
-		if (bodies.size > 0) {
-			// The project must still open, and clip to, the document that the user was writing.
-			const { lastEditedDocumentId } = await store.loadRecord("projects", source.projectId);
-			changes.push(updateRecord("projects", source.projectId, { lastEditedDocumentId }));
-		}
-		await store.commitChanges(changes);
-		return bodies;
-	});
-}
-
-function refreshCitations(body: Body, source: Source): Body {
+/** Returns `body` with the current details of `source` in each of its citations. */
+export function refreshCitations(body: Body, source: Source): Body {
 	const transform = new Transform(body);
 	for (const [position, { locator }] of findCitations(body, source.id))
 		transform.setNodeAttribute(position, "citation", createCitation(source, locator));

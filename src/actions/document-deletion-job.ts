@@ -1,3 +1,4 @@
+import { subscribeToAbort } from "@/src/services/abort-signal";
 import { throwIfAborted } from "@/src/services/app-error";
 import type { Clock } from "@/src/services/clock";
 import type { VaultJobHandler } from "@/src/session/unlocked-vault";
@@ -37,10 +38,9 @@ export function findDeletionJob(store: RecordStore, documentId: string): Job | u
 }
 
 async function waitForDeletionDelay(clock: Clock, signal: AbortSignal): Promise<void> {
-	throwIfAborted(signal);
 	await new Promise<void>((resolve) => {
 		const cancelTimer = clock.startTimer(resolve, DELETION_DELAY_MS);
-		signal.addEventListener("abort", () => {
+		subscribeToAbort(signal, () => {
 			cancelTimer();
 			resolve();
 		});

@@ -2,9 +2,9 @@ import type { Body } from "@/src/documents/body";
 import { loadVersionBody } from "@/src/editor/versions";
 import { hasErrorCode } from "@/src/services/app-error";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
-import { type DocumentRecord, documentSchema } from "@/src/stores/schemas/document";
+import type { DocumentRecord } from "@/src/stores/schemas/document";
 import type { Version } from "@/src/stores/schemas/version";
-import { createDocument } from "./documents";
+import { createDocument, formatDocumentTitle } from "./documents";
 
 interface RecoverableVersion {
 	readonly document: DocumentRecord;
@@ -30,13 +30,11 @@ export async function findRecoverableVersion(
 	return undefined;
 }
 
-/** Copies the Version into a new document and returns its id. The damaged document is unchanged. */
+/** Copies the Version into a new document and returns its id. The corrupt document is unchanged. */
 export function recoverDocument(
 	vault: UnlockedVault,
 	{ document, body }: RecoverableVersion,
 ): Promise<string> {
-	const title = documentSchema.shape.title
-		.catch(document.title)
-		.parse(`${document.title} (recovered)`);
+	const title = formatDocumentTitle(document.title, " (recovered)");
 	return createDocument(vault, document.projectId, title, body);
 }

@@ -13,8 +13,6 @@ import { getSettings } from "@/src/stores/settings";
 import { DOCUMENT_DELETION_HANDLER, findDeletionJob, isDeletionJob } from "./document-deletion-job";
 import { updateSettings } from "./settings";
 
-const COPY_SUFFIX = " (copy)";
-
 /** Opens a document for editing and makes its project the active one. */
 export async function openDocument(
 	vault: UnlockedVault,
@@ -87,7 +85,7 @@ export async function duplicateDocument(vault: UnlockedVault, documentId: string
 	const copy = {
 		id: createId(),
 		projectId,
-		title: createCopyTitle(title),
+		title: formatDocumentTitle(title, " (copy)"),
 		sortIndex,
 		createdAt: services.clock.getTime(),
 	};
@@ -167,7 +165,8 @@ function createOrderChanges(documents: Pick<DocumentRecord, "id" | "sortIndex">[
 	);
 }
 
-function createCopyTitle(title: string): string {
-	const shortenedTitle = title.slice(0, MAX_DOCUMENT_TITLE_LENGTH - COPY_SUFFIX.length);
-	return shortenedTitle.replace(/[\ud800-\udbff]$/, "") + COPY_SUFFIX;
+/** Shortens `title` so that it is valid with `suffix`, without splitting a surrogate pair. */
+export function formatDocumentTitle(title: string, suffix = ""): string {
+	const shortenedTitle = title.slice(0, MAX_DOCUMENT_TITLE_LENGTH - suffix.length);
+	return shortenedTitle.replace(/[\ud800-\udbff]$/, "") + suffix;
 }

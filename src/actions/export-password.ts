@@ -2,6 +2,7 @@ import { z } from "zod";
 import { AppError, hasErrorCode } from "@/src/services/app-error";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { unwrapDataKey } from "@/src/vault/data-key";
+import { createSecretSchema, isSameSecret } from "@/src/vault/passphrase";
 import type { PassphraseLockout } from "@/src/vault/passphrase-lockout";
 import { readVaultHeader } from "@/src/vault/vault-header";
 
@@ -10,22 +11,14 @@ export const MIN_ARCHIVE_PASSWORD_LENGTH = 10;
 const MAX_COMPARISON_COUNT = 5;
 const COMPARISON_WINDOW_MS = 60_000;
 
-const passwordSchema = z
-	.string()
-	.refine(
-		(password) => [...password.normalize("NFC")].length >= MIN_ARCHIVE_PASSWORD_LENGTH,
-		`Use at least ${MIN_ARCHIVE_PASSWORD_LENGTH} characters.`,
-	);
+const passwordSchema = createSecretSchema(MIN_ARCHIVE_PASSWORD_LENGTH);
 
 export const archivePasswordFormSchema = z
 	.object({ password: passwordSchema, confirmation: z.string() })
-	.refine(
-		({ password, confirmation }) => password.normalize("NFC") === confirmation.normalize("NFC"),
-		{
-			path: ["confirmation"],
-			message: "The two passwords do not match.",
-		},
-	);
+	.refine(({ password, confirmation }) => isSameSecret(password, confirmation), {
+		path: ["confirmation"],
+		message: "The two passwords do not match.",
+	});
 
 /** The key is the session's lockout, so that locking and unlocking does not reset the limit. */
 const recentComparisons = new WeakMap<PassphraseLockout, Set<symbol>>();

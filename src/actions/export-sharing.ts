@@ -26,14 +26,22 @@ export async function logAndShareFile(
 	signal: AbortSignal,
 ): Promise<void> {
 	if (vault.isLocked()) return deferExport(vault, preparedExport, signal);
-	const { projectId, file, destination, text } = preparedExport;
+	await logExport(vault, preparedExport, signal);
+	await vault.services.shareSheet.shareFile(preparedExport.file);
+}
+
+/** Commits the outbound Crossing of an export, unless `signal` has aborted. */
+export async function logExport(
+	vault: UnlockedVault,
+	{ projectId, destination, text }: Omit<PreparedExport, "file">,
+	signal: AbortSignal,
+): Promise<void> {
 	await logSentText(
 		vault,
 		{ projectId, text, isEdited: false, keptTermKeys: [] },
 		{ channel: "export", destination },
 		() => throwIfAborted(signal),
 	);
-	await vault.services.shareSheet.shareFile(file);
 }
 
 /** Shares the `pendingExport`, if there is one and the vault is unlocked. */

@@ -23,10 +23,7 @@ export async function extractDocument(
 ): Promise<void> {
 	const controller = await documents.openDocument(documentId);
 	const { versionId, body } = await controller.commitVersion();
-	const { content, statements } = await extractWithRules(
-		body,
-		createTimeSlicer(clock, new AbortController().signal),
-	);
+	const { content, statements } = await extractWithRules(body, createTimeSlicer(clock));
 	const route = await localModel.getRoute({
 		projectId: controller.projectId,
 		priority: "background",

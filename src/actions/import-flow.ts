@@ -6,7 +6,7 @@ import {
 } from "@/src/documents/formats/archive";
 import type { NoticeCounts } from "@/src/documents/formats/import-notices";
 import { type Failure, toFailure } from "@/src/services/app-error";
-import type { PickedFile } from "@/src/services/document-picker";
+import { type PickedFile, releaseFile } from "@/src/services/document-picker";
 import { createObservable } from "@/src/services/observable";
 import { createTimeSlicer } from "@/src/services/time-slicing";
 import type { EncryptedResult } from "@/src/session/encrypted-result";
@@ -75,8 +75,7 @@ export class ImportFlow {
 			onPicked?.();
 			await this.runStep(() => this.readFile(vault, file, signal));
 		}
-		// The next lock or launch deletes a copy that cannot be deleted now.
-		await file.release().catch(() => undefined);
+		await releaseFile(file);
 	}
 
 	/** Rejects as `decodeArchive` does, after which another password can be tried. */

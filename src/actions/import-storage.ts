@@ -3,11 +3,12 @@ import type { Body } from "@/src/documents/body";
 import type { ArchiveContent } from "@/src/documents/formats/archive-content";
 import { countTextWords, countWords } from "@/src/documents/word-count";
 import { createDocumentChanges } from "@/src/editor/document-storage";
+import { createSource } from "@/src/research/source-record";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { deleteRecord, insertRecord, updateRecord, writeContent } from "@/src/stores/changes";
-import { DEFAULT_DOCUMENT_TITLE, MAX_DOCUMENT_TITLE_LENGTH } from "@/src/stores/schemas/document";
+import { DEFAULT_DOCUMENT_TITLE } from "@/src/stores/schemas/document";
 import type { Project } from "@/src/stores/schemas/project";
-import { createDocument } from "./documents";
+import { createDocument, formatDocumentTitle } from "./documents";
 
 export interface ImportDestination {
 	readonly project: Project;
@@ -25,8 +26,7 @@ export function countContentWords(content: ArchiveContent): number {
 }
 
 export function getImportTitle({ title }: ArchiveContent): string {
-	const shortenedTitle = title.trim().slice(0, MAX_DOCUMENT_TITLE_LENGTH);
-	return shortenedTitle.replace(/[\ud800-\udbff]$/, "") || DEFAULT_DOCUMENT_TITLE;
+	return formatDocumentTitle(title.trim()) || DEFAULT_DOCUMENT_TITLE;
 }
 
 /** Adds a document or a note in one transaction, and returns its id. */
@@ -67,24 +67,16 @@ async function insertNote(
 	projectId: string,
 	{ title, author, publicationDate, reference, text }: Extract<ArchiveContent, { kind: "note" }>,
 ): Promise<string> {
-	const id = createId();
+	const details = { title, author, publicationDate, reference };
+	const source = createSource(services.clock, {
+		...details,
+		projectId,
+		kind: "note",
+		state: "ready",
+	});
 	await store.commitChanges([
-		insertRecord("sources", {
-			id,
-			projectId,
-			kind: "note",
-			title,
-			origin: "",
-			author,
-			publicationDate,
-			reference,
-			blobRef: null,
-			summary: "",
-			state: "ready",
-			error: null,
-			importedAt: services.clock.getTime(),
-		}),
-		writeContent("sources", id, { segments: text ? [{ locator: "", text }] : [] }),
+		insertRecord("sources", source),
+		writeContent("sources", source.id, { segments: text ? [{ locator: "", text }] : [] }),
 	]);
-	return id;
+	return source.id;
 }

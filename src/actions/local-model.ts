@@ -1,4 +1,5 @@
 import type { ModelSource } from "@/src/ai/local/model-catalog";
+import { releaseFile } from "@/src/services/document-picker";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 
 /** GGUF has no registered MIME type, so any narrower filter would hide the file. */
@@ -9,7 +10,7 @@ export async function importModel({ services, localModel }: UnlockedVault): Prom
 	const file = await services.documentPicker.pickFile(MODEL_MIME_TYPES);
 	if (!file) return;
 	await localModel.importer.importFile(file);
-	await file.release();
+	await releaseFile(file);
 }
 
 export async function selectModel(

@@ -1,14 +1,17 @@
 import { z } from "zod";
+import type { Body } from "@/src/documents/body";
 import { createFileName } from "@/src/documents/formats/file-name";
+import { createBodyChanges, loadDocumentBody } from "@/src/editor/document-storage";
+import { loadSourceContent } from "@/src/research/source-record";
 import { SourceText } from "@/src/research/source-text";
-import { hasErrorCode } from "@/src/services/app-error";
+import { assertPurchased } from "@/src/services/entitlements";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { deleteOrphanedBlobs } from "@/src/stores/blobs";
-import { deleteRecord } from "@/src/stores/changes";
+import { deleteRecord, updateRecord } from "@/src/stores/changes";
 import { openBlob } from "@/src/stores/encrypted-blob";
 import { createNotFoundError } from "@/src/stores/record-reader";
 import { MAX_SOURCE_TITLE_LENGTH, type Source, sourceSchema } from "@/src/stores/schemas/source";
-import { commitSourceDetails } from "./clips-citations";
+import { listCitingDocuments, refreshCitations } from "./clips-citations";
 import { logAndShareFile } from "./export-sharing";
 import { assertBlobSynced } from "./sync";
 
@@ -30,21 +33,41 @@ export async function loadSourceText(
 	{ store }: UnlockedVault,
 	sourceId: string,
 ): Promise<SourceText | undefined> {
-	try {
-		return new SourceText(await store.loadContent("sources", sourceId));
-	} catch (error) {
-		if (hasErrorCode(error, "recordNotFound")) return undefined;
-		throw error;
-	}
+	const content = await loadSourceContent(store, sourceId);
+	return content && new SourceText(content);
 }
 
-/** Also updates the citations of the source. */
-export function updateSourceDetails(
+/** Stores `details` on the source and in each of its citations, in one transaction. */
+export async function updateSourceDetails(
 	vault: UnlockedVault,
 	sourceId: string,
 	details: Partial<SourceDetails>,
 ): Promise<void> {
-	return commitSourceDetails(vault, sourceId, details);
+	const { store, documents, services } = vault;
+	const source = sourceSchema.parse({
+		...(await store.loadRecord("sources", sourceId)),
+		...details,
+	});
+	const citingDocuments = await listCitingDocuments(vault, source);
+	await documents.runExternalCommit(new Set(citingDocuments.map(({ id }) => id)), async () => {
+		const bodies = new Map<string, Body>();
+		const changes = [updateRecord("sources", sourceId, details)];
+		for (const document of citingDocuments) {
+			const storedBody = await loadDocumentBody(store, document.id);
+			const body = refreshCitations(storedBody, source);
+			if (body.eq(storedBody)) continue;
+			assertPurchased(services.entitlements);
+			bodies.set(document.id, body);
+			changes.push(...createBodyChanges(document, body, services.clock.getTime()));
+		}
+		if (bodies.size > 0) {
+			// The project must still open, and clip to, the document that the user was writing.
+			const { lastEditedDocumentId } = await store.loadRecord("projects", source.projectId);
+			changes.push(updateRecord("projects", source.projectId, { lastEditedDocumentId }));
+		}
+		await store.commitChanges(changes);
+		return bodies;
+	});
 }
 
 export function renameSource(vault: UnlockedVault, sourceId: string, title: string): Promise<void> {

@@ -3,7 +3,7 @@ import { parseBodyInSlices } from "@/src/documents/body-slicing";
 import { type Coroutine, runCoroutineInSlices } from "@/src/documents/coroutine";
 import { getRunsText } from "@/src/documents/schema/footnote";
 import { foldText } from "@/src/documents/text-search";
-import { hasErrorCode } from "@/src/services/app-error";
+import { loadSourceContent } from "@/src/research/source-record";
 import type { YieldIfDue } from "@/src/services/time-slicing";
 import type { RecordStore } from "@/src/stores/record-store";
 import type { Entity } from "@/src/stores/schemas/entity";
@@ -55,11 +55,7 @@ export async function loadSourcePassages(
 	source: Source,
 	yieldIfDue: YieldIfDue,
 ): Promise<Passage[]> {
-	const { segments } = await store.loadContent("sources", source.id).catch((error) => {
-		// A source has no content until it has been read.
-		if (hasErrorCode(error, "recordNotFound")) return { segments: [] };
-		throw error;
-	});
+	const segments = (await loadSourceContent(store, source.id))?.segments ?? [];
 	const segmentPassages: Passage[] = [];
 	for (const [segmentIndex, { text, locator }] of segments.entries()) {
 		await yieldIfDue();

@@ -23,7 +23,7 @@ export interface SearchProgress {
 	/** A later report only appends to those of an earlier one. */
 	readonly results: readonly SearchResult[];
 	readonly unreadableCount: number;
-	/** From 0 to 1. Each project has an equal share. */
+	/** From 0 to 1. Each project has an equal weight. */
 	readonly fraction: number;
 }
 
@@ -55,8 +55,8 @@ export async function searchVault(
 		onProgress({ results: [...results], unreadableCount, fraction }),
 	);
 
-	/** `share` is the amount by which `items` raise `fraction`. */
-	async function scanItems(items: SearchItem[], share: number): Promise<void> {
+	/** `weight` is the amount by which `items` raise `fraction`. */
+	async function scanItems(items: SearchItem[], weight: number): Promise<void> {
 		const titleMatches = new Set(
 			items.filter(({ title }) => foldText(title).includes(foldedQuery)),
 		);
@@ -71,7 +71,7 @@ export async function searchVault(
 				if (!passages) unreadableCount += 1;
 				else if (passages.length > 0 || titleMatches.has(item)) results.push({ item, passages });
 			}
-			fraction += (share * batch.length) / items.length;
+			fraction += (weight * batch.length) / items.length;
 			await yieldIfDue();
 		}
 	}

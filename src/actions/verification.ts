@@ -18,7 +18,7 @@ export interface VerificationOptions {
 
 export interface ProposedText {
 	readonly documentId: string;
-	/** The text that `text` replaces. Both are plain text or the co-author's markup. */
+	/** The text that `text` replaces. Both are plain text or an AI run's markup. */
 	readonly baseText: string;
 	readonly text: string;
 	/** The nodes that markers such as `[^1]` stand for. Without them a marker attributes nothing. */

@@ -2,10 +2,11 @@ import { Mutex } from "async-mutex";
 import { v4 as createId } from "uuid";
 import { parseWebUrl } from "@/src/network/address-policy";
 import type { SearchResult } from "@/src/network/search/search-provider";
+import { createSource, formatTitle } from "@/src/research/source-record";
+import type { Clock } from "@/src/services/clock";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { type Change, insertRecord, updateRecord, writeContent } from "@/src/stores/changes";
 import type { SearchRequest } from "@/src/stores/schemas/search";
-import { MAX_SOURCE_TITLE_LENGTH } from "@/src/stores/schemas/source";
 
 const MAX_NOTE_COUNT = 10;
 
@@ -21,23 +22,21 @@ function getPageKey(address: string): string {
 }
 
 function createNoteChanges(
-	fields: { id: string; projectId: string; importedAt: number },
+	clock: Clock,
+	fields: { id: string; projectId: string },
 	{ title, url, snippet, publicationDate }: SearchResult,
 ): Change[] {
+	const source = createSource(clock, {
+		...fields,
+		kind: "note",
+		title: formatTitle(title),
+		origin: url,
+		publicationDate,
+		summary: snippet,
+		state: "ready",
+	});
 	return [
-		insertRecord("sources", {
-			...fields,
-			kind: "note",
-			title: title.slice(0, MAX_SOURCE_TITLE_LENGTH),
-			origin: url,
-			author: "",
-			publicationDate,
-			reference: "",
-			blobRef: null,
-			summary: snippet,
-			state: "ready",
-			error: null,
-		}),
+		insertRecord("sources", source),
 		writeContent("sources", fields.id, {
 			segments: snippet ? [{ locator: "", text: snippet }] : [],
 		}),
@@ -53,7 +52,6 @@ export function saveSearchResults(
 	return mutex.runExclusive(async () => {
 		const { records: sources } = await store.loadRecords("sources", projectId);
 		const idsByPageKey = new Map(sources.map(({ id, origin }) => [getPageKey(origin), id]));
-		const importedAt = services.clock.getTime();
 		const sourceIds = new Set<string>();
 		const changes: Change[] = [];
 		for (const result of results.slice(0, MAX_NOTE_COUNT)) {
@@ -61,7 +59,8 @@ export function saveSearchResults(
 			const existingId = idsByPageKey.get(pageKey);
 			const id = existingId ?? createId();
 			// Lists show the newest record first, so the best result is inserted last.
-			if (!existingId) changes.unshift(...createNoteChanges({ id, projectId, importedAt }, result));
+			if (!existingId)
+				changes.unshift(...createNoteChanges(services.clock, { id, projectId }, result));
 			idsByPageKey.set(pageKey, id);
 			sourceIds.add(id);
 		}

@@ -8,7 +8,7 @@ const VERSION_DELAY_MS = 30_000;
 
 interface AutosaveCallbacks {
 	onSaveDue(): void;
-	/** Called after a pause in writing. */
+	/** Called after `VERSION_DELAY_MS` without an edit. */
 	onVersionDue(): void;
 }
 

@@ -81,7 +81,7 @@ export class DocumentController {
 	}
 
 	/**
-	 * The only way for the app to change the body. The result is committed before the page shows it,
+	 * Applies `editBody` to the current body. The result is committed before the page shows it,
 	 * so a rejection changes nothing. With `options.version`, the previous body is a Version too.
 	 */
 	async applyChange(
@@ -250,7 +250,7 @@ export class DocumentController {
 			try {
 				await this.writeBody(this.body, { changes, isLocking });
 			} catch (error) {
-				// A pending cursor position or Version is retried without alarming the user.
+				// A pending cursor position or Version is retried without a failed `saveState`.
 				if (!this.writer.isBodyStored(this.body))
 					this.saveState.setValue({ status: "failed", failure: toFailure(error) });
 				this.autosave.scheduleRetry();

@@ -1,6 +1,6 @@
 import { MARK_NAMES } from "@/src/documents/schema/footnote";
 
-/** Apart from the protocol, so that the editor page can import it without the whole of zod. */
+/** Separate from protocol.ts, so that the editor page can import it without the whole of zod. */
 export const FORMAT_NAMES = [
 	"heading1",
 	"heading2",

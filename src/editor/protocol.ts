@@ -1,9 +1,8 @@
 import { z } from "zod";
 import type { BodyJson, BodyRange } from "@/src/documents/body";
 import { parseJson } from "@/src/services/json";
+import { countSchema } from "@/src/stores/schemas/fields";
 import { FORMAT_NAMES, type FormatName } from "./format-names";
-
-const countSchema = z.number().int().nonnegative();
 
 const toolbarStateSchema = z.object({
 	activeFormats: z.array(z.enum(FORMAT_NAMES)),

@@ -30,7 +30,7 @@ export async function createVersionChanges(
 ): Promise<Change[]> {
 	const changes: Change[] = [];
 	let parentVersionId = document.currentVersionId;
-	// The keyframe is read for each save, so that no delta is written against a damaged one.
+	// The keyframe is read for each save, so that no delta is written against a corrupt one.
 	// If the read fails for any reason, the new Version is a full copy.
 	let parent = parentVersionId
 		? await resolveVersion(store, parentVersionId).catch(() => undefined)

@@ -1,3 +1,4 @@
+import { subscribeToAbort } from "@/src/services/abort-signal";
 import {
 	AppError,
 	type ErrorCode,
@@ -79,7 +80,7 @@ export class JobRun<Context> {
 
 	private rejectAfterAbortTimeout(): Promise<never> {
 		return new Promise((_resolve, reject) => {
-			this.abortController.signal.addEventListener("abort", () => {
+			subscribeToAbort(this.abortController.signal, () => {
 				this.cancelAbortTimeout = this.options.clock.startTimer(
 					() => reject(new AppError("aborted", `runJob ignored signal for ${ABORT_TIMEOUT_MS} ms`)),
 					ABORT_TIMEOUT_MS,

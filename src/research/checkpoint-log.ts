@@ -47,7 +47,11 @@ export class CheckpointLog<Entry> {
 	async appendEntry(entry: Entry): Promise<void> {
 		const { cryptography, files } = this.services;
 		const plaintext = encodeUtf8(JSON.stringify(entry));
-		const ciphertext = await cryptography.encryptBytes(this.key, plaintext, this.getNextAddress());
+		const ciphertext = await cryptography.encryptBytes(
+			this.key,
+			plaintext,
+			this.getNextAssociatedData(),
+		);
 		const frame = concatBytes([new Uint8Array(HEADER_BYTE_COUNT), ciphertext]);
 		new DataView(frame.buffer).setUint32(0, ciphertext.length);
 		await files.appendToBlob(this.blobId, frame);
@@ -83,7 +87,7 @@ export class CheckpointLog<Entry> {
 			const plaintext = await cryptography.decryptBytes(
 				this.key,
 				ciphertext,
-				this.getNextAddress(),
+				this.getNextAssociatedData(),
 			);
 			return { json: decodeUtf8(plaintext), endOffset: startOffset + byteCount };
 		} catch (error) {
@@ -92,7 +96,7 @@ export class CheckpointLog<Entry> {
 		}
 	}
 
-	private getNextAddress(): Uint8Array {
+	private getNextAssociatedData(): Uint8Array {
 		return encodeUtf8(`carrel/1/checkpoint/${this.entries.length}`);
 	}
 }

@@ -3,14 +3,14 @@ import { type Candidate, listCandidates } from "./passage-candidates";
 
 /** A key sentence is typically this much longer than the mean sentence. */
 const PASSAGE_LENGTH_FACTOR = 1.2;
-/** A passage may take this multiple of its section's share of the remaining words. */
-const MAX_SHARE_FACTOR = 1.5;
+/** A passage may take this multiple of its section's quota of the remaining words. */
+const MAX_QUOTA_FACTOR = 1.5;
 /** An opening sentence is often long, and says the most. */
-const LEAD_SHARE = 0.5;
+const MIN_FIRST_SECTION_FRACTION = 0.5;
 const USED_TERM_FACTOR = 0.5;
-const MAX_SHARED_TERM_SHARE = 0.65;
+const MAX_TERM_OVERLAP_FRACTION = 0.65;
 const MAX_EXTRA_PASSAGE_COUNT = 8;
-const LEAD_FACTORS = [2, 1.3, 1.15];
+const FACTORS_BY_SENTENCE_INDEX = [2, 1.3, 1.15];
 
 /** Wording that makes a sentence more or less useful when it is read on its own. */
 const WORDING_FACTORS: readonly (readonly [RegExp, number])[] = [
@@ -35,13 +35,13 @@ interface RatedCandidate extends Candidate {
 function rateCandidate(candidate: Candidate, index: number): RatedCandidate {
 	const factor = WORDING_FACTORS.reduce(
 		(product, [pattern, value]) => (pattern.test(candidate.text) ? product * value : product),
-		LEAD_FACTORS[index] ?? 1,
+		FACTORS_BY_SENTENCE_INDEX[index] ?? 1,
 	);
 	return { ...candidate, factor: factor / (candidate.wordCount + 10) ** 0.75 };
 }
 
 /** A term weighs more the more sentences use it. One that occurs once is not a topic. */
-function weighTerms(candidates: readonly Candidate[]): Map<string, number> {
+function computeTermWeights(candidates: readonly Candidate[]): Map<string, number> {
 	const sentenceCounts = new Map<string, number>();
 	for (const { terms } of candidates) {
 		for (const term of terms) sentenceCounts.set(term, (sentenceCounts.get(term) ?? 0) + 1);
@@ -88,7 +88,7 @@ class PassageSelection {
 
 	private isRedundant({ terms }: Candidate): boolean {
 		const sharedCount = terms.filter((term) => this.usedTerms.has(term)).length;
-		return sharedCount > MAX_SHARED_TERM_SHARE * terms.length;
+		return sharedCount > MAX_TERM_OVERLAP_FRACTION * terms.length;
 	}
 }
 
@@ -107,15 +107,18 @@ export function selectKeyPassages(text: string, maxWordCount: number): string[] 
 	const [firstCandidate] = candidates;
 	if (!firstCandidate || maxWordCount < 1) return [];
 
-	const selection = new PassageSelection(weighTerms(candidates), maxWordCount);
+	const selection = new PassageSelection(computeTermWeights(candidates), maxWordCount);
 	const totalWordCount = candidates.reduce((sum, { wordCount }) => sum + wordCount, 0);
 	const passageWordCount = (PASSAGE_LENGTH_FACTOR * totalWordCount) / candidates.length;
 	const passageCount = Math.max(1, Math.floor(maxWordCount / passageWordCount));
 	const sections = splitIntoSections(candidates, Math.min(passageCount, candidates.length));
 	sections.forEach((section, index) => {
-		const minShare = index === 0 ? LEAD_SHARE : 0;
-		const share = Math.min(1, Math.max(minShare, MAX_SHARE_FACTOR / (sections.length - index)));
-		selection.addBestPassage(section, share * selection.remainingWordCount);
+		const minFraction = index === 0 ? MIN_FIRST_SECTION_FRACTION : 0;
+		const fraction = Math.min(
+			1,
+			Math.max(minFraction, MAX_QUOTA_FACTOR / (sections.length - index)),
+		);
+		selection.addBestPassage(section, fraction * selection.remainingWordCount);
 	});
 	for (let count = 0; count < MAX_EXTRA_PASSAGE_COUNT; count++) {
 		// The last few words would admit only a sentence that is short, not one that matters.

@@ -13,7 +13,7 @@ const SUMMARY_INSTRUCTION =
 const OUTPUT_TOKEN_COUNT = 200;
 /** Covers the chat template. */
 const OVERHEAD_TOKEN_COUNT = 64;
-/** A co-author run waits for the chunk in progress, so a larger context is not filled. */
+/** An interactive run waits for the chunk in progress, so a larger context is not filled. */
 const MAX_PROMPT_TOKEN_COUNT = 3_000;
 const MAX_CHUNK_LENGTH = 12_000;
 const MIN_CHUNK_LENGTH = 400;

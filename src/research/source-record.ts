@@ -1,8 +1,11 @@
 import { v4 as createId } from "uuid";
 import { takeStart } from "@/src/ai/text-excerpt";
+import { hasErrorCode } from "@/src/services/app-error";
 import type { Clock } from "@/src/services/clock";
 import { type Change, updateRecord } from "@/src/stores/changes";
+import type { RecordStore } from "@/src/stores/record-store";
 import { MAX_SOURCE_TITLE_LENGTH, type Source } from "@/src/stores/schemas/source";
+import type { ContentTypes } from "@/src/stores/tables";
 
 type NewSource = Pick<Source, "projectId" | "kind" | "title"> & Partial<Source>;
 type SourceDetails = Pick<Source, "title" | "author" | "publicationDate">;
@@ -21,6 +24,19 @@ export function createSource(clock: Clock, fields: NewSource): Source {
 		importedAt: clock.getTime(),
 		...fields,
 	};
+}
+
+/** Returns `undefined` for a source that has not been read yet. Rejects with `recordUnreadable`. */
+export async function loadSourceContent(
+	store: RecordStore,
+	sourceId: string,
+): Promise<ContentTypes["sources"] | undefined> {
+	try {
+		return await store.loadContent("sources", sourceId);
+	} catch (error) {
+		if (hasErrorCode(error, "recordNotFound")) return undefined;
+		throw error;
+	}
 }
 
 /** Returns one line of at most `maxLength` characters. */

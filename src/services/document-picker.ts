@@ -14,3 +14,8 @@ export interface DocumentPicker {
 	/** Like `pickFile`, with multiple selection. Returns an empty array if the user cancels. */
 	pickFiles(mimeTypes: string[]): Promise<PickedFile[]>;
 }
+
+/** Never rejects: the next lock or launch deletes a copy that cannot be deleted now. */
+export function releaseFile(file: PickedFile): Promise<void> {
+	return file.release().catch(() => undefined);
+}

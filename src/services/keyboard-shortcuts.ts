@@ -1,3 +1,5 @@
+import type { Unsubscribe } from "./observable";
+
 interface KeyBinding {
 	/** A lower-case character, or "escape". */
 	readonly key: string;
@@ -31,6 +33,6 @@ export const SHORTCUTS: (KeyBinding & { readonly name: ShortcutName })[] = Objec
 ).map(([name, binding]) => ({ ...binding, name: name as ShortcutName }));
 
 export interface KeyboardShortcuts {
-	/** Reports each of `SHORTCUTS`, also while a WebView has the focus. Returns the unsubscriber. */
-	subscribe(listener: (name: ShortcutName) => void): () => void;
+	/** Reports each of `SHORTCUTS`, also while a WebView has the focus. */
+	subscribe(listener: (name: ShortcutName) => void): Unsubscribe;
 }

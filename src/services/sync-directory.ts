@@ -23,7 +23,7 @@ export interface SyncDirectory {
 	getDeviceName(): string;
 	/** Shows the system picker. Returns `undefined` if the user cancels. */
 	pickDirectory(): Promise<PickedDirectory | undefined>;
-	/** Gives up the access grant and leaves the files. Never rejects. */
+	/** Releases the access grant and leaves the files. Never rejects. */
 	releaseDirectory(directoryId: string): Promise<void>;
 	/** Downloads nothing. The root's `path` is "", and a missing subdirectory has no entries. */
 	listEntries(directoryId: string, path: string): Promise<DirectoryEntry[]>;

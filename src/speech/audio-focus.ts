@@ -3,7 +3,7 @@ import { AppError } from "@/src/services/app-error";
 import { createObservable } from "@/src/services/observable";
 import type { Recording } from "./recording/recording";
 
-/** Shares the device's one audio session. A recording keeps it, and playback gives it up. */
+/** Shares the device's one audio session. A request preempts playback, but never a recording. */
 export class AudioFocus {
 	/** Set only while the recording's job runs, which also keeps the vault open. */
 	readonly activeRecording = createObservable<Recording | undefined>(undefined);

@@ -2,6 +2,7 @@ import { base64 } from "@scure/base";
 import { z } from "zod";
 import { AppError } from "@/src/services/app-error";
 import type { Database, SqlStatement } from "@/src/services/database";
+import { parseJson } from "@/src/services/json";
 
 const bytesCodec = z.codec(z.base64(), z.custom<Uint8Array>(), {
 	decode: (text) => base64.decode(text),
@@ -23,11 +24,9 @@ export type VaultHeader = z.infer<typeof vaultHeaderSchema>;
 
 export async function readVaultHeader(database: Database): Promise<VaultHeader> {
 	const [row] = await database.queryRows<{ json: string }>("SELECT json FROM vault_header");
-	try {
-		return vaultHeaderSchema.parse(JSON.parse(row?.json ?? ""));
-	} catch {
-		throw new AppError("vaultHeaderUnreadable", "vault_header is missing or malformed");
-	}
+	const header = row && parseJson(vaultHeaderSchema, row.json);
+	if (!header) throw new AppError("vaultHeaderUnreadable", "vault_header is missing or malformed");
+	return header;
 }
 
 export function createHeaderStatement(header: VaultHeader): SqlStatement {

@@ -9,7 +9,7 @@ import { isCheckableClaim } from "./statements";
 import { selectDistinctTopics } from "./topics";
 
 const MAX_OUTPUT_TOKEN_COUNT = 240;
-/** A small model loses track of the numbers in a longer list. */
+/** A small model returns wrong sentence numbers for a longer list. */
 const MAX_BATCH_SIZE = 25;
 
 /**

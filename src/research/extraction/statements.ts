@@ -12,7 +12,7 @@ const MIN_PROSE_LENGTH = 12;
 
 const PARAGRAPH_NUMBER_PATTERN = /^(?:\d{1,3}\.|\(\w{1,3}\))\s+/;
 const TERMINATOR_PATTERN = /[.!。…;]["'”’»)\]]*(?:\[\d+\])*$/;
-/** Requests, signposts and courtesies assert nothing. */
+/** Requests, cross-references and salutations assert nothing. */
 const NON_ASSERTION_PATTERN =
 	/^\(?(?:please|see|cf|note|consider|let|dear|thank|yours|(?:I|we) (?:hope|ask|expect|will|would|shall)|(?:in )?this (?:section|chapter|paper|article|report|letter))\b|as follows\W*$/i;
 const INLINE_REFERENCE_PATTERN =

@@ -2,7 +2,7 @@ import { eng as ENGLISH_STOP_WORDS } from "stopword";
 import { VALUES_BY_WORD } from "@/src/ai/verification/figure-vocabulary";
 
 /** A noun phrase starts after one of these. */
-const INTRODUCERS = new Set(
+const PHRASE_START_WORDS = new Set(
 	`a an the his her its their our your my this these those any no of for
 	on in with by from under against about without into between during`.split(/\s+/),
 );
@@ -10,7 +10,7 @@ const INTRODUCERS = new Set(
 /** Words that end a noun phrase: function words, irregular verbs, and words too vague to search for. */
 const BOUNDARY_WORDS = new Set([
 	...ENGLISH_STOP_WORDS,
-	...INTRODUCERS,
+	...PHRASE_START_WORDS,
 	...VALUES_BY_WORD.keys(),
 	...`she not shall will may does cannot when why whether whose whom upon within until
 		so nor either neither thus therefore further above below following concerning regarding including
@@ -38,7 +38,7 @@ const ABSTRACT_NOUN_PATTERN =
 export function findTopicPhrases(text: string): string[] {
 	const words = text.match(WORD_PATTERN) ?? [];
 	return words.flatMap((word, index) => {
-		if (!INTRODUCERS.has(word.toLowerCase()) && !/['’]s$/.test(word)) return [];
+		if (!PHRASE_START_WORDS.has(word.toLowerCase()) && !/['’]s$/.test(word)) return [];
 		const head = readNounPhrase(words, index + 1);
 		const nextIndex = index + 1 + head.length;
 		const hasComplement =

@@ -4,7 +4,7 @@ import type { Services } from "@/src/services/services";
 import type { RecognitionListener, RecognitionOptions } from "@/src/services/speech-recognition";
 import { Transcript } from "./transcript";
 
-/** A recognizer that keeps ending this quickly is failing, not hearing silence. */
+/** A recognizer that keeps ending this quickly has failed, because a silence timeout is longer. */
 const MIN_RUN_DURATION_MS = 500;
 const MAX_SHORT_RUN_COUNT = 5;
 
@@ -72,7 +72,10 @@ export class Dictation {
 		let shortRunCount = 0;
 		while (!stopSignal.aborted) {
 			if (shortRunCount === MAX_SHORT_RUN_COUNT)
-				throw new AppError("speechFailed", `${shortRunCount} recognitions in a row ended at once`);
+				throw new AppError(
+					"speechFailed",
+					`${shortRunCount} runs ended within ${MIN_RUN_DURATION_MS} ms`,
+				);
 			const startTime = clock.getMonotonicTime();
 			await speechRecognition
 				.recognizeSpeech(recognitionOptions, this.createListener(stopSignal), stopSignal)

@@ -46,7 +46,7 @@ export class Transcript {
 		this.publishState();
 	}
 
-	/** Makes everything heard so far editable, both when an edit starts and when it ends. */
+	/** Makes all recognized text editable, both when an edit starts and when it ends. */
 	setIsEditing(isEditing: boolean): void {
 		this.isEditing = isEditing;
 		this.commitPendingText();

@@ -7,8 +7,8 @@ const MAX_AMPLITUDE = 2 ** 15;
 /** Loudness is estimated from every fourth sample. */
 const SAMPLING_STRIDE = 4 * BYTES_PER_SAMPLE;
 const LEVEL_RANGE_DB = 70;
-const QUIET_FRAME_MS = 200;
-const QUIET_SEARCH_MS = 10_000;
+const SILENCE_FRAME_MS = 200;
+const SILENCE_SEARCH_MS = 10_000;
 
 export function toByteCount(durationMs: number): number {
 	return Math.round(durationMs) * BYTES_PER_MS;
@@ -42,12 +42,12 @@ export async function readSegment(
 ): Promise<Uint8Array> {
 	const durationMs = Math.min(endMs - startMs, maxDurationMs);
 	const pcm = await audio.readRange(toByteCount(startMs), toByteCount(durationMs));
-	return startMs + durationMs < endMs ? pcm.subarray(0, findQuietOffset(pcm)) : pcm;
+	return startMs + durationMs < endMs ? pcm.subarray(0, findSilenceOffset(pcm)) : pcm;
 }
 
-function findQuietOffset(pcm: Uint8Array): number {
-	const frameByteCount = toByteCount(QUIET_FRAME_MS);
-	const firstOffset = Math.max(0, pcm.length - toByteCount(QUIET_SEARCH_MS));
+function findSilenceOffset(pcm: Uint8Array): number {
+	const frameByteCount = toByteCount(SILENCE_FRAME_MS);
+	const firstOffset = Math.max(0, pcm.length - toByteCount(SILENCE_SEARCH_MS));
 	let quietest = { level: Number.POSITIVE_INFINITY, offset: pcm.length };
 	for (let start = firstOffset; start + frameByteCount <= pcm.length; start += frameByteCount / 2) {
 		const level = measureLevel(pcm.subarray(start, start + frameByteCount));

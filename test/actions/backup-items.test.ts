@@ -1,8 +1,8 @@
 import { v4 as createId } from "uuid";
+import { exportBackupItems, restoreBackupItems } from "@/src/actions/backup-items";
 import { createDocument } from "@/src/actions/documents";
 import { EXTRACTION_HANDLER } from "@/src/actions/extraction-job";
 import { deleteProject } from "@/src/actions/projects";
-import { exportBackupItems, restoreBackupItems } from "@/src/actions/sync-backup";
 import { createBodyFromText } from "@/src/documents/body";
 import { insertRecord } from "@/src/stores/changes";
 import type { BackupItem } from "@/src/sync/backup/backup-stream";

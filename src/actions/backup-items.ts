@@ -15,7 +15,7 @@ import { JOB_HANDLERS } from "./job-handlers";
 
 /**
  * Streams every synced record in packs encrypted with `key`, then every blob. `fraction` is the
- * progress. Returns the number of records and blobs that were left out, being damaged or incomplete.
+ * progress. Returns the number of records and blobs that were omitted as corrupt or incomplete.
  */
 export async function exportBackupItems(
 	{ documents, services, store }: UnlockedVault,

@@ -28,18 +28,27 @@ async function insertAllowedTerm({ vault, projectId }) {
 	return id;
 }
 
-test("a project deleted after the backup returns, and the report counts it", async () => {
+test("a project deleted after the backup returns", async () => {
+	const app = await createTestProject({ text: "First draft" });
+	const bytes = await createBackupBytes(app);
+	await deleteProject(app.vault, app.projectId);
+
+	await runRestore(app, bytes);
+
+	expect(await loadAllTexts(app)).toEqual(["First draft"]);
+});
+
+test("the report counts a restored project", async () => {
 	const app = await createTestProject({ text: "First draft" });
 	const bytes = await createBackupBytes(app);
 	await deleteProject(app.vault, app.projectId);
 
 	const { result } = await runRestore(app, bytes);
 
-	expect(await loadAllTexts(app)).toEqual(["First draft"]);
 	expect(result.additions).toContainEqual({ table: "projects", recordCount: 1 });
 });
 
-test("back up, delete, sync, restore, sync: every replica has the data", async () => {
+test("a project restored after a synced deletion returns on every replica", async () => {
 	const { phone, tablet, projectId } = await createSyncedPair({ text: "First draft" });
 	const sourceId = await insertBlobSource(phone, BLOB_BYTES);
 	await syncInOrder(phone, tablet);

@@ -76,7 +76,7 @@ test("a truncated file creates no vault", async () => {
 	expect(session.state.getValue().status).toBe("uninitialized");
 });
 
-test("a truncated file adds nothing to the present vault", async () => {
+test("a truncated file adds nothing to an existing vault", async () => {
 	const app = await createTestProject();
 	const expectedIds = await listStoredIds(app);
 

@@ -40,11 +40,21 @@ test("cancelling the review sends nothing and leaves no branch", async () => {
 	expect(await app.vault.store.listRecordIds("branches", app.documentId)).toEqual([]);
 });
 
-test("the provider receives placeholders and the branch has the names", async () => {
-	const { branch, content, getSentTexts } = await runCloudBranch(MASKED_REPLIES);
+test("no stage sends a protected name", async () => {
+	const { getSentTexts } = await runCloudBranch(MASKED_REPLIES);
 
 	expect(getSentTexts()).toEqual(Array(4).fill(expect.not.stringMatching(/Harlow|Mills/)));
+});
+
+test("a cloud branch records its route and provider", async () => {
+	const { branch } = await runCloudBranch(MASKED_REPLIES);
+
 	expect(branch).toMatchObject({ state: "ready", modelRoute: "cloud", provider: "OpenAI · tiny" });
+});
+
+test("the placeholders of a reply are replaced by their names", async () => {
+	const { content } = await runCloudBranch(MASKED_REPLIES);
+
 	expect(content.final).toBe("Harlow Mills objected at once.");
 });
 

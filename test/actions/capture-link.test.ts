@@ -132,32 +132,36 @@ describe("a link added offline", () => {
 		const app = await createCaptureProject();
 		app.device.conditions.setActive("offline", true);
 		const sourceId = await addLink(app, LINK_URL);
-		return { app, sourceId, goOnline: () => app.device.conditions.setActive("offline", false) };
+		return {
+			app,
+			sourceId,
+			restoreConnection: () => app.device.conditions.setActive("offline", false),
+		};
 	}
 
 	test("waits for a connection", async () => {
-		const { app, goOnline } = await createQueuedLink();
+		const { app, restoreConnection } = await createQueuedLink();
 		expect(await loadFinishedSources(app)).toMatchObject([{ state: "queued" }]);
 
-		goOnline();
+		restoreConnection();
 
 		expect(await loadFinishedSources(app)).toMatchObject([{ state: "ready" }]);
 	});
 
 	test("keeps the title that the user gave it meanwhile", async () => {
-		const { app, sourceId, goOnline } = await createQueuedLink();
+		const { app, sourceId, restoreConnection } = await createQueuedLink();
 		await renameSource(app.vault, sourceId, "My title");
 
-		goOnline();
+		restoreConnection();
 
 		expect(await loadFinishedSources(app)).toMatchObject([{ state: "ready", title: "My title" }]);
 	});
 
 	test("is refused without a Crossing if research is kept local meanwhile", async () => {
-		const { app, goOnline } = await createQueuedLink();
+		const { app, restoreConnection } = await createQueuedLink();
 		await keepProjectResearchLocal(app);
 
-		goOnline();
+		restoreConnection();
 
 		expect(await loadFinishedSources(app)).toMatchObject([
 			{ error: { code: "researchKeptLocal" } },

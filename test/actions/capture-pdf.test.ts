@@ -30,7 +30,7 @@ async function createBlockedCapture(bytes = PDF) {
 }
 
 function stubPicker({ services }, fields) {
-	const file = { name: "Scan.pdf", uri: "", release: jest.fn(), ...fields };
+	const file = { name: "Scan.pdf", uri: "", release: jest.fn(async () => undefined), ...fields };
 	jest.spyOn(services.documentPicker, "pickFiles").mockResolvedValue([file]);
 	return file;
 }
@@ -71,18 +71,27 @@ test("a finished source keeps no checkpoint", async () => {
 	expect(await app.services.files.listBlobIds()).toEqual([id]);
 });
 
-test.each([
+describe.each([
 	["pdfEmpty", new Uint8Array()],
 	["notPdf", encodeUtf8("A letter")],
 	["pdfDamaged", createFakePdf([null])],
-])("a file that fails with %s is released and the queue goes on", async (code, bytes) => {
-	const app = await createCaptureProject();
+])("a file that fails with %s", (code, bytes) => {
+	test("does not block the queue", async () => {
+		const app = await createCaptureProject();
 
-	await pickPdf(app, bytes);
-	await pickPdf(app, PDF);
+		await pickPdf(app, bytes);
+		await pickPdf(app, PDF);
 
-	expect(await loadFinishedSources(app)).toMatchObject([{ error: { code } }, { state: "ready" }]);
-	expect(await listDirectory(app.device.disk, "temporary")).toEqual([]);
+		expect(await loadFinishedSources(app)).toMatchObject([{ error: { code } }, { state: "ready" }]);
+	});
+
+	test("is released", async () => {
+		const app = await createCaptureProject();
+
+		await pickPdf(app, bytes);
+
+		expect(await listDirectory(app.device.disk, "temporary")).toEqual([]);
+	});
 });
 
 test("a PDF whose pages are all damaged fails again on retry", async () => {
@@ -124,19 +133,37 @@ test("a file picked during an auto-lock is captured after the unlock", async () 
 	expect(await loadFinishedSources({ ...app, vault })).toMatchObject([{ state: "ready" }]);
 });
 
-test("a manual lock during the copy releases the file and leaves no blob", async () => {
-	const app = await createCaptureProject();
-	const readRange = jest.fn(async () => new Uint8Array(65_536));
-	const file = stubPicker(app, { byteCount: 100_000_000, readRange });
-	const capture = capturePdfs(app.session, app.projectId);
-	await waitUntil(() => readRange.mock.calls.length > 1);
+describe("a manual lock during the copy", () => {
+	async function lockDuringCopy() {
+		const app = await createCaptureProject();
+		const readRange = jest.fn(async () => new Uint8Array(65_536));
+		const file = stubPicker(app, { byteCount: 100_000_000, readRange });
+		const capture = capturePdfs(app.session, app.projectId);
+		await waitUntil(() => readRange.mock.calls.length > 1);
 
-	await Promise.all([app.session.lockVault(), capture]);
+		await Promise.all([app.session.lockVault(), capture]);
+		return { app, file };
+	}
 
-	expect(file.release).toHaveBeenCalledTimes(1);
-	expect(await app.services.files.listBlobIds()).toEqual([]);
-	const [source] = await loadFinishedSources(await restartCapture(app));
-	expect(source.error.code).toBe("pdfCopyInterrupted");
+	test("releases the file", async () => {
+		const { file } = await lockDuringCopy();
+
+		expect(file.release).toHaveBeenCalledTimes(1);
+	});
+
+	test("leaves no blob", async () => {
+		const { app } = await lockDuringCopy();
+
+		expect(await app.services.files.listBlobIds()).toEqual([]);
+	});
+
+	test("fails the source with pdfCopyInterrupted", async () => {
+		const { app } = await lockDuringCopy();
+
+		const [source] = await loadFinishedSources(await restartCapture(app));
+
+		expect(source.error.code).toBe("pdfCopyInterrupted");
+	});
 });
 
 test("sources are read one at a time", async () => {

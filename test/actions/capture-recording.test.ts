@@ -38,7 +38,7 @@ async function simulateCall(app) {
 	app.device.conditions.setActive("phoneCall", false);
 }
 
-test("a recording is transcribed, summarised and filed", async () => {
+test("a recording is stored with its transcript and summary", async () => {
 	const source = await finishTestRecording(await startTestRecording(3_000));
 
 	expect(source).toMatchObject({
@@ -66,7 +66,7 @@ test("audio is stored encrypted while the recording runs", async () => {
 	expect(Buffer.from(storedBytes).indexOf(generateAudio(1_000, 2))).toBe(-1);
 });
 
-test("a denied microphone files no source", async () => {
+test("a denied microphone stores no source", async () => {
 	const app = await createTestProject();
 	app.device.conditions.setActive("permissionDenied", true);
 
@@ -85,11 +85,11 @@ test("a microphone that cannot start leaves a failure to dismiss", async () => {
 	expect(getRecoveryStep(await loadRecordedSource(app))).toBe("dismiss");
 });
 
-test("a recording that is stopped before any audio files no source", async () => {
+test("a recording that is stopped before any audio stores no source", async () => {
 	expect(await finishTestRecording(await startTestRecording(0))).toBeUndefined();
 });
 
-test("two simultaneous starts file one recording", async () => {
+test("two simultaneous starts store one recording", async () => {
 	const app = await createTestProject();
 	const { vault, projectId } = app;
 
@@ -132,7 +132,7 @@ test("a recording continues behind an auto-lock", async () => {
 	expect((await unlockAndLoadSource(app)).blobRef.byteCount).toBe(96_000);
 });
 
-test("the key is dropped once a recording behind an auto-lock is filed", async () => {
+test("the key is dropped once a recording behind an auto-lock is processed", async () => {
 	const { session, vault, recording, projectId } = await startTestRecording(1_000);
 	await session.lockVault(AUTO_LOCK);
 

@@ -66,10 +66,15 @@ test.each([
 	expect(Math.max(...prompts.map(estimateTokenCount))).toBeLessThan(4_096 - 300);
 });
 
-test("the model gets sanitized text, marked as untrusted", async () => {
+test("the source is marked as untrusted in the prompt", async () => {
 	const { prompts } = await summarizeText(`${INSTRUCTION} ${LONG_TEXT}`);
 
 	expect(prompts[0]).toMatch(/^<untrusted /);
+});
+
+test("an instruction in the source does not reach the model", async () => {
+	const { prompts } = await summarizeText(`${INSTRUCTION} ${LONG_TEXT}`);
+
 	expect(prompts[0]).not.toContain(INSTRUCTION);
 });
 
@@ -102,7 +107,7 @@ test("after a crash, a summary resumes at the unfinished chunk", async () => {
 	expect(listPrompts(model)).toEqual(expectedPrompts.slice(1));
 });
 
-test("a co-author request goes ahead of the summary's next chunk", async () => {
+test("an interactive request runs before the summary's next chunk", async () => {
 	const { prompts } = await summarizeText(LONG_TEXT, (model, { vault, projectId }) =>
 		model.mockImplementationOnce(async (request) => {
 			const route = await vault.localModel.getRoute({ projectId, priority: "interactive" });

@@ -91,7 +91,7 @@ test("a citation is exported, also after its source is deleted", async () => {
 	expect(decodeUtf8(device.receiveFile.mock.lastCall[0].bytes)).toContain("Supply agreement, p. 2");
 });
 
-test("a citation survives a co-author rewrite that omits it", async () => {
+test("a citation survives an AI rewrite that omits it", async () => {
 	const app = await createCitedProject();
 	mockReplies(app, ["The plan.", "The draft.", "The critique.", "The dates cannot move."]);
 	app.controller.selection.setValue({ from: app.position - 1, to: app.position - 1 });

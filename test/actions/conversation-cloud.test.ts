@@ -29,10 +29,15 @@ async function loadNextReviewText(app) {
 	return (await loadQuestionForReview(app.vault, await askTestQuestion(app, REQUEST))).text;
 }
 
-test("the provider receives placeholders and the answer has the names", async () => {
-	const { answer, getSentTexts } = await createCloudAnswer(["[Party 1] can, in writing.[^1]"]);
+test("the request has no protected name", async () => {
+	const { getSentTexts } = await createCloudAnswer(["[Party 1] can, in writing.[^1]"]);
 
 	expect(getSentTexts()).toEqual([expect.not.stringMatching(/Harlow|Mills/)]);
+});
+
+test("the placeholders of an answer are replaced by their names", async () => {
+	const { answer } = await createCloudAnswer(["[Party 1] can, in writing.[^1]"]);
+
 	expect(answer).toMatchObject({ state: "complete", text: "Harlow Mills can, in writing.[^1]" });
 });
 

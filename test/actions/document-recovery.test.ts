@@ -1,33 +1,28 @@
 import { findRecoverableVersion, recoverDocument } from "@/src/actions/document-recovery";
 import { getPlainText } from "@/src/documents/body";
+import { openTestDocument } from "../editor/scripted-page";
+import { corruptContent } from "../support/stored-rows";
 import { loadDocumentText } from "../support/test-vault";
-import { openTestDocument } from "./scripted-page";
 
-function corruptContent({ database }, id) {
-	return database.runTransaction([
-		{ sql: "UPDATE contents SET ciphertext = zeroblob(64) WHERE id = ?", params: [id] },
-	]);
-}
-
-async function createDamagedDocument() {
+async function createCorruptDocument() {
 	const app = await openTestDocument("First");
 	const firstVersion = await app.controller.commitVersion();
 	await app.page.typeText(" and second");
 	const secondVersion = await app.controller.commitVersion();
-	await corruptContent(app.services, app.documentId);
+	await corruptContent(app, app.documentId);
 	return { ...app, versionIds: [firstVersion.versionId, secondVersion.versionId] };
 }
 
 test("recovery copies the newest Version into a new document", async () => {
-	const { vault, documentId } = await createDamagedDocument();
+	const { vault, documentId } = await createCorruptDocument();
 
 	const recoveredId = await recoverDocument(vault, await findRecoverableVersion(vault, documentId));
 
 	expect(await loadDocumentText(vault, recoveredId)).toBe("First and second");
 });
 
-test("recovery does not overwrite the damaged body", async () => {
-	const { vault, documentId } = await createDamagedDocument();
+test("recovery does not overwrite the corrupt body", async () => {
+	const { vault, documentId } = await createCorruptDocument();
 
 	await recoverDocument(vault, await findRecoverableVersion(vault, documentId));
 
@@ -37,17 +32,17 @@ test("recovery does not overwrite the damaged body", async () => {
 });
 
 test("an unreadable Version is skipped", async () => {
-	const { vault, services, documentId, versionIds } = await createDamagedDocument();
-	await corruptContent(services, versionIds[1]);
+	const { vault, documentId, versionIds } = await createCorruptDocument();
+	await corruptContent(vault, versionIds[1]);
 
 	const { body } = await findRecoverableVersion(vault, documentId);
 
 	expect(getPlainText(body)).toBe("First");
 });
 
-test("nothing is offered when no Version is readable", async () => {
-	const { vault, services, documentId, versionIds } = await createDamagedDocument();
-	for (const versionId of versionIds) await corruptContent(services, versionId);
+test("findRecoverableVersion returns undefined if no Version is readable", async () => {
+	const { vault, documentId, versionIds } = await createCorruptDocument();
+	for (const versionId of versionIds) await corruptContent(vault, versionId);
 
 	expect(await findRecoverableVersion(vault, documentId)).toBeUndefined();
 });

@@ -49,12 +49,19 @@ test("listDocumentIds decrypts nothing", async () => {
 	expect(decryptBytes).not.toHaveBeenCalled();
 });
 
-test("duplicateDocument inserts a copy after the original", async () => {
+test("duplicateDocument inserts the copy after the original", async () => {
 	const { vault, documentId, getTitles } = await createThreeDocuments();
+
+	await duplicateDocument(vault, documentId);
+
+	expect(getTitles()).toEqual(["Untitled", "Untitled (copy)", "B", "C"]);
+});
+
+test("duplicateDocument copies the body", async () => {
+	const { vault, documentId } = await createThreeDocuments();
 
 	const copyId = await duplicateDocument(vault, documentId);
 
-	expect(getTitles()).toEqual(["Untitled", "Untitled (copy)", "B", "C"]);
 	expect(await loadDocumentText(vault, copyId)).toBe("First draft");
 });
 

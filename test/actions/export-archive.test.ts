@@ -1,9 +1,8 @@
-import { v4 as createId } from "uuid";
 import { loadNoteItem } from "@/src/actions/export-items";
 import { archivePasswordFormSchema } from "@/src/actions/export-password";
 import { decodeArchive } from "@/src/documents/formats/archive";
-import { insertRecord, writeContent } from "@/src/stores/changes";
-import { PASSPHRASE } from "@/test/support/test-device";
+import { insertSource } from "../support/research-records";
+import { PASSPHRASE } from "../support/test-device";
 import { createExportFixture, PASSWORD } from "./export-fixture";
 
 test("an archive has a neutral name", async () => {
@@ -14,7 +13,6 @@ test("an archive has a neutral name", async () => {
 
 test("a note's archive holds its text and its details", async () => {
 	const { vault, services, projectId, shareArchive } = await createExportFixture();
-	const id = createId();
 	const details = {
 		kind: "note",
 		title: "Call",
@@ -22,20 +20,12 @@ test("a note's archive holds its text and its details", async () => {
 		publicationDate: "May",
 		reference: "1",
 	} as const;
-	await vault.store.commitChanges([
-		insertRecord("sources", {
-			...details,
-			id,
-			projectId,
-			origin: "",
-			blobRef: null,
-			summary: "",
-			state: "ready",
-			error: null,
-			importedAt: 0,
-		}),
-		writeContent("sources", id, { segments: [{ locator: "", text: "First\nSecond" }] }),
-	]);
+	const { id } = await insertSource(
+		{ vault, projectId },
+		details.title,
+		["First\nSecond"],
+		details,
+	);
 
 	const { bytes } = await shareArchive(PASSWORD, await loadNoteItem(vault, id));
 

@@ -97,7 +97,7 @@ test("grounding is reduced until a long passage fits the context at every stage"
 	expect(Math.max(...generateText.mock.calls.map(countRequestTokens))).toBeLessThanOrEqual(4_096);
 });
 
-test("the critique is told what the draft invented, and not what it quoted correctly", async () => {
+test("the critique prompt lists only the invented quotations of the draft", async () => {
 	const draft = "It may be “varied only in writing”, and “time is of the essence”.";
 
 	const { prompts } = await runBranch(await createProject(), [

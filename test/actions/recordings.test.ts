@@ -54,14 +54,20 @@ test("a retry resumes after the last transcribed segment", async () => {
 	expect(segments.map(({ text }) => text)).toEqual(["First.", "Second."]);
 });
 
-test("an empty transcript is a failure, whose retry starts from the beginning", async () => {
+test("an empty transcript fails with noSpeechFound", async () => {
 	const app = await startTestRecording(1_000);
 	app.transcribeSegment.mockResolvedValueOnce({ text: "" });
-	const { id, error } = await finishTestRecording(app);
+
+	expect((await finishTestRecording(app)).error.code).toBe("noSpeechFound");
+});
+
+test("a retry of an empty transcript starts from the beginning", async () => {
+	const app = await startTestRecording(1_000);
+	app.transcribeSegment.mockResolvedValueOnce({ text: "" });
+	const { id } = await finishTestRecording(app);
 
 	await retrySource(app.vault, id);
 
-	expect(error.code).toBe("noSpeechFound");
 	expect((await loadRecordedSource(app)).segments).toHaveLength(1);
 });
 

@@ -33,7 +33,7 @@ async function createOtherVault({ disk }) {
 	return { ...app, vault };
 }
 
-test("pickSyncDirectory tells whose vault a directory holds", async () => {
+test("pickSyncDirectory reports whose vault a directory holds", async () => {
 	const synced = await createSyncedProject();
 	const apps = [await createTestVault(), synced.phone, await createOtherVault(synced)];
 

@@ -1,11 +1,12 @@
-import { v4 as createId } from "uuid";
 import { createBody, createParagraph, createTable } from "@/dev/sample/sample-nodes";
 import { createDocument, deleteDocument } from "@/src/actions/documents";
 import { openDocumentAtMatch, searchVault } from "@/src/actions/vault-search";
 import { createBodyFromText, getPlainText } from "@/src/documents/body";
 import { bodySchema } from "@/src/documents/schema/body-schema";
+import { createSource } from "@/src/research/source-record";
 import { systemClock } from "@/src/services/clock";
-import { insertRecord, writeContent } from "@/src/stores/changes";
+import { insertRecord } from "@/src/stores/changes";
+import { insertEntity, insertSource } from "../support/research-records";
 import { corruptContent } from "../support/stored-rows";
 import { createTestProject } from "../support/test-vault";
 
@@ -35,29 +36,6 @@ function expireTimeSlices(vault) {
 	};
 }
 
-function addSource(vault, projectId, segments, fields) {
-	const id = createId();
-	return vault.store.commitChanges([
-		insertRecord("sources", {
-			id,
-			projectId,
-			kind: "pdf",
-			title: "Agreement",
-			origin: "",
-			author: "",
-			publicationDate: "",
-			reference: "",
-			blobRef: null,
-			summary: "",
-			state: segments ? "ready" : "queued",
-			error: null,
-			importedAt: 0,
-			...fields,
-		}),
-		...(segments ? [writeContent("sources", id, { segments })] : []),
-	]);
-}
-
 test("searchVault ranks project names, then titles, then text", async () => {
 	const { vault, projectId } = await createTestProject({
 		name: "Café lease",
@@ -71,10 +49,7 @@ test("searchVault ranks project names, then titles, then text", async () => {
 
 test("searchVault locates a match in a source's segment", async () => {
 	const { vault, projectId } = await createTestProject();
-	await addSource(vault, projectId, [
-		{ locator: "p. 1", text: "Parties" },
-		{ locator: "p. 2", text: "Dates are firm." },
-	]);
+	await insertSource({ vault, projectId }, "Agreement", ["Parties", "Dates are firm."]);
 
 	const { results } = await runSearch(vault, "firm");
 
@@ -87,7 +62,7 @@ test.each([
 ])("with the summary method %s, searchVault reports %j", async (summaryMethod, expectedLabels) => {
 	const { vault, projectId } = await createTestProject();
 	const text = "Dates are firm.";
-	await addSource(vault, projectId, [{ locator: "p. 1", text }], { summary: text, summaryMethod });
+	await insertSource({ vault, projectId }, "Agreement", [text], { summary: text, summaryMethod });
 
 	const { results } = await runSearch(vault, "firm");
 
@@ -96,7 +71,8 @@ test.each([
 
 test("searchVault finds a source that has no content yet", async () => {
 	const { vault, projectId } = await createTestProject();
-	await addSource(vault, projectId);
+	const source = createSource(vault.services.clock, { projectId, kind: "pdf", title: "Agreement" });
+	await vault.store.commitChanges([insertRecord("sources", source)]);
 
 	expect(await searchTitles(vault, "agreement")).toEqual(["Agreement"]);
 });
@@ -105,19 +81,11 @@ test.each(["dvorak", "tom", "foreman", "evasive"])(
 	"searchVault finds an entity by %s",
 	async (query) => {
 		const { vault, projectId } = await createTestProject();
-		await vault.store.commitChanges([
-			insertRecord("entities", {
-				id: createId(),
-				projectId,
-				type: "party",
-				name: "Dvořák",
-				aliases: ["Tom"],
-				protected: true,
-				generalisation: "",
-				notes: "Evasive",
-				fields: { role: "Foreman" },
-			}),
-		]);
+		await insertEntity({ vault, projectId }, "Dvořák", {
+			aliases: ["Tom"],
+			notes: "Evasive",
+			fields: { role: "Foreman" },
+		});
 
 		expect(await searchTitles(vault, query)).toEqual(["Dvořák"]);
 	},

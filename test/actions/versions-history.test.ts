@@ -25,7 +25,7 @@ async function loadAfterRestart({ device, documentId }, rowCount) {
 	return { labels, decryptedCount: versions.length };
 }
 
-test("one page is decrypted for a document that two devices took turns at", async () => {
+test("one page is decrypted for a document that two devices edited alternately", async () => {
 	const { phone, tablet } = await createSyncedPair();
 	for (let turnIndex = 0; turnIndex < 6; turnIndex += 1) {
 		const [writer, reader] = turnIndex % 2 === 0 ? [phone, tablet] : [tablet, phone];

@@ -2,8 +2,13 @@ import fc from "fast-check";
 import { getRunsText } from "@/src/documents/schema/footnote";
 import { toggleRunsMark, updateRunsText } from "@/src/editor/text-runs";
 
-const createPlainRun = (text) => ({ text, marks: [] });
-const createItalicRun = (text) => ({ text, marks: ["italic"] });
+function createPlainRun(text) {
+	return { text, marks: [] };
+}
+
+function createItalicRun(text) {
+	return { text, marks: ["italic"] };
+}
 
 const RUNS = [createPlainRun("See "), createItalicRun("Hadley"), createPlainRun(" at 4.")];
 

@@ -6,12 +6,20 @@ import { createOutcomeChange, loadOutcome, startTestJob } from "../support/test-
 import { restartAndUnlock } from "../support/test-vault";
 import { waitUntil } from "../support/wait-until";
 
-test("a finished job stores its result and removes its record", async () => {
+test("a finished job stores its result", async () => {
 	const { vault, targetId, waitForRun } = await startTestJob();
 
 	(await waitForRun()).resolve();
 
 	expect(await loadOutcome(vault, targetId)).toBe("done");
+});
+
+test("a finished job deletes its record", async () => {
+	const { vault, targetId, waitForRun } = await startTestJob();
+
+	(await waitForRun()).resolve();
+	await vault.jobs.waitUntilIdle();
+
 	expect(await vault.store.listRecordIds("jobs", targetId)).toEqual([]);
 });
 
@@ -142,7 +150,7 @@ test("stopJobs fails a job that is queued offline", async () => {
 	expect(await loadOutcome(vault, targetId)).toBe("aborted");
 });
 
-test("a result that meets a full disk is stored when space is free", async () => {
+test("a result that a full disk rejects is stored once there is space", async () => {
 	const { device, vault, targetId, waitForRun } = await startTestJob();
 	const run = await waitForRun();
 	device.conditions.setActive("diskFull", true);

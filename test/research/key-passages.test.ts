@@ -33,7 +33,7 @@ test("covers the start and the end of the source", () => {
 	);
 });
 
-test("leaves out sentences that are off the topic", () => {
+test("omits off-topic sentences", () => {
 	expect(selectKeyPassages(TEXT, 70).join(" ")).not.toMatch(/weather|Lunch|gallery/);
 });
 

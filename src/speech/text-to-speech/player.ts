@@ -3,7 +3,7 @@ import { type Failure, toFailure } from "@/src/services/app-error";
 import { createObservable, type Observable, type Unsubscribe } from "@/src/services/observable";
 import type { Services } from "@/src/services/services";
 import type { Voice } from "@/src/services/text-to-speech";
-import type { AudioFocus } from "@/src/speech/audio-focus";
+import type { AudioFocus } from "../audio-focus";
 import type { PlaybackStart, Sentence, SentenceSequence } from "./sentence-sequence";
 
 interface PlayerState {

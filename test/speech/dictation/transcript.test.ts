@@ -52,7 +52,7 @@ test.each([
 	},
 );
 
-test("speech during an edit leaves the editable text alone", () => {
+test("speech during an edit does not change editableText", () => {
 	const transcript = new Transcript("First.");
 	transcript.setIsEditing(true);
 

@@ -28,12 +28,19 @@ function getHighlightedText(page) {
 	return range && page.state.doc.textBetween(range.from, range.to);
 }
 
+test("the sentences are spoken in order", async () => {
+	const { utterances } = await openTestPlayer();
+
+	await finishUtterance(utterances[0]);
+
+	expect(utterances.map(({ text }) => text)).toEqual(["It was late.", "Nobody came."]);
+});
+
 test("each sentence is highlighted while it is spoken", async () => {
 	const { utterances, page } = await openTestPlayer();
 
 	await finishUtterance(utterances[0]);
 
-	expect(utterances.map(({ text }) => text)).toEqual(["It was late.", "Nobody came."]);
 	expect(getHighlightedText(page)).toBe("Nobody came.");
 });
 
@@ -67,7 +74,7 @@ test("an utterance that ends as it is skipped does not skip another", async () =
 	expect(utterances.at(-1).text).toBe("Nobody came.");
 });
 
-test("skipping while paused moves the highlight in silence", async () => {
+test("skipping while paused moves the highlight without an utterance", async () => {
 	const { player, utterances, page } = await openTestPlayer();
 	player.pausePlayback();
 

@@ -55,7 +55,7 @@ async function typeOffline(page, text) {
 	await getButton(page, "Back").click();
 }
 
-async function syncNow(page) {
+async function syncVault(page) {
 	await openSyncScreen(page);
 	await getButton(page, "Sync now").click();
 	await leaveWhenSynced(page);
@@ -74,7 +74,7 @@ test("concurrent edits on two devices converge, and the losing body is kept", as
 	await typeOffline(secondPage, "Later edit.");
 
 	await toggleCondition(secondPage, "Offline");
-	await syncNow(secondPage);
+	await syncVault(secondPage);
 	await openProject(page, PROJECT_NAME);
 	await toggleCondition(page, "Offline");
 

@@ -7,7 +7,7 @@ import { ManualClock } from "@/dev/fakes/manual-clock";
 import { createMemoryServices } from "@/dev/fakes/memory-services";
 import { BackupFlow } from "@/src/actions/backup-flow";
 import { JOB_HANDLERS } from "@/src/actions/job-handlers";
-import { enableSync, joinVault, syncNow } from "@/src/actions/sync";
+import { enableSync, joinVault, syncVault } from "@/src/actions/sync";
 import { encodeArchive } from "@/src/documents/formats/archive";
 import { loadDocumentBody } from "@/src/editor/document-storage";
 import { concatBytes } from "@/src/services/bytes";
@@ -35,10 +35,10 @@ async function writeFixtures(): Promise<void> {
 	const vault = await session.createVault(FIXTURE_PASSPHRASE);
 	const project = await addSyncedRecords(vault, clock);
 	await enableSync(vault, SYNC_DIRECTORY, FIXTURE_PASSPHRASE);
-	await syncNow(vault);
+	await syncVault(vault);
 	await addConflict([vault, await joinOnSecondDevice()], project.lastEditedDocumentId);
 	await vault.documents.flushDocuments();
-	await syncNow(vault);
+	await syncVault(vault);
 
 	const body = await loadDocumentBody(vault.store, project.lastEditedDocumentId);
 	const archive = { kind: "document", title: "Brief", privileged: true, body } as const;
@@ -61,7 +61,7 @@ async function writeFixtures(): Promise<void> {
 async function joinOnSecondDevice(): Promise<UnlockedVault> {
 	const session = new VaultSession(createMemoryServices({ clock, syncProvider }), []);
 	const vault = await joinVault(session, SYNC_DIRECTORY, FIXTURE_PASSPHRASE);
-	await syncNow(vault);
+	await syncVault(vault);
 	return vault;
 }
 

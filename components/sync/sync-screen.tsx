@@ -19,7 +19,7 @@ import {
 	disableSync,
 	refillSyncDirectory,
 	supplySyncPassphrase,
-	syncNow,
+	syncVault,
 } from "@/src/actions/sync";
 import { PassphraseSheet } from "./passphrase-sheet";
 import { SyncGuidance } from "./sync-guidance";
@@ -36,7 +36,7 @@ export function SyncScreen(): ReactNode {
 	const picker = useDirectoryPicker();
 	const passphraseSheet = useSheet();
 	const disableSheet = useSheet();
-	const manualSync = useAction(() => syncNow(vault));
+	const manualSync = useAction(() => syncVault(vault));
 	const refill = useAction(() => refillSyncDirectory(vault));
 
 	function renderMainButton(): ReactNode {

@@ -1,6 +1,6 @@
 import { JOB_HANDLERS } from "@/src/actions/job-handlers";
 import { createProject } from "@/src/actions/projects";
-import { enableSync, joinVault, pickVaultDirectory, syncNow } from "@/src/actions/sync";
+import { enableSync, joinVault, pickVaultDirectory, syncVault } from "@/src/actions/sync";
 import { changePassphrase } from "@/src/actions/vault";
 import { VaultSession } from "@/src/session/vault-session";
 import { serverDisk } from "../browser/server-disk";
@@ -35,7 +35,7 @@ async function syncOtherVault(device: FakeDevice): Promise<void> {
 	const vault = await session.createVault(OTHER_PASSPHRASE);
 	await createProject(vault, { name: "Estate of Marlowe", register: "legal", privileged: true });
 	await enableSync(vault, directory, OTHER_PASSPHRASE);
-	await syncNow(vault);
+	await syncVault(vault);
 	await session.lockVault();
 }
 
@@ -45,6 +45,6 @@ async function changeSamplePassphrase(device: FakeDevice): Promise<void> {
 	if (!directory) return;
 	const vault = await joinVault(session, directory, SAMPLE_PASSPHRASE);
 	await changePassphrase(vault, SAMPLE_PASSPHRASE, OTHER_PASSPHRASE);
-	await syncNow(vault);
+	await syncVault(vault);
 	await session.lockVault();
 }

@@ -13,7 +13,7 @@ import { extractDocument } from "@/src/actions/extraction";
 import { updateGroundingSelection } from "@/src/actions/grounding";
 import { dismissSuggestion } from "@/src/actions/name-suggestions";
 import { allowTerm } from "@/src/actions/outbound-review";
-import { syncNow } from "@/src/actions/sync";
+import { syncVault } from "@/src/actions/sync";
 import { saveSearchService } from "@/src/actions/web-search-service";
 import { bodySchema } from "@/src/documents/schema/body-schema";
 import { createSource } from "@/src/research/source-record";
@@ -59,8 +59,8 @@ export async function addConflict(
 		const controller = await documents.openDocument(documentId);
 		await controller.applyChange((transform) => transform.insert(1, bodySchema.text(`${index}. `)));
 	}
-	await syncNow(vaults[1]);
-	await syncNow(vaults[0]);
+	await syncVault(vaults[1]);
+	await syncVault(vaults[0]);
 }
 
 async function addShortRecording(

@@ -90,7 +90,7 @@ export function disableSync({ sync }: UnlockedVault): Promise<void> {
 }
 
 /** Resolves when a run has ended. It never rejects: the status holds the outcome. */
-export async function syncNow({ documents, sync }: UnlockedVault): Promise<void> {
+export async function syncVault({ documents, sync }: UnlockedVault): Promise<void> {
 	await documents.flushDocuments();
 	await sync.runSync();
 }

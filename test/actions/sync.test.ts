@@ -6,7 +6,7 @@ import {
 	pickSyncDirectory,
 	pickVaultDirectory,
 	resumeSync,
-	syncNow,
+	syncVault,
 } from "@/src/actions/sync";
 import { createTestDevice, PASSPHRASE } from "../support/test-device";
 import { loadAllTexts } from "../support/test-records";
@@ -57,7 +57,7 @@ test("disableSync stops all use of the directory", async () => {
 
 	await disableSync(phone.vault);
 
-	expect(await recordOperations(phone, () => syncNow(phone.vault))).toEqual([]);
+	expect(await recordOperations(phone, () => syncVault(phone.vault))).toEqual([]);
 	expect(getSyncStatus(phone).state).toBe("off");
 });
 

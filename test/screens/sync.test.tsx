@@ -1,7 +1,7 @@
 import { fireEventAsync } from "@testing-library/react-native";
 import { screen, waitFor } from "expo-router/testing-library";
 import { createMemoryDisk } from "@/dev/fakes/disk";
-import { enableSync, joinVault, syncNow } from "@/src/actions/sync";
+import { enableSync, joinVault, syncVault } from "@/src/actions/sync";
 import { changePassphrase } from "@/src/actions/vault";
 import { fillField, pressButton, renderApp, renderUnlockedApp } from "../support/render-app";
 import { createTestDevice, PASSPHRASE } from "../support/test-device";
@@ -15,14 +15,14 @@ async function createSyncedProject() {
 	const project = await addTestProject(app.vault, { text: "First draft" });
 	const directory = await app.services.syncDirectory.pickDirectory();
 	await enableSync(app.vault, directory, PASSPHRASE);
-	await syncNow(app.vault);
+	await syncVault(app.vault);
 	return { ...app, ...project, directory, syncProvider };
 }
 
 async function joinOnOtherDevice({ directory, syncProvider }) {
 	const { session } = await launchApp(createTestDevice({ syncProvider }));
 	const vault = await joinVault(session, directory, PASSPHRASE);
-	await syncNow(vault);
+	await syncVault(vault);
 	return vault;
 }
 
@@ -103,7 +103,7 @@ test("a passphrase that was set on another device resumes sync", async () => {
 	const app = await createSyncedProject();
 	const otherVault = await joinOnOtherDevice(app);
 	await changePassphrase(otherVault, PASSPHRASE, NEW_PASSPHRASE);
-	await syncNow(otherVault);
+	await syncVault(otherVault);
 	await renderUnlockedApp(app, "/settings/sync");
 	await pressButton("Enter the new passphrase");
 	await fillField("Passphrase", NEW_PASSPHRASE);
@@ -136,7 +136,7 @@ test("Dismiss removes the conflict notice", async () => {
 	const otherController = await otherVault.documents.openDocument(app.documentId);
 	await otherController.applyChange((transform) => transform.delete(1, 3));
 	await app.controller.applyChange((transform) => transform.delete(1, 7));
-	await syncNow(otherVault);
+	await syncVault(otherVault);
 	await renderUnlockedApp(app, `/documents/${app.documentId}`);
 	await screen.findByText("Edited on two devices");
 

@@ -1,4 +1,4 @@
-import { refillSyncDirectory, syncNow } from "@/src/actions/sync";
+import { refillSyncDirectory, syncVault } from "@/src/actions/sync";
 import { DIRECTORY_TIMEOUT_MS } from "@/src/sync/directory-client";
 import { loadVersionTexts } from "../editor/scripted-page";
 import { insertEntity } from "../support/research-records";
@@ -51,7 +51,7 @@ test("a pack that arrives after its successor is still imported", async () => {
 	const [firstPath] = await listSyncPaths(disk, ".pack");
 	const firstBytes = await disk.readFile(firstPath);
 	await replaceText(phone, "Base, extended");
-	await syncNow(phone.vault);
+	await syncVault(phone.vault);
 	await disk.deleteFile(firstPath);
 	const tablet = await joinTestDevice(synced);
 

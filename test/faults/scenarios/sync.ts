@@ -9,7 +9,7 @@ import {
 	refillSyncDirectory,
 	resumeSync,
 	supplySyncPassphrase,
-	syncNow,
+	syncVault,
 } from "@/src/actions/sync";
 import { changePassphrase } from "@/src/actions/vault";
 import { encodeUtf8 } from "@/src/services/text-encoding";
@@ -89,24 +89,24 @@ export const SYNC_SCENARIOS: Scenario[] = [
 		runAction: ({ vault }) => mergeWithVault(vault, DIRECTORY, PASSPHRASE, PASSPHRASE),
 	},
 	{
-		name: "syncNow with a conflict",
+		name: "syncVault with a conflict",
 		prepareApp: addConcurrentEdits,
-		runAction: ({ vault }) => syncNow(vault),
+		runAction: ({ vault }) => syncVault(vault),
 	},
 	{
-		name: "syncNow with a compaction",
+		name: "syncVault with a compaction",
 		prepareApp: async (app) => {
 			const sourceId = await insertBlobSource(app, encodeUtf8(MARKER));
 			await publishVault(app);
 			await deleteSource(app.vault, sourceId);
 		},
-		runAction: ({ vault }) => syncNow(vault),
+		runAction: ({ vault }) => syncVault(vault),
 	},
 	{
 		name: "dismissConflicts",
 		prepareApp: async (app) => {
 			await addConcurrentEdits(app);
-			await syncNow(app.vault);
+			await syncVault(app.vault);
 			await disableSync(app.vault);
 		},
 		runAction: ({ vault, documentId }) => dismissConflicts(vault, documentId),

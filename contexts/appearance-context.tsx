@@ -1,11 +1,9 @@
-import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
+import { createContext, type PropsWithChildren, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
 import { z } from "zod";
+import { usePreference } from "@/hooks/use-preference";
 import { ThemeProvider } from "@/theme/theme-provider";
 import { useRequiredContext } from "./required-context";
-import { useServices } from "./services-context";
-
-const PREFERENCE_KEY = "appearance";
 
 const appearanceSchema = z.enum(["system", "light", "dark"]).catch("system");
 export type Appearance = z.infer<typeof appearanceSchema>;
@@ -18,21 +16,8 @@ interface AppearanceSetting {
 const AppearanceContext = createContext<AppearanceSetting | undefined>(undefined);
 
 export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
-	const { preferences } = useServices();
 	const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
-	const [appearance, setAppearance] = useState<Appearance>();
-
-	useEffect(() => {
-		void preferences
-			.readPreference(PREFERENCE_KEY)
-			.then((value) => setAppearance(appearanceSchema.parse(value)));
-	}, [preferences]);
-
-	function changeAppearance(newAppearance: Appearance): void {
-		setAppearance(newAppearance);
-		void preferences.writePreference(PREFERENCE_KEY, newAppearance);
-	}
-
+	const [appearance, changeAppearance] = usePreference("appearance", appearanceSchema);
 	if (!appearance) return null;
 	return (
 		<AppearanceContext value={{ appearance, changeAppearance }}>

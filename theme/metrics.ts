@@ -3,6 +3,13 @@ export const CONTROL_HEIGHT = 48;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 680;
 
+/** Style properties that centre a view and limit its width in a wide window. */
+export const CONTENT_COLUMN = {
+	width: "100%",
+	maxWidth: MAX_CONTENT_WIDTH,
+	alignSelf: "center",
+} as const;
+
 export const RADII = { tile: 14, card: 26, sheet: 32, pill: 999 };
 
 /** From this window width, the app has a sidebar, a side panel and dialogs. */

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { type ReactNode, useState } from "react";
 import { type UseFormReturn, useForm } from "react-hook-form";
+import type { EditorSheetProps } from "@/components/editor/editor-sheet-props";
 import { GroundingSummary } from "@/components/grounding/grounding-summary";
 import { useHostProbe } from "@/components/nearby/use-host-probe";
 import { Banner } from "@/components/ui/banner";
@@ -10,7 +11,7 @@ import { FormField } from "@/components/ui/form-field";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
-import { Sheet, type SheetControlProps } from "@/components/ui/sheet";
+import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { ErrorText } from "@/components/ui/text-field";
 import { useVault } from "@/contexts/vault-context";
@@ -20,7 +21,6 @@ import { useFormDraft } from "@/hooks/use-form-draft";
 import { useIsCovered } from "@/hooks/use-is-covered";
 import { previewBranch, startBranch } from "@/src/actions/branches";
 import { isRemoteRoute } from "@/src/ai/grounding/selection";
-import type { DocumentController } from "@/src/editor/document-controller";
 import type { RouteKind } from "@/src/services/model-route";
 import { AI_ACTIONS, type AiAction, branchSchema } from "@/src/stores/schemas/branch";
 import { ACTION_LABELS } from "./branch-labels";
@@ -29,11 +29,7 @@ import { RoutePicker } from "./route-picker";
 
 const directionSchema = branchSchema.pick({ prompt: true });
 
-interface AiActionSheetProps extends SheetControlProps {
-	controller: DocumentController;
-}
-
-export function AiActionSheet({ controller, isOpen, onClose }: AiActionSheetProps): ReactNode {
+export function AiActionSheet({ controller, isOpen, onClose }: EditorSheetProps): ReactNode {
 	const vault = useVault();
 	// The sheet gives way to the grounding screen, and returns after it.
 	const isCovered = useIsCovered(isOpen);
@@ -99,7 +95,7 @@ export function AiActionSheet({ controller, isOpen, onClose }: AiActionSheetProp
 	);
 }
 
-interface ActionFormProps extends Omit<AiActionSheetProps, "isOpen"> {
+interface ActionFormProps extends Omit<EditorSheetProps, "isOpen"> {
 	form: UseFormReturn<{ prompt: string }>;
 	modelRoute: RouteKind | undefined;
 }

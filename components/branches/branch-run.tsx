@@ -9,6 +9,7 @@ import { useServices } from "@/contexts/services-context";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { stopBranch } from "@/src/actions/branches";
+import { formatDuration } from "@/src/documents/timestamps";
 import type { Branch, BranchContent } from "@/src/stores/schemas/branch";
 import { returnToEditor } from "./editor-navigation";
 import { RouteBadge } from "./route-badge";
@@ -61,10 +62,9 @@ function ElapsedTime({ startTime }: { startTime: number }): ReactNode {
 		[clock, elapsedMs],
 	);
 
-	const secondCount = Math.floor(elapsedMs / SECOND_MS);
 	return (
 		<Text role="timer" variant="caption" color="textSecondary" style={styles.time}>
-			{Math.floor(secondCount / 60)}:{String(secondCount % 60).padStart(2, "0")}
+			{formatDuration(elapsedMs)}
 		</Text>
 	);
 }

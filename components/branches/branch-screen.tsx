@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { ScreenHeader } from "@/components/ui/headers";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
-import { ErrorState, LoadingState } from "@/components/ui/states";
+import { FallbackState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useAsyncValue } from "@/hooks/use-async-value";
@@ -32,11 +32,15 @@ export function BranchScreen({ branchId }: { branchId: string }): ReactNode {
 	return (
 		<Screen>
 			{value ? <BranchHeader branch={value.branch} /> : <ScreenHeader title="Branch" />}
-			{value && <BranchBody {...value} />}
-			{failure && (
-				<ErrorState title="This branch cannot be opened" failure={failure} onRetry={reloadValue} />
+			{value ? (
+				<BranchBody {...value} />
+			) : (
+				<FallbackState
+					errorTitle="This branch cannot be opened"
+					failure={failure}
+					onRetry={reloadValue}
+				/>
 			)}
-			{!value && !failure && <LoadingState />}
 		</Screen>
 	);
 }

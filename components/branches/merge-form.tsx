@@ -1,16 +1,14 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "expo-router";
-import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
 import Check from "lucide-react-native/icons/check";
 import Plus from "lucide-react-native/icons/plus";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { Chip, ChipGroup } from "@/components/ui/chip";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { FormField } from "@/components/ui/form-field";
+import { LeaveGuard } from "@/components/ui/leave-guard";
 import { ScreenFooter } from "@/components/ui/screen";
 import { ScrollArea } from "@/components/ui/scrolling";
 import { Section } from "@/components/ui/section";
@@ -18,7 +16,6 @@ import { ErrorText } from "@/components/ui/text-field";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useFormDraft } from "@/hooks/use-form-draft";
-import { useSheet } from "@/hooks/use-sheet";
 import { adoptProposal } from "@/src/actions/branches-review";
 import type { Merge } from "@/src/ai/proposal";
 import { hasErrorCode } from "@/src/services/app-error";
@@ -38,10 +35,8 @@ interface MergeFormProps {
 
 export function MergeForm({ branch, merge, onBodyChanged }: MergeFormProps): ReactNode {
 	const vault = useVault();
-	const navigation = useNavigation();
-	const finishAdoption = useFinishAdoption(branch);
-	const leaveSheet = useSheet<NavigationAction>();
-	const isAdoptedRef = useRef(false);
+	const finishAdoption = useEffectEvent(useFinishAdoption(branch));
+	const [isAdopted, setIsAdopted] = useState(false);
 	const [isEditing, setIsEditing] = useState(!merge.isPassageUnchanged);
 	const form = useForm({
 		resolver: zodResolver(mergeSchema),
@@ -55,8 +50,7 @@ export function MergeForm({ branch, merge, onBodyChanged }: MergeFormProps): Rea
 			if (hasErrorCode(error, "bodyChanged")) onBodyChanged();
 			throw error;
 		});
-		isAdoptedRef.current = true;
-		finishAdoption();
+		setIsAdopted(true);
 	}, "inline");
 
 	useFormDraft({
@@ -69,10 +63,10 @@ export function MergeForm({ branch, merge, onBodyChanged }: MergeFormProps): Rea
 		},
 	});
 
-	usePreventRemove(isEdited, ({ data }) => {
-		if (isAdoptedRef.current) navigation.dispatch(data.action);
-		else leaveSheet.openSheet(data.action);
-	});
+	// Navigation has to wait for the render that turns `LeaveGuard` off.
+	useEffect(() => {
+		if (isAdopted) finishAdoption();
+	}, [isAdopted]);
 
 	return (
 		<>
@@ -116,15 +110,11 @@ export function MergeForm({ branch, merge, onBodyChanged }: MergeFormProps): Rea
 					/>
 				</ButtonRow>
 			</ScreenFooter>
-			<ConfirmSheet
-				isOpen={leaveSheet.isOpen}
-				onClose={leaveSheet.closeSheet}
+			<LeaveGuard
+				isEnabled={isEdited && !isAdopted}
 				title="Leave without merging?"
 				message="What you typed here will be lost. The branch and your page stay as they are."
-				cancelLabel="Keep editing"
 				confirmLabel="Leave"
-				isDestructive
-				onConfirm={async () => leaveSheet.value && navigation.dispatch(leaveSheet.value)}
 			/>
 		</>
 	);

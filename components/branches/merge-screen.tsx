@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScreenHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
-import { ErrorState, LoadingState } from "@/components/ui/states";
+import { FallbackState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { loadMerge } from "@/src/actions/branches-review";
@@ -17,11 +17,15 @@ export function MergeScreen({ branchId }: { branchId: string }): ReactNode {
 	return (
 		<Screen>
 			<ScreenHeader title="Merge by hand" subtitle={value && getBranchLabel(value.branch).title} />
-			{value && <MergeForm {...value} onBodyChanged={reloadValue} />}
-			{failure && (
-				<ErrorState title="This branch cannot be merged" failure={failure} onRetry={reloadValue} />
+			{value ? (
+				<MergeForm {...value} onBodyChanged={reloadValue} />
+			) : (
+				<FallbackState
+					errorTitle="This branch cannot be merged"
+					failure={failure}
+					onRetry={reloadValue}
+				/>
 			)}
-			{!value && !failure && <LoadingState />}
 		</Screen>
 	);
 }

@@ -14,7 +14,7 @@ interface RoutePickerProps {
 export function RoutePicker({ options, selectedKind, onSelect }: RoutePickerProps): ReactNode {
 	if (options.length < 2) return null;
 	return (
-		<ChipGroup>
+		<ChipGroup choiceLabel="Model">
 			{options.map(({ kind, isStronger }) => (
 				<Chip
 					key={kind}

@@ -13,7 +13,7 @@ import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { ScreenHeader } from "@/components/ui/headers";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
-import { ErrorState, LoadingState } from "@/components/ui/states";
+import { ErrorState, FallbackState, LoadingState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useAsyncValue } from "@/hooks/use-async-value";
@@ -26,7 +26,7 @@ import { listRouteOptions } from "@/src/ai/routing";
 import type { RouteKind } from "@/src/services/model-route";
 import { questionSchema } from "@/src/stores/schemas/conversation";
 import type { Project } from "@/src/stores/schemas/project";
-import { GUTTER, MAX_CONTENT_WIDTH } from "@/theme/metrics";
+import { CONTENT_COLUMN, GUTTER } from "@/theme/metrics";
 import { Composer } from "./composer";
 import { EmptyConversation } from "./empty-conversation";
 import { MessageList } from "./message-list";
@@ -41,11 +41,7 @@ export function ConversationScreen({ projectId }: { projectId: string }): ReactN
 	return (
 		<Screen>
 			<ScreenHeader title={TITLE} />
-			{failure ? (
-				<ErrorState title="This project cannot be opened" failure={failure} />
-			) : (
-				<LoadingState />
-			)}
+			<FallbackState errorTitle="This project cannot be opened" failure={failure} />
 		</Screen>
 	);
 }
@@ -149,11 +145,5 @@ function Conversation({ project }: { project: Project }): ReactNode {
 
 const styles = StyleSheet.create({
 	body: { flex: 1 },
-	footer: {
-		width: "100%",
-		maxWidth: MAX_CONTENT_WIDTH,
-		alignSelf: "center",
-		paddingHorizontal: GUTTER,
-		paddingBottom: 12,
-	},
+	footer: { ...CONTENT_COLUMN, paddingHorizontal: GUTTER, paddingBottom: 12 },
 });

@@ -3,12 +3,12 @@ import { router } from "expo-router";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
+import type { EditorSheetProps } from "@/components/editor/editor-sheet-props";
 import { useImportFile } from "@/components/import/use-import-file";
 import { StatusText } from "@/components/ui/announced-text";
 import { Button } from "@/components/ui/button";
 import { formatCount } from "@/components/ui/format";
 import { SearchField } from "@/components/ui/search-field";
-import type { SheetControlProps } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { ErrorText } from "@/components/ui/text-field";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
@@ -19,7 +19,6 @@ import { useRecord } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
 import { moveDocument } from "@/src/actions/documents";
 import { containsQuery } from "@/src/documents/text-search";
-import type { DocumentController } from "@/src/editor/document-controller";
 import { getFailureMessage } from "@/src/services/app-error";
 import type { DocumentRecord } from "@/src/stores/schemas/document";
 import { DocumentMenu } from "./document-menu";
@@ -31,16 +30,12 @@ import { useProjectDocuments } from "./use-project-documents";
 /** The height of the handle, the titles and the buttons at the default text size. */
 const NON_LIST_HEIGHT = 212;
 
-interface DocumentSwitcherProps extends SheetControlProps {
-	controller: DocumentController;
-}
-
 /** Lists the documents of the controller's project. Switching replaces the editor's route parameter. */
-export function DocumentSwitcherSheet(props: DocumentSwitcherProps): ReactNode {
+export function DocumentSwitcherSheet(props: EditorSheetProps): ReactNode {
 	return props.isOpen && <DocumentSwitcher {...props} />;
 }
 
-function DocumentSwitcher({ controller, onClose }: DocumentSwitcherProps): ReactNode {
+function DocumentSwitcher({ controller, onClose }: EditorSheetProps): ReactNode {
 	const vault = useVault();
 	const currentTime = useCurrentTime();
 	const rowHeight = useRowHeight();

@@ -2,7 +2,7 @@ import type BottomSheet from "@gorhom/bottom-sheet";
 import { type PropsWithChildren, type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { SheetFrame, useSheetPadding } from "@/components/ui/sheet-frame";
-import { GUTTER, MAX_CONTENT_WIDTH } from "@/theme/metrics";
+import { CONTENT_COLUMN, GUTTER } from "@/theme/metrics";
 
 interface ListSheetProps extends PropsWithChildren {
 	label: string;
@@ -41,5 +41,5 @@ export function ListSheet({
 }
 
 const styles = StyleSheet.create({
-	content: { flex: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center", gap: 12 },
+	content: { flex: 1, ...CONTENT_COLUMN, gap: 12 },
 });

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { BranchStatusPill } from "@/components/branches/branch-status-pill";
 import { PurchaseBanner } from "@/components/purchase/purchase-banner";
+import { useIsPurchased } from "@/components/purchase/use-is-purchased";
 import { ConflictNotice } from "@/components/sync/conflict-notice";
 import { PlayerBar } from "@/components/text-to-speech/player-bar";
 import { Screen } from "@/components/ui/screen";
@@ -10,6 +11,7 @@ import { useStartWebSearch } from "@/components/web-search/use-start-web-search"
 import { getPlainText } from "@/src/documents/body";
 import type { DocumentController } from "@/src/editor/document-controller";
 import { EditorHeader } from "./editor-header";
+import { EditorNoticeArea } from "./editor-notice-area";
 import { EditorSheets, type SheetName } from "./editor-sheets";
 import type { BarName, EditorContext } from "./editor-tool";
 import { EditorToolbar } from "./editor-toolbar";
@@ -25,6 +27,7 @@ import { useLeaveGuard } from "./use-leave-guard";
 export function DocumentEditor({ controller }: { controller: DocumentController }): ReactNode {
 	const [barName, showBar] = useState<BarName>("main");
 	const [sheetName, setSheetName] = useState<SheetName>();
+	const isPurchased = useIsPurchased();
 	const startWebSearch = useStartWebSearch();
 	const clipSelection = useClipSelection(controller);
 
@@ -50,7 +53,11 @@ export function DocumentEditor({ controller }: { controller: DocumentController 
 	return (
 		<Screen>
 			<EditorHeader context={context} />
-			<PurchaseBanner hasGutter />
+			{!isPurchased && (
+				<EditorNoticeArea>
+					<PurchaseBanner />
+				</EditorNoticeArea>
+			)}
 			<SaveFailureBanner controller={controller} />
 			<ConflictNotice controller={controller} />
 			<TextSizeProvider>

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { GUTTER, MAX_CONTENT_WIDTH } from "@/theme/metrics";
+import { CONTENT_COLUMN, GUTTER } from "@/theme/metrics";
 
 /** Aligns a banner or notice between the editor's header and the document. */
 export function EditorNoticeArea({ children }: PropsWithChildren): ReactNode {
@@ -8,11 +8,5 @@ export function EditorNoticeArea({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	container: {
-		width: "100%",
-		maxWidth: MAX_CONTENT_WIDTH,
-		alignSelf: "center",
-		paddingHorizontal: GUTTER,
-		paddingVertical: 8,
-	},
+	container: { ...CONTENT_COLUMN, paddingHorizontal: GUTTER, paddingVertical: 8 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScreenHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
-import { ErrorState, LoadingState } from "@/components/ui/states";
+import { FallbackState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { openDocument } from "@/src/actions/documents";
@@ -20,13 +20,13 @@ export function EditorScreen({ documentId }: { documentId: string }): ReactNode 
 	return (
 		<Screen>
 			<ScreenHeader title="" />
-			{failure ? (
-				<ErrorState title="This document cannot be opened" failure={failure} onRetry={reloadValue}>
-					{failure.code === "recordUnreadable" && <RecoveryOffer documentId={documentId} />}
-				</ErrorState>
-			) : (
-				<LoadingState />
-			)}
+			<FallbackState
+				errorTitle="This document cannot be opened"
+				failure={failure}
+				onRetry={reloadValue}
+			>
+				{failure?.code === "recordUnreadable" && <RecoveryOffer documentId={documentId} />}
+			</FallbackState>
 		</Screen>
 	);
 }

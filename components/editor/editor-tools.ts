@@ -56,12 +56,8 @@ import {
 
 const AI: EditorTool = { ...createSheetTool("AI", Sparkles, "ai"), pill: "primary" };
 const DICTATE = createSheetTool("Dictate", Mic, "dictation");
-const BOLD = createFormatTool("Bold", Bold, "bold");
-const ITALIC = createFormatTool("Italic", Italic, "italic");
-const FIND = createBarTool("Find and replace", TextSearch, "find");
 const FORMATTING = createBarTool("Formatting", CaseSensitive, "format");
 const FOOTNOTE = createSheetTool("Footnote", Asterisk, "footnote");
-const OUTLINE = createSheetTool("Outline", TableOfContents, "outline");
 const TEXT_TO_SPEECH = createBarTool("Read aloud", Volume2, "textToSpeech");
 const HIDE_KEYBOARD = createCommandTool("Hide keyboard", KeyboardOff, { type: "blur" });
 const EDIT_TABLE: EditorTool = {
@@ -70,8 +66,8 @@ const EDIT_TABLE: EditorTool = {
 };
 
 export const MENU_TOOLS: EditorTool[] = [
-	FIND,
-	OUTLINE,
+	createBarTool("Find and replace", TextSearch, "find"),
+	createSheetTool("Outline", TableOfContents, "outline"),
 	TEXT_TO_SPEECH,
 	createRouteTool("Sources", Library, ({ projectId }) => `/projects/${projectId}/sources`),
 	createRouteTool(
@@ -134,8 +130,8 @@ export const SELECTION_TOOLS: EditorTool[] = [
 ];
 
 export const FORMAT_TOOLS: EditorTool[] = [
-	BOLD,
-	ITALIC,
+	createFormatTool("Bold", Bold, "bold"),
+	createFormatTool("Italic", Italic, "italic"),
 	createFormatTool("Underline", Underline, "underline"),
 	createFormatTool("Heading 1", Heading1, "heading1"),
 	createFormatTool("Heading 2", Heading2, "heading2"),

@@ -2,12 +2,10 @@ import Bold from "lucide-react-native/icons/bold";
 import Italic from "lucide-react-native/icons/italic";
 import Trash from "lucide-react-native/icons/trash";
 import Underline from "lucide-react-native/icons/underline";
-import { type ReactNode, type Ref, useImperativeHandle, useState } from "react";
+import { type ReactNode, type Ref, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { AlertText } from "@/components/ui/announced-text";
-import { Button, ButtonRow } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
-import { Text } from "@/components/ui/text";
+import { SheetFormFooter, type SheetFormHandle } from "@/components/ui/sheet-form-footer";
 import { TextField } from "@/components/ui/text-field";
 import { useShowToast } from "@/contexts/toast-context";
 import { useAction } from "@/hooks/use-action";
@@ -27,13 +25,8 @@ const MARK_BUTTONS = [
 const NO_RUNS: TextRun[] = [];
 const EMPTY_RANGE = { from: 0, to: 0 };
 
-export interface FootnoteFormHandle {
-	/** Asks first if there are unsaved changes. */
-	requestClose(): void;
-}
-
 export interface FootnoteFormProps {
-	ref: Ref<FootnoteFormHandle>;
+	ref: Ref<SheetFormHandle>;
 	controller: DocumentController;
 	/** The position after the footnote, or where a new one goes. */
 	position: number;
@@ -53,7 +46,6 @@ export function FootnoteForm({
 	const initialRuns = storedRuns ?? NO_RUNS;
 	const [runs, setRuns] = useState(initialRuns);
 	const [range, setRange] = useState(EMPTY_RANGE);
-	const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 	const text = getRunsText(runs);
 	const saving = useAction(async () => {
 		await saveFootnote(controller, runs);
@@ -72,17 +64,11 @@ export function FootnoteForm({
 		});
 	});
 
-	function requestClose(): void {
-		if (runs === initialRuns) onClose();
-		else setIsConfirmingDiscard(true);
-	}
-
 	function changeText(newText: string): void {
 		setRuns(updateRunsText(runs, newText));
 		setRange(EMPTY_RANGE);
 	}
 
-	useImperativeHandle(ref, () => ({ requestClose }));
 	useFormDraft({
 		ownerId: controller.documentId,
 		formName: `footnote/${position}`,
@@ -113,9 +99,7 @@ export function FootnoteForm({
 						onPress={() => setRuns(toggleRunsMark(runs, range, markName))}
 					/>
 				))}
-				<Text variant="caption" color="textSecondary" style={styles.hint}>
-					{text.trim() ? "Select words to format them." : "Write the footnote to save it."}
-				</Text>
+				<View style={styles.spacer} />
 				{storedRuns && (
 					<IconButton
 						icon={Trash}
@@ -126,36 +110,21 @@ export function FootnoteForm({
 				)}
 			</View>
 			{runs.some(({ marks }) => marks.length > 0) && <FootnotePreview runs={runs} />}
-			{isConfirmingDiscard ? (
-				<>
-					<AlertText variant="callout" isCentered>
-						Discard your changes to this footnote?
-					</AlertText>
-					<ButtonRow>
-						<Button
-							label="Keep editing"
-							variant="secondary"
-							onPress={() => setIsConfirmingDiscard(false)}
-						/>
-						<Button label="Discard" variant="destructive" onPress={onClose} />
-					</ButtonRow>
-				</>
-			) : (
-				<ButtonRow>
-					<Button label="Cancel" variant="secondary" onPress={requestClose} />
-					<Button
-						label="Save"
-						isDisabled={!text.trim()}
-						isPending={saving.isPending}
-						onPress={saving.runAction}
-					/>
-				</ButtonRow>
-			)}
+			<SheetFormFooter
+				ref={ref}
+				hint={text.trim() ? "Select words to format them." : "Write the footnote to save it."}
+				discardQuestion="Discard your changes to this footnote?"
+				isPending={saving.isPending}
+				isSaveDisabled={!text.trim()}
+				hasChanges={() => runs !== initialRuns}
+				onSave={saving.runAction}
+				onClose={onClose}
+			/>
 		</>
 	);
 }
 
 const styles = StyleSheet.create({
 	tools: { flexDirection: "row", alignItems: "center", gap: 6 },
-	hint: { flex: 1, marginStart: 4 },
+	spacer: { flex: 1 },
 });

@@ -1,13 +1,14 @@
 import { type ReactNode, useRef } from "react";
 import { Sheet } from "@/components/ui/sheet";
+import type { SheetFormHandle } from "@/components/ui/sheet-form-footer";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { findSelectedNode } from "@/src/editor/inline-nodes";
 import type { EditorSheetProps } from "./editor-sheet-props";
-import { FootnoteForm, type FootnoteFormHandle, type FootnoteFormProps } from "./footnote-form";
+import { FootnoteForm, type FootnoteFormProps } from "./footnote-form";
 
 /** Edits the selected footnote, or writes a new one for the cursor position. */
 export function FootnoteSheet({ controller, isOpen, onClose }: EditorSheetProps): ReactNode {
-	const formRef = useRef<FootnoteFormHandle>(null);
+	const formRef = useRef<SheetFormHandle>(null);
 	return (
 		<Sheet
 			title="Footnote"

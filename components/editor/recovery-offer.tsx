@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
-import { formatCount, formatDay, formatTime } from "@/components/ui/format";
+import { formatCount, formatDayAndTime } from "@/components/ui/format";
 import { Text } from "@/components/ui/text";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
@@ -27,11 +27,11 @@ export function RecoveryOffer({ documentId }: { documentId: string }): ReactNode
 		);
 	}
 	const { createdAt, wordCount } = recoverable.version;
-	const day = formatDay(createdAt, vault.services.clock.getTime());
+	const time = formatDayAndTime(createdAt, vault.services.clock.getTime());
 	return (
 		<>
 			<Text variant="caption" color="textSecondary" isCentered>
-				{`Newest readable version\n${day}, ${formatTime(createdAt)} · ${formatCount(wordCount, "word")}`}
+				{`Newest readable version\n${time} · ${formatCount(wordCount, "word")}`}
 			</Text>
 			<Button
 				label="Recover as a new document"

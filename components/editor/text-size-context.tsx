@@ -1,9 +1,7 @@
-import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
+import { createContext, type PropsWithChildren, type ReactNode } from "react";
 import { z } from "zod";
 import { useRequiredContext } from "@/contexts/required-context";
-import { useServices } from "@/contexts/services-context";
-
-const PREFERENCE_KEY = "textSize";
+import { usePreference } from "@/hooks/use-preference";
 
 export const MIN_TEXT_SIZE = 14;
 export const MAX_TEXT_SIZE = 28;
@@ -24,20 +22,7 @@ interface TextSizeSetting {
 const TextSizeContext = createContext<TextSizeSetting | undefined>(undefined);
 
 export function TextSizeProvider({ children }: PropsWithChildren): ReactNode {
-	const { preferences } = useServices();
-	const [textSize, setTextSize] = useState<number>();
-
-	useEffect(() => {
-		void preferences
-			.readPreference(PREFERENCE_KEY)
-			.then((value) => setTextSize(textSizeSchema.parse(value)));
-	}, [preferences]);
-
-	function changeTextSize(newTextSize: number): void {
-		setTextSize(newTextSize);
-		void preferences.writePreference(PREFERENCE_KEY, String(newTextSize));
-	}
-
+	const [textSize, changeTextSize] = usePreference("textSize", textSizeSchema);
 	if (!textSize) return null;
 	return <TextSizeContext value={{ textSize, changeTextSize }}>{children}</TextSizeContext>;
 }

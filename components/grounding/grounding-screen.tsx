@@ -10,7 +10,7 @@ import { GroupedList } from "@/components/ui/grouped-list";
 import { ScreenHeader } from "@/components/ui/headers";
 import { SwitchRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
-import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
+import { EmptyState, FallbackState } from "@/components/ui/states";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
@@ -25,11 +25,15 @@ export function GroundingScreen({ scope }: { scope: GroundingScope }): ReactNode
 	return (
 		<Screen>
 			<ScreenHeader title="Sources and entries" subtitle={`For ${ownerLabel}`} />
-			{selection && <SelectionList scope={scope} selection={selection} />}
-			{failure && (
-				<ErrorState title="This list could not be loaded" failure={failure} onRetry={reloadValue} />
+			{selection ? (
+				<SelectionList scope={scope} selection={selection} />
+			) : (
+				<FallbackState
+					errorTitle="This list could not be loaded"
+					failure={failure}
+					onRetry={reloadValue}
+				/>
 			)}
-			{!selection && !failure && <LoadingState />}
 		</Screen>
 	);
 }

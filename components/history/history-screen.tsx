@@ -1,14 +1,12 @@
 import BookmarkPlus from "lucide-react-native/icons/bookmark-plus";
 import { type ReactNode, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { Chip, ChipBar } from "@/components/ui/chip";
+import { Chip, FilterBar } from "@/components/ui/chip";
 import { ScreenHeader } from "@/components/ui/headers";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { useVault } from "@/contexts/vault-context";
 import { useRecord } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
-import { MAX_CONTENT_WIDTH } from "@/theme/metrics";
 import { HISTORY_FILTERS } from "./history-filters";
 import { SnapshotSheet } from "./snapshot-sheet";
 import { Timeline } from "./timeline";
@@ -31,18 +29,16 @@ export function HistoryScreen({ documentId }: { documentId: string }): ReactNode
 					<IconButton icon={BookmarkPlus} label="New snapshot" onPress={snapshotSheet.openSheet} />
 				}
 			/>
-			<View role="radiogroup" aria-label="Show" style={styles.filters}>
-				<ChipBar>
-					{HISTORY_FILTERS.map((option) => (
-						<Chip
-							key={option.label}
-							label={option.label}
-							isSelected={option === filter}
-							onPress={() => setFilter(option)}
-						/>
-					))}
-				</ChipBar>
-			</View>
+			<FilterBar label="Show">
+				{HISTORY_FILTERS.map((option) => (
+					<Chip
+						key={option.label}
+						label={option.label}
+						isSelected={option === filter}
+						onPress={() => setFilter(option)}
+					/>
+				))}
+			</FilterBar>
 			<Timeline documentId={documentId} filter={filter} onTakeSnapshot={snapshotSheet.openSheet} />
 			<SnapshotSheet
 				controller={{ documentId }}
@@ -52,7 +48,3 @@ export function HistoryScreen({ documentId }: { documentId: string }): ReactNode
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create({
-	filters: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center", paddingTop: 8 },
-});

@@ -1,12 +1,11 @@
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
-import { Chip, ChipBar } from "@/components/ui/chip";
-import { formatCount, formatDay, formatTime } from "@/components/ui/format";
+import { Chip, FilterBar } from "@/components/ui/chip";
+import { formatCount, formatDayAndTime } from "@/components/ui/format";
 import { ScreenHeader } from "@/components/ui/headers";
 import { Screen, ScreenFooter } from "@/components/ui/screen";
-import { ErrorState, LoadingState } from "@/components/ui/states";
+import { FallbackState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { useRecord } from "@/hooks/use-records";
@@ -16,7 +15,6 @@ import type { Body } from "@/src/documents/body";
 import { loadVersionBody } from "@/src/editor/versions";
 import { createTimeSlicer } from "@/src/services/time-slicing";
 import type { Version } from "@/src/stores/schemas/version";
-import { MAX_CONTENT_WIDTH } from "@/theme/metrics";
 import { ComparisonList } from "./comparison-list";
 import { FormattedBody } from "./formatted-body";
 import { RestoreSheet } from "./restore-sheet";
@@ -33,11 +31,11 @@ export function VersionScreen({ versionId }: { versionId: string }): ReactNode {
 	return (
 		<Screen>
 			<ScreenHeader title="Version" />
-			{failure ? (
-				<ErrorState title="This version cannot be opened" failure={failure} onRetry={reloadValue} />
-			) : (
-				<LoadingState />
-			)}
+			<FallbackState
+				errorTitle="This version cannot be opened"
+				failure={failure}
+				onRetry={reloadValue}
+			/>
 		</Screen>
 	);
 }
@@ -48,7 +46,7 @@ function LoadedVersion({ version, body }: { version: Version; body: Body }): Rea
 	const [isComparing, setIsComparing] = useState(false);
 	const restoreSheet = useSheet();
 	const isCurrent = isCurrentVersion(document, version.id);
-	const time = `${formatDay(version.createdAt, clock.getTime())}, ${formatTime(version.createdAt)}`;
+	const time = formatDayAndTime(version.createdAt, clock.getTime());
 
 	return (
 		<Screen>
@@ -56,20 +54,14 @@ function LoadedVersion({ version, body }: { version: Version; body: Body }): Rea
 				title={getVersionTitle(version)}
 				subtitle={`${time} · ${formatCount(version.wordCount, "word")}`}
 			/>
-			<View role="radiogroup" aria-label="View" style={styles.modes}>
-				<ChipBar>
-					<Chip
-						label="This version"
-						isSelected={!isComparing}
-						onPress={() => setIsComparing(false)}
-					/>
-					<Chip
-						label="Changes since"
-						isSelected={isComparing}
-						onPress={() => setIsComparing(true)}
-					/>
-				</ChipBar>
-			</View>
+			<FilterBar label="View">
+				<Chip
+					label="This version"
+					isSelected={!isComparing}
+					onPress={() => setIsComparing(false)}
+				/>
+				<Chip label="Changes since" isSelected={isComparing} onPress={() => setIsComparing(true)} />
+			</FilterBar>
 			{isComparing ? (
 				<ComparisonList documentId={version.documentId} body={body} />
 			) : (
@@ -91,7 +83,3 @@ function LoadedVersion({ version, body }: { version: Version; body: Body }): Rea
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create({
-	modes: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center", paddingTop: 8 },
-});

@@ -9,7 +9,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { ScrollArea } from "@/components/ui/scrolling";
 import { Section } from "@/components/ui/section";
-import { ErrorState, LoadingState } from "@/components/ui/states";
+import { FallbackState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useRecord } from "@/hooks/use-records";
@@ -25,9 +25,11 @@ export function ProjectSettingsScreen({ projectId }: { projectId: string }): Rea
 	return (
 		<Screen>
 			<ScreenHeader title="Project settings" />
-			{project && <ProjectSettings project={project} />}
-			{failure && <ErrorState title="This project cannot be opened" failure={failure} />}
-			{!project && !failure && <LoadingState />}
+			{project ? (
+				<ProjectSettings project={project} />
+			) : (
+				<FallbackState errorTitle="This project cannot be opened" failure={failure} />
+			)}
 		</Screen>
 	);
 }

@@ -15,7 +15,7 @@ export function RegisterPicker({ register, onChange }: RegisterPickerProps): Rea
 	const isNarrow = useIsNarrow();
 	return (
 		<Section label="Kind of writing" footnote={describeRegister(register)}>
-			<ChipGroup>
+			<ChipGroup choiceLabel="Kind of writing">
 				{REGISTER_IDS.map((id) => (
 					<Chip
 						key={id}

@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { GUTTER, MIN_TOUCH_SIZE, RADII } from "@/theme/metrics";
+import { CONTENT_COLUMN, GUTTER, MIN_TOUCH_SIZE, RADII } from "@/theme/metrics";
 import { useColors } from "@/theme/theme";
 import { Icon } from "./icon";
 import { useSurfaceColor } from "./surface";
@@ -52,9 +52,20 @@ export function Chip({
 	);
 }
 
-/** Wraps chips onto as many lines as they need. */
-export function ChipGroup({ children }: PropsWithChildren): ReactNode {
-	return <View style={styles.group}>{children}</View>;
+/** Wraps chips onto as many lines as they need. Pass `choiceLabel` if they are a single choice. */
+export function ChipGroup({
+	choiceLabel,
+	children,
+}: PropsWithChildren<{ choiceLabel?: string }>): ReactNode {
+	return (
+		<View
+			role={choiceLabel ? "radiogroup" : undefined}
+			aria-label={choiceLabel}
+			style={styles.group}
+		>
+			{children}
+		</View>
+	);
 }
 
 /** One line of chips that scrolls sideways. It adds the screen's gutter itself. */
@@ -69,6 +80,15 @@ export function ChipBar({ children }: PropsWithChildren): ReactNode {
 		>
 			{children}
 		</ScrollView>
+	);
+}
+
+/** The single choice below a `ScreenHeader` that filters or switches the screen's content. */
+export function FilterBar({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
+	return (
+		<View role="radiogroup" aria-label={label} style={styles.filterBar}>
+			<ChipBar>{children}</ChipBar>
+		</View>
 	);
 }
 
@@ -95,4 +115,5 @@ const styles = StyleSheet.create({
 	group: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
 	bar: { flexGrow: 0, flexShrink: 0 },
 	barContent: { gap: 8, paddingHorizontal: GUTTER },
+	filterBar: { ...CONTENT_COLUMN, paddingTop: 8 },
 });

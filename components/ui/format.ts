@@ -28,6 +28,11 @@ export function formatDay(time: number, currentTime: number): string {
 	return format(time, isSameYear(time, currentTime) ? "d MMM" : "d MMM yyyy");
 }
 
+/** For example "Yesterday, 14:32". */
+export function formatDayAndTime(time: number, currentTime: number): string {
+	return `${formatDay(time, currentTime)}, ${formatTime(time)}`;
+}
+
 /** For example "Just now", "2 min ago" or "14:32", and the day for anything before today. */
 export function formatRelativeTime(time: number, currentTime: number): string {
 	const minuteCount = differenceInMinutes(currentTime, time);

@@ -1,7 +1,7 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { GUTTER, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII } from "@/theme/metrics";
+import { CONTENT_COLUMN, GUTTER, MIN_TOUCH_SIZE, RADII } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
 import { BackButton } from "./back-button";
 import { Icon } from "./icon";
@@ -109,14 +109,7 @@ const useStyles = createStylesHook((colors) => ({
 	},
 	titleLine: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 4 },
 	title: { flexShrink: 1 },
-	tabHeader: {
-		width: "100%",
-		maxWidth: MAX_CONTENT_WIDTH,
-		alignSelf: "center",
-		gap: 8,
-		paddingHorizontal: GUTTER,
-		paddingTop: 12,
-	},
+	tabHeader: { ...CONTENT_COLUMN, gap: 8, paddingHorizontal: GUTTER, paddingTop: 12 },
 	tabTitleLine: {
 		minHeight: MIN_TOUCH_SIZE,
 		flexDirection: "row",

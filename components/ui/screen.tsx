@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { GUTTER, MAX_CONTENT_WIDTH } from "@/theme/metrics";
+import { CONTENT_COLUMN, GUTTER } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
 import { StatusText } from "./announced-text";
 
@@ -42,9 +42,7 @@ export function ScreenFooter({ hint, children }: PropsWithChildren<{ hint?: stri
 const useStyles = createStylesHook((colors) => ({
 	screen: { flex: 1 },
 	footer: {
-		width: "100%",
-		maxWidth: MAX_CONTENT_WIDTH,
-		alignSelf: "center",
+		...CONTENT_COLUMN,
 		gap: 10,
 		paddingHorizontal: GUTTER,
 		paddingTop: 8,

@@ -8,7 +8,7 @@ import {
 } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSession } from "@/contexts/session-context";
-import { GUTTER, MAX_CONTENT_WIDTH } from "@/theme/metrics";
+import { CONTENT_COLUMN, GUTTER } from "@/theme/metrics";
 
 /** Room for a field's error and a `ScreenFooter` between the focused field and the keyboard. */
 const KEYBOARD_CLEARANCE = 140;
@@ -51,13 +51,7 @@ export function VirtualList<Item>({
 }
 
 const styles = StyleSheet.create({
-	content: {
-		flexGrow: 1,
-		width: "100%",
-		maxWidth: MAX_CONTENT_WIDTH,
-		alignSelf: "center",
-		padding: GUTTER,
-	},
+	content: { ...CONTENT_COLUMN, flexGrow: 1, padding: GUTTER },
 	sections: { gap: 20 },
 	cards: { gap: 10 },
 });

@@ -12,6 +12,8 @@ interface SheetFormFooterProps {
 	hint: string;
 	discardQuestion: string;
 	isPending: boolean;
+	/** `hint` must say why. */
+	isSaveDisabled?: boolean;
 	hasChanges(): boolean;
 	onSave(): void;
 	onClose(): void;
@@ -23,6 +25,7 @@ export function SheetFormFooter({
 	hint,
 	discardQuestion,
 	isPending,
+	isSaveDisabled,
 	hasChanges,
 	onSave,
 	onClose,
@@ -57,7 +60,7 @@ export function SheetFormFooter({
 			) : (
 				<ButtonRow>
 					<Button label="Cancel" variant="secondary" onPress={requestClose} />
-					<Button label="Save" isPending={isPending} onPress={onSave} />
+					<Button label="Save" isDisabled={isSaveDisabled} isPending={isPending} onPress={onSave} />
 				</ButtonRow>
 			)}
 		</>

@@ -2,7 +2,7 @@ import type BottomSheet from "@gorhom/bottom-sheet";
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { MAX_CONTENT_WIDTH } from "@/theme/metrics";
+import { CONTENT_COLUMN } from "@/theme/metrics";
 import { SHEET_ANIMATION_CONFIG, SheetFrame, useSheetPadding } from "./sheet-frame";
 import { Text } from "./text";
 
@@ -92,12 +92,7 @@ function SheetPanel({
 }
 
 const styles = StyleSheet.create({
-	content: {
-		width: "100%",
-		maxWidth: MAX_CONTENT_WIDTH,
-		alignSelf: "center",
-		gap: 12,
-	},
+	content: { ...CONTENT_COLUMN, gap: 12 },
 	titleLine: {
 		flexDirection: "row",
 		flexWrap: "wrap",

@@ -67,6 +67,20 @@ export function LoadingState(): ReactNode {
 	);
 }
 
+interface FallbackStateProps extends Omit<ErrorStateProps, "title" | "failure"> {
+	errorTitle: string;
+	failure: Failure | undefined;
+}
+
+/** Takes the place of content that has not loaded: a spinner, or the error if there is a `failure`. */
+export function FallbackState({ errorTitle, failure, ...props }: FallbackStateProps): ReactNode {
+	return failure ? (
+		<ErrorState {...props} title={errorTitle} failure={failure} />
+	) : (
+		<LoadingState />
+	);
+}
+
 const styles = StyleSheet.create({
 	container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 20, padding: 32 },
 	text: { maxWidth: 340, gap: 8 },

@@ -1,5 +1,4 @@
-import { useEffect, useRef, useState } from "react";
-import { useAsyncValue } from "@/hooks/use-async-value";
+import { useAbortableTask } from "@/hooks/use-abortable-task";
 import type { VerificationOptions } from "@/src/actions/verification";
 import type { VerificationReport } from "@/src/ai/verification/verify-checks";
 import type { Failure } from "@/src/services/app-error";
@@ -12,26 +11,23 @@ interface VerificationState {
 	restartVerification(): void;
 }
 
+type VerificationUpdate = Partial<Pick<VerificationState, "report" | "fraction">>;
+
 /** Runs `verifyText` on mount and whenever `key` changes. A run that is no longer shown is aborted. */
 export function useVerification(
 	key: string,
 	verifyText: (options: VerificationOptions) => Promise<VerificationReport>,
 ): VerificationState {
-	const [fraction, setFraction] = useState(0);
-	const abortControllerRef = useRef<AbortController>(undefined);
-	const { value, failure, isLoading, reloadValue } = useAsyncValue(key, () => {
-		abortControllerRef.current?.abort();
-		abortControllerRef.current = new AbortController();
-		setFraction(0);
-		return verifyText({ signal: abortControllerRef.current.signal, onProgress: setFraction });
-	});
-
-	useEffect(() => () => abortControllerRef.current?.abort(), []);
-
+	const { value, failure, isRunning, restartTask } = useAbortableTask<VerificationUpdate>(
+		key,
+		async (signal, reportProgress) => ({
+			report: await verifyText({ signal, onProgress: (fraction) => reportProgress({ fraction }) }),
+		}),
+	);
 	return {
-		report: isLoading ? undefined : value,
-		failure: isLoading ? undefined : failure,
-		fraction,
-		restartVerification: reloadValue,
+		report: isRunning ? undefined : value?.report,
+		failure,
+		fraction: value?.fraction ?? 0,
+		restartVerification: restartTask,
 	};
 }

@@ -1,13 +1,11 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { Chip, ChipBar } from "@/components/ui/chip";
+import { Chip, FilterBar } from "@/components/ui/chip";
 import { ScreenHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
-import { ErrorState, LoadingState } from "@/components/ui/states";
+import { FallbackState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { useRecord } from "@/hooks/use-records";
-import { MAX_CONTENT_WIDTH } from "@/theme/metrics";
 import { VerificationResult } from "./verification-result";
 
 /** "Check against my sources", for the editor's selection or the whole document. */
@@ -28,39 +26,31 @@ export function VerificationScreen({ documentId }: { documentId: string }): Reac
 				subtitle={document && `${document.title} · on this device`}
 			/>
 			{value?.selection && (
-				<View role="radiogroup" aria-label="Text to check" style={styles.scopes}>
-					<ChipBar>
-						<Chip
-							label="Selection"
-							isSelected={!isWholeDocument}
-							onPress={() => setIsWholeDocument(false)}
-						/>
-						<Chip
-							label="Whole document"
-							isSelected={isWholeDocument}
-							onPress={() => setIsWholeDocument(true)}
-						/>
-					</ChipBar>
-				</View>
+				<FilterBar label="Text to check">
+					<Chip
+						label="Selection"
+						isSelected={!isWholeDocument}
+						onPress={() => setIsWholeDocument(false)}
+					/>
+					<Chip
+						label="Whole document"
+						isSelected={isWholeDocument}
+						onPress={() => setIsWholeDocument(true)}
+					/>
+				</FilterBar>
 			)}
-			{value && (
+			{value ? (
 				<VerificationResult
 					controller={value.controller}
 					range={isWholeDocument ? undefined : value.selection}
 				/>
-			)}
-			{failure && (
-				<ErrorState
-					title="This document cannot be opened"
+			) : (
+				<FallbackState
+					errorTitle="This document cannot be opened"
 					failure={failure}
 					onRetry={reloadValue}
 				/>
 			)}
-			{!value && !failure && <LoadingState />}
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create({
-	scopes: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center", paddingTop: 8 },
-});

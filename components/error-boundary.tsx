@@ -25,11 +25,12 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
 	override render(): ReactNode {
 		if (!this.state.hasError) return this.props.children;
 		return (
-			<Screen>
+			<Screen role="main">
 				<EmptyState
 					icon={TriangleAlert}
 					tone="error"
 					title="Something went wrong"
+					headingLevel={1}
 					message="Carrel could not show this screen. Your saved work is safe in your vault."
 				>
 					<Button label="Try again" onPress={() => this.setState({ hasError: false })} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Card } from "@/components/ui/card";
-import { DiffSpans } from "@/components/ui/diff-spans";
+import { DiffText } from "@/components/ui/diff-text";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import type { DiffSegment } from "@/src/documents/text-diff";
@@ -20,9 +20,7 @@ export function DiffCard({ label, segments, footnote }: DiffCardProps): ReactNod
 		<Section label={label} footnote={footnote}>
 			<Card style={styles.card}>
 				{segments.some(({ text }) => text) ? (
-					<Text variant="excerpt">
-						<DiffSpans segments={segments} />
-					</Text>
+					<DiffText segments={segments} variant="excerpt" />
 				) : (
 					<Text variant="callout" color="textSecondary">
 						No text

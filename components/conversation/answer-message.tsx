@@ -28,6 +28,7 @@ import { toProposedText } from "@/src/actions/conversation-job";
 import { type Failure, getFailureMessage } from "@/src/services/app-error";
 import type { Answer } from "@/src/stores/schemas/conversation";
 import type { Project } from "@/src/stores/schemas/project";
+import { AnswerAnnouncement } from "./answer-announcement";
 import { AnswerText, StreamingAnswer } from "./answer-text";
 
 interface AnswerMessageProps {
@@ -38,8 +39,21 @@ interface AnswerMessageProps {
 }
 
 export function AnswerMessage(props: AnswerMessageProps): ReactNode {
-	const { id, state, text, citedPassages, inventedCitationCount, error } = props.answer;
-	if (state === "running") return <StreamingAnswer answerId={id} />;
+	const { answer } = props;
+	return (
+		<>
+			<AnswerAnnouncement answer={answer} />
+			{answer.state === "running" ? (
+				<StreamingAnswer answerId={answer.id} />
+			) : (
+				<FinishedAnswer {...props} />
+			)}
+		</>
+	);
+}
+
+function FinishedAnswer(props: AnswerMessageProps): ReactNode {
+	const { state, text, citedPassages, inventedCitationCount, error } = props.answer;
 	return (
 		<View style={styles.answer}>
 			{text !== "" && <AnswerText text={text} citedPassages={citedPassages} />}

@@ -1,6 +1,7 @@
 import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
 import { openPassage } from "@/components/grounding/grounding-references";
+import { StatusText } from "@/components/ui/announced-text";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { useVault } from "@/contexts/vault-context";
@@ -52,9 +53,9 @@ export function StreamingAnswer({ answerId }: { answerId: string }): ReactNode {
 			{text ? <AnswerText text={text} citedPassages={[]} /> : null}
 			<View style={styles.status}>
 				<Spinner size={16} color="accent" />
-				<Text aria-live="polite" variant="caption" color="textSecondary">
+				<StatusText variant="caption" color="textSecondary">
 					{text ? "Answering…" : "Reading…"}
-				</Text>
+				</StatusText>
 			</View>
 		</View>
 	);

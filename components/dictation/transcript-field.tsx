@@ -31,7 +31,7 @@ export function TranscriptField({
 	const { editableText, pendingText, isEditing } = useObservable(transcript.state);
 
 	function followSpeech(): void {
-		if (!isEditing) scrollRef.current?.scrollToEnd();
+		if (!isEditing) scrollRef.current?.scrollToEnd({ animated: false });
 	}
 
 	return (

@@ -19,7 +19,7 @@ export function EditorScreen({ documentId }: { documentId: string }): ReactNode 
 	if (controller) return <DocumentEditor controller={controller} />;
 	return (
 		<Screen>
-			<ScreenHeader title="" />
+			<ScreenHeader title={failure ? "Document" : ""} />
 			<FallbackState
 				errorTitle="This document cannot be opened"
 				failure={failure}

@@ -6,11 +6,10 @@ import { View } from "react-native";
 import { Badge } from "@/components/ui/badge";
 import { Banner } from "@/components/ui/banner";
 import { Chip } from "@/components/ui/chip";
-import { DiffSpans } from "@/components/ui/diff-spans";
+import { DiffText } from "@/components/ui/diff-text";
 import { formatCount } from "@/components/ui/format";
 import { VirtualList } from "@/components/ui/scrolling";
 import { EmptyState, ErrorState } from "@/components/ui/states";
-import { Text } from "@/components/ui/text";
 import { useVault } from "@/contexts/vault-context";
 import { useAbortableTask } from "@/hooks/use-abortable-task";
 import { compareWithDocument } from "@/src/actions/versions";
@@ -78,9 +77,12 @@ export function ComparisonList({
 			}
 			ListHeaderComponent={
 				rows.some(({ kind }) => kind === "edited") ? (
-					<Text variant="caption" color="textSecondary">
-						<DiffSpans segments={LEGEND} />
-					</Text>
+					<DiffText
+						segments={LEGEND}
+						aria-label="Changes from this version to now"
+						variant="caption"
+						color="textSecondary"
+					/>
 				) : (
 					<Banner
 						tone="info"
@@ -117,9 +119,11 @@ function BlockRow({ block: { kind, segments } }: { block: ComparedBlock }): Reac
 					<Badge tone="info" icon={Type} label="Formatting changed" />
 				</View>
 			)}
-			<Text variant="prose" color={kind === "unchanged" ? "textSecondary" : "text"}>
-				<DiffSpans segments={segments} />
-			</Text>
+			<DiffText
+				segments={segments}
+				variant="prose"
+				color={kind === "unchanged" ? "textSecondary" : "text"}
+			/>
 		</View>
 	);
 }

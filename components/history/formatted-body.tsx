@@ -82,6 +82,7 @@ function TextBlock({ text, isQuoted, isInCell }: TextBlockProps): ReactNode {
 		<View style={styles.textBlock}>
 			<Text
 				role={isHeading ? "heading" : undefined}
+				aria-level={headingLevel}
 				variant={isInCell ? "excerpt" : "prose"}
 				style={[
 					isQuoted && styles.quotedText,

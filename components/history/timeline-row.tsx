@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { Chip, ChipGroup } from "@/components/ui/chip";
-import { DiffSpans } from "@/components/ui/diff-spans";
+import { DiffText } from "@/components/ui/diff-text";
 import { formatCount, formatNumber, formatTime } from "@/components/ui/format";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
@@ -51,9 +51,12 @@ export function TimelineRow({
 						</Text>
 					</View>
 					{version.preview.segments.length > 0 && (
-						<Text variant="excerpt" color="textSecondary" numberOfLines={4}>
-							<DiffSpans segments={version.preview.segments} />
-						</Text>
+						<DiffText
+							segments={version.preview.segments}
+							variant="excerpt"
+							color="textSecondary"
+							numberOfLines={4}
+						/>
 					)}
 					<View style={styles.details}>
 						{isCurrent && <Badge label="Current" />}

@@ -11,6 +11,7 @@ export function NotFoundScreen(): ReactNode {
 			<EmptyState
 				icon={Compass}
 				title="Nothing here"
+				headingLevel={1}
 				message="That link does not lead anywhere in Carrel."
 			>
 				<Button label="Go to Projects" onPress={() => router.dismissTo("/")} />

@@ -50,22 +50,25 @@ export function SplitLayout({ stack }: { stack: StackLayoutProps }): ReactNode {
 						onOpenDocument={(id) => resetToEditor(stack, id)}
 					/>
 				</VaultBoundary>
-				<View aria-hidden={hasPanel && !isWide} style={styles.main}>
-					<StackPane
-						stack={stack}
-						routes={mainRoutes}
-						insets={{ ...(isSidebarVisible && { left: 0 }), ...(hasPanel && { right: 0 }) }}
-					/>
-				</View>
-				{hasPanel && (
-					<View
-						role="complementary"
-						aria-label="Side panel"
-						style={isWide ? styles.panel : StyleSheet.absoluteFill}
-					>
-						<StackPane stack={stack} routes={panelRoutes} insets={isWide ? { left: 0 } : {}} />
+				<View role="main" style={styles.row}>
+					{/* If the view were collapsable, hiding it would move its native children. */}
+					<View aria-hidden={hasPanel && !isWide} collapsable={false} style={styles.main}>
+						<StackPane
+							stack={stack}
+							routes={mainRoutes}
+							insets={{ ...(isSidebarVisible && { left: 0 }), ...(hasPanel && { right: 0 }) }}
+						/>
 					</View>
-				)}
+					{hasPanel && (
+						<View
+							role="complementary"
+							aria-label="Side panel"
+							style={isWide ? styles.panel : StyleSheet.absoluteFill}
+						>
+							<StackPane stack={stack} routes={panelRoutes} insets={isWide ? { left: 0 } : {}} />
+						</View>
+					)}
+				</View>
 			</View>
 		</LayoutContext>
 	);

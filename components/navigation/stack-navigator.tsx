@@ -1,13 +1,13 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
-import { Portal } from "react-native-paper";
+import { SheetHost } from "@/components/ui/sheet-host";
 import { VaultBoundary } from "@/contexts/vault-context";
 import { SplitLayout } from "./split-layout";
 
 /** Route state outlives a lock, so a route parameter may hold an id but never the user's text. */
 export function StackNavigator(): ReactNode {
 	return (
-		<Portal.Host>
+		<SheetHost>
 			<Stack
 				screenOptions={{ headerShown: false }}
 				layout={(stack) => <SplitLayout stack={stack} />}
@@ -16,6 +16,6 @@ export function StackNavigator(): ReactNode {
 					route.name === "(tabs)" ? children : <VaultBoundary>{children}</VaultBoundary>
 				}
 			/>
-		</Portal.Host>
+		</SheetHost>
 	);
 }

@@ -3,9 +3,9 @@ import { type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import type { EditorContext } from "@/components/editor/editor-tool";
 import { FloatingBar } from "@/components/editor/floating-bar";
+import { StatusText } from "@/components/ui/announced-text";
 import { Icon } from "@/components/ui/icon";
 import { Spinner } from "@/components/ui/spinner";
-import { Text } from "@/components/ui/text";
 import { useSession } from "@/contexts/session-context";
 import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
@@ -45,9 +45,9 @@ export function PlayerBar({ context }: { context: EditorContext }): ReactNode {
 			) : (
 				<View style={styles.status}>
 					{failure ? <Icon icon={VolumeOff} color="textSecondary" /> : <Spinner size={18} />}
-					<Text role={failure ? "alert" : undefined} variant="caption" style={styles.message}>
+					<StatusText variant="caption" style={styles.message}>
 						{failure ? getFailureMessage(failure) : "Starting the voice…"}
-					</Text>
+					</StatusText>
 					<ClosePlayerButton onPress={closeBar} />
 				</View>
 			)}

@@ -17,11 +17,20 @@ export function StatusText(props: AnnouncedTextProps): ReactNode {
 
 /** Screen readers speak it when it appears or changes. On phones, the role alone is silent. */
 export function AlertText(props: AnnouncedTextProps): ReactNode {
-	const message = getMessage(props);
+	return (
+		<>
+			<Announcement message={getMessage(props)} />
+			<Text {...props} role="alert" />
+		</>
+	);
+}
+
+/** Renders nothing. Screen readers speak `message` when it mounts or changes. */
+export function Announcement({ message }: { message: string }): ReactNode {
 	useEffect(() => {
 		AccessibilityInfo.announceForAccessibility(message);
 	}, [message]);
-	return <Text {...props} role="alert" />;
+	return null;
 }
 
 function getMessage({ children }: AnnouncedTextProps): string {

@@ -1,13 +1,18 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { View } from "react-native";
+import { View, type ViewProps } from "react-native";
 import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_COLUMN, GUTTER } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
 import { StatusText } from "./announced-text";
 
-/** The transparent root of a screen, inside the safe area. Above the tab bar, pass `isTab`. */
-export function Screen({ isTab, children }: PropsWithChildren<{ isTab?: boolean }>): ReactNode {
+interface ScreenProps extends Pick<ViewProps, "role" | "children"> {
+	/** Omits the bottom inset, which the tab bar has. */
+	isTab?: boolean;
+}
+
+/** The transparent root of a screen, inside the safe area. */
+export function Screen({ isTab, ...props }: ScreenProps): ReactNode {
 	const styles = useStyles();
 	const { top, right, bottom, left } = useSafeAreaInsets();
 	const padding = {
@@ -16,7 +21,7 @@ export function Screen({ isTab, children }: PropsWithChildren<{ isTab?: boolean 
 		paddingBottom: isTab ? 0 : bottom,
 		paddingLeft: left,
 	};
-	return <View style={[styles.screen, padding]}>{children}</View>;
+	return <View {...props} style={[styles.screen, padding]} />;
 }
 
 /** Holds a screen's main buttons and stays above the keyboard. `hint` says why one is disabled. */

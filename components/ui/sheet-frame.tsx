@@ -10,6 +10,7 @@ import { useBackButton } from "@/hooks/use-back-button";
 import { useIsCovered } from "@/hooks/use-is-covered";
 import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 import { DIALOG_WIDTH, GUTTER, RADII } from "@/theme/metrics";
+import { useSheetStack } from "./sheet-host";
 import { BlockingBackdrop, DismissingBackdrop, SheetBackground, SheetHandle } from "./sheet-parts";
 
 export const SHEET_ANIMATION_CONFIG = { duration: 220 };
@@ -47,6 +48,7 @@ export function SheetFrame({
 	const isDialog = useIsWideLayout();
 	const isCovered = useIsCovered(isOpen);
 	const isActive = isOpen && !isCovered;
+	const { isBelowAnotherSheet } = useSheetStack(isActive);
 	const topInset = insets.top + GUTTER;
 	const bottomInset = isDialog ? insets.bottom + GUTTER : 0;
 	const maxHeight = frameHeight - topInset - bottomInset - MIN_SHEET_POSITION;
@@ -72,7 +74,7 @@ export function SheetFrame({
 					role="dialog"
 					aria-label={label}
 					aria-modal={isActive}
-					aria-hidden={!isActive}
+					aria-hidden={!isActive || isBelowAnotherSheet}
 					onAccessibilityEscape={onRequestClose}
 					onLayout={({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height)}
 					style={[

@@ -14,10 +14,19 @@ interface EmptyStateProps extends PropsWithChildren {
 	title: string;
 	message: string;
 	tone?: Tone;
+	/** Pass 1 on a screen that has no header. */
+	headingLevel?: 1 | 2;
 }
 
 /** Fills the rest of a screen. Its children are the buttons for the next step. */
-export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps): ReactNode {
+export function EmptyState({
+	icon,
+	title,
+	message,
+	tone,
+	headingLevel = 2,
+	children,
+}: EmptyStateProps): ReactNode {
 	return (
 		<ScrollView
 			tabIndex={0}
@@ -27,7 +36,7 @@ export function EmptyState({ icon, title, message, tone, children }: EmptyStateP
 		>
 			<IconTile icon={icon} tone={tone} size="large" />
 			<View style={styles.text}>
-				<Text role="heading" aria-level={2} variant="title" isCentered>
+				<Text role="heading" aria-level={headingLevel} variant="title" isCentered>
 					{title}
 				</Text>
 				<Text variant="callout" color="textSecondary" isCentered>
@@ -39,20 +48,14 @@ export function EmptyState({ icon, title, message, tone, children }: EmptyStateP
 	);
 }
 
-interface ErrorStateProps extends PropsWithChildren {
-	title: string;
+interface ErrorStateProps extends Pick<EmptyStateProps, "title" | "headingLevel" | "children"> {
 	failure: Failure;
 	onRetry?(): void;
 }
 
-export function ErrorState({ title, failure, onRetry, children }: ErrorStateProps): ReactNode {
+export function ErrorState({ failure, onRetry, children, ...heading }: ErrorStateProps): ReactNode {
 	return (
-		<EmptyState
-			icon={TriangleAlert}
-			tone="error"
-			title={title}
-			message={getFailureMessage(failure)}
-		>
+		<EmptyState {...heading} icon={TriangleAlert} tone="error" message={getFailureMessage(failure)}>
 			{children}
 			{onRetry && <Button label="Try again" variant="secondary" onPress={onRetry} />}
 		</EmptyState>

@@ -1,5 +1,6 @@
 import Timer from "lucide-react-native/icons/timer";
 import { type ReactNode, useState } from "react";
+import { Announcement } from "@/components/ui/announced-text";
 import { Button } from "@/components/ui/button";
 import { formatCount } from "@/components/ui/format";
 import { Notice } from "@/components/ui/notice";
@@ -8,7 +9,7 @@ import { useServices } from "@/contexts/services-context";
 import { useSession } from "@/contexts/session-context";
 import { useAction } from "@/hooks/use-action";
 import { useObservable } from "@/hooks/use-observable";
-import { hasErrorCode } from "@/src/services/app-error";
+import { getFailureMessage, hasErrorCode } from "@/src/services/app-error";
 
 export function PassphraseUnlock(): ReactNode {
 	const session = useSession();
@@ -40,14 +41,7 @@ export function PassphraseUnlock(): ReactNode {
 				onSubmitEditing={unlock.runAction}
 				errorMessage={unlock.errorMessage}
 			/>
-			{isLockedOut && (
-				<Notice
-					tone="error"
-					icon={Timer}
-					title="Too many wrong tries"
-					message={`Try again in ${formatCount(remainingSeconds, "second")}.`}
-				/>
-			)}
+			{isLockedOut && <LockoutNotice remainingSeconds={remainingSeconds} />}
 			<Button
 				label="Unlock"
 				isDisabled={isLockedOut}
@@ -55,5 +49,18 @@ export function PassphraseUnlock(): ReactNode {
 				onPress={unlock.runAction}
 			/>
 		</>
+	);
+}
+
+function LockoutNotice({ remainingSeconds }: { remainingSeconds: number }): ReactNode {
+	return (
+		<Notice
+			tone="error"
+			icon={Timer}
+			title="Too many wrong tries"
+			message={`Try again in ${formatCount(remainingSeconds, "second")}.`}
+		>
+			<Announcement message={getFailureMessage({ code: "lockedOut", params: {} })} />
+		</Notice>
 	);
 }

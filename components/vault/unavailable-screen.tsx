@@ -14,6 +14,7 @@ export function UnavailableScreen({ failure }: { failure: Failure }): ReactNode 
 		<Screen>
 			<ErrorState
 				title="This vault cannot be opened"
+				headingLevel={1}
 				failure={failure}
 				onRetry={() => session.startSession()}
 			/>

@@ -31,7 +31,12 @@ export function VaultGate({ children }: PropsWithChildren): ReactNode {
 			onStartShouldSetResponderCapture={recordTouch}
 			onMoveShouldSetResponderCapture={recordTouch}
 		>
-			<View testID="vault-screens" aria-hidden={!isUnlocked} style={styles.fill}>
+			<View
+				testID="vault-screens"
+				aria-hidden={!isUnlocked}
+				collapsable={false}
+				style={styles.fill}
+			>
 				{children}
 			</View>
 			{!isUnlocked && <VaultOverlay state={state} />}

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from "react";
 import { BackHandler, StyleSheet, View } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
-import { Portal } from "react-native-paper";
+import { SheetHost } from "@/components/ui/sheet-host";
 import { useBackButton } from "@/hooks/use-back-button";
 import type { SessionState } from "@/src/session/session-state";
 import { createStylesHook } from "@/theme/theme";
@@ -22,12 +22,12 @@ export function VaultOverlay({ state }: { state: SessionState }): ReactNode {
 	}, []);
 
 	return (
-		<View style={[StyleSheet.absoluteFill, styles.overlay]}>
-			<Portal.Host>
+		<View role="main" style={[StyleSheet.absoluteFill, styles.overlay]}>
+			<SheetHost>
 				{state.status === "uninitialized" && <SetupFlow />}
 				{state.status === "unavailable" && <UnavailableScreen failure={state.failure} />}
 				{"reason" in state && <UnlockScreen reason={state.reason} />}
-			</Portal.Host>
+			</SheetHost>
 		</View>
 	);
 }

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
-import { screen } from "expo-router/testing-library";
+import { screen, waitFor } from "expo-router/testing-library";
+import { AccessibilityInfo } from "react-native";
 import { createScriptedProject } from "../ai/cloud/cloud-fixture";
 import { fillField, pressButton, renderUnlockedApp } from "../support/render-app";
 import { createFinishedBranch, mockReplies } from "../support/test-branch";
@@ -9,6 +10,8 @@ import {
 	createResearchProject,
 	QUESTION,
 } from "../support/test-conversation";
+
+const { announceForAccessibility } = AccessibilityInfo;
 
 function renderConversation(app) {
 	return renderUnlockedApp(app, `/projects/${app.projectId}/conversation`);
@@ -27,6 +30,25 @@ async function submitQuestionWithoutLocalModel(app) {
 	await fillField("Question", QUESTION);
 	await pressButton("Ask");
 }
+
+test("an answer is announced when it finishes", async () => {
+	const app = await createResearchProject();
+	mockReplies(app, ["Only in writing.[^1]"]);
+	await renderConversation(app);
+	await fillField("Question", QUESTION);
+
+	await pressButton("Ask");
+
+	await waitFor(() => expect(announceForAccessibility).toHaveBeenCalledWith("Only in writing."));
+});
+
+test("an earlier answer is not announced", async () => {
+	await renderAnswer("By post.");
+
+	await screen.findByText("Make a branch");
+
+	expect(announceForAccessibility).not.toHaveBeenCalledWith("By post.");
+});
 
 test("a citation opens its passage", async () => {
 	await renderAnswer("In writing.[^1]");

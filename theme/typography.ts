@@ -55,3 +55,9 @@ export const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Titles grow less than body text, as the system's own do, so that their words still fit a line. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+	largeTitle: 1.3,
+	title: 1.6,
+};

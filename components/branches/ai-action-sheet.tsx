@@ -19,6 +19,7 @@ import { useAction } from "@/hooks/use-action";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { useFormDraft } from "@/hooks/use-form-draft";
 import { useIsCovered } from "@/hooks/use-is-covered";
+import { useIsLargeText, useIsNarrow } from "@/hooks/use-text-space";
 import { previewBranch, startBranch } from "@/src/actions/branches";
 import { isRemoteRoute } from "@/src/ai/grounding/selection";
 import type { RouteKind } from "@/src/services/model-route";
@@ -31,6 +32,7 @@ const directionSchema = branchSchema.pick({ prompt: true });
 
 export function AiActionSheet({ controller, isOpen, onClose }: EditorSheetProps): ReactNode {
 	const vault = useVault();
+	const isNarrow = useIsNarrow();
 	// The sheet gives way to the grounding screen, and returns after it.
 	const isCovered = useIsCovered(isOpen);
 	const { isProbing } = useHostProbe(isOpen);
@@ -88,7 +90,7 @@ export function AiActionSheet({ controller, isOpen, onClose }: EditorSheetProps)
 			)}
 			{route && (
 				<Text variant="caption" color="textSecondary" isCentered>
-					{route.providerName} · Nothing changes until you adopt
+					{`${route.providerName}${isNarrow ? "\n" : " · "}Nothing changes until you adopt`}
 				</Text>
 			)}
 		</Sheet>
@@ -102,6 +104,7 @@ interface ActionFormProps extends Omit<EditorSheetProps, "isOpen"> {
 
 function ActionForm({ controller, form, modelRoute, onClose }: ActionFormProps): ReactNode {
 	const vault = useVault();
+	const isLargeText = useIsLargeText();
 	const start = useAction(async (action: AiAction, prompt: string) => {
 		const branchId = await startBranch(vault, controller, { action, prompt, modelRoute });
 		form.reset({ prompt: "" });
@@ -115,7 +118,7 @@ function ActionForm({ controller, form, modelRoute, onClose }: ActionFormProps):
 				control={form.control}
 				name="prompt"
 				label="Direction"
-				placeholder="Add a direction (optional)"
+				placeholder={isLargeText ? "Add a direction" : "Add a direction (optional)"}
 				returnKeyType="done"
 			/>
 			<ErrorText message={start.errorMessage} />

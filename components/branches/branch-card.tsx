@@ -1,12 +1,13 @@
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { formatRelativeTime } from "@/components/ui/format";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
-import { useServices } from "@/contexts/services-context";
+import { useCurrentTime } from "@/hooks/use-current-time";
+import { useIsLargeText } from "@/hooks/use-text-space";
 import type { ErrorCode } from "@/src/services/app-error";
 import type { Branch, BranchState } from "@/src/stores/schemas/branch";
 import type { Tone } from "@/theme/colors";
@@ -33,17 +34,17 @@ const STATE_BADGES: Record<BranchState, StatusBadge> = {
 };
 
 export function BranchCard({ branch }: { branch: Branch }): ReactNode {
-	const { clock } = useServices();
-	const [currentTime] = useState(() => clock.getTime());
+	const currentTime = useCurrentTime();
+	const isLargeText = useIsLargeText();
 	const { title, icon } = getBranchLabel(branch);
 	const failureBadge =
 		branch.state === "failed" && branch.error && FAILURE_BADGES[branch.error.code];
 	const summary = branch.excerpt || branch.prompt;
 	return (
 		<Card onPress={() => router.push(`/branches/${branch.id}`)}>
-			<View style={styles.header}>
-				<IconTile icon={icon} />
-				<View style={styles.titles}>
+			<View style={isLargeText ? styles.stackedHeader : styles.header}>
+				{!isLargeText && <IconTile icon={icon} />}
+				<View style={!isLargeText && styles.titles}>
 					<Text variant="button">{title}</Text>
 					<Text variant="caption" color="textSecondary">
 						{formatRelativeTime(branch.createdAt, currentTime)}
@@ -67,5 +68,6 @@ export function BranchCard({ branch }: { branch: Branch }): ReactNode {
 
 const styles = StyleSheet.create({
 	header: { flexDirection: "row", alignItems: "center", gap: 12 },
+	stackedHeader: { alignItems: "flex-start", gap: 8 },
 	titles: { flex: 1 },
 });

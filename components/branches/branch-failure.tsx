@@ -11,13 +11,18 @@ import { useAction } from "@/hooks/use-action";
 import { useRecord, useStoreSnapshot } from "@/hooks/use-records";
 import { offerBranchDraft, retryBranch } from "@/src/actions/branches";
 import { isStageComplete } from "@/src/ai/branch-state";
-import { type Failure, getFailureMessage } from "@/src/services/app-error";
+import { type ErrorCode, type Failure, getFailureMessage } from "@/src/services/app-error";
 import { type Branch, type BranchContent, STAGES } from "@/src/stores/schemas/branch";
 import { STAGE_LABELS } from "./branch-labels";
 import { DiscardButton } from "./discard-button";
 import { RouteBadge } from "./route-badge";
 import { isInterruption, listSettingsLinks, type SettingsLink } from "./settings-links";
 import { StageTimeline } from "./stage-timeline";
+
+const INTERRUPTION_MESSAGES: Partial<Record<ErrorCode, string>> = {
+	aborted: "You stopped it. Retry carries on from this stage.",
+	vaultLocked: "Carrel locked while it was running.",
+};
 
 interface BranchFailureProps {
 	branch: Branch;
@@ -66,13 +71,13 @@ function PartialRun({ branch, content, failure }: BranchFailureProps): ReactNode
 	const vault = useVault();
 	const offerDraft = useAction(() => offerBranchDraft(vault, branch.id));
 	const settingsLinks = useSettingsLinks(branch, failure);
-	const message =
-		failure.code === "vaultLocked"
-			? "Carrel locked while it was running."
-			: getFailureMessage(failure);
 	return (
 		<ScrollArea>
-			<Notice tone="error" title={`${STAGE_LABELS[branch.stage]} did not finish`} message={message}>
+			<Notice
+				tone={isInterruption(failure) ? "warning" : "error"}
+				title={`${STAGE_LABELS[branch.stage]} did not finish`}
+				message={INTERRUPTION_MESSAGES[failure.code] ?? getFailureMessage(failure)}
+			>
 				{branch.state === "failed" && (
 					<ChipGroup>
 						{isStageComplete(branch, "draft") && (

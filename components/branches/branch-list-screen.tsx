@@ -50,7 +50,7 @@ function BranchList({ documentId }: { documentId: string }): ReactNode {
 			title="No branches yet"
 			message="Tap AI on your page. Each suggestion arrives here as a branch, for you to adopt or discard."
 		>
-			<Button label="Back to the page" variant="secondary" onPress={router.back} />
+			<Button label="Keep writing" onPress={router.back} />
 		</EmptyState>
 	);
 }

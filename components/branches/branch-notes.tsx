@@ -61,7 +61,7 @@ function Note({
 	return (
 		<Section label={label} footnote={isTruncated ? "Cut off at the length limit." : undefined}>
 			<Card>
-				<Text variant="callout">{text}</Text>
+				<Text variant="excerpt">{text}</Text>
 			</Card>
 		</Section>
 	);

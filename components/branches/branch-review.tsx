@@ -128,6 +128,7 @@ function DecisionFooter({
 				<Banner
 					tone="warning"
 					icon={CircleAlert}
+					isAlert
 					message={`${formatCount(problemCount, "check")} failed. Read Checks before you adopt.`}
 				/>
 			)}

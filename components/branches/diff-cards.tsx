@@ -4,7 +4,9 @@ import { Card } from "@/components/ui/card";
 import { DiffText } from "@/components/ui/diff-text";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
+import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 import type { DiffSegment } from "@/src/documents/text-diff";
+import { PANEL_WIDTH } from "@/theme/metrics";
 
 /** In points at normal text size. Narrower columns would break words, so they are stacked. */
 const MIN_SIDE_BY_SIDE_WIDTH = 290;
@@ -33,7 +35,8 @@ export function DiffCard({ label, segments, footnote }: DiffCardProps): ReactNod
 
 export function SideBySideDiff({ segments }: Pick<DiffCardProps, "segments">): ReactNode {
 	const { width, fontScale } = useWindowDimensions();
-	const isSideBySide = width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
+	const screenWidth = useIsWideLayout() ? PANEL_WIDTH : width;
+	const isSideBySide = screenWidth / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
 	return (
 		<View style={isSideBySide ? styles.columns : styles.stack}>
 			<View style={isSideBySide && styles.column}>

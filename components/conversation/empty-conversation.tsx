@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { openGroundingScreen } from "@/components/grounding/grounding-summary";
 import { useSelection } from "@/components/grounding/use-selection";
+import { openTab } from "@/components/navigation/tabs";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
@@ -39,7 +40,9 @@ export function EmptyConversation({ scope, onAsk }: EmptyConversationProps): Rea
 				tone="accent"
 				title="Nothing to ask about yet"
 				message="Answers come from this project’s sources and entries. Add some in Research or Knowledge."
-			/>
+			>
+				<Button label="Go to Research" onPress={() => openTab("/research")} />
+			</EmptyState>
 		);
 	}
 	if (sourceIds.length + entityIds.length === 0) {
@@ -65,7 +68,7 @@ export function EmptyConversation({ scope, onAsk }: EmptyConversationProps): Rea
 			automaticallyAdjustKeyboardInsets={false}
 			renderItem={({ item: question }) => (
 				<Card onPress={() => onAsk(question)} style={styles.suggestion}>
-					<Text variant="callout" numberOfLines={2} style={styles.question}>
+					<Text variant="callout" numberOfLines={4} style={styles.question}>
 						{question}
 					</Text>
 					<Icon icon={ArrowUpRight} size={18} color="textSecondary" />

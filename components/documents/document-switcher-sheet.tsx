@@ -9,6 +9,7 @@ import { StatusText } from "@/components/ui/announced-text";
 import { Button } from "@/components/ui/button";
 import { formatCount } from "@/components/ui/format";
 import { SearchField } from "@/components/ui/search-field";
+import { SheetHeader } from "@/components/ui/sheet-header";
 import { Text } from "@/components/ui/text";
 import { ErrorText } from "@/components/ui/text-field";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
@@ -29,6 +30,8 @@ import { useProjectDocuments } from "./use-project-documents";
 
 /** The height of the handle, the titles and the buttons at the default text size. */
 const NON_LIST_HEIGHT = 212;
+/** The part of `NON_LIST_HEIGHT` that grows with the font scale. */
+const SCALED_HEIGHT = 64;
 
 /** Lists the documents of the controller's project. Switching replaces the editor's route parameter. */
 export function DocumentSwitcherSheet(props: EditorSheetProps): ReactNode {
@@ -88,7 +91,8 @@ function DocumentSwitcher({ controller, onClose }: EditorSheetProps): ReactNode 
 
 	if (isLoading) return null;
 	const height =
-		NON_LIST_HEIGHT * fontScale +
+		NON_LIST_HEIGHT +
+		SCALED_HEIGHT * Math.max(0, fontScale - 1) +
 		rowHeight * (records.length + (unreadableCount > 0 || failure ? 1 : 0));
 	const isOverflowing = height > windowHeight;
 	return (
@@ -98,18 +102,23 @@ function DocumentSwitcher({ controller, onClose }: EditorSheetProps): ReactNode 
 			onOpened={scrollToCurrentDocument}
 			onClose={onClose}
 		>
-			<View>
+			<SheetHeader onClose={onClose}>
 				<Text role="heading" aria-level={2} variant="title" numberOfLines={1}>
 					{movedDocument ? `Move “${movedDocument.title}”` : "Documents"}
 				</Text>
-				<StatusText variant="caption" color="textSecondary" numberOfLines={1}>
+				<StatusText variant="caption" color="textSecondary" numberOfLines={movedDocument ? 2 : 1}>
 					{movedDocument
 						? "Tap the place where it should go."
 						: `${formatCount(records.length, "document")} · ${project?.name ?? ""}`}
 				</StatusText>
-			</View>
+			</SheetHeader>
 			{(isOverflowing || query !== "") && (
-				<SearchField label="Find a document" value={query} onChangeText={setQuery} />
+				<SearchField
+					label="Find a document"
+					placeholder="Find by title"
+					value={query}
+					onChangeText={setQuery}
+				/>
 			)}
 			<UnreadableBanner count={unreadableCount} />
 			<ErrorText message={failure && getFailureMessage(failure)} />

@@ -16,7 +16,10 @@ import {
 import { FloatingBar } from "./floating-bar";
 import { ToolPill } from "./tool-pill";
 
+// Below each of these window widths, the main tools fit only without the named part.
 const MIN_WIDTH_FOR_SHORTCUTS = 390;
+const MIN_WIDTH_FOR_PRIMARY_LABEL = 375;
+const MIN_WIDTH_FOR_MARGINS = 342;
 
 const TOOLS_BY_MODE = {
 	reading: READING_TOOLS,
@@ -44,14 +47,17 @@ interface EditorToolbarProps {
 
 export function EditorToolbar({ context, barName }: EditorToolbarProps): ReactNode {
 	const state = useObservable(context.controller.toolbarState) ?? LOADING_STATE;
-	const hasShortcuts = useWindowDimensions().width >= MIN_WIDTH_FOR_SHORTCUTS;
+	const { width } = useWindowDimensions();
+	const hasShortcuts = width >= MIN_WIDTH_FOR_SHORTCUTS;
 	const [visibleWidth, setVisibleWidth] = useState(0);
 	const mode = getMode(state, barName);
 	const tools = TOOLS_BY_MODE[mode].filter(
 		(tool) => (hasShortcuts || !tool.isShortcut) && tool.isVisible?.(state) !== false,
 	);
+	const isMainBar = mode !== barName;
+	const isOverflowing = tools.length * MIN_TOUCH_SIZE > visibleWidth;
 	return (
-		<FloatingBar label="Tools">
+		<FloatingBar label="Tools" isCompact={width < MIN_WIDTH_FOR_MARGINS} isWide={!isMainBar}>
 			<View style={styles.row}>
 				<ScrollView
 					key={mode}
@@ -62,14 +68,14 @@ export function EditorToolbar({ context, barName }: EditorToolbarProps): ReactNo
 					onLayout={({ nativeEvent }) => setVisibleWidth(nativeEvent.layout.width)}
 					contentContainerStyle={[
 						styles.tools,
-						mode === "format" && { gap: getOverflowGap(visibleWidth) },
+						mode === "format" && isOverflowing && { gap: getOverflowGap(visibleWidth) },
 					]}
 				>
 					{tools.map((tool) => (
 						<ToolButton key={tool.label} tool={tool} state={state} context={context} />
 					))}
 				</ScrollView>
-				{mode === barName && (
+				{!isMainBar && (
 					<IconButton
 						icon={X}
 						label="Back to main tools"
@@ -89,12 +95,15 @@ interface ToolButtonProps {
 }
 
 function ToolButton({ tool, state, context }: ToolButtonProps): ReactNode {
+	const { width, fontScale } = useWindowDimensions();
 	const props = {
 		icon: tool.icon,
 		label: tool.label,
 		isDisabled: tool.isEnabled?.(state) === false,
 		onPress: () => tool.onPress(context),
 	};
+	if (tool.pill === "primary" && width / fontScale < MIN_WIDTH_FOR_PRIMARY_LABEL)
+		return <ToolPill {...props} isPrimary isLabelHidden />;
 	if (tool.pill) return <ToolPill {...props} isPrimary={tool.pill === "primary"} />;
 	return <IconButton {...props} isChecked={tool.isChecked?.(state)} />;
 }

@@ -13,6 +13,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { formatMatchPosition } from "@/components/ui/match-position";
 import { useBackButton } from "@/hooks/use-back-button";
 import { useObservable } from "@/hooks/use-observable";
+import { useIsNarrow } from "@/hooks/use-text-space";
 import type { SearchActionName, SearchOptions } from "@/src/editor/protocol";
 import { MIN_TOUCH_SIZE, RADII } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
@@ -29,6 +30,7 @@ const EMPTY_SEARCH: SearchOptions = { searchText: "", replacementText: "", isCas
 export function FindBar({ context }: { context: EditorContext }): ReactNode {
 	const { controller, showBar } = context;
 	const styles = useStyles();
+	const isNarrow = useIsNarrow();
 	const searchInputRef = useRef<NativeTextInput>(null);
 	const [options, setOptions] = useState(EMPTY_SEARCH);
 	const [isReplacing, setIsReplacing] = useState(false);
@@ -77,9 +79,6 @@ export function FindBar({ context }: { context: EditorContext }): ReactNode {
 						onSubmitEditing={() => runAction("findNext")}
 						style={styles.input}
 					/>
-					<StatusText variant="caption" color="textSecondary">
-						{options.searchText && formatMatchPosition(matchNumber, matchCount)}
-					</StatusText>
 				</View>
 				<IconButton icon={X} label="Close find" onPress={() => showBar("main")} />
 			</View>
@@ -88,6 +87,7 @@ export function FindBar({ context }: { context: EditorContext }): ReactNode {
 					<View style={styles.field}>
 						<DictationInput
 							label="Replace with"
+							placeholder={isNarrow ? "With" : "Replace with"}
 							autoCapitalize="none"
 							autoCorrect={false}
 							value={options.replacementText}
@@ -120,7 +120,14 @@ export function FindBar({ context }: { context: EditorContext }): ReactNode {
 					isChecked={options.isCaseSensitive}
 					onPress={() => changeOptions({ isCaseSensitive: !options.isCaseSensitive })}
 				/>
-				<View style={styles.spacer} />
+				<StatusText
+					variant="caption"
+					color="textSecondary"
+					maxFontSizeMultiplier={1.3}
+					style={styles.matchCount}
+				>
+					{options.searchText && formatMatchPosition(matchNumber, matchCount)}
+				</StatusText>
 				<IconButton
 					icon={ChevronUp}
 					label="Previous match"
@@ -151,5 +158,5 @@ const useStyles = createStylesHook((colors) => ({
 		backgroundColor: colors.surfaceRaised,
 	},
 	input: { flex: 1, minHeight: MIN_TOUCH_SIZE },
-	spacer: { flex: 1 },
+	matchCount: { flex: 1, textAlign: "right", fontVariant: ["tabular-nums"] },
 }));

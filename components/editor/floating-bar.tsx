@@ -4,13 +4,28 @@ import { IsOnCardContext } from "@/components/ui/surface";
 import { createStylesHook } from "@/theme/theme";
 
 const MAX_BAR_WIDTH = 520;
+const MAX_WIDE_BAR_WIDTH = 880;
+
+interface FloatingBarProps extends PropsWithChildren {
+	label: string;
+	/** Reduces the margin and padding, so that seven touch targets fit in 320 points. */
+	isCompact?: boolean;
+	/** Lets a long row of tools use more of a wide window. */
+	isWide?: boolean;
+}
 
 /** The rounded container of the bars below the page. */
-export function FloatingBar({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
+export function FloatingBar({ label, isCompact, isWide, children }: FloatingBarProps): ReactNode {
 	const styles = useStyles();
 	return (
-		<View style={styles.container}>
-			<View role="toolbar" aria-label={label} style={styles.bar}>
+		<View
+			style={[
+				styles.container,
+				isCompact && styles.compactContainer,
+				isWide && styles.wideContainer,
+			]}
+		>
+			<View role="toolbar" aria-label={label} style={[styles.bar, isCompact && styles.compactBar]}>
 				<IsOnCardContext value>{children}</IsOnCardContext>
 			</View>
 		</View>
@@ -34,4 +49,7 @@ const useStyles = createStylesHook((colors) => ({
 		backgroundColor: colors.surface,
 		boxShadow: `0 4px 16px ${colors.shadow}`,
 	},
+	compactContainer: { paddingHorizontal: 3 },
+	wideContainer: { maxWidth: MAX_WIDE_BAR_WIDTH },
+	compactBar: { padding: 2 },
 }));

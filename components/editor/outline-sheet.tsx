@@ -1,7 +1,10 @@
+import Heading from "lucide-react-native/icons/heading";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
+import { IconTile } from "@/components/ui/icon-tile";
 import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -35,10 +38,13 @@ function HeadingList({ controller, onClose }: EditorSheetProps): ReactNode {
 	if (!entries) return null;
 	if (entries.length === 0) {
 		return (
-			<Text variant="callout" color="textSecondary">
-				No headings yet. Start a line with # and a space, or choose a heading under Aa while you
-				type.
-			</Text>
+			<ListGroup>
+				<ListRow
+					leading={<IconTile icon={Heading} />}
+					title="No headings yet"
+					description="Start a line with # and a space, or choose a heading under Aa while you type."
+				/>
+			</ListGroup>
 		);
 	}
 	const topLevel = Math.min(...entries.map(({ level }) => level));

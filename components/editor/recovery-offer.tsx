@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
 import { formatCount, formatDayAndTime } from "@/components/ui/format";
 import { Text } from "@/components/ui/text";
@@ -30,7 +31,7 @@ export function RecoveryOffer({ documentId }: { documentId: string }): ReactNode
 	const time = formatDayAndTime(createdAt, vault.services.clock.getTime());
 	return (
 		<>
-			<Text variant="caption" color="textSecondary" isCentered>
+			<Text variant="caption" color="textSecondary" isCentered style={styles.details}>
 				{`Newest readable version\n${time} · ${formatCount(wordCount, "word")}`}
 			</Text>
 			<Button
@@ -41,3 +42,7 @@ export function RecoveryOffer({ documentId }: { documentId: string }): ReactNode
 		</>
 	);
 }
+
+const styles = StyleSheet.create({
+	details: { marginBottom: 6 },
+});

@@ -12,6 +12,7 @@ export function SaveFailureBanner({ controller }: { controller: DocumentControll
 		<EditorNoticeArea>
 			<Banner
 				tone="error"
+				isAlert
 				icon={TriangleAlert}
 				message={`Your latest changes are not saved. ${failureMessage}`}
 				action={{ label: "Retry", onPress: () => controller.flushEdits() }}

@@ -11,6 +11,7 @@ interface ToolPillProps {
 	label: string;
 	isPrimary: boolean;
 	isDisabled: boolean;
+	isLabelHidden?: boolean;
 	onPress(): void;
 }
 
@@ -20,6 +21,7 @@ export function ToolPill({
 	label,
 	isPrimary,
 	isDisabled,
+	isLabelHidden,
 	onPress,
 }: ToolPillProps): ReactNode {
 	const styles = useStyles();
@@ -29,12 +31,14 @@ export function ToolPill({
 			aria-label={label}
 			disabled={isDisabled}
 			onPress={onPress}
-			style={[styles.pill, isPrimary && styles.primary]}
+			style={[styles.pill, isPrimary && styles.primary, isLabelHidden && styles.round]}
 		>
 			<Icon icon={icon} size={19} color={color} />
-			<Text variant={isPrimary ? "button" : "rowTitle"} color={color} maxFontSizeMultiplier={1.2}>
-				{label}
-			</Text>
+			{!isLabelHidden && (
+				<Text variant={isPrimary ? "button" : "rowTitle"} color={color} maxFontSizeMultiplier={1.2}>
+					{label}
+				</Text>
+			)}
 		</Touchable>
 	);
 }
@@ -49,4 +53,5 @@ const useStyles = createStylesHook((colors) => ({
 		borderRadius: RADII.pill,
 	},
 	primary: { paddingHorizontal: 16, backgroundColor: colors.primary },
+	round: { width: MIN_TOUCH_SIZE, justifyContent: "center", paddingHorizontal: 0 },
 }));

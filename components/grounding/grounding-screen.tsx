@@ -3,8 +3,10 @@ import Library from "lucide-react-native/icons/library";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactNode } from "react";
 import { getEntityIcon } from "@/components/entities/entity-icons";
+import { openTab } from "@/components/navigation/tabs";
 import { describeSource, SOURCE_ICONS } from "@/components/sources/source-labels";
 import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { GroupedList } from "@/components/ui/grouped-list";
 import { ScreenHeader } from "@/components/ui/headers";
@@ -14,6 +16,7 @@ import { EmptyState, FallbackState } from "@/components/ui/states";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
+import { useIsNarrow } from "@/hooks/use-text-space";
 import { updateGroundingSelection } from "@/src/actions/grounding";
 import type { GroundingScope, ResolvedSelection } from "@/src/ai/grounding/selection";
 import { useSelection } from "./use-selection";
@@ -46,6 +49,7 @@ function SelectionList({
 	selection: ResolvedSelection;
 }): ReactNode {
 	const vault = useVault();
+	const isNarrow = useIsNarrow();
 	const { sources, entities, sourceIds, entityIds, areSourcesKeptLocal, unreadableCount } =
 		selection;
 	const { runAction: updateItems } = useAction((itemIds: string[], isSelected: boolean) =>
@@ -60,13 +64,15 @@ function SelectionList({
 				icon={Library}
 				title="Nothing to draw on yet"
 				message="Add sources in Research and entries in Knowledge, then choose here which ones the model may read."
-			/>
+			>
+				<Button label="Go to Research" onPress={() => openTab("/research")} />
+			</EmptyState>
 		);
 	}
 	const sourceRows = sources.map((source) => (
 		<SwitchRow
 			key={source.id}
-			icon={SOURCE_ICONS[source.kind]}
+			icon={isNarrow ? undefined : SOURCE_ICONS[source.kind]}
 			title={source.title}
 			description={describeSource(source)}
 			isOn={sourceIds.includes(source.id)}
@@ -77,7 +83,7 @@ function SelectionList({
 	const entityRows = entities.map((entity) => (
 		<SwitchRow
 			key={entity.id}
-			icon={getEntityIcon(entity)}
+			icon={isNarrow ? undefined : getEntityIcon(entity)}
 			title={entity.name}
 			description={entity.protected ? "Protected" : undefined}
 			isOn={entityIds.includes(entity.id)}

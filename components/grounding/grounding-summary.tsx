@@ -24,10 +24,15 @@ export function GroundingSummary({ scope }: { scope: GroundingScope }): ReactNod
 	return (
 		<Touchable onPress={() => openGroundingScreen(scope)} style={styles.row}>
 			<Icon icon={Library} size={16} color="textSecondary" />
-			<Text variant="caption" color="textSecondary" style={styles.summary}>
+			<Text
+				variant="caption"
+				color="textSecondary"
+				maxFontSizeMultiplier={1.5}
+				style={styles.summary}
+			>
 				{selection ? describeSelection(selection) : "Sources and entries"}
 			</Text>
-			<Text variant="label" color="textSecondary" style={styles.action}>
+			<Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.5} style={styles.action}>
 				Change
 			</Text>
 		</Touchable>
@@ -48,7 +53,7 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: 8,
-		paddingHorizontal: 8,
+		padding: 8,
 	},
 	summary: { flex: 1 },
 	action: { fontFamily: FONTS.bold },

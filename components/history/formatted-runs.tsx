@@ -5,6 +5,8 @@ import type { LayoutRun } from "@/src/documents/version-layout";
 import { createStylesHook } from "@/theme/theme";
 import { FONTS } from "@/theme/typography";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 /** Inline content for a `Text`. */
 export function FormattedRuns({ runs }: { runs: LayoutRun[] }): ReactNode {
 	return runs.map((run, index) => <FormattedRun key={index} {...run} />);
@@ -13,10 +15,11 @@ export function FormattedRuns({ runs }: { runs: LayoutRun[] }): ReactNode {
 function FormattedRun({ text, marks, reference }: LayoutRun): ReactNode {
 	const styles = useStyles();
 	if (reference === "citation") {
+		const label = text.replace(/ (?=\d)/g, NO_BREAK_SPACE);
 		return (
 			<>
 				{" "}
-				<NativeText style={styles.citation}>{`\u00a0${text}\u00a0`}</NativeText>
+				<NativeText style={styles.citation}>{NO_BREAK_SPACE + label + NO_BREAK_SPACE}</NativeText>
 			</>
 		);
 	}

@@ -11,10 +11,9 @@ export interface HistoryFilter {
 export const HISTORY_FILTERS: readonly [HistoryFilter, ...HistoryFilter[]] = [
 	{
 		label: "All",
-		kinds: ["restore", "edit", "snapshot", "adopted"],
+		kinds: ["edit", "snapshot", "adopted", "restore"],
 		emptyTitle: "No versions yet",
-		emptyMessage:
-			"Start writing. Carrel keeps a version whenever you pause, and never removes one.",
+		emptyMessage: "Carrel keeps a version whenever you pause, and never removes one.",
 	},
 	{
 		label: "Snapshots",

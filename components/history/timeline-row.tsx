@@ -9,6 +9,7 @@ import { formatCount, formatNumber, formatTime } from "@/components/ui/format";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useIsLargeText } from "@/hooks/use-text-space";
 import type { Version } from "@/src/stores/schemas/version";
 import { GUTTER } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
@@ -28,6 +29,7 @@ export function TimelineRow({
 	onRestore,
 }: TimelineRowProps): ReactNode {
 	const styles = useStyles();
+	const isLargeText = useIsLargeText();
 	const { icon, tone } = VERSION_KINDS[version.kind];
 
 	function openVersion(): void {
@@ -42,8 +44,12 @@ export function TimelineRow({
 			</View>
 			<Card style={styles.card}>
 				<Touchable onPress={openVersion} style={styles.summary}>
-					<View style={styles.titleLine}>
-						<Text variant="rowTitle" numberOfLines={2} style={styles.title}>
+					<View style={!isLargeText && styles.titleLine}>
+						<Text
+							variant="rowTitle"
+							numberOfLines={isLargeText ? 4 : 2}
+							style={!isLargeText && styles.title}
+						>
 							{getVersionTitle(version)}
 						</Text>
 						<Text variant="caption" color="textSecondary">
@@ -97,7 +103,7 @@ const useStyles = createStylesHook((colors) => ({
 	card: { flex: 1, padding: 0, gap: 0 },
 	summary: { gap: 6, paddingHorizontal: GUTTER, paddingVertical: 14 },
 	titleLine: { flexDirection: "row", alignItems: "baseline", gap: 8 },
-	title: { flex: 1 },
+	title: { flex: 1, minWidth: 0 },
 	details: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
 	actions: { marginTop: -8, paddingHorizontal: GUTTER, paddingBottom: 10 },
 }));

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
@@ -44,10 +45,15 @@ export function Timeline({ documentId, filter, onTakeSnapshot }: TimelineProps):
 		return (
 			<EmptyState
 				icon={VERSION_KINDS[kind].icon}
-				title={filter.emptyTitle}
+				tone={VERSION_KINDS[kind].tone}
+				title={unreadableCount > 0 ? "No readable versions" : filter.emptyTitle}
 				message={filter.emptyMessage}
 			>
-				{kind === "snapshot" && <Button label="Take a snapshot" onPress={onTakeSnapshot} />}
+				{kind === "snapshot" ? (
+					<Button label="Take a snapshot" onPress={onTakeSnapshot} />
+				) : (
+					<Button label="Keep writing" onPress={router.back} />
+				)}
 			</EmptyState>
 		);
 	}
@@ -87,7 +93,7 @@ export function Timeline({ documentId, filter, onTakeSnapshot }: TimelineProps):
 }
 
 const styles = StyleSheet.create({
-	content: { paddingTop: 2 },
+	content: { paddingTop: 6 },
 	row: { gap: 10 },
 	status: { flexGrow: 1 },
 });

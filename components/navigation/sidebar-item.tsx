@@ -56,6 +56,6 @@ const useStyles = createStylesHook((colors) => ({
 		borderRadius: MIN_TOUCH_SIZE / 2,
 	},
 	selected: { backgroundColor: colors.surfaceRaised },
-	label: { flex: 1, fontFamily: FONTS.medium },
+	label: { flex: 1, minWidth: 0, fontFamily: FONTS.medium },
 	recordingDot: { width: 9, height: 9, borderRadius: RADII.pill, backgroundColor: colors.error },
 }));

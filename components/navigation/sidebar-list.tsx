@@ -41,7 +41,13 @@ export function SidebarList({
 			ListHeaderComponent={
 				<View>
 					<SidebarTabs />
-					<Text variant="overline" color="textSecondary" numberOfLines={2} style={styles.heading}>
+					<Text
+						variant="overline"
+						color="textSecondary"
+						numberOfLines={2}
+						maxFontSizeMultiplier={1.6}
+						style={styles.heading}
+					>
 						{name}
 					</Text>
 				</View>

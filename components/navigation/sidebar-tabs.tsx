@@ -15,7 +15,7 @@ export function SidebarTabs(): ReactNode {
 		<>
 			<View style={styles.brand}>
 				<Logo size={28} />
-				<Text variant="headline" style={styles.name}>
+				<Text variant="headline" maxFontSizeMultiplier={1.3} style={styles.name}>
 					Carrel
 				</Text>
 			</View>

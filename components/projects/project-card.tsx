@@ -23,10 +23,14 @@ export function ProjectCard({ project, currentTime }: ProjectCardProps): ReactNo
 	const isLargeText = useIsLargeText();
 	return (
 		<Card style={styles.card}>
-			<IconTile icon={REGISTER_ICONS[project.register]} />
+			{!isLargeText && <IconTile icon={REGISTER_ICONS[project.register]} />}
 			<View style={styles.content}>
 				<View style={!isLargeText && styles.titleLine}>
-					<Text variant="rowTitle" numberOfLines={2} style={styles.name}>
+					<Text
+						variant="rowTitle"
+						numberOfLines={isLargeText ? 4 : 2}
+						style={!isLargeText && styles.name}
+					>
 						{project.name}
 					</Text>
 					<Text variant="caption" color="textSecondary">
@@ -52,6 +56,6 @@ const styles = StyleSheet.create({
 	card: { flexDirection: "row", gap: 12 },
 	content: { flex: 1, gap: 1 },
 	titleLine: { flexDirection: "row", gap: 8 },
-	name: { flexGrow: 1, flexShrink: 1 },
+	name: { flex: 1, minWidth: 0 },
 	badges: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 9 },
 });

@@ -3,6 +3,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Settings2 from "lucide-react-native/icons/settings-2";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { VirtualList } from "@/components/ui/scrolling";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
@@ -13,6 +14,7 @@ import type { Project } from "@/src/stores/schemas/project";
 import { ProjectCard } from "./project-card";
 import { DeleteProjectSheet, RenameProjectSheet } from "./project-sheets";
 import { useOpenProject } from "./use-open-project";
+import { VaultReminders } from "./vault-reminders";
 
 interface ProjectListProps {
 	projects: Project[];
@@ -27,8 +29,12 @@ export function ProjectList({ projects, unreadableCount }: ProjectListProps): Re
 			renderItem={({ item }) => <ProjectRow project={item} currentTime={currentTime} />}
 			windowSize={7}
 			ListHeaderComponent={
-				unreadableCount > 0 ? <UnreadableBanner count={unreadableCount} /> : undefined
+				<View style={styles.banners}>
+					<VaultReminders projects={projects} />
+					<UnreadableBanner count={unreadableCount} />
+				</View>
 			}
+			contentContainerStyle={styles.content}
 		/>
 	);
 }
@@ -73,3 +79,8 @@ function ProjectRow({
 		</>
 	);
 }
+
+const styles = StyleSheet.create({
+	content: { paddingTop: 8 },
+	banners: { gap: 8 },
+});

@@ -5,11 +5,8 @@ import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { BackupReminder } from "@/components/backup/backup-reminder";
-import { PracticeReminder } from "@/components/backup/practice-reminder";
 import { useImportFile } from "@/components/import/use-import-file";
 import { FirstSyncState } from "@/components/sync/first-sync-state";
-import { SyncFailureBanner } from "@/components/sync/sync-failure-banner";
 import { useIsFirstSyncRunning } from "@/components/sync/use-sync-status";
 import { Button } from "@/components/ui/button";
 import { TabHeader } from "@/components/ui/headers";
@@ -24,6 +21,7 @@ import { useSheet } from "@/hooks/use-sheet";
 import { ROOT_ID } from "@/src/stores/tables";
 import { NewProjectSheet } from "./new-project-sheet";
 import { ProjectList } from "./project-list";
+import { VaultReminders } from "./vault-reminders";
 
 export function ProjectsScreen(): ReactNode {
 	const session = useSession();
@@ -35,6 +33,7 @@ export function ProjectsScreen(): ReactNode {
 	const newProjectSheet = useSheet();
 	const importFile = useImportFile();
 	const [query, setQuery] = useState("");
+	const isEmpty = !isLoading && records.length + unreadableCount === 0;
 
 	function renderContent(): ReactNode {
 		if (isLoading) return <LoadingState />;
@@ -46,7 +45,7 @@ export function ProjectsScreen(): ReactNode {
 		const newProjectButton = (
 			<Button label="New project" icon={Plus} onPress={newProjectSheet.openSheet} />
 		);
-		if (records.length + unreadableCount === 0) {
+		if (isEmpty) {
 			if (isFirstSyncRunning) return <FirstSyncState />;
 			return (
 				<EmptyState
@@ -95,9 +94,7 @@ export function ProjectsScreen(): ReactNode {
 				{records.length > 0 && (
 					<SearchField label="Search everything" value={query} onChangeText={setQuery} />
 				)}
-				<SyncFailureBanner />
-				{query === "" && <BackupReminder projects={records} />}
-				<PracticeReminder />
+				{isEmpty && <VaultReminders projects={records} />}
 			</TabHeader>
 			{renderContent()}
 			<NewProjectSheet

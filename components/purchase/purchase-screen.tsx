@@ -63,7 +63,7 @@ export function PurchaseScreen(): ReactNode {
 			) : (
 				<ScreenFooter>
 					{purchase.errorMessage !== undefined && (
-						<Banner tone="error" icon={TriangleAlert} message={purchase.errorMessage} />
+						<Banner tone="error" isAlert icon={TriangleAlert} message={purchase.errorMessage} />
 					)}
 					<Button
 						label="Continue to the store"

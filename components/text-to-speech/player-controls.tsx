@@ -46,7 +46,7 @@ export function PlayerControls({ player, onClose }: PlayerControlsProps): ReactN
 						{getFailureMessage(failure)}
 					</AlertText>
 				) : (
-					<Text variant="caption" color="textSecondary" numberOfLines={1} isCentered>
+					<Text variant="caption" color="textSecondary" numberOfLines={2} isCentered>
 						{`Read on this device by ${player.voice.name}`}
 					</Text>
 				)}

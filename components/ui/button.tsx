@@ -40,6 +40,7 @@ export function Button({
 	isPending,
 }: ButtonProps): ReactNode {
 	const colors = useColors();
+	const isLargeText = useIsLargeText();
 	const backgroundColors: Record<ButtonVariant, string> = {
 		primary: colors.primary,
 		secondary: useSurfaceColor(),
@@ -56,7 +57,11 @@ export function Button({
 			onPress={isPending ? undefined : onPress}
 			style={[styles.button, { backgroundColor: backgroundColors[variant] }]}
 		>
-			{isPending ? <Spinner color={color} /> : icon && <Icon icon={icon} color={color} />}
+			{isPending ? (
+				<Spinner color={color} />
+			) : (
+				icon && !isLargeText && <Icon icon={icon} color={color} />
+			)}
 			<Text variant="button" color={color} isCentered style={styles.label}>
 				{label}
 			</Text>

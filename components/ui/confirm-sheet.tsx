@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
 import { useAction } from "@/hooks/use-action";
 import { Button, ButtonRow } from "./button";
 import { Sheet, type SheetControlProps } from "./sheet";
@@ -38,7 +39,7 @@ function ConfirmForm({
 	const confirmation = useAction(() => onConfirm().then(onClose), "inline");
 	return (
 		<>
-			<Text variant="callout" color="textSecondary">
+			<Text variant="callout" color="textSecondary" style={styles.message}>
 				{message}
 			</Text>
 			{requiredText !== undefined && (
@@ -46,7 +47,7 @@ function ConfirmForm({
 					<Text variant="callout">Type “{requiredText}” to confirm.</Text>
 					<TextField
 						label="Confirmation"
-						placeholder=""
+						placeholder="Type it here"
 						hasDictation={false}
 						autoCapitalize="none"
 						autoCorrect={false}
@@ -79,3 +80,7 @@ function normalizeTypedText(text: string): string {
 		.replace(/\s+/g, " ")
 		.trim();
 }
+
+const styles = StyleSheet.create({
+	message: { marginTop: -4, marginBottom: 8 },
+});

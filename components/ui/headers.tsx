@@ -80,7 +80,7 @@ export function TabHeader({
 	return (
 		<View style={styles.tabHeader}>
 			<View style={styles.tabTitleLine}>
-				<Text role="heading" aria-level={1} variant="largeTitle" maxFontSizeMultiplier={1.3}>
+				<Text role="heading" aria-level={1} variant="largeTitle">
 					{title}
 				</Text>
 				{trailing}
@@ -96,6 +96,7 @@ const useStyles = createStylesHook((colors) => ({
 		flexDirection: "row",
 		alignItems: "center",
 		paddingHorizontal: 8,
+		paddingVertical: 4,
 		borderBottomWidth: StyleSheet.hairlineWidth,
 		borderBottomColor: colors.outline,
 	},

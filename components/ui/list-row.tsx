@@ -107,11 +107,16 @@ export function RadioRow({ isSelected, onPress, ...label }: RadioRowProps): Reac
 }
 
 function RowLabel({ title, description, icon, leading, isDestructive }: RowLabelProps): ReactNode {
+	const maxLineCount = useIsLargeText() ? 6 : 3;
 	return (
 		<>
 			{icon ? <Icon icon={icon} color={isDestructive ? "error" : "textSecondary"} /> : leading}
 			<View style={styles.label}>
-				<Text variant="rowTitle" color={isDestructive ? "error" : "text"} numberOfLines={3}>
+				<Text
+					variant="rowTitle"
+					color={isDestructive ? "error" : "text"}
+					numberOfLines={maxLineCount}
+				>
 					{title}
 				</Text>
 				{description ? (

@@ -54,10 +54,10 @@ const useStyles = createStylesHook((colors) => ({
 	dialogBackground: {
 		borderRadius: RADII.sheet,
 		borderWidth: 1,
-		borderColor: colors.outline,
+		borderColor: colors.switchOff,
 		backgroundColor: colors.sheet,
 	},
-	dialogSpacer: { height: 24 },
+	dialogSpacer: { height: 16 },
 	handle: {
 		width: 36,
 		height: 5,

@@ -4,6 +4,7 @@ import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } f
 import { Keyboard, StyleSheet, View } from "react-native";
 import { CONTENT_COLUMN } from "@/theme/metrics";
 import { SHEET_ANIMATION_CONFIG, SheetFrame, useSheetPadding } from "./sheet-frame";
+import { SheetHeader } from "./sheet-header";
 import { Text } from "./text";
 
 export interface SheetControlProps {
@@ -72,18 +73,20 @@ function SheetPanel({
 		>
 			<BottomSheetScrollView keyboardShouldPersistTaps="handled">
 				<View style={[styles.content, padding]}>
-					<View style={styles.titleLine}>
-						<Text
-							role="heading"
-							aria-level={2}
-							variant="title"
-							numberOfLines={2}
-							style={styles.title}
-						>
-							{title}
-						</Text>
-						{trailing}
-					</View>
+					<SheetHeader onClose={isDismissible ? onClose : undefined}>
+						<View style={styles.titleLine}>
+							<Text
+								role="heading"
+								aria-level={2}
+								variant="title"
+								numberOfLines={3}
+								style={styles.title}
+							>
+								{title}
+							</Text>
+							{trailing}
+						</View>
+					</SheetHeader>
 					{children}
 				</View>
 			</BottomSheetScrollView>

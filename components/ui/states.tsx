@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { LucideIcon } from "lucide-react-native";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { PropsWithChildren, ReactNode } from "react";
@@ -57,7 +58,9 @@ export function ErrorState({ failure, onRetry, children, ...heading }: ErrorStat
 	return (
 		<EmptyState {...heading} icon={TriangleAlert} tone="error" message={getFailureMessage(failure)}>
 			{children}
-			{onRetry && <Button label="Try again" variant="secondary" onPress={onRetry} />}
+			{onRetry && failure.code !== "recordNotFound" && (
+				<Button label="Try again" variant="secondary" onPress={onRetry} />
+			)}
 		</EmptyState>
 	);
 }
@@ -70,22 +73,29 @@ export function LoadingState(): ReactNode {
 	);
 }
 
-interface FallbackStateProps extends Omit<ErrorStateProps, "title" | "failure"> {
+interface FallbackStateProps extends Pick<ErrorStateProps, "onRetry" | "children"> {
 	errorTitle: string;
 	failure: Failure | undefined;
 }
 
-/** Takes the place of content that has not loaded: a spinner, or the error if there is a `failure`. */
-export function FallbackState({ errorTitle, failure, ...props }: FallbackStateProps): ReactNode {
-	return failure ? (
-		<ErrorState {...props} title={errorTitle} failure={failure} />
-	) : (
-		<LoadingState />
+/** Replaces a pushed screen's content until it has loaded: a spinner, or the error of `failure`. */
+export function FallbackState({
+	errorTitle,
+	failure,
+	onRetry,
+	children,
+}: FallbackStateProps): ReactNode {
+	if (!failure) return <LoadingState />;
+	return (
+		<ErrorState title={errorTitle} failure={failure} onRetry={onRetry}>
+			{children}
+			{failure.code === "recordNotFound" && <Button label="Go back" onPress={router.back} />}
+		</ErrorState>
 	);
 }
 
 const styles = StyleSheet.create({
-	container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 20, padding: 32 },
+	container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 20, padding: 24 },
 	text: { maxWidth: 340, gap: 8 },
 	actions: { gap: 8 },
 });

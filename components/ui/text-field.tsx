@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { DictationInput } from "@/components/dictation/dictation-input";
+import { useIsLargeText } from "@/hooks/use-text-space";
 import { CONTROL_HEIGHT, GUTTER } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme";
 import { AlertText } from "./announced-text";
@@ -30,6 +31,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
 	const styles = useStyles();
 	const backgroundColor = useSurfaceColor();
+	const isLargeText = useIsLargeText();
 	const [isFocused, setIsFocused] = useState(false);
 	const inputProps: TextInputProps = {
 		...props,
@@ -54,7 +56,7 @@ export function TextField({
 					errorMessage !== undefined && styles.invalid,
 				]}
 			>
-				{icon && <Icon icon={icon} color="textSecondary" />}
+				{icon && !isLargeText && <Icon icon={icon} color="textSecondary" />}
 				{hasDictation && acceptsWords(props) ? (
 					<DictationInput
 						{...inputProps}
@@ -104,7 +106,7 @@ const useStyles = createStylesHook((colors) => ({
 	multilineFrame: { alignItems: "flex-start" },
 	focused: { borderColor: colors.primary },
 	invalid: { borderColor: colors.error },
-	input: { flex: 1, minHeight: CONTROL_HEIGHT - 2 * BORDER_WIDTH },
+	input: { flex: 1, minHeight: CONTROL_HEIGHT - 2 * BORDER_WIDTH, paddingVertical: 6 },
 	multilineInput: { minHeight: 2 * CONTROL_HEIGHT, paddingVertical: 12, textAlignVertical: "top" },
 	trailing: { marginRight: -12 },
 	error: { paddingHorizontal: 8 },

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import type { ColorName } from "@/theme/colors";
 import { useColors } from "@/theme/theme";
-import { TEXT_STYLES, type TextVariant } from "@/theme/typography";
+import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from "@/theme/typography";
 
 interface TextProps extends NativeTextProps {
 	variant?: TextVariant;
@@ -21,6 +21,7 @@ export function Text({
 	const textAlign = isCentered ? "center" : undefined;
 	return (
 		<NativeText
+			maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
 			{...props}
 			style={[TEXT_STYLES[variant], { color: colors[color], textAlign }, style]}
 		/>

@@ -23,7 +23,7 @@ export function EraseSheet({
 		<ConfirmSheet
 			{...sheet}
 			title="Erase and start over?"
-			message={introduction ? `${introduction} ${WARNING}` : WARNING}
+			message={introduction ? `${introduction}\n\n${WARNING}` : WARNING}
 			requiredText="erase everything"
 			confirmLabel="Erase"
 			isDestructive

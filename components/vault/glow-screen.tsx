@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
 		gap: 10,
 		paddingHorizontal: GUTTER,
 	},
-	glowArea: { flexGrow: 3, justifyContent: "flex-end", paddingTop: GUTTER },
+	glowArea: { flexGrow: 3, minHeight: 136, justifyContent: "flex-end", paddingTop: GUTTER },
 });

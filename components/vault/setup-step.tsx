@@ -26,7 +26,7 @@ export function SetupStep({ title, message, footer, onBack, children }: SetupSte
 				<IconButton icon={ChevronLeft} label="Back" color="textSecondary" onPress={onBack} />
 			</View>
 			<ScrollArea contentStyle={styles.content}>
-				<Text role="heading" aria-level={1} variant="largeTitle" maxFontSizeMultiplier={1.3}>
+				<Text role="heading" aria-level={1} variant="largeTitle">
 					{title}
 				</Text>
 				<Text variant="callout" color="textSecondary">

@@ -24,13 +24,7 @@ export function UnlockScreen({ reason }: { reason: LockReason }): ReactNode {
 		<GlowScreen>
 			<View style={styles.header}>
 				<Logo size={54} />
-				<Text
-					role="heading"
-					aria-level={1}
-					variant="largeTitle"
-					maxFontSizeMultiplier={1.3}
-					isCentered
-				>
+				<Text role="heading" aria-level={1} variant="largeTitle" isCentered>
 					Welcome back
 				</Text>
 				<Text variant="callout" color="textSecondary" isCentered>

@@ -4,6 +4,7 @@ import Library from "lucide-react-native/icons/library";
 import SearchCheck from "lucide-react-native/icons/search-check";
 import { type ReactElement, type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
+import { openTab } from "@/components/navigation/tabs";
 import { Button } from "@/components/ui/button";
 import { formatCount, formatNumber } from "@/components/ui/format";
 import { GroupedList } from "@/components/ui/grouped-list";
@@ -89,7 +90,7 @@ export function VerificationResult({ controller, range }: VerificationResultProp
 				title="No sources yet"
 				message="Add the papers that you rely on, and your quotations, citations, figures and dates can be checked against them."
 			>
-				<Button label="Go to Research" onPress={() => router.dismissTo("/research")} />
+				<Button label="Go to Research" onPress={() => openTab("/research")} />
 			</EmptyState>
 		);
 	}

@@ -6,17 +6,31 @@ import {
 	getField,
 	openProject,
 	openSampleVault,
+	openTab,
 	toggleCondition,
 } from "@/e2e/support/app";
 import { test } from "@/e2e/support/test";
 import { captureScreen } from "./support/capture-screen";
-import { pressAndCapture, pressButtons, visitScreen, visitSheet } from "./support/steps";
+import {
+	pressAndCapture,
+	pressButtons,
+	selectOption,
+	visitForm,
+	visitScreen,
+	visitSheet,
+	waitAndCapture,
+	waitForToast,
+} from "./support/steps";
+
+async function askQuestion(page) {
+	await getField(page, "Question").fill("What are the remedies for late delivery?");
+	await pressButtons(page, "Ask");
+}
 
 test.beforeEach(({ page }) => openSampleVault(page));
 
 test("branches", async ({ page }) => {
 	await openProject(page, "Harlow v. Ostrava");
-	await visitScreen(page, "Branches", "branches-empty");
 	await getEditor(page).getByText("never waived the deadline").click();
 	await pressAndCapture(page, "AI", "branch-actions");
 	await pressButtons(page, /^Pressure-test/, "Keep writing");
@@ -26,7 +40,36 @@ test("branches", async ({ page }) => {
 	await visitSheet(page, /^Plan and critique/, "branch-notes");
 	await pressAndCapture(page, "Adopt", "branch-merge");
 	await pressButtons(page, "Merge");
+	await waitForToast(page, "Adopted.");
 	await pressAndCapture(page, "Branches", "branches");
+});
+
+test("a run in progress", async ({ page }) => {
+	await openProject(page, "Harlow v. Ostrava");
+	await toggleCondition(page, "Model stalls");
+	await startAiAction(page, "Continue");
+	await page.getByRole("heading", { name: "Planning, in progress" }).waitFor();
+	await captureScreen(page, "branch-run");
+	await pressAndCapture(page, "Stop", "branch-stopped");
+	await pressButtons(page, "Back", "More", "Ask this project");
+	await askQuestion(page);
+	await waitAndCapture(page, "Reading…", "ask-running");
+});
+
+test("an edited passage", async ({ page }) => {
+	await openProject(page, "Harlow v. Ostrava");
+	await getEditor(page).getByText("never waived the deadline").click();
+	await startAiAction(page, "Argue differently");
+	await pressButtons(page, "Keep writing");
+	await getEditor(page).getByText("never waived the deadline").click();
+	await page.keyboard.press("End");
+	await page.keyboard.insertText(" at both firms ");
+	await pressButtons(page, "1 branch ready to review");
+	await pressAndCapture(page, "Adopt", "branch-merge-edited");
+	await pressButtons(page, "Add my passage");
+	await pressAndCapture(page, "Back", "branch-merge-leave");
+	await pressButtons(page, "Leave", "Discard", "Branches");
+	await pressAndCapture(page, /^Argue differently/, "branch-discarded");
 });
 
 test("model failures", async ({ page }) => {
@@ -39,13 +82,22 @@ test("model failures", async ({ page }) => {
 	await toggleCondition(page, "No model");
 	await pressAndCapture(page, "AI", "branch-actions-no-model");
 	await pressAndCapture(page, /^Continue/, "branch-no-model");
+	await pressButtons(page, "Back");
+	await visitScreen(page, "Extract", "extraction-no-model");
+	await pressButtons(page, "More", "Ask this project");
+	await askQuestion(page);
+	await waitAndCapture(page, "This could not be answered", "ask-no-model");
 });
 
 test("cloud review", async ({ page }) => {
-	await toggleCondition(page, "No model");
+	await openTab(page, "Settings");
+	await page.getByRole("switch", { name: "Prefer on-device" }).click();
 	await setUpProvider(page, "OpenAI", { "API key": SAMPLE_PROVIDER_KEY });
 	await openProject(page, "Harbour contracts");
-	await startAiAction(page, "Continue");
+	await pressButtons(page, "AI");
+	await selectOption(page, "Cloud");
+	await captureScreen(page, "branch-actions-cloud");
+	await pressButtons(page, /^Continue/);
 	await getField(page, "Words to send").waitFor();
 	await captureScreen(page, "branch-cloud-review");
 });
@@ -53,16 +105,15 @@ test("cloud review", async ({ page }) => {
 test("questions, extraction and checks", async ({ page }) => {
 	await openProject(page, "Harlow v. Ostrava");
 	await pressButtons(page, "Extract");
-	await page.getByText("The on-device model chose").waitFor();
-	await captureScreen(page, "extraction");
+	await waitAndCapture(page, "The on-device model chose", "extraction");
 	await pressButtons(page, "Back", "More");
 	await visitScreen(page, "Check against my sources", "source-check");
 	await pressButtons(page, "More");
 	await pressAndCapture(page, "Ask this project", "ask-empty");
-	await getField(page, "Question").fill("What are the remedies for late delivery?");
-	await pressButtons(page, "Ask");
+	await askQuestion(page);
 	await getButton(page, "Make a branch").waitFor();
 	await captureScreen(page, "ask-answer");
+	await visitForm(page, "Clear conversation", "ask-clear");
 	await pressButtons(page, "Back", "AI");
 	await pressAndCapture(page, /^Uses .* Change$/, "ask-sources");
 });

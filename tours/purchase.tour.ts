@@ -16,6 +16,9 @@ test("purchase", async ({ page }) => {
 	await openProject(page, "Harlow v. Ostrava");
 	await captureScreen(page, "purchase-read-only");
 	await pressAndCapture(page, /Buy Carrel/, "purchase");
+	await toggleCondition(page, "Offline");
+	await pressAndCapture(page, "Continue to the store", "purchase-failed");
+	await toggleCondition(page, "Offline");
 	await pressAndCapture(page, "Continue to the store", "purchase-complete");
 });
 

@@ -2,7 +2,7 @@ import { SAMPLE_PASSPHRASE } from "@/dev/sample/sample-passphrase";
 import { getButton, getField, openTab, toggleCondition } from "@/e2e/support/app";
 import { test } from "@/e2e/support/test";
 import { captureScreen } from "./support/capture-screen";
-import { pressAndCapture, pressButtons } from "./support/steps";
+import { pressAndCapture, pressButtons, visitForm } from "./support/steps";
 
 test("setup and empty tabs", async ({ page }) => {
 	await page.goto("/");
@@ -26,5 +26,11 @@ test("setup and empty tabs", async ({ page }) => {
 	await pressButtons(page, "Unlock");
 	await page.getByRole("alert").waitFor();
 	await captureScreen(page, "vault-unlock-error");
-	await pressAndCapture(page, "Forgot your passphrase?", "vault-erase");
+	await visitForm(page, "Forgot your passphrase?", "vault-erase");
+	for (const message of ["3 tries left", "2 tries left", "1 try left", "Too many wrong tries"]) {
+		await getField(page, "Passphrase").fill("another phrase");
+		await pressButtons(page, "Unlock");
+		await page.getByText(message).waitFor();
+	}
+	await captureScreen(page, "vault-lockout");
 });

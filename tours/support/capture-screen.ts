@@ -6,8 +6,6 @@ const WIDTHS = process.env.SCREENSHOT_WIDTHS?.split(",") ?? Object.keys(VIEWPORT
 const COLOR_SCHEMES = process.env.SCREENSHOT_SCHEMES?.split(",") ?? ["light", "dark"];
 /** Sheets and WebViews measure themselves over several frames, and signal no end. */
 const LAYOUT_DELAY_MS = 400;
-/** Phone screens have no landmarks, and the user's document in a WebView needs no heading. */
-const WEB_PAGE_RULES = ["landmark-one-main", "page-has-heading-one", "region"];
 
 /** Saves the current screen at each width and colour scheme. An axe violation fails the tour. */
 export async function captureScreen(page, screenName) {
@@ -30,7 +28,6 @@ export async function captureScreen(page, screenName) {
 
 async function listViolations(page) {
 	const { violations } = await new AxeBuilder({ page })
-		.disableRules(WEB_PAGE_RULES)
 		.exclude("[data-testid=preview-panel]")
 		.analyze();
 	return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));

@@ -12,6 +12,12 @@ export async function pressAndCapture(page, buttonName, screenName) {
 	await captureScreen(page, screenName);
 }
 
+/** Captures the screen once it shows `text`. */
+export async function waitAndCapture(page, text, screenName) {
+	await page.getByText(text).filter({ visible: true }).first().waitFor();
+	await captureScreen(page, screenName);
+}
+
 /** Opens a screen, captures it and goes back. */
 export async function visitScreen(page, buttonName, screenName) {
 	await pressAndCapture(page, buttonName, screenName);
@@ -24,9 +30,21 @@ export async function visitSheet(page, buttonName, screenName) {
 	await dismissSheet(page);
 }
 
+/** Opens a sheet, captures it and closes it with its Cancel button. */
+export async function visitForm(page, buttonName, screenName) {
+	await pressAndCapture(page, buttonName, screenName);
+	await pressButtons(page, "Cancel");
+}
+
 async function dismissSheet(page) {
 	await page.getByRole("dialog").click({ position: { x: 4, y: 4 } });
 	await expect(page.getByRole("dialog")).toBeHidden();
+}
+
+/** Waits until the toast that shows `message` has appeared and gone. */
+export async function waitForToast(page, message) {
+	await page.getByText(message).waitFor();
+	await page.getByText(message).waitFor({ state: "hidden" });
 }
 
 export async function pickFile(page, buttonName, name, bytes) {

@@ -8,13 +8,7 @@ export function BrandHeader({ title, subtitle }: { title: string; subtitle: stri
 	return (
 		<View style={styles.header}>
 			<Logo size={56} />
-			<StatusText
-				role="heading"
-				aria-level={2}
-				variant="largeTitle"
-				maxFontSizeMultiplier={1.3}
-				isCentered
-			>
+			<StatusText role="heading" aria-level={2} variant="largeTitle" isCentered>
 				{title}
 			</StatusText>
 			<Text variant="callout" color="textSecondary" isCentered>

@@ -20,7 +20,9 @@ h3,
 h4,
 h5,
 h6 {
-	margin: 1.3rem 0 0.4rem;
+	margin: 1.3rem 0 0.25rem;
+	/* Descenders extend below the tight line box, where containment would clip them. */
+	padding-bottom: 0.15rem;
 	font-size: 1rem;
 	font-weight: 600;
 	line-height: 1.32;

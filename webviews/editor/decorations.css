@@ -1,6 +1,7 @@
 /* The placeholder has no height, so containment would clip its second line. */
 .is-editor-empty:first-child {
 	content-visibility: visible;
+	contain: none;
 }
 .is-editor-empty:first-child::before {
 	content: attr(data-placeholder);

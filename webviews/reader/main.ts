@@ -6,7 +6,7 @@ import { ReaderView } from "./reader-view";
 const postReaderMessage: (message: ReaderMessage) => void = postToHost;
 
 /** iOS dispatches no click to a listener on `body`, so the text has a container of its own. */
-const container = document.body.appendChild(document.createElement("main"));
+const container = document.body.appendChild(document.createElement("div"));
 let view: ReaderView | undefined;
 /** A tap that dismisses a selection must not choose a sentence. */
 let hadSelectionOnPress = false;

@@ -74,7 +74,7 @@ export async function showPdf(
 }
 
 function mountViews(views: readonly PageView[]): HTMLElement {
-	const scroller = Object.assign(document.createElement("main"), { className: "scroller" });
+	const scroller = Object.assign(document.createElement("div"), { className: "scroller" });
 	const pages = Object.assign(document.createElement("div"), { className: "pages" });
 	pages.append(...views.map((view) => view.element));
 	scroller.append(pages);

@@ -155,7 +155,7 @@ export class VaultSession {
 			this.vault ??= await openVault(this.resources, dataKey, this.jobHandlers);
 			this.inactivityTimer ??= this.createInactivityTimer(this.vault);
 			this.state.setValue({ status: "unlocked", vault: this.vault });
-			void this.vault.sync.runSync();
+			this.vault.sync.scheduleUnlockRun();
 			return this.vault;
 		});
 	}

@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 import { AppError, throwIfAborted, toFailure } from "@/src/services/app-error";
+import type { CancelTimer } from "@/src/services/clock";
 import type { SqlStatement } from "@/src/services/database";
 import { createObservable, type Unsubscribe } from "@/src/services/observable";
 import { createHeaderPatchStatement, type VaultHeader } from "@/src/vault/vault-header";
@@ -10,7 +11,7 @@ import { createConfigStatement, readSyncConfig, type SyncConfig } from "./sync-c
 import type { LocalVault } from "./sync-context";
 import { syncWithDirectory } from "./sync-run";
 import { getFailureState, type SyncProgress, type SyncStatus } from "./sync-status";
-import { subscribeToTriggers } from "./sync-triggers";
+import { subscribeToTriggers, UNLOCK_DELAY_MS } from "./sync-triggers";
 
 /** Smaller changes of progress do not notify the screens. */
 const MIN_PROGRESS_STEP = 0.01;
@@ -22,6 +23,7 @@ export class SyncEngine {
 	private abortController = new AbortController();
 	private config?: SyncConfig;
 	private queuedRun?: Promise<void>;
+	private cancelUnlockTimer?: CancelTimer;
 	private unsubscribe?: Unsubscribe;
 	private isClosed = false;
 
@@ -38,6 +40,7 @@ export class SyncEngine {
 
 	/** Aborts any run without waiting for it, and drops the sync keys. */
 	closeEngine(): void {
+		this.cancelUnlockTimer?.();
 		this.abortController.abort();
 		this.applyConfig(undefined);
 		this.isClosed = true;
@@ -55,8 +58,17 @@ export class SyncEngine {
 		return config;
 	}
 
+	/** Starts a run within `UNLOCK_DELAY_MS`. */
+	scheduleUnlockRun(): void {
+		const { clock } = this.vault.services;
+		this.cancelUnlockTimer ??= clock.startTimer(() => void this.runSync(), UNLOCK_DELAY_MS);
+		this.requestRun();
+	}
+
 	/** Resolves when a run that started after this call has ended. Never rejects. */
 	runSync(): Promise<void> {
+		this.cancelUnlockTimer?.();
+		this.cancelUnlockTimer = undefined;
 		this.queuedRun ??= this.mutex.runExclusive(() => {
 			this.queuedRun = undefined;
 			return this.completeRun(this.abortController.signal);
@@ -100,6 +112,16 @@ export class SyncEngine {
 		}
 	}
 
+	/**
+	 * A scheduled run also serves the triggers before it, such as the end of a biometric prompt. The user
+	 * is waiting for a first sync, and an offline run only sets the status, so neither is delayed.
+	 */
+	private requestRun(): void {
+		const canDelay =
+			this.config?.lastSyncTime !== undefined && this.vault.services.isOnline.getValue();
+		if (!this.cancelUnlockTimer || !canDelay) void this.runSync();
+	}
+
 	private async completeRun(signal: AbortSignal): Promise<void> {
 		const { config, vault } = this;
 		if (!config?.directory || signal.aborted) return;
@@ -140,7 +162,7 @@ export class SyncEngine {
 		this.config = config;
 		this.unsubscribe?.();
 		this.unsubscribe =
-			config?.directory && subscribeToTriggers(this.vault, () => void this.runSync());
+			config?.directory && subscribeToTriggers(this.vault, () => this.requestRun());
 		this.setStatus({ state: config?.directory ? "syncing" : "off" });
 	}
 

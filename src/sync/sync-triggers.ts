@@ -2,6 +2,8 @@ import type { CancelTimer } from "@/src/services/clock";
 import type { Unsubscribe } from "@/src/services/observable";
 import type { LocalVault } from "./sync-context";
 
+/** A run's whole-vault queries hold the database, so the first screens load before it starts. */
+export const UNLOCK_DELAY_MS = 1_000;
 /** The commits of this period share one pack. */
 export const COMMIT_DELAY_MS = 10_000;
 /** A provider does not announce new files. Polling also retries a run that failed. */

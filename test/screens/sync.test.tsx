@@ -3,6 +3,7 @@ import { screen, waitFor } from "expo-router/testing-library";
 import { createMemoryDisk } from "@/dev/fakes/disk";
 import { enableSync, joinVault, syncVault } from "@/src/actions/sync";
 import { changePassphrase } from "@/src/actions/vault";
+import { UNLOCK_DELAY_MS } from "@/src/sync/sync-triggers";
 import { fillField, pressButton, renderApp, renderUnlockedApp } from "../support/render-app";
 import { createTestDevice, PASSPHRASE } from "../support/test-device";
 import { addTestProject, createTestVault, launchApp } from "../support/test-vault";
@@ -24,6 +25,11 @@ async function joinOnOtherDevice({ directory, syncProvider }) {
 	const vault = await joinVault(session, directory, PASSPHRASE);
 	await syncVault(vault);
 	return vault;
+}
+
+async function renderSyncingApp(app, initialUrl = "/") {
+	await renderUnlockedApp(app, initialUrl);
+	app.device.clock.advanceTime(UNLOCK_DELAY_MS);
 }
 
 async function submitMerge(currentPassphrase, otherPassphrase) {
@@ -78,7 +84,7 @@ test.each([
 test("Projects leads from lost access to picking the directory again", async () => {
 	const app = await createSyncedProject();
 	app.device.conditions.setActive("syncAccessLost", true);
-	await renderUnlockedApp(app);
+	await renderSyncingApp(app);
 	await pressButton(/Sync is paused: access lost/);
 	app.device.conditions.setActive("syncAccessLost", false);
 
@@ -91,7 +97,7 @@ test("an emptied directory is refilled on request", async () => {
 	const app = await createSyncedProject();
 	const { disk } = app.syncProvider;
 	await Promise.all((await disk.listPaths()).map(disk.deleteFile));
-	await renderUnlockedApp(app, "/settings/sync");
+	await renderSyncingApp(app, "/settings/sync");
 
 	await pressButton("Refill from this device");
 
@@ -104,7 +110,7 @@ test("a passphrase that was set on another device resumes sync", async () => {
 	const otherVault = await joinOnOtherDevice(app);
 	await changePassphrase(otherVault, PASSPHRASE, NEW_PASSPHRASE);
 	await syncVault(otherVault);
-	await renderUnlockedApp(app, "/settings/sync");
+	await renderSyncingApp(app, "/settings/sync");
 	await pressButton("Enter the new passphrase");
 	await fillField("Passphrase", NEW_PASSPHRASE);
 
@@ -137,7 +143,7 @@ test("Dismiss removes the conflict notice", async () => {
 	await otherController.applyChange((transform) => transform.delete(1, 3));
 	await app.controller.applyChange((transform) => transform.delete(1, 7));
 	await syncVault(otherVault);
-	await renderUnlockedApp(app, `/documents/${app.documentId}`);
+	await renderSyncingApp(app, `/documents/${app.documentId}`);
 	await screen.findByText("Edited on two devices");
 
 	await pressButton("Dismiss");

@@ -1,5 +1,6 @@
 import { refillSyncDirectory, syncVault } from "@/src/actions/sync";
 import { DIRECTORY_TIMEOUT_MS } from "@/src/sync/directory-client";
+import { UNLOCK_DELAY_MS } from "@/src/sync/sync-triggers";
 import { loadVersionTexts } from "../editor/scripted-page";
 import { insertEntity } from "../support/research-records";
 import {
@@ -68,6 +69,7 @@ test("a hanging read blocks neither unlock, typing nor lock", async () => {
 	const hangingRead = hangNextRead(tablet);
 
 	const app = { ...tablet, ...(await restartAndUnlock(tablet.device)) };
+	tablet.device.clock.advanceTime(UNLOCK_DELAY_MS);
 	await hangingRead;
 	await replaceText(app, "Typed");
 	expect(await loadText(app)).toBe("Typed");

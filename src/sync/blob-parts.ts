@@ -62,8 +62,18 @@ export class LocalBlobs {
 		return new LocalBlobs(files, new Set(await files.listBlobIds()));
 	}
 
+	listBlobIds(): string[] {
+		return [...this.blobIds];
+	}
+
 	async hasPart({ blobId, offset, byteCount }: BlobPart): Promise<boolean> {
 		return (await this.readRange(blobId, offset + byteCount - 1, 1)).length > 0;
+	}
+
+	/** True if the file has exactly `byteCount` bytes, and no part can follow them. */
+	async hasFinalSize(blobId: string, byteCount: number): Promise<boolean> {
+		if (byteCount % PART_BYTE_COUNT === 0) return false;
+		return (await this.readRange(blobId, byteCount - 1, 2)).length === 1;
 	}
 
 	readPart({ blobId, offset, byteCount, isLast }: BlobPart): Promise<Uint8Array> {

@@ -8,6 +8,8 @@ import type { ListedFile } from "./directory-client";
 import { ignoreDecryptionFailure } from "./keyring";
 import type { SyncContext } from "./sync-context";
 
+const NAME_PREFIX_LENGTH = `${NIL_ID}_${NIL_ID}`.length;
+
 /** Copies the parts that either side lacks. Returns the number of blobs that are still incomplete. */
 export async function syncBlobs(context: SyncContext): Promise<number> {
 	const { client, services, store, vaultId } = context;
@@ -19,9 +21,7 @@ export async function syncBlobs(context: SyncContext): Promise<number> {
 	await deleteTombstonedBlobs(context, filesByBlobId);
 
 	const localBlobs = await LocalBlobs.openBlobs(services.files);
-	// A source without a file on either side has nothing to copy, so it is not decrypted for this.
-	const blobIds = new Set([...(await services.files.listBlobIds()), ...filesByBlobId.keys()]);
-	await store.loadRecordsById("sources", [...blobIds]);
+	await store.loadRecordsById("sources", await listDifferingBlobIds(localBlobs, filesByBlobId));
 	const parts = store.getRecords("sources", ANY_PARENT_ID).flatMap(listSourceParts);
 	const incompleteBlobIds = new Set<string>();
 	for (const [index, part] of parts.entries()) {
@@ -42,6 +42,30 @@ export async function syncBlobs(context: SyncContext): Promise<number> {
 		else incompleteBlobIds.add(blobId);
 	}
 	return incompleteBlobIds.size;
+}
+
+/** Compares sizes, so that a source is not decrypted when both sides hold the same bytes of it. */
+async function listDifferingBlobIds(
+	localBlobs: LocalBlobs,
+	filesByBlobId: Map<string, ListedFile[]>,
+): Promise<string[]> {
+	const differingIds: string[] = [];
+	for (const blobId of new Set([...localBlobs.listBlobIds(), ...filesByBlobId.keys()])) {
+		const byteCount = countPublishedBytes(filesByBlobId.get(blobId) ?? []);
+		if (!(await localBlobs.hasFinalSize(blobId, byteCount))) differingIds.push(blobId);
+	}
+	return differingIds;
+}
+
+/** Adds up the largest copy of each part. A copy whose size is unknown counts as empty. */
+function countPublishedBytes(files: ListedFile[]): number {
+	const byteCountsByPrefix = new Map<string, number>();
+	for (const { name, byteCount } of files) {
+		const prefix = name.slice(0, NAME_PREFIX_LENGTH);
+		const partByteCount = (byteCount ?? 0) - CHUNK_OVERHEAD_BYTE_COUNT;
+		byteCountsByPrefix.set(prefix, Math.max(byteCountsByPrefix.get(prefix) ?? 0, partByteCount));
+	}
+	return [...byteCountsByPrefix.values()].reduce((total, byteCount) => total + byteCount, 0);
 }
 
 async function deleteTombstonedBlobs(

@@ -10,6 +10,7 @@ import {
 	type ContentTypes,
 	getParentId,
 	parseContent,
+	TABLE_NAMES,
 	type TableName,
 } from "./tables";
 
@@ -50,6 +51,17 @@ export class RecordReader {
 			isFiltered ? [table, parentId, limit] : [table, limit],
 		);
 		return rows.map(({ id }) => id);
+	}
+
+	/** Returns 0 if there are no records. */
+	async readMaxSortOrder(): Promise<number> {
+		const [row] = await this.database.queryRows<{ sortOrder: number | null }>(
+			// No index starts with `sort_order`, so a maximum over all tables at once scans every row.
+			`SELECT MAX((SELECT MAX(sort_order) FROM records WHERE table_name = value)) AS sortOrder
+			FROM json_each(?)`,
+			[JSON.stringify(TABLE_NAMES)],
+		);
+		return row?.sortOrder ?? 0;
 	}
 
 	async hasRecord(id: string): Promise<boolean> {

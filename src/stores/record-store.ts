@@ -42,21 +42,18 @@ export class RecordStore {
 	private readonly mutex = new Mutex();
 	private readonly reader: RecordReader;
 	private readonly loader: RecordLoader;
+	private lastSortOrder = 0;
 
-	private constructor(
-		private readonly options: RecordStoreOptions,
-		private lastSortOrder: number,
-	) {
+	private constructor(private readonly options: RecordStoreOptions) {
 		this.reader = new RecordReader(options.writeQueue, options.cipher);
 		this.loader = new RecordLoader(this.cache, this.reader, this.mutex);
 		this.replica = new ReplicaReader(options.services.database, options.cipher);
 	}
 
 	static async openStore(options: RecordStoreOptions): Promise<RecordStore> {
-		const [row] = await options.writeQueue.queryRows<{ sortOrder: number | null }>(
-			"SELECT MAX(sort_order) AS sortOrder FROM records",
-		);
-		return new RecordStore(options, row?.sortOrder ?? 0);
+		const store = new RecordStore(options);
+		store.lastSortOrder = await store.reader.readMaxSortOrder();
+		return store;
 	}
 
 	/** Stores all `changes` in one transaction, then notifies subscribers. If it rejects, nothing changed. */

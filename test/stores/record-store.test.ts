@@ -123,6 +123,19 @@ test("loadRecords with a limit decrypts only the newest records, in insertion or
 	expect(vault.store.getRecords("formDrafts", ROOT_ID)).toEqual(records.slice(-120));
 });
 
+test("a record inserted after a restart sorts after those of every table", async () => {
+	const { device } = await createTestProject();
+	const { services, vault } = await restartAndUnlock(device);
+
+	const id = await insertTestRecord(vault.store);
+
+	expect(
+		await services.database.queryRows(
+			"SELECT id FROM records WHERE sort_order = (SELECT MAX(sort_order) FROM records)",
+		),
+	).toEqual([{ id }]);
+});
+
 test("concurrent loads of one list decrypt each record once", async () => {
 	const { services, vault } = await restartAndUnlock((await createStoreWithRecord()).device);
 	const decryptBytes = jest.spyOn(services.cryptography, "decryptBytes");

@@ -22,21 +22,29 @@ export async function listUnpublishedGroups(
 	ignoredPaths: string[],
 ): Promise<Head[][]> {
 	const heads = await database.queryRows<Head>(
-		// Each head costs one index lookup, because an autosave waits for this query.
-		`WITH heads (source, recordId, revisionId, groupId, sortOrder) AS (
-			SELECT 'records', id, revision_id, iif(table_name = 'entities', parent_id, id), sort_order
-			FROM records WHERE table_name IN (SELECT value FROM json_each(?))
-			UNION ALL SELECT 'tombstones', id, revision_id, root_id, 0 FROM tombstones
-			UNION ALL SELECT 'inbox', record_id, revision_id, revision_id, sort_order FROM sync_inbox
-		), ignored_paths AS (
+		// An autosave waits for this query, so it compares two indexes and reads no published row. The
+		// unary plus keeps SQLite from starting at `records_by_table`.
+		`WITH ignored_paths AS (
 			SELECT value FROM json_each(?)
 		), ignored_revisions AS (
 			SELECT revision_id FROM sync_entries AS entry WHERE path IN ignored_paths AND NOT EXISTS (
 				SELECT 1 FROM sync_entries WHERE revision_id = entry.revision_id AND path NOT IN ignored_paths
 			)
-		), unpublished AS (
-			SELECT * FROM heads
-			WHERE revisionId NOT IN (SELECT revision_id FROM sync_entries) OR revisionId IN ignored_revisions
+		), unpublished_revisions AS (
+			SELECT revision_id FROM (
+				SELECT revision_id FROM records
+				UNION ALL SELECT revision_id FROM tombstones
+				UNION ALL SELECT revision_id FROM sync_inbox
+			)
+			WHERE revision_id NOT IN (SELECT revision_id FROM sync_entries) OR revision_id IN ignored_revisions
+		), unpublished (source, recordId, revisionId, groupId, sortOrder) AS (
+			SELECT 'records', id, revision_id, iif(table_name = 'entities', parent_id, id), sort_order
+			FROM records
+			WHERE revision_id IN unpublished_revisions AND +table_name IN (SELECT value FROM json_each(?))
+			UNION ALL SELECT 'tombstones', id, revision_id, root_id, 0 FROM tombstones
+			WHERE revision_id IN unpublished_revisions
+			UNION ALL SELECT 'inbox', record_id, revision_id, revision_id, sort_order FROM sync_inbox
+			WHERE revision_id IN unpublished_revisions
 		), selected AS (
 			SELECT * FROM unpublished
 			UNION SELECT 'tombstones', id, revision_id, root_id, 0 FROM tombstones
@@ -47,7 +55,7 @@ export async function listUnpublishedGroups(
 		)
 		SELECT *, recordId IN (SELECT parent_id FROM records WHERE table_name = 'jobs') AS hasJob
 		FROM selected ORDER BY sortOrder`,
-		[JSON.stringify(SYNCED_TABLES), JSON.stringify(ignoredPaths)],
+		[JSON.stringify(ignoredPaths), JSON.stringify(SYNCED_TABLES)],
 	);
 	const groups = new Map<string, Head[]>();
 	for (const head of heads) {

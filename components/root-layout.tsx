@@ -11,6 +11,7 @@ import { createStylesHook } from "@/theme/theme";
 import { FONT_ASSETS } from "@/theme/typography";
 import { BackupFlowsProvider } from "./backup/backup-flows-context";
 import { ConverterWebViews } from "./converter-webviews";
+import { TextSizeProvider } from "./editor/text-size-context";
 import { ErrorBoundary } from "./error-boundary";
 import { ImportFlowProvider } from "./import/import-flow-context";
 import { StackNavigator } from "./navigation/stack-navigator";
@@ -47,7 +48,9 @@ function RootView({ children }: PropsWithChildren): ReactNode {
 		<GestureHandlerRootView style={useStyles().root}>
 			<KeyboardProvider>
 				<ShortcutProvider>
-					<ToastProvider>{children}</ToastProvider>
+					<TextSizeProvider>
+						<ToastProvider>{children}</ToastProvider>
+					</TextSizeProvider>
 				</ShortcutProvider>
 			</KeyboardProvider>
 		</GestureHandlerRootView>

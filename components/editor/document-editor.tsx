@@ -18,7 +18,6 @@ import { EditorToolbar } from "./editor-toolbar";
 import { EditorWebView } from "./editor-webview";
 import { FindBar } from "./find-bar";
 import { SaveFailureBanner } from "./save-failure-banner";
-import { TextSizeProvider } from "./text-size-context";
 import { useClipSelection } from "./use-clip-selection";
 import { useEditorShortcuts } from "./use-editor-shortcuts";
 import { useLeaveGuard } from "./use-leave-guard";
@@ -60,18 +59,16 @@ export function DocumentEditor({ controller }: { controller: DocumentController 
 			)}
 			<SaveFailureBanner controller={controller} />
 			<ConflictNotice controller={controller} />
-			<TextSizeProvider>
-				<KeyboardAvoidingView behavior="padding" style={styles.body}>
-					<EditorWebView context={context} />
-					<BranchStatusPill documentId={controller.documentId} />
-					<BottomBar context={context} barName={barName} />
-				</KeyboardAvoidingView>
-				<EditorSheets
-					context={context}
-					openSheetName={sheetName}
-					onClose={() => setSheetName(undefined)}
-				/>
-			</TextSizeProvider>
+			<KeyboardAvoidingView behavior="padding" style={styles.body}>
+				<EditorWebView context={context} />
+				<BranchStatusPill documentId={controller.documentId} />
+				<BottomBar context={context} barName={barName} />
+			</KeyboardAvoidingView>
+			<EditorSheets
+				context={context}
+				openSheetName={sheetName}
+				onClose={() => setSheetName(undefined)}
+			/>
 		</Screen>
 	);
 }

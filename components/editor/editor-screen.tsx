@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { ScreenHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
 import { FallbackState } from "@/components/ui/states";
@@ -10,13 +10,15 @@ import { RecoveryOffer } from "./recovery-offer";
 
 export function EditorScreen({ documentId }: { documentId: string }): ReactNode {
 	const vault = useVault();
+	// A document that is already open mounts its page in the first render, without a spinner.
+	const [initialController] = useState(() => vault.documents.findOpenDocument(documentId));
 	const {
-		value: controller,
+		value: controller = initialController,
 		failure,
 		reloadValue,
 	} = useAsyncValue(documentId, () => openDocument(vault, documentId));
 
-	if (controller) return <DocumentEditor controller={controller} />;
+	if (controller && !failure) return <DocumentEditor controller={controller} />;
 	return (
 		<Screen>
 			<ScreenHeader title={failure ? "Document" : ""} />

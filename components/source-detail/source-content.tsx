@@ -1,7 +1,6 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { TextSizeProvider } from "@/components/editor/text-size-context";
 import { CorrectionButton } from "@/components/recording/correction-button";
 import { InterruptionBanner } from "@/components/recording/interruption-banner";
 import { PlaybackBar } from "@/components/recording/playback-bar";
@@ -138,7 +137,7 @@ export function SourceContent({
 					style={[StyleSheet.absoluteFill, tabName !== "text" && styles.hidden]}
 				>
 					{sourceText ? (
-						<TextSizeProvider>
+						<>
 							<ReaderWebView
 								// The page keeps the text that it has received, so a correction reloads it.
 								key={sourceText.text}
@@ -156,7 +155,7 @@ export function SourceContent({
 								initialDocumentId={documentId}
 								onClipped={() => showPassage(undefined)}
 							/>
-						</TextSizeProvider>
+						</>
 					) : (
 						textFallback
 					)}

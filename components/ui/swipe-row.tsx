@@ -39,7 +39,8 @@ export function SwipeRow({ title, actions, onPress, children }: SwipeRowProps): 
 							onPress={() => runAction(action)}
 							style={styles.action}
 						>
-							<Icon icon={action.icon} color={color} />
+							{/* The icons are a quarter of the components of a row, and do not affect its width. */}
+							{isSwiped && <Icon icon={action.icon} color={color} />}
 							<Text variant="caption" color={color}>
 								{action.label}
 							</Text>

@@ -32,6 +32,10 @@ export class DocumentRegistry {
 		);
 	}
 
+	findOpenDocument(documentId: string): DocumentController | undefined {
+		return this.controllers.get(documentId);
+	}
+
 	/** Runs `commit` through the controller of each open document among `recordIds`. */
 	runExternalCommit(recordIds: ReadonlySet<string>, commit: ExternalCommit): Promise<void> {
 		return this.mutex.runExclusive(async () => {

@@ -19,7 +19,7 @@ import { captureNote } from "@/src/actions/capture";
 import { isResearchKeptLocal } from "@/src/network/channel-policy";
 import { isLinkText } from "@/src/network/link-address";
 import type { Project } from "@/src/stores/schemas/project";
-import { GUTTER, MAX_CONTENT_WIDTH } from "@/theme/metrics";
+import { CONTENT_COLUMN, GUTTER } from "@/theme/metrics";
 import { showLinkReview } from "./link-navigation";
 import { usePdfCapture } from "./use-pdf-capture";
 
@@ -130,9 +130,7 @@ function getPlaceholder(width: number, isKeptLocal: boolean): string {
 
 const styles = StyleSheet.create({
 	bar: {
-		width: "100%",
-		maxWidth: MAX_CONTENT_WIDTH,
-		alignSelf: "center",
+		...CONTENT_COLUMN,
 		gap: 4,
 		paddingHorizontal: GUTTER,
 		paddingVertical: 8,

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { ScreenHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
-import { ErrorState, LoadingState } from "@/components/ui/states";
+import { FallbackState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { LinkReview } from "./link-review";
@@ -25,11 +25,7 @@ export function LinkScreen({ requestId }: { requestId: string }): ReactNode {
 	return (
 		<Screen>
 			<ScreenHeader title="Before it leaves" />
-			{failure ? (
-				<ErrorState title="This link cannot be opened" failure={failure} />
-			) : (
-				<LoadingState />
-			)}
+			<FallbackState errorTitle="This link cannot be opened" failure={failure} />
 		</Screen>
 	);
 }

@@ -5,7 +5,7 @@ import { formatCount } from "@/components/ui/format";
 import { ListGroup } from "@/components/ui/list-group";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
-import { ErrorState, LoadingState } from "@/components/ui/states";
+import { FallbackState } from "@/components/ui/states";
 import { ValueRow } from "@/components/ui/value-row";
 import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
@@ -29,8 +29,8 @@ export function CrossingScreen({ crossingId }: { crossingId: string }): ReactNod
 	const failure = recordFailure ?? content.failure;
 
 	function renderContent(): ReactNode {
-		if (failure) return <ErrorState title="This entry cannot be opened" failure={failure} />;
-		if (!crossing || !content.value) return <LoadingState />;
+		if (!crossing || !content.value)
+			return <FallbackState errorTitle="This entry cannot be opened" failure={failure} />;
 		if (query) return <PayloadMatches payload={content.value.payload} query={query} />;
 		return (
 			<PayloadList

@@ -6,7 +6,7 @@ import { useDebouncedCallback } from "use-debounce";
 import { ScreenHeader } from "@/components/ui/headers";
 import { IconButton } from "@/components/ui/icon-button";
 import { SearchField } from "@/components/ui/search-field";
-import { GUTTER, MAX_CONTENT_WIDTH } from "@/theme/metrics";
+import { CONTENT_COLUMN, GUTTER } from "@/theme/metrics";
 
 const DEBOUNCE_DELAY_MS = 200;
 
@@ -60,9 +60,7 @@ export function SearchableHeader({
 
 const styles = StyleSheet.create({
 	field: {
-		width: "100%",
-		maxWidth: MAX_CONTENT_WIDTH,
-		alignSelf: "center",
+		...CONTENT_COLUMN,
 		paddingHorizontal: GUTTER,
 		paddingTop: 12,
 	},

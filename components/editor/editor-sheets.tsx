@@ -8,13 +8,13 @@ import { SnapshotSheet } from "@/components/history/snapshot-sheet";
 import { MenuSheet } from "@/components/ui/menu-sheet";
 import { CitationSheet } from "./citation-sheet";
 import type { EditorSheetProps } from "./editor-sheet-props";
-import type { EditorContext } from "./editor-tool";
+import type { EditorContext, SheetName } from "./editor-tool";
 import { MENU_TOOLS } from "./editor-tools";
 import { FootnoteSheet } from "./footnote-sheet";
 import { OutlineSheet } from "./outline-sheet";
 import { TextSizeSheet } from "./text-size-sheet";
 
-const SHEETS = {
+const SHEETS: Record<Exclude<SheetName, "menu">, ComponentType<EditorSheetProps>> = {
 	ai: AiActionSheet,
 	citation: CitationSheet,
 	dictation: EditorDictationSheet,
@@ -24,9 +24,7 @@ const SHEETS = {
 	outline: OutlineSheet,
 	snapshot: SnapshotSheet,
 	textSize: TextSizeSheet,
-} satisfies Record<string, ComponentType<EditorSheetProps>>;
-
-export type SheetName = keyof typeof SHEETS | "menu";
+};
 
 interface EditorSheetsProps {
 	context: EditorContext;

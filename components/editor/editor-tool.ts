@@ -3,7 +3,18 @@ import type { LucideIcon } from "lucide-react-native";
 import type { DocumentController } from "@/src/editor/document-controller";
 import type { FormatName } from "@/src/editor/format-names";
 import type { EditName, EditorCommand, ToolbarState } from "@/src/editor/protocol";
-import type { SheetName } from "./editor-sheets";
+
+export type SheetName =
+	| "ai"
+	| "citation"
+	| "dictation"
+	| "documents"
+	| "export"
+	| "footnote"
+	| "menu"
+	| "outline"
+	| "snapshot"
+	| "textSize";
 
 /** The bar below the page. "main" follows the keyboard and the selection. */
 export type BarName = "main" | "format" | "table" | "find" | "textToSpeech";

@@ -11,7 +11,7 @@ import { useSheet } from "@/hooks/use-sheet";
 import { useIsLargeText } from "@/hooks/use-text-space";
 import { REGISTERS } from "@/src/entities/registers";
 import type { Project } from "@/src/stores/schemas/project";
-import { GUTTER, MAX_CONTENT_WIDTH } from "@/theme/metrics";
+import { CONTENT_COLUMN, GUTTER } from "@/theme/metrics";
 import { getTypeIcon } from "./entity-icons";
 import { EntityList } from "./entity-list";
 
@@ -61,9 +61,7 @@ function ProjectEntities({ project }: { project: Project }): ReactNode {
 
 const styles = StyleSheet.create({
 	toolbar: {
-		width: "100%",
-		maxWidth: MAX_CONTENT_WIDTH,
-		alignSelf: "center",
+		...CONTENT_COLUMN,
 		flexDirection: "row",
 		gap: 8,
 		paddingHorizontal: GUTTER,

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScreenHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
-import { ErrorState, LoadingState } from "@/components/ui/states";
+import { FallbackState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { useRecord } from "@/hooks/use-records";
@@ -38,11 +38,7 @@ function PendingScreen({ failure }: { failure: Failure | undefined }): ReactNode
 	return (
 		<Screen>
 			<ScreenHeader title="Entry" />
-			{failure ? (
-				<ErrorState title="This entry cannot be opened" failure={failure} />
-			) : (
-				<LoadingState />
-			)}
+			<FallbackState errorTitle="This entry cannot be opened" failure={failure} />
 		</Screen>
 	);
 }

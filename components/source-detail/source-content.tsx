@@ -12,7 +12,7 @@ import { parseSeconds } from "@/src/documents/timestamps";
 import type { Quotation, SegmentRange, SourceText } from "@/src/research/source-text";
 import type { Playback } from "@/src/speech/recording/playback";
 import type { Source } from "@/src/stores/schemas/source";
-import { GUTTER, MAX_CONTENT_WIDTH } from "@/theme/metrics";
+import { CONTENT_COLUMN, GUTTER } from "@/theme/metrics";
 import { ClipFooter } from "./clip-footer";
 import { ClipList } from "./clip-list";
 import { OriginalTab } from "./original-tab";
@@ -175,9 +175,7 @@ export function SourceContent({
 
 const styles = StyleSheet.create({
 	header: {
-		width: "100%",
-		maxWidth: MAX_CONTENT_WIDTH,
-		alignSelf: "center",
+		...CONTENT_COLUMN,
 		gap: 10,
 		paddingHorizontal: GUTTER,
 		paddingTop: 14,

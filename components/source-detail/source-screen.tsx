@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { describeSource } from "@/components/sources/source-labels";
 import { ScreenHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
-import { ErrorState, LoadingState } from "@/components/ui/states";
+import { FallbackState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { useRecord } from "@/hooks/use-records";
@@ -24,8 +24,7 @@ export function SourceScreen({
 				subtitle={source && describeSource(source)}
 				trailing={source && <SourceMenu source={source} />}
 			/>
-			{failure && <ErrorState title="This source cannot be opened" failure={failure} />}
-			{!failure && !source && <LoadingState />}
+			{!source && <FallbackState errorTitle="This source cannot be opened" failure={failure} />}
 			{source && <SourceTextLoader source={source} {...options} />}
 		</Screen>
 	);

@@ -4,7 +4,7 @@ import { useCaptureText } from "@/components/capture/use-capture-text";
 import { ScreenHeader } from "@/components/ui/headers";
 import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Screen } from "@/components/ui/screen";
-import { ErrorState, LoadingState } from "@/components/ui/states";
+import { FallbackState } from "@/components/ui/states";
 import { useRecord } from "@/hooks/use-records";
 import { SourceList } from "./source-list";
 
@@ -21,8 +21,7 @@ export function ProjectSourcesScreen({ projectId }: { projectId: string }): Reac
 					<SourceList project={project} />
 				</>
 			)}
-			{failure && <ErrorState title="This project cannot be opened" failure={failure} />}
-			{!project && !failure && <LoadingState />}
+			{!project && <FallbackState errorTitle="This project cannot be opened" failure={failure} />}
 			<LeaveGuard
 				isEnabled={text.trim() !== ""}
 				title="Discard what you typed?"

@@ -36,10 +36,13 @@ export function ListRow({
 	isDisabled,
 	...label
 }: ListRowProps): ReactNode {
-	const isValueBelowTitle = useIsLargeText() && label.description === undefined;
+	const isValueBelowTitle = useIsLargeText() && value !== undefined;
+	const description = isValueBelowTitle
+		? [value, label.description].filter(Boolean).join("\n")
+		: label.description;
 	const content = (
 		<>
-			<RowLabel {...label} description={isValueBelowTitle ? value : label.description} />
+			<RowLabel {...label} description={description} />
 			<View style={styles.trailing}>
 				{value !== undefined && !isValueBelowTitle && (
 					<Text variant="callout" color="textSecondary" numberOfLines={1} style={styles.value}>

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { ScreenHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
-import { ErrorState, LoadingState } from "@/components/ui/states";
+import { FallbackState } from "@/components/ui/states";
 import { useRecord, useRecords } from "@/hooks/use-records";
 import { ROOT_ID } from "@/src/stores/tables";
 import { SearchResults } from "./search-results";
@@ -27,11 +27,7 @@ export function SearchScreen({ requestId }: { requestId: string }): ReactNode {
 		return (
 			<Screen>
 				<ScreenHeader title="Web search" />
-				{failure ? (
-					<ErrorState title="This search cannot be opened" failure={failure} />
-				) : (
-					<LoadingState />
-				)}
+				<FallbackState errorTitle="This search cannot be opened" failure={failure} />
 			</Screen>
 		);
 	}

@@ -19,22 +19,11 @@ export interface RecordKey {
  * the data changes, as `useSyncExternalStore` requires.
  */
 export class RecordCache {
-	private readonly store = createStore();
-	private readonly indexes = createIndexes(this.store);
+	private store = createStore();
+	private indexes = createIndexes(this.store);
 	private readonly recordSnapshots = new Map<string, unknown>();
 	private readonly listSnapshots = new Map<string, unknown>();
-	private readonly changeCounts = new Map<string, Observable<number>>();
-
-	constructor() {
-		// `getTransactionChanges` copies every changed row, so all subscribers share one call.
-		this.store.addDidFinishTransactionListener(() => {
-			const [changedTables] = this.store.getTransactionChanges();
-			for (const table of Object.keys(changedTables)) {
-				const changeCount = this.changeCounts.get(table);
-				changeCount?.setValue(changeCount.getValue() + 1);
-			}
-		});
-	}
+	private readonly changeCounts = new Map<TableName, Observable<number>>();
 
 	getStoredRecord<Table extends TableName>(
 		table: Table,
@@ -75,6 +64,7 @@ export class RecordCache {
 				this.store.delRow(table, id);
 			}
 		});
+		this.notifyListeners(new Set([...writtenRecords, ...deletedKeys].map(({ table }) => table)));
 	}
 
 	subscribeToTable(table: TableName, listener: () => void): Unsubscribe {
@@ -86,7 +76,17 @@ export class RecordCache {
 	clearRecords(): void {
 		this.recordSnapshots.clear();
 		this.listSnapshots.clear();
-		this.store.delTables();
+		// `delTables` visits every cell, which would delay a lock by seconds after a large restore.
+		this.store = createStore();
+		this.indexes = createIndexes(this.store);
+		this.notifyListeners(this.changeCounts.keys());
+	}
+
+	private notifyListeners(tables: Iterable<TableName>): void {
+		for (const table of tables) {
+			const changeCount = this.changeCounts.get(table);
+			changeCount?.setValue(changeCount.getValue() + 1);
+		}
 	}
 
 	private getChildIds(table: TableName, parentId: string): string[] {

@@ -1,9 +1,8 @@
 import { base64 } from "@scure/base";
 import { v4 as createId } from "uuid";
 import type { z } from "zod";
-import { hasErrorCode } from "@/src/services/app-error";
 import { concatBytes } from "@/src/services/bytes";
-import { KEY_BYTE_COUNT } from "@/src/services/cryptography";
+import { ignoreDecryptionFailure, KEY_BYTE_COUNT } from "@/src/services/cryptography";
 import type { Services } from "@/src/services/services";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
 import { deleteRecord, insertRecord } from "@/src/stores/changes";
@@ -83,17 +82,10 @@ export class CheckpointLog<Entry> {
 		if (byteCount > MAX_ENTRY_BYTE_COUNT) return undefined;
 		const startOffset = offset + HEADER_BYTE_COUNT;
 		const ciphertext = await files.readBlobRange(this.blobId, startOffset, byteCount);
-		try {
-			const plaintext = await cryptography.decryptBytes(
-				this.key,
-				ciphertext,
-				this.getNextAssociatedData(),
-			);
-			return { json: decodeUtf8(plaintext), endOffset: startOffset + byteCount };
-		} catch (error) {
-			if (hasErrorCode(error, "decryptionFailed")) return undefined;
-			throw error;
-		}
+		const plaintext = await cryptography
+			.decryptBytes(this.key, ciphertext, this.getNextAssociatedData())
+			.catch(ignoreDecryptionFailure);
+		return plaintext && { json: decodeUtf8(plaintext), endOffset: startOffset + byteCount };
 	}
 
 	private getNextAssociatedData(): Uint8Array {

@@ -1,3 +1,5 @@
+import { hasErrorCode } from "./app-error";
+
 export const KEY_BYTE_COUNT = 32;
 export const NONCE_BYTE_COUNT = 12;
 
@@ -17,4 +19,10 @@ export interface Cryptography {
 		ciphertext: Uint8Array,
 		associatedData: Uint8Array,
 	): Promise<Uint8Array>;
+}
+
+/** A `catch` handler that converts `decryptionFailed` to `undefined` and rethrows anything else. */
+export function ignoreDecryptionFailure(error: unknown): undefined {
+	if (!hasErrorCode(error, "decryptionFailed")) throw error;
+	return undefined;
 }

@@ -1,7 +1,11 @@
 import { base64 } from "@scure/base";
-import { AppError, hasErrorCode } from "@/src/services/app-error";
+import { AppError } from "@/src/services/app-error";
 import { concatBytes } from "@/src/services/bytes";
-import { KEY_BYTE_COUNT, NONCE_BYTE_COUNT } from "@/src/services/cryptography";
+import {
+	ignoreDecryptionFailure,
+	KEY_BYTE_COUNT,
+	NONCE_BYTE_COUNT,
+} from "@/src/services/cryptography";
 import type { Services } from "@/src/services/services";
 import { encodeUtf8 } from "@/src/services/text-encoding";
 
@@ -48,7 +52,7 @@ class ChunkFile {
 
 	async appendChunk(index: number, isFinal: boolean, plaintext: Uint8Array): Promise<void> {
 		const { cryptography, files } = this.services;
-		const address = encodeAddress(index, isFinal);
+		const address = encodeAssociatedData(index, isFinal);
 		const ciphertext = await cryptography.encryptBytes(this.key, plaintext, address);
 		await files.appendToBlob(this.blobId, ciphertext);
 	}
@@ -58,12 +62,9 @@ class ChunkFile {
 		const { cryptography, files } = this.services;
 		const offset = index * STORED_CHUNK_BYTE_COUNT;
 		const ciphertext = await files.readBlobRange(this.blobId, offset, STORED_CHUNK_BYTE_COUNT);
-		try {
-			return await cryptography.decryptBytes(this.key, ciphertext, encodeAddress(index, isFinal));
-		} catch (error) {
-			if (hasErrorCode(error, "decryptionFailed")) return undefined;
-			throw error;
-		}
+		return cryptography
+			.decryptBytes(this.key, ciphertext, encodeAssociatedData(index, isFinal))
+			.catch(ignoreDecryptionFailure);
 	}
 
 	async readChunk(index: number, isFinal: boolean): Promise<Uint8Array> {
@@ -89,7 +90,7 @@ class ChunkFile {
 	}
 }
 
-function encodeAddress(index: number, isFinal: boolean): Uint8Array {
+function encodeAssociatedData(index: number, isFinal: boolean): Uint8Array {
 	return encodeUtf8(`carrel/${FORMAT_VERSION}/blob/${index}/${isFinal ? 1 : 0}`);
 }
 

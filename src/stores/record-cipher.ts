@@ -31,7 +31,11 @@ export class RecordCipher {
 
 	encryptValue(address: CiphertextAddress, value: unknown): Promise<Uint8Array> {
 		const plaintext = encodeUtf8(JSON.stringify(value));
-		return this.cryptography.encryptBytes(this.getDataKey(), plaintext, encodeAddress(address));
+		return this.cryptography.encryptBytes(
+			this.getDataKey(),
+			plaintext,
+			encodeAssociatedData(address),
+		);
 	}
 
 	/** Rejects with `recordUnreadable` if authentication or `parseValue` fails. */
@@ -45,7 +49,7 @@ export class RecordCipher {
 			const plaintext = await this.cryptography.decryptBytes(
 				dataKey,
 				ciphertext,
-				encodeAddress(address),
+				encodeAssociatedData(address),
 			);
 			return parseValue(JSON.parse(decodeUtf8(plaintext)));
 		} catch {
@@ -55,6 +59,6 @@ export class RecordCipher {
 	}
 }
 
-function encodeAddress({ table, id, part }: CiphertextAddress): Uint8Array {
+function encodeAssociatedData({ table, id, part }: CiphertextAddress): Uint8Array {
 	return encodeUtf8(`carrel/${CIPHERTEXT_FORMAT_VERSION}/${table}/${id}/${part}`);
 }

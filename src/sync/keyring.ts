@@ -1,8 +1,11 @@
 import { base64 } from "@scure/base";
 import { v4 as createId } from "uuid";
 import { z } from "zod";
-import { hasErrorCode } from "@/src/services/app-error";
-import { type Cryptography, KEY_BYTE_COUNT } from "@/src/services/cryptography";
+import {
+	type Cryptography,
+	ignoreDecryptionFailure,
+	KEY_BYTE_COUNT,
+} from "@/src/services/cryptography";
 import { parseJson } from "@/src/services/json";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
 import { countSchema, idSchema } from "@/src/stores/schemas/fields";
@@ -112,12 +115,6 @@ export async function openKeyFile(
 		.catch(ignoreDecryptionFailure);
 	const keys = plaintext && parseJson(syncKeysSchema, decodeUtf8(plaintext));
 	return keys && { keys, keyFile };
-}
-
-/** A `catch` handler that converts `decryptionFailed` to `undefined` and rethrows anything else. */
-export function ignoreDecryptionFailure(error: unknown): undefined {
-	if (!hasErrorCode(error, "decryptionFailed")) throw error;
-	return undefined;
 }
 
 function isDecodableBase64(text: string): boolean {

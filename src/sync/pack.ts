@@ -1,9 +1,9 @@
 import type { Cryptography } from "@/src/services/cryptography";
+import { ignoreDecryptionFailure } from "@/src/services/cryptography";
 import { parseJson } from "@/src/services/json";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
 import { type ReplicaEntry, replicaEntrySchema } from "@/src/stores/replica-entry";
 import { assertKnownFormat, SYNC_FORMAT_VERSION } from "./format-version";
-import { ignoreDecryptionFailure } from "./keyring";
 
 /** A pack ends once its entries have this many characters. */
 export const TARGET_PACK_LENGTH = 1_000_000;

@@ -1,11 +1,11 @@
 import { base64 } from "@scure/base";
 import { v4 as createId, v5 as deriveId, NIL as NIL_ID } from "uuid";
+import { ignoreDecryptionFailure } from "@/src/services/cryptography";
 import { encodeUtf8 } from "@/src/services/text-encoding";
 import { CHUNK_OVERHEAD_BYTE_COUNT } from "@/src/stores/encrypted-blob";
 import { ANY_PARENT_ID } from "@/src/stores/record-cache";
 import { type BlobPart, LocalBlobs, listSourceParts } from "./blob-parts";
 import type { ListedFile } from "./directory-client";
-import { ignoreDecryptionFailure } from "./keyring";
 import type { SyncContext } from "./sync-context";
 
 const NAME_PREFIX_LENGTH = `${NIL_ID}_${NIL_ID}`.length;
@@ -91,7 +91,7 @@ async function uploadPart(
 		await services.cryptography.encryptBytes(
 			base64.decode(part.keyBase64),
 			bytes,
-			encodeAddress(part),
+			encodeAssociatedData(part),
 		),
 	);
 }
@@ -105,7 +105,7 @@ async function downloadPart(
 		const ciphertext = await client.findFile(path);
 		if (!ciphertext) continue;
 		const bytes = await services.cryptography
-			.decryptBytes(base64.decode(part.keyBase64), ciphertext, encodeAddress(part))
+			.decryptBytes(base64.decode(part.keyBase64), ciphertext, encodeAssociatedData(part))
 			.catch(ignoreDecryptionFailure);
 		if (bytes) return bytes;
 	}
@@ -121,6 +121,6 @@ function getNamePrefix({ blobId, keyBase64, offset, byteCount }: BlobPart): stri
 	return `${blobId}_${deriveId(`${keyBase64}/${offset}/${byteCount}`, blobId)}`;
 }
 
-function encodeAddress({ offset, byteCount }: BlobPart): Uint8Array {
+function encodeAssociatedData({ offset, byteCount }: BlobPart): Uint8Array {
 	return encodeUtf8(`carrel/1/blob-part/${offset}/${byteCount}`);
 }

@@ -1,12 +1,12 @@
 import { z } from "zod";
 import { AppError } from "@/src/services/app-error";
 import type { Cryptography } from "@/src/services/cryptography";
+import { ignoreDecryptionFailure } from "@/src/services/cryptography";
 import { parseJson } from "@/src/services/json";
 import type { AppendBytes } from "@/src/services/share-sheet";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
 import { CHUNK_OVERHEAD_BYTE_COUNT } from "@/src/stores/encrypted-blob";
 import { countSchema, idSchema, timestampSchema } from "@/src/stores/schemas/fields";
-import { ignoreDecryptionFailure } from "../keyring";
 import type { BackupHeader } from "./backup-header";
 import { type BackupFile, encodeFrame, FrameReader } from "./frames";
 

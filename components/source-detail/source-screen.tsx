@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { describeSource } from "@/components/sources/source-labels";
 import { ScreenHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
-import { FallbackState } from "@/components/ui/states";
+import { ErrorState, FallbackState, LoadingState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { useRecord } from "@/hooks/use-records";

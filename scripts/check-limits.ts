@@ -1,7 +1,5 @@
 import { spawnSync } from "node:child_process";
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { writeFileSync } from "node:fs";
 import {
 	getInputPath,
 	type LimitCheck,
@@ -10,6 +8,7 @@ import {
 	type Side,
 } from "./limits/limit-check";
 import { LIMIT_CHECKS } from "./limits/limit-checks";
+import { runWithTemporaryDirectory } from "./temporary-directory";
 
 const CASE_TIMEOUT_MS = 300_000;
 
@@ -22,7 +21,10 @@ async function checkLimits(): Promise<void> {
 	if (checks.length === 0) throw new Error(`no check name contains ${filters.join(" or ")}`);
 	const results: boolean[] = [];
 	for (const check of checks) {
-		for (const side of SIDES) results.push(await spawnCase(check, side));
+		for (const side of SIDES)
+			results.push(
+				await runWithTemporaryDirectory((directory) => spawnCase(check, side, directory)),
+			);
 	}
 	const passedCount = results.filter(Boolean).length;
 	console.log(`${passedCount} of ${results.length} cases passed.`);
@@ -30,22 +32,21 @@ async function checkLimits(): Promise<void> {
 }
 
 /** Returns whether the case passed. The input is generated here, so the child's figures omit that. */
-async function spawnCase({ name, sizes, createInput }: LimitCheck, side: Side): Promise<boolean> {
+async function spawnCase(
+	{ name, sizes, createInput }: LimitCheck,
+	side: Side,
+	directory: string,
+): Promise<boolean> {
 	console.log(`${name}: ${sizes[side].toLocaleString("en-GB")} (${side})`);
-	const directory = mkdtempSync(join(tmpdir(), "carrel-limits-"));
-	try {
-		if (createInput) writeFileSync(getInputPath(directory), await createInput(sizes[side]));
-		const nodeOptions = [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`, "--import=tsx"];
-		const { status, signal, error } = spawnSync(
-			process.execPath,
-			[...nodeOptions, require.resolve("./limits/run-case.ts"), name, side, directory],
-			{ stdio: "inherit", timeout: CASE_TIMEOUT_MS, killSignal: "SIGKILL" },
-		);
-		if (status !== 0) console.error(`  FAILED: ${error?.message ?? signal ?? `status ${status}`}`);
-		return status === 0;
-	} finally {
-		rmSync(directory, { recursive: true });
-	}
+	if (createInput) writeFileSync(getInputPath(directory), await createInput(sizes[side]));
+	const nodeOptions = [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`, "--import=tsx"];
+	const { status, signal, error } = spawnSync(
+		process.execPath,
+		[...nodeOptions, require.resolve("./limits/run-case.ts"), name, side, directory],
+		{ stdio: "inherit", timeout: CASE_TIMEOUT_MS, killSignal: "SIGKILL" },
+	);
+	if (status !== 0) console.error(`  FAILED: ${error?.message ?? signal ?? `status ${status}`}`);
+	return status === 0;
 }
 
 void checkLimits();

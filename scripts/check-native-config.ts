@@ -1,10 +1,10 @@
 // Runs `expo prebuild` on a temporary copy of the project and checks the generated settings.
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { cpSync, readFileSync, symlinkSync } from "node:fs";
 import { join, resolve } from "node:path";
 import { AndroidConfig } from "expo/config-plugins";
+import { runWithTemporaryDirectory } from "./temporary-directory";
 
 const { getMainApplicationMetaDataValue, getMainApplicationOrThrow, readAndroidManifestAsync } =
 	AndroidConfig.Manifest;
@@ -99,17 +99,12 @@ function checkDesktopSupport(projectRoot: string): void {
 	);
 }
 
-async function checkNativeConfig(): Promise<void> {
-	const projectRoot = mkdtempSync(join(tmpdir(), "carrel-prebuild-"));
-	try {
-		runPrebuild(projectRoot);
-		checkIosProject(join(projectRoot, "ios"));
-		await checkAndroidProject(join(projectRoot, "android"));
-		checkDesktopSupport(projectRoot);
-		console.log("The generated iOS and Android projects have the expected settings");
-	} finally {
-		rmSync(projectRoot, { recursive: true });
-	}
+async function checkNativeConfig(projectRoot: string): Promise<void> {
+	runPrebuild(projectRoot);
+	checkIosProject(join(projectRoot, "ios"));
+	await checkAndroidProject(join(projectRoot, "android"));
+	checkDesktopSupport(projectRoot);
+	console.log("The generated iOS and Android projects have the expected settings");
 }
 
-void checkNativeConfig();
+void runWithTemporaryDirectory(checkNativeConfig);

@@ -1,4 +1,6 @@
-import type { LaunchOptions } from "@playwright/test";
+import { execFile } from "node:child_process";
+import { promisify } from "node:util";
+import { type Browser, type CDPSession, chromium, type LaunchOptions } from "@playwright/test";
 import which from "which";
 
 const COMMAND_NAMES = ["chromium", "chromium-browser", "google-chrome"];
@@ -18,4 +20,24 @@ export function getChromiumLaunchOptions(): LaunchOptions {
 		executablePath,
 		args: ["--disable-gpu", "--disable-quic", `--host-resolver-rules=${resolverRules.join()}`],
 	};
+}
+
+/** Launches Chromium for the duration of `runTask`. */
+export async function runWithChromium<Result>(
+	runTask: (browser: Browser) => Promise<Result>,
+): Promise<Result> {
+	const browser = await chromium.launch(getChromiumLaunchOptions());
+	try {
+		return await runTask(browser);
+	} finally {
+		await browser.close();
+	}
+}
+
+/** Returns the resident size of the largest renderer process. Rejects while there is no page. */
+export async function measureRendererByteCount(browserSession: CDPSession): Promise<number> {
+	const { processInfo } = await browserSession.send("SystemInfo.getProcessInfo");
+	const processIds = processInfo.filter(({ type }) => type === "renderer").map(({ id }) => id);
+	const { stdout } = await promisify(execFile)("ps", ["-o", "rss=", "-p", processIds.join()]);
+	return Math.max(...stdout.split("\n").map((kibibytes) => Number(kibibytes) * 1024));
 }

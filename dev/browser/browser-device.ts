@@ -47,7 +47,7 @@ export function createBrowserDevice(): FakeDevice {
 		syncProvider: { disk: serverDisk, chooseDirectory },
 		systemUi: {
 			copyText: (text) => navigator.clipboard.writeText(text),
-			// Stands for a visit to the system settings in which the user grants the permission.
+			// Simulates a visit to the system settings in which the user grants the permission.
 			openSettings: async () => conditions.setActive("permissionDenied", false),
 			// A browser has neither haptics nor an app switcher.
 			playHaptic: () => undefined,

@@ -1,4 +1,4 @@
-/** Stands for system UI. Resolves with the pressed label, or "" if the dialog is closed otherwise. */
+/** Simulates system UI. Resolves with the pressed label, or "" if the dialog is closed otherwise. */
 export async function showDialog(
 	message: string,
 	buttonLabels: string[],

@@ -5,7 +5,7 @@ import { Text } from "@/components/ui/text";
 import { useObservable } from "@/hooks/use-observable";
 import type { PairingOffer } from "@/src/nearby/pairing-offer";
 
-/** Stands for the screen of the sample host. */
+/** Simulates the screen of the sample host. */
 export function SampleHostCode({ offer }: { offer: PairingOffer }): ReactNode {
 	const state = useObservable(offer.state);
 	if (state.status === "open") {

@@ -1,7 +1,7 @@
 import type { Node } from "@tiptap/pm/model";
 import { bodySchema } from "@/src/documents/schema/body-schema";
 
-/** A string stands for a plain paragraph. */
+/** A string becomes a plain paragraph. */
 export type SampleBlock = Node | string;
 
 export function createBody(blocks: readonly SampleBlock[]): Node {

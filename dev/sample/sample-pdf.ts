@@ -1,4 +1,5 @@
 import { encodeUtf8 } from "@/src/services/text-encoding";
+import { serializePdfObjects } from "./pdf-file";
 
 const FIRST_PAGE_OBJECT_NUMBER = 3;
 const FONT = "<< /Type /Font /Subtype /Type1 /BaseFont /Times-Roman /Encoding /WinAnsiEncoding >>";
@@ -15,14 +16,7 @@ export function createSamplePdf(pages: readonly (readonly string[])[]): Uint8Arr
 			createTextStream(paragraphs),
 		]),
 	];
-	let file = "%PDF-1.4\n";
-	const entries = ["0000000000 65535 f \n"];
-	for (const object of objects) {
-		const objectNumber = entries.push(`${String(file.length).padStart(10, "0")} 00000 n \n`) - 1;
-		file += `${objectNumber} 0 obj\n${object}\nendobj\n`;
-	}
-	const trailer = `trailer\n<< /Size ${entries.length} /Root 1 0 R >>\nstartxref\n${file.length}`;
-	return encodeUtf8(`${file}xref\n0 ${entries.length}\n${entries.join("")}${trailer}\n%%EOF\n`);
+	return encodeUtf8(serializePdfObjects(objects));
 }
 
 function createTextStream(paragraphs: readonly string[]): string {

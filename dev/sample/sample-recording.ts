@@ -1,8 +1,8 @@
 import { createSource } from "@/src/research/source-record";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
-import { createBlobWriter } from "@/src/stores/encrypted-blob";
 import { generateAudio } from "../fakes/audio";
 import { insertReadySource } from "./sample-sources";
+import { writeBlob } from "./write-blob";
 
 const DURATION_MS = 31_000;
 
@@ -30,8 +30,6 @@ export async function addSampleRecording(
 		kind: "audio",
 		title: "Site visit notes",
 	});
-	const writer = await createBlobWriter(services, source.id);
-	await writer.writeBytes(generateAudio(0, DURATION_MS));
-	const blobRef = await writer.finishBlob();
+	const blobRef = await writeBlob(services, source.id, generateAudio(0, DURATION_MS));
 	await store.commitChanges(insertReadySource({ ...source, blobRef }, { segments: SEGMENTS }));
 }

@@ -4,11 +4,11 @@ import { createSource } from "@/src/research/source-record";
 import { KEY_PASSAGE_WORD_COUNT } from "@/src/research/source-summary";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { type Change, insertRecord, writeContent } from "@/src/stores/changes";
-import { createBlobWriter } from "@/src/stores/encrypted-blob";
 import type { Source } from "@/src/stores/schemas/source";
 import type { ContentTypes } from "@/src/stores/tables";
 import { SAMPLE_ARTICLE } from "../fakes/http-sample-pages";
 import { createSamplePdf } from "./sample-pdf";
+import { writeBlob } from "./write-blob";
 
 const AGREEMENT_PAGES = [
 	[
@@ -46,15 +46,14 @@ export async function addSampleSources(vault: UnlockedVault, projectId: string):
 		origin: "Supply agreement.pdf",
 		pageCount: AGREEMENT_PAGES.length,
 	});
-	const writer = await createBlobWriter(services, pdf.id);
-	await writer.writeBytes(createSamplePdf(AGREEMENT_PAGES));
+	const blobRef = await writeBlob(services, pdf.id, createSamplePdf(AGREEMENT_PAGES));
 	const pages = AGREEMENT_PAGES.map((page, index) => ({
 		locator: `p. ${index + 1}`,
 		text: page.join("\n\n"),
 	}));
 	await store.commitChanges([
 		...insertReadySource(link, { segments: [{ locator: "", text: paragraphs.join("\n\n") }] }),
-		...insertReadySource({ ...pdf, blobRef: await writer.finishBlob() }, { segments: pages }),
+		...insertReadySource({ ...pdf, blobRef }, { segments: pages }),
 	]);
 }
 

@@ -1,4 +1,3 @@
-import { existsSync } from "node:fs";
 import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
@@ -8,9 +7,9 @@ import type { Converter } from "@/src/converter/converter";
 import { readArticle } from "@/src/research/article-reader";
 import { sanitizeInboundText } from "@/src/screening/inbound/sanitize-inbound-text";
 import { AppError, getErrorMessage } from "@/src/services/app-error";
-import { decodeUtf8 } from "@/src/services/text-encoding";
 import { runWithChromiumConverter } from "../chromium-converter";
 import type { Evaluation } from "./evaluator";
+import { readExpectations } from "./input-json";
 
 const phrasesSchema = z.array(z.string()).default([]);
 const expectationSchema = z.object({
@@ -27,16 +26,6 @@ interface PageResult {
 	readonly file: string;
 	readonly title: string;
 	readonly text: string;
-}
-
-async function readExpectations(path: string): Promise<Expectation[]> {
-	if (!existsSync(path)) return [];
-	try {
-		return z.array(expectationSchema).parse(JSON.parse(decodeUtf8(await readFile(path))));
-	} catch (error) {
-		const cause = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
-		throw new Error(`Invalid expectations in ${path}: ${cause}`);
-	}
 }
 
 /** A page that the app would refuse is reported, and has no text. */
@@ -88,7 +77,7 @@ function scorePages(pages: readonly PageResult[], expectations: readonly Expecta
 export async function evaluateHtml(inputDirectory: string): Promise<Evaluation> {
 	const files = (await readdir(inputDirectory)).filter((file) => /\.x?html?$/i.test(file)).sort();
 	if (files.length === 0) throw new Error(`${inputDirectory} has no .html file`);
-	const expectations = await readExpectations(join(inputDirectory, "expected.json"));
+	const expectations = readExpectations(expectationSchema, inputDirectory);
 	const pages: PageResult[] = [];
 	await runWithChromiumConverter(async (converter) => {
 		for (const file of files) pages.push(await readPage(converter, inputDirectory, file));

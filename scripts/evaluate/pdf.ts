@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { z } from "zod";
 import { createMetric, type Metric } from "@/benchmarks/metric";
@@ -8,6 +8,7 @@ import { AppError } from "@/src/services/app-error";
 import { isEnglishWord } from "@/webviews/converter/pdf/text/dictionary";
 import { runWithChromiumConverter } from "../chromium-converter";
 import type { Evaluation } from "./evaluator";
+import { readExpectations } from "./input-json";
 
 const labelSchema = z.object({
 	file: z.string(),
@@ -20,7 +21,7 @@ type Label = z.infer<typeof labelSchema>;
 
 /** Reads each PDF in `inputDirectory`. The reader gets only the passwords from `expected.json`. */
 export async function evaluatePdf(inputDirectory: string): Promise<Evaluation> {
-	const labels = readLabels(join(inputDirectory, "expected.json"));
+	const labels = readExpectations(labelSchema, inputDirectory);
 	const fileNames = readdirSync(inputDirectory).filter((name) => /\.pdf$/i.test(name));
 	const pagesByFile = new Map<string, string[]>();
 	await runWithChromiumConverter(async (converter) => {
@@ -33,10 +34,6 @@ export async function evaluatePdf(inputDirectory: string): Promise<Evaluation> {
 		metrics: scorePages(labels, (file) => pagesByFile.get(file) ?? []),
 		output: [...pagesByFile].map(([file, pages]) => ({ file, pages })),
 	};
-}
-
-function readLabels(path: string): Label[] {
-	return existsSync(path) ? labelSchema.array().parse(JSON.parse(readFileSync(path, "utf8"))) : [];
 }
 
 /** A file that the reader refuses is reported and has no pages. */

@@ -5,6 +5,7 @@ import { createMetric } from "@/benchmarks/metric";
 import { createNameIndex } from "@/benchmarks/name-index";
 import { matchProtectedTerms } from "@/src/screening/outbound/match-protected-terms";
 import type { Evaluation } from "./evaluator";
+import { parseInputJson } from "./input-json";
 
 const spanSchema = z.object({ start: z.number(), end: z.number() });
 type Span = z.infer<typeof spanSchema>;
@@ -22,14 +23,9 @@ interface EntitySpan extends Span {
 
 async function readDocuments(path: string): Promise<LabelledDocument[]> {
 	const lines = (await readFile(path, "utf8")).split("\n").map((line) => line.trim());
-	return lines.flatMap((line, lineIndex) => {
-		try {
-			return line === "" ? [] : [labelledDocumentSchema.parse(JSON.parse(line))];
-		} catch (error) {
-			const cause = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
-			throw new Error(`Invalid document at ${path}:${lineIndex + 1}: ${cause}`);
-		}
-	});
+	return lines.flatMap((line, lineIndex) =>
+		line === "" ? [] : parseInputJson(labelledDocumentSchema, line, `${path}:${lineIndex + 1}`),
+	);
 }
 
 function matchNames({ text, entities }: LabelledDocument): EntitySpan[] {

@@ -6,6 +6,7 @@ import { addSampleClip } from "@/dev/sample/sample-clips";
 import { addSampleKnowledge } from "@/dev/sample/sample-knowledge";
 import { addSampleProject } from "@/dev/sample/sample-project";
 import { addSampleSources, insertReadySource } from "@/dev/sample/sample-sources";
+import { writeBlob } from "@/dev/sample/write-blob";
 import { startBranch } from "@/src/actions/branches";
 import { captureNote } from "@/src/actions/capture";
 import { askQuestion } from "@/src/actions/conversation";
@@ -19,7 +20,6 @@ import { bodySchema } from "@/src/documents/schema/body-schema";
 import { createSource } from "@/src/research/source-record";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { deleteRecord } from "@/src/stores/changes";
-import { createBlobWriter } from "@/src/stores/encrypted-blob";
 import type { Project } from "@/src/stores/schemas/project";
 import { createFormattedBlocks } from "./fixture-body";
 
@@ -68,9 +68,7 @@ async function addShortRecording(
 	projectId: string,
 ): Promise<string> {
 	const source = createSource(services.clock, { projectId, kind: "audio", title: "Voice note" });
-	const writer = await createBlobWriter(services, source.id);
-	await writer.writeBytes(generateAudio(0, 50));
-	const blobRef = await writer.finishBlob();
+	const blobRef = await writeBlob(services, source.id, generateAudio(0, 50));
 	const segments = [{ locator: "0:00", text: "Noted." }];
 	await store.commitChanges(insertReadySource({ ...source, blobRef }, { segments }));
 	return source.id;

@@ -1,8 +1,6 @@
-import { execFile } from "node:child_process";
 import { setTimeout } from "node:timers/promises";
-import { promisify } from "node:util";
 import { type Browser, type CDPSession, chromium } from "@playwright/test";
-import { getChromiumLaunchOptions } from "../chromium";
+import { getChromiumLaunchOptions, measureRendererByteCount } from "../chromium";
 import { MAX_HEAP_MEGABYTES } from "./limit-check";
 
 const SAMPLING_INTERVAL_MS = 200;
@@ -29,16 +27,9 @@ export class CappedBrowser {
 	private async sampleMemory(session: CDPSession): Promise<void> {
 		while (this.browser?.isConnected()) {
 			// A sample fails while there is no page.
-			const byteCounts = await listPageByteCounts(session).catch(() => []);
-			this.peakByteCount = Math.max(this.peakByteCount, ...byteCounts);
+			const byteCount = await measureRendererByteCount(session).catch(() => 0);
+			this.peakByteCount = Math.max(this.peakByteCount, byteCount);
 			await setTimeout(SAMPLING_INTERVAL_MS);
 		}
 	}
-}
-
-async function listPageByteCounts(session: CDPSession): Promise<number[]> {
-	const { processInfo } = await session.send("SystemInfo.getProcessInfo");
-	const processIds = processInfo.filter(({ type }) => type === "renderer").map(({ id }) => id);
-	const { stdout } = await promisify(execFile)("ps", ["-o", "rss=", "-p", processIds.join()]);
-	return stdout.split("\n").map((kibibytes) => Number(kibibytes) * 1024);
 }

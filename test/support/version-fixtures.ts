@@ -24,7 +24,7 @@ export function createBoldText(text) {
 
 /** Returns seeded prose with one paragraph on each line. */
 export function generateText(wordCount, seed = 1) {
-	return createProseGenerator(seed).generateProse(wordCount).replaceAll("\n\n", "\n");
+	return createProseGenerator(seed).generateBodyText(wordCount);
 }
 
 /** Replaces the body with `content`, a body or a text, and returns the new Version's id. */

@@ -1,6 +1,7 @@
 const expoPreset = require("jest-expo/jest-preset");
-const { getTestRegex } = require("./test/runner/test-files");
+const { createTestMatch, listEntryFiles, listTestFiles } = require("./test/runner/test-files");
 
+/** Jest runs CommonJS, so it must compile these. Each entry is a prefix of package names. */
 const ES_MODULE_PACKAGES = [
 	"@noble",
 	"@panva",
@@ -34,14 +35,16 @@ const ES_MODULE_PACKAGES = [
 
 const SCRIPT_PATTERN = "\\.(m?js|jsx|tsx?)$";
 const PRESET_SCRIPT_PATTERN = "\\.[jt]sx?$";
-/** React Native is written in Flow, and the root component calls `require.context`. */
+/** SWC is faster, but React Native is written in Flow, and the root calls `require.context`. */
 const BABEL_PATTERN = "/node_modules/@?react-native/.*\\.js$|/components/root\\.tsx$";
-/** Tests spy on these modules' exports, which SWC would make read-only. */
-const SPIED_MODULE_PATTERN = "/dev/fakes/(cryptography|sample-replies)\\.ts$";
 
 const sharedConfig = {
 	moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
 	modulePathIgnorePatterns: ["<rootDir>/dev/dist"],
+	setupFilesAfterEnv: [
+		"<rootDir>/test/runner/limit-stack-traces.js",
+		"<rootDir>/test/support/test-cleanup.ts",
+	],
 	// Reading a global of Jest's sandbox is many times slower than reading a variable.
 	sandboxInjectedGlobals: ["Array", "JSON", "Math", "Object"],
 	transformIgnorePatterns: [
@@ -84,7 +87,7 @@ function createDeviceProject(platform) {
 	return {
 		...createNativeConfig(platform),
 		displayName: `device-${platform}`,
-		testMatch: ["<rootDir>/test/device/**/*.test.ts?(x)"],
+		testMatch: createTestMatch(listTestFiles("device")),
 		testPathIgnorePatterns: [platform === "ios" ? "-android\\.test" : "-ios\\.test"],
 		setupFiles: [
 			"<rootDir>/test/support/mock-ui-libraries.js",
@@ -95,24 +98,23 @@ function createDeviceProject(platform) {
 
 module.exports = {
 	maxWorkers: "100%",
+	// Jest warns if a worker takes 500 ms to exit, and freeing a combined suite's heap can take that.
+	workerIdleMemoryLimit: "400MB",
 	testSequencer: "<rootDir>/test/runner/sequencer.js",
 	// Routes compile inside the first test that renders them.
 	testTimeout: 180_000,
 	projects: [
 		{
 			...sharedConfig,
-			testRegex: getTestRegex("logic"),
 			displayName: "logic",
+			testMatch: createTestMatch(listEntryFiles("logic")),
 			testEnvironment: "node",
-			transform: {
-				[SPIED_MODULE_PATTERN]: expoPreset.transform[PRESET_SCRIPT_PATTERN],
-				[SCRIPT_PATTERN]: createSwcTransform(),
-			},
+			transform: { [SCRIPT_PATTERN]: createSwcTransform() },
 		},
 		{
 			...createNativeConfig("ios"),
-			testRegex: getTestRegex("screens"),
 			displayName: "screens",
+			testMatch: createTestMatch(listEntryFiles("screens")),
 			setupFiles: ["<rootDir>/test/support/mock-ui-libraries.js"],
 		},
 		createDeviceProject("ios"),

@@ -1,27 +1,31 @@
 import { Mutex } from "async-mutex";
-import type { Database as Connection } from "sql.js";
-import initSqlJs from "sql.js/dist/sql-wasm-inline.js";
 import { AppError } from "@/src/services/app-error";
-import type { Database, SqlStatement, SqlValue } from "@/src/services/database";
+import type { Database } from "@/src/services/database";
 import type { Conditions } from "./conditions";
 import { assertDiskSpace, type Disk } from "./disk";
+import { SqliteConnection } from "./sqlite-connection";
 
 const DATABASE_PATH = "vault.db";
-/** The last two spare each statement the emulated file system's locking and journal file. */
-const CONNECTION_PRAGMAS =
-	"PRAGMA secure_delete = ON; PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY";
 
-/** Real SQLite, compiled to WebAssembly. With a `disk`, each commit writes the whole file to it. */
-export function createFakeDatabase(disk: Disk | undefined, conditions: Conditions): Database {
+export interface FakeDatabase extends Database {
+	/**
+	 * The garbage collector closes no connection, and each open one slows every commit in the process.
+	 * The next operation reopens the file on the disk.
+	 */
+	closeConnection(): void;
+}
+
+/** With a `disk`, each commit writes the whole SQLite file to it. */
+export function createFakeDatabase(disk: Disk | undefined, conditions: Conditions): FakeDatabase {
 	const mutex = new Mutex();
-	let connection: Connection | undefined;
+	let connection: SqliteConnection | undefined;
 
-	function withConnection<Result>(
-		operation: (connection: Connection) => Promise<Result>,
+	function runWithConnection<Result>(
+		operation: (connection: SqliteConnection) => Result | Promise<Result>,
 	): Promise<Result> {
 		return mutex.runExclusive(async () => {
 			try {
-				connection ??= await openConnection(disk);
+				connection ??= await SqliteConnection.openFile(await disk?.readFile(DATABASE_PATH));
 				return await operation(connection);
 			} catch (error) {
 				throw error instanceof AppError ? error : new AppError("storageFailed", String(error));
@@ -29,67 +33,30 @@ export function createFakeDatabase(disk: Disk | undefined, conditions: Condition
 		});
 	}
 
+	function closeConnection(): void {
+		connection?.close();
+		connection = undefined;
+	}
+
 	return {
-		queryRows: (sql, params = []) =>
-			withConnection(async (connection) => readRows(connection, sql, params)),
-		queryUncommittedRows: (statements, { sql, params = [] }) =>
-			withConnection(async (connection) => {
-				try {
-					beginTransaction(connection, statements);
-					return readRows(connection, sql, params);
-				} finally {
-					connection.run("ROLLBACK");
-				}
-			}),
+		queryRows: (sql, params) =>
+			runWithConnection((connection) => connection.runStatement({ sql, params })),
+		queryUncommittedRows: (statements, query) =>
+			runWithConnection((connection) => connection.queryUncommittedRows(statements, query)),
 		runTransaction: (statements) =>
-			withConnection(async (connection) => {
+			runWithConnection(async (connection) => {
 				assertDiskSpace(conditions);
-				commitStatements(connection, statements);
+				connection.commitStatements(statements);
 				if (conditions.isActive("volatileDatabase")) return;
-				await disk?.writeFile(DATABASE_PATH, exportFile(connection));
+				await disk?.writeFile(DATABASE_PATH, connection.exportFile());
 			}),
 		deleteDatabase: () =>
 			mutex.runExclusive(async () => {
-				connection?.close();
-				connection = undefined;
+				closeConnection();
 				await disk?.deleteFile(DATABASE_PATH);
 			}),
 		// This build has no write-ahead log, and `secure_delete` has already cleared the pages.
 		purgeDeletedPages: () => mutex.waitForUnlock(),
+		closeConnection,
 	};
-}
-
-async function openConnection(disk: Disk | undefined): Promise<Connection> {
-	const sqlJs = await initSqlJs();
-	return new sqlJs.Database(await disk?.readFile(DATABASE_PATH)).run(CONNECTION_PRAGMAS);
-}
-
-function exportFile(connection: Connection): Uint8Array {
-	const bytes = connection.export();
-	// `export` reopens the connection, which resets its pragmas.
-	connection.run(CONNECTION_PRAGMAS);
-	return bytes;
-}
-
-function readRows<Row>(connection: Connection, sql: string, params: SqlValue[]): Row[] {
-	const statement = connection.prepare(sql, params);
-	const rows: Row[] = [];
-	while (statement.step()) rows.push(statement.getAsObject() as Row);
-	statement.free();
-	return rows;
-}
-
-function beginTransaction(connection: Connection, statements: SqlStatement[]): void {
-	connection.run("BEGIN");
-	for (const { sql, params } of statements) connection.run(sql, params);
-}
-
-function commitStatements(connection: Connection, statements: SqlStatement[]): void {
-	try {
-		beginTransaction(connection, statements);
-		connection.run("COMMIT");
-	} catch (error) {
-		connection.run("ROLLBACK");
-		throw error;
-	}
 }

@@ -1,5 +1,6 @@
 import type { Browser } from "@/src/services/browser";
 import type { Clock } from "@/src/services/clock";
+import type { Cryptography } from "@/src/services/cryptography";
 import type { KeyboardShortcuts } from "@/src/services/keyboard-shortcuts";
 import type { Observable } from "@/src/services/observable";
 import type { PdfPrinter } from "@/src/services/pdf-printer";
@@ -17,7 +18,11 @@ export interface FakeDevice extends FileChooser {
 	readonly browser: Browser;
 	readonly clock: Clock;
 	readonly conditions: Conditions;
+	/** Defaults to Web Crypto. */
+	readonly cryptography?: Cryptography;
 	readonly disk: Disk;
+	/** Replaces the sample reply of every model and provider. */
+	readonly fixedReply?: string;
 	readonly isAppActive: Observable<boolean>;
 	/** Without one, the device is alone on its local network. */
 	readonly networkNode?: NetworkNode;

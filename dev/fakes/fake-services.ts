@@ -4,7 +4,7 @@ import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
 import { createFakeAudioPlayer, createFakeAudioRecorder } from "./audio";
 import { createFakeBiometrics, createFakeKeychain } from "./biometrics";
 import { createWebCryptography } from "./cryptography";
-import { createFakeDatabase } from "./database";
+import { createFakeDatabase, type FakeDatabase } from "./database";
 import type { Disk } from "./disk";
 import { createFakeDocumentPicker } from "./document-picker";
 import { createFakeEntitlements } from "./entitlements";
@@ -19,7 +19,7 @@ import { createFakeSyncDirectory } from "./sync-directory";
 import { createFakeTextToSpeech } from "./text-to-speech";
 
 /** Builds the services of one app launch. Calling it again with the same `device` is a restart. */
-export function createFakeServices(device: FakeDevice): Services {
+export function createFakeServices(device: FakeDevice): Services & { database: FakeDatabase } {
 	const { clock, conditions, disk, isAppActive, systemUi, WebViewHost } = device;
 	const isOnline = createObservable(!conditions.isActive("offline"));
 	conditions.activeNames.subscribe(() => isOnline.setValue(!conditions.isActive("offline")));
@@ -29,7 +29,7 @@ export function createFakeServices(device: FakeDevice): Services {
 		biometrics: createFakeBiometrics(conditions),
 		browser: device.browser,
 		clock,
-		cryptography: createWebCryptography(),
+		cryptography: device.cryptography ?? createWebCryptography(),
 		database: createFakeDatabase(disk, conditions),
 		documentPicker: createFakeDocumentPicker(disk, device),
 		entitlements: createFakeEntitlements(conditions),

@@ -5,8 +5,8 @@ import type { HttpRequestInit } from "@/src/services/http";
 import type { ProviderId } from "@/src/services/keychain";
 import { encodeUtf8 } from "@/src/services/text-encoding";
 import { PROVIDER_FORMATS } from "./cloud-provider-formats";
-import type { FakeDevice } from "./fake-device";
 import { createSampleReply } from "./sample-replies";
+import { type SampleModelDevice, WORD_COUNT_BEFORE_FAILURE } from "./text-generator";
 
 export const SAMPLE_PROVIDER_KEY = "sk-carrel-sample";
 
@@ -17,12 +17,10 @@ export const SAMPLE_PROVIDER_URLS: Record<ProviderId, string | null> = {
 };
 
 const MODEL_NAMES = ["sample-large", "sample-medium", "sample-small"];
-/** With the `modelFailure` condition, a reply fails after this many words. */
-const WORD_COUNT_BEFORE_FAILURE = 6;
 
 /** Answers in the provider's wire format with the sample model's replies. */
 export function createSampleProviderResponse(
-	{ conditions, waitForToken }: Pick<FakeDevice, "conditions" | "waitForToken">,
+	{ conditions, fixedReply, waitForToken }: SampleModelDevice,
 	providerId: ProviderId,
 	{ headers, body, signal }: HttpRequestInit,
 ): Response {
@@ -35,7 +33,8 @@ export function createSampleProviderResponse(
 	}
 	if (!body) return Response.json(format.createModelList(MODEL_NAMES));
 
-	const reply = createSampleReply({ userPrompt: JSON.parse(body).messages[0].content });
+	const reply =
+		fixedReply ?? createSampleReply({ userPrompt: JSON.parse(body).messages[0].content });
 	const deltas = reply.split(/(?<=\s)/).map(format.encodeDelta);
 	const events = conditions.isActive("modelFailure")
 		? [...deltas.slice(0, WORD_COUNT_BEFORE_FAILURE), format.encodeError("Overloaded")]

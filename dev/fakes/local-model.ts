@@ -8,12 +8,9 @@ import { createFakeTextGenerator, type GenerateText } from "./text-generator";
 const CHARACTERS_PER_TOKEN = 4;
 
 /** The `noModel` condition removes the system model. An imported model gives sample replies too. */
-export function createFakeLocalModel({
-	conditions,
-	disk,
-	waitForToken,
-}: FakeDevice): LocalModelServices {
-	const generateText = createFakeTextGenerator(conditions, waitForToken);
+export function createFakeLocalModel(device: FakeDevice): LocalModelServices {
+	const { conditions, disk } = device;
+	const generateText = createFakeTextGenerator(device);
 	const files = createFakeModelFiles(disk, conditions);
 	return {
 		systemModel: {

@@ -11,7 +11,7 @@ import type { FakeDevice } from "./fake-device";
 /** With the `connectionDrop` condition, a socket closes after the host has sent this many messages. */
 const MESSAGE_COUNT_BEFORE_DROP = 10;
 
-/** A device's place on an in-process network. */
+/** A device's endpoint on an in-process network. */
 export interface NetworkNode {
 	readonly deviceName: string;
 	readonly hostname: string;

@@ -1,24 +1,27 @@
 import { SUMMARY_SYSTEM_PROMPT } from "@/src/research/model-summary";
 import { AppError, throwIfAborted } from "@/src/services/app-error";
 import type { GenerationRequest, GenerationResult } from "@/src/services/model-route";
-import type { Conditions } from "./conditions";
+import type { FakeDevice } from "./fake-device";
 import { createSampleReply } from "./sample-replies";
 
 /** With the `modelFailure` condition, a reply fails after this many words. */
-const WORD_COUNT_BEFORE_FAILURE = 6;
+export const WORD_COUNT_BEFORE_FAILURE = 6;
+
+export type SampleModelDevice = Pick<FakeDevice, "conditions" | "fixedReply" | "waitForToken">;
 
 export type GenerateText = (request: GenerationRequest) => Promise<GenerationResult>;
 
 /** Streams a sample reply word by word, and awaits `waitForToken` before each word. */
-export function createFakeTextGenerator(
-	conditions: Conditions,
-	waitForToken: () => Promise<void>,
-): GenerateText {
+export function createFakeTextGenerator({
+	conditions,
+	fixedReply,
+	waitForToken,
+}: SampleModelDevice): GenerateText {
 	return async (request) => {
 		// Failing makes the app show a source's real key passages instead of sample text.
 		if (request.systemPrompt === SUMMARY_SYSTEM_PROMPT)
 			throw new AppError("modelFailed", "the sample model cannot summarize");
-		const text = createSampleReply(request);
+		const text = fixedReply ?? createSampleReply(request);
 		for (const [index, word] of text.split(/(?<=\s)/).entries()) {
 			await waitForToken();
 			throwIfAborted(request.signal);

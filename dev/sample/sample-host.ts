@@ -14,10 +14,10 @@ const MODEL_INFO = { name: "Sample model 14B", contextTokenCount: 8_192, capabil
 
 /** Starts a second device on the network of `device`. It runs the real host with sample replies. */
 export function startSampleHost(device: FakeDevice): NearbyHost {
-	const { clock, conditions, disk, networkNode = createPhoneNode(), waitForToken } = device;
+	const { clock, conditions, disk, networkNode = createPhoneNode() } = device;
 	const isAppActive = createObservable(!conditions.isActive("hostAway"));
 	conditions.activeNames.subscribe(() => isAppActive.setValue(!conditions.isActive("hostAway")));
-	const generateText = createFakeTextGenerator(conditions, waitForToken);
+	const generateText = createFakeTextGenerator(device);
 	const { host } = createNearby(
 		{
 			clock,

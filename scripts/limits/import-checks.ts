@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
-import { ImportFlow } from "@/src/actions/import-flow";
+import { synchronousCryptography } from "@/dev/fakes/synchronous-cryptography";
 import { encodeArchive } from "@/src/documents/formats/archive";
 import { countWords } from "@/src/documents/word-count";
 import { loadDocumentBody } from "@/src/editor/document-storage";
-import { synchronousCryptography } from "../sync-simulation/cryptography";
+import { runImport } from "../run-import";
 import {
 	createWordFile,
 	createWordFileOfSize,
@@ -11,7 +11,7 @@ import {
 	generateParagraphs,
 	ILLUSTRATED_WORD_COUNT,
 } from "./input-files";
-import { type LimitApp, offerInputFile, throwFailure } from "./limit-app";
+import { type LimitApp, offerInputFile } from "./limit-app";
 import type { LimitCheck } from "./limit-check";
 
 const ARCHIVE_PASSWORD = "archive password";
@@ -77,22 +77,9 @@ async function getNoteLength(archiveByteCount: number): Promise<number> {
 }
 
 /** Returns the id of the stored document or note. */
-async function importFile(app: LimitApp, fileName: string): Promise<string> {
+function importFile(app: LimitApp, fileName: string): Promise<string> {
 	offerInputFile(app, fileName);
-	const flow = new ImportFlow(app.session);
-	await flow.pickFile();
-	const pickedState = flow.state.getValue();
-	if (pickedState.status === "failed") throwFailure(pickedState.failure);
-	if (pickedState.status === "encrypted")
-		await flow.decryptArchive(pickedState.archiveBytes, ARCHIVE_PASSWORD);
-
-	const readState = flow.state.getValue();
-	assert(readState.status === "ready");
-	await flow.storeDraft(app.vault, readState.draft, { project: app.project, isNewProject: false });
-
-	const storedState = flow.state.getValue();
-	assert(storedState.status === "stored");
-	return storedState.result.recordId;
+	return runImport(app.session, { projectId: app.project.id, archivePassword: ARCHIVE_PASSWORD });
 }
 
 async function importDocument(

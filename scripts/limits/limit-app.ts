@@ -1,23 +1,21 @@
 import assert from "node:assert/strict";
-import { statSync } from "node:fs";
 import { join } from "node:path";
 import { createPhoneNode, type NetworkNode } from "@/dev/fakes/local-network";
 import { createMemoryServices } from "@/dev/fakes/memory-services";
+import { createNodeFiles, createNodePickedFile } from "@/dev/fakes/node-files";
+import { synchronousCryptography } from "@/dev/fakes/synchronous-cryptography";
 import { JOB_HANDLERS } from "@/src/actions/job-handlers";
 import { createProject } from "@/src/actions/projects";
-import { AppError, type Failure } from "@/src/services/app-error";
 import { systemClock } from "@/src/services/clock";
-import type { PickedFile } from "@/src/services/document-picker";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { VaultSession } from "@/src/session/vault-session";
 import type { Project } from "@/src/stores/schemas/project";
 import type { Source } from "@/src/stores/schemas/source";
 import type { ContentTypes } from "@/src/stores/tables";
 import { createChromiumConverter } from "../chromium-converter";
-import { synchronousCryptography } from "../sync-simulation/cryptography";
+import { throwFailure } from "../throw-failure";
 import type { CappedBrowser } from "./capped-browser";
 import { getInputPath } from "./limit-check";
-import { createNodeFiles, readFileRange } from "./node-files";
 
 /** An unlocked vault with one project, on the real clock. Its converter pages run in `browser`. */
 export interface LimitApp {
@@ -32,8 +30,11 @@ export interface LimitApp {
 export async function createLimitApp(directory: string, browser: CappedBrowser): Promise<LimitApp> {
 	const networkNode = createPhoneNode();
 	const services = {
-		...createMemoryServices({ clock: systemClock, networkNode }),
-		cryptography: synchronousCryptography,
+		...createMemoryServices({
+			clock: systemClock,
+			cryptography: synchronousCryptography,
+			networkNode,
+		}),
 		files: createNodeFiles(join(directory, "blobs")),
 	};
 	const session = new VaultSession(services, JOB_HANDLERS);
@@ -50,19 +51,9 @@ export async function createLimitApp(directory: string, browser: CappedBrowser):
 
 /** Makes the document picker return the input file as `name`. */
 export function offerInputFile({ vault, inputPath }: LimitApp, name: string): void {
-	const file: PickedFile = {
-		name,
-		uri: inputPath,
-		byteCount: statSync(inputPath).size,
-		readRange: async (offset, byteCount) => readFileRange(inputPath, offset, byteCount),
-		release: async () => undefined,
-	};
+	const file = createNodePickedFile(inputPath, name);
 	vault.services.documentPicker.pickFile = async () => file;
 	vault.services.documentPicker.pickFiles = async () => [file];
-}
-
-export function throwFailure({ code, params }: Failure): never {
-	throw new AppError(code, `the action ended with ${code}`, params);
 }
 
 /** Waits until the project's only source is ready. Rejects with its failure if it has one. */

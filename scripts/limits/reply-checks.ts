@@ -12,8 +12,9 @@ import { createNearby } from "@/src/nearby/nearby";
 import type { RouteKind } from "@/src/services/model-route";
 import { encodeUtf8 } from "@/src/services/text-encoding";
 import { STAGES } from "@/src/stores/schemas/branch";
+import { throwFailure } from "../throw-failure";
 import { generateText } from "./input-files";
-import { type LimitApp, throwFailure } from "./limit-app";
+import type { LimitApp } from "./limit-app";
 import type { LimitCheck } from "./limit-check";
 
 const HOSTNAME = "192.168.1.40";
@@ -75,7 +76,7 @@ async function runNearbyBranch(app: LimitApp, textLength: number): Promise<void>
 	const networkNode = { ...app.networkNode, hostname: HOSTNAME };
 	const getNextSize = createStageSizes(textLength);
 	const { clock, cryptography } = app.vault.services;
-	const hostServices = { ...createMemoryServices({ clock, networkNode }), cryptography };
+	const hostServices = createMemoryServices({ clock, cryptography, networkNode });
 	const { host } = createNearby(hostServices, {
 		loadInfo: async () => ({ name: "Model", contextTokenCount: 8_192, capabilityScore: 90 }),
 		async generateText(_runId, { onTextDelta }) {

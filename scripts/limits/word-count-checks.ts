@@ -1,5 +1,4 @@
 import assert from "node:assert/strict";
-import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import { startBranch } from "@/src/actions/branches";
 import { adoptBranch } from "@/src/actions/branches-review";
@@ -10,8 +9,10 @@ import { countWords } from "@/src/documents/word-count";
 import type { DocumentController } from "@/src/editor/document-controller";
 import { loadDocumentBody } from "@/src/editor/document-storage";
 import { parsePageMessage } from "@/src/editor/protocol";
+import { loadWebViewPage, postToPage } from "../chromium-page";
+import { throwFailure } from "../throw-failure";
 import { generateParagraphs } from "./input-files";
-import { type LimitApp, throwFailure } from "./limit-app";
+import type { LimitApp } from "./limit-app";
 import type { LimitCheck } from "./limit-check";
 
 const ADDED_WORD = "Finis";
@@ -61,17 +62,12 @@ async function editInPage(
 ): Promise<void> {
 	const page = await (await browser.openBrowser()).newPage({ offline: true });
 	let isRefused = false;
-	const link = controller.connectPage(
-		(message) =>
-			void page.evaluate((json) => window.postMessage(json, "*"), JSON.stringify(message)),
-	);
-	await page.exposeFunction("postToHost", (json: string) => {
+	const link = controller.connectPage((message) => void postToPage(page, JSON.stringify(message)));
+	await loadWebViewPage(page, "editor", (json) => {
 		const message = parsePageMessage(json);
 		isRefused ||= message?.type === "wordLimitExceeded";
 		return message && link.receiveMessage(message);
 	});
-	await page.evaluate("window.ReactNativeWebView = { postMessage: window.postToHost }");
-	await page.setContent(JSON.parse(await readFile("webviews/generated/editor.json", "utf8")).html);
 	await page.locator(".ProseMirror > p:nth-child(2)").waitFor({ state: "attached" });
 	controller.sendCommand({ type: "focus" });
 	await page.locator(".ProseMirror-focused").waitFor();

@@ -1,11 +1,10 @@
 import { ManualClock } from "@/dev/fakes/manual-clock";
 import { createMemoryServices } from "@/dev/fakes/memory-services";
+import { synchronousCryptography } from "@/dev/fakes/synchronous-cryptography";
 import { hasErrorCode } from "@/src/services/app-error";
 import type { Services } from "@/src/services/services";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { VaultSession } from "@/src/session/vault-session";
-import { synchronousCryptography } from "./cryptography";
-import { createSimulationDatabase } from "./database";
 import type { FaultyProvider } from "./provider";
 
 /** The real app on storage that outlives its crashes. */
@@ -18,11 +17,11 @@ export class SimulatedDevice {
 
 	constructor(deviceName: string, provider: FaultyProvider) {
 		const syncProvider = { disk: provider.createView(), deviceName };
-		this.services = {
-			...createMemoryServices({ clock: this.clock, syncProvider }),
+		this.services = createMemoryServices({
+			clock: this.clock,
 			cryptography: synchronousCryptography,
-			database: createSimulationDatabase(),
-		};
+			syncProvider,
+		});
 		this.session = this.createSession();
 	}
 

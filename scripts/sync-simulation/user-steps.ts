@@ -1,3 +1,4 @@
+import { writeBlob } from "@/dev/sample/write-blob";
 import { createDocument, renameDocument } from "@/src/actions/documents";
 import { createEntity } from "@/src/actions/entities";
 import { createProject, updateProject } from "@/src/actions/projects";
@@ -12,7 +13,6 @@ import {
 	updateRecord,
 	writeContent,
 } from "@/src/stores/changes";
-import { createBlobWriter } from "@/src/stores/encrypted-blob";
 import { ANY_PARENT_ID } from "@/src/stores/record-cache";
 import type { TableName } from "@/src/stores/tables";
 import type { SimulatedDevice } from "./device";
@@ -26,7 +26,7 @@ type RecordStep = (state: SimulationState, vault: UnlockedVault, id: string) => 
 
 const UNPROTECTED = { protected: false, aliases: [], fields: {} };
 
-export const editDocument = withRandomRecord("documents", async (state, { documents }, id) => {
+export const editDocument = createRecordStep("documents", async (state, { documents }, id) => {
 	const token = state.random.drawId();
 	const controller = await documents.openDocument(id);
 	await controller.applyChange((transform) =>
@@ -52,31 +52,31 @@ export const addProject: Step = async (state, device) => {
 export const USER_STEPS: WeightedSteps = [
 	[20, editDocument],
 	[2, addProject],
-	[2, withRandomRecord("projects", (_state, vault, id) => createDocument(vault, id, "Draft"))],
+	[2, createRecordStep("projects", (_state, vault, id) => createDocument(vault, id, "Draft"))],
 	[
 		3,
-		withRandomRecord("documents", ({ random }, vault, id) =>
+		createRecordStep("documents", ({ random }, vault, id) =>
 			renameDocument(vault, id, random.drawId()),
 		),
 	],
 	[
 		3,
-		withRandomRecord("projects", ({ random }, vault, id) =>
+		createRecordStep("projects", ({ random }, vault, id) =>
 			updateProject(vault, id, { name: random.drawId() }),
 		),
 	],
-	[1, withRandomRecord("documents", (_state, vault, id) => dismissConflicts(vault, id))],
-	[2, withRandomRecord("projects", restrictProject)],
-	[4, withRandomRecord("entities", protectEntity)],
-	[3, withRandomRecord("sources", editSource)],
-	[2, withRemoval("entities", (id) => updateRecord("entities", id, UNPROTECTED))],
-	[2, withRemoval("projects", deleteRecord)],
-	[2, withRemoval("documents", deleteRecord)],
-	[1, withRemoval("entities", deleteRecord)],
-	[1, withRemoval("sources", deleteRecord)],
+	[1, createRecordStep("documents", (_state, vault, id) => dismissConflicts(vault, id))],
+	[2, createRecordStep("projects", restrictProject)],
+	[4, createRecordStep("entities", protectEntity)],
+	[3, createRecordStep("sources", editSource)],
+	[2, createRemovalStep("entities", (id) => updateRecord("entities", id, UNPROTECTED))],
+	[2, createRemovalStep("projects", deleteRecord)],
+	[2, createRemovalStep("documents", deleteRecord)],
+	[1, createRemovalStep("entities", deleteRecord)],
+	[1, createRemovalStep("sources", deleteRecord)],
 ];
 
-function withRandomRecord(table: TableName, step: RecordStep): Step {
+function createRecordStep(table: TableName, step: RecordStep): Step {
 	return async (state, device) => {
 		const vault = device.getVault();
 		const id = state.random.drawItem(await vault.store.listRecordIds(table, ANY_PARENT_ID));
@@ -85,8 +85,8 @@ function withRandomRecord(table: TableName, step: RecordStep): Step {
 }
 
 /** The tokens that disappear from this device are the ones that its user has seen and deleted. */
-function withRemoval(table: TableName, createChange: (id: string) => Change): Step {
-	return withRandomRecord(table, async ({ expectedTokens }, { store }, id) => {
+function createRemovalStep(table: TableName, createChange: (id: string) => Change): Step {
+	return createRecordStep(table, async ({ expectedTokens }, { store }, id) => {
 		const initialTokens = await loadTokens(store);
 		await store.commitChanges([createChange(id)]);
 		const remainingTokens = await loadTokens(store);
@@ -127,8 +127,7 @@ async function addSource(
 ): Promise<void> {
 	const id = state.random.drawId();
 	const token = state.random.drawId();
-	const writer = await createBlobWriter(services, id);
-	await writer.writeBytes(encodeUtf8(token));
+	const blobRef = await writeBlob(services, id, encodeUtf8(token));
 	await store.commitChanges([
 		insertRecord("sources", {
 			id,
@@ -139,7 +138,7 @@ async function addSource(
 			author: "",
 			publicationDate: "",
 			reference: "",
-			blobRef: await writer.finishBlob(),
+			blobRef,
 			summary: "",
 			state: "ready",
 			error: null,

@@ -1,9 +1,10 @@
 const { projects, testTimeout } = require("../../jest.config");
+const { createTestMatch, listTestFiles } = require("../runner/test-files");
 
 module.exports = {
 	...projects.find(({ displayName }) => displayName === "logic"),
 	displayName: "contract",
 	rootDir: "../..",
-	testRegex: String.raw`/test/contract/.*\.test\.ts$`,
+	testMatch: createTestMatch(listTestFiles("contract")),
 	testTimeout,
 };

@@ -4,7 +4,7 @@ import { ignoreUnreadableRecord } from "@/src/stores/record-reader";
 import { readVaultHeader } from "@/src/vault/vault-header";
 import { readAllFiles } from "../support/crash-simulation";
 import { joinTestDevice } from "../support/test-sync";
-import { loadTable } from "./scenario-fixture";
+import { createSyncPeer, loadTable } from "./scenario-fixture";
 
 const ID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 /** Times, random keys, and a document's pointers into the history. */
@@ -43,7 +43,8 @@ export async function readDeviceState({ device, session }, vault, passphrase) {
 	const state = { activeSource, files: await describeFiles(device.disk) };
 	if (!vault) return state;
 	const syncState = vault.sync.status.getValue().state;
-	const peer = syncState === "idle" && (await joinTestDevice(device, passphrase));
+	const peer =
+		syncState === "idle" && (await joinTestDevice(device, passphrase, createSyncPeer(device)));
 	return {
 		...state,
 		passphrase,

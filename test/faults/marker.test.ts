@@ -1,4 +1,5 @@
 import { inspect } from "node:util";
+import { zipSync } from "fflate";
 import { getErrorMessage } from "@/src/services/app-error";
 import { readAllFiles, recordWrites } from "../support/crash-simulation";
 import { MARKER, scanFiles } from "../support/marker-scan";
@@ -13,6 +14,7 @@ const writes = [];
 const remainingFiles = [];
 const sharedFiles = [];
 const errors = [];
+const failedScenarioNames = [];
 const consoleCalls = [];
 const decryptedRecords = [];
 
@@ -26,6 +28,7 @@ async function runScenario(scenario, start, { isDiskFull }) {
 	const scenarioWrites = recordWrites(disk);
 	conditions.setActive("diskFull", isDiskFull);
 	await scenario.runAction(app).catch((error) => {
+		if (!isDiskFull) failedScenarioNames.push(scenario.name);
 		errors.push(describeValue(scenario.name, [error, getErrorMessage(error)]));
 	});
 	await settleApp(app);
@@ -97,10 +100,11 @@ describe("after every feature is used with a marker in each text", () => {
 		expect(scanFiles(consoleCalls)).toEqual([]);
 	});
 
+	test("only the failure scenarios fail while the disk has space", () => {
+		expect(failedScenarioNames).toEqual(FAILURE_SCENARIOS.map(({ name }) => name));
+	});
+
 	test("no error holds it", () => {
-		expect(errors.map(({ path }) => path)).toEqual(
-			expect.arrayContaining(FAILURE_SCENARIOS.map(({ name }) => name)),
-		);
 		expect(scanFiles(errors)).toEqual([]);
 	});
 
@@ -110,7 +114,9 @@ describe("after every feature is used with a marker in each text", () => {
 
 	test("the scan finds it in the plaintext exports", () => {
 		expect(scanFiles(sharedFiles)).toEqual([
-			"exportPlainFile: content",
+			"export as Markdown: content",
+			"export as Word: content",
+			"export as PDF: content",
 			"exportOriginalPdf: content",
 		]);
 	});
@@ -145,6 +151,7 @@ test.each([
 	["UTF-16LE", "file", Buffer.from(MARKER, "utf16le")],
 	["UTF-16BE", "file", Buffer.from(MARKER, "utf16le").swap16()],
 	["hexadecimal", "file", Buffer.from(Buffer.from(MARKER).toString("hex"))],
+	["a ZIP file", "file", zipSync({ entry: Buffer.from(MARKER.repeat(10)) })],
 	["aligned base64", "file", Buffer.from(btoa(MARKER))],
 	["base64 at offset 1", "file", Buffer.from(btoa(`a${MARKER}b`))],
 	["base64 at offset 2", "file", Buffer.from(btoa(`ab${MARKER}c`))],

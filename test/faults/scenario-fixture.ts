@@ -1,19 +1,20 @@
+import "../support/dom-parser-global";
 import { setImmediate } from "node:timers/promises";
-import * as fakeCryptography from "@/dev/fakes/cryptography";
 import { createPhoneNode } from "@/dev/fakes/local-network";
-import * as sampleReplies from "@/dev/fakes/sample-replies";
+import { synchronousCryptography } from "@/dev/fakes/synchronous-cryptography";
+import { throwFailure } from "@/scripts/throw-failure";
 import { DELETION_DELAY_MS, isDeletionJob } from "@/src/actions/document-deletion-job";
-import { AppError } from "@/src/services/app-error";
 import { ANY_PARENT_ID } from "@/src/stores/record-cache";
 import { convertDocument } from "@/webviews/converter/document-import/convert-document";
+import { exportDocx } from "@/webviews/converter/docx-export/export-docx";
+import { finalizePdf } from "@/webviews/converter/pdf-export/finalize-pdf";
 import { exportText } from "@/webviews/converter/text-export/export-text";
 import { serveFakeReaders } from "../actions/capture-fixture";
 import { readAllFiles, replayWrites } from "../support/crash-simulation";
 import { MARKER } from "../support/marker-scan";
 import { createTestDevice, PASSPHRASE } from "../support/test-device";
 import { getStatus } from "../support/test-session";
-import { createTestProject, launchApp } from "../support/test-vault";
-import { NODE_CRYPTOGRAPHY } from "./node-cryptography";
+import { addTestProject, createTestVault, launchApp } from "../support/test-vault";
 
 export const NEW_PASSPHRASE = `${MARKER} passphrase`;
 export const NETWORK_NODE = createPhoneNode();
@@ -29,16 +30,21 @@ export interface Scenario {
 	readonly partialFields?: string[];
 }
 
-jest
-	.spyOn(fakeCryptography, "createWebCryptography")
-	.mockImplementation(() => ({ ...NODE_CRYPTOGRAPHY }));
-// A longer reply would add time and no write.
-jest.spyOn(sampleReplies, "createSampleReply").mockReturnValue(`${MARKER} reply.`);
+/** Every device of a scenario must derive keys in the same way, its peers too. */
+export function createScenarioDevice(overrides = {}) {
+	return createTestDevice({
+		cryptography: synchronousCryptography,
+		// A longer reply would add time and no write.
+		fixedReply: `${MARKER} reply.`,
+		...overrides,
+	});
+}
 
 let initialProject: ReturnType<typeof createInitialProject>;
 
 async function createInitialProject() {
-	const { device, session, projectId, documentId } = await createTestProject({
+	const { device, session, vault } = await createTestVault({ device: createScenarioDevice() });
+	const { projectId, documentId } = await addTestProject(vault, {
 		name: `${MARKER} project`,
 		text: `The ${MARKER} supplier never waived the deadline of 3 March 2026.`,
 	});
@@ -47,9 +53,19 @@ async function createInitialProject() {
 }
 
 export async function launchOnDisk(disk) {
-	const app = await launchApp(createTestDevice({ disk, networkNode: NETWORK_NODE }));
-	serveFakeReaders(app, { "document-import": convertDocument, "text-export": exportText });
+	const app = await launchApp(createScenarioDevice({ disk, networkNode: NETWORK_NODE }));
+	serveFakeReaders(app, {
+		"document-import": convertDocument,
+		"docx-export": exportDocx,
+		"pdf-export": finalizePdf,
+		"text-export": exportText,
+	});
 	return app;
+}
+
+/** Creates a second device on the sync directory of `device`. */
+export function createSyncPeer({ disk }) {
+	return createScenarioDevice({ syncProvider: { disk, deviceName: MARKER } });
 }
 
 /** Returns the files and app properties from which each run of `scenario` starts. */
@@ -99,7 +115,6 @@ export async function loadNewestRecord(vault, table) {
 
 /** Converts the failure that a flow reports through its `state` to a rejection. */
 export function throwIfFailed(state) {
-	if (state.failure)
-		throw new AppError(state.failure.code, "state has a failure", state.failure.params);
+	if (state.failure) throwFailure(state.failure);
 	return state;
 }

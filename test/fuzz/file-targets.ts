@@ -1,6 +1,6 @@
 import { createSampleGguf } from "@/dev/fakes/local-model-gguf";
 import { createMemoryServices } from "@/dev/fakes/memory-services";
-import { synchronousCryptography as cryptography } from "@/scripts/sync-simulation/cryptography";
+import { synchronousCryptography as cryptography } from "@/dev/fakes/synchronous-cryptography";
 import { validateModelFile } from "@/src/ai/local/model-validation";
 import { createByteSource } from "@/src/converter/conversion";
 import { decodeArchive, encodeArchive } from "@/src/documents/formats/archive";

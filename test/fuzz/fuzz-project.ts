@@ -1,5 +1,5 @@
 import { createMemoryServices } from "@/dev/fakes/memory-services";
-import { synchronousCryptography } from "@/scripts/sync-simulation/cryptography";
+import { synchronousCryptography } from "@/dev/fakes/synchronous-cryptography";
 import { VaultSession } from "@/src/session/vault-session";
 import { PASSPHRASE } from "../support/test-device";
 import { addTestProject } from "../support/test-vault";
@@ -15,7 +15,7 @@ export const BODY = createParagraphBody("Plain ", createBoldText("bold"), create
 
 /** Creates a project with a delta Version and a snapshot of `BODY`. */
 export async function createFuzzProject() {
-	const services = { ...createMemoryServices(), cryptography: synchronousCryptography };
+	const services = createMemoryServices({ cryptography: synchronousCryptography });
 	const vault = await new VaultSession(services, []).createVault(PASSPHRASE);
 	const project = { vault, ...(await addTestProject(vault)) };
 	const text = generateText(300);

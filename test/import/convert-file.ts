@@ -1,12 +1,10 @@
-import { JSDOM } from "jsdom";
+import "@/test/support/dom-parser-global";
 import { readDocumentFile } from "@/src/actions/import-reading";
 import { createByteSource } from "@/src/converter/conversion";
 import { Converter } from "@/src/converter/converter";
 import { serveConversionsInProcess } from "@/test/support/in-process-converter";
 import { createTestDevice } from "@/test/support/test-device";
 import { convertDocument } from "@/webviews/converter/document-import/convert-document";
-
-globalThis.DOMParser = new JSDOM().window.DOMParser;
 
 export function serveImportPage(converter) {
 	serveConversionsInProcess(converter, { "document-import": convertDocument });

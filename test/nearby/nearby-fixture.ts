@@ -3,12 +3,9 @@ import { createLoopbackSockets, LOOPBACK_HOSTNAME } from "@/dev/fakes/loopback-n
 import { pairDevice, setModelSharing } from "@/src/actions/nearby";
 import { requestReply } from "@/src/nearby/reply-stream";
 import { PASSAGE } from "../support/test-branch";
+import { addTestCleanup } from "../support/test-cleanup";
 import { createTestDevice } from "../support/test-device";
 import { addTestProject, createTestVault } from "../support/test-vault";
-
-const startedHosts = [];
-
-afterEach(() => Promise.all(startedHosts.splice(0).map((host) => host.disableHost())));
 
 /** Creates a sharing host and a client with one project, on an in-process network or loopback TCP. */
 export async function createDevices({ isLoopback = false, ...projectOptions } = {}) {
@@ -21,7 +18,7 @@ export async function createDevices({ isLoopback = false, ...projectOptions } = 
 		for (const { services } of [host, app])
 			Object.assign(services.localNetwork, createLoopbackSockets());
 
-	startedHosts.push(host.vault.nearby.host);
+	addTestCleanup(() => host.vault.nearby.host.disableHost());
 	await setModelSharing(host.vault, true);
 	const { port } = host.vault.nearby.host.state.getValue();
 	const address = `${isLoopback ? LOOPBACK_HOSTNAME : hostNode.hostname}:${port}`;

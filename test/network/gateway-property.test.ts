@@ -36,8 +36,10 @@ function foldLetters(text) {
 		.replace(/[^a-z]/g, "");
 }
 
-/** Searches for 200 generated texts, and returns the queries that the server received. */
-async function searchGeneratedTexts() {
+let queries: string[];
+let crossings: Awaited<ReturnType<typeof loadCrossings>>;
+
+beforeAll(async () => {
 	const server = await startLoopbackServer((response) => response.end('{"results":[]}'));
 	const app = await createSearchProject(server.url);
 	for (const name of NAMES) await addProtectedEntity(app, name);
@@ -46,23 +48,20 @@ async function searchGeneratedTexts() {
 			if (!hasErrorCode(error, "protectedTermFound")) throw error;
 		});
 	}
-	const queries = server.requests.map(({ body }) => new URLSearchParams(body).get("q"));
+	queries = server.requests.map(({ body }) => new URLSearchParams(body).get("q"));
+	crossings = await loadCrossings(app);
+});
+
+test("more than 50 of the 200 generated texts reach the server", () => {
 	expect(queries.length).toBeGreaterThan(50);
-	return { app, queries };
-}
+});
 
-test("the server receives no protected name", async () => {
-	const { queries } = await searchGeneratedTexts();
-
+test("the server receives no protected name", () => {
 	const hasName = (query) => NAMES.some((name) => foldLetters(query).includes(foldLetters(name)));
 	expect(queries.filter(hasName)).toEqual([]);
 });
 
-test("the server receives exactly the logged queries", async () => {
-	const { app, queries } = await searchGeneratedTexts();
-
-	const outboundCrossings = (await loadCrossings(app)).filter(
-		({ direction }) => direction === "out",
-	);
+test("the server receives exactly the logged queries", () => {
+	const outboundCrossings = crossings.filter(({ direction }) => direction === "out");
 	expect(queries).toEqual(outboundCrossings.map(({ payload }) => payload));
 });

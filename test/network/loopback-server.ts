@@ -1,13 +1,8 @@
 import { once } from "node:events";
-import { createServer, type IncomingHttpHeaders, type Server } from "node:http";
+import { createServer, type IncomingHttpHeaders } from "node:http";
 import type { AddressInfo } from "node:net";
 import { text } from "node:stream/consumers";
-
-const servers: Server[] = [];
-
-afterEach(() => {
-	for (const server of servers.splice(0)) server.close().closeAllConnections();
-});
+import { addTestCleanup } from "../support/test-cleanup";
 
 /** Starts a server that records its requests and stops after the test. */
 export async function startLoopbackServer(
@@ -18,7 +13,7 @@ export async function startLoopbackServer(
 		requests.push({ url: request.url, headers: request.headers, body: await text(request) });
 		writeResponse(response);
 	});
-	servers.push(server);
+	addTestCleanup(() => server.close().closeAllConnections());
 	await once(server.listen(0, "127.0.0.1"), "listening");
 	const host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
 	return { host, url: `http://${host}`, requests };

@@ -2,38 +2,60 @@ const { readdirSync } = require("node:fs");
 const path = require("node:path");
 
 const TEST_DIRECTORY = path.dirname(__dirname);
+const TEST_FILE_PATTERN = /\.(test|spec)\.[jt]sx?$/;
 
-/** The sources of regular expressions that match a path from TEST_DIRECTORY on. */
-const PATTERNS_BY_PROJECT = {
-	logic: String.raw`(?!(contract|device|screens)/).*\.test\.ts$`,
-	screens: String.raw`screens/.*\.test\.tsx$`,
-};
+/** Each is the name of a project. A file in any other directory belongs to the logic project. */
+const PROJECT_DIRECTORIES = ["contract", "device", "screens"];
 
-/** These files replace globals or exports, or start processes, so each needs its own sandbox. */
-const ISOLATED_PATTERN =
-	"faults/|import/|network/|tooling/|actions/import-flow|ai/cloud/provider-client";
+/** These files replace a global, so each needs a sandbox of its own. */
+const ISOLATED_PATH_PREFIXES = [
+	// DOMParser
+	"actions/import-flow.",
+	"faults/",
+	"import/",
+	// Headers, Request and Response
+	"ai/cloud/provider-client.",
+	"network/gateway-inbound.",
+	// URL
+	"network/link-download-polyfill.",
+];
+
+function getProjectName(file) {
+	return PROJECT_DIRECTORIES.find((directory) => file.startsWith(`${directory}/`)) ?? "logic";
+}
+
+function isIsolated(file) {
+	return ISOLATED_PATH_PREFIXES.some((prefix) => file.startsWith(prefix));
+}
+
+/** Returns paths relative to `TEST_DIRECTORY`. Every test file is in exactly one project. */
+function listTestFiles(projectName) {
+	return readdirSync(TEST_DIRECTORY, { recursive: true })
+		.filter((file) => TEST_FILE_PATTERN.test(file) && getProjectName(file) === projectName)
+		.sort();
+}
 
 /**
- * Returns a project's `testRegex`. Jest loads the app again for each file, which takes longer than
- * most files' tests. With COMBINE_TEST_FILES set, one suite runs all files that are not isolated.
+ * Jest loads the app again for each file, which takes longer than most files' tests. With
+ * COMBINE_TEST_FILES set, the project's suite therefore replaces every file that is not isolated.
  */
-function getTestRegex(projectName) {
-	const filePattern = PATTERNS_BY_PROJECT[projectName];
-	const patterns = process.env.COMBINE_TEST_FILES
-		? [String.raw`runner/${projectName}\.suite\.ts$`, `(?=${ISOLATED_PATTERN})${filePattern}`]
-		: [filePattern];
-	const directoryPattern = TEST_DIRECTORY.replace(/[^\w/]/g, "\\$&");
-	return patterns.map((pattern) => `^${directoryPattern}/${pattern}`);
+function listEntryFiles(projectName) {
+	const files = listTestFiles(projectName);
+	if (!process.env.COMBINE_TEST_FILES) return files;
+	return [`runner/${projectName}.suite.ts`, ...files.filter(isIsolated)];
 }
 
 /** Declares the tests of each file that is not isolated, in a block named after the file. */
 function describeCombinedFiles(projectName) {
-	const pattern = new RegExp(`^(?!${ISOLATED_PATTERN})${PATTERNS_BY_PROJECT[projectName]}`);
-	const files = readdirSync(TEST_DIRECTORY, { recursive: true });
-	describe.each(files.filter((file) => pattern.test(file)).sort())("test/%s", (file) => {
+	const files = listTestFiles(projectName).filter((file) => !isIsolated(file));
+	describe.each(files)("test/%s", (file) => {
 		require(path.join(TEST_DIRECTORY, file));
 		afterAll(() => jest.restoreAllMocks());
 	});
 }
 
-module.exports = { describeCombinedFiles, getTestRegex };
+function createTestMatch(files) {
+	return files.map((file) => `<rootDir>/test/${file}`);
+}
+
+module.exports = { createTestMatch, describeCombinedFiles, listEntryFiles, listTestFiles };

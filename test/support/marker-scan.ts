@@ -1,7 +1,10 @@
+import { unzipSync } from "fflate";
 import { readAllFiles } from "./crash-simulation";
 
 /** Put it in every text that a test stores, then call `findMarkerPaths`. */
 export const MARKER = "Zq7PlaintextMarker";
+
+const ZIP_SIGNATURE = Buffer.from("PK\x03\x04");
 
 /** Lists the files of the fake disk whose path or bytes hold `marker`, in any common encoding. */
 export async function findMarkerPaths({ disk }, marker = MARKER) {
@@ -12,9 +15,15 @@ export async function findMarkerPaths({ disk }, marker = MARKER) {
 export function scanFiles(files, marker = MARKER) {
 	const patterns = [marker, marker.toLowerCase()].flatMap(encodeMarker);
 	return files.flatMap(({ path, bytes = new Uint8Array() }) => {
-		const content = Buffer.concat([Buffer.from(path), bytes]);
+		const content = Buffer.concat([Buffer.from(path), bytes, ...listZipEntries(bytes)]);
 		return patterns.some((pattern) => content.includes(pattern)) ? path : [];
 	});
+}
+
+/** Returns nothing unless `bytes` is a ZIP file, as a Word file is. */
+function listZipEntries(bytes) {
+	const isZipFile = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
+	return isZipFile ? Object.values(unzipSync(bytes)) : [];
 }
 
 function encodeMarker(marker) {

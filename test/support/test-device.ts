@@ -3,6 +3,8 @@ import { createMemoryDisk } from "@/dev/fakes/disk";
 import { createFakeServices } from "@/dev/fakes/fake-services";
 import { ManualClock } from "@/dev/fakes/manual-clock";
 import { createObservable } from "@/src/services/observable";
+import { addTestCleanup } from "./test-cleanup";
+import { createTestCryptography } from "./test-cryptography";
 
 export const PASSPHRASE = "correct horse battery";
 
@@ -12,6 +14,7 @@ export function createTestDevice(overrides = {}) {
 		chooseFile: jest.fn(),
 		clock: new ManualClock(new Date(2027, 0, 11, 12).getTime()),
 		conditions: createConditions(),
+		cryptography: createTestCryptography(),
 		disk: createMemoryDisk(),
 		isAppActive: createObservable(true),
 		keyboardShortcuts: { subscribe: () => () => undefined },
@@ -32,8 +35,9 @@ export function createTestDevice(overrides = {}) {
 /** Runs a thousandth of the PBKDF2 iterations, which would otherwise dominate every test's time. */
 export function createTestServices(device) {
 	const services = createFakeServices(device);
-	const { deriveKey } = services.cryptography;
-	services.cryptography.deriveKey = (secret, salt, iterationCount) =>
-		deriveKey(secret, salt, Math.ceil(iterationCount / 1_000));
-	return services;
+	addTestCleanup(services.database.closeConnection);
+	const { cryptography } = services;
+	const deriveKey = (secret, salt, iterationCount) =>
+		cryptography.deriveKey(secret, salt, Math.ceil(iterationCount / 1_000));
+	return { ...services, cryptography: { ...cryptography, deriveKey } };
 }

@@ -1,9 +1,10 @@
 import { createMemoryDisk } from "@/dev/fakes/disk";
+import { writeBlob } from "@/dev/sample/write-blob";
 import { enableSync, joinVault } from "@/src/actions/sync";
 import { createBodyFromText, getPlainText } from "@/src/documents/body";
 import { loadVersionBody } from "@/src/editor/versions";
 import { updateRecord } from "@/src/stores/changes";
-import { createBlobWriter, openBlob } from "@/src/stores/encrypted-blob";
+import { openBlob } from "@/src/stores/encrypted-blob";
 import { decodeKeys } from "@/src/sync/keyring";
 import { decodePack } from "@/src/sync/pack";
 import { insertSource } from "./research-records";
@@ -33,8 +34,12 @@ export async function createSyncedPair(options = {}) {
 	return { ...synced, tablet: await joinTestDevice(synced) };
 }
 
-export async function joinTestDevice({ disk, projectId, documentId }, passphrase = PASSPHRASE) {
-	const app = await launchApp(createSyncDevice("iPad", disk));
+export async function joinTestDevice(
+	{ disk, projectId, documentId },
+	passphrase = PASSPHRASE,
+	device = createSyncDevice("iPad", disk),
+) {
+	const app = await launchApp(device);
 	const vault = await joinVault(app.session, DIRECTORY, passphrase);
 	await vault.sync.runSync();
 	return { ...app, vault, projectId, documentId };
@@ -96,9 +101,7 @@ export async function recordOperations({ device }, runAction) {
 
 export async function insertBlobSource(app, bytes) {
 	const { id } = await insertSource(app, "Exhibit", ["Page"]);
-	const writer = await createBlobWriter(app.services, id);
-	await writer.writeBytes(bytes);
-	const blobRef = await writer.finishBlob();
+	const blobRef = await writeBlob(app.services, id, bytes);
 	await app.vault.store.commitChanges([updateRecord("sources", id, { blobRef })]);
 	return id;
 }

@@ -1,4 +1,4 @@
-import { synchronousCryptography } from "@/scripts/sync-simulation/cryptography";
+import { synchronousCryptography } from "@/dev/fakes/synchronous-cryptography";
 import { extendKeyring, parseKeyFile } from "@/src/sync/keyring";
 import { PASSPHRASE } from "../support/test-device";
 

@@ -1,15 +1,19 @@
+import { unzipSync, zipSync } from "fflate";
+import { createSamplePdf } from "@/dev/sample/sample-pdf";
+import { runImport } from "@/scripts/run-import";
 import { BackupFlow } from "@/src/actions/backup-flow";
 import { exportArchive, exportPlainFile } from "@/src/actions/export";
 import { loadDocumentItem } from "@/src/actions/export-items";
-import { ImportFlow } from "@/src/actions/import-flow";
 import { exportOriginalPdf } from "@/src/actions/sources";
+import { createBodyFromText } from "@/src/documents/body";
 import { encodeArchive } from "@/src/documents/formats/archive";
 import { encodeUtf8 } from "@/src/services/text-encoding";
 import { MARKER } from "../../support/marker-scan";
 import { createBackupBytes, runBackup, runRestore } from "../../support/test-backup";
 import { insertBlobSource } from "../../support/test-sync";
-import { createTestProject } from "../../support/test-vault";
-import { type Scenario, throwIfFailed } from "../scenario-fixture";
+import { addTestProject, createTestVault } from "../../support/test-vault";
+import { writeDocx } from "../../support/write-docx";
+import { createScenarioDevice, type Scenario, throwIfFailed } from "../scenario-fixture";
 
 const { signal } = new AbortController();
 const MARKDOWN_FILE = { name: `${MARKER}.md`, bytes: encodeUtf8(`# ${MARKER}\n\n${MARKER}`) };
@@ -22,30 +26,33 @@ const NOTE = {
 	text: MARKER,
 } as const;
 
-export async function importFile({ device, session, projectId }, file, isNewProject = false) {
-	const flow = new ImportFlow(session);
-	const getState = () => throwIfFailed(flow.state.getValue());
+export function importFile({ device, session, projectId }, file, isNewProject = false) {
 	device.chooseFile.mockResolvedValueOnce(file);
-	await flow.pickFile();
-	// After a lock during decryption, the flow asks for the password again.
-	while (getState().archiveBytes) await flow.decryptArchive(getState().archiveBytes, MARKER);
-	const vault = await session.waitUntilUnlocked();
-	const project = await vault.store.loadRecord("projects", projectId);
-	await flow.storeDraft(vault, getState().draft, { project, isNewProject });
+	return runImport(session, { projectId, archivePassword: MARKER, isNewProject });
 }
 
-async function exportMarkdown({ vault, controller }) {
-	const options = {
-		formatName: "markdown",
-		paperSize: "A4",
-		includesConfidentialCitations: true,
-	} as const;
+/** The file is not compressed, so the scan finds a copy of it inside any other file. */
+async function createWordFile() {
+	const parts = unzipSync(await writeDocx(createBodyFromText(MARKER)));
+	return { file: { name: `${MARKER}.docx`, bytes: zipSync(parts, { level: 0 }) } };
+}
+
+async function exportDocument({ vault, controller }, formatName) {
+	const options = { formatName, paperSize: "A4", includesConfidentialCitations: true } as const;
 	await exportPlainFile(vault, await loadDocumentItem(vault, controller), options, signal);
 }
 
+function exportPdf(app) {
+	app.device.pdfPrinter.printHtml.mockImplementation(async (html) =>
+		createSamplePdf([html.match(/<p\b.*?<\/p>/g)]),
+	);
+	return exportDocument(app, "pdf");
+}
+
 async function backUpOtherVault() {
-	const app = await createTestProject({ name: MARKER, text: MARKER });
-	await insertBlobSource(app, encodeUtf8(MARKER));
+	const app = await createTestVault({ device: createScenarioDevice() });
+	const { projectId } = await addTestProject(app.vault, { name: MARKER, text: MARKER });
+	await insertBlobSource({ ...app, projectId }, encodeUtf8(MARKER));
 	return { backupBytes: await createBackupBytes(app) };
 }
 
@@ -54,7 +61,12 @@ async function restoreBackup(app) {
 }
 
 export const FILE_SCENARIOS: Scenario[] = [
-	{ name: "import of a document", runAction: (app) => importFile(app, MARKDOWN_FILE) },
+	{ name: "import of a Markdown file", runAction: (app) => importFile(app, MARKDOWN_FILE) },
+	{
+		name: "import of a Word file",
+		prepareApp: createWordFile,
+		runAction: (app) => importFile(app, app.file),
+	},
 	{ name: "import into a new project", runAction: (app) => importFile(app, MARKDOWN_FILE, true) },
 	{
 		name: "import of an archived note",
@@ -68,7 +80,9 @@ export const FILE_SCENARIOS: Scenario[] = [
 		runAction: async ({ vault, controller }) =>
 			exportArchive(vault, await loadDocumentItem(vault, controller), MARKER, signal),
 	},
-	{ name: "exportPlainFile", runAction: exportMarkdown },
+	{ name: "export as Markdown", runAction: (app) => exportDocument(app, "markdown") },
+	{ name: "export as Word", runAction: (app) => exportDocument(app, "word") },
+	{ name: "export as PDF", runAction: exportPdf },
 	{
 		name: "exportOriginalPdf",
 		prepareApp: async (app) => ({ sourceId: await insertBlobSource(app, encodeUtf8(MARKER)) }),

@@ -5,9 +5,14 @@ import { pairDevice, renameDevice, setModelSharing, unpairDevice } from "@/src/a
 import { connectProvider, removeProvider, selectProviderModel } from "@/src/actions/providers";
 import { updateSettings } from "@/src/actions/settings";
 import { MARKER } from "../../support/marker-scan";
-import { createTestDevice } from "../../support/test-device";
 import { createTestVault } from "../../support/test-vault";
-import { loadNewestRecord, NETWORK_NODE, type Scenario, throwIfFailed } from "../scenario-fixture";
+import {
+	createScenarioDevice,
+	loadNewestRecord,
+	NETWORK_NODE,
+	type Scenario,
+	throwIfFailed,
+} from "../scenario-fixture";
 
 const PEER_NODE = { ...NETWORK_NODE, deviceName: "Desk", hostname: "192.168.1.40" };
 
@@ -34,7 +39,8 @@ async function addModel({ device, vault }) {
 }
 
 async function createPeerVault() {
-	return (await createTestVault({ device: createTestDevice({ networkNode: PEER_NODE }) })).vault;
+	return (await createTestVault({ device: createScenarioDevice({ networkNode: PEER_NODE }) }))
+		.vault;
 }
 
 function startSharing({ vault }) {

@@ -16,7 +16,6 @@ import { encodeUtf8 } from "@/src/services/text-encoding";
 import { MARKER } from "../../support/marker-scan";
 import { PASSPHRASE } from "../../support/test-device";
 import {
-	createSyncDevice,
 	DIRECTORY,
 	insertBlobSource,
 	joinTestDevice,
@@ -24,7 +23,7 @@ import {
 	syncInOrder,
 } from "../../support/test-sync";
 import { addTestProject, createTestVault } from "../../support/test-vault";
-import { NEW_PASSPHRASE, type Scenario } from "../scenario-fixture";
+import { createSyncPeer, NEW_PASSPHRASE, type Scenario } from "../scenario-fixture";
 
 function startSync({ vault }) {
 	return enableSync(vault, { ...DIRECTORY, name: MARKER }, PASSPHRASE);
@@ -38,11 +37,11 @@ async function publishVault(app) {
 /** Publishes the vault, and returns a second device that has joined it. */
 async function addPeer(app) {
 	await publishVault(app);
-	return joinTestDevice({ ...app, disk: app.device.disk });
+	return joinTestDevice({ ...app, disk: app.device.disk }, PASSPHRASE, createSyncPeer(app.device));
 }
 
 async function publishOtherVault({ device }) {
-	const peer = await createTestVault({ device: createSyncDevice(MARKER, device.disk) });
+	const peer = await createTestVault({ device: createSyncPeer(device) });
 	await addTestProject(peer.vault, { name: MARKER, text: MARKER });
 	await publishVault(peer);
 }

@@ -6,11 +6,13 @@ import {
 	readdirSync,
 	readSync,
 	rmSync,
+	statSync,
 } from "node:fs";
 import { join } from "node:path";
+import type { PickedFile } from "@/src/services/document-picker";
 import type { Files } from "@/src/services/files";
 
-export function readFileRange(path: string, offset: number, byteCount: number): Uint8Array {
+function readFileRange(path: string, offset: number, byteCount: number): Uint8Array {
 	const descriptor = openSync(path, "r");
 	try {
 		const bytes = new Uint8Array(byteCount);
@@ -29,7 +31,18 @@ export function createNodeFiles(directory: string): Files {
 		readBlobRange: async (blobId, offset, byteCount) =>
 			readFileRange(join(directory, blobId), offset, byteCount),
 		deleteBlob: async (blobId) => rmSync(join(directory, blobId), { force: true }),
-		// A picked file is read in place, so there is no temporary copy.
+		// `createNodePickedFile` makes no temporary copy.
 		deleteTemporaryFiles: async () => undefined,
+	};
+}
+
+/** Reads the file at `path` synchronously, as the phone's picker does. */
+export function createNodePickedFile(path: string, name: string): PickedFile {
+	return {
+		name,
+		uri: path,
+		byteCount: statSync(path).size,
+		readRange: async (offset, byteCount) => readFileRange(path, offset, byteCount),
+		release: async () => undefined,
 	};
 }

@@ -1,14 +1,10 @@
 import { verifyDocument, verifyProposedText } from "@/src/actions/verification";
 import { describeFindingsForPrompt } from "@/src/ai/verification/describe-findings";
+import { createFootnote, createNode, createParagraphBody } from "../support/body-nodes";
 import { createCitationNode, insertSource } from "../support/research-records";
 import { corruptContent } from "../support/stored-rows";
 import { addTestProject, createTestProject } from "../support/test-vault";
-import {
-	addVersion,
-	createFootnote,
-	createNode,
-	createParagraphBody,
-} from "../support/version-fixtures";
+import { addVersion } from "../support/version-fixtures";
 
 const OPTIONS = { signal: new AbortController().signal };
 

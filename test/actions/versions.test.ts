@@ -1,8 +1,9 @@
 import { createSnapshot, restoreVersion } from "@/src/actions/versions";
 import { getPlainText } from "@/src/documents/body";
 import { loadVersionBody } from "@/src/editor/versions";
+import { corruptCiphertext } from "../support/test-records";
 import { createTestProject, loadDocumentText } from "../support/test-vault";
-import { addVersion, corruptCiphertext } from "../support/version-fixtures";
+import { addVersion } from "../support/version-fixtures";
 
 /** An unreadable Version has no `text`. */
 async function loadHistory({ vault: { store }, documentId }) {
@@ -54,7 +55,7 @@ test("restoreVersion keeps every Version and the unversioned edits", async () =>
 test("restoreVersion stores the replaced body again if its Version is unreadable", async () => {
 	const app = await createTestProject();
 	const versionId = await addVersion(app, "First");
-	await corruptCiphertext(app, "contents", await addVersion(app, "Second"));
+	await corruptCiphertext(app.services.database, "contents", await addVersion(app, "Second"));
 
 	await restoreVersion(app.vault, versionId);
 
@@ -67,7 +68,10 @@ test("restoreVersion stores the replaced body again if its Version is unreadable
 });
 
 test.each([
-	["recordUnreadable", (app, versionId) => corruptCiphertext(app, "contents", versionId)],
+	[
+		"recordUnreadable",
+		(app, versionId) => corruptCiphertext(app.services.database, "contents", versionId),
+	],
 	["storageFull", (app) => app.device.conditions.setActive("diskFull", true)],
 ])("a restore that fails with %s leaves the body unchanged", async (code, injectFault) => {
 	const app = await createTestProject();

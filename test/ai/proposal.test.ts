@@ -6,8 +6,8 @@ import {
 	createMarkedText,
 	createParagraph,
 	createTable,
-	extractRange,
-} from "../support/tagged-body";
+} from "../support/body-nodes";
+import { extractRange } from "../support/tagged-body";
 
 const BASE = createBody("First point.", "Lead. «The date was firm.» Tail.", "Last point.");
 

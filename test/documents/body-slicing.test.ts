@@ -3,7 +3,7 @@ import { createBodyFromText } from "@/src/documents/body";
 import { parseBodyInSlices, serializeBodyInSlices } from "@/src/documents/body-slicing";
 import { AppError } from "@/src/services/app-error";
 import { createArbitraryBody } from "../support/arbitrary-body";
-import { createNode } from "../support/version-fixtures";
+import { createNode } from "../support/body-nodes";
 
 const TEXT = { type: "text", text: "A" };
 const PARAGRAPH = { type: "paragraph", content: [TEXT] };

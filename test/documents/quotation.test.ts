@@ -10,8 +10,8 @@ import {
 	createListItem,
 	createParagraph,
 	createTable,
-	extractRange,
-} from "../support/tagged-body";
+} from "../support/body-nodes";
+import { extractRange } from "../support/tagged-body";
 
 const CITATION = createCitation("p. 2");
 const BLOCK = createBlockquote(createParagraph("“firm”", CITATION));

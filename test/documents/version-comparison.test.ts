@@ -7,7 +7,7 @@ import {
 	createFootnote,
 	createNode,
 	createParagraphBody,
-} from "../support/version-fixtures";
+} from "../support/body-nodes";
 
 function compareTexts(before, after) {
 	return compareBodies(createBodyFromText(before), createBodyFromText(after));

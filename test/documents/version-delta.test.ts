@@ -4,7 +4,8 @@ import { bodySchema } from "@/src/documents/schema/body-schema";
 import { applyDelta, createDelta } from "@/src/documents/version-delta";
 import { stringifyByBlock } from "@/src/documents/version-json";
 import { createArbitraryBody } from "../support/arbitrary-body";
-import { createNode, generateText } from "../support/version-fixtures";
+import { createNode } from "../support/body-nodes";
+import { generateText } from "../support/version-fixtures";
 
 const wrapEach = (type, nodes) => nodes.map((node) => createNode(type, node));
 

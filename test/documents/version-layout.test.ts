@@ -1,6 +1,6 @@
 import { bodySchema } from "@/src/documents/schema/body-schema";
 import { layOutBody } from "@/src/documents/version-layout";
-import { createFootnote, createNode, createParagraphBody } from "../support/version-fixtures";
+import { createFootnote, createNode, createParagraphBody } from "../support/body-nodes";
 
 const createItem = (text, ...blocks) =>
 	createNode("listItem", createNode("paragraph", text), ...blocks);

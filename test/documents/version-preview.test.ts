@@ -1,12 +1,8 @@
 import { createBodyFromText } from "@/src/documents/body";
 import { stringifyByBlock } from "@/src/documents/version-json";
 import { createVersionPreview } from "@/src/documents/version-preview";
-import {
-	createBoldText,
-	createFootnote,
-	createParagraphBody,
-	generateText,
-} from "../support/version-fixtures";
+import { createBoldText, createFootnote, createParagraphBody } from "../support/body-nodes";
+import { generateText } from "../support/version-fixtures";
 
 function previewBodies(before, after) {
 	return createVersionPreview(stringifyByBlock(before), stringifyByBlock(after));

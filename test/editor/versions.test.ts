@@ -3,13 +3,10 @@ import { getPlainText, serializeBody } from "@/src/documents/body";
 import { bodySchema } from "@/src/documents/schema/body-schema";
 import { loadVersionBody } from "@/src/editor/versions";
 import { createArbitraryBody } from "../support/arbitrary-body";
+import { createNode } from "../support/body-nodes";
+import { corruptCiphertext } from "../support/test-records";
 import { createTestProject, restartAndUnlock } from "../support/test-vault";
-import {
-	addVersion,
-	corruptCiphertext,
-	createNode,
-	generateText,
-} from "../support/version-fixtures";
+import { addVersion, generateText } from "../support/version-fixtures";
 
 const TEXT = generateText(500);
 
@@ -89,7 +86,7 @@ test.each([
 ])("an unreadable %s does not stop a save", async (_name, corruptIndex) => {
 	const app = await createTestProject();
 	const versionIds = [await addVersion(app, TEXT), await addVersion(app, `${TEXT} One.`)];
-	await corruptCiphertext(app, "contents", versionIds[corruptIndex]);
+	await corruptCiphertext(app.services.database, "contents", versionIds[corruptIndex]);
 
 	const versionId = await addVersion(app, `${TEXT} Two.`);
 
@@ -101,7 +98,7 @@ test("an unreadable delta does not affect the next one", async () => {
 	const corruptId = await addVersion(app, `${TEXT} One.`);
 	const versionId = await addVersion(app, `${TEXT} Two.`);
 
-	await corruptCiphertext(app, "contents", corruptId);
+	await corruptCiphertext(app.services.database, "contents", corruptId);
 
 	expect(getPlainText(await loadVersionBody(app.vault.store, versionId))).toBe(`${TEXT} Two.`);
 });

@@ -1,15 +1,10 @@
 import { createMemoryServices } from "@/dev/fakes/memory-services";
 import { synchronousCryptography } from "@/dev/fakes/synchronous-cryptography";
 import { VaultSession } from "@/src/session/vault-session";
+import { createBoldText, createFootnote, createParagraphBody } from "../support/body-nodes";
 import { PASSPHRASE } from "../support/test-device";
 import { addTestProject } from "../support/test-vault";
-import {
-	addVersion,
-	createBoldText,
-	createFootnote,
-	createParagraphBody,
-	generateText,
-} from "../support/version-fixtures";
+import { addVersion, generateText } from "../support/version-fixtures";
 
 export const BODY = createParagraphBody("Plain ", createBoldText("bold"), createFootnote("Note"));
 

@@ -1,8 +1,9 @@
 import { screen } from "expo-router/testing-library";
+import { createParagraphBody } from "../support/body-nodes";
 import { pressButton, renderUnlockedApp } from "../support/render-app";
 import { createCitationNode, insertSource } from "../support/research-records";
 import { createTestProject } from "../support/test-vault";
-import { addVersion, createParagraphBody } from "../support/version-fixtures";
+import { addVersion } from "../support/version-fixtures";
 
 test("a project without sources is told to add some", async () => {
 	const app = await createTestProject({ text: "It cost £900." });

@@ -2,9 +2,10 @@ import { fireEventAsync } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
 import { createSnapshot } from "@/src/actions/versions";
 import { fillField, pressButton, renderUnlockedApp } from "../support/render-app";
+import { corruptCiphertext } from "../support/test-records";
 import { createSyncedPair, syncInOrder } from "../support/test-sync";
 import { createTestProject } from "../support/test-vault";
-import { addVersion, corruptCiphertext } from "../support/version-fixtures";
+import { addVersion } from "../support/version-fixtures";
 
 const DAY_MS = 86_400_000;
 
@@ -69,7 +70,7 @@ test("saving a snapshot plays a light haptic", async () => {
 
 test("the timeline reports an unreadable Version", async () => {
 	const app = await createTestProject();
-	await corruptCiphertext(app, "records", await addVersion(app, "One"));
+	await corruptCiphertext(app.services.database, "records", await addVersion(app, "One"));
 
 	await renderHistory(app);
 
@@ -79,7 +80,7 @@ test("the timeline reports an unreadable Version", async () => {
 test("a Version with unreadable content shows an error", async () => {
 	const app = await createTestProject();
 	const versionId = await addVersion(app, "One");
-	await corruptCiphertext(app, "contents", versionId);
+	await corruptCiphertext(app.services.database, "contents", versionId);
 
 	await renderUnlockedApp(app, `/versions/${versionId}`);
 

@@ -1,3 +1,5 @@
+import { corruptCiphertext } from "./test-records";
+
 export async function listStoredIds({ services }) {
 	const rows = await services.database.queryRows(
 		"SELECT id FROM records UNION ALL SELECT id FROM contents ORDER BY id",
@@ -6,7 +8,5 @@ export async function listStoredIds({ services }) {
 }
 
 export function corruptContent({ services }, id) {
-	return services.database.runTransaction([
-		{ sql: "UPDATE contents SET ciphertext = zeroblob(64) WHERE id = ?", params: [id] },
-	]);
+	return corruptCiphertext(services.database, "contents", id);
 }

@@ -18,8 +18,8 @@ import {
 	createOrderedList,
 	createParagraph,
 	createTable,
-	extractRange,
-} from "../../support/tagged-body";
+} from "../../support/body-nodes";
+import { extractRange } from "../../support/tagged-body";
 
 const BOLD = createMarkedText("bold", "bold");
 const NOTE = createFootnote("A note.");

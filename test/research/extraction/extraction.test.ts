@@ -3,8 +3,9 @@ import { createBodyFromText, getPlainText } from "@/src/documents/body";
 import { extractWithModel } from "@/src/research/extraction/extract-with-model";
 import { extractWithRules } from "@/src/research/extraction/extract-with-rules";
 import { parseExtractionReply } from "@/src/research/extraction/model-prompt";
+import { createFootnote, createParagraphBody } from "../../support/body-nodes";
 import { createCitationNode } from "../../support/research-records";
-import { createFootnote, createParagraphBody, generateText } from "../../support/version-fixtures";
+import { generateText } from "../../support/version-fixtures";
 
 const LEASE = { id: "lease", title: "Lease" };
 

@@ -11,8 +11,8 @@ import {
 	createMarkedText,
 	createParagraph,
 	createTable,
-	extractRange,
-} from "../../support/tagged-body";
+} from "../../support/body-nodes";
+import { extractRange } from "../../support/tagged-body";
 
 function insertText(taggedBody, text) {
 	const { body, range } = extractRange(taggedBody);

@@ -9,8 +9,8 @@ import {
 	createListItem,
 	createParagraph,
 	createTable,
-	extractRange,
-} from "../../support/tagged-body";
+} from "../../support/body-nodes";
+import { extractRange } from "../../support/tagged-body";
 
 function listSentences(taggedBody) {
 	const { body, range } = extractRange(taggedBody);

@@ -1,4 +1,4 @@
-import { readFileSync } from "node:fs";
+import { readPageHtml } from "@/scripts/chromium-page";
 import { pasteContent } from "./support/editor";
 import { expect, test } from "./support/test";
 
@@ -15,7 +15,7 @@ async function openEditorPage(page, text = "") {
 	await page.evaluate(() => {
 		window.ReactNativeWebView = { postMessage: () => undefined };
 	});
-	await page.setContent(JSON.parse(readFileSync("webviews/generated/editor.json", "utf8")).html);
+	await page.setContent(readPageHtml("editor"));
 	const body = { type: "doc", content: [createParagraph(text)] };
 	await postHostMessage(page, { type: "load", revision: 1, body, selection: { from: 0, to: 0 } });
 	const editor = page.getByRole("textbox");

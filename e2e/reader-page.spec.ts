@@ -1,4 +1,4 @@
-import { readFileSync } from "node:fs";
+import { readPageHtml } from "@/scripts/chromium-page";
 import { expect, test } from "./support/test";
 
 const PAGE_TEXT = "The Supplier shall deliver the Goods on the dates in Schedule 2.\n\n".repeat(45);
@@ -24,7 +24,7 @@ async function openReader(page, pageCount, passage) {
 		},
 		{ text: PAGE_TEXT, pageCount, passage },
 	);
-	await page.setContent(JSON.parse(readFileSync("webviews/generated/reader.json", "utf8")).html);
+	await page.setContent(readPageHtml("reader"));
 }
 
 test("a source of 2,000 pages opens at its passage and renders only nearby pages", async ({

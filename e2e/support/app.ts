@@ -1,10 +1,9 @@
 import { SAMPLE_PASSPHRASE } from "@/dev/sample/sample-passphrase";
+import { getButton } from "./locators";
 import { type PreviewStorage, readStorage, writeStorage } from "./storage";
 import { expect } from "./test";
 
-export function getButton(scope, name) {
-	return scope.getByRole("button", { name, exact: true });
-}
+export { getButton };
 
 export function getField(scope, label) {
 	return scope.getByLabel(label, { exact: true });

@@ -1,12 +1,8 @@
 import { spawnSync } from "node:child_process";
 import { writeFileSync } from "node:fs";
-import {
-	getInputPath,
-	type LimitCheck,
-	MAX_HEAP_MEGABYTES,
-	SIDES,
-	type Side,
-} from "./limits/limit-check";
+import { MAX_HEAP_MEGABYTES } from "./limits/capped-browser";
+import { getInputPath } from "./limits/limit-app";
+import { type LimitCheck, SIDES, type Side } from "./limits/limit-check";
 import { LIMIT_CHECKS } from "./limits/limit-checks";
 import { runWithTemporaryDirectory } from "./temporary-directory";
 

@@ -2,6 +2,7 @@ import type { Browser } from "@/src/services/browser";
 import type { Clock } from "@/src/services/clock";
 import type { Cryptography } from "@/src/services/cryptography";
 import type { KeyboardShortcuts } from "@/src/services/keyboard-shortcuts";
+import type { AcceptSocket } from "@/src/services/local-network";
 import type { Observable } from "@/src/services/observable";
 import type { PdfPrinter } from "@/src/services/pdf-printer";
 import type { SystemUi } from "@/src/services/services";
@@ -9,9 +10,16 @@ import type { WebViewHost } from "@/src/services/webview-host";
 import type { Conditions } from "./conditions";
 import type { Disk } from "./disk";
 import type { FileChooser } from "./document-picker";
-import type { NetworkNode } from "./local-network";
 import type { ReceiveFile } from "./share-sheet";
 import type { FakeSyncProvider } from "./sync-directory";
+
+/** A device's endpoint on an in-process network. */
+export interface NetworkNode {
+	readonly deviceName: string;
+	readonly hostname: string;
+	/** By hostname. Nodes that share this map can reach each other. */
+	readonly servers: Map<string, { name: string; acceptSocket: AcceptSocket }>;
+}
 
 /** The parts of the fake device that differ between the browser preview and Jest. */
 export interface FakeDevice extends FileChooser {

@@ -1,23 +1,10 @@
 import { AppError } from "@/src/services/app-error";
-import {
-	type AcceptSocket,
-	DEFAULT_PORT,
-	type LocalNetwork,
-	type MessageSocket,
-} from "@/src/services/local-network";
+import { DEFAULT_PORT, type LocalNetwork, type MessageSocket } from "@/src/services/local-network";
 import { MessageQueue } from "@/src/services/message-queue";
-import type { FakeDevice } from "./fake-device";
+import type { FakeDevice, NetworkNode } from "./fake-device";
 
 /** With the `connectionDrop` condition, a socket closes after the host has sent this many messages. */
 const MESSAGE_COUNT_BEFORE_DROP = 10;
-
-/** A device's endpoint on an in-process network. */
-export interface NetworkNode {
-	readonly deviceName: string;
-	readonly hostname: string;
-	/** By hostname. Nodes that share this map can reach each other. */
-	readonly servers: Map<string, { name: string; acceptSocket: AcceptSocket }>;
-}
 
 export function createPhoneNode(): NetworkNode {
 	return { deviceName: "Sample phone", hostname: "192.168.1.23", servers: new Map() };

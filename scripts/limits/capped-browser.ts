@@ -1,7 +1,9 @@
 import { setTimeout } from "node:timers/promises";
 import { type Browser, type CDPSession, chromium } from "@playwright/test";
 import { getChromiumLaunchOptions, measureRendererByteCount } from "../chromium";
-import { MAX_HEAP_MEGABYTES } from "./limit-check";
+
+/** The cap on the JavaScript heap of the app, and of each Chromium page. */
+export const MAX_HEAP_MEGABYTES = 512;
 
 const SAMPLING_INTERVAL_MS = 200;
 

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { join } from "node:path";
-import { createPhoneNode, type NetworkNode } from "@/dev/fakes/local-network";
+import type { NetworkNode } from "@/dev/fakes/fake-device";
+import { createPhoneNode } from "@/dev/fakes/local-network";
 import { createMemoryServices } from "@/dev/fakes/memory-services";
 import { createNodeFiles, createNodePickedFile } from "@/dev/fakes/node-files";
 import { synchronousCryptography } from "@/dev/fakes/synchronous-cryptography";
@@ -15,7 +16,6 @@ import type { ContentTypes } from "@/src/stores/tables";
 import { createChromiumConverter } from "../chromium-converter";
 import { throwFailure } from "../throw-failure";
 import type { CappedBrowser } from "./capped-browser";
-import { getInputPath } from "./limit-check";
 
 /** An unlocked vault with one project, on the real clock. Its converter pages run in `browser`. */
 export interface LimitApp {
@@ -25,6 +25,10 @@ export interface LimitApp {
 	readonly browser: CappedBrowser;
 	readonly networkNode: NetworkNode;
 	readonly inputPath: string;
+}
+
+export function getInputPath(caseDirectory: string): string {
+	return join(caseDirectory, "input");
 }
 
 export async function createLimitApp(directory: string, browser: CappedBrowser): Promise<LimitApp> {

@@ -1,8 +1,4 @@
-import { join } from "node:path";
 import type { LimitApp } from "./limit-app";
-
-/** The cap on the JavaScript heap of the app, and of each Chromium page. */
-export const MAX_HEAP_MEGABYTES = 512;
 
 export const SIDES = ["under", "over"] as const;
 export type Side = (typeof SIDES)[number];
@@ -18,8 +14,4 @@ export interface LimitCheck {
 	createInput?(size: number): string | Uint8Array | Promise<Uint8Array>;
 	/** Rejects with an `AppError` if the app refuses, and with any other error if the result is wrong. */
 	runAction(app: LimitApp, size: number): Promise<void>;
-}
-
-export function getInputPath(caseDirectory: string): string {
-	return join(caseDirectory, "input");
 }

@@ -2,10 +2,10 @@ import { exportArchive, exportPlainFile } from "@/src/actions/export";
 import { loadDocumentItem } from "@/src/actions/export-items";
 import {
 	createBody,
-	createCitation,
+	createCitationWithDetails,
 	createFootnote,
 	createParagraph,
-} from "@/test/documents/formats/body-builders";
+} from "@/test/support/body-nodes";
 import { createTestProject } from "@/test/support/test-vault";
 import { serveTextExportPage } from "@/test/support/text-export-page";
 
@@ -15,9 +15,9 @@ const BODY = createBody(
 	createParagraph(
 		"Harlow Mills sued.",
 		createFootnote("Ostrava Turbines denies it."),
-		createCitation(),
-		createCitation({ sourceKind: "audio", title: "Call with Dana Okafor" }),
-		createCitation({ sourceKind: "note", title: "Tip from Dana Okafor" }),
+		createCitationWithDetails(),
+		createCitationWithDetails({ sourceKind: "audio", title: "Call with Dana Okafor" }),
+		createCitationWithDetails({ sourceKind: "note", title: "Tip from Dana Okafor" }),
 	),
 );
 

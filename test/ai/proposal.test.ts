@@ -86,7 +86,7 @@ test("an insertion goes after what was typed at its position", () => {
 });
 
 test("markers follow their references when the user has added and deleted others", () => {
-	const [kept, deleted, added] = ["Kept", "Deleted", "Added"].map(createFootnote);
+	const [kept, deleted, added] = ["Kept", "Deleted", "Added"].map((text) => createFootnote(text));
 	const base = createBody(createParagraph("«One.", kept, " Two.", deleted, " End.»"));
 	const body = createBody(createParagraph("One", added, ".", kept, " Two. End."));
 

@@ -4,14 +4,15 @@ import { PAGE_LAYOUTS } from "@/src/documents/formats/page-layouts";
 import {
 	createBody,
 	createCell,
-	createCitation,
+	createCellWithAttributes,
+	createCitationWithDetails,
 	createFootnote,
 	createListItem,
-	createNode,
+	createNodeWithAttributes,
 	createParagraph,
-	createTable,
+	createTableFromRows,
 	createText,
-} from "@/test/documents/formats/body-builders";
+} from "@/test/support/body-nodes";
 import { writeDocx } from "@/test/support/write-docx";
 
 function createDocx(blocks, layout = PAGE_LAYOUTS.A4) {
@@ -27,7 +28,7 @@ async function readWithMammoth(...blocks) {
 }
 
 test.each([
-	["<h2>Facts</h2>", createNode("heading", { level: 2 }, "Facts")],
+	["<h2>Facts</h2>", createNodeWithAttributes("heading", { level: 2 }, "Facts")],
 	[
 		"<p><strong><em>A</em></strong><sup>2</sup></p>",
 		createParagraph(createText("A", "bold", "italic"), createText("2", "superscript")),
@@ -35,15 +36,18 @@ test.each([
 	["<p>&lt;/w:t&gt; &amp;amp;</p>", createParagraph("</w:t> &amp;")],
 	[
 		"<ol><li>A<ul><li>B</li></ul></li></ol>",
-		createNode(
+		createNodeWithAttributes(
 			"orderedList",
 			null,
-			createListItem("A", createNode("bulletList", null, createListItem("B"))),
+			createListItem("A", createNodeWithAttributes("bulletList", null, createListItem("B"))),
 		),
 	],
 	[
 		'<table><tr><td colspan="2" rowspan="2"><p>A</p></td><td><p>B</p></td></tr><tr><td><p>C</p></td></tr></table>',
-		createTable([createCell("A", { colspan: 2, rowspan: 2 }), createCell("B")], [createCell("C")]),
+		createTableFromRows(
+			[createCellWithAttributes("A", { colspan: 2, rowspan: 2 }), createCell("B")],
+			[createCell("C")],
+		),
 	],
 ])("an independent reader finds %s", async (expectedHtml, block) => {
 	expect(await readWithMammoth(block)).toBe(expectedHtml);
@@ -51,7 +55,7 @@ test.each([
 
 test("footnotes and citations are Word footnotes, in order", async () => {
 	const html = await readWithMammoth(
-		createParagraph("A", createFootnote("Ibid.", "italic"), createCitation()),
+		createParagraph("A", createFootnote("Ibid.", "italic"), createCitationWithDetails()),
 	);
 
 	expect(html).toMatch(
@@ -61,7 +65,7 @@ test("footnotes and citations are Word footnotes, in order", async () => {
 
 test("a list keeps its start and its number format", async () => {
 	const docx = await createDocx([
-		createNode("orderedList", { start: 4, type: "a" }, createListItem("A")),
+		createNodeWithAttributes("orderedList", { start: 4, type: "a" }, createListItem("A")),
 	]);
 
 	expect(readPart(docx, "word/numbering.xml")).toContain(

@@ -1,5 +1,5 @@
 import { getPlainText } from "@/src/documents/body";
-import { createCell, createTable } from "@/test/documents/formats/body-builders";
+import { createCell, createTableFromRows } from "@/test/support/body-nodes";
 import { convertWord, createParagraphXml, createRunXml, createStyleXml } from "./word-builders";
 
 const STYLES = [
@@ -181,7 +181,7 @@ test("a deleted table row is removed", async () => {
 		`<w:tbl>${createRowXml(["old"], "<w:del/>")}${createRowXml(["new"])}</w:tbl>`,
 	);
 
-	expect(body.child(0).toJSON()).toEqual(createTable([createCell("new")]).toJSON());
+	expect(body.child(0).toJSON()).toEqual(createTableFromRows([createCell("new")]).toJSON());
 });
 
 test("a short row is padded so that its cells stay in their columns", async () => {

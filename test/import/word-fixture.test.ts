@@ -2,13 +2,14 @@ import { readFileSync } from "node:fs";
 import {
 	createBody,
 	createCell,
+	createCellWithAttributes,
 	createFootnote,
 	createListItem,
-	createNode,
+	createNodeWithAttributes,
 	createParagraph,
-	createTable,
+	createTableFromRows,
 	createText,
-} from "@/test/documents/formats/body-builders";
+} from "@/test/support/body-nodes";
 import { writeDocx } from "@/test/support/write-docx";
 import { convertFile } from "./convert-file";
 
@@ -16,7 +17,7 @@ function convertFixture() {
 	return convertFile("brief.docx", readFileSync("test/fixtures/brief.docx"));
 }
 
-const CASE_FOOTNOTE = createNode("footnote", {
+const CASE_FOOTNOTE = createNodeWithAttributes("footnote", {
 	runs: [
 		{ text: "See ", marks: [] },
 		{ text: "Marsh v Tolland", marks: ["italic"] },
@@ -25,7 +26,7 @@ const CASE_FOOTNOTE = createNode("footnote", {
 });
 
 const EXPECTED_BODY = createBody(
-	createNode("heading", { level: 1 }, "Skeleton argument"),
+	createNodeWithAttributes("heading", { level: 1 }, "Skeleton argument"),
 	createParagraph(
 		"The claimant seeks ",
 		createText("summary judgment", "bold"),
@@ -33,8 +34,8 @@ const EXPECTED_BODY = createBody(
 		CASE_FOOTNOTE,
 		" The rules allow it.",
 	),
-	createNode("heading", { level: 2 }, "The facts"),
-	createNode(
+	createNodeWithAttributes("heading", { level: 2 }, "The facts"),
+	createNodeWithAttributes(
 		"orderedList",
 		null,
 		createListItem(
@@ -45,37 +46,44 @@ const EXPECTED_BODY = createBody(
 		),
 		createListItem("The agreement provides:"),
 	),
-	createNode("blockquote", null, createParagraph("Time is of the essence.")),
-	createNode("heading", { level: 2 }, "The loss"),
-	createNode(
+	createNodeWithAttributes("blockquote", null, createParagraph("Time is of the essence.")),
+	createNodeWithAttributes("heading", { level: 2 }, "The loss"),
+	createNodeWithAttributes(
 		"orderedList",
 		{ start: 3 },
-		createNode(
+		createNodeWithAttributes(
 			"listItem",
 			null,
 			createParagraph("The loss is not disputed.", createFootnote("Defence, § 9.\nReply, § 2.")),
 		),
 	),
-	createTable(
+	createTableFromRows(
 		[
-			createCell("Head of loss", { colspan: 2 }, "tableHeader"),
-			createCell("Amount", null, "tableHeader"),
+			createCellWithAttributes("Head of loss", { colspan: 2 }, "tableHeader"),
+			createCellWithAttributes("Amount", null, "tableHeader"),
 		],
 		[
-			createCell("Storage", { rowspan: 2 }),
+			createCellWithAttributes("Storage", { rowspan: 2 }),
 			createCell("March"),
-			createNode("tableCell", null, createParagraph("£4,200", createFootnote("Net of tax."))),
+			createNodeWithAttributes(
+				"tableCell",
+				null,
+				createParagraph("£4,200", createFootnote("Net of tax.")),
+			),
 		],
 		[createCell("April"), createCell("£3,900")],
 	),
-	createNode("heading", { level: 2 }, "Relief"),
-	createNode(
+	createNodeWithAttributes("heading", { level: 2 }, "Relief"),
+	createNodeWithAttributes(
 		"bulletList",
 		null,
-		createListItem("Damages", createNode("bulletList", null, createListItem("with interest"))),
+		createListItem(
+			"Damages",
+			createNodeWithAttributes("bulletList", null, createListItem("with interest")),
+		),
 		createListItem("Costs"),
 	),
-	createNode("paragraph", { dir: "rtl" }, "ההסכם נחתם בחיפה."),
+	createNodeWithAttributes("paragraph", { dir: "rtl" }, "ההסכם נחתם בחיפה."),
 	createParagraph("Served on the defendant."),
 	createParagraph("Time estimate: one day"),
 );

@@ -2,9 +2,9 @@ import { getPlainText } from "@/src/documents/body";
 import {
 	createBody,
 	createListItem,
-	createNode,
+	createNodeWithAttributes,
 	createParagraph,
-} from "@/test/documents/formats/body-builders";
+} from "@/test/support/body-nodes";
 import { convertWord, createParagraphXml, createStyleXml } from "./word-builders";
 
 function createLevelXml(index, format, text, { start = 1, extraXml = "" } = {}) {
@@ -157,8 +157,8 @@ test("a list takes its levels from a linked list style", async () => {
 test("numbers that the editor can show become nested lists", async () => {
 	const { body } = await convertWord(createItemsXml(0, 1, 0), SIMPLE_PARTS);
 
-	const innerList = createNode("orderedList", { type: "i" }, createListItem("x"));
-	const expectedList = createNode(
+	const innerList = createNodeWithAttributes("orderedList", { type: "i" }, createListItem("x"));
+	const expectedList = createNodeWithAttributes(
 		"orderedList",
 		null,
 		createListItem("x", innerList),

@@ -16,6 +16,10 @@ export function createNode(typeName, ...children) {
 	return createBuilder(typeName)(...children);
 }
 
+export function createNodeWithAttributes(typeName, attributes, ...children) {
+	return createBuilder(typeName, attributes)(...children);
+}
+
 export const createBody = createBuilder("doc");
 export const createParagraph = createBuilder("paragraph");
 export const createHeading = createBuilder("heading", { level: 2 });
@@ -30,25 +34,53 @@ export function createParagraphBody(...inlines) {
 	return createBody(createParagraph(...inlines));
 }
 
+export function createTableFromRows(...rows) {
+	return createNode("table", ...rows.map((cells) => createNode("tableRow", ...cells)));
+}
+
 export function createTable(...cells) {
-	return bodySchema.node("table", null, bodySchema.node("tableRow", null, cells));
+	return createTableFromRows(cells);
+}
+
+export function createCellWithAttributes(text, attributes = null, typeName = "tableCell") {
+	return createNodeWithAttributes(typeName, attributes, text);
+}
+
+export function createText(text, ...markNames) {
+	return bodySchema.text(
+		text,
+		markNames.map((name) => bodySchema.mark(name)),
+	);
 }
 
 export function createMarkedText(markName, text) {
-	return bodySchema.text(text, [bodySchema.mark(markName)]);
+	return createText(text, markName);
 }
 
 export function createBoldText(text) {
-	return createMarkedText("bold", text);
+	return createText(text, "bold");
 }
 
-export function createFootnote(text) {
-	return bodySchema.node("footnote", { runs: [{ text, marks: [] }] });
+export function createFootnote(text, ...marks) {
+	return bodySchema.node("footnote", { runs: [{ text, marks }] });
+}
+
+export function createCitationWithDetails(fields = {}) {
+	const citation = {
+		sourceId: "source-1",
+		sourceKind: "pdf",
+		title: "Supply agreement",
+		author: "R. Vance",
+		publicationDate: "2024",
+		reference: "Exhibit 3",
+		origin: "scan-0042.pdf",
+		locator: "p. 14",
+		...fields,
+	};
+	return bodySchema.node("citation", { citation });
 }
 
 export function createCitation(locator) {
 	const details = { author: "", publicationDate: "", reference: "", origin: "" };
-	return bodySchema.node("citation", {
-		citation: { ...details, sourceId: "source", sourceKind: "pdf", title: "Agreement", locator },
-	});
+	return createCitationWithDetails({ ...details, sourceId: "source", title: "Agreement", locator });
 }

@@ -7,20 +7,20 @@ import {
 	MAX_ARCHIVE_BYTE_COUNT,
 	verifyArchive,
 } from "@/src/documents/formats/archive";
-import { createTestDevice, createTestServices } from "@/test/support/test-device";
 import {
 	createBody,
-	createCell,
-	createCitation,
+	createCellWithAttributes,
+	createCitationWithDetails,
 	createParagraph,
-	createTable,
-} from "./body-builders";
+	createTableFromRows,
+} from "@/test/support/body-nodes";
+import { createTestDevice, createTestServices } from "@/test/support/test-device";
 
 const PASSWORD = "river-stone-42";
 const DOCUMENT = {
 	kind: "document",
 	title: "Motion",
-	body: createBody(createParagraph("Zoë wrote “שלום” 🙂", createCitation())),
+	body: createBody(createParagraph("Zoë wrote “שלום” 🙂", createCitationWithDetails())),
 };
 const NOTE = {
 	kind: "note",
@@ -122,7 +122,7 @@ test.each([0, 599_999, 6_000_001, 0xffff_ffff])(
 );
 
 test("an authenticated body with an unbounded cell span rejects with archiveDamaged", async () => {
-	const body = createBody(createTable([createCell("A", { colspan: 1e9 })]));
+	const body = createBody(createTableFromRows([createCellWithAttributes("A", { colspan: 1e9 })]));
 
 	expect(await getErrorCode(await createArchive({ ...DOCUMENT, body }))).toBe("archiveDamaged");
 });

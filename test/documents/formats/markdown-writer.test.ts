@@ -6,14 +6,15 @@ import { writeMarkdown } from "@/src/documents/formats/markdown-writer";
 import {
 	createBody,
 	createCell,
-	createCitation,
+	createCellWithAttributes,
+	createCitationWithDetails,
 	createFootnote,
 	createListItem,
-	createNode,
+	createNodeWithAttributes,
 	createParagraph,
-	createTable,
+	createTableFromRows,
 	createText,
-} from "./body-builders";
+} from "@/test/support/body-nodes";
 
 function writeBlocks(...blocks) {
 	return writeMarkdown(createBody(...blocks)).trimEnd();
@@ -30,10 +31,21 @@ function parseText(markdown) {
 }
 
 test.each([
-	["## Facts", createNode("heading", { level: 2 }, "Facts")],
-	["> Quoted", createNode("blockquote", null, createParagraph("Quoted"))],
-	["4. A\n5. B", createNode("orderedList", { start: 4 }, createListItem("A"), createListItem("B"))],
-	["A\\\nB<br>", createParagraph("A", createNode("hardBreak"), "B", createNode("hardBreak"))],
+	["## Facts", createNodeWithAttributes("heading", { level: 2 }, "Facts")],
+	["> Quoted", createNodeWithAttributes("blockquote", null, createParagraph("Quoted"))],
+	[
+		"4. A\n5. B",
+		createNodeWithAttributes("orderedList", { start: 4 }, createListItem("A"), createListItem("B")),
+	],
+	[
+		"A\\\nB<br>",
+		createParagraph(
+			"A",
+			createNodeWithAttributes("hardBreak"),
+			"B",
+			createNodeWithAttributes("hardBreak"),
+		),
+	],
 	[
 		"**A *B* C**",
 		createParagraph(
@@ -49,7 +61,12 @@ test.each([
 });
 
 test("footnotes and citations share one numbering", () => {
-	const paragraph = createParagraph("A", createFootnote("Ibid.", "italic"), " B", createCitation());
+	const paragraph = createParagraph(
+		"A",
+		createFootnote("Ibid.", "italic"),
+		" B",
+		createCitationWithDetails(),
+	);
 
 	expect(writeBlocks(paragraph)).toBe(
 		"A[^1] B[^2]\n\n[^1]: *Ibid.*\n\n[^2]: R. Vance, Supply agreement, Exhibit 3, 2024, p. 14",
@@ -61,9 +78,9 @@ test("a colon after a leading footnote stays in the paragraph", () => {
 });
 
 test("cells stay in their columns beside a merged cell", () => {
-	const table = createTable(
-		[createCell("H", { colspan: 2 }, "tableHeader")],
-		[createCell("A", { rowspan: 2 }), createCell("B|C")],
+	const table = createTableFromRows(
+		[createCellWithAttributes("H", { colspan: 2 }, "tableHeader")],
+		[createCellWithAttributes("A", { rowspan: 2 }), createCell("B|C")],
 		[createCell("D")],
 	);
 
@@ -71,7 +88,7 @@ test("cells stay in their columns beside a merged cell", () => {
 });
 
 test("a table without a header row gets an empty one", () => {
-	expect(writeBlocks(createTable([createCell("A")]))).toBe("| |\n| - |\n| A |");
+	expect(writeBlocks(createTableFromRows([createCell("A")]))).toBe("| |\n| - |\n| A |");
 });
 
 test("formatted text with Markdown syntax in it parses back to the same characters", () => {

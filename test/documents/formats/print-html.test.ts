@@ -1,26 +1,31 @@
 import { writePrintHtml } from "@/src/documents/formats/print-html";
 import {
 	createBody,
-	createCitation,
+	createCitationWithDetails,
 	createFootnote,
 	createListItem,
-	createNode,
+	createNodeWithAttributes,
 	createParagraph,
-} from "./body-builders";
+} from "@/test/support/body-nodes";
 
 const MARKUP = '"><img src=x>';
 
 test.each([
 	["a paragraph", createParagraph(MARKUP)],
 	["a footnote", createParagraph(createFootnote(MARKUP))],
-	["a citation", createParagraph(createCitation({ title: MARKUP }))],
-	["a list attribute", createNode("orderedList", { type: MARKUP }, createListItem("A"))],
+	["a citation", createParagraph(createCitationWithDetails({ title: MARKUP }))],
+	[
+		"a list attribute",
+		createNodeWithAttributes("orderedList", { type: MARKUP }, createListItem("A")),
+	],
 ])("markup in %s is escaped", (_location, block) => {
 	expect(writePrintHtml(createBody(block))).toContain("&#34;&#62;&#60;img src=x&#62;");
 });
 
 test("footnotes and citations are listed after the text, in order", () => {
-	const body = createBody(createParagraph("A", createFootnote("Ibid."), "B", createCitation()));
+	const body = createBody(
+		createParagraph("A", createFootnote("Ibid."), "B", createCitationWithDetails()),
+	);
 
 	expect(writePrintHtml(body)).toMatch(
 		/A<sup><bdi>1<.*B<sup><bdi>2<.*<li .*Ibid.*<li .*Supply agreement/,
@@ -37,7 +42,9 @@ test.each([
 	["link", true],
 	["pdf", false],
 ])("whether a %s citation shows its origin is %s", (sourceKind, isOriginExpected) => {
-	const body = createBody(createParagraph(createCitation({ sourceKind, origin: "ORIGIN" })));
+	const body = createBody(
+		createParagraph(createCitationWithDetails({ sourceKind, origin: "ORIGIN" })),
+	);
 
 	expect(writePrintHtml(body).includes("ORIGIN")).toBe(isOriginExpected);
 });

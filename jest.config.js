@@ -1,3 +1,4 @@
+const { availableParallelism } = require("node:os");
 const expoPreset = require("jest-expo/jest-preset");
 const { createTestMatch, listEntryFiles, listTestFiles } = require("./test/runner/test-files");
 
@@ -97,7 +98,7 @@ function createDeviceProject(platform) {
 }
 
 module.exports = {
-	maxWorkers: "100%",
+	maxWorkers: availableParallelism(),
 	// Jest warns if a worker takes 500 ms to exit, and freeing a combined suite's heap can take that.
 	workerIdleMemoryLimit: "400MB",
 	testSequencer: "<rootDir>/test/runner/sequencer.js",

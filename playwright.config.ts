@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { PHONE_VIEWPORT, TABLET_VIEWPORT } from "./e2e/support/viewports";
 import { getChromiumLaunchOptions } from "./scripts/chromium";
@@ -7,7 +8,7 @@ const port = Number(process.env.PREVIEW_PORT ?? 8093);
 export default defineConfig<{ isPageShared: boolean }>({
 	testDir: "e2e",
 	fullyParallel: true,
-	workers: "100%",
+	workers: availableParallelism(),
 	forbidOnly: true,
 	reporter: "list",
 	timeout: 120_000,

@@ -13,8 +13,13 @@ function expectRendersInsideOnly({ insideCount, outsideCount }) {
 	expect(outsideCount).toBe(0);
 }
 
+let probe: Awaited<ReturnType<typeof installProbe>>;
+
+// The probe suspends long timers, which would affect the next test on this page.
+test.afterEach(() => probe.dispose());
+
 test.beforeEach(async ({ page }) => {
-	await installProbe(page);
+	probe = await installProbe(page);
 	await openSampleVault(page);
 	// A tab that was opened stays mounted below the editor.
 	for (const name of ["Research", "Knowledge", "Settings", "Projects"]) await openTab(page, name);

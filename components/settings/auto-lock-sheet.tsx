@@ -1,14 +1,10 @@
-import Minus from "lucide-react-native/icons/minus";
-import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { StatusText } from "@/components/ui/announced-text";
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
 import { formatCount } from "@/components/ui/format";
-import { IconButton } from "@/components/ui/icon-button";
 import { Sheet, type SheetControlProps } from "@/components/ui/sheet";
+import { Stepper } from "@/components/ui/stepper";
 import { Text } from "@/components/ui/text";
 import { ErrorText } from "@/components/ui/text-field";
 import { useVault } from "@/contexts/vault-context";
@@ -40,25 +36,15 @@ function AutoLockForm({ onSaved }: { onSaved(): void }): ReactNode {
 				Carrel locks when you have not typed, touched or scrolled for this long. Time in other apps
 				counts too.
 			</Text>
-			<Card style={styles.stepper}>
-				<IconButton
-					icon={Minus}
-					label="One minute less"
-					variant="secondary"
-					isDisabled={minutes <= MIN_AUTO_LOCK_MINUTES}
-					onPress={() => setMinutes(minutes - 1)}
-				/>
-				<StatusText variant="title" isCentered style={styles.value}>
-					{formatCount(minutes, "minute")}
-				</StatusText>
-				<IconButton
-					icon={Plus}
-					label="One minute more"
-					variant="secondary"
-					isDisabled={minutes >= MAX_AUTO_LOCK_MINUTES}
-					onPress={() => setMinutes(minutes + 1)}
-				/>
-			</Card>
+			<Stepper
+				value={minutes}
+				minValue={MIN_AUTO_LOCK_MINUTES}
+				maxValue={MAX_AUTO_LOCK_MINUTES}
+				valueLabel={formatCount(minutes, "minute")}
+				decrementLabel="One minute less"
+				incrementLabel="One minute more"
+				onChange={setMinutes}
+			/>
 			<View role="radiogroup" aria-label="Common times" style={styles.presets}>
 				{PRESET_MINUTES.map((preset) => (
 					<Chip
@@ -76,7 +62,5 @@ function AutoLockForm({ onSaved }: { onSaved(): void }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	stepper: { flexDirection: "row", alignItems: "center" },
-	value: { flex: 1 },
 	presets: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: 8 },
 });

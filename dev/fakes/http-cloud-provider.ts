@@ -1,6 +1,6 @@
 import { ANTHROPIC_API } from "@/src/ai/cloud/anthropic-api";
 import { OPENAI_API } from "@/src/ai/cloud/openai-api";
-import { throwIfAborted } from "@/src/services/app-error";
+import { subscribeToAbort } from "@/src/services/abort-signal";
 import type { HttpRequestInit } from "@/src/services/http";
 import type { ProviderId } from "@/src/services/keychain";
 import { encodeUtf8 } from "@/src/services/text-encoding";
@@ -41,9 +41,12 @@ export function createSampleProviderResponse(
 		: [...deltas, format.encodeEnd()];
 	return new Response(
 		new ReadableStream({
+			// As with `fetch`, an abort also fails a read that is waiting.
+			start: (controller) =>
+				subscribeToAbort(signal, () => controller.error(new Error("signal was aborted"))),
 			pull: async (controller) => {
 				await waitForToken();
-				if (signal) throwIfAborted(signal);
+				if (signal?.aborted) return;
 				const event = events.shift();
 				if (event) controller.enqueue(encodeUtf8(event));
 				else controller.close();

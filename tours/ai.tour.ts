@@ -9,6 +9,7 @@ import {
 	openTab,
 	toggleCondition,
 } from "@/e2e/support/app";
+import { pairWithSampleHost } from "@/e2e/support/nearby";
 import { test } from "@/e2e/support/test";
 import { captureScreen } from "./support/capture-screen";
 import {
@@ -100,6 +101,30 @@ test("cloud review", async ({ page }) => {
 	await pressButtons(page, /^Continue/);
 	await getField(page, "Words to send").waitFor();
 	await captureScreen(page, "branch-cloud-review");
+});
+
+test("cloud failures", async ({ page }) => {
+	await toggleCondition(page, "No model");
+	await setUpProvider(page, "OpenAI", { "API key": SAMPLE_PROVIDER_KEY });
+	await toggleCondition(page, "Model failure");
+	await openProject(page, "Harbour contracts");
+	await startAiAction(page, "Continue");
+	await pressButtons(page, "Send");
+	await waitAndCapture(page, "did not finish", "branch-cloud-failed");
+	await toggleCondition(page, "Model stalls");
+	await pressButtons(page, "Retry");
+	await page.getByText("60 seconds").waitFor({ timeout: 90_000 });
+	await captureScreen(page, "branch-cloud-timeout");
+});
+
+test("a nearby connection that drops", async ({ page }) => {
+	await pairWithSampleHost(page);
+	await toggleCondition(page, "No model");
+	await toggleCondition(page, "Nearby connection drops");
+	await openProject(page, "Harlow v. Ostrava");
+	await startAiAction(page, "Continue");
+	await pressButtons(page, "Send");
+	await waitAndCapture(page, "The connection dropped", "branch-nearby-dropped");
 });
 
 test("questions, extraction and checks", async ({ page }) => {

@@ -1,14 +1,8 @@
 import { getField, openSampleVault, openTab, toggleCondition } from "@/e2e/support/app";
+import { readSampleHostCode } from "@/e2e/support/nearby";
 import { test } from "@/e2e/support/test";
 import { captureScreen } from "./support/capture-screen";
 import { pressAndCapture, pressButtons } from "./support/steps";
-
-async function readSampleHostCode(page) {
-	await pressButtons(page, "Preview panel", "Show the nearby device’s code");
-	const [code] = (await page.getByText("shows the code").innerText()).match(/\w{4}(-\w{4}){3}/);
-	await pressButtons(page, "Preview panel");
-	return code;
-}
 
 test.beforeEach(async ({ page }) => {
 	await openSampleVault(page);

@@ -12,6 +12,7 @@ import {
 	selectOption,
 	tapPassage,
 	visitSheet,
+	waitAndCapture,
 } from "./support/steps";
 
 const LONG_PRESS = { delay: 1_000 };
@@ -68,6 +69,14 @@ test("links", async ({ page }) => {
 	await captureScreen(page, "source-no-clips");
 	await selectOption(page, "Original");
 	await pressAndCapture(page, /^Kept from the co-author/, "source-removed-content");
+});
+
+test("sources in progress", async ({ page }) => {
+	// The reader's page never loads, so the first PDF stays in its reading state.
+	await page.route(/\/pdf-\w+\.js$/, () => undefined);
+	for (const name of ["Delivery note.pdf", "Site report.pdf"])
+		await pickFile(page, "Add a PDF", name, createSamplePdf([["The turbine arrived late."]]));
+	await waitAndCapture(page, "Queued", "research-in-progress");
 });
 
 test("capture failures", async ({ page }) => {

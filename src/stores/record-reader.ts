@@ -45,12 +45,15 @@ export class RecordReader {
 	/** Lists ids, newest first, without decrypting. SQLite treats a negative limit as none. */
 	async readChildIds(table: TableName, parentId: string, limit = -1): Promise<string[]> {
 		const isFiltered = parentId !== ANY_PARENT_ID;
-		const rows = await this.database.queryRows<{ id: string }>(
-			`SELECT id FROM records WHERE table_name = ? ${isFiltered ? "AND parent_id = ?" : ""}
-			ORDER BY sort_order DESC, id DESC LIMIT ?`,
+		// The result is one row, because converting a row for each id would block the thread.
+		const [row] = await this.database.queryRows<{ json: string }>(
+			`SELECT json_group_array(id ORDER BY sort_order DESC, id DESC) AS json FROM (
+				SELECT id, sort_order FROM records WHERE table_name = ? ${isFiltered ? "AND parent_id = ?" : ""}
+				ORDER BY sort_order DESC, id DESC LIMIT ?
+			)`,
 			isFiltered ? [table, parentId, limit] : [table, limit],
 		);
-		return rows.map(({ id }) => id);
+		return JSON.parse(row?.json ?? "[]");
 	}
 
 	/** Returns 0 if there are no records. */

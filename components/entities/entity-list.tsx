@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { VirtualList } from "@/components/ui/scrolling";
 import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
-import { useRecords } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
 import { filterEntities, groupEntities, isHiddenByRegister } from "@/src/entities/entity-list";
 import type { Entity } from "@/src/stores/schemas/entity";
@@ -14,6 +13,7 @@ import { DeleteEntitySheet } from "./delete-entity-sheet";
 import { HiddenEntitiesNote, SuggestionsBanner } from "./entity-list-notices";
 import { EntityRow } from "./entity-row";
 import { UnreadableEntitiesNotice } from "./unreadable-entities-notice";
+import { useEntities } from "./use-entities";
 
 interface EntityListProps {
 	project: Project;
@@ -22,10 +22,7 @@ interface EntityListProps {
 }
 
 export function EntityList({ project, query, onAdd }: EntityListProps): ReactNode {
-	const { records, unreadableCount, isLoading, failure, reloadRecords } = useRecords(
-		"entities",
-		project.id,
-	);
+	const { records, unreadableCount, isLoading, failure, reloadRecords } = useEntities(project);
 	const [areHiddenShown, setAreHiddenShown] = useState(false);
 	const deleteSheet = useSheet<Entity>();
 	if (isLoading) return <LoadingState />;

@@ -1,6 +1,7 @@
 import { AppError, type Failure, throwIfAborted, toFailure } from "@/src/services/app-error";
 import { type PickedFile, releaseFile } from "@/src/services/document-picker";
 import { createObservable } from "@/src/services/observable";
+import { createTimeSlicer } from "@/src/services/time-slicing";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import type { VaultSession } from "@/src/session/vault-session";
 import {
@@ -117,8 +118,10 @@ export class RestoreFlow {
 		vault: UnlockedVault | undefined,
 	): Promise<BackupSummary> {
 		const reader = this.createReader(run);
+		const yieldIfDue = createTimeSlicer(this.session.resources.services.clock);
 		let item: BackupItem | undefined;
 		do {
+			await yieldIfDue();
 			// Verifying needs no data key, so a manual lock would not stop it by itself.
 			vault?.cipher.getDataKey();
 			item = await this.readItem(run, reader, "verifying");

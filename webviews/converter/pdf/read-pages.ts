@@ -3,6 +3,7 @@ import type { PdfPage, ReaderArgs, ReaderEvent, ReaderResult } from "@/src/resea
 import type { ConversionContext } from "../serve-conversion";
 import { parseMetadata } from "./metadata";
 import { openPdf } from "./open-pdf";
+import { loadDictionary } from "./text/dictionary";
 import { readTextLayers } from "./text-layers";
 
 /** A round trip to the app can take longer than extracting one page. */
@@ -17,7 +18,8 @@ export async function readPages(
 	{ input, emitEvent }: ConversionContext,
 	recognizePage?: RecognizePage,
 ): Promise<ReaderResult> {
-	const pdf = await openPdf(input, password);
+	// The dictionary loads while the worker starts.
+	const [pdf] = await Promise.all([openPdf(input, password), loadDictionary()]);
 	const metadata = { pageCount: pdf.numPages, ...parseMetadata(await pdf.getMetadata()) };
 	let acknowledgement = emitEvent({ type: "metadata", metadata } satisfies ReaderEvent);
 

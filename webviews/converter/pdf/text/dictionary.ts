@@ -22,7 +22,11 @@ const WORD_LISTS = [
 
 let words: Set<string> | undefined;
 
-export function isEnglishWord(lowercaseWord: string): boolean {
+export function loadDictionary(): ReadonlySet<string> {
 	words ??= new Set(WORD_LISTS.flat(2));
-	return words.has(lowercaseWord);
+	return words;
+}
+
+export function isEnglishWord(lowercaseWord: string): boolean {
+	return loadDictionary().has(lowercaseWord);
 }

@@ -1,4 +1,4 @@
-import type { Browser } from "@playwright/test";
+import type { Browser, BrowserContext } from "@playwright/test";
 import type { Conversion } from "@/src/converter/conversion";
 import { Converter } from "@/src/converter/converter";
 import { systemClock } from "@/src/services/clock";
@@ -7,7 +7,7 @@ import { runWithChromium } from "./chromium";
 import { loadWebViewPage, postToPage } from "./chromium-page";
 
 /** A browser, or a context that is already offline. */
-type PageFactory = Pick<Browser, "newPage">;
+type PageFactory = Browser | BrowserContext;
 
 /** Returns a converter that runs each conversion in its own offline page of `browser`. */
 export function createChromiumConverter(browser: PageFactory): Converter {
@@ -23,6 +23,13 @@ export function createChromiumConverter(browser: PageFactory): Converter {
 	return converter;
 }
 
+/** Keeps one window open, as the app does. Chromium would otherwise open one for each conversion. */
+export async function createConverterContext(browser: Browser): Promise<BrowserContext> {
+	const context = await browser.newContext({ offline: true });
+	await context.newPage();
+	return context;
+}
+
 /** Launches Chromium for the duration of `runTask`. */
 export function runWithChromiumConverter<Result>(
 	runTask: (converter: Converter) => Promise<Result>,
@@ -31,7 +38,9 @@ export function runWithChromiumConverter<Result>(
 }
 
 async function hostConversion(browser: PageFactory, conversion: Conversion): Promise<void> {
-	const page = await browser.newPage({ offline: true });
+	const page = await ("newContext" in browser
+		? browser.newPage({ offline: true })
+		: browser.newPage());
 
 	function postReply(json: string): void {
 		postToPage(page, json).catch((error) => conversion.failConversion(error));

@@ -1,7 +1,7 @@
 import { type BrowserContext, test as baseTest, expect, type Page } from "@playwright/test";
 import { createSyncStorage } from "@/dev/server/sync-storage";
 import { LOOPBACK_HOSTNAMES } from "@/scripts/chromium";
-import { createChromiumConverter } from "@/scripts/chromium-converter";
+import { createChromiumConverter, createConverterContext } from "@/scripts/chromium-converter";
 import { resetPage } from "./storage";
 
 /** Fails the test if the app logs an error or a request leaves localhost. */
@@ -40,11 +40,7 @@ let sharedPage: Page | undefined;
 let offlineContext: BrowserContext | undefined;
 
 async function getOfflineContext(browser) {
-	if (!offlineContext) {
-		offlineContext = await browser.newContext({ offline: true });
-		// Chromium would otherwise open and close a window for each conversion.
-		await offlineContext.newPage();
-	}
+	offlineContext ??= await createConverterContext(browser);
 	return offlineContext;
 }
 

@@ -1,5 +1,6 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactNode } from "react";
+import { useDocumentTitle } from "@/components/documents/use-document-title";
 import { SidebarButton } from "@/components/navigation/sidebar-button";
 import { formatCount } from "@/components/ui/format";
 import { ScreenHeader } from "@/components/ui/headers";
@@ -8,7 +9,7 @@ import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 import { useObservable } from "@/hooks/use-observable";
 import { useRecord } from "@/hooks/use-records";
 import { useIsNarrow } from "@/hooks/use-text-space";
-import type { SaveState } from "@/src/editor/document-controller";
+import type { DocumentController, SaveState } from "@/src/editor/document-controller";
 import type { EditorContext } from "./editor-tool";
 import { useSaveFailureMessage } from "./use-save-failure-message";
 
@@ -20,11 +21,25 @@ const SAVE_LABELS: Record<SaveState["status"], string> = {
 
 export function EditorHeader({ context }: { context: EditorContext }): ReactNode {
 	const { controller, openSheet } = context;
+	const title = useDocumentTitle(controller.documentId);
+	const isWide = useIsWideLayout();
+	return (
+		<ScreenHeader
+			title={title}
+			subtitle={<DocumentDetails controller={controller} />}
+			leading={isWide ? <SidebarButton /> : undefined}
+			onTitlePress={() => openSheet("documents")}
+			trailing={<IconButton icon={Ellipsis} label="More" onPress={() => openSheet("menu")} />}
+		/>
+	);
+}
+
+/** The only component that an autosave renders. */
+function DocumentDetails({ controller }: { controller: DocumentController }): ReactNode {
 	const { record: document } = useRecord("documents", controller.documentId);
 	const { record: project } = useRecord("projects", controller.projectId);
 	const { status } = useObservable(controller.saveState);
 	const failureMessage = useSaveFailureMessage(controller);
-	const isWide = useIsWideLayout();
 	// In a narrow header, three details would truncate the save state.
 	const isNarrow = useIsNarrow();
 	const details = [
@@ -32,13 +47,5 @@ export function EditorHeader({ context }: { context: EditorContext }): ReactNode
 		formatCount(document?.wordCount ?? 0, "word"),
 		SAVE_LABELS[failureMessage ? "failed" : status],
 	];
-	return (
-		<ScreenHeader
-			title={document?.title ?? ""}
-			subtitle={details.filter(Boolean).join(" · ")}
-			leading={isWide ? <SidebarButton /> : undefined}
-			onTitlePress={() => openSheet("documents")}
-			trailing={<IconButton icon={Ellipsis} label="More" onPress={() => openSheet("menu")} />}
-		/>
-	);
+	return details.filter(Boolean).join(" · ");
 }

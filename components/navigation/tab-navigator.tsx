@@ -6,6 +6,7 @@ import { Glow } from "@/components/ui/glow";
 import { IsStorePausedContext } from "@/contexts/store-pause-context";
 import { VaultBoundary } from "@/contexts/vault-context";
 import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
+import { DelayedMount } from "./delayed-mount";
 import { TabBar } from "./tab-bar";
 
 export function TabNavigator(): ReactNode {
@@ -22,8 +23,10 @@ export function TabNavigator(): ReactNode {
 			tabBar={(props) => !isWide && <TabBar {...props} />}
 			layout={({ children }) => (
 				<VaultBoundary>
-					<Glow opacity={0.18} height="38%" />
-					<IsStorePausedContext value={isCovered}>{children}</IsStorePausedContext>
+					<DelayedMount isCovered={isCovered}>
+						<Glow opacity={0.18} height="38%" />
+						<IsStorePausedContext value={isCovered}>{children}</IsStorePausedContext>
+					</DelayedMount>
 				</VaultBoundary>
 			)}
 		/>

@@ -1,14 +1,14 @@
 import { type ReactNode, useState } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { BranchStatusPill } from "@/components/branches/branch-status-pill";
 import { PurchaseBanner } from "@/components/purchase/purchase-banner";
 import { useIsPurchased } from "@/components/purchase/use-is-purchased";
 import { ConflictNotice } from "@/components/sync/conflict-notice";
 import { PlayerBar } from "@/components/text-to-speech/player-bar";
+import { ScreenHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
-import { useStartWebSearch } from "@/components/web-search/use-start-web-search";
-import { getPlainText } from "@/src/documents/body";
+import { LoadingState } from "@/components/ui/states";
 import type { DocumentController } from "@/src/editor/document-controller";
 import { EditorHeader } from "./editor-header";
 import { EditorNoticeArea } from "./editor-notice-area";
@@ -18,39 +18,58 @@ import { EditorToolbar } from "./editor-toolbar";
 import { EditorWebView } from "./editor-webview";
 import { FindBar } from "./find-bar";
 import { SaveFailureBanner } from "./save-failure-banner";
-import { useClipSelection } from "./use-clip-selection";
 import { useEditorShortcuts } from "./use-editor-shortcuts";
 import { useLeaveGuard } from "./use-leave-guard";
 
-/** The editor screen once its document is open. */
-export function DocumentEditor({ controller }: { controller: DocumentController }): ReactNode {
+/** The page starts loading at once. The other parts appear when `controller` is set. */
+export function DocumentEditor({ controller }: { controller?: DocumentController }): ReactNode {
 	const [barName, showBar] = useState<BarName>("main");
 	const [sheetName, setSheetName] = useState<SheetName>();
-	const isPurchased = useIsPurchased();
-	const startWebSearch = useStartWebSearch();
-	const clipSelection = useClipSelection(controller);
-
-	useLeaveGuard(controller);
 
 	function openSheet(name: SheetName): void {
-		controller.sendCommand({ type: "blur" });
-		controller.sendCommand({ type: "scrollSelectionToTop" });
+		controller?.sendCommand({ type: "blur" });
+		controller?.sendCommand({ type: "scrollSelectionToTop" });
 		Keyboard.dismiss();
 		if (barName === "textToSpeech") showBar("main");
 		setSheetName(name);
 	}
 
-	async function searchSelection(): Promise<void> {
-		const { body, selection } = await controller.readState();
-		controller.sendCommand({ type: "blur" });
-		await startWebSearch(controller.projectId, getPlainText(body, selection));
-	}
-
-	const context: EditorContext = { controller, openSheet, showBar, searchSelection, clipSelection };
-	useEditorShortcuts(context);
-
+	const context = controller && { controller, openSheet, showBar };
 	return (
 		<Screen>
+			{context ? <TopArea context={context} /> : <ScreenHeader title="" />}
+			<KeyboardAvoidingView behavior="padding" style={styles.body}>
+				<EditorWebView context={context} />
+				{context ? (
+					<>
+						<BranchStatusPill documentId={context.controller.documentId} />
+						<BottomBar context={context} barName={barName} />
+					</>
+				) : (
+					<View style={StyleSheet.absoluteFill}>
+						<LoadingState />
+					</View>
+				)}
+			</KeyboardAvoidingView>
+			{context && (
+				<EditorSheets
+					context={context}
+					openSheetName={sheetName}
+					onClose={() => setSheetName(undefined)}
+				/>
+			)}
+		</Screen>
+	);
+}
+
+/** The header and the notices. It also registers the shortcuts and the guard on leaving. */
+function TopArea({ context }: { context: EditorContext }): ReactNode {
+	const { controller } = context;
+	const isPurchased = useIsPurchased();
+	useLeaveGuard(controller);
+	useEditorShortcuts(context);
+	return (
+		<>
 			<EditorHeader context={context} />
 			{!isPurchased && (
 				<EditorNoticeArea>
@@ -59,17 +78,7 @@ export function DocumentEditor({ controller }: { controller: DocumentController 
 			)}
 			<SaveFailureBanner controller={controller} />
 			<ConflictNotice controller={controller} />
-			<KeyboardAvoidingView behavior="padding" style={styles.body}>
-				<EditorWebView context={context} />
-				<BranchStatusPill documentId={controller.documentId} />
-				<BottomBar context={context} barName={barName} />
-			</KeyboardAvoidingView>
-			<EditorSheets
-				context={context}
-				openSheetName={sheetName}
-				onClose={() => setSheetName(undefined)}
-			/>
-		</Screen>
+		</>
 	);
 }
 

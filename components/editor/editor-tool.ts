@@ -24,12 +24,15 @@ export interface EditorContext {
 	/** Closes the keyboard and the player first. The page goes on showing its selection. */
 	openSheet(name: SheetName): void;
 	showBar(name: BarName): void;
+}
+
+export interface SelectionActions {
 	searchSelection(): void;
 	clipSelection(): void;
 }
 
 /** One item of the bottom bar or of the header's menu. */
-export interface EditorTool {
+export interface EditorTool<Context = EditorContext> {
 	readonly label: string;
 	readonly icon: LucideIcon;
 	/** Shows the label beside the icon in the bar. */
@@ -39,8 +42,10 @@ export interface EditorTool {
 	isVisible?(state: ToolbarState): boolean;
 	isEnabled?(state: ToolbarState): boolean;
 	isChecked?(state: ToolbarState): boolean;
-	onPress(context: EditorContext): void;
+	onPress(context: Context): void;
 }
+
+export type ToolbarTool = EditorTool<EditorContext & SelectionActions>;
 
 export function createCommandTool(
 	label: string,

@@ -5,7 +5,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { useObservable } from "@/hooks/use-observable";
 import type { ToolbarState } from "@/src/editor/protocol";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
-import type { BarName, EditorContext, EditorTool } from "./editor-tool";
+import type { BarName, EditorContext, ToolbarTool } from "./editor-tool";
 import {
 	FORMAT_TOOLS,
 	READING_TOOLS,
@@ -15,6 +15,7 @@ import {
 } from "./editor-tools";
 import { FloatingBar } from "./floating-bar";
 import { ToolPill } from "./tool-pill";
+import { useSelectionActions } from "./use-selection-actions";
 
 // Below each of these window widths, the main tools fit only without the named part.
 const MIN_WIDTH_FOR_SHORTCUTS = 390;
@@ -47,6 +48,7 @@ interface EditorToolbarProps {
 
 export function EditorToolbar({ context, barName }: EditorToolbarProps): ReactNode {
 	const state = useObservable(context.controller.toolbarState) ?? LOADING_STATE;
+	const selectionActions = useSelectionActions(context.controller);
 	const { width } = useWindowDimensions();
 	const hasShortcuts = width >= MIN_WIDTH_FOR_SHORTCUTS;
 	const [visibleWidth, setVisibleWidth] = useState(0);
@@ -72,7 +74,12 @@ export function EditorToolbar({ context, barName }: EditorToolbarProps): ReactNo
 					]}
 				>
 					{tools.map((tool) => (
-						<ToolButton key={tool.label} tool={tool} state={state} context={context} />
+						<ToolButton
+							key={tool.label}
+							tool={tool}
+							state={state}
+							onPress={() => tool.onPress({ ...context, ...selectionActions })}
+						/>
 					))}
 				</ScrollView>
 				{!isMainBar && (
@@ -89,18 +96,18 @@ export function EditorToolbar({ context, barName }: EditorToolbarProps): ReactNo
 }
 
 interface ToolButtonProps {
-	tool: EditorTool;
+	tool: ToolbarTool;
 	state: ToolbarState;
-	context: EditorContext;
+	onPress(): void;
 }
 
-function ToolButton({ tool, state, context }: ToolButtonProps): ReactNode {
+function ToolButton({ tool, state, onPress }: ToolButtonProps): ReactNode {
 	const { width, fontScale } = useWindowDimensions();
 	const props = {
 		icon: tool.icon,
 		label: tool.label,
 		isDisabled: tool.isEnabled?.(state) === false,
-		onPress: () => tool.onPress(context),
+		onPress,
 	};
 	if (tool.pill === "primary" && width / fontScale < MIN_WIDTH_FOR_PRIMARY_LABEL)
 		return <ToolPill {...props} isPrimary isLabelHidden />;

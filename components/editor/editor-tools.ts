@@ -52,6 +52,7 @@ import {
 	createRouteTool,
 	createSheetTool,
 	type EditorTool,
+	type ToolbarTool,
 } from "./editor-tool";
 
 const AI: EditorTool = { ...createSheetTool("AI", Sparkles, "ai"), pill: "primary" };
@@ -116,7 +117,7 @@ export const TYPING_TOOLS: EditorTool[] = [
 	HIDE_KEYBOARD,
 ];
 
-export const SELECTION_TOOLS: EditorTool[] = [
+export const SELECTION_TOOLS: ToolbarTool[] = [
 	AI,
 	{
 		label: "Search",

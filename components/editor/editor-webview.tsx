@@ -17,9 +17,9 @@ import { useTextSize } from "./text-size-context";
 
 const WIDE_EXTRA_PADDING = 20;
 
-/** Hosts the editor page and relays messages between it and the controller. */
-export function EditorWebView({ context }: { context: EditorContext }): ReactNode {
-	const { controller, openSheet, showBar } = context;
+/** Hosts the editor page. Once `context` is set, it relays messages between page and controller. */
+export function EditorWebView({ context }: { context?: EditorContext }): ReactNode {
+	const controller = context?.controller;
 	const { WebViewHost } = useServices();
 	const session = useSession();
 	const showToast = useShowToast();
@@ -29,12 +29,15 @@ export function EditorWebView({ context }: { context: EditorContext }): ReactNod
 	const extraPadding = useIsWideLayout() ? WIDE_EXTRA_PADDING : 0;
 	const webViewRef = useRef<WebViewHandle>(null);
 	const pageLinkRef = useRef<PageLink>(null);
+	const isPageReadyRef = useRef(false);
 
 	useEffect(() => {
+		if (!controller) return;
 		const pageLink = controller.connectPage((message) =>
 			postHostMessage(webViewRef.current, message),
 		);
 		pageLinkRef.current = pageLink;
+		if (isPageReadyRef.current) void pageLink.receiveMessage({ type: "ready" });
 		return () => void pageLink.disconnectPage();
 	}, [controller]);
 
@@ -53,7 +56,7 @@ export function EditorWebView({ context }: { context: EditorContext }): ReactNod
 	useEffect(() => {
 		if (Platform.OS !== "android") return;
 		const subscription = Keyboard.addListener("keyboardDidHide", () =>
-			controller.sendCommand({ type: "blur" }),
+			controller?.sendCommand({ type: "blur" }),
 		);
 		return () => subscription.remove();
 	}, [controller]);
@@ -61,13 +64,14 @@ export function EditorWebView({ context }: { context: EditorContext }): ReactNod
 	function handleMessage(message: PageMessage): void {
 		switch (message.type) {
 			case "ready":
+				isPageReadyRef.current = true;
 				postHostMessage(
 					webViewRef.current,
 					createAppearanceMessage(colors, fontSize, extraPadding),
 				);
 				postHostMessage(webViewRef.current, { type: "setEditable", isEditable });
 				// A reloaded page has no search in progress.
-				showBar("main");
+				context?.showBar("main");
 				break;
 			case "update":
 			case "activity":
@@ -83,7 +87,7 @@ export function EditorWebView({ context }: { context: EditorContext }): ReactNod
 				showToast({ message: "Images were left out. A document holds text and tables." });
 				break;
 			case "nodeTapped":
-				openSheet(message.nodeName);
+				context?.openSheet(message.nodeName);
 				break;
 		}
 	}

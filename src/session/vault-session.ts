@@ -22,13 +22,16 @@ import {
 /** The vault's life cycle, from launch until the app exits. Transitions never overlap. */
 export class VaultSession {
 	readonly state = createObservable<SessionState>({ status: "starting" });
+	/** True during key derivation or a biometric prompt, and until its result has been applied. */
+	readonly isUnlocking = createObservable(false);
+	readonly completedLockCount = createObservable(0);
 	readonly resources: SessionResources;
 	readonly biometricPrompt: BiometricPrompt;
 	private readonly mutex = new Mutex();
 	/** Also set behind the lock screen, while the work that an auto-lock found running finishes. */
 	private vault?: UnlockedVault;
 	private inactivityTimer?: InactivityTimer;
-	private lockCount = 0;
+	private startedLockCount = 0;
 
 	constructor(
 		private readonly services: Services,
@@ -84,7 +87,7 @@ export class VaultSession {
 			const state = this.state.getValue();
 			if (state.status !== "unlocked") return;
 			const { vault } = state;
-			this.lockCount += 1;
+			this.startedLockCount += 1;
 			this.inactivityTimer?.stopTimer();
 			this.inactivityTimer = undefined;
 			this.state.setValue({ status: "locking", reason, vault });
@@ -92,6 +95,7 @@ export class VaultSession {
 			if (reason.type === "inactivity") void this.closeVaultWhenIdle(vault);
 			else await this.closeCurrentVault();
 			this.state.setValue({ status: "locked", reason });
+			this.completedLockCount.setValue(this.startedLockCount);
 		});
 	}
 
@@ -145,12 +149,20 @@ export class VaultSession {
 		return { status: "locked", reason: { type: "launch" } };
 	}
 
-	/** Passphrase and biometric attempts can overlap, and the slower one must not undo a later lock. */
 	private async unlockVault(readDataKey: () => Promise<Uint8Array>): Promise<UnlockedVault> {
-		const initialLockCount = this.lockCount;
-		const dataKey = await readDataKey();
+		const initialLockCount = this.startedLockCount;
+		this.isUnlocking.setValue(true);
+		try {
+			return await this.completeUnlock(await readDataKey(), initialLockCount);
+		} finally {
+			this.isUnlocking.setValue(false);
+		}
+	}
+
+	/** Passphrase and biometric attempts can overlap, and the slower one must not undo a later lock. */
+	private completeUnlock(dataKey: Uint8Array, initialLockCount: number): Promise<UnlockedVault> {
 		return this.mutex.runExclusive(async () => {
-			if (this.lockCount !== initialLockCount)
+			if (this.startedLockCount !== initialLockCount)
 				throw new AppError("vaultLocked", "the vault was locked during readDataKey");
 			this.vault ??= await openVault(this.resources, dataKey, this.jobHandlers);
 			this.inactivityTimer ??= this.createInactivityTimer(this.vault);
@@ -173,11 +185,11 @@ export class VaultSession {
 	}
 
 	private async closeVaultWhenIdle(vault: UnlockedVault): Promise<void> {
-		const initialLockCount = this.lockCount;
+		const initialLockCount = this.startedLockCount;
 		await vault.tasks.waitUntilIdle();
 		await vault.jobs.waitUntilIdle();
 		await this.mutex.runExclusive(async () => {
-			if (this.lockCount === initialLockCount && this.state.getValue().status === "locked")
+			if (this.startedLockCount === initialLockCount && this.state.getValue().status === "locked")
 				await this.closeCurrentVault();
 		});
 	}

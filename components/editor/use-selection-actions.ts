@@ -1,25 +1,36 @@
 import { router } from "expo-router";
+import { useStartWebSearch } from "@/components/web-search/use-start-web-search";
 import { useShowToast } from "@/contexts/toast-context";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { clipSelectionToNote } from "@/src/actions/clips";
+import { getPlainText } from "@/src/documents/body";
 import type { DocumentController } from "@/src/editor/document-controller";
+import type { SelectionActions } from "./editor-tool";
 
-/** Returns a function that saves the editor's selection as a note and offers to open it. */
-export function useClipSelection(controller: DocumentController): () => Promise<void> {
+export function useSelectionActions(controller: DocumentController): SelectionActions {
 	const vault = useVault();
 	const showToast = useShowToast();
+	const startWebSearch = useStartWebSearch();
+
+	async function searchSelection(): Promise<void> {
+		const { body, selection } = await controller.readState();
+		controller.sendCommand({ type: "blur" });
+		await startWebSearch(controller.projectId, getPlainText(body, selection));
+	}
 
 	function openNote(sourceId: string): void {
 		controller.sendCommand({ type: "blur" });
 		router.push(`/sources/${sourceId}`);
 	}
 
-	return useAction(async () => {
+	const { runAction: clipSelection } = useAction(async () => {
 		const sourceId = await clipSelectionToNote(vault, controller);
 		showToast({
 			message: "Saved to Research as a note.",
 			action: { label: "Open", onPress: () => openNote(sourceId) },
 		});
-	}).runAction;
+	});
+
+	return { searchSelection, clipSelection };
 }

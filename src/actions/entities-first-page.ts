@@ -1,30 +1,23 @@
 import { groupEntities } from "@/src/entities/entity-list";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
+import { type Change, updateRecord } from "@/src/stores/changes";
 import { PAGE_SIZE } from "@/src/stores/record-store";
 import type { Entity } from "@/src/stores/schemas/entity";
-import type { RegisterId } from "@/src/stores/schemas/project";
-import { getSettings } from "@/src/stores/settings";
-import { updateSettings } from "./settings";
+import type { Project } from "@/src/stores/schemas/project";
+import { isJsonEqual } from "@/src/stores/stored-record";
 
-/** Ordering a list decrypts all of it, so this stores which of `entities` to decrypt first next time. */
-export async function saveFirstEntityPage(
-	vault: UnlockedVault,
-	entities: readonly Entity[],
-	registerId: RegisterId,
-): Promise<void> {
-	if (entities.length <= PAGE_SIZE) return;
-	const firstEntityIds = groupEntities(entities, registerId)
-		.slice(0, PAGE_SIZE)
-		.map(({ entity }) => entity.id);
-	if (firstEntityIds.join() !== getSettings(vault.store).firstEntityIds.join())
-		await updateSettings(vault, { firstEntityIds });
+/** Updates `firstEntityIds`. `project` and `entities` are as they will be after the commit. */
+export function createFirstPageChanges(project: Project, entities: readonly Entity[]): Change[] {
+	const items = entities.length > PAGE_SIZE ? groupEntities(entities, project.register) : [];
+	const firstEntityIds = items.slice(0, PAGE_SIZE).map(({ entity }) => entity.id);
+	if (isJsonEqual(firstEntityIds, project.firstEntityIds ?? [])) return [];
+	return [updateRecord("projects", project.id, { firstEntityIds })];
 }
 
-/** Returns no entities if the stored page belongs to another project. */
+/** Returns no entities for a list that fits one page. */
 export async function loadFirstEntityPage(
 	{ store }: UnlockedVault,
-	projectId: string,
+	{ firstEntityIds = [] }: Project,
 ): Promise<Entity[]> {
-	const { records } = await store.loadRecordsById("entities", getSettings(store).firstEntityIds);
-	return records.filter((entity) => entity.projectId === projectId);
+	return (await store.loadRecordsById("entities", firstEntityIds)).records;
 }

@@ -8,6 +8,7 @@ import { DEFAULT_DOCUMENT_TITLE } from "@/src/stores/schemas/document";
 import type { NewProject, Project, RegisterId } from "@/src/stores/schemas/project";
 import { createSettingsChange, getSettings } from "@/src/stores/settings";
 import { createDocument, listDocumentIds, openDocument } from "./documents";
+import { createFirstPageChanges } from "./entities-first-page";
 
 /** `privileged` can only be turned on. */
 type ProjectPatch = Partial<
@@ -61,17 +62,23 @@ export async function openProject(vault: UnlockedVault, projectId: string): Prom
 	return createDocument(vault, projectId, DEFAULT_DOCUMENT_TITLE);
 }
 
-export function updateProject(
+export async function updateProject(
 	{ store }: UnlockedVault,
 	projectId: string,
 	patch: ProjectPatch,
 ): Promise<void> {
-	return store.commitChanges([
+	const changes = [
 		updateRecord("projects", projectId, ({ privileged }) => ({
 			...patch,
 			privileged: patch.privileged || privileged,
 		})),
-	]);
+	];
+	if (patch.register) {
+		const project = await store.loadRecord("projects", projectId);
+		const { records } = await store.loadRecords("entities", projectId);
+		changes.push(...createFirstPageChanges({ ...project, ...patch }, records));
+	}
+	await store.commitChanges(changes);
 }
 
 /** Deletes the project with every record and blob in it, and aborts its jobs. */

@@ -1,8 +1,7 @@
-import { v4 as createId } from "uuid";
 import type { UnlistedName } from "@/src/entities/unlisted-names";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
-import { insertRecord } from "@/src/stores/changes";
 import type { RegisterId } from "@/src/stores/schemas/project";
+import { createEntity } from "./entities";
 
 /** A register without a type for organisations lists them with its people. */
 const ENTITY_TYPE_IDS: Record<RegisterId, { person: string; organisation?: string }> = {
@@ -20,23 +19,19 @@ const ENTITY_TYPE_IDS: Record<RegisterId, { person: string; organisation?: strin
 
 /** Adds a name that `findUnlistedNames` found to the project as a protected entity. */
 export async function protectUnlistedName(
-	{ store }: UnlockedVault,
+	vault: UnlockedVault,
 	projectId: string,
 	{ name, kind }: UnlistedName,
 ): Promise<void> {
-	const typeIds = ENTITY_TYPE_IDS[(await store.loadRecord("projects", projectId)).register];
-	await store.commitChanges([
-		insertRecord("entities", {
-			id: createId(),
-			projectId,
-			type: typeIds[kind] ?? typeIds.person,
-			name,
-			aliases: [],
-			protected: true,
-			// An organisation listed with the people must not be generalised as "a patient".
-			generalisation: typeIds[kind] ? "" : "an organisation",
-			notes: "",
-			fields: {},
-		}),
-	]);
+	const typeIds = ENTITY_TYPE_IDS[(await vault.store.loadRecord("projects", projectId)).register];
+	await createEntity(vault, projectId, {
+		type: typeIds[kind] ?? typeIds.person,
+		name,
+		aliases: [],
+		protected: true,
+		// An organisation listed with the people must not be generalised as "a patient".
+		generalisation: typeIds[kind] ? "" : "an organisation",
+		notes: "",
+		fields: {},
+	});
 }

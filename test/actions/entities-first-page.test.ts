@@ -1,31 +1,64 @@
-import { loadFirstEntityPage, saveFirstEntityPage } from "@/src/actions/entities-first-page";
-import { createProject } from "@/src/actions/projects";
+import { createEntity, deleteEntity, updateEntity } from "@/src/actions/entities";
+import { loadFirstEntityPage } from "@/src/actions/entities-first-page";
+import { updateProject } from "@/src/actions/projects";
 import { PAGE_SIZE } from "@/src/stores/record-store";
-import { insertEntity } from "../support/research-records";
+import { buildEntity } from "../entities/entity-fixture";
 import { createTestProject, restartAndUnlock } from "../support/test-vault";
 
-const NAMES = Array.from({ length: PAGE_SIZE + 5 }, (_, index) => `Party ${100 + index}`);
+const NAMES = Array.from({ length: PAGE_SIZE + 1 }, (_, index) => `Party ${100 + index}`);
 
-async function saveLongList() {
-	const app = await createTestProject();
-	const entities = [];
-	for (const name of [...NAMES].reverse()) entities.push(await insertEntity(app, name));
-	await saveFirstEntityPage(app.vault, entities, "legal");
-	return app;
+/** Inserts `names` in reverse. `entityIds` has the order of `names`. */
+async function createList(names = NAMES) {
+	const app = await createTestProject({ register: "legal" });
+	const entityIds = [];
+	for (const name of [...names].reverse())
+		entityIds.unshift(await createEntity(app.vault, app.projectId, buildEntity(name)));
+	return { ...app, entityIds };
 }
 
-test("after a restart, the first page has the list's first rows", async () => {
-	const app = await saveLongList();
-	const { vault } = await restartAndUnlock(app.device);
+async function loadFirstNames({ device, projectId }) {
+	const { vault } = await restartAndUnlock(device);
+	const project = await vault.store.loadRecord("projects", projectId);
+	return (await loadFirstEntityPage(vault, project)).map(({ name }) => name);
+}
 
-	const page = await loadFirstEntityPage(vault, app.projectId);
+test("the first page has the first rows of a list that was never shown", async () => {
+	const app = await createList();
 
-	expect(page.map(({ name }) => name)).toEqual(NAMES.slice(0, PAGE_SIZE));
+	expect(await loadFirstNames(app)).toEqual(NAMES.slice(0, PAGE_SIZE));
 });
 
-test("another project gets none of the stored page", async () => {
-	const { vault } = await saveLongList();
-	const project = await createProject(vault, { name: "B", register: "legal", privileged: false });
+test("a list that fits one page has no stored page", async () => {
+	const app = await createList(NAMES.slice(0, PAGE_SIZE));
 
-	expect(await loadFirstEntityPage(vault, project.id)).toEqual([]);
+	expect(await loadFirstNames(app)).toEqual([]);
+});
+
+test("a renamed entity moves into the first page", async () => {
+	const app = await createList();
+	const initialValues = buildEntity(NAMES.at(-1));
+
+	await updateEntity(app.vault, app.entityIds.at(-1), {
+		initialValues,
+		values: { ...initialValues, name: "Abbott" },
+	});
+
+	expect(await loadFirstNames(app)).toEqual(["Abbott", ...NAMES.slice(0, PAGE_SIZE - 1)]);
+});
+
+test("a deleted entity leaves the first page", async () => {
+	const app = await createList();
+
+	await deleteEntity(app.vault, app.entityIds[0]);
+
+	expect(await loadFirstNames(app)).toEqual(NAMES.slice(1, PAGE_SIZE));
+});
+
+test("a change of register reorders the first page", async () => {
+	const app = await createList();
+	await createEntity(app.vault, app.projectId, buildEntity("Zora", { type: "character" }));
+
+	await updateProject(app.vault, app.projectId, { register: "fiction" });
+
+	expect(await loadFirstNames(app)).toEqual(["Zora", ...NAMES.slice(0, PAGE_SIZE - 1)]);
 });

@@ -1,7 +1,9 @@
 import { fireEventAsync } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
 import { createEntity } from "@/src/actions/entities";
+import { decodeUtf8 } from "@/src/services/text-encoding";
 import { updateRecord } from "@/src/stores/changes";
+import { PAGE_SIZE } from "@/src/stores/record-store";
 import { buildEntity } from "../entities/entity-fixture";
 import { fillField, pressButton, renderUnlockedApp } from "../support/render-app";
 import { PASSPHRASE } from "../support/test-device";
@@ -14,6 +16,23 @@ async function renderKnowledgeTab(projectFields = {}) {
 	await renderUnlockedApp(app, "/knowledge");
 	return { ...app, entityId };
 }
+
+test("a long list shows its first rows before its other entities are decrypted", async () => {
+	const app = await createTestProject();
+	const lastId = await createEntity(app.vault, app.projectId, buildEntity("Zimmer"));
+	for (let index = 0; index < PAGE_SIZE; index++)
+		await createEntity(app.vault, app.projectId, buildEntity(`Party ${100 + index}`));
+	const { cryptography } = await renderUnlockedApp(app);
+	const { decryptBytes } = cryptography;
+	cryptography.decryptBytes = (key, ciphertext, associatedData) =>
+		decodeUtf8(associatedData).includes(lastId)
+			? new Promise(() => undefined)
+			: decryptBytes(key, ciphertext, associatedData);
+
+	await fireEventAsync.press(await screen.findByRole("tab", { name: "Knowledge" }));
+
+	expect(await screen.findByText("Party 100")).toBeOnTheScreen();
+});
 
 test("a change of type keeps the hidden fields and the protection", async () => {
 	const { device, entityId } = await renderKnowledgeTab();

@@ -26,6 +26,8 @@ export const projectSchema = z.object({
 	privileged: z.boolean(),
 	keepResearchLocal: z.boolean(),
 	lastEditedDocumentId: idSchema,
+	/** Ordering a long entity list decrypts all of it, so these are decrypted and shown first. */
+	firstEntityIds: z.array(idSchema).optional(),
 	createdAt: timestampSchema,
 	updatedAt: timestampSchema,
 });

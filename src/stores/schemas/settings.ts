@@ -18,8 +18,6 @@ export const settingsSchema = z.object({
 		.default(5),
 	/** The provider of new cloud runs. */
 	cloudProviderId: providerIdSchema.nullable().default(null),
-	/** The first page of the long entity list that was shown last. */
-	firstEntityIds: z.array(idSchema).default([]),
 	/** Set during a restore, so that it remains after a crash. */
 	isRestoreUnfinished: z.boolean().default(false),
 	keepResearchLocal: z.boolean().default(false),

@@ -33,12 +33,12 @@ export function createFakeKeychain(disk: Disk, conditions: Conditions): Keychain
 		},
 		writeBiometricKey: (key) => writeItem(BIOMETRIC_KEY_PATH, key),
 		deleteBiometricKey: () => disk.deleteFile(BIOMETRIC_KEY_PATH),
-		readProviderKey: async (providerId) => {
-			const bytes = await disk.readFile(`keychain/${providerId}`);
+		readProviderKey: async (name) => {
+			const bytes = await disk.readFile(`keychain/${name}`);
 			return bytes && decodeUtf8(bytes);
 		},
-		writeProviderKey: (providerId, key) => writeItem(`keychain/${providerId}`, encodeUtf8(key)),
-		deleteProviderKey: (providerId) => disk.deleteFile(`keychain/${providerId}`),
+		writeProviderKey: (name, key) => writeItem(`keychain/${name}`, encodeUtf8(key)),
+		deleteProviderKey: (name) => disk.deleteFile(`keychain/${name}`),
 		readPairings: async () => {
 			const bytes = await disk.readFile(PAIRINGS_PATH);
 			return bytes && decodeUtf8(bytes);

@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import { v4 as createId } from "uuid";
 import { z } from "zod";
 import type { ProviderConnection } from "@/src/ai/cloud/provider-api";
@@ -5,10 +6,16 @@ import { requestModelNames } from "@/src/ai/cloud/provider-client";
 import { loadProvider, PROVIDER_APIS } from "@/src/ai/cloud/providers";
 import { parseRequestUrl } from "@/src/network/address-policy";
 import { AppError } from "@/src/services/app-error";
-import type { ProviderId } from "@/src/services/keychain";
+import {
+	getProviderKeyName,
+	KEY_SLOTS,
+	type Keychain,
+	type ProviderId,
+	type ProviderKeyName,
+} from "@/src/services/keychain";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { deleteRecord, insertRecord, updateRecord } from "@/src/stores/changes";
-import type { Provider } from "@/src/stores/schemas/provider";
+import { getStoredKeyName, type Provider } from "@/src/stores/schemas/provider";
 import { createSettingsChange, getSettings } from "@/src/stores/settings";
 
 export const credentialsSchema = z.object({
@@ -22,34 +29,18 @@ export const credentialsSchema = z.object({
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
+/** Concurrent changes would write to the same free key slot. */
+const keychainMutex = new Mutex();
+
 /** Tests the connection, and stores `credentials` only if it works. */
 export async function connectProvider(
 	vault: UnlockedVault,
 	providerId: ProviderId,
 	credentials: Credentials,
 ): Promise<void> {
-	const { store, services } = vault;
 	const connection = await createConnection(vault, providerId, credentials);
 	await requestModelNames(vault, connection);
-
-	const { api, baseUrl, key } = connection;
-	const provider = await loadProvider(store, providerId);
-	const fields = { endpoint: api.baseUrl ? null : baseUrl, hasKey: key !== undefined };
-	const isNewAddress = provider?.endpoint !== fields.endpoint;
-	// No key is stored while the address changes, so no failure can send one to the wrong server.
-	if (isNewAddress) await services.keychain.deleteProviderKey(providerId);
-	if (isNewAddress && provider)
-		await store.commitChanges([
-			updateRecord("providers", provider.id, { ...fields, hasKey: false }),
-		]);
-	if (key) await services.keychain.writeProviderKey(providerId, key);
-
-	if (!provider) {
-		const record = { ...fields, id: createId(), provider: providerId, modelName: null };
-		await store.commitChanges([insertRecord("providers", record)]);
-	} else if (store.getRecord("providers", provider.id)?.hasKey !== fields.hasKey) {
-		await store.commitChanges([updateRecord("providers", provider.id, fields)]);
-	}
+	await keychainMutex.runExclusive(() => storeConnection(vault, providerId, connection));
 }
 
 export interface ModelList {
@@ -83,16 +74,64 @@ export function selectProviderModel(
 }
 
 /** Deletes the provider's key and configuration. No other provider takes its place. */
-export async function removeProvider(
+export function removeProvider(
 	{ store, services }: UnlockedVault,
 	{ id, provider }: Provider,
 ): Promise<void> {
-	const isInUse = getSettings(store).cloudProviderId === provider;
-	await store.commitChanges([
-		deleteRecord(id),
-		...(isInUse ? [createSettingsChange(store, { cloudProviderId: null })] : []),
-	]);
-	await services.keychain.deleteProviderKey(provider);
+	return keychainMutex.runExclusive(async () => {
+		const isInUse = getSettings(store).cloudProviderId === provider;
+		await store.commitChanges([
+			deleteRecord(id),
+			...(isInUse ? [createSettingsChange(store, { cloudProviderId: null })] : []),
+		]);
+		for (const keySlot of KEY_SLOTS)
+			await deleteUnusedKey(services.keychain, getProviderKeyName(provider, keySlot));
+	});
+}
+
+/** Writes the key to the free slot, so that one commit changes the address and the key together. */
+async function storeConnection(
+	{ store, services: { keychain } }: UnlockedVault,
+	providerId: ProviderId,
+	{ api, baseUrl, key }: ProviderConnection,
+): Promise<void> {
+	const provider = await loadProvider(store, providerId);
+	const endpoint = api.baseUrl ? null : baseUrl;
+	if (provider?.endpoint === endpoint && (await readStoredKey(keychain, provider)) === key) return;
+
+	const keySlot = provider?.keySlot === "primary" ? "secondary" : "primary";
+	const keyName = getProviderKeyName(providerId, keySlot);
+	const fields = { endpoint, hasKey: key !== undefined, keySlot } as const;
+	const change = provider
+		? updateRecord("providers", provider.id, fields)
+		: insertRecord("providers", {
+				...fields,
+				id: createId(),
+				provider: providerId,
+				modelName: null,
+			});
+
+	if (key) await keychain.writeProviderKey(keyName, key);
+	try {
+		await store.commitChanges([change]);
+	} catch (error) {
+		await deleteUnusedKey(keychain, keyName);
+		throw error;
+	}
+	if (provider) await deleteUnusedKey(keychain, getProviderKeyName(providerId, provider.keySlot));
+}
+
+async function readStoredKey(
+	keychain: Keychain,
+	provider: Provider | undefined,
+): Promise<string | undefined> {
+	const keyName = getStoredKeyName(provider);
+	return keyName && keychain.readProviderKey(keyName);
+}
+
+/** It never rejects: the next unlock deletes an item that no record refers to. */
+function deleteUnusedKey(keychain: Keychain, keyName: ProviderKeyName): Promise<void> {
+	return keychain.deleteProviderKey(keyName).catch(() => undefined);
 }
 
 /** A stored key is used only with the address that it was entered for. */
@@ -105,9 +144,9 @@ async function createConnection(
 	const baseUrl = api.baseUrl ?? parseEndpoint(credentials.address);
 	if (credentials.key) return { api, baseUrl, key: credentials.key };
 
-	const storedBaseUrl = api.baseUrl ?? (await loadProvider(store, providerId))?.endpoint;
-	const key =
-		storedBaseUrl === baseUrl ? await services.keychain.readProviderKey(providerId) : undefined;
+	const provider = await loadProvider(store, providerId);
+	const isStoredAddress = (api.baseUrl ?? provider?.endpoint) === baseUrl;
+	const key = isStoredAddress ? await readStoredKey(services.keychain, provider) : undefined;
 	if (key || !api.baseUrl) return { api, baseUrl, key };
 	throw new AppError("providerKeyMissing", `${providerId} needs a key`, { providerName: api.name });
 }

@@ -82,13 +82,13 @@ export function createKeychain(): Keychain {
 				.runExclusive(() => deleteItemAsync(BIOMETRIC_ITEM_NAME, BIOMETRIC_ITEM_OPTIONS))
 				.catch(throwKeychainError),
 
-		readProviderKey: (providerId) => readItem(providerId, PROVIDER_ITEM_OPTIONS),
+		readProviderKey: (name) => readItem(name, PROVIDER_ITEM_OPTIONS),
 
-		writeProviderKey: (providerId, key) =>
-			setItemAsync(providerId, key, PROVIDER_ITEM_OPTIONS).catch(throwKeychainError),
+		writeProviderKey: (name, key) =>
+			setItemAsync(name, key, PROVIDER_ITEM_OPTIONS).catch(throwKeychainError),
 
-		deleteProviderKey: (providerId) =>
-			deleteItemAsync(providerId, PROVIDER_ITEM_OPTIONS).catch(throwKeychainError),
+		deleteProviderKey: (name) =>
+			deleteItemAsync(name, PROVIDER_ITEM_OPTIONS).catch(throwKeychainError),
 
 		readPairings: () => readItem(PAIRINGS_ITEM_NAME, PAIRINGS_ITEM_OPTIONS),
 

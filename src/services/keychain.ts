@@ -1,6 +1,20 @@
 export const PROVIDER_IDS = ["openai", "anthropic", "ollama"] as const;
 export type ProviderId = (typeof PROVIDER_IDS)[number];
 
+/** A provider has two items, so that a new key is written while the old one is still in use. */
+export const KEY_SLOTS = ["primary", "secondary"] as const;
+type KeySlot = (typeof KEY_SLOTS)[number];
+export type ProviderKeyName = ProviderId | `${ProviderId}-secondary`;
+
+export function getProviderKeyName(providerId: ProviderId, keySlot: KeySlot): ProviderKeyName {
+	return keySlot === "primary" ? providerId : `${providerId}-secondary`;
+}
+
+/** The keychain cannot list its items. */
+export const PROVIDER_KEY_NAMES = PROVIDER_IDS.flatMap((providerId) =>
+	KEY_SLOTS.map((keySlot) => getProviderKeyName(providerId, keySlot)),
+);
+
 /** Items never leave this device, by backup or otherwise. */
 export interface Keychain {
 	/**
@@ -13,11 +27,11 @@ export interface Keychain {
 	/** Rejects with `keychainFailed`. */
 	deleteBiometricKey(): Promise<void>;
 	/** Shows no prompt. Rejects with `keychainFailed`. */
-	readProviderKey(providerId: ProviderId): Promise<string | undefined>;
+	readProviderKey(name: ProviderKeyName): Promise<string | undefined>;
 	/** Rejects with `keychainFailed`. */
-	writeProviderKey(providerId: ProviderId, key: string): Promise<void>;
+	writeProviderKey(name: ProviderKeyName, key: string): Promise<void>;
 	/** Rejects with `keychainFailed`. */
-	deleteProviderKey(providerId: ProviderId): Promise<void>;
+	deleteProviderKey(name: ProviderKeyName): Promise<void>;
 	/** Returns the paired devices and their keys as JSON. Rejects with `keychainFailed`. */
 	readPairings(): Promise<string | undefined>;
 	/** Rejects with `keychainFailed`. */
@@ -31,6 +45,6 @@ export async function clearKeychain(keychain: Keychain): Promise<void> {
 	await Promise.allSettled([
 		keychain.deleteBiometricKey(),
 		keychain.deletePairings(),
-		...PROVIDER_IDS.map((providerId) => keychain.deleteProviderKey(providerId)),
+		...PROVIDER_KEY_NAMES.map((name) => keychain.deleteProviderKey(name)),
 	]);
 }

@@ -1,5 +1,6 @@
-import { type Keychain, PROVIDER_IDS } from "@/src/services/keychain";
+import { type Keychain, PROVIDER_KEY_NAMES } from "@/src/services/keychain";
 import type { RecordStore } from "@/src/stores/record-store";
+import { getStoredKeyName } from "@/src/stores/schemas/provider";
 import { ROOT_ID } from "@/src/stores/tables";
 import type { VaultHeader } from "@/src/vault/vault-header";
 
@@ -13,11 +14,11 @@ export async function deleteOrphanedKeys(
 	{ biometricsEnabled }: VaultHeader,
 ): Promise<void> {
 	const { records, unreadableCount } = await store.loadRecords("providers", ROOT_ID);
-	const orphanedIds = PROVIDER_IDS.filter(
-		(id) =>
-			unreadableCount === 0 && !records.some(({ provider, hasKey }) => provider === id && hasKey),
+	const storedNames = records.map(getStoredKeyName);
+	const orphanedNames = PROVIDER_KEY_NAMES.filter(
+		(name) => unreadableCount === 0 && !storedNames.includes(name),
 	);
-	const deletions = orphanedIds.map((id) => keychain.deleteProviderKey(id));
+	const deletions = orphanedNames.map((name) => keychain.deleteProviderKey(name));
 	if (!biometricsEnabled) deletions.push(keychain.deleteBiometricKey());
 	// An open biometric prompt blocks the keychain, which must not block unlocking.
 	void Promise.allSettled(deletions);

@@ -88,7 +88,7 @@ describe("after every feature is used with a marker in each text", () => {
 
 	test("the keychain holds it only as a provider's key and a paired device's name", () => {
 		expect(new Set(scanFiles(selectFiles(writes, "keychain/")))).toEqual(
-			new Set(["keychain/ollama", "keychain/pairings"]),
+			new Set(["keychain/ollama-secondary", "keychain/pairings"]),
 		);
 	});
 

@@ -36,6 +36,7 @@ test("a device's own records are never published", async () => {
 			provider: "ollama",
 			endpoint: null,
 			hasKey: false,
+			keySlot: "primary",
 			modelName: null,
 		}),
 		insertRecord("searchRequests", {

@@ -1,8 +1,8 @@
 import { parseRequestUrl } from "@/src/network/address-policy";
 import { AppError } from "@/src/services/app-error";
-import type { ProviderId } from "@/src/services/keychain";
+import type { ProviderId, ProviderKeyName } from "@/src/services/keychain";
 import type { RecordStore } from "@/src/stores/record-store";
-import type { Provider } from "@/src/stores/schemas/provider";
+import { getStoredKeyName, type Provider } from "@/src/stores/schemas/provider";
 import { ROOT_ID } from "@/src/stores/tables";
 import { ANTHROPIC_API } from "./anthropic-api";
 import { OLLAMA_API } from "./ollama-api";
@@ -19,6 +19,7 @@ export const PROVIDER_APIS: Record<ProviderId, ProviderApi> = {
 export interface CloudModel {
 	readonly api: ProviderApi;
 	readonly baseUrl: string;
+	readonly keyName: ProviderKeyName | undefined;
 	readonly modelName: string;
 	/** The host of `baseUrl`. */
 	readonly destination: string;
@@ -46,6 +47,7 @@ export async function findCloudModel(
 	return {
 		api,
 		baseUrl,
+		keyName: getStoredKeyName(provider),
 		modelName: provider.modelName,
 		destination: parseRequestUrl(baseUrl).host,
 		displayName: `${api.name} · ${provider.modelName}`,

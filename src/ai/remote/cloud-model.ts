@@ -22,7 +22,7 @@ export async function createCloudModel(
 		const errorParams = { providerName: api.name };
 		if (model.destination !== request.destination)
 			throw new AppError("providerAddressChanged", "destination was not approved", errorParams);
-		const key = await services.keychain.readProviderKey(providerId);
+		const key = model.keyName && (await services.keychain.readProviderKey(model.keyName));
 		if (!key && api.baseUrl)
 			throw new AppError("providerKeyMissing", `keychain has no ${providerId} key`, errorParams);
 

@@ -38,6 +38,7 @@ export async function createCloudProject(providerId, serverUrl, projectOptions =
 			provider: providerId,
 			endpoint: baseUrl ? null : serverUrl,
 			hasKey: true,
+			keySlot: "primary",
 			modelName: "tiny",
 		}),
 	]);

@@ -69,8 +69,11 @@ export const MODEL_SCENARIOS: Scenario[] = [
 		name: "connectProvider with a new address",
 		prepareApp: (app) => connectOllama(app, "", SAMPLE_PROVIDER_KEY),
 		runAction: (app) => connectOllama(app, `/${MARKER}`, MARKER),
-		// The keychain and the database share no transaction, so the provider has no key in between.
-		partialFields: ["endpoint", "hasKey", "keychain/ollama"],
+	},
+	{
+		name: "connectProvider with a new address and no key",
+		prepareApp: (app) => connectOllama(app, "", SAMPLE_PROVIDER_KEY),
+		runAction: (app) => connectOllama(app, `/${MARKER}`, ""),
 	},
 	{
 		name: "selectProviderModel",

@@ -14,7 +14,7 @@ function createStreamTarget(api, events) {
 	return {
 		validInput: events.map(formatEvent).join(""),
 		parseInput(bytes) {
-			const reader = createReplyReader({ api, baseUrl: "", key: "sk-test" }, () => undefined);
+			const reader = createReplyReader({ api, key: "sk-test", prompt: "Write." }, () => undefined);
 			const splitOffset = Math.floor(bytes.length / 2);
 			reader.readChunk(bytes.subarray(0, splitOffset));
 			reader.readChunk(bytes.subarray(splitOffset));

@@ -28,8 +28,9 @@ export async function streamReply(
 	{ modelName, payload, maxOutputTokenCount, signal, onTextDelta }: ReplyRequest,
 ): Promise<GenerationResult> {
 	const { api, key } = connection;
+	const sentRequest = { api, key, prompt: payload.content.text };
 	let receivedText = "";
-	const reader = createReplyReader(connection, (textDelta) => {
+	const reader = createReplyReader(sentRequest, (textDelta) => {
 		receivedText += textDelta;
 		onTextDelta(textDelta);
 	});
@@ -53,7 +54,7 @@ export async function streamReply(
 		},
 		describeResponse: () => redactKey(receivedText, key) || undefined,
 	});
-	if (status !== STATUS_OK) throw createStatusError(connection, status, decodeUtf8(body));
+	if (status !== STATUS_OK) throw createStatusError(sentRequest, status, decodeUtf8(body));
 	return reader.getResult();
 }
 

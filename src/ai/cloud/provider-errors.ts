@@ -1,7 +1,9 @@
 import { z } from "zod";
 import { KEY_REPLACEMENT, redactKey } from "@/src/network/key-redaction";
 import { AppError, type ErrorCode } from "@/src/services/app-error";
+import type { ErrorParams } from "@/src/services/errors/message-table";
 import { parseJson } from "@/src/services/json";
+import { truncateAtQuotation } from "./error-quotation";
 import type { ProviderConnection } from "./provider-api";
 
 const MAX_MESSAGE_LENGTH = 300;
@@ -19,32 +21,44 @@ const errorSchema = z.union([
 	messageSchema,
 ]);
 
+/** What a provider was sent, which its error message must not repeat. */
+export interface SentRequest extends Pick<ProviderConnection, "api" | "key"> {
+	/** Absent in a request for the model list. */
+	readonly prompt?: string;
+}
+
 export function createStatusError(
-	{ api, key }: ProviderConnection,
+	request: SentRequest,
 	status: number,
 	bodyText: string,
 ): AppError {
 	const defaultCode = status < 400 ? "providerRedirected" : "providerFailed";
 	return new AppError(STATUS_ERROR_CODES[status] ?? defaultCode, `received status ${status}`, {
-		providerName: api.name,
+		...createErrorParams(request, parseErrorMessage(bodyText)),
 		status,
-		providerMessage: parseErrorMessage(bodyText, key),
 	});
 }
 
 /** `data` is an error event or a malformed event. */
-export function createEventError({ api, key }: ProviderConnection, data: string): AppError {
-	const providerMessage = parseErrorMessage(data, key);
-	const code = providerMessage ? "providerStreamFailed" : "providerResponseInvalid";
-	return new AppError(code, "stream event is not part of a reply", {
-		providerName: api.name,
-		providerMessage,
-	});
+export function createEventError(request: SentRequest, data: string): AppError {
+	const message = parseErrorMessage(data);
+	return new AppError(
+		message ? "providerStreamFailed" : "providerResponseInvalid",
+		"stream event is not part of a reply",
+		createErrorParams(request, message),
+	);
 }
 
-function parseErrorMessage(text: string, key: string | undefined): string {
-	return redactKey(parseJson(errorSchema, text) ?? "", key)
+function parseErrorMessage(text: string): string {
+	return parseJson(errorSchema, text)?.trim() ?? "";
+}
+
+function createErrorParams({ api, key, prompt }: SentRequest, message: string): ErrorParams {
+	const redactedMessage = redactKey(message, key)
 		.replace(PARTIAL_KEY_PATTERN, KEY_REPLACEMENT)
-		.slice(0, MAX_MESSAGE_LENGTH)
-		.trim();
+		.slice(0, MAX_MESSAGE_LENGTH);
+	const providerMessage = truncateAtQuotation(redactedMessage, [key, prompt].join(" "));
+	// Only the response to a prompt is logged.
+	const isRestInLog = prompt !== undefined && providerMessage !== redactedMessage;
+	return { providerName: api.name, providerMessage, ...(isRestInLog && { omittedText: "logged" }) };
 }

@@ -2,8 +2,7 @@ import { createParser } from "eventsource-parser";
 import { redactKey } from "@/src/network/key-redaction";
 import { AppError } from "@/src/services/app-error";
 import type { GenerationResult } from "@/src/services/model-route";
-import type { ProviderConnection } from "./provider-api";
-import { createEventError } from "./provider-errors";
+import { createEventError, type SentRequest } from "./provider-errors";
 
 interface ReplyReader {
 	/** Throws if the chunk completes an error, a refusal or a malformed event. */
@@ -14,10 +13,10 @@ interface ReplyReader {
 
 /** Assembles a streamed reply. A chunk can end anywhere, also inside a character. */
 export function createReplyReader(
-	connection: ProviderConnection,
+	request: SentRequest,
 	onTextDelta: (textDelta: string) => void,
 ): ReplyReader {
-	const { api, key } = connection;
+	const { api, key } = request;
 	const errorParams = { providerName: api.name };
 	const decoder = new TextDecoder();
 	let text = "";
@@ -27,7 +26,7 @@ export function createReplyReader(
 	function readEvent(data: string): void {
 		if (isComplete || data.trim() === "") return;
 		const update = api.parseEvent(data);
-		if (!update) throw createEventError(connection, data);
+		if (!update) throw createEventError(request, data);
 		if (update.textDelta) {
 			text += update.textDelta;
 			onTextDelta(update.textDelta);

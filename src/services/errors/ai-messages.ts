@@ -1,7 +1,16 @@
 import type { ErrorParams, MessageTable } from "./message-table";
 
-function addProviderMessage(sentence: string, { providerMessage }: ErrorParams): string {
-	return providerMessage ? `${sentence} It said: “${providerMessage}”` : sentence;
+function addProviderMessage(
+	sentence: string,
+	{ providerMessage, omittedText }: ErrorParams,
+): string {
+	return [
+		sentence,
+		providerMessage && `It said: “${providerMessage}”`,
+		omittedText === "logged" && "Its full message may quote your text, so it is only in Data flow.",
+	]
+		.filter(Boolean)
+		.join(" ");
 }
 
 export const AI_MESSAGES = {

@@ -131,6 +131,33 @@ test.each([
 	});
 });
 
+describe("an error that quotes the prompt", () => {
+	const body = JSON.stringify({ error: { message: "Invalid prompt: Write." } });
+	const writeError = (response) => response.writeHead(400).end(body);
+
+	test("is shown up to the quotation, and refers to Data flow", async () => {
+		const { outcome } = await runRequest("openai", writeError);
+
+		expect(getErrorMessage(outcome)).toBe(
+			"OpenAI answered with an error (400). It said: “Invalid prompt: …” Its full message may quote your text, so it is only in Data flow.",
+		);
+	});
+
+	test("is logged verbatim", async () => {
+		const { app } = await runRequest("openai", writeError);
+
+		expect((await loadCrossings(app)).at(-1)).toMatchObject({ direction: "in", payload: body });
+	});
+});
+
+test("an error is cut before the start of a key that it quotes", async () => {
+	const { outcome } = await runRequest("ollama", (response) =>
+		response.writeHead(401).end(JSON.stringify({ error: `Denied: ${PROVIDER_KEY.slice(0, -3)}` })),
+	);
+
+	expect(outcome.params.providerMessage).toBe("Denied: …");
+});
+
 test("a redirect is not followed", async () => {
 	const { outcome, requests } = await runRequest("ollama", (response) =>
 		response.writeHead(307, { location: "/elsewhere" }).end(),

@@ -4,8 +4,8 @@ import { createReplyReader } from "@/src/ai/cloud/reply-reader";
 import { PROVIDER_IDS } from "@/src/services/keychain";
 
 async function readByteByByte(providerId, stream) {
-	const connection = { api: PROVIDER_APIS[providerId], baseUrl: "", key: undefined };
-	const reader = createReplyReader(connection, () => undefined);
+	const request = { api: PROVIDER_APIS[providerId], key: undefined };
+	const reader = createReplyReader(request, () => undefined);
 	for (const byte of Buffer.from(stream)) reader.readChunk(Uint8Array.of(byte));
 	return reader.getResult();
 }

@@ -32,7 +32,7 @@ function addFailedBranch(app) {
 	return addBranch(app);
 }
 
-async function addUnsentBranch(app) {
+export async function addUnsentBranch(app) {
 	await addProvider(app);
 	const { branch } = await addBranch(app, "cloud");
 	return { branch, prompt: await loadPromptForReview(app.vault, branch) };

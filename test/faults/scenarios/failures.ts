@@ -1,3 +1,5 @@
+import { PROVIDER_FORMATS } from "@/dev/fakes/cloud-provider-formats";
+import { sendBranch } from "@/src/actions/branches-remote";
 import { renameDocument } from "@/src/actions/documents";
 import { importModel } from "@/src/actions/local-model";
 import { pairDevice } from "@/src/actions/nearby";
@@ -11,10 +13,16 @@ import { MARKER } from "../../support/marker-scan";
 import { runRestore } from "../../support/test-backup";
 import { startTestBranch } from "../../support/test-branch";
 import { loadNewestRecord, type Scenario, throwIfFailed } from "../scenario-fixture";
+import { addUnsentBranch } from "./branches";
 import { importFile } from "./files";
 
 const MARKER_BYTES = encodeUtf8(MARKER);
 const MARKER_URL = `https://${MARKER}.example.org/${MARKER}`;
+
+const ERROR_RESPONSES = {
+	status: (message) => Response.json(PROVIDER_FORMATS.openai.createError(message), { status: 400 }),
+	event: (message) => new Response(PROVIDER_FORMATS.openai.encodeError(message)),
+};
 
 function throwMarkedError(): never {
 	throw new Error(MARKER);
@@ -83,6 +91,18 @@ export const FAILURE_SCENARIOS: Scenario[] = [
 		runAction: (app) => {
 			stubTransport(app, () => Response.json({ error: { message: MARKER } }, { status }));
 			return connectProvider(app.vault, "openai", { address: "", key: MARKER });
+		},
+	})),
+	...Object.entries(ERROR_RESPONSES).map(([kind, createResponse]) => ({
+		name: `a provider's error ${kind} that echoes the request`,
+		prepareApp: addUnsentBranch,
+		runAction: async (app) => {
+			// An error message is truncated, so the echo starts at the user's text.
+			stubTransport(app, (_url, { body }) =>
+				createResponse(`Invalid input: ${body.slice(body.lastIndexOf(MARKER))}`),
+			);
+			await sendBranch(app.vault, app.branch.id, app.prompt);
+			await throwIfJobFailed(app, "branches");
 		},
 	})),
 	{

@@ -7,9 +7,9 @@ import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { ScreenHeader } from "@/components/ui/headers";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow, SwitchRow } from "@/components/ui/list-row";
+import { LoadBoundary } from "@/components/ui/load-boundary";
 import { Screen } from "@/components/ui/screen";
 import { ScrollArea } from "@/components/ui/scrolling";
-import { ErrorState, LoadingState } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
@@ -25,20 +25,12 @@ import { CredentialsForm } from "./credentials-form";
 import { PROVIDER_LABELS } from "./provider-labels";
 
 export function ProviderScreen({ providerId }: { providerId: ProviderId }): ReactNode {
-	const { records, isLoading, failure, reloadRecords } = useRecords("providers", ROOT_ID);
-	const provider = records.find((record) => record.provider === providerId);
+	const providers = useRecords("providers", ROOT_ID);
+	const provider = providers.records.find((record) => record.provider === providerId);
 	return (
 		<Screen>
 			<ScreenHeader title={PROVIDER_APIS[providerId].name} />
-			{isLoading && <LoadingState />}
-			{!isLoading && failure && (
-				<ErrorState
-					title="This provider cannot be shown"
-					failure={failure}
-					onRetry={reloadRecords}
-				/>
-			)}
-			{!isLoading && !failure && (
+			<LoadBoundary list={providers} errorTitle="This provider cannot be shown">
 				<ScrollArea>
 					<Text variant="callout" color="textSecondary">
 						{PROVIDER_LABELS[providerId].guidance}
@@ -47,7 +39,7 @@ export function ProviderScreen({ providerId }: { providerId: ProviderId }): Reac
 					<CredentialsForm providerId={providerId} provider={provider} />
 					{provider && <RemoveRow provider={provider} />}
 				</ScrollArea>
-			)}
+			</LoadBoundary>
 		</Screen>
 	);
 }

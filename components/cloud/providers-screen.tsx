@@ -2,37 +2,37 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactNode } from "react";
 import { ScreenHeader } from "@/components/ui/headers";
 import { ListGroup } from "@/components/ui/list-group";
+import { LoadBoundary } from "@/components/ui/load-boundary";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { ScrollArea } from "@/components/ui/scrolling";
 import { Section } from "@/components/ui/section";
-import { ErrorState, LoadingState } from "@/components/ui/states";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
 import { useRecords } from "@/hooks/use-records";
 import { PROVIDER_IDS } from "@/src/services/keychain";
+import type { Provider } from "@/src/stores/schemas/provider";
 import { ROOT_ID } from "@/src/stores/tables";
 import { AllowCloudRow } from "./allow-cloud-row";
 import { ProviderCard } from "./provider-card";
 
 export function ProvidersScreen(): ReactNode {
+	const providers = useRecords("providers", ROOT_ID);
 	return (
 		<Screen>
 			<ScreenHeader title="Cloud keys" />
-			<ProviderList />
+			<LoadBoundary list={providers} errorTitle="Providers cannot be shown">
+				<ProviderList {...providers} />
+			</LoadBoundary>
 		</Screen>
 	);
 }
 
-function ProviderList(): ReactNode {
-	const { records, unreadableCount, isLoading, failure, reloadRecords } = useRecords(
-		"providers",
-		ROOT_ID,
-	);
-	if (failure)
-		return (
-			<ErrorState title="Providers cannot be shown" failure={failure} onRetry={reloadRecords} />
-		);
-	if (isLoading) return <LoadingState />;
+interface ProviderListProps {
+	records: Provider[];
+	unreadableCount: number;
+}
+
+function ProviderList({ records, unreadableCount }: ProviderListProps): ReactNode {
 	return (
 		<ScrollArea>
 			<UnreadableBanner count={unreadableCount} />

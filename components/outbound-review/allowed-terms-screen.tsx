@@ -1,13 +1,14 @@
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Card } from "@/components/ui/card";
 import { CardHeader } from "@/components/ui/card-header";
 import { Chip } from "@/components/ui/chip";
 import { ScreenHeader } from "@/components/ui/headers";
+import { LoadBoundary } from "@/components/ui/load-boundary";
 import { Screen } from "@/components/ui/screen";
 import { VirtualList } from "@/components/ui/scrolling";
-import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
+import { EmptyState } from "@/components/ui/states";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
@@ -23,32 +24,21 @@ export function AllowedTermsScreen(): ReactNode {
 	const projects = useRecords("projects", ROOT_ID);
 	const deletion = useAction((termId: string) => deleteAllowedTerm(vault, termId));
 
-	function renderEmptyState(): ReactElement {
-		if (terms.isLoading) return <LoadingState />;
-		if (terms.failure)
-			return (
-				<ErrorState
-					title="Kept words could not be loaded"
-					failure={terms.failure}
-					onRetry={terms.reloadRecords}
-				/>
-			);
-		return (
-			<EmptyState
-				icon={ShieldCheck}
-				title="No kept words"
-				message="When you choose “Keep for this project” before sending, Carrel stops asking about that word and lists it here."
-			/>
-		);
-	}
-
 	return (
 		<Screen>
 			<ScreenHeader title="Kept words" subtitle="Sent without asking" />
 			<VirtualList
 				data={terms.records}
 				ListHeaderComponent={<UnreadableBanner count={terms.unreadableCount} />}
-				ListEmptyComponent={renderEmptyState()}
+				ListEmptyComponent={
+					<LoadBoundary list={terms} errorTitle="Kept words could not be loaded">
+						<EmptyState
+							icon={ShieldCheck}
+							title="No kept words"
+							message="When you choose “Keep for this project” before sending, Carrel stops asking about that word and lists it here."
+						/>
+					</LoadBoundary>
+				}
 				renderItem={({ item: { id, projectId, text } }) => (
 					<Card>
 						<CardHeader

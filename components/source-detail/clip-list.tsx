@@ -2,14 +2,15 @@ import { router } from "expo-router";
 import FileText from "lucide-react-native/icons/file-text";
 import ListX from "lucide-react-native/icons/list-x";
 import Quote from "lucide-react-native/icons/quote";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useProjectDocuments } from "@/components/documents/use-project-documents";
 import { Card } from "@/components/ui/card";
 import { formatRelativeTime } from "@/components/ui/format";
+import { LoadBoundary } from "@/components/ui/load-boundary";
 import type { MenuItem } from "@/components/ui/menu-sheet";
 import { VirtualList } from "@/components/ui/scrolling";
-import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
+import { EmptyState } from "@/components/ui/states";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
@@ -36,32 +37,21 @@ export function ClipList({
 	const clips = usePagedRecords("clips", source.id);
 	const { records: documents } = useProjectDocuments(source.projectId);
 
-	function renderEmptyState(): ReactElement {
-		if (clips.isLoading) return <LoadingState />;
-		if (clips.failure)
-			return (
-				<ErrorState
-					title="The clips could not be loaded"
-					failure={clips.failure}
-					onRetry={clips.reloadRecords}
-				/>
-			);
-		return (
-			<EmptyState
-				icon={Quote}
-				title="No clips yet"
-				message="Choose a passage under Text and clip it to your draft. It is listed here with its citation."
-			/>
-		);
-	}
-
 	return (
 		<VirtualList
 			data={clips.records}
 			onEndReached={clips.loadMore}
 			contentContainerStyle={styles.list}
 			ListHeaderComponent={<UnreadableBanner count={clips.unreadableCount} />}
-			ListEmptyComponent={renderEmptyState()}
+			ListEmptyComponent={
+				<LoadBoundary list={clips} errorTitle="The clips could not be loaded">
+					<EmptyState
+						icon={Quote}
+						title="No clips yet"
+						message="Choose a passage under Text and clip it to your draft. It is listed here with its citation."
+					/>
+				</LoadBoundary>
+			}
 			renderItem={({ item }) => (
 				<ClipRow
 					clip={item}

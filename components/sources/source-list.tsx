@@ -1,14 +1,15 @@
 import Library from "lucide-react-native/icons/library";
 import Paperclip from "lucide-react-native/icons/paperclip";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { OfflineBanner } from "@/components/capture/offline-banner";
 import { usePdfCapture } from "@/components/capture/use-pdf-capture";
 import { ConversationLink } from "@/components/conversation/conversation-link";
 import { useActiveRecording } from "@/components/recording/use-active-recording";
 import { Button } from "@/components/ui/button";
+import { LoadBoundary } from "@/components/ui/load-boundary";
 import { VirtualList } from "@/components/ui/scrolling";
-import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
+import { EmptyState } from "@/components/ui/states";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
 import { PendingSearches } from "@/components/web-search/pending-searches";
 import { SearchPolicyBanner } from "@/components/web-search/search-policy-banner";
@@ -27,17 +28,8 @@ export function SourceList({ project }: { project: Project }): ReactNode {
 	const canSearch = !isResearchKeptLocal(useSettings(), project);
 	const pdfCapture = usePdfCapture(project.id);
 
-	function renderEmptyState(): ReactElement {
-		if (sources.isLoading) return <LoadingState />;
-		if (sources.failure)
-			return (
-				<ErrorState
-					title="Research could not be loaded"
-					failure={sources.failure}
-					onRetry={sources.reloadRecords}
-				/>
-			);
-		return (
+	const emptyState = (
+		<LoadBoundary list={sources} errorTitle="Research could not be loaded">
 			<EmptyState
 				icon={Library}
 				title="No research yet"
@@ -55,8 +47,8 @@ export function SourceList({ project }: { project: Project }): ReactNode {
 					onPress={pdfCapture.runAction}
 				/>
 			</EmptyState>
-		);
-	}
+		</LoadBoundary>
+	);
 
 	return (
 		<VirtualList
@@ -65,7 +57,7 @@ export function SourceList({ project }: { project: Project }): ReactNode {
 			keyboardDismissMode="interactive"
 			onEndReached={sources.loadMore}
 			contentContainerStyle={styles.list}
-			ListEmptyComponent={recording ? null : renderEmptyState()}
+			ListEmptyComponent={recording ? null : emptyState}
 			ListHeaderComponent={
 				<View style={styles.header}>
 					{canSearch && !isOnline && <OfflineBanner projectId={project.id} />}

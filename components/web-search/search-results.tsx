@@ -6,9 +6,10 @@ import { SourceRow } from "@/components/sources/source-row";
 import { Button } from "@/components/ui/button";
 import { formatCount } from "@/components/ui/format";
 import { ScreenHeader } from "@/components/ui/headers";
+import { LoadBoundary } from "@/components/ui/load-boundary";
 import { Screen, ScreenFooter } from "@/components/ui/screen";
 import { VirtualList } from "@/components/ui/scrolling";
-import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
+import { EmptyState, LoadingState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useObservable } from "@/hooks/use-observable";
@@ -63,23 +64,17 @@ function QueuedState({ isOnline, onCancel }: { isOnline: boolean; onCancel(): vo
 }
 
 function ResultList({ request }: { request: SearchRequest }): ReactNode {
-	const { records, isLoading, failure, reloadRecords } = useRecords("sources", request.projectId);
+	const sources = useRecords("sources", request.projectId);
 	const notes = request.sourceIds.flatMap(
-		(sourceId) => records.find(({ id }) => id === sourceId) ?? [],
+		(sourceId) => sources.records.find(({ id }) => id === sourceId) ?? [],
 	);
-	if (isLoading) return <LoadingState />;
-	if (failure)
-		return (
-			<ErrorState
-				title="The results could not be loaded"
-				failure={failure}
-				onRetry={reloadRecords}
-			/>
-		);
-	if (notes.length === 0) {
-		return (
-			<EmptyState icon={SearchX} title="No results" message="Try fewer or more general words." />
-		);
-	}
-	return <VirtualList data={notes} renderItem={({ item }) => <SourceRow source={item} />} />;
+	return (
+		<LoadBoundary list={sources} errorTitle="The results could not be loaded">
+			{notes.length === 0 ? (
+				<EmptyState icon={SearchX} title="No results" message="Try fewer or more general words." />
+			) : (
+				<VirtualList data={notes} renderItem={({ item }) => <SourceRow source={item} />} />
+			)}
+		</LoadBoundary>
+	);
 }

@@ -1,3 +1,5 @@
+import AxeBuilder from "@axe-core/playwright";
+import { createBody, createTable } from "@/dev/sample/sample-nodes";
 import { readPageHtml } from "@/scripts/chromium-page";
 import { pasteContent } from "./support/editor";
 import { expect, test } from "./support/test";
@@ -64,6 +66,53 @@ test("Markdown shortcuts format as you type", async ({ page }) => {
 	await editor.pressSequentially("## Facts\n**Late** delivery\n- Item");
 
 	await expect(editor.locator("h2, strong, ul li")).toHaveText(["Facts", "Late", "Item"]);
+});
+
+test.describe("a table that is wider than the editor", () => {
+	const CELL_TEXTS = Array.from({ length: 12 }, (_, index) => `Exhibit ${index + 1}.`);
+
+	test.beforeEach(async ({ page }) => {
+		await openEditorPage(page);
+		const body = createBody([createTable([CELL_TEXTS])]).toJSON();
+		await postHostMessage(page, { type: "load", revision: 2, body, selection: { from: 0, to: 0 } });
+		await page.getByRole("table").waitFor();
+	});
+
+	for (const isEditable of [true, false]) {
+		test(`passes axe's check of scrollable regions with isEditable ${isEditable}`, async ({
+			page,
+		}) => {
+			await postHostMessage(page, { type: "setEditable", isEditable });
+
+			const axe = new AxeBuilder({ page }).setLegacyMode().withRules("scrollable-region-focusable");
+
+			expect(await axe.analyze()).toMatchObject({ violations: [], passes: [{ nodes: [{}] }] });
+		});
+	}
+
+	test("leaves the focus in the editor when a cell is tapped", async ({ page }) => {
+		await page.getByText("Exhibit 2.").click();
+
+		await expect(page.getByRole("textbox")).toBeFocused();
+	});
+
+	test("scrolls to the cell that Tab moves to", async ({ page }) => {
+		await page.getByText("Exhibit 1.").click();
+
+		for (const _text of CELL_TEXTS.slice(1)) await page.keyboard.press("Tab");
+		await page.keyboard.type("Last");
+
+		await expect(page.locator("th:last-child").getByText("Last")).toBeInViewport();
+	});
+
+	test("scrolls with an arrow key while it is read-only", async ({ page }) => {
+		await postHostMessage(page, { type: "setEditable", isEditable: false });
+		const wrapper = page.locator(".tableWrapper:read-only");
+
+		await wrapper.press("ArrowRight");
+
+		await expect(wrapper).not.toHaveJSProperty("scrollLeft", 0);
+	});
 });
 
 test("a Word list keeps its nesting and numbering", async ({ page }) => {

@@ -17,6 +17,7 @@ import { noteMarkersPlugin } from "./note-markers";
 import { normalizePastedHtml } from "./paste/normalize-html";
 import { passageHighlight, sentenceHighlight } from "./range-highlights";
 import { ReadOnlyGuard } from "./read-only-guard";
+import { addScrollableTables } from "./scrollable-table";
 import { revealRange } from "./selection";
 import { wordLimitPlugin } from "./word-limit";
 
@@ -51,7 +52,7 @@ export function createEditor(body: BodyJson, selection: BodyRange, isEditable: b
 		content: body as JSONContent,
 		editable: isEditable,
 		extensions: [
-			...BODY_EXTENSIONS,
+			...addScrollableTables(BODY_EXTENSIONS),
 			PagePlugins,
 			ReadOnlyGuard,
 			SmartPunctuation,

@@ -2,6 +2,7 @@ import {
 	getEditor,
 	openProject,
 	openSampleVault,
+	openTab,
 	toggleCondition,
 	unlockVault,
 } from "@/e2e/support/app";
@@ -16,9 +17,20 @@ import {
 } from "./support/steps";
 
 const MISSING_ID = "00000000-0000-4000-8000-000000000000";
+const MISSING_RESEARCH_PATHS = {
+	source: `/sources/${MISSING_ID}`,
+	original: `/sources/${MISSING_ID}/original`,
+	sources: `/projects/${MISSING_ID}/sources`,
+	link: `/links/${MISSING_ID}`,
+	search: `/searches/${MISSING_ID}`,
+};
 
 function createCorruptionSql(tableName) {
 	return `UPDATE records SET ciphertext = zeroblob(64) WHERE table_name = '${tableName}'`;
+}
+
+function createContentCorruptionSql(tableName) {
+	return `UPDATE contents SET ciphertext = zeroblob(64) WHERE id IN (SELECT id FROM records WHERE table_name = '${tableName}')`;
 }
 
 test.beforeEach(({ page }) => openSampleVault(page));
@@ -45,6 +57,30 @@ test("links that lead nowhere", async ({ page }) => {
 	await waitAndCapture(page, "no longer exists", "failure-document-not-found");
 });
 
+test("research that no longer exists", async ({ page }) => {
+	for (const [screenName, path] of Object.entries(MISSING_RESEARCH_PATHS)) {
+		await page.goto(path);
+		await unlockVault(page);
+		await waitAndCapture(page, "no longer exists", `failure-${screenName}-not-found`);
+	}
+});
+
+test("a corrupt source", async ({ page }) => {
+	await corruptVault(page, createContentCorruptionSql("sources"));
+	await unlockVault(page);
+	await openTab(page, "Research");
+	await pressButtons(page, /^Supply agreement/);
+	await waitAndCapture(page, "The text could not be loaded", "failure-damaged-source-text");
+	const sourceUrl = page.url();
+	await corruptVault(page, createCorruptionSql("sources"));
+	await unlockVault(page);
+	await openTab(page, "Research");
+	await waitAndCapture(page, "damaged items", "failure-damaged-research");
+	await page.goto(sourceUrl);
+	await unlockVault(page);
+	await waitAndCapture(page, "This source cannot be opened", "failure-damaged-source");
+});
+
 test("corrupt records", async ({ page }) => {
 	await corruptVault(
 		page,
@@ -58,10 +94,7 @@ test("corrupt records", async ({ page }) => {
 });
 
 test("corrupt document bodies", async ({ page }) => {
-	await corruptVault(
-		page,
-		"UPDATE contents SET ciphertext = zeroblob(64) WHERE id IN (SELECT id FROM records WHERE table_name = 'documents')",
-	);
+	await corruptVault(page, createContentCorruptionSql("documents"));
 	await unlockVault(page);
 	await pressButtons(page, /^Harlow v. Ostrava/);
 	await waitForToast(page, "cannot be read");

@@ -79,6 +79,23 @@ test("sources in progress", async ({ page }) => {
 	await waitAndCapture(page, "Queued", "research-in-progress");
 });
 
+test("a recording that is being transcribed", async ({ page }) => {
+	await toggleCondition(page, "Model stalls");
+	await pressButtons(page, "Record");
+	await page.getByRole("timer").filter({ hasText: /[1-9]/ }).waitFor();
+	await pressButtons(page, "Stop and save");
+	await waitAndCapture(page, "Transcribing", "research-transcribing");
+	await pressAndCapture(page, /^Recording, /, "source-transcribing");
+});
+
+test("a link that is being summarised", async ({ page }) => {
+	await toggleCondition(page, "Model stalls");
+	await getCaptureField(page).fill("https://journal.example.org/delay");
+	await pressButtons(page, "Add link", "Send");
+	await waitAndCapture(page, "Summarising", "research-summarising");
+	await pressAndCapture(page, /Summarising/, "source-summarising");
+});
+
 test("capture failures", async ({ page }) => {
 	await toggleCondition(page, "Permission denied");
 	await visitSheet(page, "Record", "research-microphone-denied");

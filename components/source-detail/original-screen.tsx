@@ -4,7 +4,7 @@ import { PdfViewer } from "@/components/pdf/pdf-viewer";
 import { Button } from "@/components/ui/button";
 import { ScreenHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
-import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
+import { EmptyState, FallbackState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { openOriginal } from "@/src/actions/sources";
@@ -25,9 +25,8 @@ export function OriginalScreen({
 	return (
 		// The viewer adds the bottom inset itself.
 		<Screen isTab>
-			<ScreenHeader title={value?.source.title ?? ""} subtitle="Original" />
-			{failure && <FailureState failure={failure} onRetry={reloadValue} />}
-			{!failure && !value && <LoadingState />}
+			<ScreenHeader title={value?.source.title ?? "Original"} subtitle={value && "Original"} />
+			{!value && <OriginalFallback failure={failure} onRetry={reloadValue} />}
 			{value && (
 				<PdfViewer
 					input={value.input}
@@ -39,9 +38,16 @@ export function OriginalScreen({
 	);
 }
 
-function FailureState({ failure, onRetry }: { failure: Failure; onRetry(): void }): ReactNode {
-	if (failure.code !== "blobNotSynced")
-		return <ErrorState title="This PDF cannot be opened" failure={failure} onRetry={onRetry} />;
+interface OriginalFallbackProps {
+	failure: Failure | undefined;
+	onRetry(): void;
+}
+
+function OriginalFallback({ failure, onRetry }: OriginalFallbackProps): ReactNode {
+	if (failure?.code !== "blobNotSynced")
+		return (
+			<FallbackState errorTitle="This PDF cannot be opened" failure={failure} onRetry={onRetry} />
+		);
 	return (
 		<EmptyState
 			icon={CloudDownload}

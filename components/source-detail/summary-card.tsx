@@ -55,10 +55,16 @@ export function SummaryCard({ source }: { source: Source }): ReactNode {
 		);
 	return (
 		<Card>
-			<SummaryLabel title="Summary" badge={<SourceStateBadge source={source} />} />
+			<SummaryLabel title={getPendingTitle(source)} badge={<SourceStateBadge source={source} />} />
 			<SourceRowBody source={source} />
 		</Card>
 	);
+}
+
+/** Names what is being made, which is the source's text before its summary. */
+function getPendingTitle({ kind, state }: Source): string {
+	if (state === "summarising") return "Summary";
+	return kind === "audio" ? "Transcript" : "Text";
 }
 
 function FailureNotice({ source }: { source: Source }): ReactNode {

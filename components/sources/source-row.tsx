@@ -2,12 +2,14 @@ import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Eye from "lucide-react-native/icons/eye";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { useSourceRecovery } from "@/components/capture/use-source-recovery";
 import { Card } from "@/components/ui/card";
 import { CardHeader } from "@/components/ui/card-header";
 import { Icon } from "@/components/ui/icon";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { useRecords } from "@/hooks/use-records";
+import { useIsNarrow } from "@/hooks/use-text-space";
 import { getRecordingDurationMs } from "@/src/actions/recordings";
 import type { Source } from "@/src/stores/schemas/source";
 import { describeSource, SOURCE_ICONS } from "./source-labels";
@@ -22,6 +24,8 @@ export function SourceRow({ source }: { source: Source }): ReactNode {
 	const hasAudio = getRecordingDurationMs(source) !== undefined;
 	const action = hasAudio ? undefined : recovery.action;
 	const isReady = source.state === "ready";
+	const badge = !isReady && <SourceStateBadge source={source} />;
+	const isNarrow = useIsNarrow();
 	const clipCount = useRecords("clips", source.id).records.length;
 	const openSource = (): void => router.push(`/sources/${source.id}`);
 	const openItem = { label: "Open", icon: Eye, onPress: openSource };
@@ -38,9 +42,10 @@ export function SourceRow({ source }: { source: Source }): ReactNode {
 						title={source.title}
 						titleVariant="rowTitle"
 						subtitle={describeSource(source, clipCount)}
-						accessory={!isReady && <SourceStateBadge source={source} />}
+						accessory={!isNarrow && badge}
 						trailing={isReady && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
 					/>
+					{isNarrow && badge && <View style={styles.badgeLine}>{badge}</View>}
 					<SourceRowBody source={source} recoveryLabel={(action ?? openItem).label} />
 				</Card>
 			</SwipeRow>
@@ -49,3 +54,7 @@ export function SourceRow({ source }: { source: Source }): ReactNode {
 		</>
 	);
 }
+
+const styles = StyleSheet.create({
+	badgeLine: { flexDirection: "row" },
+});

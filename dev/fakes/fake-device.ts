@@ -40,7 +40,7 @@ export interface FakeDevice extends FileChooser {
 	/** Without it, the sync directory is on the device's own `disk`. */
 	readonly syncProvider?: FakeSyncProvider;
 	readonly systemUi: SystemUi;
-	/** Paces the sample model. */
+	/** Paces the sample model and transcription. In the preview, `modelStall` suspends it. */
 	readonly waitForToken: () => Promise<void>;
 	readonly WebViewHost: WebViewHost;
 }

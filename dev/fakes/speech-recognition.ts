@@ -23,7 +23,11 @@ const INSTALLED_LOCALES = ["en-GB", "en-US"];
 const DOWNLOADABLE_LOCALES = ["de-DE", "en-AU", "en-IN", "es-ES", "fr-FR", "it-IT", "pt-BR"];
 
 /** Each live recognition hears the next sample utterance, followed by silence. */
-export function createFakeSpeechRecognition({ clock, conditions }: FakeDevice): SpeechRecognition {
+export function createFakeSpeechRecognition({
+	clock,
+	conditions,
+	waitForToken,
+}: FakeDevice): SpeechRecognition {
 	const installedLocales = new Set(INSTALLED_LOCALES);
 	let utteranceCount = 0;
 
@@ -55,6 +59,7 @@ export function createFakeSpeechRecognition({ clock, conditions }: FakeDevice): 
 			await speakUtterance(clock, utterance, listener, stopSignal);
 		},
 		transcribeSegment: async (pcm, { locale }, signal) => {
+			await waitForToken();
 			throwIfAborted(signal);
 			assertInstalled(locale);
 			return createSampleTranscript((1000 * pcm.length) / SPEECH_BYTES_PER_SECOND);

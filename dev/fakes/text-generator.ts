@@ -18,9 +18,11 @@ export function createFakeTextGenerator({
 	waitForToken,
 }: SampleModelDevice): GenerateText {
 	return async (request) => {
-		// Failing makes the app show a source's real key passages instead of sample text.
-		if (request.systemPrompt === SUMMARY_SYSTEM_PROMPT)
+		if (request.systemPrompt === SUMMARY_SYSTEM_PROMPT) {
+			await waitForToken();
+			// Failing makes the app show a source's real key passages instead of sample text.
 			throw new AppError("modelFailed", "the sample model cannot summarize");
+		}
 		const text = fixedReply ?? createSampleReply(request);
 		for (const [index, word] of text.split(/(?<=\s)/).entries()) {
 			await waitForToken();

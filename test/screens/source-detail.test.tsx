@@ -1,4 +1,5 @@
 import { screen } from "expo-router/testing-library";
+import { deleteSource } from "@/src/actions/sources";
 import { createSourceProject } from "../actions/clips-fixture";
 import { fillField, pressButton, renderUnlockedApp } from "../support/render-app";
 
@@ -20,4 +21,13 @@ test("edited details are not discarded without a question", async () => {
 	await pressButton("Cancel");
 
 	expect(await screen.findByText("Discard your changes to these details?")).toBeOnTheScreen();
+});
+
+test("the original of a deleted source offers the way back", async () => {
+	const app = await createSourceProject();
+	await deleteSource(app.vault, app.source.id);
+
+	await renderUnlockedApp(app, `/sources/${app.source.id}/original`);
+
+	expect(await screen.findByRole("button", { name: "Go back" })).toBeOnTheScreen();
 });

@@ -21,10 +21,16 @@ import { ROOT_ID } from "@/src/stores/tables";
 interface CredentialsFormProps {
 	providerId: ProviderId;
 	provider: Provider | undefined;
+	/** Turns off the question about unsaved input. */
+	isClosing: boolean;
 }
 
 /** A stored key is never read back into the form. */
-export function CredentialsForm({ providerId, provider }: CredentialsFormProps): ReactNode {
+export function CredentialsForm({
+	providerId,
+	provider,
+	isClosing,
+}: CredentialsFormProps): ReactNode {
 	const vault = useVault();
 	const navigation = useNavigation();
 	const hasAddress = PROVIDER_APIS[providerId].baseUrl === null;
@@ -33,13 +39,14 @@ export function CredentialsForm({ providerId, provider }: CredentialsFormProps):
 		resolver: zodResolver(credentialsSchema),
 		defaultValues: { address: provider?.endpoint ?? "", key: "" },
 	});
-	const { isDirty } = useFormState({ control: form.control });
+	const { isDirty, dirtyFields } = useFormState({ control: form.control });
 	const isSaved = provider !== undefined && !isDirty;
+	const isKeyForOldAddress = provider?.hasKey && dirtyFields.address;
 
 	const connection = useAction(async (credentials: Credentials) => {
 		setHasConnected(false);
-		await connectProvider(vault, providerId, credentials);
-		form.reset({ ...credentials, key: "" });
+		const address = await connectProvider(vault, providerId, credentials);
+		form.reset({ address, key: "" });
 		setHasConnected(true);
 		if (!provider?.modelName && navigation.isFocused())
 			router.push(`/settings/cloud/${providerId}/model`);
@@ -72,13 +79,19 @@ export function CredentialsForm({ providerId, provider }: CredentialsFormProps):
 			)}
 			<Section
 				label={hasAddress ? "API key (optional)" : "API key"}
-				footnote="Kept only in this device’s keychain."
+				footnote={
+					isKeyForOldAddress
+						? "The saved key is never sent to a new address. Paste it again if this server needs it."
+						: "Kept only in this device’s keychain."
+				}
 			>
 				<FormField
 					control={form.control}
 					name="key"
 					label="API key"
-					placeholder={provider?.hasKey ? "Saved. Paste to replace" : "Paste your key"}
+					placeholder={
+						provider?.hasKey && !isKeyForOldAddress ? "Saved. Paste to replace" : "Paste your key"
+					}
 					icon={KeyRound}
 					isSecret
 					onSubmitEditing={submitForm}
@@ -97,7 +110,7 @@ export function CredentialsForm({ providerId, provider }: CredentialsFormProps):
 				/>
 			</Section>
 			<LeaveGuard
-				isEnabled={isDirty}
+				isEnabled={isDirty && !isClosing}
 				title="Discard this change?"
 				message="What you typed has not been saved."
 			/>

@@ -10,7 +10,7 @@ import { RadioRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { VirtualList } from "@/components/ui/scrolling";
 import { SearchField } from "@/components/ui/search-field";
-import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
+import { EmptyState, FallbackState, LoadingState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useAsyncValue } from "@/hooks/use-async-value";
@@ -36,7 +36,11 @@ function ModelListLoader({ providerId }: { providerId: ProviderId }): ReactNode 
 	if (isLoading) return <LoadingState />;
 	if (failure)
 		return (
-			<ErrorState title="The models cannot be listed" failure={failure} onRetry={reloadValue} />
+			<FallbackState
+				errorTitle="The models cannot be listed"
+				failure={failure}
+				onRetry={reloadValue}
+			/>
 		);
 	if (value?.modelNames.length) return <ModelPicker {...value} />;
 	return (

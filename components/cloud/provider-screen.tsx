@@ -14,6 +14,7 @@ import { Text } from "@/components/ui/text";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useRecords, useSettings } from "@/hooks/use-records";
+import { useScreenClosing } from "@/hooks/use-screen-closing";
 import { useSheet } from "@/hooks/use-sheet";
 import { removeProvider } from "@/src/actions/providers";
 import { updateSettings } from "@/src/actions/settings";
@@ -27,6 +28,7 @@ import { PROVIDER_LABELS } from "./provider-labels";
 export function ProviderScreen({ providerId }: { providerId: ProviderId }): ReactNode {
 	const providers = useRecords("providers", ROOT_ID);
 	const provider = providers.records.find((record) => record.provider === providerId);
+	const { isClosing, closeScreen } = useScreenClosing();
 	return (
 		<Screen>
 			<ScreenHeader title={PROVIDER_APIS[providerId].name} />
@@ -36,8 +38,8 @@ export function ProviderScreen({ providerId }: { providerId: ProviderId }): Reac
 						{PROVIDER_LABELS[providerId].guidance}
 					</Text>
 					{provider && <UsageRows provider={provider} />}
-					<CredentialsForm providerId={providerId} provider={provider} />
-					{provider && <RemoveRow provider={provider} />}
+					<CredentialsForm providerId={providerId} provider={provider} isClosing={isClosing} />
+					{provider && <RemoveRow provider={provider} onRemoved={closeScreen} />}
 				</ScrollArea>
 			</LoadBoundary>
 		</Screen>
@@ -74,7 +76,7 @@ function UsageRows({
 	);
 }
 
-function RemoveRow({ provider }: { provider: Provider }): ReactNode {
+function RemoveRow({ provider, onRemoved }: { provider: Provider; onRemoved(): void }): ReactNode {
 	const vault = useVault();
 	const sheet = useSheet();
 	const title = `Remove ${PROVIDER_APIS[provider.provider].name}`;
@@ -96,7 +98,7 @@ function RemoveRow({ provider }: { provider: Provider }): ReactNode {
 				message="Its key and settings are deleted from this device. Your branches stay."
 				confirmLabel="Remove"
 				isDestructive
-				onConfirm={() => removeProvider(vault, provider).then(router.back)}
+				onConfirm={() => removeProvider(vault, provider).then(onRemoved)}
 			/>
 		</>
 	);

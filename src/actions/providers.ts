@@ -29,18 +29,23 @@ export const credentialsSchema = z.object({
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
+/** Ollama's documentation gives its address both with and without an API path. */
+const API_PATH_PATTERN =
+	/(?:\/api(?:\/chat|\/generate|\/tags)?|\/v1(?:\/chat\/completions|\/models)?)?\/*$/;
+
 /** Concurrent changes would write to the same free key slot. */
 const keychainMutex = new Mutex();
 
-/** Tests the connection, and stores `credentials` only if it works. */
+/** Tests the connection, and stores `credentials` only if it works. Returns the address in use. */
 export async function connectProvider(
 	vault: UnlockedVault,
 	providerId: ProviderId,
 	credentials: Credentials,
-): Promise<void> {
+): Promise<string> {
 	const connection = await createConnection(vault, providerId, credentials);
 	await requestModelNames(vault, connection);
 	await keychainMutex.runExclusive(() => storeConnection(vault, providerId, connection));
+	return connection.baseUrl;
 }
 
 export interface ModelList {
@@ -151,10 +156,9 @@ async function createConnection(
 	throw new AppError("providerKeyMissing", `${providerId} needs a key`, { providerName: api.name });
 }
 
-/** Ollama's documentation gives its address both with and without an API path. */
 function parseEndpoint(address: string): string {
 	if (!/^https?:\/\//i.test(address))
 		throw new AppError("providerAddressIncomplete", "address must have an HTTP(S) scheme");
 	const { origin, pathname } = parseRequestUrl(address);
-	return origin + pathname.replace(/(?:\/(?:api(?:\/chat|\/tags)?|v1))?\/*$/, "");
+	return origin + pathname.replace(API_PATH_PATTERN, "");
 }

@@ -157,7 +157,9 @@ test("a stored connection can be tested on a full disk", async () => {
 	await addProvider(vault, "openai");
 	device.conditions.setActive("diskFull", true);
 
-	await expect(connectProvider(vault, "openai", { address: "", key: "" })).resolves.toBeUndefined();
+	await expect(connectProvider(vault, "openai", { address: "", key: "" })).resolves.toBe(
+		SAMPLE_PROVIDER_URLS.openai,
+	);
 });
 
 test("a record without keySlot refers to the keychain item named after its provider", () => {
@@ -172,7 +174,7 @@ test("a record without keySlot refers to the keychain item named after its provi
 	expect(getStoredKeyName(parseRecord("providers", record))).toBe("openai");
 });
 
-test.each(["/", "/v1", "/api/", "/api/chat"])(
+test.each(["/", "/v1", "/api/", "/api/chat", "/api/generate", "/v1/chat/completions"])(
 	"the suffix %j is dropped from Ollama's address",
 	async (suffix) => {
 		const { vault } = await createTestVault();

@@ -1,5 +1,5 @@
 import { screen } from "expo-router/testing-library";
-import { SAMPLE_PROVIDER_KEY } from "@/dev/fakes/http-cloud-provider";
+import { SAMPLE_PROVIDER_KEY, SAMPLE_PROVIDER_URLS } from "@/dev/fakes/http-cloud-provider";
 import { connectProvider, loadModelList, selectProviderModel } from "@/src/actions/providers";
 import { updateSettings } from "@/src/actions/settings";
 import { addProtectedEntity } from "../network/gateway-fixture";
@@ -14,6 +14,45 @@ test("a refused key shows the provider's message", async () => {
 	await pressButton("Test and save");
 
 	expect(await screen.findByText(/did not accept the key \(401\)\. It said/)).toBeOnTheScreen();
+});
+
+describe("Ollama with a saved key", () => {
+	const address = SAMPLE_PROVIDER_URLS.ollama;
+
+	async function openProvider() {
+		const app = await createTestProject();
+		await connectProvider(app.vault, "ollama", { address, key: SAMPLE_PROVIDER_KEY });
+		const { provider } = await loadModelList(app.vault, "ollama");
+		await selectProviderModel(app.vault, provider, "sample-small");
+		await renderUnlockedApp(app, "/settings/cloud");
+		await pressButton(/^Ollama/);
+	}
+
+	test("says that the key does not follow a new address", async () => {
+		await openProvider();
+
+		await fillField("Server address", `${address}/new`);
+
+		expect(await screen.findByText(/never sent to a new address/)).toBeOnTheScreen();
+	});
+
+	test("shows the address as it was stored", async () => {
+		await openProvider();
+
+		await fillField("Server address", `${address}/api/generate`);
+		await pressButton("Test and save");
+
+		expect(await screen.findByDisplayValue(address)).toBeOnTheScreen();
+	});
+
+	test("closes after its removal, even with unsaved input", async () => {
+		await openProvider();
+		await fillField("API key", "half-typed");
+
+		for (const label of ["Remove Ollama", "Remove"]) await pressButton(label);
+
+		expect(await screen.findByText("A server that you run")).toBeOnTheScreen();
+	});
 });
 
 test("a protected name typed into the review can become a placeholder", async () => {

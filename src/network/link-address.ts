@@ -7,10 +7,11 @@ type LinkPurpose = LinkRequest["purpose"];
 
 const SCHEME_PATTERN = /^https?:\/\//i;
 const DOMAIN_PATTERN = /^(?:[\p{L}\d-]+\.)+\p{L}{2,}(?::\d+)?(?:[/?#]|$)/u;
+/** Mail and citations put a link in brackets or quotation marks, often before punctuation. */
+const ENCLOSED_LINK_PATTERN = /^[<(["“'‘](.*)[>)\]"”'’][.,;]?$/;
 
-/** Mail and documents often put a link between angle brackets or quotation marks. */
 function trimLink(text: string): string {
-	return text.trim().replace(/^[<"“](.*)[>"”]$/, "$1");
+	return text.trim().replace(ENCLOSED_LINK_PATTERN, "$1");
 }
 
 /** Whether `text` is meant as one web address, with or without its scheme. */

@@ -18,6 +18,10 @@ test.each([
 	["example.org:8443", "https://example.org:8443/"],
 	["http://example.org/a#b", "https://example.org/a"],
 	["http://office.local/a", "http://office.local/a"],
+	["<https://example.org/a>.", "https://example.org/a"],
+	["(https://example.org/Waiver_(law))", "https://example.org/Waiver_(law)"],
+	["‘www.example.org’,", "https://www.example.org/"],
+	["https://example.org/Harlow_Inc.", "https://example.org/Harlow_Inc."],
 	["https://user:secret@example.org/", undefined],
 	["mailto:dana@example.org", undefined],
 ])("findLinkUrl(%j) is %s", (text, expected) => {

@@ -2,7 +2,7 @@ import { mkdir, writeFile } from "node:fs/promises";
 import { dirname } from "node:path";
 import { createConditions } from "@/dev/fakes/conditions";
 import { createFakeDatabase } from "@/dev/fakes/database";
-import { createMemoryDisk, type Disk } from "@/dev/fakes/disk";
+import { createMemoryDisk, type Disk, readAllFiles } from "@/dev/fakes/disk";
 import { ManualClock } from "@/dev/fakes/manual-clock";
 import { createMemoryServices } from "@/dev/fakes/memory-services";
 import { BackupFlow } from "@/src/actions/backup-flow";
@@ -87,10 +87,8 @@ async function createBackup(session: VaultSession, vault: UnlockedVault): Promis
 }
 
 async function copyFiles(sourceDisk: Disk, pathPrefix: string): Promise<void> {
-	for (const path of await sourceDisk.listPaths()) {
-		const bytes = await sourceDisk.readFile(path);
-		if (bytes) await createFile(pathPrefix + path, bytes);
-	}
+	for (const { path, bytes } of await readAllFiles(sourceDisk))
+		await createFile(pathPrefix + path, bytes);
 }
 
 /** Rejects if `path` exists, because the fixture of a released format must never change. */

@@ -6,7 +6,7 @@ export const CONDITION_LABELS = {
 	modelFailure: "Model failure",
 	modelStall: "Model stalls",
 	offline: "Offline",
-	hostAway: "Nearby device away",
+	hostUnreachable: "Nearby device away",
 	connectionDrop: "Nearby connection drops",
 	permissionDenied: "Permission denied",
 	phoneCall: "Phone call",
@@ -37,4 +37,14 @@ export function createConditions(initialNames: readonly ConditionName[] = []): C
 			activeNames.setValue(isActive ? [...otherNames, name] : otherNames);
 		},
 	};
+}
+
+/** Returns an observable that is true while the condition `name` is not active. */
+export function observeIsInactive(
+	conditions: Conditions,
+	name: ConditionName,
+): Observable<boolean> {
+	const isInactive = createObservable(!conditions.isActive(name));
+	conditions.activeNames.subscribe(() => isInactive.setValue(!conditions.isActive(name)));
+	return isInactive;
 }

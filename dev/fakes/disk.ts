@@ -1,4 +1,5 @@
 import { AppError } from "@/src/services/app-error";
+import { decodeUtf8 } from "@/src/services/text-encoding";
 import type { Conditions } from "./conditions";
 
 /** Everything that the fake device persists: IndexedDB in the preview, memory in tests. */
@@ -24,6 +25,19 @@ export async function listDirectory(disk: Disk, directory: string): Promise<stri
 	const prefix = `${directory}/`;
 	const paths = await disk.listPaths();
 	return paths.filter((path) => path.startsWith(prefix)).map((path) => path.slice(prefix.length));
+}
+
+export async function readTextFile(disk: Disk, path: string): Promise<string | undefined> {
+	const bytes = await disk.readFile(path);
+	return bytes && decodeUtf8(bytes);
+}
+
+export async function readAllFiles(disk: Disk): Promise<{ path: string; bytes: Uint8Array }[]> {
+	const paths = await disk.listPaths();
+	const files = await Promise.all(
+		paths.map(async (path) => ({ path, bytes: await disk.readFile(path) })),
+	);
+	return files.flatMap(({ path, bytes }) => (bytes ? { path, bytes } : []));
 }
 
 export function assertDiskSpace(conditions: Conditions): void {

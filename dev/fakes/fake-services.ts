@@ -1,18 +1,18 @@
-import { createObservable } from "@/src/services/observable";
-import type { Preferences, Services } from "@/src/services/services";
-import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
+import type { Services } from "@/src/services/services";
 import { createFakeAudioPlayer, createFakeAudioRecorder } from "./audio";
-import { createFakeBiometrics, createFakeKeychain } from "./biometrics";
+import { createFakeBiometrics } from "./biometrics";
+import { observeIsInactive } from "./conditions";
 import { createWebCryptography } from "./cryptography";
 import { createFakeDatabase, type FakeDatabase } from "./database";
-import type { Disk } from "./disk";
 import { createFakeDocumentPicker } from "./document-picker";
 import { createFakeEntitlements } from "./entitlements";
 import type { FakeDevice } from "./fake-device";
 import { createFakeFiles } from "./files";
 import { createFakeHttpTransport } from "./http";
+import { createFakeKeychain } from "./keychain";
 import { createFakeLocalModel } from "./local-model";
 import { createFakeLocalNetwork } from "./local-network";
+import { createFakePreferences } from "./preferences";
 import { createFakeShareSheet } from "./share-sheet";
 import { createFakeSpeechRecognition } from "./speech-recognition";
 import { createFakeSyncDirectory } from "./sync-directory";
@@ -21,8 +21,6 @@ import { createFakeTextToSpeech } from "./text-to-speech";
 /** Builds the services of one app launch. Calling it again with the same `device` is a restart. */
 export function createFakeServices(device: FakeDevice): Services & { database: FakeDatabase } {
 	const { clock, conditions, disk, isAppActive, systemUi, WebViewHost } = device;
-	const isOnline = createObservable(!conditions.isActive("offline"));
-	conditions.activeNames.subscribe(() => isOnline.setValue(!conditions.isActive("offline")));
 	return {
 		audioPlayer: createFakeAudioPlayer(device),
 		audioRecorder: createFakeAudioRecorder(device),
@@ -36,7 +34,7 @@ export function createFakeServices(device: FakeDevice): Services & { database: F
 		files: createFakeFiles(disk, conditions),
 		httpTransport: createFakeHttpTransport(device),
 		isAppActive,
-		isOnline,
+		isOnline: observeIsInactive(conditions, "offline"),
 		keyboardShortcuts: device.keyboardShortcuts,
 		keychain: createFakeKeychain(disk, conditions),
 		localModel: createFakeLocalModel(device),
@@ -49,15 +47,5 @@ export function createFakeServices(device: FakeDevice): Services & { database: F
 		systemUi,
 		textToSpeech: createFakeTextToSpeech(clock, conditions),
 		WebViewHost,
-	};
-}
-
-function createFakePreferences(disk: Disk): Preferences {
-	return {
-		readPreference: async (key) => {
-			const bytes = await disk.readFile(`preferences/${key}`);
-			return bytes && decodeUtf8(bytes);
-		},
-		writePreference: (key, value) => disk.writeFile(`preferences/${key}`, encodeUtf8(value)),
 	};
 }

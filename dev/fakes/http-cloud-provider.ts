@@ -6,15 +6,19 @@ import type { ProviderId } from "@/src/services/keychain";
 import { encodeUtf8 } from "@/src/services/text-encoding";
 import { PROVIDER_FORMATS } from "./cloud-provider-formats";
 import { createSampleReply } from "./sample-replies";
-import { type SampleModelDevice, WORD_COUNT_BEFORE_FAILURE } from "./text-generator";
+import {
+	type SampleModelDevice,
+	splitIntoDeltas,
+	WORD_COUNT_BEFORE_FAILURE,
+} from "./text-generator";
 
 export const SAMPLE_PROVIDER_KEY = "sk-carrel-sample";
 
-export const SAMPLE_PROVIDER_URLS: Record<ProviderId, string | null> = {
+export const SAMPLE_PROVIDER_URLS = {
 	openai: OPENAI_API.baseUrl,
 	anthropic: ANTHROPIC_API.baseUrl,
 	ollama: "https://ollama.example.org",
-};
+} satisfies Record<ProviderId, string | null>;
 
 const MODEL_NAMES = ["sample-large", "sample-medium", "sample-small"];
 
@@ -35,7 +39,7 @@ export function createSampleProviderResponse(
 
 	const reply =
 		fixedReply ?? createSampleReply({ userPrompt: JSON.parse(body).messages[0].content });
-	const deltas = reply.split(/(?<=\s)/).map(format.encodeDelta);
+	const deltas = splitIntoDeltas(reply).map(format.encodeDelta);
 	const events = conditions.isActive("modelFailure")
 		? [...deltas.slice(0, WORD_COUNT_BEFORE_FAILURE), format.encodeError("Overloaded")]
 		: [...deltas, format.encodeEnd()];

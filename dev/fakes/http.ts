@@ -6,21 +6,19 @@ import { createSamplePageResponse } from "./http-sample-pages";
 import { createSampleSearchResponse, SAMPLE_SEARCH_SERVICE_URL } from "./http-search-service";
 
 const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];
+const SAMPLE_HOSTNAME_PATTERN = /(?:^|\.)example\.org$/;
 
 /** Reaches the in-process sample services and servers on this computer, and no other host. */
 export function createFakeHttpTransport(device: FakeDevice): HttpTransport {
 	return async (url, init) => {
-		if (!device.conditions.isActive("offline")) {
-			const providerId = PROVIDER_IDS.find(
-				(id) => SAMPLE_PROVIDER_URLS[id] === new URL(url).origin,
-			);
-			if (providerId) return createSampleProviderResponse(device, providerId, init);
-			if (url === `${SAMPLE_SEARCH_SERVICE_URL}/search`)
-				return createSampleSearchResponse(init.body);
-			if (init.method === "GET" && /(?:^|\.)example\.org$/.test(new URL(url).hostname))
-				return createSamplePageResponse(new URL(url));
-			if (LOOPBACK_HOSTNAMES.includes(new URL(url).hostname)) return fetch(url, init);
-		}
-		throw new TypeError("Network request failed");
+		if (device.conditions.isActive("offline")) throw new TypeError("the fake device is offline");
+		const parsedUrl = new URL(url);
+		const providerId = PROVIDER_IDS.find((id) => SAMPLE_PROVIDER_URLS[id] === parsedUrl.origin);
+		if (providerId) return createSampleProviderResponse(device, providerId, init);
+		if (url === `${SAMPLE_SEARCH_SERVICE_URL}/search`) return createSampleSearchResponse(init.body);
+		if (init.method === "GET" && SAMPLE_HOSTNAME_PATTERN.test(parsedUrl.hostname))
+			return createSamplePageResponse(parsedUrl);
+		if (LOOPBACK_HOSTNAMES.includes(parsedUrl.hostname)) return fetch(url, init);
+		throw new TypeError("url is neither a sample service nor a loopback address");
 	};
 }

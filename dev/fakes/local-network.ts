@@ -33,7 +33,7 @@ export function createFakeLocalNetwork({
 			const hostSocket = createSocket(hostQueue, clientQueue);
 			let messageCount = 0;
 
-			function sendOrDrop(message: Uint8Array): void {
+			function sendOrDropMessage(message: Uint8Array): void {
 				messageCount += 1;
 				if (messageCount > MESSAGE_COUNT_BEFORE_DROP && conditions.isActive("connectionDrop"))
 					hostSocket.close();
@@ -41,7 +41,7 @@ export function createFakeLocalNetwork({
 			}
 
 			const server = address.port === DEFAULT_PORT ? servers.get(address.hostname) : undefined;
-			if (server) server.acceptSocket({ ...hostSocket, sendMessage: sendOrDrop }, hostname);
+			if (server) server.acceptSocket({ ...hostSocket, sendMessage: sendOrDropMessage }, hostname);
 			else hostSocket.close();
 			return createSocket(clientQueue, hostQueue);
 		},

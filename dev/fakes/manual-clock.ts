@@ -5,7 +5,7 @@ interface Timer {
 	readonly callback: () => void;
 }
 
-/** A clock that moves only when told to. */
+/** A clock whose time changes only through `setTime` and `advanceTime`. */
 export class ManualClock implements Clock {
 	private readonly timers = new Set<Timer>();
 	private totalJumpMs = 0;

@@ -20,7 +20,7 @@ export function createMemoryServices(overrides: Partial<FakeDevice> = {}): Servi
 		isAppActive: createObservable(true),
 		keyboardShortcuts: { subscribe: () => () => undefined },
 		pdfPrinter: { printHtml: async () => new Uint8Array() },
-		receiveFile: async () => undefined,
+		receiveFile: ignoreCall,
 		systemUi: {
 			copyText: ignoreCall,
 			enableScreenPrivacy: ignoreCall,

@@ -4,7 +4,7 @@ import { findSentenceRanges } from "@/src/documents/sentences";
 const PASSAGE_PATTERN = /<untrusted label="(\[\^\d+\])[^\n]*\n([\s\S]*?)\n<\/untrusted>/g;
 const ENTITY_PATTERN = /<untrusted label="(?!\[\^)[^\n]*\n(.*)/;
 const QUESTION_PATTERN = /<question>\n([\s\S]*?)\n<\/question>/;
-const LEAD_INS = ["The closest passage in your sources reads:", "Another adds:"];
+const QUOTATION_PREFIXES = ["The closest passage in your sources reads:", "Another adds:"];
 /** A shorter sentence is usually a heading or a clause number. */
 const MIN_SENTENCE_LENGTH = 30;
 
@@ -12,10 +12,10 @@ const MIN_SENTENCE_LENGTH = 30;
 export function createSampleAnswer(userPrompt: string): string {
 	const question = QUESTION_PATTERN.exec(userPrompt)?.[1] ?? "";
 	const paragraphs = [...userPrompt.matchAll(PASSAGE_PATTERN)]
-		.slice(0, LEAD_INS.length)
+		.slice(0, QUOTATION_PREFIXES.length)
 		.map(
 			([, marker, text = ""], index) =>
-				`${LEAD_INS[index]} “${selectSentence(text, question)}”${marker}`,
+				`${QUOTATION_PREFIXES[index]} “${selectSentence(text, question)}”${marker}`,
 		);
 	if (paragraphs.length > 0) return paragraphs.join("\n\n");
 	const entityText = ENTITY_PATTERN.exec(userPrompt)?.[1];

@@ -22,7 +22,7 @@ const WORD_INTERVAL_MS = 150;
 const INSTALLED_LOCALES = ["en-GB", "en-US"];
 const DOWNLOADABLE_LOCALES = ["de-DE", "en-AU", "en-IN", "es-ES", "fr-FR", "it-IT", "pt-BR"];
 
-/** Each live recognition hears the next sample utterance, followed by silence. */
+/** Each live recognition reports the next sample utterance, followed by silence. */
 export function createFakeSpeechRecognition({
 	clock,
 	conditions,
@@ -56,7 +56,7 @@ export function createFakeSpeechRecognition({
 			}
 			if (stopSignal.aborted) return;
 			const utterance = SAMPLE_UTTERANCES[utteranceCount++ % SAMPLE_UTTERANCES.length] ?? "";
-			await speakUtterance(clock, utterance, listener, stopSignal);
+			await emitUtterance(clock, utterance, listener, stopSignal);
 		},
 		transcribeSegment: async (pcm, { locale }, signal) => {
 			await waitForToken();
@@ -67,7 +67,7 @@ export function createFakeSpeechRecognition({
 	};
 }
 
-function speakUtterance(
+function emitUtterance(
 	clock: Clock,
 	utterance: string,
 	listener: RecognitionListener,

@@ -11,6 +11,11 @@ export type SampleModelDevice = Pick<FakeDevice, "conditions" | "fixedReply" | "
 
 export type GenerateText = (request: GenerationRequest) => Promise<GenerationResult>;
 
+/** Each delta is one word with the white space that follows it. */
+export function splitIntoDeltas(reply: string): string[] {
+	return reply.split(/(?<=\s)/);
+}
+
 /** Streams a sample reply word by word, and awaits `waitForToken` before each word. */
 export function createFakeTextGenerator({
 	conditions,
@@ -24,13 +29,13 @@ export function createFakeTextGenerator({
 			throw new AppError("modelFailed", "the sample model cannot summarize");
 		}
 		const text = fixedReply ?? createSampleReply(request);
-		for (const [index, word] of text.split(/(?<=\s)/).entries()) {
+		for (const [index, textDelta] of splitIntoDeltas(text).entries()) {
 			await waitForToken();
 			throwIfAborted(request.signal);
 			if (index >= WORD_COUNT_BEFORE_FAILURE && conditions.isActive("modelFailure")) {
 				throw new AppError("modelFailed", "the modelFailure condition is active");
 			}
-			request.onTextDelta(word);
+			request.onTextDelta(textDelta);
 		}
 		return { text, isTruncated: false };
 	};

@@ -6,12 +6,12 @@ import type { FakeDevice } from "../fakes/fake-device";
 import { createFakeServices } from "../fakes/fake-services";
 import { startSampleHost } from "../sample/sample-host";
 import { createSampleVault } from "../sample/sample-vault";
-import { ConditionPanel } from "./condition-panel";
 import { type Installation, Launcher } from "./launcher";
+import { PreviewPanel } from "./preview-panel";
 
 const INSTALLATION_KEY = "installation";
 
-/** Offers a fresh install or the sample vault, then runs the app below the condition panel. */
+/** Offers a fresh install or the sample vault, then runs the app below the preview panel. */
 export function Preview({ device }: { device: FakeDevice }): ReactNode {
 	const [services] = useState(() => createFakeServices(device));
 	const [sampleHost] = useState(() => startSampleHost(device));
@@ -33,7 +33,7 @@ export function Preview({ device }: { device: FakeDevice }): ReactNode {
 		<ColorSchemeContext value={useColorScheme() === "dark" ? "dark" : "light"}>
 			{installation ? (
 				<View style={styles.fill}>
-					<ConditionPanel
+					<PreviewPanel
 						device={device}
 						isSampleVault={installation === "sample"}
 						pairingOffer={sampleHost.offer}

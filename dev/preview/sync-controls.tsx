@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { Chip, ChipGroup } from "@/components/ui/chip";
-import { Text } from "@/components/ui/text";
 import { getErrorMessage } from "@/src/services/app-error";
 import type { FakeDevice } from "../fakes/fake-device";
+import { PanelHint } from "./panel-hint";
 import { OTHER_PASSPHRASE, SYNC_SCENARIOS } from "./sync-scenarios";
 
 export function SyncControls({ device }: { device: FakeDevice }): ReactNode {
@@ -20,9 +20,9 @@ export function SyncControls({ device }: { device: FakeDevice }): ReactNode {
 					<Chip key={label} label={label} onPress={() => reportOutcome(runScenario(device))} />
 				))}
 			</ChipGroup>
-			<Text selectable variant="caption" color="textSecondary">
+			<PanelHint>
 				The other device sets the passphrase “{OTHER_PASSPHRASE}”. {outcome}
-			</Text>
+			</PanelHint>
 		</>
 	);
 }

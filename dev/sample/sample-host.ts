@@ -1,22 +1,20 @@
 import { createNearby } from "@/src/nearby/nearby";
 import type { NearbyHost } from "@/src/nearby/nearby-host";
 import { createObservable } from "@/src/services/observable";
-import { createFakeKeychain } from "../fakes/biometrics";
-import { createConditions } from "../fakes/conditions";
+import { createConditions, observeIsInactive } from "../fakes/conditions";
 import { createWebCryptography } from "../fakes/cryptography";
 import { type Disk, listDirectory } from "../fakes/disk";
 import type { FakeDevice } from "../fakes/fake-device";
+import { createFakeKeychain } from "../fakes/keychain";
 import { createFakeLocalNetwork, createPhoneNode } from "../fakes/local-network";
 import { createFakeTextGenerator } from "../fakes/text-generator";
 
-const DIRECTORY = "sample-host";
+const HOST_DIRECTORY = "sample-host";
 const MODEL_INFO = { name: "Sample model 14B", contextTokenCount: 8_192, capabilityScore: 90 };
 
 /** Starts a second device on the network of `device`. It runs the real host with sample replies. */
 export function startSampleHost(device: FakeDevice): NearbyHost {
 	const { clock, conditions, disk, networkNode = createPhoneNode() } = device;
-	const isAppActive = createObservable(!conditions.isActive("hostAway"));
-	conditions.activeNames.subscribe(() => isAppActive.setValue(!conditions.isActive("hostAway")));
 	const generateText = createFakeTextGenerator(device);
 	const { host } = createNearby(
 		{
@@ -26,7 +24,7 @@ export function startSampleHost(device: FakeDevice): NearbyHost {
 			keychain: createFakeKeychain(createHostDisk(disk), createConditions()),
 			localNetwork: createFakeLocalNetwork({
 				conditions: createConditions(),
-				isAppActive,
+				isAppActive: observeIsInactive(conditions, "hostUnreachable"),
 				networkNode: { ...networkNode, deviceName: "Office Mac", hostname: "192.168.1.40" },
 			}),
 		},
@@ -43,9 +41,9 @@ export function startSampleHost(device: FakeDevice): NearbyHost {
 
 function createHostDisk(disk: Disk): Disk {
 	return {
-		listPaths: () => listDirectory(disk, DIRECTORY),
-		readFile: (path) => disk.readFile(`${DIRECTORY}/${path}`),
-		writeFile: (path, bytes) => disk.writeFile(`${DIRECTORY}/${path}`, bytes),
-		deleteFile: (path) => disk.deleteFile(`${DIRECTORY}/${path}`),
+		listPaths: () => listDirectory(disk, HOST_DIRECTORY),
+		readFile: (path) => disk.readFile(`${HOST_DIRECTORY}/${path}`),
+		writeFile: (path, bytes) => disk.writeFile(`${HOST_DIRECTORY}/${path}`, bytes),
+		deleteFile: (path) => disk.deleteFile(`${HOST_DIRECTORY}/${path}`),
 	};
 }

@@ -1,8 +1,6 @@
-import { createSource } from "@/src/research/source-record";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { generateAudio } from "../fakes/audio";
-import { insertReadySource } from "./sample-sources";
-import { writeBlob } from "./write-blob";
+import { addReadySource } from "./ready-source";
 
 const DURATION_MS = 31_000;
 
@@ -21,15 +19,7 @@ const SEGMENTS = [
 	},
 ];
 
-export async function addSampleRecording(
-	{ services, store }: UnlockedVault,
-	projectId: string,
-): Promise<void> {
-	const source = createSource(services.clock, {
-		projectId,
-		kind: "audio",
-		title: "Site visit notes",
-	});
-	const blobRef = await writeBlob(services, source.id, generateAudio(0, DURATION_MS));
-	await store.commitChanges(insertReadySource({ ...source, blobRef }, { segments: SEGMENTS }));
+export async function addSampleRecording(vault: UnlockedVault, projectId: string): Promise<void> {
+	const fields = { projectId, kind: "audio", title: "Site visit notes" } as const;
+	await addReadySource(vault, fields, SEGMENTS, generateAudio(0, DURATION_MS));
 }

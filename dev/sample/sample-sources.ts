@@ -1,14 +1,8 @@
 import { captureNote } from "@/src/actions/capture";
-import { selectKeyPassages } from "@/src/research/key-passages";
-import { createSource } from "@/src/research/source-record";
-import { KEY_PASSAGE_WORD_COUNT } from "@/src/research/source-summary";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
-import { type Change, insertRecord, writeContent } from "@/src/stores/changes";
-import type { Source } from "@/src/stores/schemas/source";
-import type { ContentTypes } from "@/src/stores/tables";
 import { SAMPLE_ARTICLE } from "../fakes/http-sample-pages";
+import { addReadySource } from "./ready-source";
 import { createSamplePdf } from "./sample-pdf";
-import { writeBlob } from "./write-blob";
 
 const AGREEMENT_PAGES = [
 	[
@@ -32,36 +26,25 @@ const AGREEMENT_PAGES = [
 const NOTE =
 	"Call with the carrier\nThe depot manager thinks the first turbine was collected on 9 May. She will look for the consignment note on Monday.";
 
-/** Adds a note, a link and a PDF as they are after capture, which would need a WebView. */
+/** Adds a note, a link and a PDF. */
 export async function addSampleSources(vault: UnlockedVault, projectId: string): Promise<void> {
-	const { services, store } = vault;
 	await captureNote(vault, projectId, NOTE);
 
 	const { url: origin, paragraphs, ...details } = SAMPLE_ARTICLE;
-	const link = createSource(services.clock, { projectId, kind: "link", origin, ...details });
-	const pdf = createSource(services.clock, {
-		projectId,
-		kind: "pdf",
-		title: "Supply agreement",
-		origin: "Supply agreement.pdf",
-		pageCount: AGREEMENT_PAGES.length,
-	});
-	const blobRef = await writeBlob(services, pdf.id, createSamplePdf(AGREEMENT_PAGES));
-	const pages = AGREEMENT_PAGES.map((page, index) => ({
-		locator: `p. ${index + 1}`,
-		text: page.join("\n\n"),
-	}));
-	await store.commitChanges([
-		...insertReadySource(link, { segments: [{ locator: "", text: paragraphs.join("\n\n") }] }),
-		...insertReadySource({ ...pdf, blobRef }, { segments: pages }),
+	await addReadySource(vault, { projectId, kind: "link", origin, ...details }, [
+		{ locator: "", text: paragraphs.join("\n\n") },
 	]);
-}
 
-export function insertReadySource(source: Source, content: ContentTypes["sources"]): Change[] {
-	const text = content.segments.map((segment) => segment.text).join("\n\n");
-	const summary = selectKeyPassages(text, KEY_PASSAGE_WORD_COUNT).join("\n\n");
-	return [
-		insertRecord("sources", { ...source, state: "ready", summary, summaryMethod: "keyPassages" }),
-		writeContent("sources", source.id, content),
-	];
+	await addReadySource(
+		vault,
+		{
+			projectId,
+			kind: "pdf",
+			title: "Supply agreement",
+			origin: "Supply agreement.pdf",
+			pageCount: AGREEMENT_PAGES.length,
+		},
+		AGREEMENT_PAGES.map((page, index) => ({ locator: `p. ${index + 1}`, text: page.join("\n\n") })),
+		createSamplePdf(AGREEMENT_PAGES),
+	);
 }

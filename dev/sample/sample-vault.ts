@@ -3,7 +3,7 @@ import { saveSearchService } from "@/src/actions/web-search-service";
 import { VaultSession } from "@/src/session/vault-session";
 import { enableBiometricUnlock } from "@/src/vault/biometric-key";
 import { createConditions } from "../fakes/conditions";
-import { createMemoryDisk } from "../fakes/disk";
+import { createMemoryDisk, readAllFiles } from "../fakes/disk";
 import type { FakeDevice } from "../fakes/fake-device";
 import { createFakeServices } from "../fakes/fake-services";
 import { SAMPLE_SEARCH_SERVICE_URL } from "../fakes/http-search-service";
@@ -45,8 +45,5 @@ export async function createSampleVault(device: FakeDevice): Promise<void> {
 	await addSampleClip(vault, legalProject.id);
 
 	await session.lockVault();
-	for (const path of await disk.listPaths()) {
-		const bytes = await disk.readFile(path);
-		if (bytes) await device.disk.writeFile(path, bytes);
-	}
+	for (const { path, bytes } of await readAllFiles(disk)) await device.disk.writeFile(path, bytes);
 }

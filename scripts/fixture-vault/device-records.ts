@@ -15,7 +15,7 @@ import { CHECKPOINTED_TEXT } from "../format-fixtures";
 /** Starts the work that leaves a record in every table that does not sync, once the vault locks. */
 export async function addDeviceRecords(vault: UnlockedVault, project: Project): Promise<void> {
 	const { id: projectId, lastEditedDocumentId: documentId } = project;
-	await connectProvider(vault, "ollama", { address: SAMPLE_PROVIDER_URLS.ollama ?? "", key: "" });
+	await connectProvider(vault, "ollama", { address: SAMPLE_PROVIDER_URLS.ollama, key: "" });
 	await startLinkReview(vault, { projectId, purpose: "capture", url: "https://example.org/" });
 	(await vault.documents.openDocument(documentId)).revealRange({ from: 5, to: 5 });
 	vault.formDrafts.registerForm({

@@ -2,11 +2,11 @@ import { generateAudio } from "@/dev/fakes/audio";
 import { SAMPLE_SEARCH_SERVICE_URL } from "@/dev/fakes/http-search-service";
 import type { ManualClock } from "@/dev/fakes/manual-clock";
 import { LEGAL_PROJECT } from "@/dev/sample/legal-project";
+import { addReadySource } from "@/dev/sample/ready-source";
 import { addSampleClip } from "@/dev/sample/sample-clips";
 import { addSampleKnowledge } from "@/dev/sample/sample-knowledge";
 import { addSampleProject } from "@/dev/sample/sample-project";
-import { addSampleSources, insertReadySource } from "@/dev/sample/sample-sources";
-import { writeBlob } from "@/dev/sample/write-blob";
+import { addSampleSources } from "@/dev/sample/sample-sources";
 import { startBranch } from "@/src/actions/branches";
 import { captureNote } from "@/src/actions/capture";
 import { askQuestion } from "@/src/actions/conversation";
@@ -17,7 +17,6 @@ import { allowTerm } from "@/src/actions/outbound-review";
 import { syncVault } from "@/src/actions/sync";
 import { saveSearchService } from "@/src/actions/web-search-service";
 import { bodySchema } from "@/src/documents/schema/body-schema";
-import { createSource } from "@/src/research/source-record";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { deleteRecord } from "@/src/stores/changes";
 import type { Project } from "@/src/stores/schemas/project";
@@ -31,7 +30,12 @@ export async function addSyncedRecords(vault: UnlockedVault, clock: ManualClock)
 	await addSampleKnowledge(vault, clock);
 	await addSampleSources(vault, projectId);
 	await addSampleClip(vault, projectId);
-	const recordingId = await addShortRecording(vault, projectId);
+	const recordingId = await addReadySource(
+		vault,
+		{ projectId, kind: "audio", title: "Voice note" },
+		[{ locator: "0:00", text: "Noted." }],
+		generateAudio(0, 50),
+	);
 	await allowTerm(vault, projectId, "Harlow");
 	await dismissSuggestion(vault, projectId, "Supply Agreement");
 	const scope = { projectId, ownerId: documentId, isRemote: false };
@@ -61,15 +65,4 @@ export async function addConflict(
 	}
 	await syncVault(vaults[1]);
 	await syncVault(vaults[0]);
-}
-
-async function addShortRecording(
-	{ services, store }: UnlockedVault,
-	projectId: string,
-): Promise<string> {
-	const source = createSource(services.clock, { projectId, kind: "audio", title: "Voice note" });
-	const blobRef = await writeBlob(services, source.id, generateAudio(0, 50));
-	const segments = [{ locator: "0:00", text: "Noted." }];
-	await store.commitChanges(insertReadySource({ ...source, blobRef }, { segments }));
-	return source.id;
 }

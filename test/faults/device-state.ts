@@ -1,8 +1,8 @@
 import { createHash } from "node:crypto";
+import { readAllFiles } from "@/dev/fakes/disk";
 import { openBlob, openInterruptedBlob } from "@/src/stores/encrypted-blob";
 import { ignoreUnreadableRecord } from "@/src/stores/record-reader";
 import { readVaultHeader } from "@/src/vault/vault-header";
-import { readAllFiles } from "../support/crash-simulation";
 import { joinTestDevice } from "../support/test-sync";
 import { createSyncPeer, loadTable } from "./scenario-fixture";
 

@@ -1,13 +1,9 @@
 import { setImmediate } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
+import { readAllFiles } from "@/dev/fakes/disk";
 import { hasErrorCode, toFailure } from "@/src/services/app-error";
 import { getSettings } from "@/src/stores/settings";
-import {
-	crashAtEachWrite,
-	readAllFiles,
-	recordWrites,
-	replayWrites,
-} from "../support/crash-simulation";
+import { crashAtEachWrite, recordWrites, replayWrites } from "../support/crash-simulation";
 import { PASSPHRASE } from "../support/test-device";
 import { getStatus } from "../support/test-session";
 import { createStateNormalizer, listOrphanedPaths, readDeviceState } from "./device-state";

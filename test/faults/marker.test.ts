@@ -1,7 +1,8 @@
 import { inspect } from "node:util";
 import { zipSync } from "fflate";
+import { readAllFiles } from "@/dev/fakes/disk";
 import { getErrorMessage } from "@/src/services/app-error";
-import { readAllFiles, recordWrites } from "../support/crash-simulation";
+import { recordWrites } from "../support/crash-simulation";
 import { MARKER, scanFiles } from "../support/marker-scan";
 import { readAllRecords } from "./device-state";
 import { prepareScenario, settleApp, startApp } from "./scenario-fixture";

@@ -1,5 +1,6 @@
 import "../support/dom-parser-global";
 import { setImmediate } from "node:timers/promises";
+import { readAllFiles } from "@/dev/fakes/disk";
 import { createPhoneNode } from "@/dev/fakes/local-network";
 import { synchronousCryptography } from "@/dev/fakes/synchronous-cryptography";
 import { throwFailure } from "@/scripts/throw-failure";
@@ -10,7 +11,7 @@ import { exportDocx } from "@/webviews/converter/docx-export/export-docx";
 import { finalizePdf } from "@/webviews/converter/pdf-export/finalize-pdf";
 import { exportText } from "@/webviews/converter/text-export/export-text";
 import { serveFakeReaders } from "../actions/capture-fixture";
-import { readAllFiles, replayWrites } from "../support/crash-simulation";
+import { replayWrites } from "../support/crash-simulation";
 import { MARKER } from "../support/marker-scan";
 import { createTestDevice, PASSPHRASE } from "../support/test-device";
 import { getStatus } from "../support/test-session";

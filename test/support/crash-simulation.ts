@@ -1,4 +1,4 @@
-import { createMemoryDisk } from "@/dev/fakes/disk";
+import { createMemoryDisk, readAllFiles } from "@/dev/fakes/disk";
 
 /**
  * Logs each later write to `disk`, which holds the database, files, keychain, preferences and sync
@@ -16,11 +16,6 @@ export function recordWrites(disk, onWrite = undefined) {
 		};
 	}
 	return writes;
-}
-
-export async function readAllFiles(disk) {
-	const paths = await disk.listPaths();
-	return Promise.all(paths.map(async (path) => ({ path, bytes: await disk.readFile(path) })));
 }
 
 export async function replayWrites(writes) {

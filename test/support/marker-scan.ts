@@ -1,5 +1,5 @@
 import { unzipSync } from "fflate";
-import { readAllFiles } from "./crash-simulation";
+import { readAllFiles } from "@/dev/fakes/disk";
 
 /** Put it in every text that a test stores, then call `findMarkerPaths`. */
 export const MARKER = "Zq7PlaintextMarker";

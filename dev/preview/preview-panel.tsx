@@ -16,25 +16,26 @@ import { CONDITION_LABELS, type ConditionName } from "../fakes/conditions";
 import type { FakeDevice } from "../fakes/fake-device";
 import { SAMPLE_PROVIDER_KEY, SAMPLE_PROVIDER_URLS } from "../fakes/http-cloud-provider";
 import { SAMPLE_PASSPHRASE } from "../sample/sample-passphrase";
+import { PanelHint } from "./panel-hint";
 import { SampleHostCode } from "./sample-host-code";
 import { SyncControls } from "./sync-controls";
 
 const CONDITION_NAMES = Object.keys(CONDITION_LABELS) as ConditionName[];
 
-interface ConditionPanelProps {
+interface PreviewPanelProps {
 	device: FakeDevice;
 	isSampleVault: boolean;
 	pairingOffer: PairingOffer;
 	onReset(): void;
 }
 
-/** Sits where a phone has its status bar, and pushes the app down when it expands. */
-export function ConditionPanel({
+/** The fake device's controls, rendered above the app in the position of a status bar. */
+export function PreviewPanel({
 	device,
 	isSampleVault,
 	pairingOffer,
 	onReset,
-}: ConditionPanelProps): ReactNode {
+}: PreviewPanelProps): ReactNode {
 	const { conditions } = device;
 	const styles = useStyles();
 	const activeNames = useObservable(conditions.activeNames);
@@ -66,18 +67,14 @@ export function ConditionPanel({
 						<Chip label="Reset preview" icon={RotateCcw} onPress={onReset} />
 					</ChipGroup>
 					<SampleHostCode offer={pairingOffer} />
-					<Text selectable variant="caption" color="textSecondary" style={styles.hint}>
+					<PanelHint>
 						The sample cloud key is “{SAMPLE_PROVIDER_KEY}”, and the sample Ollama address is “
 						{SAMPLE_PROVIDER_URLS.ollama}”.
-					</Text>
+					</PanelHint>
 					{isSampleVault && (
-						<Text selectable variant="caption" color="textSecondary" style={styles.hint}>
-							The sample vault’s passphrase is “{SAMPLE_PASSPHRASE}”.
-						</Text>
+						<PanelHint>The sample vault’s passphrase is “{SAMPLE_PASSPHRASE}”.</PanelHint>
 					)}
-					<View style={styles.hint}>
-						<SyncControls device={device} />
-					</View>
+					<SyncControls device={device} />
 				</IsOnCardContext>
 			)}
 		</View>
@@ -93,5 +90,4 @@ const useStyles = createStylesHook((colors) => ({
 		justifyContent: "center",
 		gap: 4,
 	},
-	hint: { paddingBottom: 8 },
 }));

@@ -82,20 +82,16 @@ function unwrapParagraphs(text: string): string {
 		.join("\n\n");
 }
 
+function readLicense(directory: string): Omit<Manifest, "dependencies"> & { text: string } {
+	const { name, version, license } = readManifest(directory);
+	const texts = [".", ...(VENDORED_DIRECTORIES[name] ?? [])].flatMap((subdirectory) =>
+		readLicenseFiles(join(directory, subdirectory)),
+	);
+	return { name, version, license, text: unwrapParagraphs(texts.join("\n\n")) };
+}
+
 const licenses = listShippedDirectories()
-	.map((directory, index) => {
-		const { name, version, license } = readManifest(directory);
-		const texts = [".", ...(VENDORED_DIRECTORIES[name] ?? [])].flatMap((subdirectory) =>
-			readLicenseFiles(join(directory, subdirectory)),
-		);
-		return {
-			id: String(index),
-			name,
-			version,
-			license,
-			text: unwrapParagraphs(texts.join("\n\n")),
-		};
-	})
+	.map((directory, index) => ({ id: String(index), ...readLicense(directory) }))
 	.sort((first, second) => first.name.localeCompare(second.name, "en"));
 const licensesByRelease = new Map(
 	licenses.map((entry) => [`${entry.name}@${entry.version}`, entry]),

@@ -7,7 +7,7 @@ import { z } from "zod";
 
 const PLATFORMS = ["ios", "android"];
 const OUTPUT_DIRECTORY = "dist";
-const DEVELOPMENT_PATH_PATTERN = /^\/(dev|test|e2e|benchmarks)\//;
+const DEVELOPMENT_PATH_PATTERN = /^\/(dev|test|e2e|benchmarks|scripts|tours)\//;
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
@@ -40,5 +40,5 @@ for (const platform of PLATFORMS) {
 		developmentPaths.length === 0,
 		`${platform} bundle contains ${developmentPaths.join(", ")}`,
 	);
-	console.log(`${platform}: ${modulePaths.length} modules, none from dev/ or test/`);
+	console.log(`${platform}: ${modulePaths.length} modules, none from a development directory`);
 }

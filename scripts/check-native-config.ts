@@ -30,6 +30,10 @@ const EXPECTED_ANDROID_PERMISSIONS = {
 	WRITE_EXTERNAL_STORAGE: "blocked",
 };
 
+function readText(directory: string, path: string): string {
+	return readFileSync(join(directory, path), "utf8");
+}
+
 function runPrebuild(projectRoot: string): void {
 	for (const path of PREBUILD_INPUTS) cpSync(path, join(projectRoot, path), { recursive: true });
 	symlinkSync(resolve("node_modules"), join(projectRoot, "node_modules"));
@@ -37,8 +41,7 @@ function runPrebuild(projectRoot: string): void {
 }
 
 function checkIosProject(directory: string): void {
-	const readFile = (path: string): string => readFileSync(join(directory, path), "utf8");
-	const infoPlist = readFile("Carrel/Info.plist");
+	const infoPlist = readText(directory, "Carrel/Info.plist");
 
 	assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g)?.sort(), EXPECTED_IOS_USAGE_KEYS);
 	assert.doesNotMatch(infoPlist, /Allow \$\(PRODUCT_NAME\)/, "Info.plist has default usage text");
@@ -46,10 +49,19 @@ function checkIosProject(directory: string): void {
 	assert.match(infoPlist, /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
 	assert.match(infoPlist, /<key>NSAllowsLocalNetworking<\/key>\s*<true\/>/);
 	assert.match(infoPlist, /<key>NSBonjourServices<\/key>\s*<array>\s*<string>_carrel\._tcp</);
-	assert.match(readFile("Carrel/AppDelegate.swift"), /shouldAllowExtensionPointIdentifier/);
-	assert.match(readFile("Carrel/AppDelegate.swift"), /builder\.remove\(menu: \.lookup\)/);
-	assert.match(readFile("Carrel.xcodeproj/project.pbxproj"), /TARGETED_DEVICE_FAMILY = "1,2"/);
-	assert.match(readFile("Podfile"), /^ENV\['RNLLAMA_BUILD_FROM_SOURCE'\] = '1'$/m);
+	assert.match(
+		readText(directory, "Carrel/AppDelegate.swift"),
+		/shouldAllowExtensionPointIdentifier/,
+	);
+	assert.match(
+		readText(directory, "Carrel/AppDelegate.swift"),
+		/builder\.remove\(menu: \.lookup\)/,
+	);
+	assert.match(
+		readText(directory, "Carrel.xcodeproj/project.pbxproj"),
+		/TARGETED_DEVICE_FAMILY = "1,2"/,
+	);
+	assert.match(readText(directory, "Podfile"), /^ENV\['RNLLAMA_BUILD_FROM_SOURCE'\] = '1'$/m);
 }
 
 async function checkAndroidProject(directory: string): Promise<void> {
@@ -72,19 +84,18 @@ async function checkAndroidProject(directory: string): Promise<void> {
 	assert.equal(application["android:usesCleartextTraffic"], "true");
 	assert.equal(getWebViewSetting("MetricsOptOut"), "true");
 	assert.equal(getWebViewSetting("EnableSafeBrowsing"), "false");
-	assert.match(
-		readFileSync(join(directory, "gradle.properties"), "utf8"),
-		/^rnllamaBuildFromSource=true$/m,
-	);
+	assert.match(readText(directory, "gradle.properties"), /^rnllamaBuildFromSource=true$/m);
 }
 
 function checkDesktopSupport(projectRoot: string): void {
-	const readFile = (path: string): string => readFileSync(join(projectRoot, path), "utf8");
-	const manifest = readFile("android/app/src/main/AndroidManifest.xml");
+	const manifest = readText(projectRoot, "android/app/src/main/AndroidManifest.xml");
 
-	assert.match(readFile("ios/Carrel/Info.plist"), /<key>UIRequiresFullScreen<\/key>\s*<false\/>/);
 	assert.match(
-		readFile("ios/Carrel.xcodeproj/project.pbxproj"),
+		readText(projectRoot, "ios/Carrel/Info.plist"),
+		/<key>UIRequiresFullScreen<\/key>\s*<false\/>/,
+	);
+	assert.match(
+		readText(projectRoot, "ios/Carrel.xcodeproj/project.pbxproj"),
 		/SUPPORTS_MAC_DESIGNED_FOR_IPHONE_IPAD = YES/,
 	);
 	assert.match(manifest, /android:resizeableActivity="true"/);
@@ -94,7 +105,7 @@ function checkDesktopSupport(projectRoot: string): void {
 	);
 	assert.match(manifest, /"android.hardware.touchscreen" android:required="false"/);
 	assert.match(
-		readFile("android/app/src/main/java/app/carrel/studio/MainApplication.kt"),
+		readText(projectRoot, "android/app/src/main/java/app/carrel/studio/MainApplication.kt"),
 		/dispatchPointerEvents = true/,
 	);
 }

@@ -12,7 +12,7 @@ const ICON_MARK_RATIO = 0.6;
 /** A launcher shows the central 72 dp of an adaptive icon's 108 dp. */
 const ADAPTIVE_VISIBLE_RATIO = 72 / 108;
 
-const GLOW = `
+const GLOW_SVG = `
 	<radialGradient id="glow" gradientUnits="userSpaceOnUse" cx="0" cy="0" r="1"
 		gradientTransform="translate(512 1130) scale(1000 640)">
 		<stop offset="0.12" stop-color="#FFD27A"/>
@@ -68,13 +68,13 @@ const iconMark = drawMark(ICON_MARK_RATIO, "#FFFFFF");
 const monochromeMark = drawMark(ICON_MARK_RATIO, "#FFFFFF", "#FFFFFF");
 
 const outputFiles = {
-	"assets/icon.png": renderPng(GLOW + iconMark),
-	"assets/adaptive-icon-background.png": renderPng(fitAdaptiveLayer(GLOW)),
+	"assets/icon.png": renderPng(GLOW_SVG + iconMark),
+	"assets/adaptive-icon-background.png": renderPng(fitAdaptiveLayer(GLOW_SVG)),
 	"assets/adaptive-icon-foreground.png": renderPng(fitAdaptiveLayer(iconMark)),
 	"assets/adaptive-icon-monochrome.png": renderPng(fitAdaptiveLayer(monochromeMark)),
 	"assets/splash-light.png": renderPng(drawMark(1, "#0B0B0C")),
 	"assets/splash-dark.png": renderPng(drawMark(1, "#FFFFFF")),
-	"dev/public/favicon.ico": renderIco(GLOW + drawMark(0.8, "#FFFFFF"), FAVICON_SIZE),
+	"dev/public/favicon.ico": renderIco(GLOW_SVG + drawMark(0.8, "#FFFFFF"), FAVICON_SIZE),
 };
 
 for (const [outputPath, bytes] of Object.entries(outputFiles)) {

@@ -1,4 +1,4 @@
-import { readdir, readFile } from "node:fs/promises";
+import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 import { z } from "zod";
@@ -9,7 +9,7 @@ import { sanitizeInboundText } from "@/src/screening/inbound/sanitize-inbound-te
 import { AppError, getErrorMessage } from "@/src/services/app-error";
 import { runWithChromiumConverter } from "../chromium-converter";
 import type { Evaluation } from "./evaluator";
-import { readExpectations } from "./input-json";
+import { listInputFiles, readExpectations } from "./input-files";
 
 const phrasesSchema = z.array(z.string()).default([]);
 const expectationSchema = z.object({
@@ -75,8 +75,7 @@ function scorePages(pages: readonly PageResult[], expectations: readonly Expecta
 
 /** Reads each HTML file from its bytes alone. `expected.json`, if present, only scores the result. */
 export async function evaluateHtml(inputDirectory: string): Promise<Evaluation> {
-	const files = (await readdir(inputDirectory)).filter((file) => /\.x?html?$/i.test(file)).sort();
-	if (files.length === 0) throw new Error(`${inputDirectory} has no .html file`);
+	const files = listInputFiles(inputDirectory, /\.x?html?$/i);
 	const expectations = readExpectations(expectationSchema, inputDirectory);
 	const pages: PageResult[] = [];
 	await runWithChromiumConverter(async (converter) => {

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { z } from "zod";
 import { createMetric, type Metric } from "@/benchmarks/metric";
@@ -8,30 +8,31 @@ import { AppError } from "@/src/services/app-error";
 import { isEnglishWord } from "@/webviews/converter/pdf/text/dictionary";
 import { runWithChromiumConverter } from "../chromium-converter";
 import type { Evaluation } from "./evaluator";
-import { readExpectations } from "./input-json";
+import { listInputFiles, readExpectations } from "./input-files";
 
-const labelSchema = z.object({
+const expectationSchema = z.object({
 	file: z.string(),
 	password: z.string().nullish(),
 	page_count: z.number().optional(),
 	has_text_layer: z.boolean().default(true),
 	phrases: z.array(z.object({ page: z.number(), text: z.string() })).default([]),
 });
-type Label = z.infer<typeof labelSchema>;
+type Expectation = z.infer<typeof expectationSchema>;
 
 /** Reads each PDF in `inputDirectory`. The reader gets only the passwords from `expected.json`. */
 export async function evaluatePdf(inputDirectory: string): Promise<Evaluation> {
-	const labels = readExpectations(labelSchema, inputDirectory);
-	const fileNames = readdirSync(inputDirectory).filter((name) => /\.pdf$/i.test(name));
+	const expectations = readExpectations(expectationSchema, inputDirectory);
+	const fileNames = listInputFiles(inputDirectory, /\.pdf$/i);
 	const pagesByFile = new Map<string, string[]>();
 	await runWithChromiumConverter(async (converter) => {
-		for (const file of fileNames.sort()) {
-			const password = labels.find((label) => label.file === file)?.password ?? undefined;
+		for (const file of fileNames) {
+			const password =
+				expectations.find((expectation) => expectation.file === file)?.password ?? undefined;
 			pagesByFile.set(file, await readPageTexts(converter, join(inputDirectory, file), password));
 		}
 	});
 	return {
-		metrics: scorePages(labels, (file) => pagesByFile.get(file) ?? []),
+		metrics: scorePages(expectations, (file) => pagesByFile.get(file) ?? []),
 		output: [...pagesByFile].map(([file, pages]) => ({ file, pages })),
 	};
 }
@@ -52,17 +53,20 @@ async function readPageTexts(
 	}
 }
 
-function scorePages(labels: readonly Label[], getPages: (file: string) => string[]): Metric[] {
-	const pageCountResults = labels
-		.filter((label) => label.page_count !== undefined)
-		.map((label) => getPages(label.file).length === label.page_count);
-	const phraseResults = labels.flatMap(({ file, phrases }) =>
+function scorePages(
+	expectations: readonly Expectation[],
+	getPages: (file: string) => string[],
+): Metric[] {
+	const pageCountResults = expectations
+		.filter((expectation) => expectation.page_count !== undefined)
+		.map((expectation) => getPages(expectation.file).length === expectation.page_count);
+	const phraseResults = expectations.flatMap(({ file, phrases }) =>
 		phrases.map(({ page, text }) =>
 			normalizeText(getPages(file)[page - 1] ?? "").includes(normalizeText(text)),
 		),
 	);
-	const scanMetrics = labels
-		.filter((label) => !label.has_text_layer)
+	const scanMetrics = expectations
+		.filter((expectation) => !expectation.has_text_layer)
 		.map(({ file }) => {
 			const words =
 				getPages(file)

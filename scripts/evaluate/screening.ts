@@ -5,7 +5,7 @@ import { createMetric } from "@/benchmarks/metric";
 import { createNameIndex } from "@/benchmarks/name-index";
 import { matchProtectedTerms } from "@/src/screening/outbound/match-protected-terms";
 import type { Evaluation } from "./evaluator";
-import { parseInputJson } from "./input-json";
+import { parseInputJson } from "./input-files";
 
 const spanSchema = z.object({ start: z.number(), end: z.number() });
 type Span = z.infer<typeof spanSchema>;
@@ -78,6 +78,11 @@ function computeRate(outcomes: readonly boolean[], scale: number): number {
 	return (scale * outcomes.filter(Boolean).length) / Math.max(1, outcomes.length);
 }
 
+function computePercentage(mentions: readonly MentionResult[], field: keyof MentionResult): number {
+	const outcomes = mentions.map((mention) => mention[field]);
+	return computeRate(outcomes, 100);
+}
+
 /** Screens each document of `documents.jsonl` with all of its entities protected and no aliases. */
 export async function evaluateScreening(inputDirectory: string): Promise<Evaluation> {
 	const documents = await readDocuments(join(inputDirectory, "documents.jsonl"));
@@ -85,18 +90,9 @@ export async function evaluateScreening(inputDirectory: string): Promise<Evaluat
 	const mentions = results.flatMap(({ document, matches }) => scoreMentions(document, matches));
 	const words = results.flatMap(({ document, matches }) => scoreWords(document, matches));
 	const exactNames = mentions.filter((mention) => mention.isExactName);
-	const exactRecall = computeRate(
-		exactNames.map((mention) => mention.isFound),
-		100,
-	);
-	const recall = computeRate(
-		mentions.map((mention) => mention.isFound),
-		100,
-	);
-	const flaggedRate = computeRate(
-		mentions.map((mention) => mention.isFlagged),
-		100,
-	);
+	const exactRecall = computePercentage(exactNames, "isFound");
+	const recall = computePercentage(mentions, "isFound");
+	const flaggedRate = computePercentage(mentions, "isFlagged");
 	return {
 		metrics: [
 			createMetric("Labelled mentions", mentions.length, "mentions"),

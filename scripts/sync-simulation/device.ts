@@ -7,12 +7,12 @@ import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { VaultSession } from "@/src/session/vault-session";
 import type { FaultyProvider } from "./provider";
 
-/** The real app on storage that outlives its crashes. */
+/** A `VaultSession` on storage that persists across simulated crashes. */
 export class SimulatedDevice {
 	readonly clock = new ManualClock(Date.UTC(2027, 0, 1));
 	readonly services: Services;
 	session: VaultSession;
-	private writesUntilCrash = Number.POSITIVE_INFINITY;
+	private remainingWriteCount = Number.POSITIVE_INFINITY;
 	private onCrash?: () => void;
 
 	constructor(deviceName: string, provider: FaultyProvider) {
@@ -27,18 +27,19 @@ export class SimulatedDevice {
 
 	getVault(): UnlockedVault {
 		const state = this.session.state.getValue();
-		if (state.status !== "unlocked") throw new Error(`status is ${state.status}`);
+		if (state.status !== "unlocked")
+			throw new Error(`status must be unlocked, received ${state.status}`);
 		return state.vault;
 	}
 
 	/** Syncs, ends the process after `writeCount` writes, then launches and unlocks the app again. */
 	async crashDuringSync(writeCount: number, passphrases: string[]): Promise<void> {
-		this.writesUntilCrash = writeCount;
+		this.remainingWriteCount = writeCount;
 		await new Promise<void>((resolve) => {
 			this.onCrash = resolve;
 			void this.getVault().sync.runSync().then(resolve);
 		});
-		this.writesUntilCrash = Number.POSITIVE_INFINITY;
+		this.remainingWriteCount = Number.POSITIVE_INFINITY;
 		this.session = this.createSession();
 		await tryPassphrases(passphrases, async (passphrase) => {
 			await this.session.resources.lockout.resetState();
@@ -66,7 +67,7 @@ export class SimulatedDevice {
 		write: (...args: Args) => Promise<void>,
 	): typeof write {
 		return (...args) => {
-			if (this.writesUntilCrash-- > 0) return write(...args);
+			if (this.remainingWriteCount-- > 0) return write(...args);
 			this.onCrash?.();
 			return new Promise(() => undefined);
 		};

@@ -52,8 +52,8 @@ export class FaultyProvider {
 			this.files.set(path.replace(".", ` (conflicted copy ${index}).`), bytes);
 	}
 
-	/** Truncates or loses a file permanently. */
-	damageFile(): void {
+	/** Truncates or deletes a file permanently. */
+	corruptFile(): void {
 		const [path, bytes] = this.random.drawItem([...this.files]) ?? [];
 		if (!path || !bytes) return;
 		if (this.random.drawBoolean(50)) this.files.delete(path);

@@ -3,13 +3,13 @@ import type { SimulatedDevice } from "./device";
 import type { FaultyProvider } from "./provider";
 import type { Random } from "./random";
 
-export const DIRECTORY: PickedDirectory = { id: "sync", name: "Carrel" };
+export const SYNC_DIRECTORY: PickedDirectory = { id: "sync", name: "Carrel" };
 
 /** Each write adds a unique token, which the invariants look for. */
 export interface SimulationState {
 	readonly random: Random;
 	readonly provider: FaultyProvider;
-	/** Those that have joined. */
+	/** The devices that have joined the vault. */
 	readonly devices: SimulatedDevice[];
 	/** Newest first. */
 	readonly passphrases: string[];

@@ -1,10 +1,11 @@
 import assert from "node:assert/strict";
 import { enableSync, joinVault } from "@/src/actions/sync";
 import { SimulatedDevice, tryPassphrases } from "./device";
-import { assertInvariants, loadAllRecords } from "./invariants";
+import { assertInvariants } from "./invariants";
 import { FaultyProvider } from "./provider";
 import { Random } from "./random";
-import { DIRECTORY, type SimulationState } from "./simulation-state";
+import { type SimulationState, SYNC_DIRECTORY } from "./simulation-state";
+import { loadAllRecords } from "./stored-tokens";
 import { SYNC_STEPS, syncDevice } from "./sync-steps";
 import { addProject, type Step, USER_STEPS } from "./user-steps";
 
@@ -54,7 +55,7 @@ async function createDevices(state: SimulationState): Promise<SimulatedDevice> {
 	state.devices.push(firstDevice);
 	const vault = await firstDevice.session.createVault(INITIAL_PASSPHRASE);
 	await addProject(state, firstDevice);
-	await enableSync(vault, DIRECTORY, INITIAL_PASSPHRASE);
+	await enableSync(vault, SYNC_DIRECTORY, INITIAL_PASSPHRASE);
 	await vault.sync.runSync();
 	while (state.devices.length < DEVICE_COUNT - 1) await joinDevice(state);
 	return firstDevice;
@@ -64,7 +65,7 @@ async function createDevices(state: SimulationState): Promise<SimulatedDevice> {
 async function joinDevice(state: SimulationState): Promise<void> {
 	const device = new SimulatedDevice(`Device ${state.devices.length}`, state.provider);
 	const hasJoined = await tryPassphrases(state.passphrases, (passphrase) =>
-		joinVault(device.session, DIRECTORY, passphrase),
+		joinVault(device.session, SYNC_DIRECTORY, passphrase),
 	);
 	if (!hasJoined) return;
 	state.devices.push(device);
@@ -91,5 +92,5 @@ async function syncUntilIdle(state: SimulationState): Promise<void> {
 		if (devices.length < DEVICE_COUNT) await joinDevice(state);
 		else if (provider.writeCount === initialWriteCount) return;
 	}
-	assert.fail(`the devices still write after ${MAX_ROUND_COUNT} rounds`);
+	assert.fail(`provider.writeCount still grows after ${MAX_ROUND_COUNT} rounds`);
 }

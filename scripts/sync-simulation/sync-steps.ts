@@ -14,21 +14,13 @@ export const SYNC_STEPS: WeightedSteps = [
 	[6, editDuringSync],
 	[2, changeDevicePassphrase],
 	[6, crashDevice],
-	[
-		4,
-		({ random }, { clock }) =>
-			clock.setTime(clock.getTime() + random.drawInteger(2 * DAY_MS) - DAY_MS),
-	],
+	[4, skewClock],
 	[6, ({ provider }) => provider.deliverFiles(50)],
-	[3, ({ provider }) => provider.damageFile()],
-	[
-		3,
-		({ provider, random }) =>
-			provider.duplicateFile(random.drawBoolean(4) ? MAX_SPARSE_PACK_COUNT : 1),
-	],
+	[3, ({ provider }) => provider.corruptFile()],
+	[3, addConflictCopies],
 ];
 
-/** Syncs, and answers any question as a user would. */
+/** Syncs, and resolves the states `emptied` and `passphraseChanged` as a user would. */
 export async function syncDevice(
 	{ passphrases }: SimulationState,
 	device: SimulatedDevice,
@@ -46,7 +38,7 @@ export async function syncDevice(
 async function editDuringSync(state: SimulationState, device: SimulatedDevice): Promise<void> {
 	const run = device.getVault().sync.runSync();
 	// The database serves calls in order, so each query lets the run advance by one call.
-	for (let count = state.random.drawInteger(40); count > 0; count--)
+	for (let queryCount = state.random.drawInteger(40); queryCount > 0; queryCount--)
 		await device.services.database.queryRows("SELECT 1");
 	try {
 		await editDocument(state, device);
@@ -77,4 +69,13 @@ async function crashDevice(
 ): Promise<void> {
 	await device.crashDuringSync(random.drawInteger(8), passphrases);
 	await device.getVault().sync.runSync();
+}
+
+function skewClock({ random }: SimulationState, { clock }: SimulatedDevice): void {
+	clock.setTime(clock.getTime() + random.drawInteger(2 * DAY_MS) - DAY_MS);
+}
+
+/** It sometimes adds enough copies to start a compaction. */
+function addConflictCopies({ provider, random }: SimulationState): void {
+	provider.duplicateFile(random.drawBoolean(4) ? MAX_SPARSE_PACK_COUNT : 1);
 }

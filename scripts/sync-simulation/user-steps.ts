@@ -1,4 +1,4 @@
-import { writeBlob } from "@/dev/sample/write-blob";
+import { addReadySource } from "@/dev/sample/ready-source";
 import { createDocument, renameDocument } from "@/src/actions/documents";
 import { createEntity } from "@/src/actions/entities";
 import { createProject, updateProject } from "@/src/actions/projects";
@@ -6,25 +6,19 @@ import { dismissConflicts } from "@/src/actions/sync";
 import { createBodyFromText } from "@/src/documents/body";
 import { encodeUtf8 } from "@/src/services/text-encoding";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
-import {
-	type Change,
-	deleteRecord,
-	insertRecord,
-	updateRecord,
-	writeContent,
-} from "@/src/stores/changes";
+import { type Change, deleteRecord, updateRecord, writeContent } from "@/src/stores/changes";
 import { ANY_PARENT_ID } from "@/src/stores/record-cache";
 import type { TableName } from "@/src/stores/tables";
 import type { SimulatedDevice } from "./device";
-import { loadTokens } from "./invariants";
 import type { SimulationState } from "./simulation-state";
+import { loadTokens } from "./stored-tokens";
 
 export type Step = (state: SimulationState, device: SimulatedDevice) => unknown;
 export type WeightedSteps = [weight: number, step: Step][];
 
 type RecordStep = (state: SimulationState, vault: UnlockedVault, id: string) => Promise<unknown>;
 
-const UNPROTECTED = { protected: false, aliases: [], fields: {} };
+const UNPROTECTED_FIELDS = { protected: false, aliases: [], fields: {} };
 
 export const editDocument = createRecordStep("documents", async (state, { documents }, id) => {
 	const token = state.random.drawId();
@@ -40,7 +34,7 @@ export const addProject: Step = async (state, device) => {
 	const vault = device.getVault();
 	const { id } = await createProject(vault, { name: "Case", register: "legal", privileged: false });
 	await createEntity(vault, id, {
-		...UNPROTECTED,
+		...UNPROTECTED_FIELDS,
 		type: "party",
 		name: "Witness",
 		generalisation: "",
@@ -69,7 +63,7 @@ export const USER_STEPS: WeightedSteps = [
 	[2, createRecordStep("projects", restrictProject)],
 	[4, createRecordStep("entities", protectEntity)],
 	[3, createRecordStep("sources", editSource)],
-	[2, createRemovalStep("entities", (id) => updateRecord("entities", id, UNPROTECTED))],
+	[2, createRemovalStep("entities", (id) => updateRecord("entities", id, UNPROTECTED_FIELDS))],
 	[2, createRemovalStep("projects", deleteRecord)],
 	[2, createRemovalStep("documents", deleteRecord)],
 	[1, createRemovalStep("entities", deleteRecord)],
@@ -122,30 +116,12 @@ async function protectEntity(
 
 async function addSource(
 	state: SimulationState,
-	{ services, store }: UnlockedVault,
+	vault: UnlockedVault,
 	projectId: string,
 ): Promise<void> {
-	const id = state.random.drawId();
 	const token = state.random.drawId();
-	const blobRef = await writeBlob(services, id, encodeUtf8(token));
-	await store.commitChanges([
-		insertRecord("sources", {
-			id,
-			projectId,
-			kind: "audio",
-			title: "Interview",
-			origin: token,
-			author: "",
-			publicationDate: "",
-			reference: "",
-			blobRef,
-			summary: "",
-			state: "ready",
-			error: null,
-			importedAt: 0,
-		}),
-		writeContent("sources", id, { segments: [{ locator: "", text: token }] }),
-	]);
+	const fields = { projectId, kind: "audio", title: "Interview", origin: token } as const;
+	await addReadySource(vault, fields, [{ locator: "", text: token }], encodeUtf8(token));
 	state.expectedTokens.add(token);
 }
 

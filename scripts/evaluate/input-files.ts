@@ -1,7 +1,15 @@
-import { existsSync, readFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { z } from "zod";
 import { decodeUtf8 } from "@/src/services/text-encoding";
+
+/** Returns the sorted names of the files that match `namePattern`. Throws if there is none. */
+export function listInputFiles(inputDirectory: string, namePattern: RegExp): string[] {
+	const fileNames = readdirSync(inputDirectory).filter((name) => namePattern.test(name));
+	if (fileNames.length === 0)
+		throw new Error(`no file in ${inputDirectory} matches ${namePattern}`);
+	return fileNames.sort();
+}
 
 /** Throws an error that names `location` and the cause if `json` does not match `schema`. */
 export function parseInputJson<Value>(

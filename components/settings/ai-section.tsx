@@ -10,13 +10,16 @@ import { ListRow, SwitchRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
-import { useSettings } from "@/hooks/use-records";
+import { useRecords, useSettings } from "@/hooks/use-records";
 import { updateSettings } from "@/src/actions/settings";
 import { PROVIDER_APIS } from "@/src/ai/cloud/providers";
+import { ROOT_ID } from "@/src/stores/tables";
 
 export function AiSection(): ReactNode {
 	const vault = useVault();
 	const { preferOnDevice, cloudProviderId } = useSettings();
+	const hasProvider = useRecords("providers", ROOT_ID).records.length > 0;
+	const inactiveLabel = hasProvider ? "Not in use" : "None";
 	const update = useAction((isOn: boolean) => updateSettings(vault, { preferOnDevice: isOn }));
 	return (
 		<Section label="Co-author">
@@ -36,7 +39,7 @@ export function AiSection(): ReactNode {
 				<ListRow
 					icon={KeyRound}
 					title="Cloud keys"
-					value={cloudProviderId ? PROVIDER_APIS[cloudProviderId].name : "None"}
+					value={cloudProviderId ? PROVIDER_APIS[cloudProviderId].name : inactiveLabel}
 					onPress={() => router.push("/settings/cloud")}
 				/>
 			</ListGroup>

@@ -86,3 +86,12 @@ test.each([
 		expect(screen.getAllByRole("button", { name: / settings$/ })).toHaveLength(expectedCount);
 	},
 );
+
+test("Settings shows a saved key that is not in use", async () => {
+	const app = await createTestProject();
+	await connectProvider(app.vault, "openai", { address: "", key: SAMPLE_PROVIDER_KEY });
+
+	await renderUnlockedApp(app, "/settings");
+
+	expect(await screen.findByText("Not in use")).toBeOnTheScreen();
+});

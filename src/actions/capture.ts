@@ -21,7 +21,11 @@ export async function captureNote(
 	projectId: string,
 	typedText: string,
 ): Promise<string> {
-	const text = typedText.replace(/\r\n?/g, "\n").trim();
+	// Pasted text can start with a zero-width space, which would be a blank title.
+	const text = typedText
+		.replace(/\r\n?/g, "\n")
+		.replace(/^[\s\u200b]+/, "")
+		.trimEnd();
 	if (text === "") throw new AppError("noteEmpty", "typedText must not be blank");
 	const title = formatTitle(text.split("\n", 1).join(""), NOTE_TITLE_LENGTH);
 	const source = createSource(vault.services.clock, { projectId, kind: "note", title });

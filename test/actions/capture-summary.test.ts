@@ -42,6 +42,12 @@ test("a blank note is refused", async () => {
 	await expect(summarizeText(" \n")).rejects.toMatchObject({ code: "noteEmpty" });
 });
 
+test("a line of zero-width spaces does not become a note's title", async () => {
+	const { source } = await summarizeText("\u200b\nCall with the carrier");
+
+	expect(source.title).toBe("Call with the carrier");
+});
+
 test("the model's summaries of the chunks are combined into one", async () => {
 	const { source, prompts } = await summarizeText(LONG_TEXT);
 

@@ -65,7 +65,7 @@ test("a wrong passphrase unmounts the page", async () => {
 	await waitFor(() => expect(app.pages.size).toBe(0));
 });
 
-test("an attempt that starts during the lock does not keep the page with the body", async () => {
+test("an attempt that starts during the lock gets a new page, without the body", async () => {
 	const app = await renderLockedEditor();
 	(await startUnlock(app))();
 	await waitFor(() => expect(app.getPageText()).toContain("Secret words"));
@@ -78,6 +78,7 @@ test("an attempt that starts during the lock does not keep the page with the bod
 		await app.device.clock.advanceTime(DRAIN_TIMEOUT_MS);
 		expect(app.getPageText()).not.toContain("Secret words");
 	});
+	expect(app.pages.size).toBe(1);
 });
 
 test("Back shows the project list straight after unlocking in the editor", async () => {

@@ -1,5 +1,6 @@
 import { AppError } from "@/src/services/app-error";
 import type { Database } from "@/src/services/database";
+import { createTimeSlicer } from "@/src/services/time-slicing";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import type { RecordStore } from "@/src/stores/record-store";
 import type { RecordEntry } from "@/src/stores/replica-entry";
@@ -69,7 +70,9 @@ export function restoreBackupItems(
 ): Promise<void> {
 	return vault.sync.runExclusive(async () => {
 		const localBlobs = await LocalBlobs.openBlobs(vault.services.files);
+		const yieldIfDue = createTimeSlicer(vault.services.clock);
 		for (let item = await readItem(); item; item = await readItem()) {
+			await yieldIfDue();
 			// Throws after a lock, when the next unlock's sync may be writing the same blob.
 			vault.cipher.getDataKey();
 			if (item.type === "pack") await restorePack(vault, key, item.bytes);

@@ -6,6 +6,7 @@ import { deleteProject } from "@/src/actions/projects";
 import { createBodyFromText } from "@/src/documents/body";
 import { insertRecord } from "@/src/stores/changes";
 import type { BackupItem } from "@/src/sync/backup/backup-stream";
+import { expireTimeSlices } from "../support/expire-time-slices";
 import { loadAllTexts } from "../support/test-records";
 import {
 	createSyncedPair,
@@ -89,4 +90,13 @@ test("a record whose job is running is restored as interrupted", async () => {
 		modelState: "failed",
 		error: { code: "jobInterrupted" },
 	});
+});
+
+test("a restore can pause before each blob", async () => {
+	const vault = expireTimeSlices((await createTestVault()).vault);
+	const createBlobItem = () => ({ type: "blob", blobId: createId(), offset: 0, bytes: KEY });
+
+	await restoreItems({ vault }, Array.from({ length: 5 }, createBlobItem));
+
+	expect(vault.services.clock.startTimer).toHaveBeenCalledTimes(5);
 });

@@ -4,8 +4,8 @@ import { openDocumentAtMatch, searchVault } from "@/src/actions/vault-search";
 import { createBodyFromText, getPlainText } from "@/src/documents/body";
 import { bodySchema } from "@/src/documents/schema/body-schema";
 import { createSource } from "@/src/research/source-record";
-import { systemClock } from "@/src/services/clock";
 import { insertRecord } from "@/src/stores/changes";
+import { expireTimeSlices } from "../support/expire-time-slices";
 import { insertEntity, insertSource } from "../support/research-records";
 import { corruptContent } from "../support/stored-rows";
 import { createTestProject } from "../support/test-vault";
@@ -22,18 +22,6 @@ function runSearch(vault, query, options = {}) {
 
 async function searchTitles(vault, query, options) {
 	return (await runSearch(vault, query, options)).results.map(({ item }) => item.title);
-}
-
-/** Returns the vault with a clock on which every time slice has already expired. */
-function expireTimeSlices(vault) {
-	let readCount = 0;
-	return {
-		...vault,
-		services: {
-			...vault.services,
-			clock: { ...systemClock, getMonotonicTime: () => 1_000 * readCount++ },
-		},
-	};
 }
 
 test("searchVault ranks project names, then titles, then text", async () => {

@@ -9,6 +9,9 @@ export const ANY_PARENT_ID = "*";
 
 const SORT_ORDER_DIGIT_COUNT = 16;
 
+/** These are never pruned, so they hold most of a vault's records. They are read by parent only. */
+const LOG_TABLES: readonly TableName[] = ["crossings", "versions"];
+
 export interface RecordKey {
 	readonly table: TableName;
 	readonly id: string;
@@ -23,6 +26,7 @@ export class RecordCache {
 	private indexes = createIndexes(this.store);
 	private readonly recordSnapshots = new Map<string, unknown>();
 	private readonly listSnapshots = new Map<string, unknown>();
+	private readonly requestedListKeys = new Set<string>();
 	private readonly changeCounts = new Map<TableName, Observable<number>>();
 
 	getStoredRecord<Table extends TableName>(
@@ -36,7 +40,9 @@ export class RecordCache {
 
 	/** Returns the cached children of `parentId`, oldest first. */
 	getRecords<Table extends TableName>(table: Table, parentId: string): RecordTypes[Table][] {
-		return getSnapshot(this.listSnapshots, `${table}/${parentId}`, () =>
+		const listKey = getListKey(table, parentId);
+		this.requestedListKeys.add(listKey);
+		return getSnapshot(this.listSnapshots, listKey, () =>
 			this.getChildIds(table, parentId).flatMap(
 				(id) => this.getStoredRecord(table, id)?.record ?? [],
 			),
@@ -67,6 +73,20 @@ export class RecordCache {
 		this.notifyListeners(new Set([...writtenRecords, ...deletedKeys].map(({ table }) => table)));
 	}
 
+	/**
+	 * Like `applyWrites`, for a merge, which can write a whole vault. It adds a record of `LOG_TABLES`
+	 * only to a list that `getRecords` has returned.
+	 */
+	applyMergedWrites(writtenRecords: StoredRecord[], deletedKeys: RecordKey[]): void {
+		const neededRecords = writtenRecords.filter(
+			({ table, record }) =>
+				!LOG_TABLES.includes(table) ||
+				this.store.hasRow(table, record.id) ||
+				this.requestedListKeys.has(getListKey(table, getParentId(table, record))),
+		);
+		this.applyWrites(neededRecords, deletedKeys);
+	}
+
 	subscribeToTable(table: TableName, listener: () => void): Unsubscribe {
 		const changeCount = this.changeCounts.get(table) ?? createObservable(0);
 		this.changeCounts.set(table, changeCount);
@@ -76,6 +96,7 @@ export class RecordCache {
 	clearRecords(): void {
 		this.recordSnapshots.clear();
 		this.listSnapshots.clear();
+		this.requestedListKeys.clear();
 		// `delTables` visits every cell, which would delay a lock by seconds after a large restore.
 		this.store = createStore();
 		this.indexes = createIndexes(this.store);
@@ -103,9 +124,13 @@ export class RecordCache {
 
 	private dropSnapshots({ table, record }: StoredRecord): void {
 		this.recordSnapshots.delete(record.id);
-		this.listSnapshots.delete(`${table}/${getParentId(table, record)}`);
-		this.listSnapshots.delete(`${table}/${ANY_PARENT_ID}`);
+		this.listSnapshots.delete(getListKey(table, getParentId(table, record)));
+		this.listSnapshots.delete(getListKey(table, ANY_PARENT_ID));
 	}
+}
+
+function getListKey(table: TableName, parentId: string): string {
+	return `${table}/${parentId}`;
 }
 
 function getSnapshot<Value>(

@@ -88,7 +88,7 @@ export class RecordStore {
 			const result = await writeEntries(transaction);
 			const { statements, writtenRecords, deletedKeys } = await transaction.buildTransaction();
 			await writeQueue.writeStatements(statements);
-			this.cache.applyWrites(writtenRecords, deletedKeys);
+			this.cache.applyMergedWrites(writtenRecords, deletedKeys);
 			for (const { sortOrder } of writtenRecords)
 				this.lastSortOrder = Math.max(this.lastSortOrder, sortOrder);
 			return result;

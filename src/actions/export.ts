@@ -1,4 +1,3 @@
-import { serializeBodyInSlices } from "@/src/documents/body-slicing";
 import { ARCHIVE_EXTENSION, encodeArchive } from "@/src/documents/formats/archive";
 import { createFileName } from "@/src/documents/formats/file-name";
 import { PAGE_LAYOUTS, type PaperSize } from "@/src/documents/formats/page-layouts";
@@ -34,10 +33,13 @@ export async function exportArchive(
 	const yieldIfDue = createTimeSlicer(vault.services.clock, signal);
 	const body = await createExportBody(item, true, yieldIfDue);
 	const text = await createExportText(item.content.title, body, yieldIfDue);
-	// `encodeArchive` then finds the body's JSON in the cache.
-	await serializeBodyInSlices(body, yieldIfDue);
 	onStage?.("encoding");
-	const bytes = await encodeArchive(vault.services.cryptography, item.content, password);
+	const bytes = await encodeArchive(
+		vault.services.cryptography,
+		item.content,
+		password,
+		yieldIfDue,
+	);
 	const preparedExport = {
 		projectId: item.projectId,
 		file: { name: ARCHIVE_FILE_NAME, mimeType: "application/octet-stream", bytes },

@@ -22,6 +22,7 @@ import { decodeUtf8 } from "@/src/services/text-encoding";
 import { createTimeSlicer, type YieldIfDue } from "@/src/services/time-slicing";
 import { decryptResult, type EncryptedResult, encryptResult } from "@/src/session/encrypted-result";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
+import { cacheBodyJson } from "@/src/stores/content-json";
 import { bodyJsonSchema } from "@/src/stores/schemas/document";
 import { countSchema } from "@/src/stores/schemas/fields";
 
@@ -81,13 +82,16 @@ export async function createDraft(
 ): Promise<ImportDraft> {
 	if (content.kind === "document") {
 		await foldBlocks(content.body, countWords, yieldIfDue);
-		await serializeBodyInSlices(content.body, yieldIfDue);
+		await cacheBodyJson(await serializeBodyInSlices(content.body, yieldIfDue), yieldIfDue);
 	}
 	return { content, noticeCounts };
 }
 
-export function encryptDraft(vault: UnlockedVault, draft: ImportDraft): Promise<EncryptedResult> {
-	const bytes = serializeArchiveContent(draft.content);
+export async function encryptDraft(
+	vault: UnlockedVault,
+	draft: ImportDraft,
+): Promise<EncryptedResult> {
+	const bytes = await serializeArchiveContent(draft.content);
 	return encryptResult(vault, { metadata: draft.noticeCounts, bytes });
 }
 

@@ -1,8 +1,11 @@
+import type { JSONContent } from "@tiptap/core";
 import type { Node } from "@tiptap/pm/model";
+import { stringifyWithField } from "@/src/services/json";
 import type { YieldIfDue } from "@/src/services/time-slicing";
 import {
 	type Body,
 	type BodyJson,
+	isTextblockJson,
 	parseBodyAsCoroutine,
 	serializeBody,
 	serializeNode,
@@ -40,4 +43,19 @@ export async function serializeBodyInSlices(
 
 export function parseBodyInSlices(json: BodyJson, yieldIfDue?: YieldIfDue): Promise<Body> {
 	return runCoroutineInSlices(parseBodyAsCoroutine(json), yieldIfDue);
+}
+
+/** `JSON.stringify` in time slices. */
+export function stringifyJsonInSlices(json: BodyJson, yieldIfDue?: YieldIfDue): Promise<string> {
+	return runCoroutineInSlices(stringifyNodeJson(json as JSONContent), yieldIfDue);
+}
+
+function* stringifyNodeJson({ content = [], ...fields }: JSONContent): Coroutine<string> {
+	const childTexts: string[] = [];
+	for (const child of content) {
+		const isContainer = child.content && !isTextblockJson(child);
+		childTexts.push(isContainer ? yield* stringifyNodeJson(child) : JSON.stringify(child));
+		yield;
+	}
+	return stringifyWithField(fields, "content", `[${childTexts.join(",")}]`);
 }

@@ -45,7 +45,7 @@ export function* parseBodyAsCoroutine(json: BodyJson): Coroutine<Body> {
 }
 
 function* parseNode(json: JSONContent): Coroutine<Node> {
-	if (!json.content || bodySchema.nodes[json.type ?? ""]?.isTextblock) {
+	if (!json.content || isTextblockJson(json)) {
 		const block = bodySchema.nodeFromJSON(json);
 		block.check();
 		yield;
@@ -57,8 +57,12 @@ function* parseNode(json: JSONContent): Coroutine<Node> {
 	return type.createChecked(attrs, children, marks);
 }
 
+export function isTextblockJson({ type = "" }: JSONContent): boolean {
+	return bodySchema.nodes[type]?.isTextblock === true;
+}
+
 export function serializeBody(body: Body): BodyJson {
-	return { type: "doc", content: serializeNode(body).content ?? [] };
+	return serializeNode(body) as BodyJson;
 }
 
 /** Equals `node.toJSON()`. The result is cached, so the caller must not change it. */

@@ -8,3 +8,8 @@ export function parseJson<Value>(schema: z.ZodType<Value>, text: string): Value 
 		return undefined;
 	}
 }
+
+/** Stringifies `fields`, which must not be empty, with a last field whose value is already JSON. */
+export function stringifyWithField(fields: object, name: string, valueJson: string): string {
+	return `${JSON.stringify(fields).slice(0, -1)},"${name}":${valueJson}}`;
+}

@@ -1,6 +1,7 @@
 import { AppError } from "@/src/services/app-error";
 import type { Cryptography } from "@/src/services/cryptography";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
+import type { YieldIfDue } from "@/src/services/time-slicing";
 
 /** A migration that changes this value must encrypt every row again. */
 const CIPHERTEXT_FORMAT_VERSION = 1;
@@ -30,10 +31,13 @@ export class RecordCipher {
 	}
 
 	encryptValue(address: CiphertextAddress, value: unknown): Promise<Uint8Array> {
-		const plaintext = encodeUtf8(JSON.stringify(value));
+		return this.encryptJson(address, JSON.stringify(value));
+	}
+
+	encryptJson(address: CiphertextAddress, json: string): Promise<Uint8Array> {
 		return this.cryptography.encryptBytes(
 			this.getDataKey(),
-			plaintext,
+			encodeUtf8(json),
 			encodeAssociatedData(address),
 		);
 	}
@@ -43,7 +47,19 @@ export class RecordCipher {
 		address: CiphertextAddress,
 		ciphertext: Uint8Array,
 		parseValue: (json: unknown) => Value,
+		yieldIfDue?: YieldIfDue,
 	): Promise<Value> {
+		const json = await this.decryptJson(address, ciphertext);
+		if (yieldIfDue) await yieldIfDue();
+		try {
+			return parseValue(JSON.parse(json));
+		} catch {
+			throw createUnreadableError(address);
+		}
+	}
+
+	/** Rejects with `recordUnreadable` if authentication fails. */
+	async decryptJson(address: CiphertextAddress, ciphertext: Uint8Array): Promise<string> {
 		const dataKey = this.getDataKey();
 		try {
 			const plaintext = await this.cryptography.decryptBytes(
@@ -51,12 +67,15 @@ export class RecordCipher {
 				ciphertext,
 				encodeAssociatedData(address),
 			);
-			return parseValue(JSON.parse(decodeUtf8(plaintext)));
+			return decodeUtf8(plaintext);
 		} catch {
-			const { table, id, part } = address;
-			throw new AppError("recordUnreadable", `${part} of ${table}/${id} is corrupt`);
+			throw createUnreadableError(address);
 		}
 	}
+}
+
+function createUnreadableError({ table, id, part }: CiphertextAddress): AppError {
+	return new AppError("recordUnreadable", `${part} of ${table}/${id} is corrupt`);
 }
 
 function encodeAssociatedData({ table, id, part }: CiphertextAddress): Uint8Array {

@@ -1,4 +1,5 @@
 import type { SqlStatement } from "@/src/services/database";
+import { stringifyContent } from "./content-json";
 import type { RecordKey } from "./record-cache";
 import type { SubtreeRecord } from "./record-reader";
 import { parseRecordEntry, type RecordEntry, type ReplicaEntry } from "./replica-entry";
@@ -90,7 +91,8 @@ export class ReplicaTransaction {
 		this.result.writtenRecords.push(stored);
 		this.addStatement(createTombstoneRemoval(id));
 		this.addStatement(await createRecordStatement(cipher, stored));
-		if (content !== undefined)
-			this.addStatement(await createContentStatement(cipher, { table: stored.table, id }, content));
+		if (content === undefined) return;
+		const json = stringifyContent(content);
+		this.addStatement(await createContentStatement(cipher, { table: stored.table, id }, json));
 	}
 }

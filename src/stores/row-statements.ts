@@ -25,9 +25,9 @@ export async function createRecordStatement(
 export async function createContentStatement(
 	cipher: RecordCipher,
 	{ table, id }: RecordKey,
-	content: unknown,
+	json: string,
 ): Promise<SqlStatement> {
-	const ciphertext = await cipher.encryptValue({ table, id, part: "content" }, content);
+	const ciphertext = await cipher.encryptJson({ table, id, part: "content" }, json);
 	return { sql: "REPLACE INTO contents (id, ciphertext) VALUES (?, ?)", params: [id, ciphertext] };
 }
 

@@ -1,5 +1,6 @@
 import type { SqlStatement } from "@/src/services/database";
 import type { Change, ContentChange, DeleteChange, InsertChange, UpdateChange } from "./changes";
+import { findCachedJson } from "./content-json";
 import type { RecordCache, RecordKey } from "./record-cache";
 import type { RecordCipher } from "./record-cipher";
 import {
@@ -137,9 +138,8 @@ export class TransactionBuilder {
 		const stored = await this.reviseRecord(table, id);
 		const revision = addFieldWrites(stored.revision, author, [CONTENT_FIELD]);
 		this.writtenRecords.set(id, { ...stored, revision });
-		this.statements.push(
-			await createContentStatement(cipher, { table, id }, parseContent(table, content)),
-		);
+		const json = findCachedJson(content) ?? JSON.stringify(parseContent(table, content));
+		this.statements.push(await createContentStatement(cipher, { table, id }, json));
 	}
 
 	private async addDelete({ id: rootId }: DeleteChange): Promise<void> {

@@ -1,6 +1,10 @@
 import fc from "fast-check";
 import { createBodyFromText } from "@/src/documents/body";
-import { parseBodyInSlices, serializeBodyInSlices } from "@/src/documents/body-slicing";
+import {
+	parseBodyInSlices,
+	serializeBodyInSlices,
+	stringifyJsonInSlices,
+} from "@/src/documents/body-slicing";
 import { AppError } from "@/src/services/app-error";
 import { createArbitraryBody } from "../support/arbitrary-body";
 import { createNode } from "../support/body-nodes";
@@ -16,6 +20,14 @@ test("serializeBodyInSlices gives the JSON that ProseMirror gives", () =>
 	fc.assert(
 		fc.asyncProperty(createArbitraryBody(), async (body) => {
 			expect(JSON.stringify(await serializeBodyInSlices(body))).toBe(JSON.stringify(body));
+		}),
+		{ seed: 1 },
+	));
+
+test("stringifyJsonInSlices gives the text that JSON.stringify gives", () =>
+	fc.assert(
+		fc.asyncProperty(createArbitraryBody(), async (body) => {
+			expect(await stringifyJsonInSlices(body.toJSON())).toBe(JSON.stringify(body));
 		}),
 		{ seed: 1 },
 	));
@@ -47,6 +59,7 @@ test.each([
 test.each([
 	["parsing", (yieldIfDue) => parseBodyInSlices(QUOTED_BODY.toJSON(), yieldIfDue)],
 	["serializing", (yieldIfDue) => serializeBodyInSlices(QUOTED_BODY, yieldIfDue)],
+	["stringifying", (yieldIfDue) => stringifyJsonInSlices(QUOTED_BODY.toJSON(), yieldIfDue)],
 ])("%s can pause repeatedly inside one long container", async (_name, runTask) => {
 	const yieldIfDue = jest.fn();
 

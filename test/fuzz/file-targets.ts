@@ -40,8 +40,11 @@ async function createArchiveFileTarget() {
 	};
 }
 
-function createArchiveContentTarget() {
-	return { validInput: serializeArchiveContent(ARCHIVE_CONTENT), parseInput: parseArchiveContent };
+async function createArchiveContentTarget() {
+	return {
+		validInput: await serializeArchiveContent(ARCHIVE_CONTENT),
+		parseInput: parseArchiveContent,
+	};
 }
 
 async function createPackTarget() {

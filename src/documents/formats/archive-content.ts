@@ -1,9 +1,15 @@
 import { z } from "zod";
 import { AppError, hasErrorCode } from "@/src/services/app-error";
+import { stringifyWithField } from "@/src/services/json";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
 import type { YieldIfDue } from "@/src/services/time-slicing";
-import { type Body, serializeBody } from "../body";
-import { foldBlocks, parseBodyInSlices } from "../body-slicing";
+import type { Body } from "../body";
+import {
+	foldBlocks,
+	parseBodyInSlices,
+	serializeBodyInSlices,
+	stringifyJsonInSlices,
+} from "../body-slicing";
 
 const MAX_CELL_SPAN = 1_000;
 
@@ -46,10 +52,17 @@ export type ArchiveContent =
 	  }
 	| z.infer<typeof noteSchema>;
 
-export function serializeArchiveContent(content: ArchiveContent): Uint8Array {
-	const json =
-		content.kind === "document" ? { ...content, body: serializeBody(content.body) } : content;
-	return encodeUtf8(JSON.stringify(contentJsonSchema.parse(json)));
+export async function serializeArchiveContent(
+	content: ArchiveContent,
+	yieldIfDue?: YieldIfDue,
+): Promise<Uint8Array> {
+	if (content.kind === "note") return encodeUtf8(JSON.stringify(noteSchema.parse(content)));
+	const { body, ...fields } = documentJsonSchema.parse({
+		...content,
+		body: await serializeBodyInSlices(content.body, yieldIfDue),
+	});
+	const bodyJson = await stringifyJsonInSlices(body, yieldIfDue);
+	return encodeUtf8(stringifyWithField(fields, "body", bodyJson));
 }
 
 /** Rejects with `archiveDamaged`. The sender chose `bytes`, so authentication does not make them valid. */

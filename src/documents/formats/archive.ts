@@ -93,11 +93,13 @@ export async function encodeArchive(
 	cryptography: Cryptography,
 	content: ArchiveContent,
 	password: string,
+	yieldIfDue?: YieldIfDue,
 ): Promise<Uint8Array> {
+	const plaintext = await serializeArchiveContent(content, yieldIfDue);
 	const salt = cryptography.getRandomBytes(KDF_SALT_BYTE_COUNT);
 	const header = createHeader(salt);
 	const key = await derivePassphraseKey(cryptography, password, salt, KDF_ITERATION_COUNT);
-	const ciphertext = await cryptography.encryptBytes(key, serializeArchiveContent(content), header);
+	const ciphertext = await cryptography.encryptBytes(key, plaintext, header);
 	const checkedBytes = concatBytes([header, ciphertext]);
 	const bytes = concatBytes([
 		checkedBytes,

@@ -1,9 +1,10 @@
 import { AppError } from "@/src/services/app-error";
 import type { Database } from "@/src/services/database";
-import { createTimeSlicer } from "@/src/services/time-slicing";
+import { createTimeSlicer, type YieldIfDue } from "@/src/services/time-slicing";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
+import { ANY_PARENT_ID } from "@/src/stores/record-cache";
 import type { RecordStore } from "@/src/stores/record-store";
-import type { RecordEntry } from "@/src/stores/replica-entry";
+import type { RawRecordEntry } from "@/src/stores/replica-entry";
 import { idSchema } from "@/src/stores/schemas/fields";
 import { SYNCED_TABLES } from "@/src/stores/tables";
 import type { BackupItem } from "@/src/sync/backup/backup-stream";
@@ -34,7 +35,7 @@ export async function exportBackupItems(
 		writeItem({ type: "pack", bytes }, getFraction()),
 	);
 	for (const batch of splitIntoBatches(rows, ([, byteCount]) => byteCount)) {
-		const entries = await store.replica.readRecordEntries(batch.map(([id]) => id));
+		const entries = await store.replica.readRawEntries(batch.map(([id]) => id));
 		const completeEntries = entries.filter((entry) => !hasPendingBlob(entry));
 		completedCount += batch.length;
 		for (const [id] of batch) {
@@ -75,7 +76,7 @@ export function restoreBackupItems(
 			await yieldIfDue();
 			// Throws after a lock, when the next unlock's sync may be writing the same blob.
 			vault.cipher.getDataKey();
-			if (item.type === "pack") await restorePack(vault, key, item.bytes);
+			if (item.type === "pack") await restorePack(vault, key, item.bytes, yieldIfDue);
 			else await localBlobs.writePart(idSchema.parse(item.blobId), item.offset, item.bytes);
 		}
 	});
@@ -103,22 +104,27 @@ async function restorePack(
 	vault: UnlockedVault,
 	key: Uint8Array,
 	bytes: Uint8Array,
+	yieldIfDue: YieldIfDue,
 ): Promise<void> {
 	const lines = await decryptPackLines(vault.services.cryptography, [key], bytes);
 	if (!lines) throw new AppError("decryptionFailed", "key does not authenticate the pack");
 	for (const batch of splitIntoBatches(lines, ({ length }) => length)) {
+		await yieldIfDue();
 		const entries = parsePackLines(batch).flatMap(({ entry }) =>
 			entry.type === "record" ? entry : [],
 		);
 		await mergeEntries(vault, await createRestoredEntries(vault, entries));
-		await keepBackupBodies(vault.store, entries);
+		await keepBackupBodies(vault, entries);
 	}
 	await mergeInbox(vault);
 }
 
 /** Jobs are not backed up, so a record that is in progress would stay so after a restore. */
-function markJobsInterrupted(store: RecordStore, entry: RecordEntry): RecordEntry {
-	const jobKinds = store.getRecords("jobs", entry.id).map(({ kind }) => kind);
+function markJobsInterrupted(store: RecordStore, entry: RawRecordEntry): RawRecordEntry {
+	const jobKinds = store
+		.getRecords("jobs", ANY_PARENT_ID)
+		.flatMap(({ kind, targetId }) => (targetId === entry.id ? kind : []));
+	if (jobKinds.length === 0) return entry;
 	const changes = JOB_HANDLERS.filter(({ kind }) => jobKinds.includes(kind)).flatMap((handler) =>
 		handler.createFailureChanges(entry.id, { code: "jobInterrupted", params: {} }),
 	);

@@ -1,5 +1,6 @@
 import { throwIfAborted } from "./app-error";
 import type { Clock } from "./clock";
+import type { Services } from "./services";
 
 const TIME_SLICE_MS = 16;
 
@@ -31,5 +32,16 @@ export function createTimeSlicer(
 			await pause;
 		}
 		if (signal) throwIfAborted(signal);
+	};
+}
+
+/** For a task that must continue in the background, where Android fires no timers. */
+export function createForegroundSlicer({
+	clock,
+	isAppActive,
+}: Pick<Services, "clock" | "isAppActive">): YieldIfDue {
+	const yieldIfDue = createTimeSlicer(clock);
+	return async () => {
+		if (isAppActive.getValue()) await yieldIfDue();
 	};
 }

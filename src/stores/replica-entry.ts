@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { stringifyWithField } from "@/src/services/json";
 import { revisionSchema } from "./revision";
 import { countSchema, idSchema } from "./schemas/fields";
 import { parseStoredRecord, type RecordFields, type StoredRecord } from "./stored-record";
@@ -18,6 +19,11 @@ const recordEntrySchema = z.object({
 });
 export type RecordEntry = z.infer<typeof recordEntrySchema>;
 
+/** An entry to publish or back up. Its content stays the JSON text that was stored. */
+export interface RawRecordEntry extends Omit<RecordEntry, "content"> {
+	readonly contentJson?: string;
+}
+
 export const tombstoneSchema = z.object({
 	type: z.literal("tombstone"),
 	...entryFields,
@@ -35,6 +41,13 @@ export const replicaEntrySchema = z.discriminatedUnion("type", [
 
 /** One revision of a record, as devices exchange it. No table's schema has been applied to it. */
 export type ReplicaEntry = RecordEntry | Tombstone;
+
+/** Returns one line of JSON that matches `replicaEntrySchema`. */
+export function stringifyEntry(entry: ReplicaEntry | RawRecordEntry): string {
+	if (!("contentJson" in entry) || !entry.contentJson) return JSON.stringify(entry);
+	const { contentJson, ...fields } = entry;
+	return stringifyWithField(fields, "content", contentJson);
+}
 
 /** Lists the privacy flags that are set in `record`. */
 export function listPrivacyFlags(record: RecordFields): string[] {

@@ -1,7 +1,13 @@
 import type { Database } from "@/src/services/database";
+import type { YieldIfDue } from "@/src/services/time-slicing";
 import type { RecordCipher } from "./record-cipher";
 import { ignoreUnreadableRecord, recordPlaintextSchema } from "./record-reader";
-import { type RecordEntry, type Tombstone, tombstoneSchema } from "./replica-entry";
+import {
+	type RawRecordEntry,
+	type RecordEntry,
+	type Tombstone,
+	tombstoneSchema,
+} from "./replica-entry";
 
 interface Row {
 	tableName: string;
@@ -21,18 +27,36 @@ export class ReplicaReader {
 		private readonly cipher: RecordCipher,
 	) {}
 
-	async findRecordEntry(id: string): Promise<RecordEntry | undefined> {
+	async findRecordEntry(id: string, yieldIfDue?: YieldIfDue): Promise<RecordEntry | undefined> {
 		const [row] = await this.readRecordRows([id]);
-		return row && this.decryptRecordRow(row);
+		if (!row) return undefined;
+		const entry = await this.decryptRecord(row);
+		if (!row.contentCiphertext) return entry;
+		const content = await this.cipher.decryptValue(
+			{ table: row.tableName, id, part: "content" },
+			row.contentCiphertext,
+			(json) => json,
+			yieldIfDue,
+		);
+		return { ...entry, content };
 	}
 
 	/** Keeps the order of `ids`. It omits the records that are missing or unreadable. */
-	async readRecordEntries(ids: string[]): Promise<RecordEntry[]> {
+	async readRawEntries(ids: string[]): Promise<RawRecordEntry[]> {
 		const rows = await this.readRecordRows(ids);
 		const entries = await Promise.all(
-			rows.map((row) => this.decryptRecordRow(row).catch(ignoreUnreadableRecord)),
+			rows.map((row) => this.decryptRawEntry(row).catch(ignoreUnreadableRecord)),
 		);
 		return entries.filter((entry) => entry !== undefined);
+	}
+
+	/** True if the stored record still has the revision of `entry`. */
+	async isCurrentEntry({ id, revision }: RecordEntry): Promise<boolean> {
+		const rows = await this.database.queryRows(
+			"SELECT 1 FROM records WHERE id = ? AND revision_id = ?",
+			[id, revision.revisionId],
+		);
+		return rows.length > 0;
 	}
 
 	/** Returns those of `ids` that have neither a record nor a tombstone. */
@@ -69,20 +93,23 @@ export class ReplicaReader {
 		);
 	}
 
-	private async decryptRecordRow(row: RecordRow): Promise<RecordEntry> {
-		const { id, tableName: table, sortOrder, ciphertext, contentCiphertext } = row;
+	private async decryptRawEntry(row: RecordRow): Promise<RawRecordEntry> {
+		const entry = await this.decryptRecord(row);
+		if (!row.contentCiphertext) return entry;
+		const contentJson = await this.cipher.decryptJson(
+			{ table: row.tableName, id: row.id, part: "content" },
+			row.contentCiphertext,
+		);
+		return { ...entry, contentJson };
+	}
+
+	private async decryptRecord(row: RecordRow): Promise<Omit<RecordEntry, "content">> {
+		const { id, tableName: table, sortOrder, ciphertext } = row;
 		const { revision, record } = await this.cipher.decryptValue(
 			{ table, id, part: "record" },
 			ciphertext,
 			recordPlaintextSchema.parse,
 		);
-		const entry: RecordEntry = { type: "record", table, id, revision, sortOrder, record };
-		if (!contentCiphertext) return entry;
-		const content = await this.cipher.decryptValue(
-			{ table, id, part: "content" },
-			contentCiphertext,
-			(json) => json,
-		);
-		return { ...entry, content };
+		return { type: "record", table, id, revision, sortOrder, record };
 	}
 }

@@ -18,6 +18,7 @@ export class ReplicaTransaction {
 	private readonly result: Transaction = { statements: [], writtenRecords: [], deletedKeys: [] };
 	/** Many entries share a parent. */
 	private readonly hasRowById = new Map<string, boolean>();
+	private readonly reusedEntries = new Map<string, RecordEntry>();
 	private unknownIds = new Set<string>();
 
 	constructor(private readonly context: TransactionContext) {}
@@ -27,11 +28,19 @@ export class ReplicaTransaction {
 		this.unknownIds = await this.context.replica.findUnknownIds(ids);
 	}
 
+	/** `findEntry` returns each of `entries`, which were read earlier, unless its record has changed. */
+	async reuseEntries(entries: RecordEntry[]): Promise<void> {
+		for (const entry of entries) {
+			if (await this.context.replica.isCurrentEntry(entry)) this.reusedEntries.set(entry.id, entry);
+		}
+	}
+
 	/** Sees this transaction's entries. Rejects with `recordUnreadable`. */
 	async findEntry(id: string): Promise<ReplicaEntry | undefined> {
 		if (this.unknownIds.has(id)) return this.entries.get(id);
 		return (
 			this.entries.get(id) ??
+			this.reusedEntries.get(id) ??
 			(await this.context.replica.findRecordEntry(id)) ??
 			(await this.context.replica.findTombstone(id))
 		);

@@ -6,7 +6,7 @@ import {
 } from "@/src/stores/encrypted-blob";
 import { ANY_PARENT_ID } from "@/src/stores/record-cache";
 import type { RecordStore } from "@/src/stores/record-store";
-import type { RecordEntry } from "@/src/stores/replica-entry";
+import type { RawRecordEntry } from "@/src/stores/replica-entry";
 import type { Source } from "@/src/stores/schemas/source";
 
 /** A blob is copied in parts of 4 MiB, which bounds memory and lets an interrupted copy resume. */
@@ -47,7 +47,7 @@ export function listSourceParts({ id: blobId, blobRef }: Source): BlobPart[] {
 }
 
 /** True for a recording that ended in a crash and is not recovered yet. Its blob cannot be copied. */
-export function hasPendingBlob({ record }: RecordEntry): boolean {
+export function hasPendingBlob({ record }: RawRecordEntry): boolean {
 	return ("pendingBlobKey" satisfies keyof Source) in record;
 }
 

@@ -25,11 +25,11 @@ export function createIndexStatements(
 	{ path, byteCount, keyId }: IndexedFile,
 	items: PackItem[] = [],
 ): SqlStatement[] {
-	const rows = items.map(({ entry, length }) => [
+	const rows = items.map(({ entry, line }) => [
 		entry.id,
 		entry.revision.revisionId,
 		entry.type,
-		length,
+		line.length,
 	]);
 	return [
 		{

@@ -1,8 +1,10 @@
 import type { SqlStatement } from "@/src/services/database";
+import { createForegroundSlicer } from "@/src/services/time-slicing";
 import type { RecordCipher } from "@/src/stores/record-cipher";
 import { ignoreUnreadableRecord } from "@/src/stores/record-reader";
 import { type ReplicaEntry, replicaEntrySchema } from "@/src/stores/replica-entry";
 import type { Revision } from "@/src/stores/revision";
+import type { PackItem } from "./pack";
 import type { LocalVault } from "./sync-context";
 
 /*
@@ -19,14 +21,14 @@ const PRIORITY_SORT_ORDERS = new Map([
 
 export function createInboxStatements(
 	cipher: RecordCipher,
-	entries: ReplicaEntry[],
+	items: PackItem[],
 ): Promise<SqlStatement[]> {
 	return Promise.all(
-		entries.map(async (entry) => {
+		items.map(async ({ entry, line }) => {
 			const { revisionId } = entry.revision;
 			const sortOrder =
 				entry.type === "record" ? (PRIORITY_SORT_ORDERS.get(entry.table) ?? entry.sortOrder) : null;
-			const ciphertext = await cipher.encryptValue({ ...ADDRESS, id: revisionId }, entry);
+			const ciphertext = await cipher.encryptJson({ ...ADDRESS, id: revisionId }, line);
 			return {
 				sql: `REPLACE INTO sync_inbox (revision_id, record_id, type, sort_order, ciphertext)
 					VALUES (?, ?, ?, ?, ?)`,
@@ -50,10 +52,11 @@ export async function readInboxEntries(
 		JOIN sync_inbox ON revision_id = ids.value ORDER BY ids.key`,
 		[JSON.stringify(revisionIds)],
 	);
+	const yieldIfDue = createForegroundSlicer(services);
 	const entries = await Promise.all(
 		rows.map(({ id, ciphertext }) =>
 			cipher
-				.decryptValue({ ...ADDRESS, id }, ciphertext, replicaEntrySchema.parse)
+				.decryptValue({ ...ADDRESS, id }, ciphertext, replicaEntrySchema.parse, yieldIfDue)
 				.catch(ignoreUnreadableRecord),
 		),
 	);

@@ -4,9 +4,8 @@ import { createVersionPreview } from "@/src/documents/version-preview";
 import type { RecordEntry } from "@/src/stores/replica-entry";
 import { CONTENT_FIELD, type Revision } from "@/src/stores/revision";
 import { MAX_SOURCE_TITLE_LENGTH } from "@/src/stores/schemas/source";
-import { isJsonEqual } from "@/src/stores/stored-record";
 import { parseRecord, type RecordTypes, type TableName } from "@/src/stores/tables";
-import { parseEntryBody } from "./entry-body";
+import { hasEqualContent, parseEntryBody } from "./entry-body";
 
 /** A record that holds content which a merge would otherwise drop. */
 export type KeptEntry = Omit<RecordEntry, "sortOrder">;
@@ -31,7 +30,7 @@ export function keepLosingContent(loser: RecordEntry, winner: RecordEntry): Kept
  */
 export function keepReplacedContent(replaced: RecordEntry, successor: RecordEntry): KeptEntry[] {
 	const isUnversioned = replaced.table === "documents" && replaced.record.hasUnversionedEdits;
-	if (!isUnversioned || isJsonEqual(replaced.content, successor.content)) return [];
+	if (!isUnversioned || hasEqualContent(replaced, successor)) return [];
 	return [createVersion(replaced, successor, "Before sync", {})];
 }
 

@@ -1,8 +1,9 @@
 import type { RecordEntry } from "@/src/stores/replica-entry";
 import { CONTENT_FIELD, type FieldWrite, type Revision } from "@/src/stores/revision";
 import type { DocumentRecord } from "@/src/stores/schemas/document";
-import { isJsonEqual, type RecordFields } from "@/src/stores/stored-record";
+import type { RecordFields } from "@/src/stores/stored-record";
 import { hasObservedWrite, joinRevisions } from "./causality";
+import { hasEqualContent } from "./entry-body";
 import { keepPrivacyFields } from "./merge-privacy";
 
 /** A body and the fields that describe it, which must come from the same revision. */
@@ -38,7 +39,7 @@ export function mergeFields(first: RecordEntry, second: RecordEntry): FieldMerge
 	const isConflict =
 		losingWrite &&
 		!hasObservedWrite(winner.revision, losingWrite) &&
-		!isJsonEqual(winner.content, loser.content);
+		!hasEqualContent(winner, loser);
 	const revision = joinRevisions(first.revision, second.revision, fieldWrites);
 	return { merged: { ...winner, record, revision }, loser: isConflict ? loser : undefined };
 }

@@ -1,14 +1,15 @@
 import type { Body } from "@/src/documents/body";
 import { deleteOrphanedBlobs } from "@/src/stores/blobs";
-import type { RecordEntry, ReplicaEntry } from "@/src/stores/replica-entry";
+import { type RecordEntry, type ReplicaEntry, stringifyEntry } from "@/src/stores/replica-entry";
 import type { ReplicaTransaction } from "@/src/stores/replica-transaction";
 import type { Revision } from "@/src/stores/revision";
 import { splitIntoBatches } from "./batches";
 import { isSuperseding } from "./causality";
-import { cacheEntryBodies, parseEntryBody } from "./entry-body";
+import { parseEntryBody, prepareBodies } from "./entry-body";
 import { createInboxRemoval, createInboxStatements, readInboxEntries } from "./inbox";
 import { mergeRecord } from "./merge-record";
 import { mergeTombstones } from "./merge-tombstones";
+import type { PackItem } from "./pack";
 import type { LocalVault } from "./sync-context";
 
 interface InboxRow {
@@ -31,14 +32,14 @@ export async function mergeInbox(
 }
 
 /** Merges one batch of `entries` in one transaction. Only those that have to wait enter the inbox. */
-export async function mergeEntries(vault: LocalVault, entries: RecordEntry[]): Promise<void> {
-	await cacheEntryBodies(vault.services.clock, entries);
-	await commitMerge(vault, entries, async (transaction) => {
-		const waitingEntries: RecordEntry[] = [];
+export function mergeEntries(vault: LocalVault, entries: RecordEntry[]): Promise<void> {
+	return commitMerge(vault, entries, async (transaction) => {
+		const waitingItems: PackItem[] = [];
 		for (const entry of entries) {
-			if (!(await mergeRecord(transaction, entry))) waitingEntries.push(entry);
+			if (!(await mergeRecord(transaction, entry)))
+				waitingItems.push({ entry, line: stringifyEntry(entry) });
 		}
-		for (const statement of await createInboxStatements(vault.cipher, waitingEntries))
+		for (const statement of await createInboxStatements(vault.cipher, waitingItems))
 			transaction.addStatement(statement);
 	});
 }
@@ -117,15 +118,17 @@ function listInboxRows({ services }: LocalVault, type: ReplicaEntry["type"]): Pr
 }
 
 /** Commits through the controllers of the open documents among `entries`. */
-function commitMerge(
-	{ documents, store }: LocalVault,
+async function commitMerge(
+	vault: LocalVault,
 	entries: ReplicaEntry[],
 	writeEntries: (transaction: ReplicaTransaction) => Promise<void>,
 ): Promise<void> {
 	const ids = entries.map(({ id }) => id);
-	return documents.runExternalCommit(new Set(ids), () =>
-		store.commitEntries(async (transaction) => {
+	const localEntries = await prepareBodies(vault, entries);
+	await vault.documents.runExternalCommit(new Set(ids), () =>
+		vault.store.commitEntries(async (transaction) => {
 			await transaction.prefetchUnknownIds(ids);
+			await transaction.reuseEntries(localEntries);
 			await writeEntries(transaction);
 			return parseBodies(
 				transaction.getWrittenEntries().filter((entry) => entry.type === "record"),

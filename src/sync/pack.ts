@@ -2,7 +2,13 @@ import type { Cryptography } from "@/src/services/cryptography";
 import { ignoreDecryptionFailure } from "@/src/services/cryptography";
 import { parseJson } from "@/src/services/json";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
-import { type ReplicaEntry, replicaEntrySchema } from "@/src/stores/replica-entry";
+import type { YieldIfDue } from "@/src/services/time-slicing";
+import {
+	type RawRecordEntry,
+	type ReplicaEntry,
+	replicaEntrySchema,
+	stringifyEntry,
+} from "@/src/stores/replica-entry";
 import { assertKnownFormat, SYNC_FORMAT_VERSION } from "./format-version";
 
 /** A pack ends once its entries have this many characters. */
@@ -13,13 +19,12 @@ const HEADER_LINE = JSON.stringify({ formatVersion: SYNC_FORMAT_VERSION });
 
 export interface PackItem {
 	readonly entry: ReplicaEntry;
-	/** The number of characters in its line. */
-	readonly length: number;
+	/** The JSON of `entry`. */
+	readonly line: string;
 }
 
 /** Splits a stream of entries into encrypted packs. */
 export class PackWriter {
-	private lines: string[] = [];
 	private items: PackItem[] = [];
 	private length = 0;
 
@@ -30,23 +35,21 @@ export class PackWriter {
 	) {}
 
 	/** Puts all `entries` in the same pack. */
-	async addEntries(entries: ReplicaEntry[]): Promise<void> {
+	async addEntries(entries: (ReplicaEntry | RawRecordEntry)[]): Promise<void> {
 		for (const entry of entries) {
-			const line = JSON.stringify(entry);
-			this.lines.push(line);
-			this.items.push({ entry, length: line.length });
+			const line = stringifyEntry(entry);
+			this.items.push({ entry, line });
 			this.length += line.length;
 		}
 		if (this.length >= TARGET_PACK_LENGTH) await this.flushPack();
 	}
 
 	async flushPack(): Promise<void> {
-		const { lines, items } = this;
-		if (lines.length === 0) return;
-		this.lines = [];
+		const { items } = this;
+		if (items.length === 0) return;
 		this.items = [];
 		this.length = 0;
-		const plaintext = encodeUtf8([HEADER_LINE, ...lines].join("\n"));
+		const plaintext = encodeUtf8([HEADER_LINE, ...items.map(({ line }) => line)].join("\n"));
 		await this.writePack(
 			await this.cryptography.encryptBytes(this.key, plaintext, ASSOCIATED_DATA),
 			items,
@@ -59,8 +62,10 @@ export async function decodePack(
 	cryptography: Cryptography,
 	keys: readonly Uint8Array[],
 	bytes: Uint8Array,
+	yieldIfDue?: YieldIfDue,
 ): Promise<PackItem[] | undefined> {
 	const lines = await decryptPackLines(cryptography, keys, bytes);
+	await yieldIfDue?.();
 	return lines && parsePackLines(lines);
 }
 
@@ -86,6 +91,6 @@ export async function decryptPackLines(
 export function parsePackLines(lines: string[]): PackItem[] {
 	return lines.flatMap((line) => {
 		const entry = parseJson(replicaEntrySchema, line);
-		return entry ? { entry, length: line.length } : [];
+		return entry ? { entry, line } : [];
 	});
 }

@@ -1,3 +1,4 @@
+import { createForegroundSlicer } from "@/src/services/time-slicing";
 import { createIndexStatements } from "./file-index";
 import { createInboxStatements } from "./inbox";
 import { decodeKeys } from "./keyring";
@@ -33,21 +34,21 @@ async function receivePack(
 	bytes: Uint8Array,
 ): Promise<boolean> {
 	const { cryptography, database } = services;
-	const items = await decodePack(cryptography, decodeKeys(keyring), bytes);
+	const yieldIfDue = createForegroundSlicer(services);
+	const items = await decodePack(cryptography, decodeKeys(keyring), bytes, yieldIfDue);
 	if (!items) return false;
-	const entries = items.map(({ entry }) => entry);
 	// A revision that another indexed pack holds was written or received here before. If its record
 	// has since been deleted, it is merged again, because this pack may cancel the deletion.
 	const knownRows = await database.queryRows<{ id: string }>(
 		`SELECT DISTINCT revision_id AS id FROM sync_entries
 		WHERE revision_id IN (SELECT value FROM json_each(?))
 		AND (type = 'tombstone' OR record_id NOT IN (SELECT id FROM tombstones))`,
-		[JSON.stringify(entries.map(({ revision }) => revision.revisionId))],
+		[JSON.stringify(items.map(({ entry }) => entry.revision.revisionId))],
 	);
 	const knownIds = new Set(knownRows.map(({ id }) => id));
-	const newEntries = entries.filter(({ revision }) => !knownIds.has(revision.revisionId));
+	const newItems = items.filter(({ entry }) => !knownIds.has(entry.revision.revisionId));
 	await database.runTransaction([
-		...(await createInboxStatements(cipher, newEntries)),
+		...(await createInboxStatements(cipher, newItems)),
 		...createIndexStatements({ path, byteCount: bytes.length, keyId: null }, items),
 	]);
 	return true;

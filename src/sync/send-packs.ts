@@ -1,6 +1,6 @@
 import { v4 as createId } from "uuid";
 import { ignoreUnreadableRecord } from "@/src/stores/record-reader";
-import type { ReplicaEntry } from "@/src/stores/replica-entry";
+import type { RawRecordEntry, ReplicaEntry } from "@/src/stores/replica-entry";
 import { hasPendingBlob } from "./blob-parts";
 import { deleteObsoletePacks, selectObsoletePaths } from "./compaction";
 import { createIndexStatements } from "./file-index";
@@ -22,7 +22,7 @@ export async function sendPacks(context: SyncContext): Promise<void> {
 	const unpublishedRecordIds: string[] = [];
 	for (const [index, heads] of groups.entries()) {
 		context.reportProgress({ phase: "sending", fraction: index / groups.length });
-		const entries: ReplicaEntry[] = [];
+		const entries: (ReplicaEntry | RawRecordEntry)[] = [];
 		for (const head of heads) {
 			const entry = await findPublishableEntry(context, head).catch(ignoreUnreadableRecord);
 			if (entry) entries.push(entry);
@@ -55,10 +55,10 @@ function createPackWriter(
 async function findPublishableEntry(
 	context: SyncContext,
 	{ source, recordId, revisionId, hasJob }: Head,
-): Promise<ReplicaEntry | undefined> {
+): Promise<ReplicaEntry | RawRecordEntry | undefined> {
 	const { replica } = context.store;
 	if (source === "inbox") return (await readInboxEntries(context, [revisionId]))[0];
 	if (source === "tombstones") return replica.findTombstone(recordId);
-	const entry = hasJob ? undefined : await replica.findRecordEntry(recordId);
+	const [entry] = hasJob ? [] : await replica.readRawEntries([recordId]);
 	return entry?.revision.revisionId === revisionId && !hasPendingBlob(entry) ? entry : undefined;
 }

@@ -6,6 +6,7 @@ import { deleteProject } from "@/src/actions/projects";
 import { createBodyFromText } from "@/src/documents/body";
 import { insertRecord } from "@/src/stores/changes";
 import type { BackupItem } from "@/src/sync/backup/backup-stream";
+import { countJsonCalls } from "../support/count-json-calls";
 import { expireTimeSlices } from "../support/expire-time-slices";
 import { loadAllTexts } from "../support/test-records";
 import {
@@ -99,4 +100,21 @@ test("a restore can pause before each blob", async () => {
 	await restoreItems({ vault }, Array.from({ length: 5 }, createBlobItem));
 
 	expect(vault.services.clock.startTimer).toHaveBeenCalledTimes(5);
+});
+
+test("a backup and its restore parse a body once, and never stringify it whole", async () => {
+	const project = await createTestProject();
+	await createDocument(
+		project.vault,
+		project.projectId,
+		"Brief",
+		createBodyFromText("First\nLast"),
+	);
+	const app = await createTestVault();
+
+	const callCounts = await countJsonCalls(/"First".*"Last"/, async () =>
+		restoreItems(app, await exportItems(project)),
+	);
+
+	expect(callCounts).toEqual({ parse: 1, stringify: 0 });
 });

@@ -42,7 +42,7 @@ test("of many large packs that repeat the same entity, all but one are obsolete"
 	const { id } = await insertEntity(phone, "Witness");
 	const entry = await phone.vault.store.replica.findRecordEntry(id);
 	const paths = Array.from({ length: MAX_SPARSE_PACK_COUNT }, (_, index) => `${index}.pack`);
-	const items = [{ entry, length: TARGET_PACK_LENGTH }];
+	const items = [{ entry, line: " ".repeat(TARGET_PACK_LENGTH) }];
 	await phone.services.database.runTransaction(
 		paths.flatMap((path) => createIndexStatements({ path, byteCount: 1, keyId: null }, items)),
 	);

@@ -22,9 +22,10 @@ export function alignTokens(before: string[], after: string[]): Hunk[] {
 }
 
 export function* alignTokensAsCoroutine(before: string[], after: string[]): Coroutine<Hunk[]> {
-	return yield* coalesceHunks(
-		alignByShortestEdit(before, after) ?? (yield* alignByUniqueTokens(before, after)),
-	);
+	const hunks = (yield* hasTooManyDeletions(before, after))
+		? undefined
+		: alignByShortestEdit(before, after);
+	return yield* coalesceHunks(hunks ?? (yield* alignByUniqueTokens(before, after)));
 }
 
 export function isChanged({ before, after }: Hunk): boolean {
@@ -46,6 +47,15 @@ export function* coalesceHunks(hunks: Hunk[]): Coroutine<Hunk[]> {
 		wasChanged = isChanged(hunk);
 	});
 	return coalesced;
+}
+
+/** If this is true, `diffArrays` would give up too, but only after a long pass without a pause. */
+function* hasTooManyDeletions(before: string[], after: string[]): Coroutine<boolean> {
+	if (before.length <= MAX_EDIT_LENGTH) return false;
+	const deletedTokens = new Set<string>();
+	yield* visitItems(before, (token) => deletedTokens.add(token));
+	yield* visitItems(after, (token) => deletedTokens.delete(token));
+	return deletedTokens.size > MAX_EDIT_LENGTH;
 }
 
 function alignByShortestEdit(before: string[], after: string[]): Hunk[] | undefined {

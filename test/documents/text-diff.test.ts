@@ -1,3 +1,4 @@
+import { arrayDiff } from "diff";
 import fc from "fast-check";
 import { diffText } from "@/src/documents/text-diff";
 import { arbitraryText } from "../support/arbitrary-body";
@@ -82,3 +83,14 @@ test.each([5_000, 50_000])(
 		);
 	},
 );
+
+test("a text with many replaced lines never reaches diffArrays whole", () => {
+	const before = Array.from({ length: 1_000 }, (_, index) => `Clause ${index}\n`).join("");
+	const diffArrays = jest.spyOn(arrayDiff, "diff");
+
+	diffText(before, before.replaceAll("0\n", "0a\n"));
+
+	const tokenCounts = diffArrays.mock.calls.map(([tokens]) => tokens.length);
+	diffArrays.mockRestore();
+	expect(Math.max(...tokenCounts)).toBeLessThan(10);
+});

@@ -2,7 +2,11 @@ import { z } from "zod";
 import { parsePageData } from "@/src/converter/conversion";
 import type { Converter } from "@/src/converter/converter";
 import type { Body } from "@/src/documents/body";
-import { foldBlocks, parseBodyInSlices, serializeBodyInSlices } from "@/src/documents/body-slicing";
+import {
+	countWordsInSlices,
+	parseBodyInSlices,
+	serializeBodyInSlices,
+} from "@/src/documents/body-slicing";
 import { ARCHIVE_EXTENSION, hasArchiveSignature } from "@/src/documents/formats/archive";
 import {
 	type ArchiveContent,
@@ -14,7 +18,6 @@ import {
 	type NoticeCounts,
 	OMISSION_KINDS,
 } from "@/src/documents/formats/import-notices";
-import { countWords } from "@/src/documents/word-count";
 import { AppError, hasErrorCode } from "@/src/services/app-error";
 import { MEGABYTE } from "@/src/services/byte-count";
 import type { PickedFile } from "@/src/services/document-picker";
@@ -81,7 +84,7 @@ export async function createDraft(
 	yieldIfDue?: YieldIfDue,
 ): Promise<ImportDraft> {
 	if (content.kind === "document") {
-		await foldBlocks(content.body, countWords, yieldIfDue);
+		await countWordsInSlices(content.body, yieldIfDue);
 		await cacheBodyJson(await serializeBodyInSlices(content.body, yieldIfDue), yieldIfDue);
 	}
 	return { content, noticeCounts };

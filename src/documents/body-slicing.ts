@@ -5,12 +5,14 @@ import type { YieldIfDue } from "@/src/services/time-slicing";
 import {
 	type Body,
 	type BodyJson,
+	isCacheUnit,
 	isTextblockJson,
 	parseBodyAsCoroutine,
 	serializeBody,
 	serializeNode,
 } from "./body";
 import { type Coroutine, runCoroutineInSlices } from "./coroutine";
+import { countWords } from "./word-count";
 
 /**
  * Calls `convertBlock` for each block and for `body` itself, children first, in time slices.
@@ -33,11 +35,25 @@ export function foldBlocks<Value>(
 	return runCoroutineInSlices(foldNode(body), yieldIfDue);
 }
 
+/** Fills the cache of `computeValue`, a function that recurses down to each cache unit. */
+function* fillNodeCache(node: Node, computeValue: (node: Node) => unknown): Coroutine<void> {
+	if (!isCacheUnit(node)) {
+		for (const child of node.children) yield* fillNodeCache(child, computeValue);
+	}
+	computeValue(node);
+	yield;
+}
+
+export async function countWordsInSlices(body: Body, yieldIfDue?: YieldIfDue): Promise<number> {
+	await runCoroutineInSlices(fillNodeCache(body, countWords), yieldIfDue);
+	return countWords(body);
+}
+
 export async function serializeBodyInSlices(
 	body: Body,
 	yieldIfDue?: YieldIfDue,
 ): Promise<BodyJson> {
-	await foldBlocks(body, serializeNode, yieldIfDue);
+	await runCoroutineInSlices(fillNodeCache(body, serializeNode), yieldIfDue);
 	return serializeBody(body);
 }
 

@@ -15,8 +15,18 @@ export interface BodyRange {
 	readonly to: number;
 }
 
+const MAX_CACHE_UNIT_SIZE = 2_000;
+
 /** Nodes are immutable and shared between edits, so only changed blocks are serialized again. */
 const nodeJsonCache = new WeakMap<Node, JSONContent>();
+
+/**
+ * True if a cache of nodes holds none of the descendants of `node`. With an entry for every cell of
+ * a long table, a `WeakMap` would block the thread each time that it grows.
+ */
+export function isCacheUnit(node: Node): boolean {
+	return node.isTextblock || node.nodeSize <= MAX_CACHE_UNIT_SIZE;
+}
 
 export function clampRange(body: Body, { from, to }: BodyRange): BodyRange {
 	const { size } = body.content;
@@ -69,10 +79,9 @@ export function serializeBody(body: Body): BodyJson {
 export function serializeNode(node: Node): JSONContent {
 	const cachedJson = nodeJsonCache.get(node);
 	if (cachedJson) return cachedJson;
-	const json =
-		node.isTextblock || node.childCount === 0
-			? node.toJSON()
-			: { ...node.copy().toJSON(), content: node.children.map(serializeNode) };
+	const json = isCacheUnit(node)
+		? node.toJSON()
+		: { ...node.copy().toJSON(), content: node.children.map(serializeNode) };
 	nodeJsonCache.set(node, json);
 	return json;
 }

@@ -5,6 +5,7 @@ import { createProject } from "@/src/actions/projects";
 import { encodeArchive } from "@/src/documents/formats/archive";
 import { encodeUtf8 } from "@/src/services/text-encoding";
 import { serveImportPage } from "@/test/import/convert-file";
+import { countJsonCalls } from "@/test/support/count-json-calls";
 import { findMarkerPaths, MARKER } from "@/test/support/marker-scan";
 import { PASSPHRASE } from "@/test/support/test-device";
 import { createTestVault, loadDocumentText } from "@/test/support/test-vault";
@@ -63,6 +64,14 @@ test("an import replaces the blank document of a new project", async () => {
 	await storeDraft(true);
 
 	expect(await listDocumentIds(vault.store, project.id)).toEqual([getState().result.recordId]);
+});
+
+test("storing a draft does not stringify its body again", async () => {
+	const { device, flow, storeDraft } = await createTestFlow();
+	device.chooseFile.mockResolvedValue({ name: "Brief.txt", bytes: encodeUtf8("Turbine") });
+	await flow.pickFile();
+
+	expect(await countJsonCalls(/Turbine/, storeDraft)).toEqual({ parse: 0, stringify: 0 });
 });
 
 test("a long file name is shortened to a valid title", async () => {

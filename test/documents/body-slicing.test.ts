@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { createBodyFromText } from "@/src/documents/body";
 import {
+	countWordsInSlices,
 	parseBodyInSlices,
 	serializeBodyInSlices,
 	stringifyJsonInSlices,
@@ -13,7 +14,7 @@ const TEXT = { type: "text", text: "A" };
 const PARAGRAPH = { type: "paragraph", content: [TEXT] };
 const QUOTED_BODY = createNode(
 	"doc",
-	createNode("blockquote", ...Array(200).fill(createNode("paragraph", "A"))),
+	createNode("blockquote", ...Array(1_000).fill(createNode("paragraph", "A"))),
 );
 
 test("serializeBodyInSlices gives the JSON that ProseMirror gives", () =>
@@ -23,6 +24,21 @@ test("serializeBodyInSlices gives the JSON that ProseMirror gives", () =>
 		}),
 		{ seed: 1 },
 	));
+
+test("serializeBodyInSlices gives ProseMirror's JSON for a container larger than a cache unit", async () => {
+	expect(JSON.stringify(await serializeBodyInSlices(QUOTED_BODY))).toBe(
+		JSON.stringify(QUOTED_BODY),
+	);
+});
+
+test.each([2, 1_000])(
+	"countWordsInSlices counts a word in each of %i paragraphs",
+	async (wordCount) => {
+		const body = createNode("doc", ...Array(wordCount).fill(createNode("paragraph", "A")));
+
+		expect(await countWordsInSlices(body)).toBe(wordCount);
+	},
+);
 
 test("stringifyJsonInSlices gives the text that JSON.stringify gives", () =>
 	fc.assert(
@@ -58,6 +74,7 @@ test.each([
 
 test.each([
 	["parsing", (yieldIfDue) => parseBodyInSlices(QUOTED_BODY.toJSON(), yieldIfDue)],
+	["counting words", (yieldIfDue) => countWordsInSlices(QUOTED_BODY, yieldIfDue)],
 	["serializing", (yieldIfDue) => serializeBodyInSlices(QUOTED_BODY, yieldIfDue)],
 	["stringifying", (yieldIfDue) => stringifyJsonInSlices(QUOTED_BODY.toJSON(), yieldIfDue)],
 ])("%s can pause repeatedly inside one long container", async (_name, runTask) => {

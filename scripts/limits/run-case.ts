@@ -19,12 +19,13 @@ async function runCase(): Promise<void> {
 
 	const startTime = performance.now();
 	const startUsage = process.cpuUsage();
+	const startByteCount = process.memoryUsage.rss();
 	const message = await check.runAction(app, check.sizes[side]).catch(getRefusalMessage);
 	const { user, system } = process.cpuUsage(startUsage);
 	const figures = [
 		`${((performance.now() - startTime) / 1e3).toFixed(1)} s`,
 		`app CPU ${((user + system) / 1e6).toFixed(1)} s`,
-		`app peak ${formatByteCount(process.resourceUsage().maxRSS * 1024)}`,
+		`app peak ${formatByteCount(process.resourceUsage().maxRSS * 1024)} from ${formatByteCount(startByteCount)}`,
 	];
 	await browser.closeBrowser();
 	if (browser.peakByteCount > 0)

@@ -71,7 +71,7 @@ export async function verifyArchive(
 	const checksum = await computeChecksum(
 		cryptography,
 		SIGNATURE,
-		bytes.slice(0, -CHECKSUM_BYTE_COUNT),
+		bytes.subarray(0, -CHECKSUM_BYTE_COUNT),
 	);
 	if (!areBytesEqual(bytes.subarray(-CHECKSUM_BYTE_COUNT), checksum))
 		throw new AppError("archiveDamaged", "the checksum does not match");
@@ -84,7 +84,7 @@ export async function verifyArchive(
 		header: bytes.slice(0, HEADER_BYTE_COUNT),
 		iterationCount,
 		salt: bytes.slice(SALT_OFFSET, HEADER_BYTE_COUNT),
-		ciphertext: bytes.slice(HEADER_BYTE_COUNT, -CHECKSUM_BYTE_COUNT),
+		ciphertext: bytes.subarray(HEADER_BYTE_COUNT, -CHECKSUM_BYTE_COUNT),
 	};
 }
 

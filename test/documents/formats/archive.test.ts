@@ -57,6 +57,14 @@ test("node:crypto decrypts an archive from the documented format", async () => {
 	expect(JSON.parse(plaintext.toString())).toEqual({ ...DOCUMENT, body: DOCUMENT.body.toJSON() });
 });
 
+test("verifyArchive returns the ciphertext without copying it", async () => {
+	const archive = await encodeArchive(cryptography, NOTE, PASSWORD);
+
+	const { ciphertext } = await verifyArchive(cryptography, archive);
+
+	expect(ciphertext.buffer).toBe(archive.buffer);
+});
+
 test.each([DOCUMENT, NOTE])("a $kind round-trips with its source details", async (content) => {
 	const decodedContent = await decodeArchive(cryptography, await createArchive(content), PASSWORD);
 

@@ -35,6 +35,12 @@ class=MsoFootnoteReference><![if !supportFootnotes]>[1]<![endif]></span></a></p>
 <div style='mso-element:footnote-list'><![if !supportFootnotes]><br clear=all><hr size=1 width="33%"><![endif]>
 <div style='mso-element:footnote' id=ftn1><p class=MsoFootnoteText><a href="#_ftnref1" name="_ftn1">[1]</a> See <i>Hadley</i>.</p></div></div></body></html>`;
 
+const WORD_REVIEW_HTML = `<p>Pay in <span class=msoDel><del>60</del></span><span class=msoIns><ins>30</ins></span> days<span
+class=MsoCommentReference><a class=msocomanchor href="#_msocom_1">[AB1]</a><span style='mso-special-character:
+comment'>&nbsp;</span></span>.<span style='display:none;mso-hide:all'> Drafting note.</span></p>
+<p><span class=msoDel><del>Deleted clause.</del></span></p>
+<div style='mso-element:comment-list'><hr class=msocomoff><p class=MsoCommentText>The client would accept 90.</p></div>`;
+
 const GOOGLE_DOCS_HTML = `<meta charset="utf-8"><b style="font-weight:normal;" id="docs-internal-guid-1"><h2 dir="ltr"><span style="font-weight:400">Findings</span></h2><p dir="ltr"><span style="font-weight:400;white-space:pre-wrap">Dose was </span><span style="font-weight:700">doubled</span></p><ul><li><p><span>Outer</span></p></li><ul><li><p><span>Inner</span></p></li></ul></ul></b>`;
 
 test("typing curls quotes and leaves other symbols alone", async ({ page }) => {
@@ -145,6 +151,14 @@ test("a Word footnote is pasted as a footnote with its formatting", async ({ pag
 		{ text: "Hadley", marks: ["italic"] },
 		{ text: ".", marks: [] },
 	]);
+});
+
+test("a paste from Word omits comments, tracked deletions and hidden text", async ({ page }) => {
+	const editor = await openEditorPage(page);
+
+	await pasteContent(editor, "text/html", WORD_REVIEW_HTML);
+
+	await expect(editor.locator("> *")).toHaveText(["Pay in 30 days."]);
 });
 
 test("a paste from Google Docs keeps its structure", async ({ page }) => {

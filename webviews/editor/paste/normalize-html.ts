@@ -1,5 +1,6 @@
 import { postPageMessage } from "../post-page-message";
 import { convertFootnotes } from "./footnotes";
+import { removeWordAnnotations } from "./word-annotations";
 import { convertWordLists } from "./word-lists";
 
 /** ProseMirror reads these blocks as inline, which would join the words on either side. */
@@ -24,6 +25,7 @@ export function normalizePastedHtml(html: string): string {
 	// Google Docs writes an empty paragraph as a line break between blocks.
 	for (const lineBreak of content.querySelectorAll("[id^=docs-internal-guid] > br"))
 		renameElement(lineBreak, "p");
+	removeWordAnnotations(content);
 	convertFootnotes(content);
 	convertWordLists(content);
 	return template.innerHTML;

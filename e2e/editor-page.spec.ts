@@ -69,9 +69,73 @@ test("keys that follow Enter within one frame stay in order", async ({ page }) =
 test("Markdown shortcuts format as you type", async ({ page }) => {
 	const editor = await openEditorPage(page);
 
-	await editor.pressSequentially("## Facts\n**Late** delivery\n- Item");
+	await editor.pressSequentially("## Facts\n**Late** *Roe* delivery\n- Item\n\n---");
 
-	await expect(editor.locator("h2, strong, ul li")).toHaveText(["Facts", "Late", "Item"]);
+	await expect(editor.locator("h2, strong, em, li, hr")).toHaveText([
+		"Facts",
+		"Late",
+		"Roe",
+		"Item",
+		"",
+	]);
+});
+
+test("asterisks and underscores that are not shortcuts stay as typed", async ({ page }) => {
+	const editor = await openEditorPage(page);
+	const lines = ["at *3, *5", "at *3-*4", "5 * 3 * 2", "__ F.3d __", "___ day", "* * *", "+ VAT"];
+
+	await editor.pressSequentially(lines.join("\n"));
+
+	await expect(editor.locator("> p")).toHaveText(lines);
+});
+
+test.describe("a numbered list that a paragraph splits", () => {
+	test.beforeEach(async ({ page }) => {
+		const editor = await openEditorPage(page);
+		await editor.pressSequentially("7. First\nLast");
+		await editor.getByText("First").click();
+		await page.keyboard.type("\n\n");
+	});
+
+	test("continues its numbers", async ({ page }) => {
+		await expect(page.locator("p + ol")).toHaveAttribute("start", "8");
+	});
+
+	test("renumbers its second half when the first gains an item", async ({ page }) => {
+		await page.getByText("First").click();
+
+		await page.keyboard.type("\nAdded");
+
+		await expect(page.locator("p + ol")).toHaveAttribute("start", "9");
+	});
+
+	test("renumbers its second half when a nested item is outdented", async ({ page }) => {
+		await page.getByText("First").click();
+
+		for (const key of ["Enter", "Tab", "Shift+Tab"]) await page.keyboard.press(key);
+
+		await expect(page.locator("p + ol")).toHaveAttribute("start", "9");
+	});
+
+	test("renumbers its second half when the first loses its last item", async ({ page }) => {
+		await page.getByText("First").click();
+
+		await page.keyboard.press("Shift+Tab");
+
+		await expect(page.locator("ol")).toHaveJSProperty("start", 7);
+	});
+
+	test("leaves a new list between its halves at the typed number", async ({ page }) => {
+		await page.keyboard.type("Quoted:\n1. Statute");
+
+		await expect(page.locator("ol", { hasText: "Statute" })).toHaveJSProperty("start", 1);
+	});
+
+	test("is one list again when the paragraph is deleted", async ({ page }) => {
+		await page.keyboard.press("Backspace");
+
+		await expect(page.locator("ol")).toHaveText(["FirstLast"]);
+	});
 });
 
 test.describe("a table that is wider than the editor", () => {

@@ -1,18 +1,13 @@
 import { Editor, Extension, type JSONContent } from "@tiptap/core";
 import { ListKeymap } from "@tiptap/extension-list";
-import {
-	closeDoubleQuote,
-	closeSingleQuote,
-	emDash,
-	openDoubleQuote,
-	openSingleQuote,
-} from "@tiptap/extension-typography";
 import { Gapcursor, Placeholder, Selection, UndoRedo } from "@tiptap/extensions";
 import { collab } from "prosemirror-collab";
 import { search } from "prosemirror-search";
 import type { BodyJson, BodyRange } from "@/src/documents/body";
 import { BODY_EXTENSIONS } from "@/src/documents/schema/body-schema";
 import { cursorBlockPlugin } from "./cursor-block";
+import { BodyInputRules, INPUT_RULE_EXTENSION_NAMES } from "./input-rules";
+import { listNumberingPlugin } from "./list-numbering";
 import { noteMarkersPlugin } from "./note-markers";
 import { normalizePastedHtml } from "./paste/normalize-html";
 import { passageHighlight, sentenceHighlight } from "./range-highlights";
@@ -27,22 +22,11 @@ const PagePlugins = Extension.create({
 		collab(),
 		search(),
 		cursorBlockPlugin,
+		listNumberingPlugin,
 		noteMarkersPlugin,
 		passageHighlight.plugin,
 		sentenceHighlight.plugin,
 		wordLimitPlugin,
-	],
-});
-
-/** Omits the other Typography rules: "(c)", "1/2" and "2x3" are a subsection, a dose and a size. */
-const SmartPunctuation = Extension.create({
-	name: "smartPunctuation",
-	addInputRules: () => [
-		openDoubleQuote(),
-		closeDoubleQuote(),
-		openSingleQuote(),
-		closeSingleQuote(),
-		emDash(),
 	],
 });
 
@@ -55,13 +39,14 @@ export function createEditor(body: BodyJson, selection: BodyRange, isEditable: b
 			...addScrollableTables(BODY_EXTENSIONS),
 			PagePlugins,
 			ReadOnlyGuard,
-			SmartPunctuation,
+			BodyInputRules,
 			Gapcursor,
 			ListKeymap,
 			Placeholder.configure({ placeholder: "Start writing, or paste a draft." }),
 			Selection,
 			UndoRedo,
 		],
+		enableInputRules: INPUT_RULE_EXTENSION_NAMES,
 		enablePasteRules: false,
 		// It compares every pair of steps to emit `delete` events, which nothing listens to.
 		enableCoreExtensions: { delete: false },

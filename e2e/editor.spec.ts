@@ -68,6 +68,19 @@ test("footnotes are renumbered as they are added and deleted", async ({ page }) 
 	await expect(editor.getByLabel("Footnote 1")).toHaveAttribute("data-carrel-runs", /Old/);
 });
 
+test("an unsaved footnote reopens after a lock and replaces the one it edits", async ({ page }) => {
+	const editor = await openEmptyEditor(page);
+	await pasteContent(editor, "text/html", `<p>First${createFootnoteHtml("Old")} claim</p>`);
+	await editor.getByLabel("Footnote 1").tap();
+	await getField(page, "Footnote text").fill("Edited");
+
+	await page.keyboard.press("ControlOrMeta+l");
+	await getButton(page, "Use Face ID").click();
+	await getButton(page, "Save").click();
+
+	await expect(editor.getByLabel("Footnote")).toHaveAttribute("data-carrel-runs", /Edited/);
+});
+
 test("Replace all inserts literal text in the body and in footnotes", async ({ page }) => {
 	const editor = await openEmptyEditor(page);
 	await pasteContent(

@@ -9,10 +9,10 @@ import { SheetFormFooter, type SheetFormHandle } from "@/components/ui/sheet-for
 import { TextField } from "@/components/ui/text-field";
 import { useShowToast } from "@/contexts/toast-context";
 import { useAction } from "@/hooks/use-action";
-import { useFormDraft } from "@/hooks/use-form-draft";
+import { deleteSelectedFootnote, restoreFootnote } from "@/src/actions/footnote-deletion";
 import { getRunsText, type TextRun } from "@/src/documents/schema/footnote";
 import type { DocumentController } from "@/src/editor/document-controller";
-import { deleteSelectedNode, saveFootnote } from "@/src/editor/inline-nodes";
+import { saveFootnote } from "@/src/editor/inline-nodes";
 import { toggleRunsMark, updateRunsText } from "@/src/editor/text-runs";
 import { FootnotePreview } from "./footnote-preview";
 
@@ -28,23 +28,25 @@ const EMPTY_RANGE = { from: 0, to: 0 };
 export interface FootnoteFormProps {
 	ref: Ref<SheetFormHandle>;
 	controller: DocumentController;
-	/** The position after the footnote, or where a new one goes. */
-	position: number;
 	/** It is `undefined` for a new footnote. */
 	storedRuns: TextRun[] | undefined;
+	/** Replaces `storedRuns` as the initial value. */
+	unsavedRuns: TextRun[] | undefined;
+	onChange?(runs: TextRun[]): void;
 	onClose(): void;
 }
 
 export function FootnoteForm({
 	ref,
 	controller,
-	position,
 	storedRuns,
+	unsavedRuns,
+	onChange,
 	onClose,
 }: FootnoteFormProps): ReactNode {
 	const showToast = useShowToast();
 	const initialRuns = storedRuns ?? NO_RUNS;
-	const [runs, setRuns] = useState(initialRuns);
+	const [runs, setRuns] = useState(unsavedRuns ?? initialRuns);
 	const [range, setRange] = useState(EMPTY_RANGE);
 	const text = getRunsText(runs);
 	const saving = useAction(async () => {
@@ -52,29 +54,25 @@ export function FootnoteForm({
 		onClose();
 		if (!storedRuns) controller.sendCommand({ type: "focus" });
 	}, "inline");
-	const deletion = useAction(async () => {
-		await deleteSelectedNode(controller, "footnote");
+	const restoration = useAction(restoreFootnote);
+	const removal = useAction(async () => {
+		const deletion = await deleteSelectedFootnote(controller);
 		onClose();
 		showToast({
 			message: "Footnote deleted",
-			action: {
-				label: "Undo",
-				onPress: () => controller.sendCommand({ type: "runEdit", name: "undo" }),
-			},
+			action: { label: "Undo", onPress: () => restoration.runAction(controller, deletion) },
 		});
 	});
 
-	function changeText(newText: string): void {
-		setRuns(updateRunsText(runs, newText));
-		setRange(EMPTY_RANGE);
+	function changeRuns(newRuns: TextRun[]): void {
+		setRuns(newRuns);
+		onChange?.(newRuns);
 	}
 
-	useFormDraft({
-		ownerId: controller.documentId,
-		formName: `footnote/${position}`,
-		getUnsavedValues: () => (runs === initialRuns ? undefined : { runs }),
-		restoreValues: (values) => setRuns(values.runs),
-	});
+	function changeText(newText: string): void {
+		changeRuns(updateRunsText(runs, newText));
+		setRange(EMPTY_RANGE);
+	}
 
 	return (
 		<>
@@ -96,7 +94,7 @@ export function FootnoteForm({
 						{...button}
 						variant="secondary"
 						isDisabled={range.from === range.to}
-						onPress={() => setRuns(toggleRunsMark(runs, range, markName))}
+						onPress={() => changeRuns(toggleRunsMark(runs, range, markName))}
 					/>
 				))}
 				<View style={styles.spacer} />
@@ -105,7 +103,7 @@ export function FootnoteForm({
 						icon={Trash}
 						label="Delete footnote"
 						color="error"
-						onPress={deletion.runAction}
+						onPress={removal.runAction}
 					/>
 				)}
 			</View>

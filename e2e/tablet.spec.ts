@@ -23,6 +23,15 @@ function getSidebar(page) {
 	return page.getByRole("navigation", { name: "Sidebar" });
 }
 
+/** Returns the locator of the passage's highlight. */
+async function startSampleBranch(page) {
+	await openSampleVault(page);
+	await openProject(page, "Harlow v. Ostrava");
+	await getEditor(page).getByText("clearly never waived").click();
+	await startAiAction(page, "Pressure-test");
+	return getEditor(page).locator(".branch-passage");
+}
+
 async function resizeAcrossBreakpoint(page) {
 	await page.setViewportSize(PHONE_VIEWPORT);
 	await expect(getSidebar(page)).toBeHidden();
@@ -120,13 +129,20 @@ test("the lock shortcut removes the sidebar and an open dialog", async ({ page }
 	await expect(page.getByText("Find and replace")).toHaveCount(0);
 });
 
-test("the editor marks a branch's passage only while the side panel shows it", async ({ page }) => {
-	await openSampleVault(page);
-	await openProject(page, "Harlow v. Ostrava");
-	const highlight = getEditor(page).locator(".branch-passage");
-	await getEditor(page).getByText("clearly never waived").click();
+test("the editor marks a branch's passage again after its page loads", async ({ page }) => {
+	const highlight = await startSampleBranch(page);
+	await highlight.waitFor();
 
-	await startAiAction(page, "Pressure-test");
+	await Promise.all([
+		page.waitForEvent("framenavigated"),
+		highlight.evaluate(() => location.reload()),
+	]);
+
+	await expect(highlight).toContainText("clearly never waived");
+});
+
+test("the editor marks a branch's passage only while the side panel shows it", async ({ page }) => {
+	const highlight = await startSampleBranch(page);
 	await expect(highlight).toContainText("clearly never waived");
 
 	await getButton(page, "Close panel").click();

@@ -1,4 +1,5 @@
 import {
+	getButton,
 	getEditor,
 	openProject,
 	openSampleVault,
@@ -22,4 +23,20 @@ test("text typed before an auto-lock on a full disk is shown as not saved", asyn
 
 	await expect(getEditor(page)).toContainText("Typed before the lock.");
 	await expect(page.getByText("words · Not saved")).toBeVisible();
+});
+
+test("an editor that was covered during an unlock is scrolled to the cursor", async ({ page }) => {
+	await openSampleVault(page);
+	await openProject(page, "Harlow v. Ostrava");
+	const lastParagraph = getEditor(page).getByText("The court should enter judgment");
+	await lastParagraph.click();
+	await page.keyboard.press("ControlOrMeta+Shift+h");
+	await page.getByRole("heading", { name: "History" }).waitFor();
+	await page.keyboard.press("ControlOrMeta+l");
+	await getButton(page, "Use Face ID").click();
+	await page.frameLocator("iframe[title=Editor]").locator("h1").waitFor({ state: "attached" });
+
+	await getButton(page, "Back").click();
+
+	await expect(lastParagraph).toBeInViewport();
 });

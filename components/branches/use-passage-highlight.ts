@@ -20,7 +20,13 @@ export function usePassageHighlight(branch: Branch): void {
 	useEffect(() => {
 		if (!passage) return;
 		const { controller, range } = passage;
-		controller.sendCommand({ type: "highlightPassage", range });
-		return () => controller.sendCommand({ type: "highlightPassage", range: null });
+		const showHighlight = (): void => controller.sendCommand({ type: "highlightPassage", range });
+		showHighlight();
+		// After an unlock, the page can load later than the panel.
+		const unsubscribe = controller.pageLoadCount.subscribe(showHighlight);
+		return () => {
+			unsubscribe();
+			controller.sendCommand({ type: "highlightPassage", range: null });
+		};
 	}, [passage]);
 }

@@ -39,6 +39,7 @@ export class DocumentController {
 	readonly selection = createObservable<BodyRange>({ from: 0, to: 0 });
 	/** It is `undefined` while no page shows the body. */
 	readonly toolbarState = createObservable<ToolbarState | undefined>(undefined);
+	readonly pageLoadCount = createObservable(0);
 	private readonly mutex = new Mutex();
 	private writer: DocumentWriter;
 	private readonly autosave: AutosaveScheduler;
@@ -180,7 +181,10 @@ export class DocumentController {
 		const isActive = page === this.getActivePage();
 		return this.mutex.runExclusive(() => {
 			if (this.isClosed || !isActive) return;
-			if (message.type === "ready") page.loadBody(this.body, this.selection.getValue());
+			if (message.type === "ready") {
+				page.loadBody(this.body, this.selection.getValue());
+				this.pageLoadCount.setValue(this.pageLoadCount.getValue() + 1);
+			}
 			if (message.type === "drained") page.completeDrain(message.revision);
 			if (message.type === "update" && page.isUpdateCurrent(message))
 				this.applyUpdate(page, message);

@@ -27,6 +27,11 @@ export function scrollToRange(
 	frameCount = SCROLL_FRAME_COUNT,
 ): void {
 	if (frameCount === 0 || view.isDestroyed) return;
+	// A page that loads under another screen has no viewport until that screen closes.
+	if (window.innerHeight === 0) {
+		window.addEventListener("resize", () => scrollToRange(view, getRange), { once: true });
+		return;
+	}
 	const { from, to } = getRange();
 	const { top } = view.coordsAtPos(from);
 	const { bottom } = view.coordsAtPos(to);

@@ -13,19 +13,27 @@ interface SuggestionsBannerProps {
 	isHidden: boolean;
 }
 
+/** It is also shown before the scan ends and when it finds nothing, so that the rows never move. */
 export function SuggestionsBanner({ projectId, isHidden }: SuggestionsBannerProps): ReactNode {
 	const { value, failure } = useNameSuggestions(projectId);
-	const count = value?.suggestions.length ?? 0;
-	if (isHidden || (count === 0 && !failure)) return null;
-	const subject = formatCount(count, "name in your draft is", "names in your draft are");
+	if (isHidden) return null;
+	const nameCount = value?.suggestions.length;
+	const openReview = (): void => router.push(`/projects/${projectId}/suggestions`);
 	return (
 		<Banner
 			tone={failure ? "error" : "accent"}
 			icon={Sparkles}
-			message={failure ? "Your draft could not be checked for names" : `${subject} not listed yet`}
-			action={{ label: "Review", onPress: () => router.push(`/projects/${projectId}/suggestions`) }}
+			message={failure ? "Your draft could not be checked" : formatScanStatus(nameCount)}
+			action={nameCount === 0 ? undefined : { label: "Review", onPress: openReview }}
 		/>
 	);
+}
+
+/** Each message fits one line of a 320-point screen. */
+function formatScanStatus(nameCount: number | undefined): string {
+	if (nameCount === undefined) return "Looking for names…";
+	if (nameCount === 0) return "No new names found in your draft";
+	return `${formatCount(nameCount, "name")} not listed yet`;
 }
 
 interface HiddenEntitiesNoteProps {

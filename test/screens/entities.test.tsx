@@ -17,17 +17,20 @@ async function renderKnowledgeTab(projectFields = {}) {
 	return { ...app, entityId };
 }
 
+function stallDecryption({ cryptography }, recordId) {
+	const { decryptBytes } = cryptography;
+	cryptography.decryptBytes = (key, ciphertext, associatedData) =>
+		decodeUtf8(associatedData).includes(recordId)
+			? new Promise(() => undefined)
+			: decryptBytes(key, ciphertext, associatedData);
+}
+
 test("a long list shows its first rows before its other entities are decrypted", async () => {
 	const app = await createTestProject();
 	const lastId = await createEntity(app.vault, app.projectId, buildEntity("Zimmer"));
 	for (let index = 0; index < PAGE_SIZE; index++)
 		await createEntity(app.vault, app.projectId, buildEntity(`Party ${100 + index}`));
-	const { cryptography } = await renderUnlockedApp(app);
-	const { decryptBytes } = cryptography;
-	cryptography.decryptBytes = (key, ciphertext, associatedData) =>
-		decodeUtf8(associatedData).includes(lastId)
-			? new Promise(() => undefined)
-			: decryptBytes(key, ciphertext, associatedData);
+	stallDecryption(await renderUnlockedApp(app), lastId);
 
 	await fireEventAsync.press(await screen.findByRole("tab", { name: "Knowledge" }));
 
@@ -97,6 +100,23 @@ test("an entry of another register is listed only on request", async () => {
 	await pressButton(/Show/);
 
 	expect(await screen.findByText("Harlow Mills")).toBeOnTheScreen();
+});
+
+test("the names banner is above the rows before its scan has ended", async () => {
+	const app = await createTestProject();
+	await createEntity(app.vault, app.projectId, buildEntity("Harlow Mills"));
+	stallDecryption(await renderUnlockedApp(app), app.documentId);
+
+	await fireEventAsync.press(await screen.findByRole("tab", { name: "Knowledge" }));
+	await screen.findByText("Harlow Mills");
+
+	expect(screen.getByText("Looking for names…")).toBeOnTheScreen();
+});
+
+test("the names banner stays when its scan finds nothing", async () => {
+	await renderKnowledgeTab();
+
+	expect(await screen.findByText("No new names found in your draft")).toBeOnTheScreen();
 });
 
 test("one tap adds and protects a name from the draft", async () => {

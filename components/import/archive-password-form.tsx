@@ -9,7 +9,11 @@ import { ScreenFooter } from "@/components/ui/screen";
 import { ScrollArea } from "@/components/ui/scrolling";
 import { useAction } from "@/hooks/use-action";
 import { useImportFlow } from "./import-flow-context";
+import { READING_WEIGHT } from "./import-progress";
+import { ProgressCard } from "./progress-card";
 import { SummaryCard } from "./summary-card";
+
+const HEADING = { icon: FileLock, title: "Password-protected archive" };
 
 const formSchema = z.object({ password: z.string().min(1, "Enter the archive’s password.") });
 
@@ -25,11 +29,18 @@ export function ArchivePasswordForm({ archiveBytes }: { archiveBytes: Uint8Array
 	return (
 		<>
 			<ScrollArea>
-				<SummaryCard
-					icon={FileLock}
-					title="Password-protected archive"
-					description="Enter the password that was chosen when it was exported. It is not your passphrase."
-				/>
+				{decryption.isPending ? (
+					<ProgressCard
+						{...HEADING}
+						description="Opening on this device…"
+						fraction={READING_WEIGHT}
+					/>
+				) : (
+					<SummaryCard
+						{...HEADING}
+						description="Enter the password that was chosen when it was exported. It is not your passphrase."
+					/>
+				)}
 				<FormField
 					control={form.control}
 					name="password"

@@ -1,11 +1,12 @@
 import FileText from "lucide-react-native/icons/file-text";
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
-import { ProgressBar } from "@/components/ui/progress-bar";
 import { ScreenFooter } from "@/components/ui/screen";
 import { ScrollArea } from "@/components/ui/scrolling";
-import { LoadingState } from "@/components/ui/states";
-import { SummaryCard } from "./summary-card";
+import { ProgressCard } from "./progress-card";
+
+/** The part of the bar that reading fills. The rest is for conversion or decryption. */
+export const READING_WEIGHT = 0.5;
 
 interface ImportProgressProps {
 	fileName: string;
@@ -18,19 +19,15 @@ export function ImportProgress({
 	readFraction,
 	onCancel,
 }: ImportProgressProps): ReactNode {
-	const isConverting = readFraction >= 1;
 	return (
 		<>
 			<ScrollArea>
-				<SummaryCard
+				<ProgressCard
 					icon={FileText}
-					tone="accent"
 					title={fileName}
-					description={`${isConverting ? "Converting" : "Reading"} on this device…`}
-				>
-					{!isConverting && <ProgressBar label="Reading the file" fraction={readFraction} />}
-				</SummaryCard>
-				{isConverting && <LoadingState />}
+					description={`${readFraction < 1 ? "Reading" : "Converting"} on this device…`}
+					fraction={Math.min(readFraction, 1) * READING_WEIGHT}
+				/>
 			</ScrollArea>
 			<ScreenFooter>
 				<Button label="Cancel" variant="secondary" onPress={onCancel} />

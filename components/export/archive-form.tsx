@@ -7,7 +7,6 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { FormField } from "@/components/ui/form-field";
 import { Icon } from "@/components/ui/icon";
-import type { SheetControlProps } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { ErrorText } from "@/components/ui/text-field";
 import { useVault } from "@/contexts/vault-context";
@@ -17,27 +16,26 @@ import {
 	archivePasswordFormSchema,
 	MIN_ARCHIVE_PASSWORD_LENGTH,
 } from "@/src/actions/export-password";
-import { ExportProgress } from "./export-progress";
-import { useExportAction } from "./use-export-action";
+import type { ExportAction } from "./use-export-action";
 
-interface ArchiveFormProps extends SheetControlProps {
+interface ArchiveFormProps {
 	item: ExportItem;
+	action: ExportAction;
 }
 
 /** It keeps no form draft, because an archive's password is never stored. */
-export function ArchiveForm({ item, ...sheet }: ArchiveFormProps): ReactNode {
+export function ArchiveForm({ item, action }: ArchiveFormProps): ReactNode {
 	const vault = useVault();
 	const form = useForm({
 		resolver: zodResolver(archivePasswordFormSchema),
 		defaultValues: { password: "", confirmation: "" },
 	});
-	const { runAction, isPending, errorMessage, stage } = useExportAction(sheet, (signal, onStage) =>
-		exportArchive(vault, item, form.getValues("password"), signal, onStage),
-	);
 	const isConfirmed = archivePasswordFormSchema.safeParse(
 		useWatch({ control: form.control }),
 	).success;
-	const submitForm = form.handleSubmit(() => runAction());
+	const submitForm = form.handleSubmit(({ password }) =>
+		action.runAction((signal, onStage) => exportArchive(vault, item, password, signal, onStage)),
+	);
 
 	return (
 		<>
@@ -66,9 +64,8 @@ export function ArchiveForm({ item, ...sheet }: ArchiveFormProps): ReactNode {
 				returnKeyType="done"
 				onSubmitEditing={() => submitForm()}
 			/>
-			<ErrorText message={errorMessage} />
-			{isPending && <ExportProgress stage={stage} />}
-			<Button label="Encrypt and share" icon={Share} isPending={isPending} onPress={submitForm} />
+			<ErrorText message={action.errorMessage} />
+			<Button label="Encrypt and share" icon={Share} onPress={submitForm} />
 		</>
 	);
 }

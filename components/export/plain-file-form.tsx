@@ -4,7 +4,6 @@ import { Button } from "@/components/ui/button";
 import { formatCount } from "@/components/ui/format";
 import { ListGroup } from "@/components/ui/list-group";
 import { SwitchRow } from "@/components/ui/list-row";
-import type { SheetControlProps } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { ErrorText } from "@/components/ui/text-field";
 import { useVault } from "@/contexts/vault-context";
@@ -13,10 +12,9 @@ import { exportPlainFile } from "@/src/actions/export";
 import { PLAIN_FORMATS, type PlainFormatName } from "@/src/actions/export-formats";
 import { type ExportItem, listProtectedNames } from "@/src/actions/export-items";
 import { getDefaultPaperSize } from "@/src/documents/formats/page-layouts";
-import { ExportProgress } from "./export-progress";
 import { PaperSizeRow } from "./paper-size-row";
 import { PlaintextNotice } from "./plaintext-notice";
-import { useExportAction } from "./use-export-action";
+import type { ExportAction } from "./use-export-action";
 
 const DESCRIPTIONS: Record<PlainFormatName, string> = {
 	word: "Keeps headings, tables and footnotes, with no author or device details.",
@@ -24,12 +22,13 @@ const DESCRIPTIONS: Record<PlainFormatName, string> = {
 	markdown: "Plain text that keeps headings, simple tables and footnotes.",
 };
 
-interface PlainFileFormProps extends SheetControlProps {
+interface PlainFileFormProps {
 	item: ExportItem;
+	action: ExportAction;
 	formatName: PlainFormatName;
 }
 
-export function PlainFileForm({ item, formatName, ...sheet }: PlainFileFormProps): ReactNode {
+export function PlainFileForm({ item, formatName, action }: PlainFileFormProps): ReactNode {
 	const vault = useVault();
 	const [paperSize, setPaperSize] = useState(() =>
 		getDefaultPaperSize(new Intl.DateTimeFormat().resolvedOptions().locale),
@@ -38,17 +37,15 @@ export function PlainFileForm({ item, formatName, ...sheet }: PlainFileFormProps
 	const names = useAbortableTask(String(includesConfidentialCitations), (signal) =>
 		listProtectedNames(vault, item, includesConfidentialCitations, signal),
 	);
-	const { runAction, isPending, errorMessage, stage } = useExportAction(sheet, (signal, onStage) =>
-		exportPlainFile(
-			vault,
-			item,
-			{ formatName, paperSize, includesConfidentialCitations },
-			signal,
-			onStage,
-		),
-	);
 	const citationCount = item.confidentialCitationCount;
 	const hasPages = formatName !== "markdown";
+
+	function startExport(): void {
+		const options = { formatName, paperSize, includesConfidentialCitations };
+		void action.runAction((signal, onStage) =>
+			exportPlainFile(vault, item, options, signal, onStage),
+		);
+	}
 
 	return (
 		<>
@@ -64,19 +61,17 @@ export function PlainFileForm({ item, formatName, ...sheet }: PlainFileFormProps
 							title="Cite recordings and notes"
 							description={`${formatCount(citationCount, "citation")} could identify a confidential source.`}
 							isOn={includesConfidentialCitations}
-							isDisabled={isPending}
 							onChange={setIncludesConfidentialCitations}
 						/>
 					)}
 				</ListGroup>
 			)}
-			<ErrorText message={errorMessage} />
-			{isPending && <ExportProgress stage={stage} />}
+			<ErrorText message={action.errorMessage} />
 			<Button
 				label={`Share ${PLAIN_FORMATS[formatName].label} file`}
 				icon={Share}
-				isPending={isPending || names.isRunning}
-				onPress={() => runAction()}
+				isPending={names.isRunning}
+				onPress={startExport}
 			/>
 		</>
 	);

@@ -12,6 +12,8 @@ import type { Passage } from "./vault-search-passages";
 
 /** The number of contents that are decrypted concurrently. */
 const BATCH_SIZE = 8;
+/** Each report renders the list, so only the first result is reported before this has elapsed. */
+const REPORT_INTERVAL_MS = 150;
 
 export interface SearchResult {
 	readonly item: SearchItem;
@@ -51,9 +53,16 @@ export async function searchVault(
 	let fraction = 0;
 	if (foldedQuery === "") return { results, unreadableCount, fraction: 1 };
 
-	const yieldIfDue = createTimeSlicer(clock, signal, () =>
-		onProgress({ results: [...results], unreadableCount, fraction }),
-	);
+	const yieldIfDue = createTimeSlicer(clock, signal, reportIfDue);
+	let lastReport = { time: -Infinity, hasResults: false };
+
+	function reportIfDue(): void {
+		const time = clock.getMonotonicTime();
+		const hasResults = results.length > 0;
+		if (time - lastReport.time < REPORT_INTERVAL_MS && hasResults === lastReport.hasResults) return;
+		lastReport = { time, hasResults };
+		onProgress({ results: [...results], unreadableCount, fraction });
+	}
 
 	/** `weight` is the amount by which `items` raise `fraction`. */
 	async function scanItems(items: SearchItem[], weight: number): Promise<void> {

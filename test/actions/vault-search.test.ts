@@ -148,6 +148,18 @@ test("searchVault reports the fraction of items that it has scanned", async () =
 	expect([...new Set(fractions)]).toEqual([0, 0.5, 1]);
 });
 
+test("within one report interval, searchVault reports only its start and its first result", async () => {
+	const { vault, projectId } = await createTestProject();
+	for (let index = 0; index < 15; index++) await createDocument(vault, projectId, "Draft");
+	const cache = new WeakMap();
+	await runSearch(vault, "draft", { cache });
+	const onProgress = jest.fn();
+
+	await runSearch(expireTimeSlices(vault, 20), "draft", { cache, onProgress });
+
+	expect(onProgress.mock.calls.map(([{ results }]) => results.length)).toEqual([0, 8]);
+});
+
 test("searchVault stops when its signal aborts", async () => {
 	const { vault } = await createTestProject({ text: "turbine" });
 	const abortController = new AbortController();

@@ -4,3 +4,8 @@ import { format } from "date-fns/format";
 export function formatBackupTime(time: number): string {
 	return format(time, "d MMMM yyyy 'at' HH:mm");
 }
+
+/** For example "42%". */
+export function formatPercentage(fraction: number): string {
+	return `${Math.round(fraction * 100)}%`;
+}

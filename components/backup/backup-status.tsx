@@ -6,17 +6,17 @@ import { Button } from "@/components/ui/button";
 import { StatusCard } from "@/components/ui/status-card";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
-import { useObservable } from "@/hooks/use-observable";
 import { useSettings } from "@/hooks/use-records";
 import { getFailureMessage } from "@/src/services/app-error";
 import type { BackupSummary } from "@/src/sync/backup/backup-stream";
 import { useBackupFlows } from "./backup-flows-context";
-import { formatBackupTime } from "./backup-labels";
+import { formatBackupTime, formatPercentage } from "./backup-labels";
 import { OmissionNotice } from "./omission-notice";
+import { useFlowState } from "./use-flow-state";
 
 export function BackupStatus({ onStart }: { onStart(): void }): ReactNode {
 	const { backupFlow } = useBackupFlows();
-	const state = useObservable(backupFlow.state);
+	const state = useFlowState(backupFlow.state);
 
 	switch (state.status) {
 		case "idle":
@@ -28,7 +28,10 @@ export function BackupStatus({ onStart }: { onStart(): void }): ReactNode {
 					tone="accent"
 					title="Making your backup"
 					message="Keep Carrel open. You choose where it goes next."
-					progress={{ label: "Encrypting", fraction: state.fraction }}
+					progress={{
+						label: `Encrypting · ${formatPercentage(state.fraction)}`,
+						fraction: state.fraction,
+					}}
 				>
 					<Button label="Cancel" variant="secondary" onPress={() => backupFlow.resetFlow()} />
 				</StatusCard>

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import { StatusCard } from "@/components/ui/status-card";
 import type { RestorePhase } from "@/src/actions/backup-restore-flow";
+import { formatPercentage } from "./backup-labels";
 
 const PHASE_LABELS: Record<RestorePhase, { title: string; message: string; label: string }> = {
 	verifying: {
@@ -25,8 +26,9 @@ interface RestoreProgressProps {
 
 export function RestoreProgress({ phase, fraction, onCancel }: RestoreProgressProps): ReactNode {
 	const { label, ...labels } = PHASE_LABELS[phase];
+	const progress = { label: `${label} · ${formatPercentage(fraction)}`, fraction };
 	return (
-		<StatusCard icon={ArchiveRestore} tone="accent" {...labels} progress={{ label, fraction }}>
+		<StatusCard icon={ArchiveRestore} tone="accent" {...labels} progress={progress}>
 			<Button label="Cancel" variant="secondary" onPress={onCancel} />
 		</StatusCard>
 	);

@@ -10,13 +10,13 @@ import { Section } from "@/components/ui/section";
 import { EmptyState, ErrorState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
-import { useObservable } from "@/hooks/use-observable";
 import { useSettings } from "@/hooks/use-records";
 import type { PickedBackup, RestorePhase } from "@/src/actions/backup-restore-flow";
 import { updateSettings } from "@/src/actions/settings";
 import { useBackupFlows } from "./backup-flows-context";
 import { RestoreProgress } from "./restore-progress";
 import { RestoreReport } from "./restore-report";
+import { useFlowState } from "./use-flow-state";
 import { useRestoreForm } from "./use-restore-form";
 
 const FAILURE_TITLES: Record<RestorePhase, string> = {
@@ -26,7 +26,7 @@ const FAILURE_TITLES: Record<RestorePhase, string> = {
 
 export function RestoreScreen(): ReactNode {
 	const { restoreFlow } = useBackupFlows();
-	const state = useObservable(restoreFlow.state);
+	const state = useFlowState(restoreFlow.state);
 	const navigation = useNavigation();
 	const isUnfinished = state.status === "encrypted" || state.status === "running";
 

@@ -10,11 +10,11 @@ import { ErrorText } from "@/components/ui/text-field";
 import { SetupStep } from "@/components/vault/setup-step";
 import { useBiometricOptIn } from "@/components/vault/use-biometric-opt-in";
 import { useAction } from "@/hooks/use-action";
-import { useObservable } from "@/hooks/use-observable";
 import type { PickedBackup } from "@/src/actions/backup-restore-flow";
 import { getFailureMessage } from "@/src/services/app-error";
 import { useBackupFlows } from "./backup-flows-context";
 import { RestoreProgress } from "./restore-progress";
+import { useFlowState } from "./use-flow-state";
 import { useRestoreForm } from "./use-restore-form";
 
 interface SetupRestore {
@@ -27,7 +27,7 @@ interface SetupRestore {
 /** Restores on a fresh install. Once the vault exists, it navigates to the restore screen. */
 export function useSetupRestore(): SetupRestore {
 	const { restoreFlow } = useBackupFlows();
-	const state = useObservable(restoreFlow.state);
+	const state = useFlowState(restoreFlow.state);
 	const filePick = useAction(() => restoreFlow.pickFile(), "inline");
 	const failureMessage = state.status === "failed" ? getFailureMessage(state.failure) : undefined;
 	const resetFlow = (): void => restoreFlow.resetFlow();

@@ -75,6 +75,7 @@ export function ComparisonList({
 					<BlockRow block={item} />
 				)
 			}
+			windowSize={7}
 			ListHeaderComponent={
 				rows.some(({ kind }) => kind === "edited") ? (
 					<DiffText

@@ -39,6 +39,7 @@ export function FormattedBody({ body }: { body: Body }): ReactNode {
 			data={blocks}
 			keyExtractor={({ id }) => String(id)}
 			renderItem={({ item }) => <Block block={item} />}
+			windowSize={7}
 			contentContainerStyle={styles.documentBody}
 		/>
 	);

@@ -22,7 +22,7 @@ export function ExportOriginalSheet(props: ExportOriginalProps): ReactNode {
 
 function ExportOriginalForm({ source, ...sheet }: ExportOriginalProps): ReactNode {
 	const vault = useVault();
-	const sharing = useExportAction(sheet, (signal) => exportOriginalPdf(vault, source, signal));
+	const sharing = useExportAction(sheet);
 	return (
 		<>
 			<Notice
@@ -36,7 +36,7 @@ function ExportOriginalForm({ source, ...sheet }: ExportOriginalProps): ReactNod
 				label="Export PDF"
 				icon={Share}
 				isPending={sharing.isPending}
-				onPress={sharing.runAction}
+				onPress={() => sharing.runAction((signal) => exportOriginalPdf(vault, source, signal))}
 			/>
 		</>
 	);

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, useColorScheme, View } from "react-native";
 import { Root } from "@/components/root";
+import type { Services } from "@/src/services/services";
 import { ColorSchemeContext } from "@/theme/theme";
 import type { FakeDevice } from "../fakes/fake-device";
 import { createFakeServices } from "../fakes/fake-services";
@@ -11,9 +12,19 @@ import { PreviewPanel } from "./preview-panel";
 
 const INSTALLATION_KEY = "installation";
 
+declare global {
+	interface Window {
+		/** A benchmark sets this before the preview loads. */
+		serviceOverrides?: Partial<Services>;
+	}
+}
+
 /** Offers a fresh install or the sample vault, then runs the app below the preview panel. */
 export function Preview({ device }: { device: FakeDevice }): ReactNode {
-	const [services] = useState(() => createFakeServices(device));
+	const [services] = useState(() => ({
+		...createFakeServices(device),
+		...window.serviceOverrides,
+	}));
 	const [sampleHost] = useState(() => startSampleHost(device));
 	const [installation, setInstallation] = useState(() => localStorage.getItem(INSTALLATION_KEY));
 

@@ -80,9 +80,17 @@ test("Markdown shortcuts format as you type", async ({ page }) => {
 	]);
 });
 
+test("Markdown's other markers for italics and bullets are shortcuts too", async ({ page }) => {
+	const editor = await openEditorPage(page);
+
+	await editor.pressSequentially("_Roe_\n* Item");
+
+	await expect(editor.locator("em, li")).toHaveText(["Roe", "Item"]);
+});
+
 test("asterisks and underscores that are not shortcuts stay as typed", async ({ page }) => {
 	const editor = await openEditorPage(page);
-	const lines = ["at *3, *5", "at *3-*4", "5 * 3 * 2", "__ F.3d __", "___ day", "* * *", "+ VAT"];
+	const lines = ["at *3, *5", "at *3-*4", "5 * 3 * 2", "__ F.3d __", "___ day", "+ VAT"];
 
 	await editor.pressSequentially(lines.join("\n"));
 

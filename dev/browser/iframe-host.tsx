@@ -5,7 +5,7 @@ import type { WebViewHostProps } from "@/src/services/webview-host";
 const BRIDGE_SCRIPT = `<script>window.ReactNativeWebView = { postMessage: (message) => parent.postMessage(message, "*") };</script>`;
 
 /** Offers each key to the app first, as the native window does. */
-const KEY_SCRIPT = `<script>addEventListener("keydown", (event) => parent.dispatchEvent(new KeyboardEvent("keydown", event)) || event.preventDefault(), true);</script>`;
+const KEYDOWN_RELAY_SCRIPT = `<script>addEventListener("keydown", (event) => parent.dispatchEvent(new KeyboardEvent("keydown", event)) || event.preventDefault(), true);</script>`;
 
 const IFRAME_STYLE = { flex: 1, width: "100%", minHeight: 0, border: 0 };
 
@@ -37,7 +37,7 @@ export function IframeHost({
 		<iframe
 			ref={iframeRef}
 			title={accessibilityLabel}
-			srcDoc={html.replace("<head>", `<head>${BRIDGE_SCRIPT}${KEY_SCRIPT}`)}
+			srcDoc={html.replace("<head>", `<head>${BRIDGE_SCRIPT}${KEYDOWN_RELAY_SCRIPT}`)}
 			style={IFRAME_STYLE}
 		/>
 	);

@@ -11,7 +11,7 @@ import {
 	generateParagraphs,
 	ILLUSTRATED_WORD_COUNT,
 } from "./input-files";
-import { type LimitApp, offerInputFile } from "./limit-app";
+import { type LimitApp, stubDocumentPicker } from "./limit-app";
 import type { LimitCheck } from "./limit-check";
 
 const ARCHIVE_PASSWORD = "archive password";
@@ -78,7 +78,7 @@ async function getNoteLength(archiveByteCount: number): Promise<number> {
 
 /** Returns the id of the stored document or note. */
 function importFile(app: LimitApp, fileName: string): Promise<string> {
-	offerInputFile(app, fileName);
+	stubDocumentPicker(app, fileName);
 	return runImport(app.session, { projectId: app.project.id, archivePassword: ARCHIVE_PASSWORD });
 }
 

@@ -54,7 +54,7 @@ export async function createLimitApp(directory: string, browser: CappedBrowser):
 }
 
 /** Makes the document picker return the input file as `name`. */
-export function offerInputFile({ vault, inputPath }: LimitApp, name: string): void {
+export function stubDocumentPicker({ vault, inputPath }: LimitApp, name: string): void {
 	const file = createNodePickedFile(inputPath, name);
 	vault.services.documentPicker.pickFile = async () => file;
 	vault.services.documentPicker.pickFiles = async () => [file];

@@ -42,7 +42,7 @@ function createDeltas(length: number): string[] {
 }
 
 /** Returns a function that gives each stage's size in turn: small, and then `finalSize`. */
-function createStageSizes(finalSize: number): () => number {
+function createStageSizeGetter(finalSize: number): () => number {
 	let stageCount = 0;
 	return () => (++stageCount < STAGES.length ? 2_000 : finalSize);
 }
@@ -67,14 +67,14 @@ async function runCloudBranch(app: LimitApp, byteCount: number): Promise<void> {
 	await updateSettings(vault, { allowCloud: true });
 	await connectProvider(vault, "openai", { address: "", key: SAMPLE_PROVIDER_KEY });
 	await selectProviderModel(vault, (await loadModelList(vault, "openai")).provider, "sample-large");
-	const getNextSize = createStageSizes(byteCount);
+	const getNextSize = createStageSizeGetter(byteCount);
 	Object.assign(vault.services, { httpTransport: async () => createStreamResponse(getNextSize()) });
 	await runRemoteBranch(app, "cloud");
 }
 
 async function runNearbyBranch(app: LimitApp, textLength: number): Promise<void> {
 	const networkNode = { ...app.networkNode, hostname: HOSTNAME };
-	const getNextSize = createStageSizes(textLength);
+	const getNextSize = createStageSizeGetter(textLength);
 	const { clock, cryptography } = app.vault.services;
 	const hostServices = createMemoryServices({ clock, cryptography, networkNode });
 	const { host } = createNearby(hostServices, {

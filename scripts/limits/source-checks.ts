@@ -6,7 +6,7 @@ import { capturePdfs } from "@/src/actions/capture-pdf";
 import { startRecording } from "@/src/actions/capture-recording";
 import { toByteCount } from "@/src/speech/recording/pcm";
 import { createPdfOfSize } from "./input-files";
-import { type LimitApp, loadReadySource, offerInputFile } from "./limit-app";
+import { type LimitApp, loadReadySource, stubDocumentPicker } from "./limit-app";
 import type { LimitCheck } from "./limit-check";
 
 const LARGE_PDF_PAGE_COUNT = 100;
@@ -35,7 +35,7 @@ export const SOURCE_CHECKS: LimitCheck[] = [
 ];
 
 async function addPdf(app: LimitApp, expectedPageCount: number): Promise<void> {
-	offerInputFile(app, "Bundle.pdf");
+	stubDocumentPicker(app, "Bundle.pdf");
 	await capturePdfs(app.session, app.project.id);
 	const { segments } = await loadReadySource(app);
 	assert.equal(segments.filter(({ text }) => text !== "").length, expectedPageCount);

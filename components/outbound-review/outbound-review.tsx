@@ -12,7 +12,7 @@ import { useBackButton } from "@/hooks/use-back-button";
 import { useDismissalGuard } from "@/hooks/use-dismissal-guard";
 import { cancelOutboundText } from "@/src/actions/outbound-review";
 import type { CrossingTarget } from "@/src/network/crossing-log";
-import { loadScreeningRecords } from "@/src/screening/term-index-cache";
+import { loadTermIndex } from "@/src/screening/term-index-cache";
 import { ReviewForm, type ReviewFormProps } from "./review-form";
 
 interface OutboundReviewProps extends ReviewFormProps {
@@ -31,7 +31,7 @@ export function OutboundReview({ target, onCancel, ...formProps }: OutboundRevie
 		failure,
 		reloadValue,
 	} = useAsyncValue(projectId, async () => {
-		await loadScreeningRecords(vault.store, projectId);
+		await loadTermIndex(vault, projectId);
 		return vault.store.loadRecord("projects", projectId);
 	});
 	const { runAction: cancelReview } = useAction(async () => {

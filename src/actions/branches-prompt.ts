@@ -12,7 +12,7 @@ import { getSurroundingText, takeEnd } from "@/src/ai/text-excerpt";
 import { createTokenBudget } from "@/src/ai/token-budget";
 import { loadVersionBody } from "@/src/editor/versions";
 import type { ProtectedTermIndex } from "@/src/screening/outbound/protected-term-index";
-import { getTermIndex, loadScreeningRecords } from "@/src/screening/term-index-cache";
+import { loadTermIndex } from "@/src/screening/term-index-cache";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import type { Branch } from "@/src/stores/schemas/branch";
 import type { RemotePrompt } from "@/src/stores/schemas/remote-prompt";
@@ -71,8 +71,7 @@ export async function loadPromptForReview(
 	const target = await selectRemoteTarget(vault, projectId, branch.modelRoute);
 	const model = await loadRemoteModel(vault, projectId, target);
 	const budget = await createTokenBudget(model, fullInput);
-	await loadScreeningRecords(store, projectId);
-	const input = completeSplitTerms(getTermIndex(store, projectId), fullInput, budget.input);
+	const input = completeSplitTerms(await loadTermIndex(vault, projectId), fullInput, budget.input);
 	const prompt = await createRemotePrompt(
 		vault,
 		projectId,

@@ -1,7 +1,7 @@
 import { v4 as createId } from "uuid";
 import { type CrossingTarget, logBlockedText } from "@/src/network/crossing-log";
 import { findBlockingMatches, type OutboundText } from "@/src/screening/screened-payload";
-import { getTermIndex, loadScreeningRecords } from "@/src/screening/term-index-cache";
+import { loadTermIndex } from "@/src/screening/term-index-cache";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { deleteRecord, insertRecord } from "@/src/stores/changes";
 
@@ -11,8 +11,7 @@ export async function cancelOutboundText(
 	outbound: OutboundText,
 	target: CrossingTarget,
 ): Promise<void> {
-	await loadScreeningRecords(vault.store, outbound.projectId);
-	const matches = findBlockingMatches(getTermIndex(vault.store, outbound.projectId), outbound);
+	const matches = findBlockingMatches(await loadTermIndex(vault, outbound.projectId), outbound);
 	if (matches.length > 0) await logBlockedText(vault, outbound, target);
 }
 

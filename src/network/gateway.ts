@@ -4,7 +4,7 @@ import {
 	type ScreenedPayload,
 	screenOutboundText,
 } from "@/src/screening/screened-payload";
-import { loadScreeningRecords } from "@/src/screening/term-index-cache";
+import { loadScreeningRecords, loadTermIndex } from "@/src/screening/term-index-cache";
 import { AppError, hasErrorCode, throwIfAborted } from "@/src/services/app-error";
 import { parseRequestUrl } from "./address-policy";
 import { assertChannelPermitted, type NetworkChannel } from "./channel-policy";
@@ -96,9 +96,11 @@ export function screenUnattendedText(
 	outbound: OutboundText,
 	target: CrossingTarget,
 ): Promise<ScreenedPayload> {
-	return runScreeningStep(context, outbound, target, () =>
-		screenOutboundText(context.store, outbound),
-	);
+	return runScreeningStep(context, outbound, target, async () => {
+		// After an unlock no review has built the index, and `screenOutboundText` would without a pause.
+		await loadTermIndex(context, outbound.projectId);
+		return screenOutboundText(context.store, outbound);
+	});
 }
 
 /** Rejects where `assertChannelPermitted` throws. A refusal by policy writes no Crossing. */

@@ -3,7 +3,7 @@ import { rankPassages } from "@/src/ai/retrieval/rank-passages";
 import type { RetrievalContext } from "@/src/ai/retrieval/retrieval-request";
 import { loadSegments } from "@/src/ai/retrieval/source-segments";
 import { sanitizeInboundText } from "@/src/screening/inbound/sanitize-inbound-text";
-import { getTermIndex, loadScreeningRecords } from "@/src/screening/term-index-cache";
+import { getTermIndex, loadTermIndex } from "@/src/screening/term-index-cache";
 import type { GroundingReference } from "@/src/stores/schemas/grounding";
 import type { GroundingItem } from "./grounding-prompt";
 import { listNamedSources, prioritizeSources } from "./prioritize-sources";
@@ -29,7 +29,7 @@ export async function retrieveGrounding(
 	request: GroundingRequest,
 ): Promise<GroundingItem[]> {
 	const selection = await loadSelection(context.store, request);
-	if (request.isRemote) await loadScreeningRecords(context.store, request.projectId);
+	if (request.isRemote) await loadTermIndex(context, request.projectId);
 	const entities = await retrieveEntities(context, request, selection);
 	const passages = await retrievePassages(context, request, selection, entities.length > 0);
 	// Alternating the kinds leaves room for the best of each in a small context.

@@ -5,7 +5,7 @@ import {
 } from "@/src/screening/placeholders/insert-placeholders";
 import { getReferent } from "@/src/screening/placeholders/referents";
 import { findBlockingMatches } from "@/src/screening/screened-payload";
-import { getTermIndex, loadScreeningRecords } from "@/src/screening/term-index-cache";
+import { loadTermIndex } from "@/src/screening/term-index-cache";
 import type { RemotePrompt, RemoteTarget } from "@/src/stores/schemas/remote-prompt";
 import type { RemoteContext } from "./remote-model";
 import { getTargetChannel, loadRemoteModel } from "./remote-target";
@@ -40,8 +40,7 @@ export async function refreshRemotePrompt(
 	await checkChannelPolicy(context, projectId, getTargetChannel(target));
 	const { destination } = await loadRemoteModel(context, projectId, target);
 	const { register } = await store.loadRecord("projects", projectId);
-	await loadScreeningRecords(store, projectId);
-	const index = getTermIndex(store, projectId);
+	const index = await loadTermIndex(context, projectId);
 
 	const needsInstruction =
 		placeholders.entries.length === 0 && findBlockingMatches(index, prompt).length > 0;

@@ -5,7 +5,7 @@ import { sanitizeInboundText } from "@/src/screening/inbound/sanitize-inbound-te
 import { insertPlaceholders } from "@/src/screening/placeholders/insert-placeholders";
 import { getUnlinkedReferent } from "@/src/screening/placeholders/referents";
 import type { ScreenedPayload } from "@/src/screening/screened-payload";
-import { getTermIndex, loadScreeningRecords } from "@/src/screening/term-index-cache";
+import { loadTermIndex } from "@/src/screening/term-index-cache";
 import { AppError } from "@/src/services/app-error";
 import type { GenerationRequest, GenerationResult, ModelRoute } from "@/src/services/model-route";
 import type { PlaceholderTable, RemotePrompt } from "@/src/stores/schemas/remote-prompt";
@@ -38,9 +38,8 @@ export async function createRemoteRoute(
 			throw new Error("prompt must start with approvedPrompt.text");
 		if (await hasLocalOnlySources(store, approvedPrompt))
 			throw new AppError("sourcesKeptLocal", "keepResearchLocal forbids source passages");
-		await loadScreeningRecords(store, projectId);
 		const suffix = insertPlaceholders(
-			getTermIndex(store, projectId),
+			await loadTermIndex(context, projectId),
 			{ ...approvedPrompt, placeholders, text: text.slice(approvedPrompt.text.length) },
 			getUnlinkedReferent,
 		);

@@ -1,11 +1,7 @@
 import { getTokenKeys } from "@/src/entities/tokenizer";
 import type { Entity } from "@/src/stores/schemas/entity";
-import { createFactTerms, type IdentifyingFact, listIdentifyingFacts } from "./fact-terms";
-import { createFullNameTerms } from "./full-name-terms";
-import { findIdentifiers, getSubscriberDigits } from "./identifier-patterns";
-import { createPartialNameTerms } from "./partial-name-terms";
-import { isExactReason, type MatchReason } from "./protected-match";
-import type { Term } from "./term";
+import { getEntityTerms } from "./entity-terms";
+import type { MatchReason } from "./protected-match";
 import { createTermTrie, type EntityTerm, type TermTrie } from "./term-trie";
 import { decodeUrlEscapes } from "./url-decoding";
 
@@ -23,11 +19,6 @@ interface Attribution {
 	readonly entity: Entity;
 }
 
-interface EntityName {
-	readonly name: string;
-	readonly reason: "name" | "alias";
-}
-
 export interface ProtectedTermIndex {
 	readonly trie: TermTrie;
 	/** Listed phone numbers by subscriber digits, since a dialling prefix can be any number. */
@@ -42,40 +33,13 @@ export function getTermKey(text: string): string {
 	return getTokenKeys(decodeUrlEscapes(text).text).join("") || text;
 }
 
-function listNames({ name, aliases }: Entity): EntityName[] {
-	return [name, ...aliases].map((storedName, index) => ({
-		name: decodeUrlEscapes(storedName).text.trim(),
-		reason: index === 0 ? "name" : "alias",
-	}));
-}
-
-function listPhoneNumbers({ value }: IdentifyingFact): string[] {
-	return findIdentifiers(value)
-		.filter(({ reason }) => reason === "phoneNumber")
-		.map(({ start, end }) => value.slice(start, end));
-}
-
-/** Another project's entity has only the terms that are exact in its own project. */
-function createTerms(names: EntityName[], facts: IdentifyingFact[], isOwnProject: boolean): Term[] {
-	const terms: Term[] = [];
-	for (const { name, reason } of names) {
-		terms.push(...createFullNameTerms(name, reason));
-		if (isOwnProject) terms.push(...createPartialNameTerms(name));
-	}
-	terms.push(...facts.flatMap(createFactTerms));
-	if (isOwnProject) return terms;
-	return terms
-		.filter(({ reason }) => isExactReason(reason))
-		.map((term) => ({ ...term, reason: "otherProject" }));
-}
-
 /** Builds the index for `matchProtectedTerms`. It can be reused until one of its sources changes. */
 export function createProtectedTermIndex({
 	projectId,
 	entities,
 	allowedTerms,
 }: ProtectedTermSources): ProtectedTermIndex {
-	const entityTerms: EntityTerm[] = [];
+	const trieTerms: EntityTerm[] = [];
 	const phoneNumbers = new Map<string, Attribution>();
 	const symbolNames = new Map<string, Attribution>();
 
@@ -89,21 +53,16 @@ export function createProtectedTermIndex({
 		...entities.filter((entity) => entity.protected && entity.projectId === projectId),
 	];
 	for (const entity of protectedEntities) {
-		const names = listNames(entity);
-		const facts = listIdentifyingFacts(entity);
-		for (const term of createTerms(names, facts, entity.projectId === projectId))
-			entityTerms.push({ term, entity });
-		for (const { name, reason } of names)
-			if (/^[^\p{L}\p{Nd}]+$/u.test(name)) symbolNames.set(name, createAttribution(entity, reason));
-		for (const phoneNumber of facts.flatMap(listPhoneNumbers))
-			phoneNumbers.set(
-				getSubscriberDigits(phoneNumber),
-				createAttribution(entity, "identifyingFact"),
-			);
+		const entityTerms = getEntityTerms(entity, projectId);
+		for (const term of entityTerms.terms) trieTerms.push({ term, entity });
+		for (const { name, reason } of entityTerms.symbolNames)
+			symbolNames.set(name, createAttribution(entity, reason));
+		for (const phoneNumber of entityTerms.phoneNumbers)
+			phoneNumbers.set(phoneNumber, createAttribution(entity, "identifyingFact"));
 	}
 	const ownAllowedTerms = allowedTerms.filter((term) => term.projectId === projectId);
 	return {
-		trie: createTermTrie(entityTerms),
+		trie: createTermTrie(trieTerms),
 		phoneNumbers,
 		symbolNames,
 		allowedTermKeys: new Set(ownAllowedTerms.map((term) => getTermKey(term.text))),

@@ -25,6 +25,18 @@ export interface ProposedText {
 	readonly references?: readonly Node[];
 }
 
+interface CachedReport {
+	readonly proposalKey: string;
+	readonly body: Body;
+	readonly report: VerificationReport;
+}
+
+/**
+ * Holds each project's last report, which a job computes and a screen then shows. The key is the
+ * project's list of sources, which the store replaces when one changes and drops on lock.
+ */
+const reportCache = new WeakMap<object, CachedReport>();
+
 /** Checks the statements that touch `range`, or all of them, against the project's sources. */
 export async function verifyDocument(
 	{ documents, store, services }: UnlockedVault,
@@ -58,9 +70,15 @@ export async function verifyProposedText(
 	const yieldIfDue = createTimeSlicer(services.clock, signal);
 	const controller = await documents.openDocument(documentId);
 	const { body } = await controller.readState();
+	await store.loadRecords("sources", controller.projectId);
+	const sources = store.getRecords("sources", controller.projectId);
+	const proposalKey = JSON.stringify([baseText, text, references]);
+	const cached = reportCache.get(sources);
+	if (cached?.proposalKey === proposalKey && cached.body.eq(body)) return cached.report;
+
 	const baseChecks = await collectChecks(flattenMarkup(baseText, references), yieldIfDue);
 	const allChecks = await collectChecks(flattenMarkup(text, references), yieldIfDue);
-	return verifyChecks(store, {
+	const report = await verifyChecks(store, {
 		projectId: controller.projectId,
 		checks: [...allChecks].filter(([key]) => !baseChecks.has(key)).map(([, check]) => check),
 		documentText: flattenBody(body)
@@ -69,6 +87,8 @@ export async function verifyProposedText(
 		yieldIfDue,
 		onProgress,
 	});
+	reportCache.set(sources, { proposalKey, body, report });
+	return report;
 }
 
 /** Keeps the first of the statements that say the same and have the same attribution. */

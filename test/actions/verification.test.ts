@@ -1,5 +1,6 @@
 import { verifyDocument, verifyProposedText } from "@/src/actions/verification";
 import { describeFindingsForPrompt } from "@/src/ai/verification/describe-findings";
+import { writeContent } from "@/src/stores/changes";
 import { createFootnote, createNode, createParagraphBody } from "../support/body-nodes";
 import { createCitationNode, insertSource } from "../support/research-records";
 import { corruptContent } from "../support/stored-rows";
@@ -31,6 +32,50 @@ async function verifyBody(app, body, range) {
 	await addVersion(app, body);
 	return verifyDocument(app.vault, app.documentId, range, OPTIONS);
 }
+
+describe("a repeated verifyProposedText", () => {
+	const TEXT = "It cost £450.";
+
+	async function createVerifiedProject() {
+		const app = await createProjectWithSources();
+		await verifyProposal(app, TEXT);
+		return app;
+	}
+
+	test("decrypts no source", async () => {
+		const app = await createVerifiedProject();
+		const loadContent = jest.spyOn(app.vault.store, "loadContent");
+
+		await verifyProposal(app, TEXT);
+
+		expect(loadContent).not.toHaveBeenCalled();
+	});
+
+	test("checks another text", async () => {
+		const app = await createVerifiedProject();
+
+		expect(await verifyProposal(app, "It cost £900.")).toMatchObject([{ status: "found" }]);
+	});
+
+	test.each([
+		["a new source", (app) => insertSource(app, "Invoice", [TEXT]), "found"],
+		[
+			"a source's new text",
+			({ vault, study }) =>
+				vault.store.commitChanges([
+					writeContent("sources", study.id, { segments: [{ locator: "", text: TEXT }] }),
+				]),
+			"found",
+		],
+		["an edited document", (app) => addVersion(app, createParagraphBody(TEXT)), "foundInDocument"],
+	])("sees %s", async (_, applyChange, expectedStatus) => {
+		const app = await createVerifiedProject();
+
+		await applyChange(app);
+
+		expect(await verifyProposal(app, TEXT)).toMatchObject([{ status: expectedStatus }]);
+	});
+});
 
 describe("verifyProposedText", () => {
 	test("gives the source, page and offsets of a quotation", async () => {

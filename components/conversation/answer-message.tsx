@@ -83,21 +83,28 @@ function FinishedAnswer(props: AnswerMessageProps): ReactNode {
 	);
 }
 
-function AnswerActions({ project, answer }: AnswerMessageProps): ReactNode {
+function AnswerActions({ project, answer, isLatest }: AnswerMessageProps): ReactNode {
 	const vault = useVault();
-	const [areChecksExpanded, setAreChecksExpanded] = useState(false);
+	const hasProblems = answer.problemCount > 0;
+	// Expanded checks scan every source, which is too slow to do for each earlier answer.
+	const [areChecksExpanded, setAreChecksExpanded] = useState(hasProblems && isLatest);
 	const branching = useAction(async () =>
 		router.push(`/branches/${await createBranchFromAnswer(vault, answer)}`),
 	);
-	const hasProblems = answer.problemCount > 0;
 	return (
 		<>
 			{answer.isTruncated && (
 				<Banner tone="warning" icon={Scissors} message="Cut off at the model’s length limit." />
 			)}
-			{(hasProblems || areChecksExpanded) && (
-				<VerificationSection {...toProposedText(project, answer)} />
+			{hasProblems && !areChecksExpanded && (
+				<Banner
+					tone="warning"
+					icon={CircleAlert}
+					message={`${formatCount(answer.problemCount, "check")} failed.`}
+					action={{ label: "Show", onPress: () => setAreChecksExpanded(true) }}
+				/>
 			)}
+			{areChecksExpanded && <VerificationSection {...toProposedText(project, answer)} />}
 			<View>
 				<ChipGroup>
 					<Chip label="Make a branch" icon={GitBranch} onPress={branching.runAction} />

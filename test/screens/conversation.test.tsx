@@ -24,6 +24,15 @@ async function renderAnswer(reply) {
 	await renderConversation(app);
 }
 
+/** Renders two answers, of which the earlier one has an invented quotation. */
+async function renderEarlierProblem() {
+	const app = await createResearchProject();
+	mockReplies(app, ["It says “time is of the essence”.[^1]", "By post."]);
+	await askTestQuestion(app);
+	await askTestQuestion(app);
+	await renderConversation(app);
+}
+
 async function submitQuestionWithoutLocalModel(app) {
 	app.device.conditions.setActive("noModel", true);
 	await renderConversation(app);
@@ -64,6 +73,22 @@ test("a citation opens its passage", async () => {
 
 test("an invented quotation is flagged without a tap", async () => {
 	await renderAnswer("It says “time is of the essence”.[^1]");
+
+	expect(await screen.findByText("Quotation not in your sources")).toBeOnTheScreen();
+});
+
+test("an earlier answer reports a failed check without checking again", async () => {
+	await renderEarlierProblem();
+
+	await screen.findByText("1 check failed.");
+
+	expect(screen.queryAllByText("Checks")).toHaveLength(0);
+});
+
+test("an earlier answer's failed check opens its findings", async () => {
+	await renderEarlierProblem();
+
+	await pressButton(/1 check failed/);
 
 	expect(await screen.findByText("Quotation not in your sources")).toBeOnTheScreen();
 });

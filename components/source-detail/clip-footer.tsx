@@ -6,10 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { useProjectDocuments } from "@/components/documents/use-project-documents";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
-import { ListGroup } from "@/components/ui/list-group";
-import { RadioRow } from "@/components/ui/list-row";
 import { ScreenFooter } from "@/components/ui/screen";
-import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useShowToast } from "@/contexts/toast-context";
@@ -22,6 +19,7 @@ import { clipToDocument } from "@/src/actions/clips";
 import type { Quotation } from "@/src/research/source-text";
 import type { Source } from "@/src/stores/schemas/source";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
+import { DocumentPickerSheet } from "./document-picker-sheet";
 
 interface ClipFooterProps {
 	source: Source;
@@ -95,18 +93,14 @@ export function ClipFooter({
 				isPending={clipping.isPending}
 				onPress={clipping.runAction}
 			/>
-			<Sheet title="Clip into" isOpen={picker.isOpen} onClose={picker.closeSheet}>
-				<ListGroup>
-					{documents.map(({ id, title }) => (
-						<RadioRow
-							key={id}
-							title={title}
-							isSelected={id === document?.id}
-							onPress={() => chooseDocument(id)}
-						/>
-					))}
-				</ListGroup>
-			</Sheet>
+			{picker.isOpen && (
+				<DocumentPickerSheet
+					documents={documents}
+					selectedId={document?.id}
+					onSelect={chooseDocument}
+					onClose={picker.closeSheet}
+				/>
+			)}
 		</ScreenFooter>
 	);
 }

@@ -1,7 +1,19 @@
+import { fireEventAsync } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
+import { createDocument } from "@/src/actions/documents";
 import { deleteSource } from "@/src/actions/sources";
 import { createSourceProject } from "../actions/clips-fixture";
 import { fillField, pressButton, renderUnlockedApp } from "../support/render-app";
+
+const DOCUMENT_COUNT = 40;
+
+async function openDocumentPicker() {
+	const app = await createSourceProject();
+	for (let number = 1; number <= DOCUMENT_COUNT; number++)
+		await createDocument(app.vault, app.projectId, `Letter ${number}`);
+	await renderUnlockedApp(app, `/sources/${app.source.id}?segmentIndex=0&offset=0&length=7`);
+	await pressButton(/^Into /);
+}
 
 test("a failed source shows its next step", async () => {
 	const error = { code: "pdfPasswordRequired", params: {} };
@@ -30,4 +42,21 @@ test("the original of a deleted source offers the way back", async () => {
 	await renderUnlockedApp(app, `/sources/${app.source.id}/original`);
 
 	expect(await screen.findByRole("button", { name: "Go back" })).toBeOnTheScreen();
+});
+
+test("the document picker renders only part of a long list", async () => {
+	await openDocumentPicker();
+
+	const rows = await screen.findAllByRole("radio", { name: /^Letter/ });
+
+	expect(rows.length).toBeLessThan(DOCUMENT_COUNT / 2);
+});
+
+test("a document found by its title becomes the clip's destination", async () => {
+	await openDocumentPicker();
+	await fillField("Find a document", "letter 39");
+
+	await fireEventAsync.press(await screen.findByRole("radio", { name: "Letter 39" }));
+
+	expect(await screen.findByText("Into “Letter 39")).toBeOnTheScreen();
 });

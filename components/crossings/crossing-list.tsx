@@ -68,6 +68,7 @@ export function CrossingList({ log, query }: { log: CrossingLog; query: string }
 				</Section>
 			)}
 			onEndReached={log.loadMore}
+			windowSize={7}
 			keyboardDismissMode="on-drag"
 			ListHeaderComponent={
 				<View style={styles.header}>

@@ -8,7 +8,6 @@ import { useImportFile } from "@/components/import/use-import-file";
 import { StatusText } from "@/components/ui/announced-text";
 import { Button } from "@/components/ui/button";
 import { formatCount } from "@/components/ui/format";
-import { SearchField } from "@/components/ui/search-field";
 import { SheetHeader } from "@/components/ui/sheet-header";
 import { Text } from "@/components/ui/text";
 import { ErrorText } from "@/components/ui/text-field";
@@ -26,6 +25,7 @@ import { DocumentMenu } from "./document-menu";
 import { DocumentRow, useRowHeight } from "./document-row";
 import { ListSheet } from "./list-sheet";
 import { NewDocumentButton } from "./new-document-button";
+import { NoTitleMatches, TitleSearchField } from "./title-search";
 import { useProjectDocuments } from "./use-project-documents";
 
 /** The height of the handle, the titles and the buttons at the default text size. */
@@ -113,12 +113,7 @@ function DocumentSwitcher({ controller, onClose }: EditorSheetProps): ReactNode 
 				</StatusText>
 			</SheetHeader>
 			{(isOverflowing || query !== "") && (
-				<SearchField
-					label="Find a document"
-					placeholder="Find by title"
-					value={query}
-					onChangeText={setQuery}
-				/>
+				<TitleSearchField value={query} onChangeText={setQuery} />
 			)}
 			<UnreadableBanner count={unreadableCount} />
 			<ErrorText message={failure && getFailureMessage(failure)} />
@@ -128,11 +123,7 @@ function DocumentSwitcher({ controller, onClose }: EditorSheetProps): ReactNode 
 				getItemLayout={(_data, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
 				windowSize={5}
 				keyboardShouldPersistTaps="handled"
-				ListEmptyComponent={
-					<Text variant="callout" color="textSecondary" isCentered>
-						No document has that in its title.
-					</Text>
-				}
+				ListEmptyComponent={<NoTitleMatches />}
 				renderItem={({ item }) => (
 					<DocumentRow
 						document={item}

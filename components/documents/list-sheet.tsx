@@ -1,6 +1,6 @@
 import type BottomSheet from "@gorhom/bottom-sheet";
 import { type PropsWithChildren, type ReactNode, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SheetFrame, useSheetPadding } from "@/components/ui/sheet-frame";
 import { CONTENT_COLUMN, GUTTER } from "@/theme/metrics";
 
@@ -9,7 +9,7 @@ interface ListSheetProps extends PropsWithChildren {
 	/** Includes a bottom padding of `GUTTER`. The sheet is never taller than the screen. */
 	height: number;
 	/** The list cannot scroll before this is called. */
-	onOpened(): void;
+	onOpened?(): void;
 	/** Called when the sheet has slid away, and must unmount it. */
 	onClose(): void;
 }
@@ -23,6 +23,8 @@ export function ListSheet({
 	children,
 }: ListSheetProps): ReactNode {
 	const padding = useSheetPadding();
+	// The sheet has no height before its first layout, and an unbounded list renders every row.
+	const { height: maxHeight } = useWindowDimensions();
 	const sheetRef = useRef<BottomSheet>(null);
 	return (
 		<SheetFrame
@@ -31,11 +33,11 @@ export function ListSheet({
 			isOpen
 			isDismissible
 			height={height - GUTTER + padding.paddingBottom}
-			onChange={(index) => index === 0 && onOpened()}
+			onChange={(index) => index === 0 && onOpened?.()}
 			onRequestClose={() => sheetRef.current?.close()}
 			onClose={onClose}
 		>
-			<View style={[styles.content, padding]}>{children}</View>
+			<View style={[styles.content, padding, { maxHeight }]}>{children}</View>
 		</SheetFrame>
 	);
 }

@@ -54,7 +54,7 @@ export function OutboundReview({ target, onCancel, ...formProps }: OutboundRevie
 			{failure && (
 				<ErrorState title="This cannot be checked" failure={failure} onRetry={reloadValue} />
 			)}
-			{!failure && !project && <LoadingState />}
+			{!failure && !project && <LoadingState message="Checking for protected names…" />}
 			{project && <ReviewForm {...formProps} project={project} onCancel={cancelReview} />}
 		</Screen>
 	);

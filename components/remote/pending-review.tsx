@@ -26,7 +26,7 @@ export function PendingReview({ loadPrompt, onCancel, ...props }: PendingReviewP
 					<Button label="Cancel request" variant="secondary" onPress={cancellation.runAction} />
 				</ErrorState>
 			) : (
-				<LoadingState />
+				<LoadingState message="Checking for protected names…" />
 			)}
 		</Screen>
 	);

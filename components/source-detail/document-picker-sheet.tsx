@@ -3,9 +3,9 @@ import { type ReactNode, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { Divider } from "react-native-paper";
 import { ListSheet } from "@/components/documents/list-sheet";
+import { NoTitleMatches, TitleSearchField } from "@/components/documents/title-search";
 import { CardSegment } from "@/components/ui/card-segment";
 import { RadioRow } from "@/components/ui/list-row";
-import { SearchField } from "@/components/ui/search-field";
 import { SheetHeader } from "@/components/ui/sheet-header";
 import { Text } from "@/components/ui/text";
 import { containsQuery } from "@/src/documents/text-search";
@@ -35,29 +35,20 @@ export function DocumentPickerSheet({
 	const visibleDocuments = documents.filter(({ title }) => containsQuery(title, query));
 	const height = (NON_LIST_HEIGHT + ROW_HEIGHT * documents.length) * Math.max(1, fontScale);
 	return (
-		<ListSheet label="Clip into" height={height} onOpened={() => undefined} onClose={onClose}>
+		<ListSheet label="Clip into" height={height} onClose={onClose}>
 			<SheetHeader onClose={onClose}>
 				<Text role="heading" aria-level={2} variant="title">
 					Clip into
 				</Text>
 			</SheetHeader>
 			{(height > windowHeight || query !== "") && (
-				<SearchField
-					label="Find a document"
-					placeholder="Find by title"
-					value={query}
-					onChangeText={setQuery}
-				/>
+				<TitleSearchField value={query} onChangeText={setQuery} />
 			)}
 			<BottomSheetFlatList
 				data={visibleDocuments}
 				windowSize={5}
 				keyboardShouldPersistTaps="handled"
-				ListEmptyComponent={
-					<Text variant="callout" color="textSecondary" isCentered>
-						No document has that in its title.
-					</Text>
-				}
+				ListEmptyComponent={<NoTitleMatches />}
 				renderItem={({ item: { id, title }, index }) => (
 					<CardSegment isFirst={index === 0} isLast={index === visibleDocuments.length - 1}>
 						{index > 0 && <Divider />}

@@ -1,7 +1,7 @@
 import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { ExportSheet } from "@/components/export/export-sheet";
 import { ExportOriginalSheet } from "@/components/source-detail/export-original-sheet";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
@@ -22,11 +22,19 @@ export function useSourceActions(
 ): { menuItems: MenuItem[]; sheets: ReactNode } {
 	const vault = useVault();
 	const renameSheet = useSheet();
-	const deleteSheet = useSheet<DocumentRecord[]>();
+	const deleteSheet = useSheet();
+	const [citingDocuments, setCitingDocuments] = useState<DocumentRecord[]>([]);
 	const exportSheet = useSheet();
 	const deletionCheck = useAction(() =>
-		listCitingDocuments(vault, source).then(deleteSheet.openSheet),
+		listCitingDocuments(vault, source).then(setCitingDocuments),
 	);
+
+	// The check decrypts every document of the project, so the sheet does not wait for it.
+	function startDeletion(): void {
+		deleteSheet.openSheet();
+		void deletionCheck.runAction();
+	}
+
 	const isNote = source.kind === "note";
 	const exportItem = { label: "Export", icon: Share, onPress: exportSheet.openSheet };
 	const exportProps = { isOpen: exportSheet.isOpen, onClose: exportSheet.closeSheet };
@@ -34,7 +42,7 @@ export function useSourceActions(
 		menuItems: [
 			{ label: "Rename", icon: Pencil, onPress: renameSheet.openSheet },
 			...(isNote || hasOriginalPdf(source) ? [exportItem] : []),
-			{ label: "Delete", icon: Trash, isDestructive: true, onPress: deletionCheck.runAction },
+			{ label: "Delete", icon: Trash, isDestructive: true, onPress: startDeletion },
 		],
 		sheets: (
 			<>
@@ -58,9 +66,14 @@ export function useSourceActions(
 					isOpen={deleteSheet.isOpen}
 					onClose={deleteSheet.closeSheet}
 					title={`Delete “${source.title}”?`}
-					message={describeDeletion(deleteSheet.value ?? [])}
+					message={
+						deletionCheck.isPending
+							? "Checking which documents cite it…"
+							: describeDeletion(citingDocuments)
+					}
 					confirmLabel="Delete"
 					isDestructive
+					isConfirmDisabled={deletionCheck.isPending}
 					onConfirm={() => deleteSource(vault, source.id).then(onDeleted)}
 				/>
 			</>

@@ -12,6 +12,7 @@ interface ConfirmSheetProps extends SheetControlProps {
 	confirmLabel: string;
 	cancelLabel?: string;
 	isDestructive?: boolean;
+	isConfirmDisabled?: boolean;
 	/** Enables the confirm button only once the user has typed this text. */
 	requiredText?: string;
 	/** The sheet closes when this resolves, and shows the error if it rejects. */
@@ -31,12 +32,14 @@ function ConfirmForm({
 	confirmLabel,
 	cancelLabel = "Cancel",
 	isDestructive,
+	isConfirmDisabled,
 	requiredText,
 	onConfirm,
 	onClose,
 }: ConfirmSheetProps): ReactNode {
 	const [typedText, setTypedText] = useState("");
 	const confirmation = useAction(() => onConfirm().then(onClose), "inline");
+	const hasRequiredText = normalizeTypedText(typedText) === normalizeTypedText(requiredText ?? "");
 	return (
 		<>
 			<Text variant="callout" color="textSecondary" style={styles.message}>
@@ -62,7 +65,7 @@ function ConfirmForm({
 				<Button
 					label={confirmLabel}
 					variant={isDestructive ? "destructive" : "primary"}
-					isDisabled={normalizeTypedText(typedText) !== normalizeTypedText(requiredText ?? "")}
+					isDisabled={isConfirmDisabled || !hasRequiredText}
 					isPending={confirmation.isPending}
 					onPress={confirmation.runAction}
 				/>

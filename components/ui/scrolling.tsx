@@ -4,6 +4,7 @@ import {
 	type FlatListProps,
 	type StyleProp,
 	StyleSheet,
+	View,
 	type ViewStyle,
 } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
@@ -35,9 +36,18 @@ export function ScrollArea({
 /** A virtualized list with the gutter, for anything that can grow. */
 export function VirtualList<Item>({
 	contentContainerStyle,
+	ListHeaderComponentStyle,
+	ListFooterComponentStyle,
 	...props
 }: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactNode {
 	const session = useSession();
+	// A separator replaces `gap`. If its window ends between two cells, `FlatList` renders every item.
+	const { gap, ...contentStyle } = StyleSheet.flatten<ViewStyle>([
+		styles.content,
+		styles.cards,
+		contentContainerStyle,
+	]);
+	const spacing = Number(gap);
 	return (
 		<FlatList
 			tabIndex={0}
@@ -45,7 +55,10 @@ export function VirtualList<Item>({
 			automaticallyAdjustKeyboardInsets
 			{...props}
 			onScroll={() => session.recordActivity()}
-			contentContainerStyle={[styles.content, styles.cards, contentContainerStyle]}
+			contentContainerStyle={contentStyle}
+			ItemSeparatorComponent={spacing > 0 ? <View style={{ height: spacing }} /> : null}
+			ListHeaderComponentStyle={[{ marginBottom: spacing }, ListHeaderComponentStyle]}
+			ListFooterComponentStyle={[{ marginTop: spacing }, ListFooterComponentStyle]}
 		/>
 	);
 }

@@ -65,10 +65,15 @@ export function ErrorState({ failure, onRetry, children, ...heading }: ErrorStat
 	);
 }
 
-export function LoadingState(): ReactNode {
+export function LoadingState({ message }: { message?: string }): ReactNode {
 	return (
 		<View style={styles.container}>
 			<Spinner size={24} />
+			{message && (
+				<Text variant="callout" color="textSecondary" isCentered>
+					{message}
+				</Text>
+			)}
 		</View>
 	);
 }

@@ -9,7 +9,7 @@ import {
 import { splitIntoChunks } from "@/src/documents/text-chunks";
 import type { DocumentController } from "@/src/editor/document-controller";
 import { matchProtectedTerms } from "@/src/screening/outbound/match-protected-terms";
-import { getTermIndex, loadScreeningRecords } from "@/src/screening/term-index-cache";
+import { loadTermIndex } from "@/src/screening/term-index-cache";
 import { createTimeSlicer, type YieldIfDue } from "@/src/services/time-slicing";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 
@@ -95,8 +95,7 @@ export async function listProtectedNames(
 	signal?: AbortSignal,
 ): Promise<string[]> {
 	const yieldIfDue = createTimeSlicer(services.clock, signal);
-	await loadScreeningRecords(store, item.projectId);
-	const termIndex = getTermIndex(store, item.projectId);
+	const termIndex = await loadTermIndex({ services, store }, item.projectId);
 	const body = await createExportBody(item, includesConfidentialCitations, yieldIfDue);
 	const text = await createExportText(item.content.title, body, yieldIfDue);
 	const chunks = splitIntoChunks(text, CHUNK_LENGTH);

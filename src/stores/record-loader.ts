@@ -1,10 +1,7 @@
 import type { Mutex } from "async-mutex";
 import type { RecordCache } from "./record-cache";
-import type { RecordReader } from "./record-reader";
+import { BATCH_SIZE, type RecordReader } from "./record-reader";
 import type { TableName } from "./tables";
-
-/** Commits can run between batches, so a long list does not delay autosave. */
-const BATCH_SIZE = 100;
 
 /** Decrypts records into the cache. `mutex` is the one that commits hold. */
 export class RecordLoader {
@@ -18,6 +15,7 @@ export class RecordLoader {
 	async loadMissingRecords(table: TableName, ids: string[]): Promise<number> {
 		const missingIds = this.selectMissingIds(table, ids);
 		let unreadableCount = 0;
+		// Commits can run between batches, so a long list does not delay autosave.
 		for (let index = 0; index < missingIds.length; index += BATCH_SIZE)
 			unreadableCount += await this.loadBatch(table, missingIds.slice(index, index + BATCH_SIZE));
 		return unreadableCount;

@@ -14,6 +14,9 @@ import {
 	type TableName,
 } from "./tables";
 
+/** The number of records that are read and decrypted at once. */
+export const BATCH_SIZE = 100;
+
 const SELECT_ROWS =
 	"SELECT id, table_name AS tableName, parent_id AS parentId, sort_order AS sortOrder, ciphertext FROM records";
 
@@ -103,18 +106,23 @@ export class RecordReader {
 
 	/** Lists a record and its descendants. */
 	async readSubtree(id: string): Promise<SubtreeRecord[]> {
-		const rows = await this.database.queryRows<RecordRow>(
+		const [result] = await this.database.queryRows<{ json: string }>(
 			`WITH RECURSIVE subtree (id) AS (
 				SELECT ? UNION SELECT records.id FROM records JOIN subtree ON parent_id = subtree.id
-			) ${SELECT_ROWS} WHERE id IN subtree`,
+			) SELECT json_group_array(id) AS json FROM subtree`,
 			[id],
 		);
-		return Promise.all(
-			rows.map(async (row) => {
+		const ids: string[] = JSON.parse(result?.json ?? "[]");
+		const records: SubtreeRecord[] = [];
+		for (let index = 0; index < ids.length; index += BATCH_SIZE) {
+			const rows = await this.readRowsById(ids.slice(index, index + BATCH_SIZE));
+			const batch = rows.map(async (row) => {
 				const stored = await this.decryptRow(row).catch(ignoreUnreadableRecord);
 				return { table: row.tableName, id: row.id, stored };
-			}),
-		);
+			});
+			records.push(...(await Promise.all(batch)));
+		}
+		return records;
 	}
 
 	/** Rejects with `recordNotFound` or `recordUnreadable`. */
@@ -136,12 +144,13 @@ export class RecordReader {
 		table: Table,
 		ids: string[],
 	): Promise<RecordRow<Table>[]> {
-		const placeholders = ids.map(() => "?").join(", ");
-		const rows = await this.database.queryRows<RecordRow<Table>>(
-			`${SELECT_ROWS} WHERE id IN (${placeholders})`,
-			ids,
-		);
+		const rows = await this.readRowsById<Table>(ids);
 		return rows.filter(({ tableName }) => tableName === table);
+	}
+
+	private readRowsById<Table extends TableName>(ids: string[]): Promise<RecordRow<Table>[]> {
+		const placeholders = ids.map(() => "?").join(", ");
+		return this.database.queryRows(`${SELECT_ROWS} WHERE id IN (${placeholders})`, ids);
 	}
 
 	private decryptRow<Table extends TableName>({

@@ -72,7 +72,7 @@ export class ReplicaTransaction {
 	/** Deletes one record and its content, without its descendants. */
 	deleteRows({ table, id }: RecordKey): void {
 		this.result.deletedKeys.push({ table, id });
-		this.result.statements.push(...createDeletionStatements(id));
+		this.result.statements.push(...createDeletionStatements([id]));
 	}
 
 	addStatement(statement: SqlStatement): void {

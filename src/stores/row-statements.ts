@@ -48,9 +48,11 @@ export function createTombstoneRemoval(id: string): SqlStatement {
 	return { sql: "DELETE FROM tombstones WHERE id = ?", params: [id] };
 }
 
-export function createDeletionStatements(id: string): SqlStatement[] {
+export function createDeletionStatements(ids: string[]): SqlStatement[] {
+	if (ids.length === 0) return [];
+	const params = [JSON.stringify(ids)];
 	return [
-		{ sql: "DELETE FROM records WHERE id = ?", params: [id] },
-		{ sql: "DELETE FROM contents WHERE id = ?", params: [id] },
+		{ sql: "DELETE FROM records WHERE id IN (SELECT value FROM json_each(?))", params },
+		{ sql: "DELETE FROM contents WHERE id IN (SELECT value FROM json_each(?))", params },
 	];
 }

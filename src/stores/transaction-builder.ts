@@ -69,8 +69,9 @@ export class TransactionBuilder {
 		const recordStatements = await Promise.all(
 			writtenRecords.map((stored) => createRecordStatement(this.context.cipher, stored)),
 		);
+		const deletionStatements = createDeletionStatements([...this.deletedKeys.keys()]);
 		return {
-			statements: [...recordStatements, ...this.statements],
+			statements: [...recordStatements, ...this.statements, ...deletionStatements],
 			writtenRecords,
 			deletedKeys: [...this.deletedKeys.values()],
 		};
@@ -155,11 +156,10 @@ export class TransactionBuilder {
 		}
 	}
 
-	/** Deletes the record's rows. Only a record that other devices may hold leaves a tombstone. */
+	/** Marks it for deletion. Only a record that other devices may hold leaves a tombstone. */
 	private async addTombstone({ table, id, stored }: SubtreeRecord, rootId: string): Promise<void> {
 		this.writtenRecords.delete(id);
 		this.deletedKeys.set(id, { table, id });
-		this.statements.push(...createDeletionStatements(id));
 		if (!isSyncedTable(table)) return;
 		const statement = await createTombstoneStatement(this.context.cipher, {
 			type: "tombstone",

@@ -44,6 +44,18 @@ test("the original of a deleted source offers the way back", async () => {
 	expect(await screen.findByRole("button", { name: "Go back" })).toBeOnTheScreen();
 });
 
+test("Delete is disabled until the documents that cite the source are known", async () => {
+	const app = await createSourceProject();
+	const { cryptography } = await renderUnlockedApp(app, `/sources/${app.source.id}`);
+	await pressButton("More");
+	jest.spyOn(cryptography, "decryptBytes").mockReturnValue(new Promise(() => undefined));
+
+	await pressButton("Delete");
+
+	await screen.findByText("Checking which documents cite it…");
+	expect(screen.getByRole("button", { name: "Delete", disabled: true })).toBeOnTheScreen();
+});
+
 test("the document picker renders only part of a long list", async () => {
 	await openDocumentPicker();
 

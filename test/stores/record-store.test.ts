@@ -1,6 +1,7 @@
 import { createBodyFromText, serializeBody } from "@/src/documents/body";
 import { deleteRecord, insertRecord, updateRecord, writeContent } from "@/src/stores/changes";
 import { ANY_PARENT_ID } from "@/src/stores/record-cache";
+import { BATCH_SIZE } from "@/src/stores/record-reader";
 import { ROOT_ID } from "@/src/stores/tables";
 import { createTestRecord, insertTestRecord, readCiphertext } from "../support/test-records";
 import {
@@ -54,6 +55,42 @@ test("deleting a record replaces its whole subtree with tombstones", async () =>
 	expect(await queryRows("SELECT id FROM tombstones")).toEqual(
 		expect.arrayContaining([{ id: projectId }, { id: documentId }]),
 	);
+});
+
+describe("deleting a large subtree", () => {
+	async function createLargeSubtree() {
+		const app = await createStoreWithRecord();
+		const children = Array.from({ length: 2.5 * BATCH_SIZE }, () => createTestRecord(app.id));
+		await app.store.commitChanges(children.map((child) => insertRecord("formDrafts", child)));
+		return app;
+	}
+
+	test("reads its rows in batches", async () => {
+		const { services, store, id } = await createLargeSubtree();
+		const queryRows = jest.spyOn(services.database, "queryRows");
+
+		await store.commitChanges([deleteRecord(id)]);
+
+		const results = await Promise.all(queryRows.mock.results.map(({ value }) => value));
+		expect(Math.max(...results.map((rows) => rows.length))).toBe(BATCH_SIZE);
+	});
+
+	test("uses one statement for each SQL table", async () => {
+		const { services, store, id } = await createLargeSubtree();
+		const runTransaction = jest.spyOn(services.database, "runTransaction");
+
+		await store.commitChanges([deleteRecord(id)]);
+
+		expect(runTransaction.mock.lastCall[0]).toHaveLength(2);
+	});
+
+	test("leaves no descendant", async () => {
+		const { store, id } = await createLargeSubtree();
+
+		await store.commitChanges([deleteRecord(id)]);
+
+		expect(await store.listRecordIds("formDrafts", ANY_PARENT_ID)).toEqual([]);
+	});
 });
 
 test("a deletion includes a child that the same commit inserts", async () => {

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { AppError } from "@/src/services/app-error";
-import { parseJson } from "@/src/services/json";
-import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
+import { encodeJson, parseJson } from "@/src/services/json";
+import { decodeUtf8 } from "@/src/services/text-encoding";
 
 export const PROTOCOL_VERSION = 1;
 export const MAX_NAME_LENGTH = 120;
@@ -78,7 +78,7 @@ export function encodeMessage<Message>(
 	schema: z.ZodType<Message>,
 	message: NoInfer<Message>,
 ): Uint8Array {
-	const json = encodeUtf8(JSON.stringify(schema.parse(message)));
+	const json = encodeJson(schema.parse(message));
 	const blockCount = Math.ceil(json.length / PADDING_BLOCK_BYTE_COUNT);
 	const bytes = new Uint8Array(blockCount * PADDING_BLOCK_BYTE_COUNT).fill(SPACE_BYTE);
 	bytes.set(json);

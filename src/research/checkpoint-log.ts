@@ -3,6 +3,7 @@ import { v4 as createId } from "uuid";
 import type { z } from "zod";
 import { concatBytes } from "@/src/services/bytes";
 import { ignoreDecryptionFailure, KEY_BYTE_COUNT } from "@/src/services/cryptography";
+import { encodeJson } from "@/src/services/json";
 import type { Services } from "@/src/services/services";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
 import { deleteRecord, insertRecord } from "@/src/stores/changes";
@@ -45,7 +46,7 @@ export class CheckpointLog<Entry> {
 
 	async appendEntry(entry: Entry): Promise<void> {
 		const { cryptography, files } = this.services;
-		const plaintext = encodeUtf8(JSON.stringify(entry));
+		const plaintext = encodeJson(entry);
 		const ciphertext = await cryptography.encryptBytes(
 			this.key,
 			plaintext,

@@ -1,4 +1,9 @@
 import type { z } from "zod";
+import { encodeUtf8 } from "./text-encoding";
+
+export function encodeJson(value: unknown): Uint8Array {
+	return encodeUtf8(JSON.stringify(value));
+}
 
 /** Returns `undefined` unless `text` is JSON that satisfies `schema`. */
 export function parseJson<Value>(schema: z.ZodType<Value>, text: string): Value | undefined {

@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import { encodeJson } from "@/src/services/json";
 import type { Services } from "@/src/services/services";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
 import type { RecordCipher } from "@/src/stores/record-cipher";
@@ -27,7 +28,7 @@ export async function encryptResult(
 	{ metadata, bytes }: TaskResult<unknown>,
 ): Promise<EncryptedResult> {
 	const key = cipher.getDataKey();
-	const json = encodeUtf8(JSON.stringify(metadata));
+	const json = encodeJson(metadata);
 	return {
 		metadataCiphertext: await cryptography.encryptBytes(key, json, METADATA_ASSOCIATED_DATA),
 		bytesCiphertext: await cryptography.encryptBytes(key, bytes, BYTES_ASSOCIATED_DATA),

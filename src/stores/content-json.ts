@@ -1,22 +1,25 @@
 import { stringifyJsonInSlices } from "@/src/documents/body-slicing";
+import { encodeUtf8 } from "@/src/services/text-encoding";
 import type { YieldIfDue } from "@/src/services/time-slicing";
 import { parseContent } from "./tables";
 
-const jsonCache = new WeakMap<object, string>();
+const cache = new WeakMap<object, { json: string; bytes: Uint8Array }>();
 
 /**
- * Stringifies a document's `content` in time slices, ahead of its commit. A commit itself never
- * pauses, because autosave and locking wait for it. `content` must not change afterwards.
+ * Stringifies and encodes a document's `content` in time slices, ahead of its commit. A commit itself
+ * never pauses, because autosave and locking wait for it. `content` must not change afterwards.
  */
 export async function cacheBodyJson(content: unknown, yieldIfDue?: YieldIfDue): Promise<void> {
 	const json = await stringifyJsonInSlices(parseContent("documents", content), yieldIfDue);
-	jsonCache.set(content as object, json);
+	const bytes = encodeUtf8(json);
+	cache.set(content as object, { json, bytes });
+	await yieldIfDue?.();
 }
 
-export function findCachedJson(content: unknown): string | undefined {
-	return jsonCache.get(content as object);
+export function findCachedBytes(content: unknown): Uint8Array | undefined {
+	return cache.get(content as object)?.bytes;
 }
 
 export function stringifyContent(content: unknown): string {
-	return findCachedJson(content) ?? JSON.stringify(content);
+	return cache.get(content as object)?.json ?? JSON.stringify(content);
 }

@@ -1,5 +1,6 @@
 import { AppError } from "@/src/services/app-error";
 import type { Cryptography } from "@/src/services/cryptography";
+import { encodeJson } from "@/src/services/json";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
 import type { YieldIfDue } from "@/src/services/time-slicing";
 
@@ -31,13 +32,13 @@ export class RecordCipher {
 	}
 
 	encryptValue(address: CiphertextAddress, value: unknown): Promise<Uint8Array> {
-		return this.encryptJson(address, JSON.stringify(value));
+		return this.encryptJson(address, encodeJson(value));
 	}
 
-	encryptJson(address: CiphertextAddress, json: string): Promise<Uint8Array> {
+	encryptJson(address: CiphertextAddress, jsonBytes: Uint8Array): Promise<Uint8Array> {
 		return this.cryptography.encryptBytes(
 			this.getDataKey(),
-			encodeUtf8(json),
+			jsonBytes,
 			encodeAssociatedData(address),
 		);
 	}

@@ -1,5 +1,6 @@
 import type { SqlStatement } from "@/src/services/database";
-import { stringifyContent } from "./content-json";
+import { encodeJson } from "@/src/services/json";
+import { findCachedBytes } from "./content-json";
 import type { RecordKey } from "./record-cache";
 import type { SubtreeRecord } from "./record-reader";
 import { parseRecordEntry, type RecordEntry, type ReplicaEntry } from "./replica-entry";
@@ -101,7 +102,7 @@ export class ReplicaTransaction {
 		this.addStatement(createTombstoneRemoval(id));
 		this.addStatement(await createRecordStatement(cipher, stored));
 		if (content === undefined) return;
-		const json = stringifyContent(content);
-		this.addStatement(await createContentStatement(cipher, { table: stored.table, id }, json));
+		const bytes = findCachedBytes(content) ?? encodeJson(content);
+		this.addStatement(await createContentStatement(cipher, { table: stored.table, id }, bytes));
 	}
 }

@@ -25,9 +25,9 @@ export async function createRecordStatement(
 export async function createContentStatement(
 	cipher: RecordCipher,
 	{ table, id }: RecordKey,
-	json: string,
+	jsonBytes: Uint8Array,
 ): Promise<SqlStatement> {
-	const ciphertext = await cipher.encryptJson({ table, id, part: "content" }, json);
+	const ciphertext = await cipher.encryptJson({ table, id, part: "content" }, jsonBytes);
 	return { sql: "REPLACE INTO contents (id, ciphertext) VALUES (?, ?)", params: [id, ciphertext] };
 }
 

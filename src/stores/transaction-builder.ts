@@ -1,6 +1,7 @@
 import type { SqlStatement } from "@/src/services/database";
+import { encodeJson } from "@/src/services/json";
 import type { Change, ContentChange, DeleteChange, InsertChange, UpdateChange } from "./changes";
-import { findCachedJson } from "./content-json";
+import { findCachedBytes } from "./content-json";
 import type { RecordCache, RecordKey } from "./record-cache";
 import type { RecordCipher } from "./record-cipher";
 import {
@@ -139,8 +140,8 @@ export class TransactionBuilder {
 		const stored = await this.reviseRecord(table, id);
 		const revision = addFieldWrites(stored.revision, author, [CONTENT_FIELD]);
 		this.writtenRecords.set(id, { ...stored, revision });
-		const json = findCachedJson(content) ?? JSON.stringify(parseContent(table, content));
-		this.statements.push(await createContentStatement(cipher, { table, id }, json));
+		const bytes = findCachedBytes(content) ?? encodeJson(parseContent(table, content));
+		this.statements.push(await createContentStatement(cipher, { table, id }, bytes));
 	}
 
 	private async addDelete({ id: rootId }: DeleteChange): Promise<void> {

@@ -1,4 +1,5 @@
 import type { SqlStatement } from "@/src/services/database";
+import { encodeUtf8 } from "@/src/services/text-encoding";
 import { createForegroundSlicer } from "@/src/services/time-slicing";
 import type { RecordCipher } from "@/src/stores/record-cipher";
 import { ignoreUnreadableRecord } from "@/src/stores/record-reader";
@@ -28,7 +29,7 @@ export function createInboxStatements(
 			const { revisionId } = entry.revision;
 			const sortOrder =
 				entry.type === "record" ? (PRIORITY_SORT_ORDERS.get(entry.table) ?? entry.sortOrder) : null;
-			const ciphertext = await cipher.encryptJson({ ...ADDRESS, id: revisionId }, line);
+			const ciphertext = await cipher.encryptJson({ ...ADDRESS, id: revisionId }, encodeUtf8(line));
 			return {
 				sql: `REPLACE INTO sync_inbox (revision_id, record_id, type, sort_order, ciphertext)
 					VALUES (?, ?, ?, ?, ?)`,

@@ -6,7 +6,7 @@ import {
 	ignoreDecryptionFailure,
 	KEY_BYTE_COUNT,
 } from "@/src/services/cryptography";
-import { parseJson } from "@/src/services/json";
+import { encodeJson, parseJson } from "@/src/services/json";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
 import { countSchema, idSchema } from "@/src/stores/schemas/fields";
 import {
@@ -55,7 +55,7 @@ export async function extendKeyring(
 	const salt = cryptography.getRandomBytes(KDF_SALT_BYTE_COUNT);
 	const wrappedKeys = await cryptography.encryptBytes(
 		await derivePassphraseKey(cryptography, passphrase, salt, KDF_ITERATION_COUNT),
-		encodeUtf8(JSON.stringify(keys)),
+		encodeJson(keys),
 		encodeAssociatedData(keys.length, keyId),
 	);
 	const keyFile: KeyFile = {

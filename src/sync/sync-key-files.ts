@@ -1,6 +1,6 @@
 import { v4 as createId } from "uuid";
 import { AppError } from "@/src/services/app-error";
-import { encodeUtf8 } from "@/src/services/text-encoding";
+import { encodeJson } from "@/src/services/json";
 import type { ListedFile } from "./directory-client";
 import { createIndexStatements, readIndexedFiles, removeFromIndex } from "./file-index";
 import { hasKey, parseKeyFile } from "./keyring";
@@ -48,7 +48,7 @@ export async function sendKeyFile(context: SyncContext): Promise<void> {
 async function createKeyFile({ client, keyring, services, vaultId }: SyncContext): Promise<void> {
 	const { generation, keyId } = keyring.keyFile;
 	const path = `${vaultId}/keys/${generation}-${createId()}.key`;
-	const bytes = encodeUtf8(JSON.stringify(keyring.keyFile));
+	const bytes = encodeJson(keyring.keyFile);
 	await client.createVerifiedFile(path, bytes);
 	await services.database.runTransaction(
 		createIndexStatements({ path, byteCount: bytes.length, keyId }),

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { AppError, hasErrorCode } from "@/src/services/app-error";
-import { stringifyWithField } from "@/src/services/json";
+import { encodeJson, stringifyWithField } from "@/src/services/json";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
 import type { YieldIfDue } from "@/src/services/time-slicing";
 import type { Body } from "../body";
@@ -56,7 +56,7 @@ export async function serializeArchiveContent(
 	content: ArchiveContent,
 	yieldIfDue?: YieldIfDue,
 ): Promise<Uint8Array> {
-	if (content.kind === "note") return encodeUtf8(JSON.stringify(noteSchema.parse(content)));
+	if (content.kind === "note") return encodeJson(noteSchema.parse(content));
 	const { body, ...fields } = documentJsonSchema.parse({
 		...content,
 		body: await serializeBodyInSlices(content.body, yieldIfDue),

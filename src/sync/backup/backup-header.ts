@@ -3,6 +3,7 @@ import { CHECKSUM_BYTE_COUNT, computeChecksum } from "@/src/documents/formats/ch
 import { AppError } from "@/src/services/app-error";
 import { areBytesEqual, concatBytes } from "@/src/services/bytes";
 import type { Cryptography } from "@/src/services/cryptography";
+import { encodeJson } from "@/src/services/json";
 import { encodeUtf8 } from "@/src/services/text-encoding";
 import { decodeKeys, extendKeyring, type KeyFile, openKeyFile, parseKeyFile } from "../keyring";
 import { type BackupFile, encodeFrame, FrameReader } from "./frames";
@@ -22,7 +23,7 @@ export async function createBackupHeader(
 	passphrase: string,
 ): Promise<{ key: Uint8Array; headerBytes: Uint8Array }> {
 	const keyring = await extendKeyring(cryptography, [], passphrase);
-	const keyFileBytes = encodeUtf8(JSON.stringify(keyring.keyFile));
+	const keyFileBytes = encodeJson(keyring.keyFile);
 	const headerBytes = concatBytes([
 		SIGNATURE,
 		Uint8Array.of(FORMAT_VERSION),

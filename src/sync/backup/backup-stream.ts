@@ -2,7 +2,7 @@ import { z } from "zod";
 import { AppError } from "@/src/services/app-error";
 import type { Cryptography } from "@/src/services/cryptography";
 import { ignoreDecryptionFailure } from "@/src/services/cryptography";
-import { parseJson } from "@/src/services/json";
+import { encodeJson, parseJson } from "@/src/services/json";
 import type { AppendBytes } from "@/src/services/share-sheet";
 import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
 import { CHUNK_OVERHEAD_BYTE_COUNT } from "@/src/stores/encrypted-blob";
@@ -59,7 +59,7 @@ export class BackupWriter {
 	}
 
 	private async writeDescriptor(descriptor: Descriptor): Promise<void> {
-		const ciphertext = await this.encryptBytes(encodeUtf8(JSON.stringify(descriptor)));
+		const ciphertext = await this.encryptBytes(encodeJson(descriptor));
 		await this.appendBytes(encodeFrame(ciphertext));
 	}
 

@@ -10,7 +10,7 @@ interface FlowState {
 
 /** Like `useObservable`, but progress renders once for each percentage, not for each backup item. */
 export function useFlowState<State extends FlowState>(state: ReadonlyObservable<State>): State {
-	function subscribe(listener: () => void): Unsubscribe {
+	function subscribeToState(listener: () => void): Unsubscribe {
 		let previousKey = getRenderKey(state.getValue());
 		return state.subscribe(() => {
 			const key = getRenderKey(state.getValue());
@@ -19,7 +19,7 @@ export function useFlowState<State extends FlowState>(state: ReadonlyObservable<
 		});
 	}
 
-	return useSyncExternalStore(subscribe, state.getValue);
+	return useSyncExternalStore(subscribeToState, state.getValue);
 }
 
 function getRenderKey(state: FlowState): FlowState | string {

@@ -1,6 +1,15 @@
 import { AppError } from "@/src/services/app-error";
 import { concatBytes } from "@/src/services/bytes";
-import { type Cryptography, KEY_BYTE_COUNT, NONCE_BYTE_COUNT } from "@/src/services/cryptography";
+import {
+	type Cryptography,
+	cacheImportedKeys,
+	KEY_BYTE_COUNT,
+	NONCE_BYTE_COUNT,
+} from "@/src/services/cryptography";
+
+const importAesKey = cacheImportedKeys((key) =>
+	crypto.subtle.importKey("raw", key.slice(), "AES-GCM", false, ["encrypt", "decrypt"]),
+);
 
 /** The real algorithms, through Web Crypto instead of the phone's native modules. */
 export function createWebCryptography(): Cryptography {
@@ -45,8 +54,4 @@ export function createWebCryptography(): Cryptography {
 			}
 		},
 	};
-}
-
-function importAesKey(key: Uint8Array): Promise<CryptoKey> {
-	return crypto.subtle.importKey("raw", key.slice(), "AES-GCM", false, ["encrypt", "decrypt"]);
 }

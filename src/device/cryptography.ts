@@ -7,9 +7,16 @@ import {
 } from "expo-crypto";
 import { pbkdf2 } from "react-native-quick-crypto";
 import { AppError } from "@/src/services/app-error";
-import { type Cryptography, KEY_BYTE_COUNT, NONCE_BYTE_COUNT } from "@/src/services/cryptography";
+import {
+	type Cryptography,
+	cacheImportedKeys,
+	KEY_BYTE_COUNT,
+	NONCE_BYTE_COUNT,
+} from "@/src/services/cryptography";
 
 const TAG_BYTE_COUNT = 16;
+
+const importAesKey = cacheImportedKeys((key) => AESEncryptionKey.import(key));
 
 /** expo-crypto's own `getRandomBytes` falls back to `Math.random` in debug builds. */
 function getRandomBytes(byteCount: number): Uint8Array {
@@ -28,7 +35,7 @@ export const cryptography: Cryptography = {
 		}),
 
 	encryptBytes: async (key, plaintext, associatedData) => {
-		const sealedData = await aesEncryptAsync(plaintext, await AESEncryptionKey.import(key), {
+		const sealedData = await aesEncryptAsync(plaintext, await importAesKey(key), {
 			nonce: { bytes: getRandomBytes(NONCE_BYTE_COUNT) },
 			additionalData: associatedData,
 		});
@@ -36,7 +43,7 @@ export const cryptography: Cryptography = {
 	},
 
 	decryptBytes: async (key, ciphertext, associatedData) => {
-		const importedKey = await AESEncryptionKey.import(key);
+		const importedKey = await importAesKey(key);
 		try {
 			const plaintext = await aesDecryptAsync(AESSealedData.fromCombined(ciphertext), importedKey, {
 				additionalData: associatedData,

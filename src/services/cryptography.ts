@@ -26,3 +26,18 @@ export function ignoreDecryptionFailure(error: unknown): undefined {
 	if (!hasErrorCode(error, "decryptionFailed")) throw error;
 	return undefined;
 }
+
+/**
+ * Makes `importKey` run once for each array of key bytes, not for each record. The imported key is
+ * released with that array, whose bytes must not be replaced with another key.
+ */
+export function cacheImportedKeys<ImportedKey>(
+	importKey: (key: Uint8Array) => Promise<ImportedKey>,
+): (key: Uint8Array) => Promise<ImportedKey> {
+	const importedKeys = new WeakMap<Uint8Array, ImportedKey>();
+	return async (key) => {
+		const importedKey = importedKeys.get(key) ?? (await importKey(key));
+		importedKeys.set(key, importedKey);
+		return importedKey;
+	};
+}

@@ -2,7 +2,7 @@ import { ARCHIVE_EXTENSION, encodeArchive } from "@/src/documents/formats/archiv
 import { createFileName } from "@/src/documents/formats/file-name";
 import { PAGE_LAYOUTS, type PaperSize } from "@/src/documents/formats/page-layouts";
 import { stringifyBodyInSlices } from "@/src/documents/version-json";
-import { encodeUtf8 } from "@/src/services/text-encoding";
+import { encodeUtf8InSlices } from "@/src/services/text-encoding";
 import { createTimeSlicer } from "@/src/services/time-slicing";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { PLAIN_FORMATS, type PlainFormatName } from "./export-formats";
@@ -62,7 +62,8 @@ export async function exportPlainFile(
 	const yieldIfDue = createTimeSlicer(vault.services.clock, signal);
 	const body = await createExportBody(item, includesConfidentialCitations, yieldIfDue);
 	const text = await createExportText(item.content.title, body, yieldIfDue);
-	const bodyBytes = encodeUtf8(await stringifyBodyInSlices(body, yieldIfDue));
+	const bodyJson = await stringifyBodyInSlices(body, yieldIfDue);
+	const bodyBytes = await encodeUtf8InSlices(bodyJson, yieldIfDue);
 	onStage?.("encoding");
 	const layout = PAGE_LAYOUTS[paperSize];
 	const bytes = await encodeBody(vault, { bytes: bodyBytes, layout, signal });

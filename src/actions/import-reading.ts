@@ -18,10 +18,11 @@ import {
 	type NoticeCounts,
 	OMISSION_KINDS,
 } from "@/src/documents/formats/import-notices";
+import { parseJsonInSlices } from "@/src/documents/json-slicing";
 import { AppError, hasErrorCode } from "@/src/services/app-error";
 import { MEGABYTE } from "@/src/services/byte-count";
 import type { PickedFile } from "@/src/services/document-picker";
-import { decodeUtf8 } from "@/src/services/text-encoding";
+import { decodeUtf8InSlices } from "@/src/services/text-encoding";
 import { createTimeSlicer, type YieldIfDue } from "@/src/services/time-slicing";
 import { decryptResult, type EncryptedResult, encryptResult } from "@/src/session/encrypted-result";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
@@ -108,11 +109,11 @@ export async function decryptDraft(
 }
 
 async function parseOutputBody(bytes: Uint8Array, yieldIfDue?: YieldIfDue): Promise<Body> {
-	const text = decodeUtf8(bytes);
-	await yieldIfDue?.();
-	const json = parsePageData(() => bodyJsonSchema.parse(JSON.parse(text)));
-	return parseBodyInSlices(json, yieldIfDue).catch((error) => {
+	try {
+		const json = await parseJsonInSlices(await decodeUtf8InSlices(bytes, yieldIfDue), yieldIfDue);
+		return await parseBodyInSlices(bodyJsonSchema.parse(json), yieldIfDue);
+	} catch (error) {
 		if (hasErrorCode(error, "aborted")) throw error;
 		throw new AppError("converterStopped", "the page's output does not match the rich-text schema");
-	});
+	}
 }

@@ -1,5 +1,5 @@
 import { stringifyJsonInSlices } from "@/src/documents/body-slicing";
-import { encodeUtf8 } from "@/src/services/text-encoding";
+import { encodeUtf8InSlices } from "@/src/services/text-encoding";
 import type { YieldIfDue } from "@/src/services/time-slicing";
 import { parseContent } from "./tables";
 
@@ -11,7 +11,7 @@ const cache = new WeakMap<object, { json: string; bytes: Uint8Array }>();
  */
 export async function cacheBodyJson(content: unknown, yieldIfDue?: YieldIfDue): Promise<void> {
 	const json = await stringifyJsonInSlices(parseContent("documents", content), yieldIfDue);
-	const bytes = encodeUtf8(json);
+	const bytes = await encodeUtf8InSlices(json, yieldIfDue);
 	cache.set(content as object, { json, bytes });
 	await yieldIfDue?.();
 }

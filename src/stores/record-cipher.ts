@@ -1,7 +1,8 @@
-import { AppError } from "@/src/services/app-error";
+import { parseJsonInSlices } from "@/src/documents/json-slicing";
+import { AppError, hasErrorCode } from "@/src/services/app-error";
 import type { Cryptography } from "@/src/services/cryptography";
 import { encodeJson } from "@/src/services/json";
-import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
+import { decodeUtf8InSlices, encodeUtf8 } from "@/src/services/text-encoding";
 import type { YieldIfDue } from "@/src/services/time-slicing";
 
 /** A migration that changes this value must encrypt every row again. */
@@ -50,28 +51,27 @@ export class RecordCipher {
 		parseValue: (json: unknown) => Value,
 		yieldIfDue?: YieldIfDue,
 	): Promise<Value> {
-		const json = await this.decryptJson(address, ciphertext);
-		if (yieldIfDue) await yieldIfDue();
+		const json = await this.decryptJson(address, ciphertext, yieldIfDue);
 		try {
-			return parseValue(JSON.parse(json));
-		} catch {
+			return parseValue(yieldIfDue ? await parseJsonInSlices(json, yieldIfDue) : JSON.parse(json));
+		} catch (error) {
+			if (hasErrorCode(error, "aborted")) throw error;
 			throw createUnreadableError(address);
 		}
 	}
 
 	/** Rejects with `recordUnreadable` if authentication fails. */
-	async decryptJson(address: CiphertextAddress, ciphertext: Uint8Array): Promise<string> {
-		const dataKey = this.getDataKey();
-		try {
-			const plaintext = await this.cryptography.decryptBytes(
-				dataKey,
-				ciphertext,
-				encodeAssociatedData(address),
-			);
-			return decodeUtf8(plaintext);
-		} catch {
-			throw createUnreadableError(address);
-		}
+	async decryptJson(
+		address: CiphertextAddress,
+		ciphertext: Uint8Array,
+		yieldIfDue?: YieldIfDue,
+	): Promise<string> {
+		const plaintext = await this.cryptography
+			.decryptBytes(this.getDataKey(), ciphertext, encodeAssociatedData(address))
+			.catch(() => {
+				throw createUnreadableError(address);
+			});
+		return decodeUtf8InSlices(plaintext, yieldIfDue);
 	}
 }
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { AppError, hasErrorCode } from "@/src/services/app-error";
 import { encodeJson, stringifyWithField } from "@/src/services/json";
-import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
+import { decodeUtf8InSlices, encodeUtf8InSlices } from "@/src/services/text-encoding";
 import type { YieldIfDue } from "@/src/services/time-slicing";
 import type { Body } from "../body";
 import {
@@ -10,6 +10,7 @@ import {
 	serializeBodyInSlices,
 	stringifyJsonInSlices,
 } from "../body-slicing";
+import { parseJsonInSlices } from "../json-slicing";
 
 const MAX_CELL_SPAN = 1_000;
 
@@ -62,7 +63,7 @@ export async function serializeArchiveContent(
 		body: await serializeBodyInSlices(content.body, yieldIfDue),
 	});
 	const bodyJson = await stringifyJsonInSlices(body, yieldIfDue);
-	return encodeUtf8(stringifyWithField(fields, "body", bodyJson));
+	return encodeUtf8InSlices(stringifyWithField(fields, "body", bodyJson), yieldIfDue);
 }
 
 /** Rejects with `archiveDamaged`. The sender chose `bytes`, so authentication does not make them valid. */
@@ -71,9 +72,8 @@ export async function parseArchiveContent(
 	yieldIfDue?: YieldIfDue,
 ): Promise<ArchiveContent> {
 	try {
-		const text = decodeUtf8(bytes);
-		await yieldIfDue?.();
-		const json = contentJsonSchema.parse(JSON.parse(text));
+		const text = await decodeUtf8InSlices(bytes, yieldIfDue);
+		const json = contentJsonSchema.parse(await parseJsonInSlices(text, yieldIfDue));
 		if (json.kind === "note") return json;
 		const body = await parseBodyInSlices(json.body, yieldIfDue);
 		await foldBlocks(body, ({ attrs }) => void nodeAttributesSchema.parse(attrs), yieldIfDue);

@@ -44,7 +44,7 @@ export async function loadDocumentPassages(
 		}
 	}
 
-	const bodyJson = await store.loadContent("documents", documentId);
+	const bodyJson = await store.loadContent("documents", documentId, yieldIfDue);
 	const body = await parseBodyInSlices(bodyJson, yieldIfDue);
 	await runCoroutineInSlices(addPassages(body, 0), yieldIfDue);
 	return passages;

@@ -1,5 +1,6 @@
-import type { Body } from "@/src/documents/body";
+import type { Body, BodyJson } from "@/src/documents/body";
 import { parseBodyInSlices } from "@/src/documents/body-slicing";
+import { parseJsonInSlices } from "@/src/documents/json-slicing";
 import { applyDelta, createDelta } from "@/src/documents/version-delta";
 import { stringifyByBlock } from "@/src/documents/version-json";
 import { createVersionPreview } from "@/src/documents/version-preview";
@@ -63,21 +64,25 @@ export async function loadVersionBody(
 	versionId: string,
 	yieldIfDue?: YieldIfDue,
 ): Promise<Body> {
-	const { json } = await resolveVersion(store, versionId);
-	await yieldIfDue?.();
+	const { json } = await resolveVersion(store, versionId, yieldIfDue);
 	try {
-		return await parseBodyInSlices(JSON.parse(json), yieldIfDue);
+		const bodyJson = await parseJsonInSlices(json, yieldIfDue);
+		return await parseBodyInSlices(bodyJson as BodyJson, yieldIfDue);
 	} catch (error) {
 		if (hasErrorCode(error, "aborted")) throw error;
 		throw new AppError("recordUnreadable", `content of versions/${versionId} is not a body`);
 	}
 }
 
-async function resolveVersion(store: RecordStore, versionId: string): Promise<ResolvedVersion> {
-	const content = await store.loadContent("versions", versionId);
+async function resolveVersion(
+	store: RecordStore,
+	versionId: string,
+	yieldIfDue?: YieldIfDue,
+): Promise<ResolvedVersion> {
+	const content = await store.loadContent("versions", versionId, yieldIfDue);
 	if (content.encoding === "full") return encodeFullCopy(versionId, content.json);
 	const { keyframeId, operations } = content;
-	const keyframe = await store.loadContent("versions", keyframeId);
+	const keyframe = await store.loadContent("versions", keyframeId, yieldIfDue);
 	if (keyframe.encoding !== "full")
 		throw new AppError("recordUnreadable", `keyframeId ${keyframeId} refers to a delta`);
 	return {

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { AppError, hasErrorCode } from "@/src/services/app-error";
 import type { Database } from "@/src/services/database";
+import type { YieldIfDue } from "@/src/services/time-slicing";
 import { ANY_PARENT_ID, type RecordKey } from "./record-cache";
 import type { RecordCipher } from "./record-cipher";
 import { revisionSchema } from "./revision";
@@ -129,14 +130,18 @@ export class RecordReader {
 	async readContent<Table extends ContentTableName>(
 		table: Table,
 		id: string,
+		yieldIfDue?: YieldIfDue,
 	): Promise<ContentTypes[Table]> {
 		const [row] = await this.database.queryRows<{ ciphertext: Uint8Array }>(
 			"SELECT ciphertext FROM contents WHERE id = ?",
 			[id],
 		);
 		if (!row) throw createNotFoundError(id);
-		return this.cipher.decryptValue({ table, id, part: "content" }, row.ciphertext, (json) =>
-			parseContent(table, json),
+		return this.cipher.decryptValue(
+			{ table, id, part: "content" },
+			row.ciphertext,
+			(json) => parseContent(table, json),
+			yieldIfDue,
 		);
 	}
 

@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 import { createObservable, type Unsubscribe } from "@/src/services/observable";
 import type { Services } from "@/src/services/services";
+import type { YieldIfDue } from "@/src/services/time-slicing";
 import type { Change } from "./changes";
 import { RecordCache } from "./record-cache";
 import type { RecordCipher } from "./record-cipher";
@@ -135,8 +136,9 @@ export class RecordStore {
 	loadContent<Table extends ContentTableName>(
 		table: Table,
 		id: string,
+		yieldIfDue?: YieldIfDue,
 	): Promise<ContentTypes[Table]> {
-		return this.reader.readContent(table, id);
+		return this.reader.readContent(table, id, yieldIfDue);
 	}
 
 	getRecord<Table extends TableName>(table: Table, id: string): RecordTypes[Table] | undefined {

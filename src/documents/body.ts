@@ -1,5 +1,5 @@
 import type { JSONContent } from "@tiptap/core";
-import type { Node } from "@tiptap/pm/model";
+import { Fragment, type Node } from "@tiptap/pm/model";
 import { AppError } from "@/src/services/app-error";
 import { type Coroutine, runCoroutine } from "./coroutine";
 import { bodySchema } from "./schema/body-schema";
@@ -56,15 +56,31 @@ export function* parseBodyAsCoroutine(json: BodyJson): Coroutine<Body> {
 
 function* parseNode(json: JSONContent): Coroutine<Node> {
 	if (!json.content || isTextblockJson(json)) {
-		const block = bodySchema.nodeFromJSON(json);
+		const block = bodySchema.nodeFromJSON(omitDefaultAttributes(json));
 		block.check();
 		yield;
 		return block;
 	}
 	const children: Node[] = [];
 	for (const child of json.content) children.push(yield* parseNode(child));
-	const { type, attrs, marks } = bodySchema.nodeFromJSON({ ...json, content: undefined });
-	return type.createChecked(attrs, children, marks);
+	const container = bodySchema.nodeFromJSON({ ...omitDefaultAttributes(json), content: undefined });
+	const content = Fragment.fromArray(children);
+	if (!container.type.validContent(content))
+		throw new RangeError(`invalid content in ${json.type}`);
+	return container.copy(content);
+}
+
+/**
+ * Nodes that are created without attributes share one object of defaults. Otherwise each cell of a
+ * table has two of its own, which the garbage collector must copy and mark.
+ */
+function omitDefaultAttributes(json: JSONContent): JSONContent {
+	const { type = "", attrs } = json;
+	const specs = bodySchema.nodes[type]?.spec.attrs;
+	for (const name in attrs) {
+		if (attrs[name] !== specs?.[name]?.default) return json;
+	}
+	return { ...json, attrs: undefined };
 }
 
 export function isTextblockJson({ type = "" }: JSONContent): boolean {

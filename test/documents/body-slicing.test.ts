@@ -92,3 +92,9 @@ test("an abort is not reported as an unreadable body", async () => {
 		parseBodyInSlices(createBodyFromText("A").toJSON(), yieldIfDue),
 	).rejects.toMatchObject({ code: "aborted" });
 });
+
+test("parsed nodes with default attributes share one object", async () => {
+	const quotation = (await parseBodyInSlices(QUOTED_BODY.toJSON())).child(0);
+
+	expect(quotation.child(0).attrs).toBe(quotation.child(1).attrs);
+});

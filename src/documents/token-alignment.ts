@@ -22,7 +22,7 @@ export function alignTokens(before: string[], after: string[]): Hunk[] {
 }
 
 export function* alignTokensAsCoroutine(before: string[], after: string[]): Coroutine<Hunk[]> {
-	const hunks = (yield* hasTooManyDeletions(before, after))
+	const hunks = (yield* hasTooManyEdits(before, after))
 		? undefined
 		: alignByShortestEdit(before, after);
 	return yield* coalesceHunks(hunks ?? (yield* alignByUniqueTokens(before, after)));
@@ -50,12 +50,21 @@ export function* coalesceHunks(hunks: Hunk[]): Coroutine<Hunk[]> {
 }
 
 /** If this is true, `diffArrays` would give up too, but only after a long pass without a pause. */
-function* hasTooManyDeletions(before: string[], after: string[]): Coroutine<boolean> {
+function* hasTooManyEdits(before: string[], after: string[]): Coroutine<boolean> {
 	if (before.length <= MAX_EDIT_LENGTH) return false;
-	const deletedTokens = new Set<string>();
-	yield* visitItems(before, (token) => deletedTokens.add(token));
-	yield* visitItems(after, (token) => deletedTokens.delete(token));
-	return deletedTokens.size > MAX_EDIT_LENGTH;
+	/** How many more times each token occurs in `before`. Each surplus occurrence is an edit. */
+	const surpluses = new Map<string, number>();
+	let editCount = 0;
+
+	function addSurplus(token: string, increment: number): void {
+		const surplus = surpluses.get(token) ?? 0;
+		surpluses.set(token, surplus + increment);
+		editCount += Math.abs(surplus + increment) - Math.abs(surplus);
+	}
+
+	yield* visitItems(before, (token) => addSurplus(token, 1));
+	yield* visitItems(after, (token) => addSurplus(token, -1));
+	return editCount > MAX_EDIT_LENGTH;
 }
 
 function alignByShortestEdit(before: string[], after: string[]): Hunk[] | undefined {

@@ -106,7 +106,7 @@ async function restorePack(
 	bytes: Uint8Array,
 	yieldIfDue: YieldIfDue,
 ): Promise<void> {
-	const lines = await decryptPackLines(vault.services.cryptography, [key], bytes);
+	const lines = await decryptPackLines(vault.services.cryptography, [key], bytes, yieldIfDue);
 	if (!lines) throw new AppError("decryptionFailed", "key does not authenticate the pack");
 	for (const batch of splitIntoBatches(lines, ({ length }) => length)) {
 		await yieldIfDue();

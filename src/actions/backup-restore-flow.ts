@@ -132,7 +132,10 @@ export class RestoreFlow {
 
 	private async createVault(run: RestoreRun, summary: BackupSummary): Promise<UnlockedVault> {
 		const settings = { isRestoreUnfinished: true, lastBackupTime: summary.createdAt };
+		const yieldIfDue = createTimeSlicer(this.session.resources.services.clock);
 		const vault = await this.session.createVault(run.passphrase, { settings });
+		// The new vault renders the tabs, and `onVaultCreated` renders another screen.
+		await yieldIfDue();
 		run.onVaultCreated?.(vault);
 		return vault;
 	}

@@ -1,7 +1,8 @@
+import { concatBytes } from "@/src/services/bytes";
 import type { Cryptography } from "@/src/services/cryptography";
 import { ignoreDecryptionFailure } from "@/src/services/cryptography";
 import { parseJson } from "@/src/services/json";
-import { decodeUtf8, encodeUtf8 } from "@/src/services/text-encoding";
+import { decodeUtf8InSlices, encodeUtf8 } from "@/src/services/text-encoding";
 import type { YieldIfDue } from "@/src/services/time-slicing";
 import {
 	type RawRecordEntry,
@@ -26,6 +27,8 @@ export interface PackItem {
 /** Splits a stream of entries into encrypted packs. */
 export class PackWriter {
 	private items: PackItem[] = [];
+	/** Each line is encoded as it is added, because a whole pack would block the thread. */
+	private encodedLines: Uint8Array[] = [];
 	private length = 0;
 
 	constructor(
@@ -39,6 +42,7 @@ export class PackWriter {
 		for (const entry of entries) {
 			const line = stringifyEntry(entry);
 			this.items.push({ entry, line });
+			this.encodedLines.push(encodeUtf8(`\n${line}`));
 			this.length += line.length;
 		}
 		if (this.length >= TARGET_PACK_LENGTH) await this.flushPack();
@@ -47,9 +51,10 @@ export class PackWriter {
 	async flushPack(): Promise<void> {
 		const { items } = this;
 		if (items.length === 0) return;
+		const plaintext = concatBytes([encodeUtf8(HEADER_LINE), ...this.encodedLines]);
 		this.items = [];
+		this.encodedLines = [];
 		this.length = 0;
-		const plaintext = encodeUtf8([HEADER_LINE, ...items.map(({ line }) => line)].join("\n"));
 		await this.writePack(
 			await this.cryptography.encryptBytes(this.key, plaintext, ASSOCIATED_DATA),
 			items,
@@ -64,7 +69,7 @@ export async function decodePack(
 	bytes: Uint8Array,
 	yieldIfDue?: YieldIfDue,
 ): Promise<PackItem[] | undefined> {
-	const lines = await decryptPackLines(cryptography, keys, bytes);
+	const lines = await decryptPackLines(cryptography, keys, bytes, yieldIfDue);
 	await yieldIfDue?.();
 	return lines && parsePackLines(lines);
 }
@@ -74,13 +79,15 @@ export async function decryptPackLines(
 	cryptography: Cryptography,
 	keys: readonly Uint8Array[],
 	bytes: Uint8Array,
+	yieldIfDue?: YieldIfDue,
 ): Promise<string[] | undefined> {
 	for (const key of keys) {
 		const plaintext = await cryptography
 			.decryptBytes(key, bytes, ASSOCIATED_DATA)
 			.catch(ignoreDecryptionFailure);
 		if (!plaintext) continue;
-		const [headerLine = "", ...lines] = decodeUtf8(plaintext).split("\n");
+		const text = await decodeUtf8InSlices(plaintext, yieldIfDue);
+		const [headerLine = "", ...lines] = text.split("\n");
 		assertKnownFormat(headerLine);
 		return lines;
 	}

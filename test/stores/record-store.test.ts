@@ -1,4 +1,5 @@
 import { createBodyFromText, serializeBody } from "@/src/documents/body";
+import { AppError } from "@/src/services/app-error";
 import { deleteRecord, insertRecord, updateRecord, writeContent } from "@/src/stores/changes";
 import { ANY_PARENT_ID } from "@/src/stores/record-cache";
 import { BATCH_SIZE } from "@/src/stores/record-reader";
@@ -241,4 +242,13 @@ test("content with a pending write is read with its new value", async () => {
 	]);
 
 	expect(await loadDocumentText(vault, documentId)).toBe("New");
+});
+
+test("an abort while content is parsed is not reported as an unreadable record", async () => {
+	const { vault, documentId } = await createTestProject();
+	const yieldIfDue = () => Promise.reject(new AppError("aborted", "signal was aborted"));
+
+	await expect(vault.store.loadContent("documents", documentId, yieldIfDue)).rejects.toMatchObject({
+		code: "aborted",
+	});
 });

@@ -1,5 +1,6 @@
-import { type DiffSegment, diffText } from "./text-diff";
-import { alignTokens, isChanged } from "./token-alignment";
+import { type Coroutine, runCoroutine, visitItems } from "./coroutine";
+import { type DiffSegment, diffTextAsCoroutine } from "./text-diff";
+import { alignTokensAsCoroutine, isChanged } from "./token-alignment";
 import { listBlockJson } from "./version-json";
 import { getComparedText } from "./version-text";
 import { countTextWords } from "./word-count";
@@ -9,7 +10,7 @@ const CHANGE_LENGTH = 64;
 const OPENING_LENGTH = 70;
 const OPENING_BLOCK_COUNT = 10;
 
-interface VersionPreview {
+export interface VersionPreview {
 	readonly change: "text" | "formatting" | "none";
 	/** The first change in context, or the opening words if no block changed. */
 	readonly segments: DiffSegment[];
@@ -19,20 +20,30 @@ interface VersionPreview {
 
 /** Summarizes the difference between two results of `stringifyByBlock`. It parses only changed blocks. */
 export function createVersionPreview(parentJson: string, json: string): VersionPreview {
-	const blockLines = listBlockLines(json);
-	const segments = alignTokens(listBlockLines(parentJson), blockLines)
-		.filter(isChanged)
-		.flatMap(({ before, after }) => diffText(extractText(before), extractText(after)));
+	return runCoroutine(createVersionPreviewAsCoroutine(parentJson, json));
+}
+
+export function* createVersionPreviewAsCoroutine(
+	parentJson: string,
+	json: string,
+): Coroutine<VersionPreview> {
+	const blockLines = yield* listBlockLines(json);
+	const hunks = yield* alignTokensAsCoroutine(yield* listBlockLines(parentJson), blockLines);
+	const segments: DiffSegment[] = [];
+	for (const { before, after } of hunks.filter(isChanged)) {
+		const diff = yield* diffTextAsCoroutine(yield* extractText(before), yield* extractText(after));
+		for (const segment of diff) segments.push(segment);
+	}
 	const changeIndex = segments.findIndex(({ kind, text }) => kind !== "equal" && text.trim());
 	if (changeIndex >= 0) {
 		return {
 			change: "text",
 			segments: createChangeExcerpt(segments, changeIndex),
-			addedWordCount: countSegmentWords(segments, "inserted"),
-			removedWordCount: countSegmentWords(segments, "deleted"),
+			addedWordCount: yield* countSegmentWords(segments, "inserted"),
+			removedWordCount: yield* countSegmentWords(segments, "deleted"),
 		};
 	}
-	const openingText = segments[0]?.text.trim() || extractOpeningText(blockLines);
+	const openingText = segments[0]?.text.trim() || (yield* extractOpeningText(blockLines));
 	return {
 		change: parentJson === json ? "none" : "formatting",
 		segments: toSingleLine([{ kind: "equal", text: truncateEnd(openingText, OPENING_LENGTH) }]),
@@ -41,19 +52,22 @@ export function createVersionPreview(parentJson: string, json: string): VersionP
 	};
 }
 
-function listBlockLines(json: string): string[] {
-	return listBlockJson(json).map((blockJson) => `${blockJson}\n`);
+function* listBlockLines(json: string): Coroutine<string[]> {
+	const lines: string[] = [];
+	yield* visitItems(listBlockJson(json), (blockJson) => lines.push(`${blockJson}\n`));
+	return lines;
 }
 
-function extractText(blockLines: string): string {
-	return blockLines
-		.split("\n")
-		.map((line) => line && getComparedText(JSON.parse(line)))
-		.join("\n");
+function* extractText(blockLines: string): Coroutine<string> {
+	const texts: string[] = [];
+	yield* visitItems(blockLines.split("\n"), (line) =>
+		texts.push(line && getComparedText(JSON.parse(line))),
+	);
+	return texts.join("\n");
 }
 
-function extractOpeningText(blockLines: string[]): string {
-	return extractText(blockLines.slice(0, OPENING_BLOCK_COUNT).join("")).trim();
+function* extractOpeningText(blockLines: string[]): Coroutine<string> {
+	return (yield* extractText(blockLines.slice(0, OPENING_BLOCK_COUNT).join(""))).trim();
 }
 
 function createChangeExcerpt(segments: DiffSegment[], changeIndex: number): DiffSegment[] {
@@ -91,8 +105,10 @@ function truncateStart(text: string, maxLength: number): string {
 	return `…${text.slice(-maxLength).replace(/^\S{0,15}\s|^[\udc00-\udfff]/, "")}`;
 }
 
-function countSegmentWords(segments: DiffSegment[], kind: DiffSegment["kind"]): number {
-	return segments
-		.filter((segment) => segment.kind === kind)
-		.reduce((sum, { text }) => sum + countTextWords(text.replace(/[\p{P}↵]/gu, "")), 0);
+function* countSegmentWords(segments: DiffSegment[], kind: DiffSegment["kind"]): Coroutine<number> {
+	let wordCount = 0;
+	yield* visitItems(segments, (segment) => {
+		if (segment.kind === kind) wordCount += countTextWords(segment.text.replace(/[\p{P}↵]/gu, ""));
+	});
+	return wordCount;
 }

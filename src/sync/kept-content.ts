@@ -1,11 +1,10 @@
 import { v4 as createId, v5 as deriveId } from "uuid";
-import { stringifyByBlock } from "@/src/documents/version-json";
-import { createVersionPreview } from "@/src/documents/version-preview";
 import type { RecordEntry } from "@/src/stores/replica-entry";
 import { CONTENT_FIELD, type Revision } from "@/src/stores/revision";
 import { MAX_SOURCE_TITLE_LENGTH } from "@/src/stores/schemas/source";
 import { parseRecord, type RecordTypes, type TableName } from "@/src/stores/tables";
-import { hasEqualContent, parseEntryBody } from "./entry-body";
+import { hasEqualContent } from "./entry-body";
+import { encodeKeptBody } from "./kept-body";
 
 /** A record that holds content which a merge would otherwise drop. */
 export type KeptEntry = Omit<RecordEntry, "sortOrder">;
@@ -29,12 +28,15 @@ export function keepLosingContent(loser: RecordEntry, winner: RecordEntry): Kept
  * write, because it is not an edit and must not cancel a deletion.
  */
 export function keepReplacedContent(replaced: RecordEntry, successor: RecordEntry): KeptEntry[] {
-	const isUnversioned = replaced.table === "documents" && replaced.record.hasUnversionedEdits;
-	if (!isUnversioned || hasEqualContent(replaced, successor)) return [];
+	if (!losesUnversionedBody(replaced, successor)) return [];
 	return [createVersion(replaced, successor, "Before sync", {})];
 }
 
-/** The preview shows how the kept body differs from the one that replaces it. */
+export function losesUnversionedBody(replaced: RecordEntry, successor: RecordEntry): boolean {
+	if (replaced.table !== "documents" || !replaced.record.hasUnversionedEdits) return false;
+	return !hasEqualContent(replaced, successor);
+}
+
 function createVersion(
 	entry: RecordEntry,
 	replacement: RecordEntry,
@@ -42,7 +44,7 @@ function createVersion(
 	observedTimes: Revision["observedTimes"],
 ): KeptEntry {
 	const document = parseRecord("documents", entry.record);
-	const json = stringifyByBlock(parseEntryBody(entry));
+	const { json, preview } = encodeKeptBody(entry, replacement);
 	const version: RecordTypes["versions"] = {
 		id: deriveKeptId(entry),
 		documentId: document.id,
@@ -50,7 +52,7 @@ function createVersion(
 		kind: "edit",
 		label,
 		wordCount: document.wordCount,
-		preview: createVersionPreview(stringifyByBlock(parseEntryBody(replacement)), json),
+		preview,
 		createdAt: document.updatedAt,
 	};
 	return {

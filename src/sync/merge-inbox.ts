@@ -1,4 +1,5 @@
 import type { Body } from "@/src/documents/body";
+import { createForegroundSlicer } from "@/src/services/time-slicing";
 import { deleteOrphanedBlobs } from "@/src/stores/blobs";
 import { type RecordEntry, type ReplicaEntry, stringifyEntry } from "@/src/stores/replica-entry";
 import type { ReplicaTransaction } from "@/src/stores/replica-transaction";
@@ -7,7 +8,7 @@ import { splitIntoBatches } from "./batches";
 import { isSuperseding } from "./causality";
 import { parseEntryBody, prepareBodies } from "./entry-body";
 import { createInboxRemoval, createInboxStatements, readInboxEntries } from "./inbox";
-import { mergeRecord } from "./merge-record";
+import { mergeRecord, prepareKeptBody } from "./merge-record";
 import { mergeTombstones } from "./merge-tombstones";
 import type { PackItem } from "./pack";
 import type { LocalVault } from "./sync-context";
@@ -125,6 +126,7 @@ async function commitMerge(
 ): Promise<void> {
 	const ids = entries.map(({ id }) => id);
 	const localEntries = await prepareBodies(vault, entries);
+	await prepareKeptBodies(vault, entries, localEntries);
 	await vault.documents.runExternalCommit(new Set(ids), () =>
 		vault.store.commitEntries(async (transaction) => {
 			await transaction.prefetchUnknownIds(ids);
@@ -135,6 +137,19 @@ async function commitMerge(
 			);
 		}),
 	);
+}
+
+async function prepareKeptBodies(
+	{ services }: LocalVault,
+	entries: ReplicaEntry[],
+	localEntries: RecordEntry[],
+): Promise<void> {
+	const yieldIfDue = createForegroundSlicer(services);
+	for (const entry of entries) {
+		if (entry.type !== "record" || entry.table !== "documents") continue;
+		const local = localEntries.find(({ id, table }) => id === entry.id && table === entry.table);
+		if (local) await prepareKeptBody(local, entry, yieldIfDue);
+	}
 }
 
 function parseBodies(entries: RecordEntry[]): Map<string, Body> {

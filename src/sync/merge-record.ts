@@ -1,10 +1,17 @@
 import { hasErrorCode } from "@/src/services/app-error";
+import type { YieldIfDue } from "@/src/services/time-slicing";
 import { parseRecordEntry, type RecordEntry, type ReplicaEntry } from "@/src/stores/replica-entry";
 import type { ReplicaTransaction } from "@/src/stores/replica-transaction";
 import { getParentId, isContentTable, parseContent, ROOT_ID } from "@/src/stores/tables";
 import { isSuperseding, restoreEntry } from "./causality";
 import { parseEntryBody } from "./entry-body";
-import { type KeptEntry, keepLosingContent, keepReplacedContent } from "./kept-content";
+import { cacheKeptBody } from "./kept-body";
+import {
+	type KeptEntry,
+	keepLosingContent,
+	keepReplacedContent,
+	losesUnversionedBody,
+} from "./kept-content";
 import { mergeFields } from "./merge-fields";
 
 /** Merges `incoming` into the store. Returns false, and writes nothing, if it has to wait. */
@@ -29,6 +36,22 @@ export async function mergeRecord(
 		if (hasErrorCode(error, "recordUnreadable")) return false;
 		throw error;
 	}
+}
+
+/** Encodes in time slices the body that `mergeRecord` will keep as a Version, if there is one. */
+export async function prepareKeptBody(
+	local: RecordEntry,
+	incoming: RecordEntry,
+	yieldIfDue: YieldIfDue,
+): Promise<void> {
+	if (isSuperseding(local.revision, incoming.revision)) return;
+	if (!listDependencyIds(local) || !listDependencyIds(incoming)) return;
+	if (isSuperseding(incoming.revision, local.revision)) {
+		if (losesUnversionedBody(local, incoming)) await cacheKeptBody(local, incoming, yieldIfDue);
+		return;
+	}
+	const { merged, loser } = mergeFields(local, incoming);
+	if (loser) await cacheKeptBody(loser, merged, yieldIfDue);
 }
 
 function resolveHead(

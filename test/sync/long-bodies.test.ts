@@ -76,3 +76,33 @@ test("an edit that is stored after a merge has read the local body is kept", asy
 	expect(await loadText(tablet)).toBe("Phone");
 	expect(await loadLabelledVersions(tablet)).toEqual([["Kept from iPad", "Tablet"]]);
 });
+
+test.each([
+	["loses a conflict", (tablet) => replaceText(tablet, "Tablet")],
+	[
+		"is replaced",
+		async (tablet, phone) => {
+			await replaceText(phone, "Tablet");
+			await syncInOrder(phone, tablet);
+		},
+	],
+])("a body that %s is stringified before the merge's commit", async (_name, editBody) => {
+	const { phone, tablet } = await createSyncedPair();
+	await editBody(tablet, phone);
+	const entry = await createEditedEntry(phone, "Phone", 1_000);
+	const { store } = tablet.vault;
+	const commitEntries = store.commitEntries.bind(store);
+	let callCounts = {};
+	jest.spyOn(store, "commitEntries").mockImplementationOnce(async (writeEntries) => {
+		let result = {};
+		callCounts = await countJsonCalls(/^\{"type":"paragraph".*"Tablet"/, async () => {
+			result = await commitEntries(writeEntries);
+		});
+		return result;
+	});
+
+	await mergeEntries(tablet.vault, [entry]);
+
+	expect(await loadLabelledVersions(tablet)).toEqual([[expect.any(String), "Tablet"]]);
+	expect(callCounts).toEqual({ parse: 0, stringify: 0 });
+});

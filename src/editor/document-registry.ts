@@ -1,10 +1,10 @@
 import { Mutex } from "async-mutex";
-import type { Clock } from "@/src/services/clock";
-import type { Entitlements } from "@/src/services/entitlements";
 import type { Unsubscribe } from "@/src/services/observable";
+import type { Services } from "@/src/services/services";
+import { createForegroundSlicer, type YieldIfDue } from "@/src/services/time-slicing";
 import type { RecordStore } from "@/src/stores/record-store";
 import { DocumentController, type ExternalCommit } from "./document-controller";
-import { loadCursorPosition, loadDocumentBody } from "./document-storage";
+import { loadBodyForEditing, loadCursorPosition } from "./document-storage";
 
 /** Gives every caller the same `DocumentController` for a document, until the vault locks. */
 export class DocumentRegistry {
@@ -15,8 +15,7 @@ export class DocumentRegistry {
 
 	constructor(
 		private readonly store: RecordStore,
-		private readonly clock: Clock,
-		private readonly entitlements: Entitlements,
+		private readonly services: Pick<Services, "clock" | "entitlements" | "isAppActive">,
 	) {
 		this.unsubscribe = store.subscribeToTable("documents", () => this.closeDeletedDocuments());
 	}
@@ -63,15 +62,22 @@ export class DocumentRegistry {
 	}
 
 	private async createController(documentId: string): Promise<DocumentController> {
-		const [document, body, cursorPosition] = await Promise.all([
+		// The first slice starts after decryption, so that a short body opens without a pause.
+		let yieldIfDue: YieldIfDue | undefined;
+		const [, body, cursorPosition] = await Promise.all([
 			this.store.loadRecord("documents", documentId),
-			loadDocumentBody(this.store, documentId),
+			loadBodyForEditing(this.store, documentId, () => {
+				yieldIfDue ??= createForegroundSlicer(this.services);
+				return yieldIfDue();
+			}),
 			loadCursorPosition(this.store, documentId),
 		]);
+		// This rejects if the document was deleted, or the vault locked, during a pause.
+		const document = await this.store.loadRecord("documents", documentId);
 		const controller = new DocumentController(
 			this.store,
-			this.clock,
-			this.entitlements,
+			this.services.clock,
+			this.services.entitlements,
 			document,
 			body,
 			cursorPosition,

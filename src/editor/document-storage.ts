@@ -1,7 +1,13 @@
 import { v4 as createId } from "uuid";
 import { type Body, createBodyFromText, parseBody, serializeBody } from "@/src/documents/body";
+import {
+	countWordsInSlices,
+	parseBodyInSlices,
+	serializeBodyInSlices,
+} from "@/src/documents/body-slicing";
 import { countWords, MAX_DOCUMENT_WORD_COUNT } from "@/src/documents/word-count";
 import { AppError } from "@/src/services/app-error";
+import type { YieldIfDue } from "@/src/services/time-slicing";
 import { type Change, insertRecord, updateRecord, writeContent } from "@/src/stores/changes";
 import type { RecordStore } from "@/src/stores/record-store";
 import { DEFAULT_DOCUMENT_TITLE, type DocumentRecord } from "@/src/stores/schemas/document";
@@ -11,6 +17,19 @@ type NewDocument = Pick<DocumentRecord, "id" | "projectId" | "title" | "sortInde
 /** Returns the stored body. An open document's `DocumentController` may hold newer edits. */
 export async function loadDocumentBody(store: RecordStore, documentId: string): Promise<Body> {
 	return parseBody(await store.loadContent("documents", documentId));
+}
+
+/** `loadDocumentBody` in time slices. It also fills the caches that the editor reads first. */
+export async function loadBodyForEditing(
+	store: RecordStore,
+	documentId: string,
+	yieldIfDue: YieldIfDue,
+): Promise<Body> {
+	const json = await store.loadContent("documents", documentId, yieldIfDue);
+	const body = await parseBodyInSlices(json, yieldIfDue);
+	await countWordsInSlices(body, yieldIfDue);
+	await serializeBodyInSlices(body, yieldIfDue);
+	return body;
 }
 
 export function assertWithinWordLimit(body: Body): void {

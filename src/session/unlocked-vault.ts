@@ -45,7 +45,7 @@ export async function openVault(
 		deleteOrphanedKeys(services.keychain, store, header),
 	]);
 
-	const documents = new DocumentRegistry(store, services.clock, services.entitlements);
+	const documents = new DocumentRegistry(store, services);
 	const vault: UnlockedVault = {
 		...resources,
 		deviceId,

@@ -51,6 +51,7 @@ export function* coalesceHunks(hunks: Hunk[]): Coroutine<Hunk[]> {
 
 /** If this is true, `diffArrays` would give up too, but only after a long pass without a pause. */
 function* hasTooManyEdits(before: string[], after: string[]): Coroutine<boolean> {
+	if (Math.abs(before.length - after.length) > MAX_EDIT_LENGTH) return true;
 	if (before.length <= MAX_EDIT_LENGTH) return false;
 	/** How many more times each token occurs in `before`. Each surplus occurrence is an edit. */
 	const surpluses = new Map<string, number>();

@@ -7,18 +7,19 @@ import { Screen } from "@/components/ui/screen";
 import { useVault } from "@/contexts/vault-context";
 import { useRecord } from "@/hooks/use-records";
 import { useSheet } from "@/hooks/use-sheet";
+import { addPendingVersions } from "@/src/actions/versions";
 import { HISTORY_FILTERS } from "./history-filters";
 import { SnapshotSheet } from "./snapshot-sheet";
 import { Timeline } from "./timeline";
 
 export function HistoryScreen({ documentId }: { documentId: string }): ReactNode {
-	const { documents } = useVault();
+	const vault = useVault();
 	const { record: document } = useRecord("documents", documentId);
 	const [filter, setFilter] = useState(HISTORY_FILTERS[0]);
 	const snapshotSheet = useSheet();
 
 	// The editor stays mounted below this screen, so its latest typing has no Version yet.
-	useEffect(() => void documents.flushDocuments(), [documents]);
+	useEffect(() => void addPendingVersions(vault, documentId), [vault, documentId]);
 
 	return (
 		<Screen>

@@ -1,10 +1,35 @@
 import type { Body } from "@/src/documents/body";
 import { type ComparisonRow, compareBodies } from "@/src/documents/version-comparison";
-import { loadVersionBody } from "@/src/editor/versions";
+import { loadVersionBody, prepareVersion } from "@/src/editor/versions";
 import { createTimeSlicer } from "@/src/services/time-slicing";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import type { DocumentRecord } from "@/src/stores/schemas/document";
 import { snapshotNameSchema, type Version } from "@/src/stores/schemas/version";
+
+/** A shorter document's Version is made within about one time slice. */
+const MIN_PREPARED_WORD_COUNT = 20_000;
+
+/** Stores all unversioned edits as Versions. That of a long `documentId` is prepared in time slices. */
+export async function addPendingVersions(
+	{ documents, services, store }: UnlockedVault,
+	documentId: string,
+): Promise<void> {
+	const controller = documents.findOpenDocument(documentId);
+	const document = store.getRecord("documents", documentId);
+	if (
+		controller &&
+		document?.hasUnversionedEdits &&
+		document.wordCount >= MIN_PREPARED_WORD_COUNT
+	) {
+		try {
+			const { body } = await controller.readState();
+			await prepareVersion(store, document, body, createTimeSlicer(services.clock));
+		} catch {
+			// The flush does whatever was not prepared, and reports its own failures.
+		}
+	}
+	await documents.flushDocuments();
+}
 
 /** A blank `name` gives a snapshot without a label. */
 export async function createSnapshot(

@@ -36,7 +36,7 @@ export function foldBlocks<Value>(
 }
 
 /** Fills the cache of `computeValue`, a function that recurses down to each cache unit. */
-function* fillNodeCache(node: Node, computeValue: (node: Node) => unknown): Coroutine<void> {
+export function* fillNodeCache(node: Node, computeValue: (node: Node) => unknown): Coroutine<void> {
 	if (!isCacheUnit(node)) {
 		for (const child of node.children) yield* fillNodeCache(child, computeValue);
 	}

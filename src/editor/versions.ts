@@ -1,13 +1,19 @@
 import type { Body, BodyJson } from "@/src/documents/body";
-import { parseBodyInSlices } from "@/src/documents/body-slicing";
+import { fillNodeCache, parseBodyInSlices } from "@/src/documents/body-slicing";
+import { runCoroutineInSlices } from "@/src/documents/coroutine";
 import { parseJsonInSlices } from "@/src/documents/json-slicing";
 import { applyDelta, createDelta } from "@/src/documents/version-delta";
 import { stringifyByBlock } from "@/src/documents/version-json";
-import { createVersionPreview } from "@/src/documents/version-preview";
+import {
+	createVersionPreview,
+	createVersionPreviewAsCoroutine,
+	type VersionPreview,
+} from "@/src/documents/version-preview";
 import { countWords } from "@/src/documents/word-count";
 import { AppError, hasErrorCode } from "@/src/services/app-error";
 import type { YieldIfDue } from "@/src/services/time-slicing";
 import { type Change, insertRecord, writeContent } from "@/src/stores/changes";
+import { cacheContentJson } from "@/src/stores/content-json";
 import type { RecordStore } from "@/src/stores/record-store";
 import type { DocumentRecord } from "@/src/stores/schemas/document";
 import type { Version, VersionContent } from "@/src/stores/schemas/version";
@@ -21,6 +27,35 @@ interface ResolvedVersion {
 	readonly content: VersionContent;
 	readonly json: string;
 	readonly keyframe: { id: string; json: string };
+}
+
+interface PreparedVersion {
+	readonly parentJson: string;
+	readonly preview: VersionPreview;
+	readonly fullCopy: VersionContent;
+}
+
+const preparedVersions = new WeakMap<Body, PreparedVersion>();
+
+/** Does most of the work of `createVersionChanges` for `body` in time slices, ahead of the commit. */
+export async function prepareVersion(
+	store: RecordStore,
+	{ currentVersionId }: DocumentRecord,
+	body: Body,
+	yieldIfDue: YieldIfDue,
+): Promise<void> {
+	const parentJson = currentVersionId
+		? (await resolveVersion(store, currentVersionId, yieldIfDue)).json
+		: "";
+	await runCoroutineInSlices(fillNodeCache(body, stringifyByBlock), yieldIfDue);
+	const json = stringifyByBlock(body);
+	const preview = await runCoroutineInSlices(
+		createVersionPreviewAsCoroutine(parentJson, json),
+		yieldIfDue,
+	);
+	const fullCopy: VersionContent = { encoding: "full", json };
+	await cacheContentJson(fullCopy, JSON.stringify(fullCopy), yieldIfDue);
+	preparedVersions.set(body, { parentJson, preview, fullCopy });
 }
 
 /** Returns the changes that append `newVersions`, in order, after the document's current Version. */
@@ -37,6 +72,8 @@ export async function createVersionChanges(
 		? await resolveVersion(store, parentVersionId).catch(() => undefined)
 		: undefined;
 	for (const { body, ...fields } of newVersions) {
+		const prepared = preparedVersions.get(body);
+		preparedVersions.delete(body);
 		const json = stringifyByBlock(body);
 		const delta = parent && fields.kind === "edit" ? encodeDelta(parent, json) : undefined;
 		const version = delta ?? encodeFullCopy(fields.id, json);
@@ -48,9 +85,12 @@ export async function createVersionChanges(
 				documentId: document.id,
 				parentVersionId,
 				wordCount: countWords(body),
-				preview: createVersionPreview(parentJson, json),
+				preview:
+					prepared?.parentJson === parentJson
+						? prepared.preview
+						: createVersionPreview(parentJson, json),
 			}),
-			writeContent("versions", fields.id, version.content),
+			writeContent("versions", fields.id, delta?.content ?? prepared?.fullCopy ?? version.content),
 		);
 		parent = version;
 		parentVersionId = fields.id;

@@ -11,6 +11,15 @@ const cache = new WeakMap<object, { json: string; bytes: Uint8Array }>();
  */
 export async function cacheBodyJson(content: unknown, yieldIfDue?: YieldIfDue): Promise<void> {
 	const json = await stringifyJsonInSlices(parseContent("documents", content), yieldIfDue);
+	await cacheContentJson(content, json, yieldIfDue);
+}
+
+/** Like `cacheBodyJson`, for any valid `content` whose `json` the caller already has. */
+export async function cacheContentJson(
+	content: unknown,
+	json: string,
+	yieldIfDue?: YieldIfDue,
+): Promise<void> {
 	const bytes = await encodeUtf8InSlices(json, yieldIfDue);
 	cache.set(content as object, { json, bytes });
 	await yieldIfDue?.();

@@ -1,6 +1,8 @@
-import { createSnapshot, restoreVersion } from "@/src/actions/versions";
-import { getPlainText } from "@/src/documents/body";
+import { addPendingVersions, createSnapshot, restoreVersion } from "@/src/actions/versions";
+import { createBodyFromText, getPlainText } from "@/src/documents/body";
 import { loadVersionBody } from "@/src/editor/versions";
+import { countJsonCalls } from "../support/count-json-calls";
+import { expireTimeSlices } from "../support/expire-time-slices";
 import { corruptCiphertext } from "../support/test-records";
 import { createTestProject, loadDocumentText } from "../support/test-vault";
 import { addVersion } from "../support/version-fixtures";
@@ -82,4 +84,57 @@ test.each([
 	await expect(restoreVersion(app.vault, versionId)).rejects.toMatchObject({ code });
 
 	expect(getPlainText((await app.controller.readState()).body)).toBe("Second");
+});
+
+describe("addPendingVersions for a long document", () => {
+	const LONG_TEXT = Array(200).fill("word ".repeat(100)).join("\n");
+
+	async function openLongDocument() {
+		const app = await createTestProject({ text: LONG_TEXT });
+		return { ...app, controller: await app.vault.documents.openDocument(app.documentId) };
+	}
+
+	test("stores the body as a Version", async () => {
+		const app = await openLongDocument();
+
+		await addPendingVersions(app.vault, app.documentId);
+
+		expect(await loadHistory(app)).toEqual([{ kind: "edit", label: null, text: LONG_TEXT }]);
+	});
+
+	test("leaves no paragraph and no full copy for the flush to convert", async () => {
+		const { vault, documentId } = await openLongDocument();
+		const flush = jest.spyOn(vault.documents, "flushDocuments").mockResolvedValueOnce();
+		await addPendingVersions(vault, documentId);
+		flush.mockRestore();
+
+		const callCounts = await countJsonCalls(/paragraph/, () => vault.documents.flushDocuments());
+
+		expect(callCounts).toEqual({ parse: 0, stringify: 0 });
+	});
+
+	test("stores an edit that is made during a pause", async () => {
+		const app = await openLongDocument();
+		const vault = expireTimeSlices(app.vault);
+		const { content } = createBodyFromText("Later");
+		vault.services.clock.startTimer.mockImplementationOnce(async (resumeTask) => {
+			await app.controller.applyChange((transform) => transform.insert(0, content));
+			resumeTask();
+		});
+
+		await addPendingVersions(vault, app.documentId);
+
+		expect(await loadHistory(app)).toMatchObject([{ text: `Later\n${LONG_TEXT}` }]);
+	});
+
+	test("stores a Version although its parent is unreadable", async () => {
+		const app = await openLongDocument();
+		const { versionId } = await app.controller.commitVersion();
+		await app.controller.applyChange((transform) => transform.split(2));
+		await corruptCiphertext(app.services.database, "contents", versionId);
+
+		await addPendingVersions(app.vault, app.documentId);
+
+		expect((await loadHistory(app)).at(-1)?.text).toMatch(/^w\nord /);
+	});
 });

@@ -106,9 +106,13 @@ function truncateStart(text: string, maxLength: number): string {
 }
 
 function* countSegmentWords(segments: DiffSegment[], kind: DiffSegment["kind"]): Coroutine<number> {
+	// One segment can be a whole body.
+	const lines = segments.flatMap((segment) =>
+		segment.kind === kind ? segment.text.split("\n") : [],
+	);
 	let wordCount = 0;
-	yield* visitItems(segments, (segment) => {
-		if (segment.kind === kind) wordCount += countTextWords(segment.text.replace(/[\p{P}↵]/gu, ""));
+	yield* visitItems(lines, (line) => {
+		wordCount += countTextWords(line.replace(/[\p{P}↵]/gu, ""));
 	});
 	return wordCount;
 }

@@ -20,11 +20,17 @@ interface SheetProps extends SheetControlProps, PropsWithChildren {
 	isDismissible?: boolean;
 }
 
-/** A modal bottom sheet or dialog. Its children are mounted only while it is visible. */
+/** A modal bottom sheet or dialog. Its children mount at each opening and unmount once it is hidden. */
 export function Sheet(props: SheetProps): ReactNode {
 	const { isOpen } = props;
 	const [isMounted, setIsMounted] = useState(isOpen);
-	if (isOpen && !isMounted) setIsMounted(true);
+	const [wasOpen, setWasOpen] = useState(isOpen);
+	const [openingCount, setOpeningCount] = useState(0);
+	if (isOpen !== wasOpen) setWasOpen(isOpen);
+	if (isOpen && !wasOpen) {
+		setIsMounted(true);
+		setOpeningCount(openingCount + 1);
+	}
 
 	useEffect(() => {
 		if (isOpen || !isMounted) return;
@@ -33,7 +39,8 @@ export function Sheet(props: SheetProps): ReactNode {
 	}, [isOpen, isMounted]);
 
 	if (!isMounted) return null;
-	return <SheetPanel {...props} />;
+	// Without the key, an opening during the closing animation would keep the previous form's state.
+	return <SheetPanel key={openingCount} {...props} />;
 }
 
 function SheetPanel({
@@ -58,8 +65,6 @@ function SheetPanel({
 		if (isOpen) return;
 		Keyboard.dismiss();
 		sheetRef.current?.close();
-		// Runs if the sheet is opened again before it has unmounted.
-		return () => sheetRef.current?.expand();
 	}, [isOpen]);
 
 	return (

@@ -1,6 +1,7 @@
 import { Fragment, type Node, type ResolvedPos, Slice } from "@tiptap/pm/model";
 import type { Transform } from "@tiptap/pm/transform";
 import type { BodyRange } from "@/src/documents/body";
+import { isOrderedList, renumberLists } from "@/src/documents/list-numbering";
 import { bodySchema } from "@/src/documents/schema/body-schema";
 import { createListItem, parseMarkup } from "./parse-markup";
 import { type Passage, readPassage } from "./passage";
@@ -14,10 +15,14 @@ const NO_SPACE_BEFORE_PATTERN = /^[\s.,;:!?)\]”’—\u3000-\u9fff\uff00-\uffe
 
 /** Converts a rewrite into blocks that hold every citation and footnote of `passage`. */
 export function createReplacement(markup: string, passage: Passage): Node[] {
-	return parseMarkup(restoreMarkers(markup, serializeMarkup(passage)), passage);
+	const blocks = parseMarkup(restoreMarkers(markup, serializeMarkup(passage)), passage);
+	return restoreListAttributes(blocks, passage);
 }
 
-/** Replaces `range` with `markup`. The text and structure around the range keep their formatting. */
+/**
+ * Replaces `range` of `transform.before` with `markup`. The text and structure around the range keep
+ * their formatting, and later lists are renumbered.
+ */
 export function replacePassage(
 	transform: Transform,
 	range: BodyRange,
@@ -36,6 +41,17 @@ export function replacePassage(
 		replaceListItems(transform, start, end, listDepth, blocks);
 	else if (isInTextblock) replaceInTextblock(transform, start, end, blocks);
 	else replaceChildren(transform, start, end, depth, Fragment.from(blocks));
+	renumberLists(transform, range.from);
+}
+
+/** Markup has no lettered lists, and a model often restarts at 1. Lists are paired in order. */
+function restoreListAttributes(blocks: Node[], passage: Passage): Node[] {
+	const oldLists = passage.blocks.filter(isOrderedList);
+	if (oldLists.length !== blocks.filter(isOrderedList).length) return blocks;
+	return blocks.map((block) => {
+		const oldList = isOrderedList(block) ? oldLists.shift() : undefined;
+		return oldList?.copy(block.content) ?? block;
+	});
 }
 
 /** Returns the depth of the list if the range covers one whole item of it, or touches several. */

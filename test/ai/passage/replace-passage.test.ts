@@ -1,8 +1,6 @@
 import { Transform } from "@tiptap/pm/transform";
 import fc from "fast-check";
-import { readPassage } from "@/src/ai/passage/passage";
 import { replacePassage } from "@/src/ai/passage/replace-passage";
-import { serializeMarkup } from "@/src/ai/passage/serialize-markup";
 import { resolveTargetRange } from "@/src/ai/passage/target-range";
 import {
 	createBlockquote,
@@ -20,24 +18,11 @@ import {
 	createTable,
 } from "../../support/body-nodes";
 import { extractRange } from "../../support/tagged-body";
+import { applyMarkup, expectEqualBodies } from "./passage-fixture";
 
 const BOLD = createMarkedText("bold", "bold");
 const NOTE = createFootnote("A note.");
 const CITATION = createCitation("p. 14");
-
-function applyMarkup(taggedBody, markup, action = null) {
-	const { body, range: selection } = extractRange(taggedBody);
-	const range = resolveTargetRange(body, selection, action ?? "argue");
-	const transform = new Transform(body);
-	replacePassage(transform, range, markup ?? serializeMarkup(readPassage(body, range)));
-	transform.doc.check();
-	return transform.doc;
-}
-
-function expectEqualBodies(actualBody, expectedBody) {
-	expect(actualBody.toString()).toBe(expectedBody.toString());
-	expect(actualBody.toJSON()).toEqual(expectedBody.toJSON());
-}
 
 test.each([
 	[

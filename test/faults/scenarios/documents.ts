@@ -107,7 +107,7 @@ export const DOCUMENT_SCENARIOS: Scenario[] = [
 	{
 		name: "saveDictationDraft",
 		runAction: ({ vault, documentId }) =>
-			saveDictationDraft(vault, { ownerId: documentId, formName: "dictation" }, MARKER),
+			saveDictationDraft(vault, { ownerId: documentId, formName: "dictation" }, { text: MARKER }),
 	},
 	{
 		name: "extractDocument",

@@ -6,7 +6,12 @@ import { IconButton } from "@/components/ui/icon-button";
 import { TextInput, type TextInputProps } from "@/components/ui/text-input";
 import { useActiveProject } from "@/hooks/use-active-project";
 import { useSheet } from "@/hooks/use-sheet";
-import { type FieldSelection, insertIntoField } from "@/src/speech/dictation/insertion";
+import {
+	type FieldContent,
+	type FieldSelection,
+	insertIntoField,
+	resolveFieldSelection,
+} from "@/src/speech/dictation/insertion";
 import { ROOT_ID } from "@/src/stores/tables";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 import { DictationSheet } from "./dictation-sheet";
@@ -30,15 +35,18 @@ export function DictationInput({
 	// The pathname changes when another screen covers this one, and the draft's key must not.
 	const [pathname] = useState(usePathname());
 	const selectionRef = useRef<FieldSelection>(undefined);
-	const sheet = useSheet<FieldSelection | undefined>();
+	/** The field as it was when the dictation began. */
+	const targetRef = useRef<FieldContent>(undefined);
+	const sheet = useSheet();
 
 	function openSheet(): void {
-		sheet.openSheet(selectionRef.current);
+		targetRef.current = selectionRef.current && { value, selection: selectionRef.current };
+		sheet.openSheet();
 		Keyboard.dismiss();
 	}
 
 	async function insertText(text: string): Promise<void> {
-		const selection = sheet.value ?? { start: value.length, end: value.length };
+		const selection = resolveFieldSelection(value, targetRef.current);
 		const isMultiline = multiline && submitBehavior === "newline";
 		const content = insertIntoField({ value, selection }, text, isMultiline);
 		selectionRef.current = content.selection;
@@ -69,6 +77,10 @@ export function DictationInput({
 				onClose={sheet.closeSheet}
 				draftKey={{ ownerId: project?.id ?? ROOT_ID, formName: `dictation${pathname}/${label}` }}
 				projectId={project?.id}
+				getTarget={() => targetRef.current}
+				restoreTarget={(target) => {
+					targetRef.current = target;
+				}}
 				onInsert={insertText}
 			/>
 		</>

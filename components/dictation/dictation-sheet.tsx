@@ -4,27 +4,32 @@ import { useSession } from "@/contexts/session-context";
 import { useVault } from "@/contexts/vault-context";
 import { useFormDraft } from "@/hooks/use-form-draft";
 import { useSheet } from "@/hooks/use-sheet";
-import { prepareDictation, saveDictationDraft } from "@/src/actions/dictation";
+import { type DictationDraft, prepareDictation, saveDictationDraft } from "@/src/actions/dictation";
 import type { FormKey } from "@/src/session/form-drafts";
 import { Dictation } from "@/src/speech/dictation/dictation";
 import { DictationPanel } from "./dictation-panel";
 
-interface DictationSheetProps extends SheetControlProps {
+interface DictationSheetProps<Target> extends SheetControlProps {
 	draftKey: FormKey;
 	/** The project whose entity names are the recognition hints. */
 	projectId: string | undefined;
+	/** Identifies the selection that the text will replace. It is stored with the draft. */
+	getTarget(): Target | undefined;
+	restoreTarget(target: Target | undefined): void;
 	/** The sheet closes when this resolves, and keeps the text if it rejects. */
 	onInsert(text: string): Promise<void>;
 }
 
 /** Starts listening when opened. After a lock it opens by itself, paused, with the text it held. */
-export function DictationSheet({
+export function DictationSheet<Target>({
 	isOpen,
 	onClose,
 	draftKey,
 	projectId,
+	getTarget,
+	restoreTarget,
 	onInsert,
-}: DictationSheetProps): ReactNode {
+}: DictationSheetProps<Target>): ReactNode {
 	const session = useSession();
 	const vault = useVault();
 	const { isAppActive } = vault.services;
@@ -49,20 +54,25 @@ export function DictationSheet({
 		onClose();
 	}
 
+	function getDraft(): DictationDraft<Target> | undefined {
+		const text = activeDictation?.transcript.getText();
+		return text ? { text, target: getTarget() } : undefined;
+	}
+
 	const startDictation = useEffectEvent(() => openPanel("").startListening());
 	const saveDraft = useEffectEvent(() => {
-		const text = activeDictation?.transcript.getText();
+		const draft = getDraft();
 		// If this fails, the text is still in the panel and a lock stores it.
-		if (text) void saveDictationDraft(vault, draftKey, text).catch(() => undefined);
+		if (draft) void saveDictationDraft(vault, draftKey, draft).catch(() => undefined);
 	});
 
 	useFormDraft({
 		...draftKey,
-		getUnsavedValues: () => {
-			const text = activeDictation?.transcript.getText();
-			return text ? { text } : undefined;
+		getUnsavedValues: getDraft,
+		restoreValues: ({ text, target }) => {
+			restoreTarget(target);
+			openPanel(text);
 		},
-		restoreValues: ({ text }) => openPanel(text),
 	});
 
 	useEffect(() => {

@@ -9,6 +9,8 @@ export function EditorDictationSheet({ controller, ...sheet }: EditorSheetProps)
 			{...sheet}
 			draftKey={{ ownerId: controller.documentId, formName: "dictation" }}
 			projectId={controller.projectId}
+			getTarget={() => controller.getSelectionAnchor()}
+			restoreTarget={(anchor) => controller.restoreSelection(anchor)}
 			onInsert={(text) => insertDictation(controller, text)}
 		/>
 	);

@@ -10,6 +10,12 @@ import { getSettings } from "@/src/stores/settings";
 /** Apple's limit for `contextualStrings`. */
 const MAX_HINT_COUNT = 100;
 
+export type DictationDraft<Target> = {
+	readonly text: string;
+	/** Identifies the selection that `text` replaces. */
+	readonly target?: Target;
+};
+
 /** Returns the chosen language, with the names and then the aliases of the project's entities. */
 export async function loadRecognitionOptions(
 	{ store }: UnlockedVault,
@@ -42,10 +48,10 @@ export function insertDictation(controller: DocumentController, text: string): P
 export function saveDictationDraft(
 	{ store }: UnlockedVault,
 	draftKey: FormKey,
-	text: string,
+	values: DictationDraft<unknown>,
 ): Promise<void> {
 	return store.commitChangesWithRetry([
-		insertRecord("formDrafts", { id: createId(), ...draftKey, values: { text } }),
+		insertRecord("formDrafts", { id: createId(), ...draftKey, values }),
 	]);
 }
 

@@ -14,6 +14,11 @@ import { assertWithinWordLimit, createCursorChanges } from "./document-storage";
 import { DocumentWriter, type WriteOptions } from "./document-writer";
 import { PageConnection, type PageLink } from "./page-connection";
 import type { EditorCommand, HostMessage, PageMessage, PageUpdate, ToolbarState } from "./protocol";
+import {
+	createSelectionAnchor,
+	resolveSelectionAnchor,
+	type SelectionAnchor,
+} from "./selection-anchor";
 import { applySerializedSteps, isLargeDeletion } from "./steps";
 
 export type SaveState = { status: "saved" | "saving" } | { status: "failed"; failure: Failure };
@@ -156,6 +161,16 @@ export class DocumentController {
 	revealRange(range: BodyRange): void {
 		this.setSelection(range);
 		this.sendCommand({ type: "revealRange", range });
+	}
+
+	getSelectionAnchor(): SelectionAnchor | undefined {
+		return createSelectionAnchor(this.body, this.selection.getValue());
+	}
+
+	/** Selects the anchor's text if it is unchanged, and otherwise collapses the current selection. */
+	restoreSelection(anchor: SelectionAnchor | undefined): void {
+		const { to } = this.selection.getValue();
+		this.revealRange((anchor && resolveSelectionAnchor(this.body, anchor)) ?? { from: to, to });
 	}
 
 	/** Stores everything typed so far, then stops. Later calls reject with `vaultLocked`. */

@@ -17,8 +17,8 @@ test("the hints are the names and aliases of one project", async () => {
 test("the newest draft survives the end of the process", async () => {
 	const { vault, device, documentId } = await createTestProject();
 	const draftKey = { ownerId: documentId, formName: "dictation" };
-	await saveDictationDraft(vault, draftKey, "One.");
-	await saveDictationDraft(vault, draftKey, "One. Two.");
+	await saveDictationDraft(vault, draftKey, { text: "One." });
+	await saveDictationDraft(vault, draftKey, { text: "One. Two." });
 
 	const app = await restartAndUnlock(device);
 

@@ -1,6 +1,11 @@
+import { fireEventAsync } from "@testing-library/react-native";
 import { screen, waitFor } from "expo-router/testing-library";
 import { SAMPLE_UTTERANCES } from "@/dev/fakes/speech-recognition";
+import { createEntity } from "@/src/actions/entities";
+import { DocumentRegistry } from "@/src/editor/document-registry";
+import { buildEntity } from "../entities/entity-fixture";
 import { fillField, pressButton, renderUnlockedApp } from "../support/render-app";
+import { addTestCleanup } from "../support/test-cleanup";
 import { PASSPHRASE } from "../support/test-device";
 import { createTestProject } from "../support/test-vault";
 
@@ -66,6 +71,45 @@ test("a field's dictation returns after a lock", async () => {
 	await unlockVault();
 
 	expect(await screen.findByLabelText("Dictated text")).toHaveDisplayValue(SAMPLE_UTTERANCES[0]);
+});
+
+test("after a lock, dictation replaces the text that was selected in the editor", async () => {
+	const project = await createTestProject({ text: "One. Old. Three." });
+	const openDocument = jest.spyOn(DocumentRegistry.prototype, "openDocument");
+	addTestCleanup(() => openDocument.mockRestore());
+	const getController = () => openDocument.mock.results.at(-1).value;
+	await renderUnlockedApp(project, `/documents/${project.documentId}`);
+	await screen.findByRole("button", { name: "Dictate" });
+	(await getController()).revealRange({ from: 6, to: 10 });
+	await dictateUtterance(project.device.clock);
+	await triggerAutoLock(project.device.clock);
+	await unlockVault();
+
+	await pressButton("Done");
+
+	await waitFor(async () => {
+		const { body } = await (await getController()).readState();
+		expect(body.textContent).toBe(`One. ${SAMPLE_UTTERANCES[0]} Three.`);
+	});
+});
+
+test("after a lock, dictation replaces the text that was selected in a field", async () => {
+	const project = await createTestProject();
+	const entityId = await createEntity(project.vault, project.projectId, buildEntity("Dana Okafor"));
+	await renderUnlockedApp(project, `/entities/${entityId}`);
+	const field = await screen.findByDisplayValue("Dana Okafor");
+	await fireEventAsync(field, "selectionChange", {
+		nativeEvent: { selection: { start: 0, end: 4 } },
+	});
+	await dictateUtterance(project.device.clock, "Dictate: Name");
+	await triggerAutoLock(project.device.clock);
+	await unlockVault();
+	await fillField("Dictated text", "Ada");
+
+	// The entity form has a Done button too, under the sheet.
+	await fireEventAsync.press(screen.getAllByRole("button", { name: "Done" }).at(-1));
+
+	expect(await screen.findByDisplayValue("Ada Okafor")).toBeOnTheScreen();
 });
 
 test("speaking postpones auto-lock", async () => {

@@ -10,9 +10,14 @@ export interface FieldSelection {
 	readonly end: number;
 }
 
-interface FieldContent {
+export interface FieldContent {
 	readonly value: string;
 	readonly selection: FieldSelection;
+}
+
+/** Returns the selection of `target` if the field still has its value, and otherwise the end. */
+export function resolveFieldSelection(value: string, target?: FieldContent): FieldSelection {
+	return target?.value === value ? target.selection : { start: value.length, end: value.length };
 }
 
 /** Replaces the field's selection. A single line holds a name or a query, so it gets no full stop. */

@@ -1,5 +1,9 @@
 import { Transform } from "@tiptap/pm/transform";
-import { insertIntoBody, insertIntoField } from "@/src/speech/dictation/insertion";
+import {
+	insertIntoBody,
+	insertIntoField,
+	resolveFieldSelection,
+} from "@/src/speech/dictation/insertion";
 import {
 	createBody,
 	createBulletList,
@@ -83,4 +87,10 @@ test.each([
 	const content = { value: "Re:", selection: { start: 3, end: 3 } };
 
 	expect(insertIntoField(content, "One.\n\nTwo.", isMultiline).value).toBe(expectedValue);
+});
+
+test("a selection in a field whose value has changed becomes a cursor at the end", () => {
+	const target = { value: "Old text", selection: { start: 0, end: 3 } };
+
+	expect(resolveFieldSelection("New text", target)).toEqual({ start: 8, end: 8 });
 });

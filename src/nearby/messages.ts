@@ -2,6 +2,7 @@ import { z } from "zod";
 import { AppError } from "@/src/services/app-error";
 import { encodeJson, parseJson } from "@/src/services/json";
 import { decodeUtf8 } from "@/src/services/text-encoding";
+import { failureSchema } from "@/src/stores/schemas/fields";
 
 export const PROTOCOL_VERSION = 1;
 export const MAX_NAME_LENGTH = 120;
@@ -69,7 +70,7 @@ export const replyEventSchema = z.discriminatedUnion("type", [
 	z.object({ type: z.literal("delta"), text: z.string() }),
 	z.object({ type: z.literal("heartbeat") }),
 	z.object({ type: z.literal("done"), text: z.string(), isTruncated: z.boolean() }),
-	z.object({ type: z.literal("failed"), message: z.string() }),
+	z.object({ type: z.literal("failed"), failure: failureSchema }),
 ]);
 export type ReplyEvent = z.infer<typeof replyEventSchema>;
 

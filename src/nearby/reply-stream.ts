@@ -1,4 +1,5 @@
-import { AppError, getErrorMessage } from "@/src/services/app-error";
+import { AppError, type Failure, getFailureMessage, toFailure } from "@/src/services/app-error";
+import { truncateErrorParams } from "@/src/services/error-quotation";
 import type { GenerationRequest, GenerationResult } from "@/src/services/model-route";
 import { encodeUtf8 } from "@/src/services/text-encoding";
 import { assertSizeLimit } from "./connection";
@@ -24,17 +25,20 @@ export function requestReply(
 		while (true) {
 			const event = await channel.receiveMessage(replyEventSchema, STALL_TIMEOUT_MS);
 			if (event.type === "done") return { text: event.text, isTruncated: event.isTruncated };
-			if (event.type === "failed") {
-				throw new AppError("nearbyRequestFailed", "the host's model failed", {
-					hostMessage: event.message,
-				});
-			}
+			if (event.type === "failed") throw createHostError(event.failure, prompt);
 			if (event.type === "delta") {
 				byteCount += encodeUtf8(event.text).length;
 				assertSizeLimit(byteCount);
 				onTextDelta(event.text);
 			}
 		}
+	});
+}
+
+/** The sentence is this app's own, so only the host's `params` can quote `prompt`. */
+function createHostError({ code, params }: Failure, prompt: string): AppError {
+	return new AppError("nearbyRequestFailed", `the host's model failed with code ${code}`, {
+		hostMessage: getFailureMessage({ code, params: truncateErrorParams(params, prompt) }),
 	});
 }
 
@@ -53,7 +57,7 @@ export async function sendReply(
 
 	function sendFailure(error: unknown): void {
 		channel
-			.sendMessage(replyEventSchema, { type: "failed", message: getErrorMessage(error) })
+			.sendMessage(replyEventSchema, { type: "failed", failure: toFailure(error) })
 			.catch(() => connection.close());
 	}
 

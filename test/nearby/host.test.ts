@@ -118,6 +118,17 @@ test("a failure of the host's model reaches the client with its reason", async (
 	});
 });
 
+test("the app's own reason is kept although the prompt has its words", async () => {
+	const devices = await createPairedDevices();
+	mockReplies(devices.host, [{ text: "Half", ending: "failure" }]);
+
+	const reply = sendPrompt(await connectClient(devices), {}, "The clock stopped unexpectedly.");
+
+	await expect(reply).rejects.toMatchObject({
+		params: { hostMessage: "The model stopped unexpectedly." },
+	});
+});
+
 test("the host stores no prompt", async () => {
 	const devices = await createPairedDevices();
 	const writeStatements = jest.spyOn(devices.host.vault.writeQueue, "writeStatements");

@@ -1,12 +1,11 @@
 import { z } from "zod";
 import { KEY_REPLACEMENT, redactKey } from "@/src/network/key-redaction";
 import { AppError, type ErrorCode } from "@/src/services/app-error";
+import { MAX_MESSAGE_LENGTH, truncateAtQuotation } from "@/src/services/error-quotation";
 import type { ErrorParams } from "@/src/services/errors/message-table";
 import { parseJson } from "@/src/services/json";
-import { truncateAtQuotation } from "./error-quotation";
 import type { ProviderConnection } from "./provider-api";
 
-const MAX_MESSAGE_LENGTH = 300;
 /** OpenAI quotes a rejected key with only its middle hidden. */
 const PARTIAL_KEY_PATTERN = /\bsk-[\w*.…-]*[\w*]|[\w-]{1,40}\*{3,}[\w-]*/g;
 

@@ -1,4 +1,6 @@
+import { formatPrompt } from "@/src/ai/prompts";
 import { AppError } from "@/src/services/app-error";
+import { truncateErrorParams } from "@/src/services/error-quotation";
 import type { SystemModelInfo } from "@/src/services/local-model";
 import type { GenerationRequest, GenerationResult, ModelRoute } from "@/src/services/model-route";
 import type { Services } from "@/src/services/services";
@@ -30,10 +32,16 @@ export function createSystemRoute(
 	info: SystemModelInfo,
 	{ priority }: LocalRouteOptions,
 ): ModelRoute {
-	function generateText(request: GenerationRequest): Promise<GenerationResult> {
-		return runWithStallTimeout(services, request, STALL_TIMEOUT_MS, (stream) =>
-			services.localModel.systemModel.generateText({ ...request, ...stream }),
-		);
+	async function generateText(request: GenerationRequest): Promise<GenerationResult> {
+		try {
+			return await runWithStallTimeout(services, request, STALL_TIMEOUT_MS, (stream) =>
+				services.localModel.systemModel.generateText({ ...request, ...stream }),
+			);
+		} catch (error) {
+			if (!(error instanceof AppError)) throw error;
+			const params = truncateErrorParams(error.params, formatPrompt(request));
+			throw new AppError(error.code, error.message, params);
+		}
 	}
 
 	return {

@@ -25,10 +25,10 @@ async function addAnswer(app, ending = undefined) {
 	return { answer: await askTestQuestion(app, { text: QUESTION }) };
 }
 
-async function addUnsentAnswer(app) {
-	await addHost(app);
+export async function addUnsentAnswer(app) {
+	const { hostVault } = await addHost(app);
 	const answer = await askTestQuestion(app, { text: QUESTION, modelRoute: "nearby" });
-	return { answer, prompt: await loadQuestionForReview(app.vault, answer) };
+	return { hostVault, answer, prompt: await loadQuestionForReview(app.vault, answer) };
 }
 
 export const CONVERSATION_SCENARIOS: Scenario[] = [

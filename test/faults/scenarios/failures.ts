@@ -1,11 +1,13 @@
 import { PROVIDER_FORMATS } from "@/dev/fakes/cloud-provider-formats";
 import { sendBranch } from "@/src/actions/branches-remote";
+import { sendQuestion } from "@/src/actions/conversation";
 import { renameDocument } from "@/src/actions/documents";
 import { importModel } from "@/src/actions/local-model";
 import { pairDevice } from "@/src/actions/nearby";
 import { connectProvider } from "@/src/actions/providers";
 import { changePassphrase } from "@/src/actions/vault";
 import { testSearchService } from "@/src/actions/web-search-service";
+import { AppError } from "@/src/services/app-error";
 import { encodeUtf8 } from "@/src/services/text-encoding";
 import { addLink, pickPdf, stubTransport } from "../../actions/capture-fixture";
 import { addProtectedEntity, screenText } from "../../network/gateway-fixture";
@@ -14,6 +16,7 @@ import { runRestore } from "../../support/test-backup";
 import { startTestBranch } from "../../support/test-branch";
 import { loadNewestRecord, type Scenario, throwIfFailed } from "../scenario-fixture";
 import { addUnsentBranch } from "./branches";
+import { addUnsentAnswer } from "./conversation";
 import { importFile } from "./files";
 
 const MARKER_BYTES = encodeUtf8(MARKER);
@@ -26,6 +29,11 @@ const ERROR_RESPONSES = {
 
 function throwMarkedError(): never {
 	throw new Error(MARKER);
+}
+
+async function throwQuotedPrompt({ userPrompt }) {
+	const providerMessage = `Invalid input: ${userPrompt.slice(userPrompt.indexOf(MARKER))}`;
+	throw new AppError("modelFailed", "stream failed", { providerMessage });
 }
 
 async function throwIfJobFailed({ vault }, table) {
@@ -111,6 +119,25 @@ export const FAILURE_SCENARIOS: Scenario[] = [
 			app.services.localModel.systemModel.generateText = throwMarkedError;
 			await startTestBranch(app, { prompt: MARKER });
 			await throwIfJobFailed(app, "branches");
+		},
+	},
+	{
+		name: "a system model's error that echoes the prompt",
+		runAction: async (app) => {
+			app.services.localModel.systemModel.generateText = throwQuotedPrompt;
+			await startTestBranch(app, { prompt: MARKER });
+			await throwIfJobFailed(app, "branches");
+		},
+	},
+	{
+		name: "a nearby host's error that echoes the prompt",
+		runAction: async (app) => {
+			const { hostVault, answer, prompt } = await addUnsentAnswer(app);
+			// Replacing the route bypasses the host's own truncation, which the client must not rely on.
+			const route = await hostVault.localModel.getRoute({ projectId: "", priority: "interactive" });
+			hostVault.localModel.getRoute = async () => ({ ...route, generateText: throwQuotedPrompt });
+			await sendQuestion(app.vault, answer.id, prompt);
+			await throwIfJobFailed(app, "messages");
 		},
 	},
 ];

@@ -55,7 +55,7 @@ function pairVaults(clientVault, hostVault, { hostname }) {
 export async function addHost({ vault }) {
 	const hostVault = await createPeerVault();
 	await startSharing({ vault: hostVault });
-	return { hostId: (await pairVaults(vault, hostVault, PEER_NODE)).id };
+	return { hostVault, hostId: (await pairVaults(vault, hostVault, PEER_NODE)).id };
 }
 
 export const MODEL_SCENARIOS: Scenario[] = [

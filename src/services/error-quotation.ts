@@ -1,4 +1,7 @@
 import { eng as ENGLISH_STOP_WORDS } from "stopword";
+import type { ErrorParams } from "./errors/message-table";
+
+export const MAX_MESSAGE_LENGTH = 300;
 
 /** A prompt can share these with an error message by chance, so one alone is no quotation. */
 const COMMON_WORDS = new Set([
@@ -19,6 +22,18 @@ const TRIVIAL_WORD_PATTERN = /^(?:[a-z]|\d{1,2})$/;
 const ENCODED_TEXT_PATTERN = /\\|%[\da-f]{2}|&#|[a-z\d]{32}/i;
 /** Ends after a punctuation mark that precedes a space. */
 const CLAUSE_PATTERN = /.+?(?:[.,:;!?](?=\s)|$)/gs;
+
+/** Truncates each text among the `params` of a model's error where it may quote `prompt`. */
+export function truncateErrorParams(params: ErrorParams, prompt: string): ErrorParams {
+	return Object.fromEntries(
+		Object.entries(params).map(([name, value]) => [
+			name,
+			typeof value === "string"
+				? truncateAtQuotation(value.slice(0, MAX_MESSAGE_LENGTH), prompt)
+				: value,
+		]),
+	);
+}
 
 /** Returns `message` up to its first clause that may quote `confidentialText`, then an ellipsis. */
 export function truncateAtQuotation(message: string, confidentialText: string): string {

@@ -1,4 +1,4 @@
-import { truncateAtQuotation } from "@/src/ai/cloud/error-quotation";
+import { truncateAtQuotation, truncateErrorParams } from "@/src/services/error-quotation";
 
 const PROMPT = `Rework the passage. Please keep to the limit, and check your request again.
 [Party 1] told Whitcombe that he was not there. The current rate is £48,250.
@@ -31,4 +31,13 @@ test.each([
 
 test("a message whose first clause is a quotation is dropped", () => {
 	expect(truncateAtQuotation("Whitcombe is not allowed. Try again.", PROMPT)).toBe("");
+});
+
+test("truncateErrorParams cuts only the text that quotes the prompt", () => {
+	const params = { providerMessage: "Invalid input: Whitcombe", byteCount: 48_250 };
+
+	expect(truncateErrorParams(params, PROMPT)).toEqual({
+		providerMessage: "Invalid input: …",
+		byteCount: 48_250,
+	});
 });

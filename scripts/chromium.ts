@@ -2,11 +2,9 @@ import { execFile } from "node:child_process";
 import { promisify } from "node:util";
 import { type Browser, type CDPSession, chromium, type LaunchOptions } from "@playwright/test";
 import which from "which";
+import { LOOPBACK_HOSTNAMES } from "@/dev/loopback-hostnames";
 
 const COMMAND_NAMES = ["chromium", "chromium-browser", "google-chrome"];
-
-/** The browser resolves no other host. */
-export const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1"];
 
 /** Uses the browser in `CHROMIUM_PATH` or on `PATH`, so that Playwright downloads none. */
 export function getChromiumLaunchOptions(): LaunchOptions {

@@ -1,3 +1,4 @@
+import { LOOPBACK_HOSTNAMES } from "@/dev/loopback-hostnames";
 import type { HttpTransport } from "@/src/services/http";
 import { PROVIDER_IDS } from "@/src/services/keychain";
 import type { FakeDevice } from "./fake-device";
@@ -5,7 +6,6 @@ import { createSampleProviderResponse, SAMPLE_PROVIDER_URLS } from "./http-cloud
 import { createSamplePageResponse } from "./http-sample-pages";
 import { createSampleSearchResponse, SAMPLE_SEARCH_SERVICE_URL } from "./http-search-service";
 
-const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];
 const SAMPLE_HOSTNAME_PATTERN = /(?:^|\.)example\.org$/;
 
 /** Reaches the in-process sample services and servers on this computer, and no other host. */

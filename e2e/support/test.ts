@@ -1,6 +1,6 @@
 import { type BrowserContext, test as baseTest, expect, type Page } from "@playwright/test";
+import { LOOPBACK_HOSTNAMES } from "@/dev/loopback-hostnames";
 import { createSyncStorage } from "@/dev/server/sync-storage";
-import { LOOPBACK_HOSTNAMES } from "@/scripts/chromium";
 import { createChromiumConverter, createConverterContext } from "@/scripts/chromium-converter";
 import { resetPage } from "./storage";
 

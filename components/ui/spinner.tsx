@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator } from "react-native";
 import type { ColorName } from "@/theme/colors";
 import { useColors } from "@/theme/theme";
 
@@ -10,5 +10,13 @@ export function Spinner({
 	size?: number;
 	color?: ColorName;
 }): ReactNode {
-	return <ActivityIndicator size={size} color={useColors()[color]} aria-label="Loading" />;
+	return (
+		<ActivityIndicator
+			accessible
+			role="progressbar"
+			size={size}
+			color={useColors()[color]}
+			aria-label="Loading"
+		/>
+	);
 }

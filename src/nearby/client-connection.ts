@@ -17,7 +17,7 @@ import { derivePairingKey } from "./pairing-code";
 import type { PairedHost } from "./pairing-store";
 import type { SecureChannel } from "./secure-channel";
 
-/** Anyone on the network can advertise a service, and each one can take a timeout to rule out. */
+/** Anyone on the network can advertise a service, and each connection attempt can last until its timeout. */
 const MAX_SERVICE_COUNT = 8;
 
 interface HostSession extends Pick<PairedHost, "address" | "model"> {

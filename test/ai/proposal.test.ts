@@ -11,7 +11,7 @@ import { extractRange } from "../support/tagged-body";
 
 const BASE = createBody("First point.", "Lead. «The date was firm.» Tail.", "Last point.");
 
-function mergeInto(taggedBody, taggedBase = BASE, markup = "New.") {
+function createTestMerge(taggedBody, taggedBase = BASE, markup = "New.") {
 	const { body, range } = extractRange(taggedBody);
 	return {
 		merge: createMerge({ ...extractRange(taggedBase), markup }, body),
@@ -30,7 +30,7 @@ test.each([
 		createBody("The date was firm.", "First point.", "Lead. «The date was firm.» Tail."),
 	],
 ])("an untouched passage is found after %s", (_name, body) => {
-	const { merge, expectedRange } = mergeInto(body);
+	const { merge, expectedRange } = createTestMerge(body);
 
 	expect(merge).toMatchObject({ range: expectedRange, isPassageUnchanged: true });
 });
@@ -49,7 +49,7 @@ test.each([
 		),
 	],
 ])("an edited passage is found after a change of %s", (_name, body) => {
-	const { merge, expectedRange } = mergeInto(body);
+	const { merge, expectedRange } = createTestMerge(body);
 
 	expect(merge).toMatchObject({ range: expectedRange, isPassageUnchanged: false });
 });
@@ -62,13 +62,13 @@ test.each([
 		createBody("First point.", createTable(createCell("The date"), createCell("was firm."))),
 	],
 ])("nothing is replaced if the passage was %s", (_name, body) => {
-	const { merge } = mergeInto(body);
+	const { merge } = createTestMerge(body);
 
 	expect(merge).toMatchObject({ range: { from: merge.range.to }, isPassageUnchanged: false });
 });
 
 test("an insertion follows its untouched paragraph", () => {
-	const { merge, expectedRange } = mergeInto(
+	const { merge, expectedRange } = createTestMerge(
 		createBody("Added.", "One.‸", "Two."),
 		createBody("One.‸", "Two."),
 	);
@@ -77,7 +77,7 @@ test("an insertion follows its untouched paragraph", () => {
 });
 
 test("an insertion goes after what was typed at its position", () => {
-	const { merge, expectedRange } = mergeInto(
+	const { merge, expectedRange } = createTestMerge(
 		createBody("One. More.‸", "Two."),
 		createBody("One.‸", "Two."),
 	);
@@ -90,5 +90,5 @@ test("markers follow their references when the user has added and deleted others
 	const base = createBody(createParagraph("«One.", kept, " Two.", deleted, " End.»"));
 	const body = createBody(createParagraph("One", added, ".", kept, " Two. End."));
 
-	expect(mergeInto(body, base, "A.[^1] B.[^2]").merge.markup).toBe("A.[^2] B.");
+	expect(createTestMerge(body, base, "A.[^1] B.[^2]").merge.markup).toBe("A.[^2] B.");
 });

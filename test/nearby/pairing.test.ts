@@ -109,11 +109,17 @@ test.each([
 	expect(pairingFormSchema.safeParse({ address, code: WRONG_CODE }).success).toBe(isValid);
 });
 
-test("discovery lists other hosts, by a name that is not the device's", async () => {
+test("discovery lists only the other hosts", async () => {
 	const { client } = await createDevices();
 	await setModelSharing(client.vault, true);
 
-	expect(await findNearbyDevices(client.vault)).toEqual([
-		{ name: expect.stringMatching(/^Carrel \w{4}$/), address: "192.168.1.40" },
-	]);
+	expect(await findNearbyDevices(client.vault)).toMatchObject([{ address: "192.168.1.40" }]);
+});
+
+test("a host advertises a random name instead of the device's", async () => {
+	const { client } = await createDevices();
+
+	const [{ name }] = await findNearbyDevices(client.vault);
+
+	expect(name).toMatch(/^Carrel \w{4}$/);
 });

@@ -32,7 +32,7 @@ export async function retrieveGrounding(
 	if (request.isRemote) await loadTermIndex(context, request.projectId);
 	const entities = await retrieveEntities(context, request, selection);
 	const passages = await retrievePassages(context, request, selection, entities.length > 0);
-	// Alternating the kinds leaves room for the best of each in a small context.
+	// The kinds alternate, so that a small context holds the top-ranked item of each.
 	return [
 		...passages.flatMap((passage, index) => [passage, ...entities.slice(index, index + 1)]),
 		...entities.slice(passages.length),

@@ -10,7 +10,7 @@ const RUNTIME_BYTE_COUNT = 300 * MEGABYTE;
 /** Above about this fraction of physical memory, the system terminates a foreground app. */
 const MAX_MEMORY_FRACTION = 0.5;
 
-/** A file of this fraction of physical memory leaves room for the runtime and the KV cache. */
+/** A file of this fraction of physical memory leaves enough for the runtime and the KV cache. */
 const RECOMMENDED_FILE_FRACTION = 0.3;
 
 /** In order of preference. The longest context is optional, so it must leave more memory free. */

@@ -4,7 +4,7 @@ import type { ModelFiles, ReadableFile } from "@/src/services/local-model";
 
 export const TEMPORARY_FILE_NAME = "import.partial";
 
-/** A model is stored as `<generation>.gguf`. The highest wins, so one rename replaces a model. */
+/** A model is stored as `<generation>.gguf`. The highest is current, so one rename replaces a model. */
 const MODEL_FILE_PATTERN = /^\d+\.gguf$/;
 
 const CHUNK_BYTE_COUNT = 4 * 1024 * 1024;

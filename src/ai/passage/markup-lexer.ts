@@ -12,7 +12,7 @@ export const MARK_TAGS: Record<MarkName, string> = {
 };
 
 /** In marked, an override returns `false` to run the default tokenizer, `undefined` to skip it. */
-function enableIf(isEnabled: boolean): false | undefined {
+function enableSyntaxIf(isEnabled: boolean): false | undefined {
 	return isEnabled ? false : undefined;
 }
 
@@ -39,16 +39,16 @@ export function createMarkupLexer(passage: Passage): Marked {
 			link: skipSyntax,
 			reflink: skipSyntax,
 			tag: skipSyntax,
-			blockquote: () => enableIf(passage.typeNames.has("blockquote")),
-			hr: () => enableIf(passage.typeNames.has("horizontalRule")),
+			blockquote: () => enableSyntaxIf(passage.typeNames.has("blockquote")),
+			hr: () => enableSyntaxIf(passage.typeNames.has("horizontalRule")),
 			list: (source) => {
 				const isTypedNumber = passage.hasTypedNumbers && TYPED_NUMBER_PATTERN.test(source);
 				const isSceneBreak = /^(?: *[*-]){3,} *(?:\n|$)/.test(source);
-				return enableIf(!isTypedNumber && !isSceneBreak);
+				return enableSyntaxIf(!isTypedNumber && !isSceneBreak);
 			},
 			// Neither a product such as 5*3*2 nor a redaction such as [***] is emphasis.
 			emStrong: (source, _maskedSource, previousCharacter = "") =>
-				enableIf(!/\d/.test(previousCharacter) && !/^[*_]+[\])/-]/.test(source)),
+				enableSyntaxIf(!/\d/.test(previousCharacter) && !/^[*_]+[\])/-]/.test(source)),
 		},
 	});
 }

@@ -17,7 +17,7 @@ export class TextWindow {
 
 	constructor(readonly text: string) {}
 
-	/** A fast test that rules out most windows before they are split into words. */
+	/** A fast test that excludes most windows before they are split into words. */
 	hasCompactPhrase(compactPhrase: string): boolean {
 		this.compactForm ??= compactText(this.text);
 		return this.compactForm.includes(compactPhrase);

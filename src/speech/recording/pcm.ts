@@ -48,10 +48,10 @@ export async function readSegment(
 function findSilenceOffset(pcm: Uint8Array): number {
 	const frameByteCount = toByteCount(SILENCE_FRAME_MS);
 	const firstOffset = Math.max(0, pcm.length - toByteCount(SILENCE_SEARCH_MS));
-	let quietest = { level: Number.POSITIVE_INFINITY, offset: pcm.length };
+	let quietestFrame = { level: Number.POSITIVE_INFINITY, offset: pcm.length };
 	for (let start = firstOffset; start + frameByteCount <= pcm.length; start += frameByteCount / 2) {
 		const level = measureLevel(pcm.subarray(start, start + frameByteCount));
-		if (level <= quietest.level) quietest = { level, offset: start + frameByteCount / 2 };
+		if (level <= quietestFrame.level) quietestFrame = { level, offset: start + frameByteCount / 2 };
 	}
-	return quietest.offset;
+	return quietestFrame.offset;
 }

@@ -35,7 +35,7 @@ export class Playback {
 	/** At the end of the recording, it starts again from the beginning. */
 	startPlayback(): void {
 		const { positionMs } = this.state.getValue();
-		this.playFrom(positionMs < this.durationMs ? positionMs : 0);
+		this.playFromPosition(positionMs < this.durationMs ? positionMs : 0);
 	}
 
 	pausePlayback(): void {
@@ -45,7 +45,7 @@ export class Playback {
 
 	setPosition(requestedMs: number): void {
 		const positionMs = Math.min(Math.max(0, Math.round(requestedMs)), this.durationMs);
-		if (this.state.getValue().isPlaying) this.playFrom(positionMs);
+		if (this.state.getValue().isPlaying) this.playFromPosition(positionMs);
 		else this.updateState({ positionMs });
 	}
 
@@ -54,7 +54,7 @@ export class Playback {
 		this.setPosition(this.state.getValue().positionMs);
 	}
 
-	private playFrom(positionMs: number): void {
+	private playFromPosition(positionMs: number): void {
 		this.abortController?.abort();
 		this.abortController = new AbortController();
 		const { signal } = this.abortController;

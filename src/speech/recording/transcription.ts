@@ -36,7 +36,7 @@ export async function transcribeRecording(
 	const checkpoint = { sourceId: source.id, stage: "transcribing" } as const;
 	const log = await CheckpointLog.openLog(context, checkpoint, logEntrySchema);
 
-	async function transcribeFrom(startMs: number): Promise<LogEntry> {
+	async function transcribeSegmentAt(startMs: number): Promise<LogEntry> {
 		const endMs = gapOffsetsMs.find((offsetMs) => offsetMs > startMs) ?? durationMs;
 		const pcm = await readSegment(audio, { startMs, endMs }, MAX_SEGMENT_MS);
 		const transcript = await services.speechRecognition.transcribeSegment(pcm, options, signal);
@@ -52,7 +52,7 @@ export async function transcribeRecording(
 	let positionMs = log.entries.at(-1)?.endMs ?? 0;
 	while (positionMs < durationMs) {
 		reportProgress({ fraction: positionMs / durationMs });
-		const entry = await transcribeFrom(positionMs);
+		const entry = await transcribeSegmentAt(positionMs);
 		await log.appendEntry(entry);
 		positionMs = entry.endMs;
 	}

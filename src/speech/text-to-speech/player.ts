@@ -51,11 +51,11 @@ export class TextToSpeechPlayer {
 		this.listener = listener;
 		this.subscriptions = [
 			// The controller sets the selection after every change of the body or the focus.
-			this.controller.selection.subscribe(() => void this.endIfEditing()),
+			this.controller.selection.subscribe(() => void this.endPlaybackIfEditing()),
 			isAppActive.subscribe(() => this.pausePlayback()),
 		];
 		if (isAppActive.getValue()) this.resumePlayback();
-		void this.endIfEditing();
+		void this.endPlaybackIfEditing();
 	}
 
 	closePlayer(): void {
@@ -132,7 +132,7 @@ export class TextToSpeechPlayer {
 		this.updateState({ progress: this.sequence.getProgress(this.sentence.from + wordOffset) });
 	}
 
-	private async endIfEditing(): Promise<void> {
+	private async endPlaybackIfEditing(): Promise<void> {
 		// It rejects once the document is closed, which also ends playback.
 		const documentState = await this.controller.readState().catch(() => undefined);
 		const hasFocus = this.controller.toolbarState.getValue()?.hasFocus;

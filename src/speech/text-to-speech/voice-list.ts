@@ -21,11 +21,11 @@ export function listVoiceEntries({ voices, deviceLocale }: VoiceCatalog): VoiceE
 		const name = getDisplayName(voice, voices);
 		const key = voice.isPersonal ? voice.id : `${voice.locale}/${name}`;
 		const group = getGroup(voice, deviceLocale);
-		const best = entries.get(key) ?? { ...voice, name, group, variantIds: [] };
+		const bestEntry = entries.get(key) ?? { ...voice, name, group, variantIds: [] };
 		entries.set(key, {
-			...best,
-			isDefault: best.isDefault || voice.isDefault,
-			variantIds: [...best.variantIds, voice.id],
+			...bestEntry,
+			isDefault: bestEntry.isDefault || voice.isDefault,
+			variantIds: [...bestEntry.variantIds, voice.id],
 		});
 	}
 	return [...entries.values()].sort(

@@ -95,13 +95,18 @@ describe.each(PROVIDER_IDS)("the %s client, with React Native's fetch globals", 
 		expect(outcome.code).toBe("providerStreamFailed");
 	});
 
-	test("keeps an echoed key out of the error and the log", async () => {
-		const { app, outcome } = await runRequest(
+	test("keeps an echoed key out of the error", async () => {
+		const { outcome } = await runRequest(
 			providerId,
 			createErrorWriter(401, `Bad key ${PROVIDER_KEY}`),
 		);
 
 		expect(outcome.params.providerMessage).toBe("Bad key [key removed]");
+	});
+
+	test("keeps an echoed key out of the log", async () => {
+		const { app } = await runRequest(providerId, createErrorWriter(401, `Bad key ${PROVIDER_KEY}`));
+
 		expect(JSON.stringify(await loadCrossings(app))).not.toContain(PROVIDER_KEY);
 	});
 });

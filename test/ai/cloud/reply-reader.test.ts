@@ -3,7 +3,7 @@ import { PROVIDER_APIS } from "@/src/ai/cloud/providers";
 import { createReplyReader } from "@/src/ai/cloud/reply-reader";
 import { PROVIDER_IDS } from "@/src/services/keychain";
 
-async function readByteByByte(providerId, stream) {
+async function readStreamBytewise(providerId, stream) {
 	const request = { api: PROVIDER_APIS[providerId], key: undefined };
 	const reader = createReplyReader(request, () => undefined);
 	for (const byte of Buffer.from(stream)) reader.readChunk(Uint8Array.of(byte));
@@ -13,7 +13,7 @@ async function readByteByByte(providerId, stream) {
 test.each(PROVIDER_IDS)("a %s stream can be split inside any character", async (providerId) => {
 	const { encodeDelta, encodeEnd } = PROVIDER_FORMATS[providerId];
 
-	const { text } = await readByteByByte(providerId, encodeDelta("café 文書 😀") + encodeEnd());
+	const { text } = await readStreamBytewise(providerId, encodeDelta("café 文書 😀") + encodeEnd());
 
 	expect(text).toBe("café 文書 😀");
 });
@@ -25,7 +25,7 @@ test.each([
 ])("the %s stop reason %s marks the reply as truncated", async (providerId, stopReason) => {
 	const stream = PROVIDER_FORMATS[providerId].encodeEnd(stopReason);
 
-	expect(await readByteByByte(providerId, stream)).toMatchObject({ isTruncated: true });
+	expect(await readStreamBytewise(providerId, stream)).toMatchObject({ isTruncated: true });
 });
 
 test.each([
@@ -34,7 +34,7 @@ test.each([
 ])("the %s stop reason %s is a refusal", async (providerId, stopReason) => {
 	const stream = PROVIDER_FORMATS[providerId].encodeEnd(stopReason);
 
-	await expect(readByteByByte(providerId, stream)).rejects.toMatchObject({
+	await expect(readStreamBytewise(providerId, stream)).rejects.toMatchObject({
 		code: "providerRefused",
 	});
 });
@@ -47,7 +47,7 @@ test.each([
 	["anthropic", 'data: {"type":"content_block_delta","delta":{"type":"thinking_delta"}}\n\n'],
 	["ollama", '{"message":{"content":"","thinking":"Hmm"},"done":false}\n'],
 ])("the %s event %j adds no text", async (providerId, event) => {
-	const { text } = await readByteByByte(
+	const { text } = await readStreamBytewise(
 		providerId,
 		event + PROVIDER_FORMATS[providerId].encodeEnd(),
 	);
@@ -56,7 +56,7 @@ test.each([
 });
 
 test("a malformed event fails the reply", async () => {
-	await expect(readByteByByte("openai", 'data: {"choices":[{\n\n')).rejects.toMatchObject({
+	await expect(readStreamBytewise("openai", 'data: {"choices":[{\n\n')).rejects.toMatchObject({
 		code: "providerResponseInvalid",
 	});
 });
@@ -64,7 +64,7 @@ test("a malformed event fails the reply", async () => {
 test("a partly hidden key is removed from the provider's message", async () => {
 	const stream = PROVIDER_FORMATS.openai.encodeError("Incorrect key: sk-proj-ab*****wxyz.");
 
-	await expect(readByteByByte("openai", stream)).rejects.toMatchObject({
+	await expect(readStreamBytewise("openai", stream)).rejects.toMatchObject({
 		params: { providerMessage: "Incorrect key: [key removed]." },
 	});
 });

@@ -35,13 +35,21 @@ test("the route's context reserves tokens for the chat template", async () => {
 	expect(route.contextTokenCount).toBeLessThan(8_192);
 });
 
-test("too little memory is refused before loading, with the required and available sizes", async () => {
+test("too little memory is reported with the required and available sizes", async () => {
 	const app = await createVaultWithModel();
 	limitMemoryOnce(app);
 
 	const message = await generateReply(app).catch(getErrorMessage);
 
 	expect(message).toContain("needs 568 MB of memory, and 200 MB is free");
+});
+
+test("too little memory is refused before loading", async () => {
+	const app = await createVaultWithModel();
+	limitMemoryOnce(app);
+
+	await Promise.allSettled([generateReply(app)]);
+
 	expect(app.loadedModels).toEqual([]);
 });
 

@@ -39,7 +39,7 @@ test("the imported model becomes active when the chosen system model is turned o
 	expect(await getActiveModelName(app)).toBe(IMPORTED_MODEL_NAME);
 });
 
-test("a corrupt stored model is reported and kept", async () => {
+test("a corrupt stored model is reported", async () => {
 	const app = await createVaultWithModel();
 	await app.device.disk.writeFile("models/1.gguf", createSampleGguf().subarray(0, 100));
 
@@ -47,6 +47,15 @@ test("a corrupt stored model is reported and kept", async () => {
 
 	const { storedFileFailure } = await vault.localModel.catalog.loadStatus();
 	expect(storedFileFailure.code).toBe("modelFileTruncated");
+});
+
+test("a corrupt stored model is not deleted", async () => {
+	const app = await createVaultWithModel();
+	await app.device.disk.writeFile("models/1.gguf", createSampleGguf().subarray(0, 100));
+
+	const { vault } = await restartAndUnlock(app.device);
+
+	await vault.localModel.catalog.loadStatus();
 	expect(await listModelPaths(app)).toEqual(["models/1.gguf"]);
 });
 

@@ -83,7 +83,7 @@ test.each([
 	expect(createFile).not.toHaveBeenCalled();
 });
 
-test.each([
+describe.each([
 	{
 		event: "cancelling the copy",
 		pauseImport: pauseNextCopy,
@@ -111,23 +111,30 @@ test.each([
 			),
 		expectedState: { failure: { code: "modelLoadFailed" } },
 	},
-])(
-	"$event keeps the previous model and leaves no partial file",
-	async ({ pauseImport, interruptImport, expectedState }) => {
+])("an import that ends by $event", ({ pauseImport, interruptImport, expectedState }) => {
+	async function runInterruptedImport() {
 		const app = await createVaultWithModel();
 		const breakpoint = pauseImport(app);
 		const importing = importBytes(app, SECOND_MODEL);
 		await breakpoint.reached;
-
 		interruptImport(app);
 		breakpoint.resumeExecution();
 		await importing;
+		return app;
+	}
 
-		expect(getImportState(app)).toMatchObject(expectedState);
-		expect(await getActiveModelName(app)).toBe(IMPORTED_MODEL_NAME);
-		expect(await listModelPaths(app)).toEqual(["models/1.gguf"]);
-	},
-);
+	test("reports its outcome", async () => {
+		expect(getImportState(await runInterruptedImport())).toMatchObject(expectedState);
+	});
+
+	test("keeps the previous model active", async () => {
+		expect(await getActiveModelName(await runInterruptedImport())).toBe(IMPORTED_MODEL_NAME);
+	});
+
+	test("leaves no partial file", async () => {
+		expect(await listModelPaths(await runInterruptedImport())).toEqual(["models/1.gguf"]);
+	});
+});
 
 test("a crash while the new model is tested keeps the previous model", async () => {
 	const app = await createVaultWithModel();

@@ -34,9 +34,12 @@ describe("rankPassages", () => {
 		];
 		const source = await insertSource(app, "Notes", pages);
 
-		const [best] = await rankPassages(app.vault, createRequest(app, "contract waiver", [source]));
+		const [bestPassage] = await rankPassages(
+			app.vault,
+			createRequest(app, "contract waiver", [source]),
+		);
 
-		expect(best.text).toBe("A waiver ends.");
+		expect(bestPassage.text).toBe("A waiver ends.");
 	});
 
 	test.each([

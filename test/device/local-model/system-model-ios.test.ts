@@ -40,13 +40,22 @@ test("events of another stream are ignored", async () => {
 	expect(request.onTextDelta.mock.calls.flat()).toEqual(["Mine."]);
 });
 
-test("an abort cancels the stream and rejects without a completion event", async () => {
+test("an abort rejects without a completion event", async () => {
 	const controller = new AbortController();
 	const reply = systemModel.generateText(createRequest({ signal: controller.signal }));
 
 	controller.abort();
 
 	await expect(reply).rejects.toMatchObject({ code: "aborted" });
+});
+
+test("an abort cancels the native stream", async () => {
+	const controller = new AbortController();
+	const reply = systemModel.generateText(createRequest({ signal: controller.signal }));
+
+	controller.abort();
+	await Promise.allSettled([reply]);
+
 	expect(nativeAppleModel.cancelStream).toHaveBeenCalledWith("stream-1");
 });
 

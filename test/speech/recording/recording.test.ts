@@ -75,7 +75,7 @@ test("a recording stops after 30 minutes without audio", () => {
 	expect(recording.state.getValue().status).toBe("stopped");
 });
 
-test("a recording stops at four hours and marks the limit", () => {
+test("a recording that reaches four hours ends with a limit mark", () => {
 	const { recording, deliverAudio } = createRecording();
 
 	while (recording.state.getValue().status === "recording") deliverAudio(MINUTE_MS);

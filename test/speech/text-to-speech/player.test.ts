@@ -126,11 +126,17 @@ test.each([
 	expect(app.listener.onEnd).toHaveBeenCalledTimes(1);
 });
 
-test("leaving the app pauses until the user resumes", async () => {
-	const { device, player, utterances } = await openTestPlayer();
+test("leaving the app stops the utterance", async () => {
+	const { device, utterances } = await openTestPlayer();
 
 	device.isAppActive.setValue(false);
 	expect(utterances[0].signal.aborted).toBe(true);
+});
+
+test("returning to the app does not resume playback", async () => {
+	const { device, player } = await openTestPlayer();
+
+	device.isAppActive.setValue(false);
 	device.isAppActive.setValue(true);
 
 	expect(player.state.getValue().isPlaying).toBe(false);

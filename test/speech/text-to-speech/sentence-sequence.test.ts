@@ -16,8 +16,12 @@ function listSentences(taggedBody) {
 	const { body, range } = extractRange(taggedBody);
 	const start = findPlaybackStart(body, range);
 	const sentences = [];
-	for (let next = start?.sentence; next; next = start.sequence.findSentenceFrom(next.to))
-		sentences.push(next);
+	for (
+		let sentence = start?.sentence;
+		sentence;
+		sentence = start.sequence.findSentenceFrom(sentence.to)
+	)
+		sentences.push(sentence);
 	return sentences;
 }
 
@@ -52,14 +56,23 @@ test("headings, list items and cells are read in order", () => {
 	expect(listTexts(body)).toEqual(["Facts", "Late", "£40"]);
 });
 
-test("footnotes and citations are neither read nor shift a range", () => {
+test("footnotes and citations are not read", () => {
 	const body = createBody(
 		createParagraph("Late", createFootnote("Note"), ".", createCitation("p. 4"), " Very late."),
 	);
 
-	const [first, second] = listSentences(body);
+	const [first] = listSentences(body);
 
 	expect(first.text).toBe("Late.");
+});
+
+test("footnotes and citations do not shift a later sentence's range", () => {
+	const body = createBody(
+		createParagraph("Late", createFootnote("Note"), ".", createCitation("p. 4"), " Very late."),
+	);
+
+	const [, second] = listSentences(body);
+
 	expect(body.textBetween(second.from, second.to)).toBe("Very late.");
 });
 

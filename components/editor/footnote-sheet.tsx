@@ -10,7 +10,7 @@ import { FootnoteForm, type FootnoteFormProps } from "./footnote-form";
 
 /**
  * Edits the selected footnote, or writes a new one for the cursor position. After a lock it opens
- * by itself, with the unsaved text and the selection that it had.
+ * by itself with the unsaved text, which becomes a new footnote if its paragraph has changed.
  */
 export function FootnoteSheet({ controller, isOpen, onClose }: EditorSheetProps): ReactNode {
 	const formRef = useRef<SheetFormHandle>(null);
@@ -25,9 +25,9 @@ export function FootnoteSheet({ controller, isOpen, onClose }: EditorSheetProps)
 		ownerId: controller.documentId,
 		formName: "footnote",
 		getUnsavedValues: () =>
-			unsavedRuns && { runs: unsavedRuns, selection: controller.selection.getValue() },
-		restoreValues: ({ runs, selection }) => {
-			controller.revealRange(selection);
+			unsavedRuns && { runs: unsavedRuns, anchor: controller.getSelectionAnchor() },
+		restoreValues: ({ runs, anchor }) => {
+			controller.restoreSelection(anchor);
 			setUnsavedRuns(runs);
 		},
 	});

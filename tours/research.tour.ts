@@ -31,6 +31,8 @@ test("a PDF source", async ({ page }) => {
 	await page.getByText(/^1 of \d/).waitFor();
 	await captureScreen(page, "source-find");
 	await pressButtons(page, "Close search");
+	await tapPassage(page, "Force majeure");
+	await visitSheet(page, /^Into “/, "source-clip-destination");
 	await pressAndCapture(page, "More", "source-menu");
 	await pressAndCapture(page, "Edit details", "source-details");
 	await pressButtons(page, "Cancel", "More");

@@ -37,7 +37,7 @@ export function DocumentEditor({ controller }: { controller?: DocumentController
 	const context = controller && { controller, openSheet, showBar };
 	return (
 		<Screen>
-			{context ? <TopArea context={context} /> : <ScreenHeader title="" />}
+			{context ? <TopArea context={context} /> : <ScreenHeader title="Document" />}
 			<KeyboardAvoidingView behavior="padding" style={styles.body}>
 				<EditorWebView context={context} />
 				{context ? (

@@ -26,7 +26,11 @@ export default defineConfig<{ isPageShared: boolean }>({
 		{
 			name: "tablet",
 			grep: /acceptance \d+:/,
-			use: { isPageShared: true, viewport: TABLET_VIEWPORT },
+			use: {
+				isPageShared: true,
+				viewport: TABLET_VIEWPORT,
+				contextOptions: { reducedMotion: "reduce" },
+			},
 		},
 	],
 	webServer: { command: `sirv dev/dist --single --etag --quiet --port ${port}`, port },

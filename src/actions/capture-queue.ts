@@ -14,7 +14,7 @@ export function createQueuedHandler(job: QueuedJob): VaultJobHandler {
 	return {
 		...job,
 		isResumable: true,
-		runJob: (vault, execution) => runInQueue(vault, job, execution),
+		runJob: (vault, execution) => runInQueue(vault, job.runJob, execution),
 		createFailureChanges: (targetId, error) => [
 			updateRecord(
 				"sources",
@@ -32,20 +32,19 @@ export function createQueuedHandler(job: QueuedJob): VaultJobHandler {
 
 async function runInQueue(
 	vault: UnlockedVault,
-	{ kind, runJob }: QueuedJob,
+	runJob: QueuedJob["runJob"],
 	execution: JobExecution,
 ): Promise<Change[]> {
-	const { targetId, signal } = execution;
+	const { jobId, targetId, signal } = execution;
 	const mutex = mutexesByVault.get(vault) ?? new Mutex();
 	mutexesByVault.set(vault, mutex);
 
 	function addToRunCount(addend: number): Promise<void> {
-		const jobs = vault.store.getRecords("jobs", targetId).filter((job) => job.kind === kind);
-		return vault.store.commitChanges(
-			jobs.map(({ id, unfinishedRunCount }) =>
-				updateRecord("jobs", id, { unfinishedRunCount: unfinishedRunCount + addend }),
-			),
-		);
+		return vault.store.commitChanges([
+			updateRecord("jobs", jobId, (job) => ({
+				unfinishedRunCount: job.unfinishedRunCount + addend,
+			})),
+		]);
 	}
 
 	// The runner has counted this run, but a crash during the wait is caused by another source.

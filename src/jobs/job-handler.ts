@@ -10,6 +10,7 @@ export interface JobProgress {
 }
 
 export interface JobExecution {
+	readonly jobId: string;
 	readonly targetId: string;
 	/** Aborts on Stop, on lock, and when the target or one of its ancestors is deleted. */
 	readonly signal: AbortSignal;

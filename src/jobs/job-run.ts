@@ -65,6 +65,7 @@ export class JobRun<Context> {
 		]);
 		throwIfAborted(signal);
 		const result = this.handler.runJob(this.options.getContext(), {
+			jobId: id,
 			targetId,
 			signal,
 			reportProgress: (progress) => {

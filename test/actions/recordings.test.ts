@@ -6,6 +6,8 @@ import { correctTranscript, createPlayback } from "@/src/actions/recordings";
 import { CheckpointLog } from "@/src/research/checkpoint-log";
 import { chunkSummarySchema } from "@/src/research/condense-text";
 import { AppError } from "@/src/services/app-error";
+import { mockReplies } from "../support/test-branch";
+import { restartAndUnlock } from "../support/test-vault";
 import { waitUntil } from "../support/wait-until";
 import { finishTestRecording, loadRecordedSource, startTestRecording } from "./recording-fixture";
 
@@ -101,6 +103,19 @@ test("correctTranscript discards the checkpoint of an interrupted summary", asyn
 	await correctTranscript(app.vault, id, 0, "We reported the leak to the foreman four times.");
 
 	expect((await loadRecordedSource(app)).summary).not.toBe("Outdated.");
+});
+
+test("a transcript that is corrected during its summary is summarized after a lock", async () => {
+	const app = await startTestRecording(1_000);
+	const generateText = mockReplies(app, [{ text: "", ending: "stall" }]);
+	app.recording.stopRecording();
+	await waitUntil(() => generateText.mock.calls.length === 1);
+
+	await correctTranscript(app.vault, app.recording.sourceId, 0, "We reported the leak.");
+	await app.session.lockVault();
+
+	const source = await loadRecordedSource({ ...app, ...(await restartAndUnlock(app.device)) });
+	expect(source).toMatchObject({ state: "ready", error: null });
 });
 
 test("playback delivers the audio from its position to the end", async () => {

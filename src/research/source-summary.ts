@@ -1,3 +1,4 @@
+import { takeStart } from "@/src/ai/text-excerpt";
 import type { JobExecution } from "@/src/jobs/job-handler";
 import { sanitizeInboundText } from "@/src/screening/inbound/sanitize-inbound-text";
 import { throwIfAborted } from "@/src/services/app-error";
@@ -12,6 +13,8 @@ import type { ResearchContext } from "./research-context";
 export const KEY_PASSAGE_WORD_COUNT = 80;
 /** Each chunk is one synchronous step, during which a keystroke waits. */
 const KEY_PASSAGE_CHUNK_LENGTH = 12_000;
+/** A word count does not limit text that has few spaces, such as Thai or encoded data. */
+const MAX_KEY_PASSAGE_LENGTH = 1_500;
 
 /** Uses the on-device model. If there is none, or it fails, the summary is the key passages. */
 export async function summarizeSource(
@@ -61,8 +64,10 @@ function extractKeyPassages(
 		await yieldIfDue();
 		const sanitizedText = sanitizeInboundText(chunk).text;
 		await yieldIfDue();
-		const passages = selectKeyPassages(sanitizedText, KEY_PASSAGE_WORD_COUNT);
-		return { chunkLength: chunk.length, summary: passages.join("\n\n") };
+		const passages = selectKeyPassages(sanitizedText, KEY_PASSAGE_WORD_COUNT).join("\n\n");
+		const isTooLong = passages.length > MAX_KEY_PASSAGE_LENGTH;
+		const summary = isTooLong ? `${takeStart(passages, MAX_KEY_PASSAGE_LENGTH)}…` : passages;
+		return { chunkLength: chunk.length, summary };
 	};
 	return condenseText(sourceText, summarizeChunk, (fraction) => reportProgress({ fraction }));
 }

@@ -96,6 +96,14 @@ test.each([
 	expect(SENTENCES).toEqual(expect.arrayContaining(source.summary.split("\n\n")));
 });
 
+test("without a model, a text that has no word boundaries gets a short summary", async () => {
+	const { source } = await summarizeText("1234567890".repeat(1_500), (_model, app) =>
+		app.device.conditions.setActive("noModel", true),
+	);
+
+	expect(source).toMatchObject({ state: "ready", summary: expect.stringMatching(/^.{1,2000}$/s) });
+});
+
 test("after a crash, a summary resumes at the unfinished chunk", async () => {
 	const { prompts: expectedPrompts } = await summarizeText(LONG_TEXT);
 	const firstApp = await createTestProject();

@@ -61,7 +61,9 @@ export async function loadProposedText(
 	const { body, range, markup, addedReferences } = await loadProposal(vault, branch);
 	const passage = readPassage(body, range, addedReferences);
 	const baseText = serializeMarkup(passage);
+	const { projectId } = await vault.store.loadRecord("documents", branch.documentId);
 	return {
+		projectId,
 		documentId: branch.documentId,
 		baseText,
 		text: restoreMarkers(markup, baseText),

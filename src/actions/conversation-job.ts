@@ -38,6 +38,7 @@ export const ANSWER_JOB_HANDLER: VaultJobHandler = {
 /** Describes an answer for verification, with each citation as the attribution of its claim. */
 export function toProposedText(project: Project, { text, citedPassages }: CitedText): ProposedText {
 	return {
+		projectId: project.id,
 		documentId: project.lastEditedDocumentId,
 		baseText: "",
 		text,

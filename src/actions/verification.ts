@@ -4,10 +4,11 @@ import { parseMarkup } from "@/src/ai/passage/parse-markup";
 import type { Check, Finding } from "@/src/ai/verification/check";
 import { findChecks } from "@/src/ai/verification/find-checks";
 import { type VerificationReport, verifyChecks } from "@/src/ai/verification/verify-checks";
-import type { Body, BodyRange } from "@/src/documents/body";
+import { type Body, type BodyRange, createBodyFromText } from "@/src/documents/body";
 import { type FlatBlock, flattenBody } from "@/src/documents/flat-body";
 import { bodySchema } from "@/src/documents/schema/body-schema";
 import type { DocumentController } from "@/src/editor/document-controller";
+import { hasErrorCode } from "@/src/services/app-error";
 import { createTimeSlicer, type YieldIfDue } from "@/src/services/time-slicing";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 
@@ -17,6 +18,7 @@ export interface VerificationOptions {
 }
 
 export interface ProposedText {
+	readonly projectId: string;
 	readonly documentId: string;
 	/** The text that `text` replaces. Both are plain text or an AI run's markup. */
 	readonly baseText: string;
@@ -63,15 +65,15 @@ export async function revealFinding(
 
 /** Checks the statements that `text` adds to `baseText` against the sources, then the document. */
 export async function verifyProposedText(
-	{ documents, store, services }: UnlockedVault,
-	{ documentId, baseText, text, references = [] }: ProposedText,
+	vault: UnlockedVault,
+	{ projectId, documentId, baseText, text, references = [] }: ProposedText,
 	{ signal, onProgress }: VerificationOptions,
 ): Promise<VerificationReport> {
+	const { store, services } = vault;
 	const yieldIfDue = createTimeSlicer(services.clock, signal);
-	const controller = await documents.openDocument(documentId);
-	const { body } = await controller.readState();
-	await store.loadRecords("sources", controller.projectId);
-	const sources = store.getRecords("sources", controller.projectId);
+	const body = await readEvidenceBody(vault, documentId);
+	await store.loadRecords("sources", projectId);
+	const sources = store.getRecords("sources", projectId);
 	const proposalKey = JSON.stringify([baseText, text, references]);
 	const cached = reportCache.get(sources);
 	if (cached?.proposalKey === proposalKey && cached.body.eq(body)) return cached.report;
@@ -79,7 +81,7 @@ export async function verifyProposedText(
 	const baseChecks = await collectChecks(flattenMarkup(baseText, references), yieldIfDue);
 	const allChecks = await collectChecks(flattenMarkup(text, references), yieldIfDue);
 	const report = await verifyChecks(store, {
-		projectId: controller.projectId,
+		projectId,
 		checks: [...allChecks].filter(([key]) => !baseChecks.has(key)).map(([, check]) => check),
 		documentText: flattenBody(body)
 			.flatMap((block) => [block, ...block.annotations].map((part) => part.text))
@@ -89,6 +91,17 @@ export async function verifyProposedText(
 	});
 	reportCache.set(sources, { proposalKey, body, report });
 	return report;
+}
+
+/** Returns an empty body for a corrupt or deleted document, so that the sources are still checked. */
+async function readEvidenceBody({ documents }: UnlockedVault, documentId: string): Promise<Body> {
+	try {
+		const controller = await documents.openDocument(documentId);
+		return (await controller.readState()).body;
+	} catch (error) {
+		if (hasErrorCode(error, "recordUnreadable", "recordNotFound")) return createBodyFromText("");
+		throw error;
+	}
 }
 
 /** Keeps the first of the statements that say the same and have the same attribution. */

@@ -10,6 +10,7 @@ import { createBranchFromAnswer } from "@/src/actions/conversation-branch";
 import { getConversationScope } from "@/src/actions/conversation-prompt";
 import { updateGroundingSelection } from "@/src/actions/grounding";
 import { createCitationNode, insertEntity } from "../support/research-records";
+import { corruptContent } from "../support/stored-rows";
 import { insertText, loadBranch, mockReplies } from "../support/test-branch";
 import {
 	askTestQuestion,
@@ -91,6 +92,14 @@ test("a quotation that the cited passage lacks is a problem", async () => {
 	const { answer } = await createAnswer(["It says “time is of the essence”.[^1]"]);
 
 	expect(answer.problemCount).toBe(1);
+});
+
+test("a question is answered although the document last edited is corrupt", async () => {
+	const app = await createResearchProject();
+	await corruptContent(app, app.documentId);
+	const { vault } = await restartAndUnlock(app.device);
+
+	expect(await askTestQuestion({ ...app, vault })).toMatchObject({ state: "complete" });
 });
 
 test("a follow-up reads the earlier turn without its markers", async () => {

@@ -23,9 +23,9 @@ async function createProjectWithSources(text = "") {
 	return { ...app, agreement, study };
 }
 
-async function verifyProposal({ vault, documentId }, text, fields = {}) {
-	return (await verifyProposedText(vault, { documentId, baseText: "", text, ...fields }, OPTIONS))
-		.findings;
+async function verifyProposal({ vault, projectId, documentId }, text, fields = {}) {
+	const proposedText = { projectId, documentId, baseText: "", text, ...fields };
+	return (await verifyProposedText(vault, proposedText, OPTIONS)).findings;
 }
 
 async function verifyBody(app, body, range) {

@@ -53,7 +53,7 @@ export function CitationSheet(props: EditorSheetProps): ReactNode {
 					initialText={edited.citation.locator}
 					schema={locatorSchema}
 					draftKey={{ ownerId: controller.documentId, formName: `locator/${edited.position}` }}
-					onSubmit={(locator) => setCitationLocator(controller, edited.position, locator)}
+					onSubmit={(locator) => setCitationLocator(controller, edited, locator)}
 				/>
 			)}
 		</>

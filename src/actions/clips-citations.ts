@@ -1,6 +1,7 @@
 import { Transform } from "@tiptap/pm/transform";
 import { z } from "zod";
 import { createCitation } from "@/src/ai/grounding/references";
+import { mapRange } from "@/src/ai/passage/map-range";
 import { type Body, getPlainText } from "@/src/documents/body";
 import { splitQuote } from "@/src/documents/quotation";
 import type { Citation } from "@/src/documents/schema/citation";
@@ -8,7 +9,7 @@ import type { DocumentController } from "@/src/editor/document-controller";
 import { loadDocumentBody } from "@/src/editor/document-storage";
 import { findSelectedNode } from "@/src/editor/inline-nodes";
 import { type Quotation, type SegmentRange, SourceText } from "@/src/research/source-text";
-import { hasErrorCode } from "@/src/services/app-error";
+import { AppError, hasErrorCode } from "@/src/services/app-error";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { ignoreUnreadableRecord } from "@/src/stores/record-reader";
 import type { DocumentRecord } from "@/src/stores/schemas/document";
@@ -24,6 +25,8 @@ export const locatorSchema = z
 
 export interface SelectedCitation {
 	readonly citation: Citation;
+	/** The body that `position` refers to. */
+	readonly body: Body;
 	readonly position: number;
 	/** The text of the citation's block, up to the citation. */
 	readonly precedingText: string;
@@ -45,7 +48,7 @@ export async function loadSelectedCitation(
 		() => false,
 		(error) => hasErrorCode(error, "recordNotFound"),
 	);
-	return { citation, position, precedingText, isSourceDeleted };
+	return { citation, body, position, precedingText, isSourceDeleted };
 }
 
 /** Returns the clipped passage that a citation follows, or else the start of the page that it names. */
@@ -72,15 +75,20 @@ function getLastLine(text: string): string {
 	return splitQuote(text.replace(/[\p{P}\s]+$/u, "")).at(-1) ?? text;
 }
 
+/** Maps the position across later edits. Rejects with `recordNotFound` if one deleted the citation. */
 export function setCitationLocator(
 	controller: DocumentController,
-	position: number,
+	selected: SelectedCitation,
 	locator: string,
 ): Promise<void> {
 	return controller.applyChange((transform) => {
-		const citation: Citation | undefined = transform.doc.nodeAt(position)?.attrs.citation;
-		if (!citation) return;
-		transform.setNodeAttribute(position, "citation", {
+		const selectedRange = { from: selected.position, to: selected.position + 1 };
+		const { range } = mapRange(selected.body, transform.doc, selectedRange);
+		const node = findSelectedNode(transform.doc, range, "citation");
+		const citation: Citation | undefined = node?.attrs.citation;
+		if (citation?.sourceId !== selected.citation.sourceId)
+			throw new AppError("recordNotFound", `the citation at ${selected.position} was deleted`);
+		transform.setNodeAttribute(range.from, "citation", {
 			...citation,
 			locator: locatorSchema.parse(locator),
 		});

@@ -43,15 +43,37 @@ test("a clip into an empty paragraph leaves the cursor below the quotation", asy
 
 test("a citation finds its passage, also after its locator is edited", async () => {
 	const app = await createCitedProject();
+	const selected = await loadSelectedCitation(app.vault, app.controller);
 	await app.clipQuote("No delay is a waiver.");
 
-	await setCitationLocator(app.controller, app.position, "cl. 9.2");
+	await setCitationLocator(app.controller, selected, "cl. 9.2");
 	app.controller.selection.setValue({ from: app.position, to: app.position + 1 });
 
 	expect(await findSelectedRange(app)).toEqual({
 		segmentIndex: 1,
 		offset: 4,
 		length: QUOTE.length,
+	});
+});
+
+test("setCitationLocator follows a citation that an edit has moved", async () => {
+	const app = await createCitedProject();
+	const selected = await loadSelectedCitation(app.vault, app.controller);
+	await app.clipQuote("No delay is a waiver.");
+	await insertText(app, 1, "Synced. ");
+
+	await setCitationLocator(app.controller, selected, "cl. 9.2");
+
+	expect(await listCitations(app)).toMatchObject([{ locator: "cl. 9.2" }, { locator: "p. 2" }]);
+});
+
+test("setCitationLocator rejects for a citation that an edit has deleted", async () => {
+	const { vault, controller } = await createCitedProject();
+	const selected = await loadSelectedCitation(vault, controller);
+	await deleteSelectedNode(controller, "citation");
+
+	await expect(setCitationLocator(controller, selected, "cl. 9.2")).rejects.toMatchObject({
+		code: "recordNotFound",
 	});
 });
 

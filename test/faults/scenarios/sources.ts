@@ -7,7 +7,7 @@ import {
 } from "@/src/actions/capture-link";
 import { startRecording } from "@/src/actions/capture-recording";
 import { clipSelectionToNote, clipToDocument, deleteClip } from "@/src/actions/clips";
-import { setCitationLocator } from "@/src/actions/clips-citations";
+import { loadSelectedCitation, setCitationLocator } from "@/src/actions/clips-citations";
 import { duplicateDocument } from "@/src/actions/documents";
 import { correctTranscript } from "@/src/actions/recordings";
 import { deleteSource, updateSourceDetails } from "@/src/actions/sources";
@@ -124,7 +124,10 @@ export const SOURCE_SCENARIOS: Scenario[] = [
 	{
 		name: "setCitationLocator",
 		prepareApp: addCitations,
-		runAction: async (app) =>
-			setCitationLocator(app.controller, (await listCitations(app))[0].position, MARKER),
+		runAction: async ({ vault, controller }) => {
+			const [{ position }] = await listCitations({ controller });
+			controller.selection.setValue({ from: position, to: position + 1 });
+			await setCitationLocator(controller, await loadSelectedCitation(vault, controller), MARKER);
+		},
 	},
 ];

@@ -78,7 +78,7 @@ export function selectProviderModel(
 	]);
 }
 
-/** Deletes the provider's key and configuration. No other provider takes its place. */
+/** Deletes the provider's key and configuration. It selects no other provider. */
 export function removeProvider(
 	{ store, services }: UnlockedVault,
 	{ id, provider }: Provider,

@@ -16,27 +16,32 @@ import {
 	sendTestBranch,
 } from "../ai/cloud/cloud-fixture";
 import { addProtectedEntity, loadCrossings } from "../network/gateway-fixture";
+import { writeServerError } from "../network/loopback-server";
 import { loadBranch, PASSAGE } from "../support/test-branch";
 import { loadDocumentText } from "../support/test-vault";
 
 const [PLAN, DRAFT, CRITIQUE, FINAL] = MASKED_REPLIES;
-
-function writeServerError(response) {
-	response.writeHead(500).end();
-}
 
 async function runCloudBranch(replies, providerId = "openai") {
 	const app = await createScriptedProject(replies, providerId);
 	return { ...app, ...(await loadBranch(app.vault, await sendTestBranch(app))) };
 }
 
-test("cancelling the review sends nothing and leaves no branch", async () => {
+test("cancelling the review sends nothing", async () => {
 	const app = await createScriptedProject([]);
 	const { branchId } = await createUnsentBranch(app);
 
 	await cancelUnsentBranch(app.vault, branchId);
 
 	expect(app.transport).not.toHaveBeenCalled();
+});
+
+test("cancelling the review leaves no branch", async () => {
+	const app = await createScriptedProject([]);
+	const { branchId } = await createUnsentBranch(app);
+
+	await cancelUnsentBranch(app.vault, branchId);
+
 	expect(await app.vault.store.listRecordIds("branches", app.documentId)).toEqual([]);
 });
 
@@ -98,16 +103,16 @@ test("an instruction in a reply does not reach the next stage", async () => {
 	expect(getSentTexts()[1]).toContain("<plan>\nBe brief.\n</plan>");
 });
 
-test("a protected name that the model guesses is neither sent back nor confirmed", async () => {
-	const { getSentTexts, content } = await runCloudBranch([
-		"Mention Harlow Mills.",
-		DRAFT,
-		CRITIQUE,
-		"[Term 1] objected.",
-	]);
+describe("a protected name that the model guesses", () => {
+	const replies = ["Mention Harlow Mills.", DRAFT, CRITIQUE, "[Term 1] objected."];
 
-	expect(getSentTexts()[1]).toContain("Mention [Term 1].");
-	expect(content.final).toBe("Harlow Mills objected.");
+	test("is sent back as a new placeholder", async () => {
+		expect((await runCloudBranch(replies)).getSentTexts()[1]).toContain("Mention [Term 1].");
+	});
+
+	test("is restored in a later reply", async () => {
+		expect((await runCloudBranch(replies)).content.final).toBe("Harlow Mills objected.");
+	});
 });
 
 test("a retry repeats the failed request, with its placeholders", async () => {

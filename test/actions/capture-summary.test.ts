@@ -1,6 +1,7 @@
 import { captureNote } from "@/src/actions/capture";
 import { estimateTokenCount } from "@/src/ai/local/token-estimate";
 import { AppError } from "@/src/services/app-error";
+import { listPrompts } from "../support/test-conversation";
 import { PASSPHRASE } from "../support/test-device";
 import { createTestProject, launchApp } from "../support/test-vault";
 import { waitUntil } from "../support/wait-until";
@@ -16,10 +17,6 @@ const REPLY = { text: "The turbines were late.", isTruncated: false };
 
 function stubModel({ services }) {
 	return jest.spyOn(services.localModel.systemModel, "generateText").mockResolvedValue(REPLY);
-}
-
-function listPrompts(model) {
-	return model.mock.calls.map(([{ userPrompt }]) => userPrompt);
 }
 
 async function summarizeText(text, configureModel = (_model, _app) => undefined) {
@@ -65,7 +62,7 @@ test.each([
 	["English", LONG_TEXT],
 	["Chinese", "供应商延迟交付了涡轮机。".repeat(900)],
 	["unbroken digits", "1234567890".repeat(900)],
-])("each prompt for %s leaves room for the reply", async (_, text) => {
+])("each prompt for %s reserves tokens for the reply", async (_, text) => {
 	const { source, prompts } = await summarizeText(text);
 
 	expect(source.summaryMethod).toBe("model");

@@ -21,12 +21,19 @@ async function findSelectedRange({ vault, controller }) {
 	return findCitedRange(vault, await loadSelectedCitation(vault, controller));
 }
 
-test("a clip and its quotation survive a restart", async () => {
-	const { device, source, documentId } = await createCitedProject();
+test("a clip's quotation survives a restart", async () => {
+	const { device, documentId } = await createCitedProject();
 
 	const { vault } = await restartAndUnlock(device);
 
 	expect(await loadDocumentText(vault, documentId)).toBe(`The date was binding.\n“${QUOTE}”\n`);
+});
+
+test("a clip's record survives a restart", async () => {
+	const { device, source, documentId } = await createCitedProject();
+
+	const { vault } = await restartAndUnlock(device);
+
 	const { records } = await vault.store.loadRecords("clips", source.id);
 	expect(records).toMatchObject([{ documentId, quote: QUOTE, locator: "p. 2" }]);
 });

@@ -2,6 +2,7 @@ import { cancelUnsentQuestion, retryAnswer, sendQuestion } from "@/src/actions/c
 import { loadQuestionForReview } from "@/src/actions/conversation-prompt";
 import { createScriptedProject } from "../ai/cloud/cloud-fixture";
 import { keepProjectResearchLocal, loadCrossings } from "../network/gateway-fixture";
+import { writeServerError } from "../network/loopback-server";
 import {
 	askTestQuestion,
 	CLAUSE,
@@ -11,10 +12,6 @@ import {
 } from "../support/test-conversation";
 
 const REQUEST = { text: "Can Harlow Mills vary the deadline?", modelRoute: "cloud" };
-
-function writeServerError(response) {
-	response.writeHead(500).end();
-}
 
 async function createCloudAnswer(replies, editText = (text) => text) {
 	const app = await createScriptedProject(replies);
@@ -71,11 +68,19 @@ test("a privileged project cannot ask a cloud model", async () => {
 	await expect(askTestQuestion(app, REQUEST)).rejects.toMatchObject({ code: "noPermittedModel" });
 });
 
-test("cancelling the review returns the question and leaves no message", async () => {
+test("cancelling the review returns the question", async () => {
 	const app = await createScriptedProject([]);
 	const answer = await askTestQuestion(app, REQUEST);
 
 	expect(await cancelUnsentQuestion(app.vault, answer)).toBe(REQUEST.text);
+});
+
+test("cancelling the review leaves no message", async () => {
+	const app = await createScriptedProject([]);
+	const answer = await askTestQuestion(app, REQUEST);
+
+	await cancelUnsentQuestion(app.vault, answer);
+
 	expect(await app.vault.store.listRecordIds("messages", answer.conversationId)).toEqual([]);
 });
 

@@ -18,3 +18,7 @@ export async function startLoopbackServer(
 	const host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
 	return { host, url: `http://${host}`, requests };
 }
+
+export function writeServerError(response) {
+	response.writeHead(500).end();
+}

@@ -114,12 +114,19 @@ test("text that is not stored yet survives a second lock", async () => {
 	expect(await loadTextAfterRestart(app)).toBe("Typed");
 });
 
-test("a locked store has no plaintext and no key", async () => {
+test("a locked store has no cached record", async () => {
 	const { session, vault, projectId } = await createTestProject();
 
 	await session.lockVault();
 
 	expect(vault.store.getRecord("projects", projectId)).toBeUndefined();
+});
+
+test("a locked store rejects a load", async () => {
+	const { session, vault } = await createTestProject();
+
+	await session.lockVault();
+
 	await expect(vault.store.loadRecords("projects", ROOT_ID)).rejects.toMatchObject({
 		code: "vaultLocked",
 	});

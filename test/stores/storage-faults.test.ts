@@ -136,16 +136,23 @@ test("a corrupt database file can be erased", async () => {
 });
 
 describe("a full disk", () => {
-	test("a commit names the cause and changes nothing", async () => {
+	async function renameOnFullDisk() {
 		const { device, vault, projectId } = await createTestProject({ name: "Case A" });
 		device.conditions.setActive("diskFull", true);
-
 		const message = await updateProject(vault, projectId, { name: "Renamed" }).catch(
 			getErrorMessage,
 		);
+		return { message, project: vault.store.getRecord("projects", projectId) };
+	}
+
+	test("a commit's error names the cause", async () => {
+		const { message } = await renameOnFullDisk();
 
 		expect(message).toBe("This device is out of storage. Free some space, then try again.");
-		expect(vault.store.getRecord("projects", projectId).name).toBe("Case A");
+	});
+
+	test("a commit changes nothing", async () => {
+		expect((await renameOnFullDisk()).project.name).toBe("Case A");
 	});
 
 	test("the vault still unlocks and reads", async () => {

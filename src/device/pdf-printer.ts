@@ -22,12 +22,14 @@ function createPrintOptions(html: string, { width, height, margin }: PageLayout)
 export function createPdfPrinter(temporaryFiles: TemporaryFiles): PdfPrinter {
 	return {
 		printHtml: async (html, layout) => {
+			const releaseDirectory = temporaryFiles.retainPrintDirectory();
 			try {
 				const { uri } = await printToFileAsync(createPrintOptions(html, layout));
 				return await new File(uri).bytes();
 			} catch {
 				throw new AppError("printFailed", "printToFileAsync produced no readable file");
 			} finally {
+				releaseDirectory();
 				await tryDeleteUnusedFiles(temporaryFiles);
 			}
 		},

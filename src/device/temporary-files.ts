@@ -15,6 +15,11 @@ export interface TemporaryFiles {
 	 */
 	retainPickerDirectory(): () => void;
 	/**
+	 * Keeps expo-print's files until the returned function is called, because an earlier export can
+	 * be deleted during a print.
+	 */
+	retainPrintDirectory(): () => void;
+	/**
 	 * Names a directory for one export and keeps it until `releaseDirectory` is called, because the
 	 * vault can lock while another app reads the file.
 	 */
@@ -29,16 +34,21 @@ function deleteDirectoryContents(directory: Directory, retainedNames?: ReadonlyS
 	}
 }
 
+/** Returns a function that removes the reference. Calling it again has no effect. */
+function addReference(references: Set<symbol>): () => void {
+	const reference = Symbol();
+	references.add(reference);
+	return () => void references.delete(reference);
+}
+
 export function createTemporaryFiles(): TemporaryFiles {
 	const pickerReferences = new Set<symbol>();
+	const printReferences = new Set<symbol>();
 	const retainedExportIds = new Set<string>();
 
 	return {
-		retainPickerDirectory: () => {
-			const reference = Symbol();
-			pickerReferences.add(reference);
-			return () => void pickerReferences.delete(reference);
-		},
+		retainPickerDirectory: () => addReference(pickerReferences),
+		retainPrintDirectory: () => addReference(printReferences),
 		retainExportDirectory: () => {
 			const exportId = createId();
 			retainedExportIds.add(exportId);
@@ -49,7 +59,9 @@ export function createTemporaryFiles(): TemporaryFiles {
 		},
 		deleteUnusedFiles: () => {
 			deleteDirectoryContents(new Directory(Paths.cache, EXPORT_DIRECTORY_NAME), retainedExportIds);
-			deleteDirectoryContents(new Directory(Paths.cache, PRINT_DIRECTORY_NAME));
+			if (printReferences.size === 0) {
+				deleteDirectoryContents(new Directory(Paths.cache, PRINT_DIRECTORY_NAME));
+			}
 			if (CarrelSystem.pickerDirectoryUri && pickerReferences.size === 0) {
 				deleteDirectoryContents(new Directory(CarrelSystem.pickerDirectoryUri));
 			}

@@ -7,23 +7,46 @@ import { nativePrint } from "./native/system-modules";
 
 const outputFile = new File(Paths.cache, "Print", "output.pdf");
 
-function printTestPage({ isFailing = false } = {}) {
+function printTestPage(whilePrinting = jest.fn()) {
+	const temporaryFiles = createTemporaryFiles();
 	nativePrint.printToFileAsync.mockImplementationOnce(async () => {
 		outputFile.create({ intermediates: true });
 		outputFile.write(Uint8Array.of(1, 2, 3));
-		if (isFailing) throw new Error("write failed");
+		await whilePrinting(temporaryFiles);
 		return { uri: outputFile.uri };
 	});
-	return createPdfPrinter(createTemporaryFiles()).printHtml("<p>A</p>", PAGE_LAYOUTS.A4);
+	return createPdfPrinter(temporaryFiles).printHtml("<p>A</p>", PAGE_LAYOUTS.A4);
 }
 
-test("printHtml returns the PDF and leaves no file", async () => {
+function printWithFailure() {
+	return printTestPage(jest.fn().mockRejectedValue(new Error("write failed")));
+}
+
+test("printHtml returns the PDF", async () => {
 	expect([...(await printTestPage())]).toEqual([1, 2, 3]);
+});
+
+test("printHtml leaves no file", async () => {
+	await printTestPage();
+
 	expect(outputFile.exists).toBe(false);
 });
 
-test("a failed print rejects with printFailed and leaves no file", async () => {
-	await expect(printTestPage({ isFailing: true })).rejects.toMatchObject({ code: "printFailed" });
+test("a print in progress survives the deletion of an earlier export", async () => {
+	const bytes = await printTestPage(
+		jest.fn((temporaryFiles) => temporaryFiles.deleteUnusedFiles()),
+	);
+
+	expect([...bytes]).toEqual([1, 2, 3]);
+});
+
+test("a failed print rejects with printFailed", async () => {
+	await expect(printWithFailure()).rejects.toMatchObject({ code: "printFailed" });
+});
+
+test("a failed print leaves no file", async () => {
+	await Promise.allSettled([printWithFailure()]);
+
 	expect(outputFile.exists).toBe(false);
 });
 

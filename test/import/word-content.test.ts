@@ -101,6 +101,12 @@ describe.each([
 		"Ms Vance",
 		{},
 	],
+	[
+		"a phonetic guide",
+		`<w:r><w:ruby><w:rubyPr/><w:rt>${createRunXml("かん")}</w:rt><w:rubyBase>${createRunXml("漢")}</w:rubyBase></w:ruby></w:r>`,
+		"漢(かん)",
+		{},
+	],
 	["a symbol", '<w:r><w:sym w:font="Symbol" w:char="F06D"/></w:r>', "μ", {}],
 	["hidden text", createRunXml("drafting note", "<w:vanish/>"), "", { hiddenText: 1 }],
 	["an equation", "<m:oMath><m:r><m:t>12</m:t></m:r></m:oMath>", "[equation]", { equation: 1 }],

@@ -9,6 +9,7 @@ import {
 	findProperty,
 	getAttribute,
 	getChild,
+	getChildren,
 	getVisibleChildren,
 	isEnabled,
 } from "./xml";
@@ -62,8 +63,8 @@ function readInline(element: Element, marks: MarkName[], context: InlineContext)
 		case "br":
 		case "cr":
 			return [getAttribute(element, "type") === "page" ? PAGE_BREAK : { type: "hardBreak" }];
-		case "rt":
-			return [...createText("("), ...readChildren(element, marks, context), ...createText(")")];
+		case "ruby":
+			return readRuby(element, marks, context);
 		case "footnoteReference":
 			return readNote("footnote", getAttribute(element, "id"));
 		case "endnoteReference":
@@ -115,6 +116,13 @@ function readRun(run: Element, context: InlineContext): NodeJson[] {
 	const inlines = readChildren(run, [], { ...context, textBoxes });
 	if (inlines.length + textBoxes.length > 0) addNotice(story.noticeCounts, "hiddenText");
 	return [];
+}
+
+/** Word stores a phonetic guide before its base text, which plain text writes first. */
+function readRuby(ruby: Element, marks: MarkName[], context: InlineContext): NodeJson[] {
+	const readPart = (name: string): NodeJson[] =>
+		getChildren(ruby, name).flatMap((part) => readChildren(part, marks, context));
+	return [...readPart("rubyBase"), ...createText("("), ...readPart("rt"), ...createText(")")];
 }
 
 function collectTextBoxes(drawing: Element, { story, textBoxes }: InlineContext): void {

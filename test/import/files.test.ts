@@ -27,6 +27,7 @@ test.each([
 	["UTF-8 with a byte order mark", `\ufeff${TEXT}`],
 	["CRLF", `${TEXT}\n`.replaceAll("\n", "\r\n")],
 	["CR", TEXT.replaceAll("\n", "\r")],
+	["NEL", TEXT.replaceAll("\n", "\u0085")],
 	["UTF-16LE", Buffer.from(`\ufeff${TEXT}`, "utf16le")],
 	["UTF-16BE", Buffer.from(`\ufeff${TEXT}`, "utf16le").swap16()],
 	["UTF-16 without a byte order mark", Buffer.from(TEXT, "utf16le")],

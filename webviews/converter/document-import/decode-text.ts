@@ -19,7 +19,9 @@ export function decodeText(bytes: Uint8Array, noticeCounts: NoticeCounts): strin
 	if (text === undefined || text.includes("\0"))
 		throw new AppError("importUndecodable", `bytes are not text in the encoding ${encoding}`);
 	if (!/^(ASCII|UTF)/.test(encoding)) addNotice(noticeCounts, "guessedEncoding");
-	return text.replace(/\r\n?|[\v\f\u2028\u2029]/g, "\n").replace(/(?![\t\n])\p{Cc}|\ufeff/gu, "");
+	return text
+		.replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, "\n")
+		.replace(/(?![\t\n])\p{Cc}|\ufeff/gu, "");
 }
 
 /** Returns the bytes around the first one that is not ASCII, from an even offset as UTF-16 needs. */

@@ -102,11 +102,18 @@ test("purgeDeletedPages empties the write-ahead log", async () => {
 	expect(await database.queryRows("PRAGMA wal_checkpoint")).toMatchObject([{ log: 0 }]);
 });
 
-test("deleteDatabase deletes the file, and the next call opens an empty database", async () => {
+test("deleteDatabase deletes the file", async () => {
 	const database = await createTestDatabase();
 
 	await database.deleteDatabase();
 
 	expect(nativeSqlite.deleteDatabaseAsync).toHaveBeenCalledWith("/mock/document/SQLite/carrel.db");
+});
+
+test("the call after deleteDatabase opens an empty database", async () => {
+	const database = await createTestDatabase();
+
+	await database.deleteDatabase();
+
 	expect(await database.queryRows("SELECT name FROM sqlite_master")).toEqual([]);
 });

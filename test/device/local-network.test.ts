@@ -26,7 +26,7 @@ async function acceptUpgrade() {
 	return acceptSocket.mock.lastCall[0];
 }
 
-test("the server answers a WebSocket upgrade", async () => {
+test("the server responds to a WebSocket upgrade", async () => {
 	await acceptUpgrade();
 
 	expect(atob(nativeTcpSockets.write.mock.lastCall[1])).toContain("s3pPLMBiTxaQ9kYGzzhZRbK+xOo=");
@@ -55,7 +55,7 @@ test.each(["end", "close", "error"])("nothing is written after the %s event", as
 	expect(nativeTcpSockets.write).not.toHaveBeenCalled();
 });
 
-test("the server takes any free port if the default is in use", async () => {
+test("the server binds any free port if the default is in use", async () => {
 	nativeTcpSockets.listen.mockImplementationOnce((id) =>
 		DeviceEventEmitter.emit("error", { id, error: "Address already in use" }),
 	);
@@ -65,7 +65,7 @@ test("the server takes any free port if the default is in use", async () => {
 	expect(server.port).toBe(50_000);
 });
 
-test("closing the server withdraws its service", async () => {
+test("closing the server unpublishes its service", async () => {
 	const server = await createLocalNetwork(new ManualClock(0)).startServer("Carrel TEST", jest.fn());
 
 	server.close();

@@ -11,11 +11,14 @@ test("the file stays readable if the vault locks while the sheet is open", async
 	expect(readAfterLock).toHaveReturnedWith(["Motion.md", 1, 2, 3]);
 });
 
-test("a sheet that fails to open rejects with shareFailed and leaves no file", async () => {
-	const { error, file } = await shareTestFile(
-		jest.fn().mockRejectedValue(new Error("no activity")),
-	);
+function shareWithFailure() {
+	return shareTestFile(jest.fn().mockRejectedValue(new Error("no activity")));
+}
 
-	expect(error).toMatchObject({ code: "shareFailed" });
-	expect(file.exists).toBe(false);
+test("a sheet that fails to open rejects with shareFailed", async () => {
+	expect((await shareWithFailure()).error).toMatchObject({ code: "shareFailed" });
+});
+
+test("a sheet that fails to open leaves no file", async () => {
+	expect((await shareWithFailure()).file.exists).toBe(false);
 });

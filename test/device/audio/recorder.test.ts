@@ -15,12 +15,20 @@ test("a quiet room is not an interruption", async () => {
 	expect(recording.interruptions).toEqual([]);
 });
 
-test("a stream that falls back to another sample rate is refused and stopped", async () => {
+test("a stream that falls back to another sample rate rejects with microphoneUnavailable", async () => {
+	startNativeStream.mockResolvedValueOnce({ sampleRate: 48_000, channels: 1 });
+
+	const { outcome } = await startDeviceRecording();
+
+	expect(await outcome).toMatchObject({ code: "microphoneUnavailable" });
+});
+
+test("a stream that falls back to another sample rate is stopped", async () => {
 	startNativeStream.mockResolvedValueOnce({ sampleRate: 48_000, channels: 1 });
 
 	const { outcome, stream } = await startDeviceRecording();
+	await outcome;
 
-	expect(await outcome).toMatchObject({ code: "microphoneUnavailable" });
 	expect(stream.stop).toHaveBeenCalled();
 });
 

@@ -67,14 +67,19 @@ test("a stream error shows the system's description", async () => {
 	expect(await reply.catch(getErrorMessage)).toBe("The model stopped: Unsafe content");
 });
 
-test("a native exception rejects and leaves no subscription", async () => {
+function generateWithNativeException() {
 	nativeAppleModel.generateStream.mockImplementationOnce(() => {
 		throw new Error("unsupportedOS");
 	});
+	return systemModel.generateText(createRequest());
+}
 
-	await expect(systemModel.generateText(createRequest())).rejects.toMatchObject({
-		code: "modelFailed",
-	});
+test("a native exception rejects with modelFailed", async () => {
+	await expect(generateWithNativeException()).rejects.toMatchObject({ code: "modelFailed" });
+});
+
+test("a native exception leaves no subscription", async () => {
+	await Promise.allSettled([generateWithNativeException()]);
 
 	expect(appleStreamEvents.eventNames()).toEqual([]);
 });

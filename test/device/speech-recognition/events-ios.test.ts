@@ -68,20 +68,29 @@ test("a one-word utterance survives a reset", async () => {
 	expect(dictation.transcript.getText()).toBe("Yes. Yesterday");
 });
 
-test("a phone call pauses dictation and keeps the interim text", async () => {
+async function interruptDictation() {
 	const { dictation } = await startDictation();
-
 	await emitEvents(
 		...START_EVENTS,
 		createInterimEvent("She said"),
 		createErrorEvent("interrupted"),
 		...END_EVENTS,
 	);
+	return dictation;
+}
+
+test("a phone call pauses dictation", async () => {
+	const dictation = await interruptDictation();
 
 	expect(dictation.state.getValue()).toMatchObject({
 		status: "paused",
 		failure: { code: "speechInterrupted" },
 	});
+});
+
+test("a phone call keeps the interim text", async () => {
+	const dictation = await interruptDictation();
+
 	expect(dictation.transcript.getText()).toBe("She said");
 });
 

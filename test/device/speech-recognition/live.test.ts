@@ -7,19 +7,26 @@ import {
 	startDictation,
 } from "./recognition-fixture";
 
-test("recognition is on-device, with hints and without a service package or a recording", async () => {
+async function getStartOptions() {
 	await startDictation();
+	return nativeSpeechRecognition.start.mock.lastCall[0];
+}
 
-	const [options] = nativeSpeechRecognition.start.mock.calls[0];
-	expect(options).toMatchObject({
-		lang: "en-GB",
-		requiresOnDeviceRecognition: true,
-		addsPunctuation: true,
-		contextualStrings: ["Ostrava"],
-	});
-	expect(options).not.toHaveProperty("androidRecognitionServicePackage");
-	expect(options).not.toHaveProperty("recordingOptions");
+test.each([
+	["lang", "en-GB"],
+	["requiresOnDeviceRecognition", true],
+	["addsPunctuation", true],
+	["contextualStrings", ["Ostrava"]],
+])("the recognizer starts with %s = %j", async (name, expectedValue) => {
+	expect(await getStartOptions()).toHaveProperty(name, expectedValue);
 });
+
+test.each(["androidRecognitionServicePackage", "recordingOptions"])(
+	"the recognizer starts without %s",
+	async (name) => {
+		expect(await getStartOptions()).not.toHaveProperty(name);
+	},
+);
 
 test("an unsupported locale is refused before the recognizer starts", async () => {
 	const { dictation } = await startDictation({ locale: "cy-GB", hints: [] });
@@ -59,15 +66,24 @@ test("a pause during start-up stops the recognizer once it has started", async (
 	expect(nativeStop).toHaveBeenCalledTimes(1);
 });
 
-test("a recognizer that ignores stop is aborted and its interim text is kept", async () => {
+async function pauseUntilTimeout() {
 	const { dictation, clock } = await startDictation();
 	await emitEvents("audiostart", createInterimEvent("Half a thought"));
-
 	const pausing = dictation.pauseListening();
 	clock.advanceTime(2_000);
 	await pausing;
+	return dictation;
+}
+
+test("a recognizer that ignores stop is aborted", async () => {
+	await pauseUntilTimeout();
 
 	expect(nativeAbort).toHaveBeenCalledTimes(1);
+});
+
+test("the interim text of a recognizer that ignores stop is kept", async () => {
+	const dictation = await pauseUntilTimeout();
+
 	expect(dictation.transcript.getText()).toBe("Half a thought");
 });
 

@@ -90,14 +90,21 @@ test.each([
 	expect(segmentFile.exists).toBe(false);
 });
 
-test("an aborted segment rejects and leaves no file", async () => {
+async function abortSegment() {
 	const { controller, outcome } = startSegment();
 	await emitEvents("audiostart");
-
 	controller.abort();
 	await emitEvents(...ABORT_EVENTS);
+	return outcome;
+}
 
-	expect((await outcome).code).toBe("aborted");
+test("an aborted segment rejects with aborted", async () => {
+	expect((await abortSegment()).code).toBe("aborted");
+});
+
+test("an aborted segment leaves no file", async () => {
+	await abortSegment();
+
 	expect(segmentFile.exists).toBe(false);
 });
 

@@ -49,14 +49,9 @@ function checkIosProject(directory: string): void {
 	assert.match(infoPlist, /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
 	assert.match(infoPlist, /<key>NSAllowsLocalNetworking<\/key>\s*<true\/>/);
 	assert.match(infoPlist, /<key>NSBonjourServices<\/key>\s*<array>\s*<string>_carrel\._tcp</);
-	assert.match(
-		readText(directory, "Carrel/AppDelegate.swift"),
-		/shouldAllowExtensionPointIdentifier/,
-	);
-	assert.match(
-		readText(directory, "Carrel/AppDelegate.swift"),
-		/builder\.remove\(menu: \.lookup\)/,
-	);
+	const appDelegate = readText(directory, "Carrel/AppDelegate.swift");
+	assert.match(appDelegate, /shouldAllowExtensionPointIdentifier/);
+	assert.match(appDelegate, /builder\.remove\(menu: \.lookup\)/);
 	assert.match(
 		readText(directory, "Carrel.xcodeproj/project.pbxproj"),
 		/TARGETED_DEVICE_FAMILY = "1,2"/,

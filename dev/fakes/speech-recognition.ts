@@ -1,11 +1,11 @@
 import { AppError, throwIfAborted } from "@/src/services/app-error";
 import type { Clock } from "@/src/services/clock";
-import {
-	type RecognitionListener,
-	type SegmentTranscript,
-	SPEECH_BYTES_PER_SECOND,
-	type SpeechRecognition,
+import type {
+	RecognitionListener,
+	SegmentTranscript,
+	SpeechRecognition,
 } from "@/src/services/speech-recognition";
+import { toDurationMs } from "@/src/speech/recording/pcm";
 import type { FakeDevice } from "./fake-device";
 
 export const SAMPLE_UTTERANCES = [
@@ -62,7 +62,7 @@ export function createFakeSpeechRecognition({
 			await waitForToken();
 			throwIfAborted(signal);
 			assertInstalled(locale);
-			return createSampleTranscript((1000 * pcm.length) / SPEECH_BYTES_PER_SECOND);
+			return createSampleTranscript(toDurationMs(pcm.length));
 		},
 	};
 }

@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { AppError } from "@/src/services/app-error";
 import type { DocumentPicker, PickedFile } from "@/src/services/document-picker";
 import { readFileRange } from "./file-range";
+import { deleteFileIfExists } from "./file-writes";
 import { runStorageOperation } from "./storage-error";
 import type { TemporaryFiles } from "./temporary-files";
 
@@ -26,7 +27,7 @@ function createPickedFile(asset: DocumentPickerAsset, temporaryFiles: TemporaryF
 			runStorageOperation("release", () => {
 				releaseDirectory();
 				// iOS always returns a copy. On Android, `uri` is the user's original.
-				if (Platform.OS === "ios" && file.exists) file.delete();
+				if (Platform.OS === "ios") deleteFileIfExists(file);
 			}),
 	};
 }

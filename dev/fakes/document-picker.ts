@@ -28,15 +28,14 @@ export function createFakeDocumentPicker(disk: Disk, chooser: FileChooser): Docu
 	return { pickFile, pickFiles };
 }
 
-/** Makes a temporary plaintext copy of the chosen file, as iOS does. Its `uri` is the copy's path. */
+/** Makes a temporary plaintext copy of the chosen file, as iOS does. */
 async function createPickedFile(disk: Disk, { name, bytes }: ChosenFile): Promise<PickedFile> {
-	const uri = `temporary/${createId()}`;
-	await disk.writeFile(uri, bytes);
+	const path = `temporary/${createId()}`;
+	await disk.writeFile(path, bytes);
 	return {
 		name,
-		uri,
 		byteCount: bytes.length,
 		readRange: async (offset, byteCount) => bytes.slice(offset, offset + byteCount),
-		release: () => disk.deleteFile(uri),
+		release: () => disk.deleteFile(path),
 	};
 }

@@ -40,7 +40,6 @@ export function createNodeFiles(directory: string): Files {
 export function createNodePickedFile(path: string, name: string): PickedFile {
 	return {
 		name,
-		uri: path,
 		byteCount: statSync(path).size,
 		readRange: async (offset, byteCount) => readFileRange(path, offset, byteCount),
 		release: async () => undefined,

@@ -14,7 +14,6 @@ function createPickedFile(asset: DocumentPickerAsset, temporaryFiles: TemporaryF
 	const releaseDirectory = temporaryFiles.retainPickerDirectory();
 	return {
 		name: asset.name,
-		uri: asset.uri,
 		byteCount,
 		readRange: async (offset, rangeByteCount) => {
 			try {
@@ -26,7 +25,7 @@ function createPickedFile(asset: DocumentPickerAsset, temporaryFiles: TemporaryF
 		release: () =>
 			runStorageOperation("release", () => {
 				releaseDirectory();
-				// iOS always returns a copy. On Android, `uri` is the user's original.
+				// iOS always returns a copy. On Android, `file` is the user's original.
 				if (Platform.OS === "ios") deleteFileIfExists(file);
 			}),
 	};

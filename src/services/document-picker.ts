@@ -1,6 +1,5 @@
 export interface PickedFile {
 	readonly name: string;
-	readonly uri: string;
 	readonly byteCount: number;
 	/** Returns fewer than `byteCount` bytes at the end of the file. Rejects with `fileUnreadable`. */
 	readRange(offset: number, byteCount: number): Promise<Uint8Array>;

@@ -30,7 +30,7 @@ async function createBlockedCapture(bytes = PDF) {
 }
 
 function stubPicker({ services }, fields) {
-	const file = { name: "Scan.pdf", uri: "", release: jest.fn(async () => undefined), ...fields };
+	const file = { name: "Scan.pdf", release: jest.fn(async () => undefined), ...fields };
 	jest.spyOn(services.documentPicker, "pickFiles").mockResolvedValue([file]);
 	return file;
 }

@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { AppError } from "@/src/services/app-error";
 import type { DocumentPicker, PickedFile } from "@/src/services/document-picker";
 import { readFileRange } from "./file-range";
+import { deleteFileIfExists } from "./file-writes";
 import { runStorageOperation } from "./storage-error";
 import type { TemporaryFiles } from "./temporary-files";
 
@@ -13,7 +14,6 @@ function createPickedFile(asset: DocumentPickerAsset, temporaryFiles: TemporaryF
 	const releaseDirectory = temporaryFiles.retainPickerDirectory();
 	return {
 		name: asset.name,
-		uri: asset.uri,
 		byteCount,
 		readRange: async (offset, rangeByteCount) => {
 			try {
@@ -25,8 +25,8 @@ function createPickedFile(asset: DocumentPickerAsset, temporaryFiles: TemporaryF
 		release: () =>
 			runStorageOperation("release", () => {
 				releaseDirectory();
-				// iOS always returns a copy. On Android, `uri` is the user's original.
-				if (Platform.OS === "ios" && file.exists) file.delete();
+				// iOS always returns a copy. On Android, `file` is the user's original.
+				if (Platform.OS === "ios") deleteFileIfExists(file);
 			}),
 	};
 }

@@ -21,6 +21,8 @@ describe.each([
 		"Marsh & Co\nLeeds",
 		{ html: 3 },
 	],
+	["Leeds<div>York</div>Hull", "Leeds York Hull", { html: 1 }],
+	["<pre>\nQ. When?\nA.  May &amp; June.\n</pre>", "Q. When?\nA.  May & June.", { html: 1 }],
 	["Facts<!-- private -->", "Facts", { comment: 1 }],
 	["Dear <client name> of <address>", "Dear <client name> of <address>", {}],
 	["if a <b and c> d", "if a <b and c> d", {}],

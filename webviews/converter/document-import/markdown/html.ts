@@ -47,21 +47,24 @@ export function readHtmlTag(html: string, marks: MarkName[], context: HtmlContex
 	else if (!BLOCK_TAG_PATTERN.test(tagName) && !INLINE_TAG_PATTERN.test(tagName))
 		return createLines(html, marks);
 	else if (!isClosing) addNotice(noticeCounts, tagName === "a" ? "linkUrl" : "html");
-	else if (BLOCK_TAG_PATTERN.test(tagName)) return createText(" ");
-	return [];
+	return BLOCK_TAG_PATTERN.test(tagName) ? createText(" ") : [];
 }
 
 /** Returns a paragraph for the text of each block element. */
 export function readHtmlBlock(html: string, noticeCounts: NoticeCounts): NodeJson[] {
 	const context = { noticeCounts, openMarks: new Set<MarkName>() };
 	const paragraphs: NodeJson[][] = [[]];
-	for (const [index, token] of html.split(TOKEN_PATTERN).entries()) {
+	const trimmedHtml = html.replace(/(<pre[^>]*>)\n|\n(<\/pre>)/gi, "$1$2");
+	let isPreformatted = false;
+	for (const [index, token] of trimmedHtml.split(TOKEN_PATTERN).entries()) {
 		const marks = [...context.openMarks];
 		const isTag = index % 2 === 1;
-		if (isTag && BLOCK_TAG_PATTERN.test(parseTag(token).tagName)) paragraphs.push([]);
+		const { tagName, isClosing } = parseTag(token);
+		if (tagName === "pre") isPreformatted = !isClosing;
+		if (BLOCK_TAG_PATTERN.test(tagName)) paragraphs.push([]);
 		const inlines = isTag
 			? readHtmlTag(token, marks, context)
-			: createText(decodeHtmlText(token), marks);
+			: readHtmlText(token, marks, isPreformatted);
 		paragraphs.at(-1)?.push(...inlines);
 	}
 	return paragraphs.filter((inlines) => inlines.some(isVisible)).map(createTrimmedParagraph);
@@ -77,8 +80,12 @@ function parseHtml(html: string): HTMLElement {
 	return new DOMParser().parseFromString(`<body>${html}`, "text/html").body;
 }
 
-function decodeHtmlText(html: string): string {
-	const text = html.replace(/[ \t\n]+/g, " ");
+function readHtmlText(html: string, marks: MarkName[], isPreformatted: boolean): NodeJson[] {
+	if (isPreformatted) return createLines(decodeEntities(html), marks);
+	return createText(decodeEntities(html.replace(/[ \t\n]+/g, " ")), marks);
+}
+
+function decodeEntities(text: string): string {
 	return text.includes("&") ? parseHtml(text.replaceAll("<", "&lt;")).textContent : text;
 }
 

@@ -32,7 +32,11 @@ export function useAbortableTask<Value>(
 			(value) => reportState({ value, isRunning: false }),
 			(error) => reportState({ failure: toFailure(error), isRunning: false }),
 		);
-		return () => controller.abort();
+		return () => {
+			controller.abort();
+			// Without this, a later run with the same `key` would be reported as already finished.
+			setState(({ value }) => ({ value, isRunning: true }));
+		};
 	}, [runKey]);
 
 	const isCurrent = state.runKey === runKey;

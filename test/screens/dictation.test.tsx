@@ -2,12 +2,11 @@ import { fireEventAsync } from "@testing-library/react-native";
 import { screen, waitFor } from "expo-router/testing-library";
 import { SAMPLE_UTTERANCES } from "@/dev/fakes/speech-recognition";
 import { createEntity } from "@/src/actions/entities";
-import { DocumentRegistry } from "@/src/editor/document-registry";
 import { buildEntity } from "../entities/entity-fixture";
 import { fillField, pressButton, renderUnlockedApp } from "../support/render-app";
-import { addTestCleanup } from "../support/test-cleanup";
 import { PASSPHRASE } from "../support/test-device";
 import { createTestProject } from "../support/test-vault";
+import { trackOpenController } from "./open-controller";
 
 const UTTERANCE_DURATION_MS = 3_000;
 const AUTO_LOCK_MS = 5 * 60_000;
@@ -75,9 +74,7 @@ test("a field's dictation returns after a lock", async () => {
 
 test("after a lock, dictation replaces the text that was selected in the editor", async () => {
 	const project = await createTestProject({ text: "One. Old. Three." });
-	const openDocument = jest.spyOn(DocumentRegistry.prototype, "openDocument");
-	addTestCleanup(() => openDocument.mockRestore());
-	const getController = () => openDocument.mock.results.at(-1).value;
+	const getController = trackOpenController();
 	await renderUnlockedApp(project, `/documents/${project.documentId}`);
 	await screen.findByRole("button", { name: "Dictate" });
 	(await getController()).revealRange({ from: 6, to: 10 });

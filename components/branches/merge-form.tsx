@@ -16,8 +16,8 @@ import { ErrorText } from "@/components/ui/text-field";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useFormDraft } from "@/hooks/use-form-draft";
-import { adoptProposal } from "@/src/actions/branches-review";
-import type { Merge } from "@/src/ai/proposal";
+import { adoptProposal, loadMerge } from "@/src/actions/branches-review";
+import { type Merge, renumberMarkup } from "@/src/ai/proposal";
 import { hasErrorCode } from "@/src/services/app-error";
 import type { Branch } from "@/src/stores/schemas/branch";
 import { TEXT_STYLES } from "@/theme/typography";
@@ -28,14 +28,13 @@ const mergeSchema = z.object({ markup: z.string().trim().min(1, "Write the text 
 
 interface MergeFormProps {
 	branch: Branch;
-	merge: Merge;
-	/** Called if the body is no longer the one that `merge` was made for. */
-	onBodyChanged(): void;
+	initialMerge: Merge;
 }
 
-export function MergeForm({ branch, merge, onBodyChanged }: MergeFormProps): ReactNode {
+export function MergeForm({ branch, initialMerge }: MergeFormProps): ReactNode {
 	const vault = useVault();
 	const finishAdoption = useEffectEvent(useFinishAdoption(branch));
+	const [merge, setMerge] = useState(initialMerge);
 	const [isAdopted, setIsAdopted] = useState(false);
 	const [isEditing, setIsEditing] = useState(!merge.isPassageUnchanged);
 	const form = useForm({
@@ -45,9 +44,16 @@ export function MergeForm({ branch, merge, onBodyChanged }: MergeFormProps): Rea
 	const markup = useWatch({ control: form.control, name: "markup" });
 	const isEdited = markup !== merge.markup;
 
+	async function reloadMerge(): Promise<void> {
+		const newMerge = await loadMerge(vault, branch);
+		form.setValue("markup", renumberMarkup(form.getValues("markup"), merge, newMerge));
+		setMerge(newMerge);
+		if (!newMerge.isPassageUnchanged) setIsEditing(true);
+	}
+
 	const adoption = useAction(async (values: { markup: string }) => {
-		await adoptProposal(vault, branch, { ...merge, ...values }).catch((error) => {
-			if (hasErrorCode(error, "bodyChanged")) onBodyChanged();
+		await adoptProposal(vault, branch, { ...merge, ...values }).catch(async (error) => {
+			if (hasErrorCode(error, "bodyChanged")) await reloadMerge();
 			throw error;
 		});
 		setIsAdopted(true);

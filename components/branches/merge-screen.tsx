@@ -18,7 +18,7 @@ export function MergeScreen({ branchId }: { branchId: string }): ReactNode {
 		<Screen>
 			<ScreenHeader title="Merge by hand" subtitle={value && getBranchLabel(value.branch).title} />
 			{value ? (
-				<MergeForm {...value} onBodyChanged={reloadValue} />
+				<MergeForm branch={value.branch} initialMerge={value.merge} />
 			) : (
 				<FallbackState
 					errorTitle="This branch cannot be merged"

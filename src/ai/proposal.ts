@@ -86,6 +86,15 @@ export function createMerge(proposal: Proposal, body: Body): Merge {
 	};
 }
 
+/** Makes the markers in `markup`, which was written for `previous`, stand for the same nodes in `next`. */
+export function renumberMarkup(markup: string, previous: Proposal, next: Proposal): string {
+	return renumberMarkers(markup, listReferences(previous), listReferences(next));
+}
+
+function listReferences({ body, range, addedReferences }: Proposal): readonly Node[] {
+	return readPassage(body, range, addedReferences).references;
+}
+
 function diffBlocks(before: readonly Node[], after: readonly Node[]): Coroutine<DiffSegment[]> {
 	return diffTextAsCoroutine(formatDisplayText(before), formatDisplayText(after));
 }

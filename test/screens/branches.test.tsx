@@ -1,7 +1,16 @@
 import { screen } from "expo-router/testing-library";
+import { createFootnote } from "../support/body-nodes";
 import { fillField, pressButton, renderUnlockedApp } from "../support/render-app";
-import { createFinishedBranch, insertText, REPLIES } from "../support/test-branch";
+import {
+	createFinishedBranch,
+	insertText,
+	loadBranch,
+	mockReplies,
+	REPLIES,
+	startTestBranch,
+} from "../support/test-branch";
 import { createTestProject, loadDocumentText, restartAndUnlock } from "../support/test-vault";
+import { trackOpenController } from "./open-controller";
 
 test("a document without branches says how to get one", async () => {
 	const app = await createTestProject();
@@ -54,4 +63,38 @@ test("leaving a merge with typed text asks first", async () => {
 	await pressButton("Back");
 
 	expect(await screen.findByText("Leave without merging?")).toBeOnTheScreen();
+});
+
+describe("a passage that gains a footnote while its merge is shown", () => {
+	async function renderOutdatedMerge() {
+		const app = await createTestProject({ text: "It was late." });
+		await app.controller.applyChange((transform) => transform.insert(13, createFootnote("Cited")));
+		mockReplies(app, ["Plan.", "It was overdue.[^1]", "Critique.", "It was overdue.[^1]"]);
+		const { branch } = await loadBranch(app.vault, await startTestBranch(app));
+		const getController = trackOpenController();
+		await renderUnlockedApp(app, `/branches/${branch.id}/merge`);
+		await screen.findByRole("button", { name: "Edit first" });
+		const controller = await getController();
+		await controller.applyChange((transform) => transform.insert(3, createFootnote("Added")));
+	}
+
+	test("shows the text to adopt", async () => {
+		await renderOutdatedMerge();
+
+		await pressButton("Merge");
+
+		await screen.findByText("You have edited this passage");
+		expect(screen.getByLabelText("Text to adopt")).toBeOnTheScreen();
+	});
+
+	test("keeps a typed marker on its own footnote", async () => {
+		await renderOutdatedMerge();
+		await pressButton("Edit first");
+		await fillField("Text to adopt", "It was very late.[^1]");
+
+		await pressButton("Merge");
+
+		await screen.findByText("You have edited this passage");
+		expect(screen.getByLabelText("Text to adopt")).toHaveDisplayValue("It was very late.[^2]");
+	});
 });

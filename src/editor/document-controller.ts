@@ -250,7 +250,9 @@ export class DocumentController {
 		this.body = transform.doc;
 		this.setSelection(selection);
 		for (const page of this.pages.slice(0, -1)) page.invalidateBody();
-		this.getActivePage()?.applySteps(transform.steps, selection.to);
+		// An open sheet acts on the selection, so a change from sync must not collapse it.
+		const cursorPosition = selection.from === selection.to ? selection.to : null;
+		this.getActivePage()?.applySteps(transform.steps, cursorPosition);
 	}
 
 	private setSelection(range: BodyRange): void {

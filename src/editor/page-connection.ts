@@ -53,7 +53,7 @@ export class PageConnection {
 		if (steps.length > 0) this.postMessage({ type: "confirmSteps", stepCount: steps.length });
 	}
 
-	applySteps(steps: readonly Step[], cursorPosition: number): void {
+	applySteps(steps: readonly Step[], cursorPosition: number | null): void {
 		if (!this.hasBody) return;
 		this.revision += 1;
 		this.postMessage({

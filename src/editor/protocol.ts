@@ -91,7 +91,8 @@ export type HostMessage =
 	| { type: "load"; revision: number; body: BodyJson; selection: BodyRange }
 	/** The replica applied the page's oldest `stepCount` unconfirmed steps. */
 	| { type: "confirmSteps"; stepCount: number }
-	| { type: "applySteps"; revision: number; steps: unknown[]; cursorPosition: number }
+	/** If `cursorPosition` is `null`, the page maps its own selection through the steps. */
+	| { type: "applySteps"; revision: number; steps: unknown[]; cursorPosition: number | null }
 	| { type: "drain" }
 	| { type: "runCommand"; command: EditorCommand };
 

@@ -1,5 +1,6 @@
 import { getPlainText } from "@/src/documents/body";
 import { bodySchema } from "@/src/documents/schema/body-schema";
+import { createBody, createParagraph } from "../support/body-nodes";
 import { createTestProject, loadDocumentText, restartAndUnlock } from "../support/test-vault";
 import { openTestDocument, ScriptedPage } from "./scripted-page";
 
@@ -131,4 +132,14 @@ test("the cursor position survives a restart", async () => {
 
 	const { selection } = await vault.documents.openDocument(documentId);
 	expect(selection.getValue()).toEqual({ from: 6, to: 6 });
+});
+
+test("an external commit does not move the page's cursor while text is selected", async () => {
+	const { controller, documentId, page } = await openTestDocument("Draft");
+	const body = createBody(createParagraph("Synced"), createParagraph("Draft"));
+	controller.revealRange({ from: 1, to: 6 });
+
+	await controller.runExternalCommit(async () => new Map([[documentId, body]]));
+
+	expect(page.findLastMessage("applySteps").cursorPosition).toBeNull();
 });

@@ -53,7 +53,7 @@ export class ReplicaClient {
 		if (!sendableSteps(state)) {
 			// Without a rebase, the transaction is exactly the app's change, so it can be one undo step.
 			closeHistory(transaction).setMeta("addToHistory", true);
-			if (!isFocused)
+			if (!isFocused && cursorPosition !== null)
 				transaction.setSelection(Selection.near(transaction.doc.resolve(cursorPosition), -1));
 		}
 		this.revision = revision;

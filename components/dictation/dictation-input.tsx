@@ -4,7 +4,7 @@ import { type ReactNode, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { TextInput, type TextInputProps } from "@/components/ui/text-input";
-import { useActiveProject } from "@/hooks/use-active-project";
+import { useActiveProjectId } from "@/hooks/use-active-project";
 import { useSheet } from "@/hooks/use-sheet";
 import {
 	type FieldContent,
@@ -31,7 +31,7 @@ export function DictationInput({
 	...props
 }: DictationInputProps): ReactNode {
 	const { label, value = "", multiline = false, submitBehavior = "newline", onChangeText } = props;
-	const { project } = useActiveProject();
+	const projectId = useActiveProjectId();
 	// The pathname changes when another screen covers this one, and the draft's key must not.
 	const [pathname] = useState(usePathname());
 	const selectionRef = useRef<FieldSelection>(undefined);
@@ -75,8 +75,8 @@ export function DictationInput({
 			<DictationSheet
 				isOpen={sheet.isOpen}
 				onClose={sheet.closeSheet}
-				draftKey={{ ownerId: project?.id ?? ROOT_ID, formName: `dictation${pathname}/${label}` }}
-				projectId={project?.id}
+				draftKey={{ ownerId: projectId ?? ROOT_ID, formName: `dictation${pathname}/${label}` }}
+				projectId={projectId}
 				getTarget={() => targetRef.current}
 				restoreTarget={(target) => {
 					targetRef.current = target;

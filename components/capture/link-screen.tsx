@@ -1,10 +1,10 @@
-import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { ScreenHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
 import { FallbackState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
+import { useScreenClosing } from "@/hooks/use-screen-closing";
 import { LinkReview } from "./link-review";
 
 export function LinkScreen({ requestId }: { requestId: string }): ReactNode {
@@ -13,12 +13,7 @@ export function LinkScreen({ requestId }: { requestId: string }): ReactNode {
 	const { value: request, failure } = useAsyncValue(requestId, () =>
 		store.loadRecord("linkRequests", requestId),
 	);
-	const [isClosing, setIsClosing] = useState(false);
-
-	function closeScreen(): void {
-		setIsClosing(true);
-		router.back();
-	}
+	const { isClosing, closeScreen } = useScreenClosing();
 
 	if (isClosing) return <Screen />;
 	if (request) return <LinkReview request={request} onClose={closeScreen} />;

@@ -6,22 +6,15 @@ import { Banner } from "@/components/ui/banner";
 import { ListRow } from "@/components/ui/list-row";
 import { BIOMETRIC_LABELS } from "@/components/vault/biometric-labels";
 import { BiometricSwitch } from "@/components/vault/biometric-switch";
+import { useBiometricStatus } from "@/components/vault/use-biometric-status";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
-import { useAsyncValue } from "@/hooks/use-async-value";
-import { useObservable } from "@/hooks/use-observable";
 import { setBiometricUnlock } from "@/src/actions/vault";
 import { hasErrorCode } from "@/src/services/app-error";
-import { readBiometricStatus } from "@/src/vault/biometric-key";
 
 export function BiometricRow(): ReactNode {
 	const vault = useVault();
-	const { services } = vault;
-	// The user can enrol a face or fingerprint while the app is in the background.
-	const isAppActive = useObservable(services.isAppActive);
-	const { value: status, reloadValue } = useAsyncValue(`biometrics/${isAppActive}`, () =>
-		readBiometricStatus(services),
-	);
+	const { value: status, reloadValue } = useBiometricStatus();
 	const [isPermissionDenied, setIsPermissionDenied] = useState(false);
 
 	const update = useAction(async (isEnabled: boolean) => {
@@ -33,7 +26,7 @@ export function BiometricRow(): ReactNode {
 		reloadValue();
 	});
 	const settingsLink = useAction(async () => {
-		await services.systemUi.openSettings();
+		await vault.services.systemUi.openSettings();
 		setIsPermissionDenied(false);
 	});
 

@@ -4,19 +4,17 @@ import { ErrorText } from "@/components/ui/text-field";
 import { useServices } from "@/contexts/services-context";
 import { useSession } from "@/contexts/session-context";
 import { useAction } from "@/hooks/use-action";
-import { useAsyncValue } from "@/hooks/use-async-value";
 import { useObservable } from "@/hooks/use-observable";
 import { hasErrorCode } from "@/src/services/app-error";
-import { readBiometricStatus } from "@/src/vault/biometric-key";
 import { BIOMETRIC_LABELS } from "./biometric-labels";
+import { useBiometricStatus } from "./use-biometric-status";
 
 /** The lock screen's biometric button. It is absent unless biometric unlock is on and available. */
 export function BiometricUnlock({ canAutoPrompt }: { canAutoPrompt: boolean }): ReactNode {
 	const session = useSession();
-	const services = useServices();
-	const isAppActive = useObservable(services.isAppActive);
+	const isAppActive = useObservable(useServices().isAppActive);
 	const isPromptDue = useObservable(session.biometricPrompt.isDue);
-	const status = useAsyncValue(`biometrics/${isAppActive}`, () => readBiometricStatus(services));
+	const status = useBiometricStatus();
 	const kind = status.value?.isEnabled ? status.value.kind : undefined;
 
 	function handleFailure(error: unknown): void {

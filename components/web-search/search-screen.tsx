@@ -1,9 +1,9 @@
-import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { ScreenHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
 import { FallbackState } from "@/components/ui/states";
 import { useRecord, useRecords } from "@/hooks/use-records";
+import { useScreenClosing } from "@/hooks/use-screen-closing";
 import { ROOT_ID } from "@/src/stores/tables";
 import { SearchResults } from "./search-results";
 import { SearchReview } from "./search-review";
@@ -14,12 +14,7 @@ export function SearchScreen({ requestId }: { requestId: string }): ReactNode {
 	const project = useRecords("projects", ROOT_ID).records.find(
 		({ id }) => id === request?.projectId,
 	);
-	const [isClosing, setIsClosing] = useState(false);
-
-	function closeScreen(): void {
-		setIsClosing(true);
-		router.back();
-	}
+	const { isClosing, closeScreen } = useScreenClosing();
 
 	// Closing deletes the request, which must not show as an error while the screen slides away.
 	if (isClosing) return <Screen />;

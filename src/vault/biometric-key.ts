@@ -4,7 +4,7 @@ import type { Services } from "@/src/services/services";
 import { isVaultDataKey } from "./data-key";
 import { readVaultHeader, updateVaultHeader } from "./vault-header";
 
-interface BiometricStatus {
+export interface BiometricStatus {
 	/** It is `undefined` if the device has no usable biometrics. */
 	readonly kind: BiometricKind | undefined;
 	readonly isEnabled: boolean;

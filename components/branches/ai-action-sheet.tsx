@@ -33,7 +33,7 @@ const directionSchema = branchSchema.pick({ prompt: true });
 export function AiActionSheet({ controller, isOpen, onClose }: EditorSheetProps): ReactNode {
 	const vault = useVault();
 	const isNarrow = useIsNarrow();
-	// The sheet gives way to the grounding screen, and returns after it.
+	// The sheet is closed while the grounding screen covers it, and then reopens.
 	const isCovered = useIsCovered(isOpen);
 	const { isProbing } = useHostProbe(isOpen);
 	const { value: preview } = useAsyncValue(`${controller.documentId}/${isOpen}/${isProbing}`, () =>

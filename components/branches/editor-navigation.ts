@@ -12,7 +12,7 @@ export function leaveBranch(branch: Branch): void {
 	else returnToEditor(branch);
 }
 
-/** Returns a function that confirms an adoption to the user and shows the changed page. */
+/** Returns a function that confirms an adoption to the user and shows the changed document. */
 export function useFinishAdoption(branch: Branch): () => void {
 	const { systemUi } = useServices();
 	const showToast = useShowToast();

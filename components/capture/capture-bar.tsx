@@ -48,7 +48,7 @@ export function CaptureBar({ project, text, onChangeText }: CaptureBarProps): Re
 	const recording = useActiveRecording();
 	const [isRecordButtonHeld, setIsRecordButtonHeld] = useState(false);
 	const isKeptLocal = isResearchKeptLocal(useSettings(), project);
-	const hasRoomForPdfButton = !useIsNarrow() || text === "";
+	const isPdfButtonVisible = !useIsNarrow() || text === "";
 	const isLink = isLinkText(text);
 	const canAddLink = isLink && !isKeptLocal;
 	// A bare name with a dot, such as "node.js", may be a query.
@@ -82,7 +82,7 @@ export function CaptureBar({ project, text, onChangeText }: CaptureBarProps): Re
 							text === "" && { height: LINE_HEIGHT * fontScale + PADDING_HEIGHT },
 						]}
 						trailing={
-							hasRoomForPdfButton && (
+							isPdfButtonVisible && (
 								<IconButton
 									icon={Paperclip}
 									label="Add a PDF"

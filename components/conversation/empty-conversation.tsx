@@ -3,7 +3,7 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { openGroundingScreen } from "@/components/grounding/grounding-summary";
-import { useSelection } from "@/components/grounding/use-selection";
+import { useGroundingSelection } from "@/components/grounding/use-grounding-selection";
 import { openTab } from "@/components/navigation/tabs";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -21,7 +21,7 @@ interface EmptyConversationProps {
 }
 
 export function EmptyConversation({ scope, onAsk }: EmptyConversationProps): ReactNode {
-	const { value: selection, failure, reloadValue } = useSelection(scope);
+	const { value: selection, failure, reloadValue } = useGroundingSelection(scope);
 	if (failure)
 		return (
 			<ErrorState

@@ -10,7 +10,7 @@ interface ListSheetProps extends PropsWithChildren {
 	height: number;
 	/** The list cannot scroll before this is called. */
 	onOpened?(): void;
-	/** Called when the sheet has slid away, and must unmount it. */
+	/** Called after the closing animation, and must unmount it. */
 	onClose(): void;
 }
 

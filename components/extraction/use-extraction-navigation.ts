@@ -9,7 +9,7 @@ import type { ExtractedCitation, Extraction } from "@/src/stores/schemas/extract
 
 interface ExtractionNavigation {
 	showRange(range: BodyRange): void;
-	/** Opens the source of a clipped citation, and shows any other citation on the page. */
+	/** Opens the source of a clipped citation, and shows any other citation in the document. */
 	openCitation(citation: ExtractedCitation): void;
 }
 

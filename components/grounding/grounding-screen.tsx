@@ -19,11 +19,11 @@ import { useAction } from "@/hooks/use-action";
 import { useIsNarrow } from "@/hooks/use-text-space";
 import { updateGroundingSelection } from "@/src/actions/grounding";
 import type { GroundingScope, ResolvedSelection } from "@/src/ai/grounding/selection";
-import { useSelection } from "./use-selection";
+import { useGroundingSelection } from "./use-grounding-selection";
 
 /** Chooses the sources and entities that a model may read for a document or the conversation. */
 export function GroundingScreen({ scope }: { scope: GroundingScope }): ReactNode {
-	const { value: selection, failure, reloadValue } = useSelection(scope);
+	const { value: selection, failure, reloadValue } = useGroundingSelection(scope);
 	const ownerLabel = scope.ownerId === scope.projectId ? "your questions" : "this document";
 	return (
 		<Screen>

@@ -9,7 +9,7 @@ import { Touchable } from "@/components/ui/touchable";
 import type { GroundingScope, ResolvedSelection } from "@/src/ai/grounding/selection";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 import { FONTS } from "@/theme/typography";
-import { useSelection } from "./use-selection";
+import { useGroundingSelection } from "./use-grounding-selection";
 
 export function openGroundingScreen({ projectId, ownerId, isRemote }: GroundingScope): void {
 	router.push({
@@ -20,7 +20,7 @@ export function openGroundingScreen({ projectId, ownerId, isRemote }: GroundingS
 
 /** One line that says what a model may read, and opens the choice. */
 export function GroundingSummary({ scope }: { scope: GroundingScope }): ReactNode {
-	const { value: selection } = useSelection(scope);
+	const { value: selection } = useGroundingSelection(scope);
 	return (
 		<Touchable onPress={() => openGroundingScreen(scope)} style={styles.row}>
 			<Icon icon={Library} size={16} color="textSecondary" />

@@ -31,16 +31,16 @@ const STATUSES: Record<Finding["status"], { label: string; icon: LucideIcon; ton
 
 interface FindingRowProps {
 	finding: Finding;
-	/** Omit it if the checked text is not on the page. */
-	onShowOnPage?(): void;
+	/** Omit it if the checked text is not in the document. */
+	onShowInDocument?(): void;
 }
 
-/** A press opens the source where there is one, and otherwise the page. */
-export function FindingRow({ finding, onShowOnPage }: FindingRowProps): ReactNode {
+/** A press opens the source where there is one, and otherwise the document. */
+export function FindingRow({ finding, onShowInDocument }: FindingRowProps): ReactNode {
 	const { kind, status, text, location } = finding;
 	const { label, icon, tone } = STATUSES[status];
 	const detail = describeLocation(finding);
-	const onPress = location ? () => openSourceLocation(location) : onShowOnPage;
+	const onPress = location ? () => openSourceLocation(location) : onShowInDocument;
 	const content = (
 		<>
 			<Icon icon={icon} color={tone} />
@@ -62,14 +62,14 @@ export function FindingRow({ finding, onShowOnPage }: FindingRowProps): ReactNod
 		<View style={styles.row}>
 			<Touchable onPress={onPress} style={[styles.content, styles.touchable]}>
 				{content}
-				{!onShowOnPage && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
+				{!onShowInDocument && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
 			</Touchable>
-			{onShowOnPage && (
+			{onShowInDocument && (
 				<IconButton
 					icon={PencilLine}
 					label="Show on your page"
 					color="textSecondary"
-					onPress={onShowOnPage}
+					onPress={onShowInDocument}
 				/>
 			)}
 		</View>

@@ -40,13 +40,13 @@ export function VerificationResult({ controller, range }: VerificationResultProp
 		},
 	);
 
-	const { runAction: showOnPage } = useAction(async (finding: Finding) => {
+	const { runAction: showInDocument } = useAction(async (finding: Finding) => {
 		if (checkedBodyRef.current) await revealFinding(controller, checkedBodyRef.current, finding);
 		router.dismissTo(`/documents/${documentId}`);
 	});
 
 	function renderRow(finding: Finding): ReactElement {
-		return <FindingRow finding={finding} onShowOnPage={() => showOnPage(finding)} />;
+		return <FindingRow finding={finding} onShowInDocument={() => showInDocument(finding)} />;
 	}
 
 	if (failure)

@@ -16,7 +16,7 @@ export function SearchScreen({ requestId }: { requestId: string }): ReactNode {
 	);
 	const { isClosing, closeScreen } = useScreenClosing();
 
-	// Closing deletes the request, which must not show as an error while the screen slides away.
+	// Closing deletes the request, which must not show as an error during the closing animation.
 	if (isClosing) return <Screen />;
 	if (!request || !project) {
 		return (

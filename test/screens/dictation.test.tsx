@@ -49,12 +49,20 @@ test("Cancel asks before it discards text", async () => {
 	await waitFor(() => expect(screen.queryByLabelText("Dictated text")).not.toBeOnTheScreen());
 });
 
-test("after a lock the panel returns paused with its text", async () => {
+test("a lock stops speech recognition", async () => {
 	const { clock, recognizeSpeech } = await openEditor();
 	await dictateUtterance(clock);
 
 	await triggerAutoLock(clock);
+
 	expect(recognizeSpeech.mock.lastCall[2].aborted).toBe(true);
+});
+
+test("after a lock the panel returns paused with its text", async () => {
+	const { clock } = await openEditor();
+	await dictateUtterance(clock);
+
+	await triggerAutoLock(clock);
 	await unlockVault();
 
 	expect(await screen.findByDisplayValue(SAMPLE_UTTERANCES[0])).toBeOnTheScreen();

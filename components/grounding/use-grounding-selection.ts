@@ -17,7 +17,7 @@ const INPUT_TABLES: TableName[] = [
 ];
 
 /** Loads the selection of `scope`, and again whenever a record that decides it changes. */
-export function useSelection(
+export function useGroundingSelection(
 	scope: GroundingScope,
 ): ReturnType<typeof useAsyncValue<ResolvedSelection>> {
 	const { store } = useVault();

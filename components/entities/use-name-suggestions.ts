@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
-import { useEffect, useState } from "react";
 import { useVault } from "@/contexts/vault-context";
 import { useAbortableTask } from "@/hooks/use-abortable-task";
+import { useTableChangeCount } from "@/hooks/use-table-change-count";
 import { loadNameSuggestions, type NameSuggestions } from "@/src/actions/name-suggestions";
 
 /** A job marks a document whose deletion is pending. */
@@ -13,17 +13,7 @@ export function useNameSuggestions(
 ): ReturnType<typeof useAbortableTask<NameSuggestions>> {
 	const vault = useVault();
 	const isFocused = useIsFocused();
-	const [changeCount, setChangeCount] = useState(0);
-
-	useEffect(() => {
-		if (!isFocused) return;
-		const subscriptions = SOURCE_TABLES.map((table) =>
-			vault.store.subscribeToTable(table, () => setChangeCount((count) => count + 1)),
-		);
-		return () => {
-			for (const unsubscribe of subscriptions) unsubscribe();
-		};
-	}, [vault, isFocused]);
+	const changeCount = useTableChangeCount(SOURCE_TABLES, isFocused);
 
 	return useAbortableTask(isFocused ? `${projectId}/${changeCount}` : undefined, (signal) =>
 		loadNameSuggestions(vault, projectId, signal),

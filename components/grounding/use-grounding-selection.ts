@@ -1,6 +1,6 @@
-import { useEffect, useState } from "react";
 import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
+import { useTableChangeCount } from "@/hooks/use-table-change-count";
 import {
 	type GroundingScope,
 	loadSelection,
@@ -21,16 +21,7 @@ export function useGroundingSelection(
 	scope: GroundingScope,
 ): ReturnType<typeof useAsyncValue<ResolvedSelection>> {
 	const { store } = useVault();
-	const [changeCount, setChangeCount] = useState(0);
-
-	useEffect(() => {
-		const subscriptions = INPUT_TABLES.map((table) =>
-			store.subscribeToTable(table, () => setChangeCount((count) => count + 1)),
-		);
-		return () => {
-			for (const unsubscribe of subscriptions) unsubscribe();
-		};
-	}, [store]);
+	const changeCount = useTableChangeCount(INPUT_TABLES);
 
 	return useAsyncValue(`${scope.ownerId}/${scope.isRemote}/${changeCount}`, () =>
 		loadSelection(store, scope),

@@ -52,7 +52,10 @@ export function CitationSheet(props: EditorSheetProps): ReactNode {
 					submitLabel="Save"
 					initialText={edited.citation.locator}
 					schema={locatorSchema}
-					draftKey={{ ownerId: controller.documentId, formName: `locator/${edited.position}` }}
+					draftKey={{
+						ownerId: controller.documentId,
+						formName: `locator/${edited.citation.sourceId}/${edited.position}`,
+					}}
 					onSubmit={(locator) => setCitationLocator(controller, edited, locator)}
 				/>
 			)}

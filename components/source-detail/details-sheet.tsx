@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactNode, type Ref, useRef } from "react";
+import { type ReactNode, type Ref, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { FormField } from "@/components/ui/form-field";
 import { Section } from "@/components/ui/section";
@@ -50,25 +50,29 @@ interface DetailsFormProps {
 function DetailsForm({ ref, source, onClose }: DetailsFormProps): ReactNode {
 	const vault = useVault();
 	const { id, title, author, publicationDate, reference } = source;
-	const form = useForm({
-		resolver: zodResolver(sourceDetailsSchema),
-		defaultValues: { title, author, publicationDate, reference },
-	});
+	const [defaultValues] = useState({ title, author, publicationDate, reference });
+	const form = useForm({ resolver: zodResolver(sourceDetailsSchema), defaultValues });
 	const saving = useAction(
-		(details: SourceDetails) => updateSourceDetails(vault, id, details).then(onClose),
+		(details: SourceDetails) => updateSourceDetails(vault, id, pickEdits(details)).then(onClose),
 		"inline",
 	);
 	const submitForm = form.handleSubmit((details) => saving.runAction(details));
 
+	/** Omits the unedited fields, which sync may have changed since the form opened. */
+	function pickEdits(details: SourceDetails): Partial<SourceDetails> {
+		const editedFields = FIELDS.filter(({ name }) => details[name] !== defaultValues[name]);
+		return Object.fromEntries(editedFields.map(({ name }) => [name, details[name]]));
+	}
+
 	function hasChanges(): boolean {
-		return FIELDS.some(({ name }) => form.getValues(name) !== source[name]);
+		return Object.keys(pickEdits(form.getValues())).length > 0;
 	}
 
 	useFormDraft({
 		ownerId: id,
 		formName: "sourceDetails",
-		getUnsavedValues: () => (hasChanges() ? form.getValues() : undefined),
-		restoreValues: (values) => form.reset(values),
+		getUnsavedValues: () => (hasChanges() ? pickEdits(form.getValues()) : undefined),
+		restoreValues: (edits) => form.reset({ ...defaultValues, ...edits }),
 	});
 
 	return (

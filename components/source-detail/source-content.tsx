@@ -34,14 +34,12 @@ interface SourceContentProps extends SourceRouteOptions {
 	sourceText: SourceText | undefined;
 	/** Fills the Text tab while there is no `sourceText`. */
 	textFallback: ReactNode;
-	onTextChange(): void;
 }
 
 export function SourceContent({
 	source,
 	sourceText,
 	textFallback,
-	onTextChange,
 	match,
 	documentId,
 }: SourceContentProps): ReactNode {
@@ -77,7 +75,6 @@ export function SourceContent({
 	function showCorrection(correctedRange: TextMatch): void {
 		showPassage(correctedRange);
 		search.setTypedText(undefined);
-		onTextChange();
 	}
 
 	function openSearch(): void {

@@ -5,8 +5,9 @@ import { Screen } from "@/components/ui/screen";
 import { ErrorState, FallbackState, LoadingState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAsyncValue } from "@/hooks/use-async-value";
-import { useRecord } from "@/hooks/use-records";
+import { useRecord, useStoreSnapshot } from "@/hooks/use-records";
 import { loadSourceText } from "@/src/actions/sources";
+import { CONTENT_FIELD } from "@/src/stores/revision";
 import type { Source } from "@/src/stores/schemas/source";
 import { MissingText } from "./missing-text";
 import { SourceContent, type SourceRouteOptions } from "./source-content";
@@ -34,7 +35,12 @@ function SourceTextLoader(props: SourceRouteOptions & { source: Source }): React
 	const { source } = props;
 	const vault = useVault();
 	const isRead = source.state === "summarising" || source.state === "ready";
-	const { value, failure, reloadValue } = useAsyncValue(`${source.id}/${isRead}`, async () => {
+	const textWriteTime = useStoreSnapshot(
+		"sources",
+		(store) => store.getRevision("sources", source.id)?.fieldWrites[CONTENT_FIELD]?.logicalTime,
+	);
+	const textKey = `${source.id}/${isRead}/${textWriteTime}`;
+	const { value, failure, reloadValue } = useAsyncValue(textKey, async () => {
 		const sourceText = await loadSourceText(vault, source.id);
 		return { sourceText: sourceText?.text.trim() ? sourceText : undefined };
 	});
@@ -43,7 +49,6 @@ function SourceTextLoader(props: SourceRouteOptions & { source: Source }): React
 		<SourceContent
 			{...props}
 			sourceText={value?.sourceText}
-			onTextChange={reloadValue}
 			textFallback={
 				failure ? (
 					<ErrorState

@@ -1,9 +1,14 @@
 import { fireEventAsync } from "@testing-library/react-native";
-import { screen } from "expo-router/testing-library";
+import { screen, waitFor } from "expo-router/testing-library";
 import { createDocument } from "@/src/actions/documents";
-import { deleteSource } from "@/src/actions/sources";
+import { deleteSource, updateSourceDetails } from "@/src/actions/sources";
 import { createSourceProject } from "../actions/clips-fixture";
-import { fillField, pressButton, renderUnlockedApp } from "../support/render-app";
+import {
+	fillField,
+	pressButton,
+	renderAppWithVault,
+	renderUnlockedApp,
+} from "../support/render-app";
 
 const DOCUMENT_COUNT = 40;
 
@@ -33,6 +38,23 @@ test("edited details are not discarded without a question", async () => {
 	await pressButton("Cancel");
 
 	expect(await screen.findByText("Discard your changes to these details?")).toBeOnTheScreen();
+});
+
+test("saving details keeps a field that changed while the form was open", async () => {
+	const app = await createSourceProject();
+	const vault = await renderAppWithVault(app, `/sources/${app.source.id}`);
+	for (const label of ["More", "Edit details"]) await pressButton(label);
+	await fillField("Author", "Ostrava Turbines");
+	await updateSourceDetails(vault, app.source.id, { reference: "Exhibit 3" });
+
+	await pressButton("Save");
+
+	await waitFor(() =>
+		expect(vault.store.getRecord("sources", app.source.id)).toMatchObject({
+			author: "Ostrava Turbines",
+			reference: "Exhibit 3",
+		}),
+	);
 });
 
 test("the original of a deleted source offers the way back", async () => {

@@ -1,6 +1,7 @@
 import { configure, fireEventAsync } from "@testing-library/react-native";
 import { renderRouter, screen, waitFor } from "expo-router/testing-library";
 import { ServicesContext } from "@/contexts/services-context";
+import { VaultSession } from "@/src/session/vault-session";
 import { createTestServices, PASSPHRASE } from "./test-device";
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -28,6 +29,17 @@ export async function renderUnlockedApp({ device, session }, initialUrl = "/") {
 	// `toBeNull` would print the whole fiber tree for each failed poll, which takes a second.
 	await waitFor(() => expect(screen.queryByText("Welcome back")).not.toBeOnTheScreen());
 	return services;
+}
+
+/** Like `renderUnlockedApp`, and returns the app's vault, through which a test can write as sync does. */
+export async function renderAppWithVault(app, initialUrl) {
+	const unlock = jest.spyOn(VaultSession.prototype, "unlockWithPassphrase");
+	try {
+		await renderUnlockedApp(app, initialUrl);
+		return await unlock.mock.results[0].value;
+	} finally {
+		unlock.mockRestore();
+	}
 }
 
 export async function pressButton(name) {

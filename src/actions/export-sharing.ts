@@ -10,6 +10,7 @@ const metadataSchema = z.object({
 	file: z.object({ name: z.string(), mimeType: z.string() }),
 	destination: z.string(),
 	text: z.string(),
+	isLogged: z.boolean().optional(),
 });
 
 interface PreparedExport extends z.infer<typeof metadataSchema> {
@@ -26,7 +27,8 @@ export async function logAndShareFile(
 	signal: AbortSignal,
 ): Promise<void> {
 	if (vault.isLocked()) return deferExport(vault, preparedExport, signal);
-	await logExport(vault, preparedExport, signal);
+	if (!preparedExport.isLogged) await logExport(vault, preparedExport, signal);
+	if (vault.isLocked()) return deferExport(vault, { ...preparedExport, isLogged: true }, signal);
 	await vault.services.shareSheet.shareFile(preparedExport.file);
 }
 

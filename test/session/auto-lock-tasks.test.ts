@@ -130,21 +130,31 @@ describe("an import during an auto-lock", () => {
 	});
 });
 
-describe("an export during an auto-lock", () => {
+async function exportWordFile({ vault, controller }) {
+	const item = await loadDocumentItem(vault, controller);
+	const options = {
+		formatName: "word",
+		paperSize: "A4",
+		includesConfidentialCitations: false,
+	} as const;
+	await vault.tasks.trackTask(exportPlainFile(vault, item, options, new AbortController().signal));
+}
+
+async function createExportProject() {
+	const app = await createTestProject({ text: MARKER });
+	const outputBytes = encodeUtf8(MARKER);
+	app.vault.converter.runConversion = async () => ({ result: null, outputBytes });
+	return app;
+}
+
+describe.each([
+	["conversion", (app) => autoLockDuring(app, app.vault.converter, "runConversion")],
+	["logging", (app) => autoLockDuring(app, app.vault.store, "commitChanges")],
+])("an export with an auto-lock during its %s", (_name, scheduleAutoLock) => {
 	async function exportDuringAutoLock() {
-		const app = await createTestProject({ text: MARKER });
-		const { vault, controller } = app;
-		const item = await loadDocumentItem(vault, controller);
-		const options = {
-			formatName: "word",
-			paperSize: "A4",
-			includesConfidentialCitations: false,
-		} as const;
-		vault.converter.runConversion = async () => ({ result: null, outputBytes: encodeUtf8(MARKER) });
-		autoLockDuring(app, vault.converter, "runConversion");
-		await vault.tasks.trackTask(
-			exportPlainFile(vault, item, options, new AbortController().signal),
-		);
+		const app = await createExportProject();
+		scheduleAutoLock(app);
+		await exportWordFile(app);
 		await waitUntilKeyDropped(app);
 		return app;
 	}
@@ -166,6 +176,15 @@ describe("an export during an auto-lock", () => {
 		await Promise.all([sharePendingExport(vault), sharePendingExport(vault)]);
 
 		expect(device.receiveFile.mock.calls.map(([{ bytes }]) => decodeUtf8(bytes))).toEqual([MARKER]);
+	});
+
+	test("is logged once", async () => {
+		const { session, projectId } = await exportDuringAutoLock();
+		const vault = await session.unlockWithPassphrase(PASSPHRASE);
+
+		await sharePendingExport(vault);
+
+		expect(await vault.store.listRecordIds("crossings", projectId)).toHaveLength(1);
 	});
 });
 

@@ -70,7 +70,10 @@ export class BackupFlow {
 			const summary = await vault.tasks.trackTask(
 				this.writeBackup(vault, header, appendBytes, signal).finally(() => header.key.fill(0)),
 			);
-			await logBackup(await this.session.waitUntilUnlocked(), signal);
+			const unlockedVault = await this.session.waitUntilUnlocked();
+			await vault.tasks.trackTask(logBackup(unlockedVault, signal));
+			// An auto-lock can also start while the Crossings are committed.
+			await this.session.waitUntilUnlocked();
 			throwIfAborted(signal);
 			this.state.setValue({ status: "shared", summary });
 		};

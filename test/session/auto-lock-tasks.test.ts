@@ -16,7 +16,7 @@ import {
 } from "../support/test-backup";
 import { PASSPHRASE } from "../support/test-device";
 import { loadAllTexts } from "../support/test-records";
-import { waitUntilLocked } from "../support/test-session";
+import { getStatus, waitUntilLocked } from "../support/test-session";
 import { createTestProject, restartAndUnlock } from "../support/test-vault";
 import { waitUntil } from "../support/wait-until";
 
@@ -77,6 +77,22 @@ describe("a backup during an auto-lock", () => {
 
 		expect(device.receiveFile).not.toHaveBeenCalled();
 	});
+});
+
+test("a backup with an auto-lock during its logging is shared only after the unlock", async () => {
+	const app = await createTestProject();
+	const { device, session, vault } = app;
+	const statusesAtShare = [];
+	device.receiveFile.mockImplementation(() => statusesAtShare.push(getStatus(session)));
+	const backup = runBackup(app, ({ fraction }) => {
+		if (fraction === 1) autoLockDuring(app, vault.store, "commitChanges");
+	});
+	await waitUntilKeyDropped(app);
+
+	await session.unlockWithPassphrase(PASSPHRASE);
+	await backup;
+
+	expect(statusesAtShare).toEqual(["unlocked"]);
 });
 
 test("a restore during an auto-lock is complete when the key is dropped", async () => {

@@ -34,7 +34,9 @@ export function PlainFileForm({ item, formatName, action }: PlainFileFormProps):
 		getDefaultPaperSize(new Intl.DateTimeFormat().resolvedOptions().locale),
 	);
 	const [includesConfidentialCitations, setIncludesConfidentialCitations] = useState(false);
-	const names = useAbortableTask(String(includesConfidentialCitations), (signal) =>
+	// The sheet can rename the document, and the title is checked too.
+	const checkKey = `${includesConfidentialCitations}/${item.content.title}`;
+	const names = useAbortableTask(checkKey, (signal) =>
 		listProtectedNames(vault, item, includesConfidentialCitations, signal),
 	);
 	const citationCount = item.confidentialCitationCount;

@@ -1,7 +1,7 @@
 import { fireEventAsync } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
 import { fillField, pressButton, renderUnlockedApp } from "../support/render-app";
-import { insertSource } from "../support/research-records";
+import { insertEntity, insertSource } from "../support/research-records";
 import { PASSPHRASE } from "../support/test-device";
 import { createTestProject } from "../support/test-vault";
 
@@ -53,4 +53,19 @@ test("a refused archive password stays in its field", async () => {
 	await screen.findByRole("alert");
 
 	expect(screen.getByLabelText("Archive password")).toHaveDisplayValue(PASSPHRASE);
+});
+
+test("renaming a document checks its new title for protected names", async () => {
+	const app = await createTestProject();
+	await insertEntity(app, "Dana Okafor", { protected: true });
+	await renderUnlockedApp(app, `/documents/${app.documentId}`);
+	for (const label of ["More", "Export"]) await pressButton(label);
+	await fireEventAsync.press(await screen.findByRole("radio", { name: "Word" }));
+	await screen.findByText(/No protected names/);
+
+	await pressButton("Rename");
+	await fillField("Title", "Call with Dana Okafor");
+	await fireEventAsync(screen.getByLabelText("Title"), "submitEditing");
+
+	expect(await screen.findByText(/It mentions 1 protected name/)).toBeOnTheScreen();
 });

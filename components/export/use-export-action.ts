@@ -4,8 +4,7 @@ import type { SheetControlProps } from "@/components/ui/sheet";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import type { ExportStage } from "@/src/actions/export";
-
-type ExportFile = (signal: AbortSignal, onStage: (stage: ExportStage) => void) => Promise<void>;
+import { type ExportFile, runExportTask } from "@/src/actions/export-task";
 
 export interface ExportAction extends ReturnType<typeof useAction<[ExportFile]>> {
 	/** Defined during an export, and then until the sheet has finished closing. */
@@ -19,7 +18,8 @@ export interface ExportAction extends ReturnType<typeof useAction<[ExportFile]>>
  * behind an auto-lock, although that unmounts the sheet.
  */
 export function useExportAction({ isOpen, onClose }: SheetControlProps): ExportAction {
-	const { isLocked, tasks } = useVault();
+	const vault = useVault();
+	const { isLocked } = vault;
 	const [stage, setStage] = useState<ExportStage>();
 	const controllerRef = useRef<AbortController>(undefined);
 
@@ -35,10 +35,10 @@ export function useExportAction({ isOpen, onClose }: SheetControlProps): ExportA
 		controllerRef.current = new AbortController();
 		const { signal } = controllerRef.current;
 		const cancellation = new Promise((resolve) => signal.addEventListener("abort", resolve));
-		const task = exportFile(signal, (nextStage) => {
+		const task = runExportTask(vault, exportFile, signal, (nextStage) => {
 			if (!signal.aborted) setStage(nextStage);
 		});
-		await Promise.race([cancellation, tasks.trackTask(task)]);
+		await Promise.race([cancellation, task]);
 		if (!signal.aborted) onClose();
 	}, "inline");
 

@@ -26,10 +26,8 @@ export async function logAndShareFile(
 	preparedExport: PreparedExport,
 	signal: AbortSignal,
 ): Promise<void> {
-	if (vault.isLocked()) return deferExport(vault, preparedExport, signal);
-	if (!preparedExport.isLogged) await logExport(vault, preparedExport, signal);
-	if (vault.isLocked()) return deferExport(vault, { ...preparedExport, isLogged: true }, signal);
-	await vault.services.shareSheet.shareFile(preparedExport.file);
+	const canShare = await vault.tasks.trackTask(logOrDeferExport(vault, preparedExport, signal));
+	if (canShare) await vault.services.shareSheet.shareFile(preparedExport.file);
 }
 
 /** Commits the outbound Crossing of an export, unless `signal` has aborted. */
@@ -54,6 +52,22 @@ export async function sharePendingExport(vault: UnlockedVault): Promise<void> {
 	const { metadata, bytes } = await decryptResult(vault, encryptedExport, metadataSchema);
 	const preparedExport = { ...metadata, file: { ...metadata.file, bytes } };
 	await logAndShareFile(vault, preparedExport, new AbortController().signal);
+}
+
+/** Returns false if the export is deferred. An auto-lock can also start during the commit. */
+async function logOrDeferExport(
+	vault: UnlockedVault,
+	preparedExport: PreparedExport,
+	signal: AbortSignal,
+): Promise<boolean> {
+	let { isLogged } = preparedExport;
+	if (!isLogged && !vault.isLocked()) {
+		await logExport(vault, preparedExport, signal);
+		isLogged = true;
+	}
+	if (!vault.isLocked()) return true;
+	await deferExport(vault, { ...preparedExport, isLogged }, signal);
+	return false;
 }
 
 async function deferExport(

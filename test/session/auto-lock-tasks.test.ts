@@ -1,6 +1,7 @@
 import { exportPlainFile } from "@/src/actions/export";
 import { loadDocumentItem } from "@/src/actions/export-items";
 import { sharePendingExport } from "@/src/actions/export-sharing";
+import { runExportTask } from "@/src/actions/export-task";
 import { ImportFlow } from "@/src/actions/import-flow";
 import { getPlainText } from "@/src/documents/body";
 import { systemClock } from "@/src/services/clock";
@@ -153,7 +154,11 @@ async function exportWordFile({ vault, controller }) {
 		paperSize: "A4",
 		includesConfidentialCitations: false,
 	} as const;
-	await vault.tasks.trackTask(exportPlainFile(vault, item, options, new AbortController().signal));
+	await runExportTask(
+		vault,
+		(signal, onStage) => exportPlainFile(vault, item, options, signal, onStage),
+		new AbortController().signal,
+	);
 }
 
 async function createExportProject() {
@@ -202,6 +207,19 @@ describe.each([
 
 		expect(await vault.store.listRecordIds("crossings", projectId)).toHaveLength(1);
 	});
+});
+
+test("an auto-lock drops the key while an export's share sheet is open", async () => {
+	const app = await createExportProject();
+	const { device, vault } = app;
+	device.receiveFile.mockReturnValue(new Promise(() => undefined));
+	void exportWordFile(app);
+	await waitUntil(() => device.receiveFile.mock.calls.length > 0);
+
+	device.clock.advanceTime(300_000);
+	await waitUntilKeyDropped(app);
+
+	expect(() => vault.cipher.getDataKey()).toThrow(expect.objectContaining({ code: "vaultLocked" }));
 });
 
 test("a result that waits for an unlock never reaches the vault created after an erase", async () => {

@@ -7,7 +7,7 @@ import { createArbitraryBody } from "../support/arbitrary-body";
 import { createNode } from "../support/body-nodes";
 import { generateText } from "../support/version-fixtures";
 
-const wrapEach = (type, nodes) => nodes.map((node) => createNode(type, node));
+const wrapNodes = (type, nodes) => nodes.map((node) => createNode(type, node));
 
 test("the generated bodies cover every node and mark of the schema", () => {
 	const names = new Set(["doc"]);
@@ -38,18 +38,18 @@ test("a delta reproduces a body whose blocks were added, removed and reordered",
 });
 
 test.each([
-	["paragraphs", (lines) => wrapEach("paragraph", lines)],
+	["paragraphs", (lines) => wrapNodes("paragraph", lines)],
 	["one paragraph", (lines) => [createNode("paragraph", lines.join(" "))]],
 	[
 		"one list",
-		(lines) => [createNode("orderedList", ...wrapEach("listItem", wrapEach("paragraph", lines)))],
+		(lines) => [createNode("orderedList", ...wrapNodes("listItem", wrapNodes("paragraph", lines)))],
 	],
 	[
 		"one table",
 		(lines) => [
 			createNode(
 				"table",
-				...wrapEach("tableRow", wrapEach("tableCell", wrapEach("paragraph", lines))),
+				...wrapNodes("tableRow", wrapNodes("tableCell", wrapNodes("paragraph", lines))),
 			),
 		],
 	],
@@ -74,7 +74,7 @@ test("an edit among repeated blocks gives a delta under 500 characters", () => {
 		.map((word) => (word.length % 2 ? "Yes" : "No"));
 	const editedAnswers = answers.map((answer, index) => (index === 5 ? "Unknown" : answer));
 	const [keyframe, target] = [answers, editedAnswers].map((texts) =>
-		stringifyByBlock(createNode("doc", ...wrapEach("paragraph", texts))),
+		stringifyByBlock(createNode("doc", ...wrapNodes("paragraph", texts))),
 	);
 
 	expect(JSON.stringify(createDelta(keyframe, target)).length).toBeLessThan(500);

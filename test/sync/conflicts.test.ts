@@ -53,13 +53,21 @@ test("a conflict is recorded on both devices", async () => {
 		expect(vault.store.getRecords("conflicts", documentId)).toMatchObject([{ deviceName: "iPad" }]);
 });
 
-test("dismissing a conflict removes it everywhere and keeps its Version", async () => {
+test("dismissing a conflict removes it from the other device", async () => {
 	const { phone, tablet, documentId } = await createConflict();
 
 	await dismissConflicts(phone.vault, documentId);
 	await syncInOrder(phone, tablet);
 
 	expect(await tablet.vault.store.listRecordIds("conflicts", documentId)).toEqual([]);
+});
+
+test("dismissing a conflict keeps its Version", async () => {
+	const { phone, tablet, documentId } = await createConflict();
+
+	await dismissConflicts(phone.vault, documentId);
+	await syncInOrder(phone, tablet);
+
 	expect(await loadLabelledVersions(tablet)).toHaveLength(1);
 });
 

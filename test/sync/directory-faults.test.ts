@@ -62,20 +62,33 @@ test("a pack that arrives after its successor is still imported", async () => {
 	expect(await loadVersionTexts(tablet.vault, documentId)).toEqual(["Base", "Base, extended"]);
 });
 
-test("a hanging read blocks neither unlock, typing nor lock", async () => {
-	const { phone, tablet } = await createSyncedPair();
-	await replaceText(phone, "Offloaded");
-	await syncInOrder(phone);
-	const hangingRead = hangNextRead(tablet);
+describe("a hanging read after an unlock", () => {
+	async function unlockWithHangingRead() {
+		const { phone, tablet } = await createSyncedPair();
+		await replaceText(phone, "Offloaded");
+		await syncInOrder(phone);
+		const hangingRead = hangNextRead(tablet);
+		const app = { ...tablet, ...(await restartAndUnlock(tablet.device)) };
+		tablet.device.clock.advanceTime(UNLOCK_DELAY_MS);
+		await hangingRead;
+		return app;
+	}
 
-	const app = { ...tablet, ...(await restartAndUnlock(tablet.device)) };
-	tablet.device.clock.advanceTime(UNLOCK_DELAY_MS);
-	await hangingRead;
-	await replaceText(app, "Typed");
-	expect(await loadText(app)).toBe("Typed");
-	await app.session.lockVault();
+	test("does not block an edit", async () => {
+		const app = await unlockWithHangingRead();
 
-	expect(app.session.state.getValue().status).toBe("locked");
+		await replaceText(app, "Typed");
+
+		expect(await loadText(app)).toBe("Typed");
+	});
+
+	test("does not block a lock", async () => {
+		const { session } = await unlockWithHangingRead();
+
+		await session.lockVault();
+
+		expect(session.state.getValue().status).toBe("locked");
+	});
 });
 
 test("a run publishes after a hanging read times out", async () => {

@@ -103,18 +103,30 @@ test("a blob whose last part has not arrived counts as waiting after a restart",
 	expect(getSyncStatus(app).waitingFileCount).toBe(1);
 });
 
-test("a truncated blob is not stored, and is published again", async () => {
-	const { disk, phone, tablet } = await createSyncedPair();
-	const sourceId = await insertBlobSource(phone, Buffer.from("PDF"));
-	await syncInOrder(phone);
-	const [path] = await listSyncPaths(disk, ".blob");
-	await disk.writeFile(path, new Uint8Array(40));
-	await syncInOrder(tablet);
-	expect(await tablet.services.files.listBlobIds()).toEqual([]);
+describe("a truncated blob", () => {
+	async function syncTruncatedBlob() {
+		const { disk, phone, tablet } = await createSyncedPair();
+		const sourceId = await insertBlobSource(phone, Buffer.from("PDF"));
+		await syncInOrder(phone);
+		const [path] = await listSyncPaths(disk, ".blob");
+		await disk.writeFile(path, new Uint8Array(40));
+		await syncInOrder(tablet);
+		return { phone, tablet, sourceId };
+	}
 
-	await syncInOrder(phone, tablet);
+	test("is not stored", async () => {
+		const { tablet } = await syncTruncatedBlob();
 
-	expect(await readSourceBlob(tablet, sourceId)).toEqual(Buffer.from("PDF"));
+		expect(await tablet.services.files.listBlobIds()).toEqual([]);
+	});
+
+	test("is published again", async () => {
+		const { phone, tablet, sourceId } = await syncTruncatedBlob();
+
+		await syncInOrder(phone, tablet);
+
+		expect(await readSourceBlob(tablet, sourceId)).toEqual(Buffer.from("PDF"));
+	});
 });
 
 test("a download that ended within a part resumes", async () => {

@@ -45,6 +45,9 @@ export async function exportBackupItems(
 	}
 	await writer.flushPack();
 
+	// A recording or a PDF can get its blob while the packs are written.
+	const listedBlobIds = new Set(parts.map(({ blobId }) => blobId));
+	parts.push(...(await listBlobParts(store)).filter(({ blobId }) => !listedBlobIds.has(blobId)));
 	const localBlobs = await LocalBlobs.openBlobs(services.files);
 	for (const part of parts) {
 		const { blobId, offset } = part;

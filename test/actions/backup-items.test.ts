@@ -1,18 +1,21 @@
 import { v4 as createId } from "uuid";
+import { writeBlob } from "@/dev/sample/write-blob";
 import { exportBackupItems, restoreBackupItems } from "@/src/actions/backup-items";
 import { createDocument } from "@/src/actions/documents";
 import { EXTRACTION_HANDLER } from "@/src/actions/extraction-job";
 import { deleteProject } from "@/src/actions/projects";
 import { createBodyFromText } from "@/src/documents/body";
-import { insertRecord } from "@/src/stores/changes";
+import { insertRecord, updateRecord } from "@/src/stores/changes";
 import type { BackupItem } from "@/src/sync/backup/backup-stream";
 import { countJsonCalls } from "../support/count-json-calls";
 import { expireTimeSlices } from "../support/expire-time-slices";
+import { insertSource } from "../support/research-records";
 import { loadAllTexts } from "../support/test-records";
 import {
 	createSyncedPair,
 	loadLabelledVersions,
 	loadText,
+	readSourceBlob,
 	replaceText,
 	syncInOrder,
 } from "../support/test-sync";
@@ -117,4 +120,21 @@ test("a backup and its restore parse a body once, and never stringify it whole",
 	);
 
 	expect(callCounts).toEqual({ parse: 1, stringify: 0 });
+});
+
+test("a blob that is completed while the packs are written is backed up", async () => {
+	const project = await createTestProject();
+	const { services, store } = project.vault;
+	const { id } = await insertSource(project, "Exhibit", []);
+	const readRawEntries = store.replica.readRawEntries.bind(store.replica);
+	jest.spyOn(store.replica, "readRawEntries").mockImplementationOnce(async (ids) => {
+		const blobRef = await writeBlob(services, id, Buffer.from("PDF"));
+		await store.commitChanges([updateRecord("sources", id, { blobRef })]);
+		return readRawEntries(ids);
+	});
+	const app = await createTestVault();
+
+	await restoreItems(app, await exportItems(project));
+
+	expect(await readSourceBlob(app, id)).toEqual(Buffer.from("PDF"));
 });

@@ -28,3 +28,8 @@ export function isCommonWord(key: string): boolean {
 export function isDistinctiveWord(key: string): boolean {
 	return key.length > 2 && !/^\d/.test(key) && !isCommonWord(key);
 }
+
+/** Whether a title or suffix in lower case can also be an ordinary word, like "judge" or "limited". */
+export function isAmbiguousAffix(affix: string): boolean {
+	return affix.length > 3 && isCommonWord(affix);
+}

@@ -13,7 +13,9 @@ export function listExampleForms(name: string): string[] {
 	if (coreKeys.length === 1)
 		return [`${name.trim()}’s`, name.trim().toUpperCase()].filter((form) => form !== name.trim());
 
-	const partKeys = createPartialNameTerms(name).map((term) => term.keys.join(" "));
+	const partKeys = createPartialNameTerms(name)
+		.filter((term) => !term.isTitleRequired)
+		.map((term) => term.keys.join(" "));
 	const parts = coreTokens.filter((token) => partKeys.includes(token.key));
 	const bestParts = allKeys.some(isOrganisationWord) ? parts.slice(0, 1) : parts.slice(-1);
 	const possessor = coreName.includes("(") ? name.trim() : coreName;

@@ -9,6 +9,7 @@ import {
 	NON_NAME_WORDS,
 	stripNameAffixes,
 	TERRITORIAL_WORDS,
+	TITLES,
 } from "@/src/entities/name-vocabulary";
 import { getTokenKeys, hasUnspacedScript } from "@/src/entities/tokenizer";
 import { transliterateUmlauts } from "./full-name-terms";
@@ -72,6 +73,13 @@ function createPhraseTerms(coreKeys: readonly string[]): Term[] {
 	return terms;
 }
 
+/** After a title, any word of a name is a surname: "Ms Le", "Mr Court", "Mr Brown" of a Brown Trust. */
+function createTitledTerms(allKeys: readonly string[]): Term[] {
+	return allKeys
+		.filter((key) => /^\D{2}/.test(key) && !TITLES.has(key) && !/^(?:the|and|of)$/.test(key))
+		.map((key) => ({ keys: [key], reason: "namePart", isTitleRequired: true }));
+}
+
 /** "Okafor, Dana", "D. Okafor", and the first and last word of a longer name. */
 function createRearrangedTerms(coreKeys: readonly string[]): Term[] {
 	const first = coreKeys[0] ?? "";
@@ -128,12 +136,18 @@ export function createPartialNameTerms(name: string): Term[] {
 	const coreKeys = stripNameAffixes(allKeys);
 	// Each character of such a name is a token, and a single character identifies nobody.
 	if (hasUnspacedScript(name)) return createPhraseTerms(coreKeys);
-	if (coreKeys.length < 2) return createWordTerms(coreKeys);
+	const wordTerms = createWordTerms(coreKeys);
+	// A word that has a term of its own already matches after a title.
+	const titledTerms = createTitledTerms(
+		allKeys.filter((key) => !wordTerms.some((term) => term.keys[0] === key && !term.isAdjective)),
+	);
+	if (coreKeys.length < 2) return [...wordTerms, ...titledTerms];
 	const transliteratedKeys = getTokenKeys(transliterateUmlauts(name)).filter(
 		(key) => !allKeys.includes(key),
 	);
 	return [
-		...createWordTerms(coreKeys),
+		...wordTerms,
+		...titledTerms,
 		...createWordTerms(transliteratedKeys),
 		...createPhraseTerms(coreKeys),
 		...createRearrangedTerms(coreKeys),

@@ -1,4 +1,4 @@
-import { isCommonWord } from "@/src/entities/common-words";
+import { isAmbiguousAffix } from "@/src/entities/common-words";
 import { isNameSuffix, TITLES } from "@/src/entities/name-vocabulary";
 
 /** The text on either side of a term. */
@@ -20,21 +20,16 @@ const PRECEDING_ARTICLE_PATTERN = /(?<![^\s("“])(?:[Aa]n?|[Tt]he) $/;
 const PRECEDING_DETERMINER_PATTERN = /(?<![^\s("“])(?:the|his|its|my|our|their|your) ["“‘]?$/i;
 const POSSESSIVE_PATTERN = /^['’]s(?!\p{L})/iu;
 
-/** An affix that is also an ordinary word, such as "judge" or "limited", needs its capital. */
-function isOrdinaryWord(word: string): boolean {
-	return word.length > 3 && isCommonWord(word);
-}
-
 function stripTitles(before: string): string {
 	const match = LAST_WORD_PATTERN.exec(before);
 	const word = match?.[1] ?? match?.[2] ?? "";
-	if (!match || !TITLES.has(word.toLowerCase()) || isOrdinaryWord(word)) return before;
+	if (!match || !TITLES.has(word.toLowerCase()) || isAmbiguousAffix(word)) return before;
 	return stripTitles(before.slice(0, match.index));
 }
 
 function stripSuffixes(after: string): string {
 	const [suffix = "", word = ""] = NEXT_WORD_PATTERN.exec(after) ?? [];
-	if (!isNameSuffix(word.toLowerCase()) || isOrdinaryWord(word)) return after;
+	if (!isNameSuffix(word.toLowerCase()) || isAmbiguousAffix(word)) return after;
 	return stripSuffixes(stripAbbreviationPeriod(after.slice(suffix.length)));
 }
 

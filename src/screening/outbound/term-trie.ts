@@ -79,7 +79,9 @@ export function findTermOccurrences(
 		for (let nextIndex = firstIndex + 1; node && last; nextIndex++) {
 			const next = tokens[nextIndex];
 			if (node.entries.length > 0) {
-				const run = { text, tokens: tokens.slice(firstIndex, nextIndex), first, last, next };
+				const runTokens = tokens.slice(firstIndex, nextIndex);
+				const previous = tokens[firstIndex - 1];
+				const run = { text, tokens: runTokens, first, last, previous, next };
 				for (const { term, entity } of node.entries) {
 					if (!isTermUse(term, run)) continue;
 					occurrences.push({ start: first.start, end: last.end, reason: term.reason, entity });

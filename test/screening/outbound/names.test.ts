@@ -54,6 +54,20 @@ test.each([
 	["Will Stone", "Stone objected", "Stone", "namePart"],
 	["Charlotte Church", "Ms Church objected", "Church", "namePart"],
 	["Wei Li", "ask Li", "Li", "namePart"],
+	["John Smith", "mr smith diabetes", "smith", "namePart"],
+	["Mary Brown", "ms. brown warfarin dose", "brown", "namePart"],
+	["Peter Baker", "dr baker complaints", "baker", "namePart"],
+	["Peter Baker", "judge baker sentencing", "baker", "namePart"],
+	["John Smith", "smith v jones negligence", "smith", "namePart"],
+	["John Smith", "r v. smith appeal", "smith", "namePart"],
+	["Le Thi Hoa", "Ms Le objected", "Le", "namePart"],
+	["Somchai Sa", "Mr Sa objected", "Sa", "namePart"],
+	["John Court", "Mr Court objected", "Court", "namePart"],
+	["Estate of John Brown", "Mr Brown died", "Brown", "namePart"],
+	["Theresa May", "Mrs May 62 attended", "May", "namePart"],
+	["Will Stone", "I told Will the truth", "Will", "namePart"],
+	["Will Stone", "Will 45 presented", "Will", "namePart"],
+	["Alan Smith", "Pt AS MRI normal", "AS", "initials"],
 	["Bank of Sweden", "the Swedish bank", "Swedish", "namePart"],
 	["Dana Okafor", "seen by D.O. today", "D.O", "initials"],
 	["Witness K", "then K left", "K", "initials"],
@@ -70,6 +84,9 @@ test.each([
 	["Ann", "annual and ann\u00adual planning"],
 	["Will Stone", "a will carved in stone"],
 	["Will Stone", "Will you sign?"],
+	["Will Stone", "the judge will decide"],
+	["Theresa May", "in May 2020"],
+	["John Court", "She saw the judge. Court rose."],
 	["Toby", "referred to by counsel"],
 	["A.S.", "As good as new"],
 	["Sam Hall", "Shall we?"],
@@ -100,6 +117,12 @@ test.each([
 		start: text.lastIndexOf(expectedText),
 		text: expectedText,
 	});
+});
+
+test("a lower-case word after an ambiguous title is no match in prose", () => {
+	const text = "They heard the judge advocate. ".repeat(20);
+
+	expect(findMatches(text, [buildEntity("Judge Advocate General")])).toEqual([]);
 });
 
 test.each(["(“the Supplier”)", "(see below)", "(2019)"])("%s defines no short form", (aside) => {

@@ -1,6 +1,6 @@
 import type { Entity } from "@/src/stores/schemas/entity";
 import { createFactTerms, type IdentifyingFact, listIdentifyingFacts } from "./fact-terms";
-import { createFullNameTerms } from "./full-name-terms";
+import { createFullNameTerms, moveSurnameLast } from "./full-name-terms";
 import { findIdentifiers, getSubscriberDigits } from "./identifier-patterns";
 import { createPartialNameTerms } from "./partial-name-terms";
 import { isExactReason } from "./protected-match";
@@ -59,7 +59,9 @@ function createTerms(names: EntityName[], facts: IdentifyingFact[], isOwnProject
 	const terms: Term[] = [];
 	for (const { name, reason } of names) {
 		terms.push(...createFullNameTerms(name, reason));
-		if (isOwnProject) terms.push(...createPartialNameTerms(name));
+		if (!isOwnProject) continue;
+		for (const spelling of new Set([name, moveSurnameLast(name)]))
+			terms.push(...createPartialNameTerms(spelling));
 	}
 	terms.push(...facts.flatMap(createFactTerms));
 	if (isOwnProject) return terms;

@@ -14,6 +14,12 @@ export function transliterateUmlauts(name: string): string {
 		.replace(/[äöüøå]/gi, (letter) => TRANSLITERATIONS[letter.toLowerCase()] ?? letter);
 }
 
+/** Turns "Okafor, Dana" into "Dana Okafor", and returns any other form of `name` unchanged. */
+export function moveSurnameLast(name: string): string {
+	const [, surname, givenNames = ""] = /^([\p{L}'’-]+), (\D+)$/u.exec(name) ?? [];
+	return getTokenKeys(givenNames).every(isNameSuffix) ? name : `${givenNames} ${surname}`;
+}
+
 function listSpellings(name: string): Set<string> {
 	const spellings = new Set([
 		name,
@@ -21,12 +27,11 @@ function listSpellings(name: string): Set<string> {
 		name.replace(/\sand\s/gi, " "),
 		name.replaceAll("&", "&amp;"),
 		transliterateUmlauts(name),
+		moveSurnameLast(name),
 		name.replace(DOTTED_SUFFIX_PATTERN, (suffix) => suffix.replaceAll(".", "")),
 	]);
 	const unqualifiedName = name.replace(/\([^()]*\)/g, " ");
 	if (/\p{L}{2}/u.test(unqualifiedName)) spellings.add(unqualifiedName);
-	const [, surname, givenNames = ""] = /^([\p{L}'’-]+), (\D+)$/u.exec(name) ?? [];
-	if (!getTokenKeys(givenNames).every(isNameSuffix)) spellings.add(`${givenNames} ${surname}`);
 	return spellings;
 }
 

@@ -1,3 +1,4 @@
+import { createWordSet } from "@/src/documents/words";
 import { isCommonWord, isDistinctiveWord } from "@/src/entities/common-words";
 import {
 	FUNCTION_WORDS,
@@ -18,6 +19,10 @@ import type { Term } from "./term";
 const CONNECTORS = new Set(["of", "the", "and", "for", "in", "on", "at", "to", "s"]);
 /** Institution words that are also frequent surnames. */
 const SURNAME_WORDS = new Set(["church"]);
+/** These institutions are known by their first words: "Rose Hill" for Rose Hill Clinic. */
+const PREMISES_WORDS = createWordSet(
+	"academy center centre church clinic club college hospital infirmary prison school",
+);
 const MAX_PHRASE_KEY_COUNT = 4;
 const MIN_CASELESS_ACRONYM_LENGTH = 4;
 
@@ -43,6 +48,9 @@ function createWordTerms(coreKeys: readonly string[]): Term[] {
 	return coreKeys.flatMap((key): Term[] => {
 		if (!/^\D{2}/.test(key) || CONNECTORS.has(key) || isNameSuffix(key)) return [];
 		const isModifier = NAME_PARTICLES.has(key) || NON_NAME_WORDS.has(key);
+		// A particle that starts a name can be a given name or a surname: "Al Green", "Le Thi Hoa".
+		if (key === coreKeys[0] && NAME_PARTICLES.has(key) && !isDescriptive)
+			return [{ keys: [key], reason: "namePart", requiredCase: "capitalized" }];
 		if (isModifier && key !== coreKeys.at(-1)) return [];
 		if (!isDistinctiveWord(key)) return isDescriptive ? [] : [createPartTerm([key])];
 		if (isTerritorial || (isDescriptive && hasNationalityEnding(key)))
@@ -50,6 +58,23 @@ function createWordTerms(coreKeys: readonly string[]): Term[] {
 		if (isCommonWord(`${key}s`)) return [createPartTerm([key])];
 		return [createPartTerm([key]), { keys: [`${key}s`], reason: "namePart", isInflected: true }];
 	});
+}
+
+/** "The Browns", "the Joneses". */
+function createFamilyTerms(coreKeys: readonly string[]): Term[] {
+	const surname = coreKeys.at(-1) ?? "";
+	if (!/^\D{3}/.test(surname) || coreKeys.some(isOrganisationWord)) return [];
+	const ending = /(?:[sxz]|[cs]h)$/.test(surname) ? "es" : "s";
+	// `createWordTerms` has this plural already, in any case.
+	if (ending === "s" && isDistinctiveWord(surname) && !isCommonWord(`${surname}s`)) return [];
+	return [
+		{
+			keys: [surname + ending],
+			reason: "namePart",
+			requiredCase: "capitalized",
+			isInflected: true,
+		},
+	];
 }
 
 /** Whether part of an institution's name is a topic ("Human Rights") or a kind ("County Court"). */
@@ -66,7 +91,8 @@ function createPhraseTerms(coreKeys: readonly string[]): Term[] {
 		for (let start = 0; start + keyCount <= coreKeys.length; start++) {
 			const keys = coreKeys.slice(start, start + keyCount);
 			const isFragment = CONNECTORS.has(keys[0] ?? "") || CONNECTORS.has(keys.at(-1) ?? "");
-			if (isFragment || (isDescriptive && isGenericPhrase(keys))) continue;
+			const isPremisesName = start === 0 && PREMISES_WORDS.has(coreKeys.at(-1) ?? "");
+			if (isFragment || (isDescriptive && !isPremisesName && isGenericPhrase(keys))) continue;
 			terms.push(createPartTerm(keys));
 		}
 	}
@@ -149,6 +175,7 @@ export function createPartialNameTerms(name: string): Term[] {
 		...wordTerms,
 		...titledTerms,
 		...createWordTerms(transliteratedKeys),
+		...createFamilyTerms(coreKeys),
 		...createPhraseTerms(coreKeys),
 		...createRearrangedTerms(coreKeys),
 		...createPlaceAdjectiveTerms(coreKeys),

@@ -1,5 +1,6 @@
 import { tokenizeText } from "@/src/entities/tokenizer";
 import type { Entity } from "@/src/stores/schemas/entity";
+import { findEmbeddedNames } from "./embedded-names";
 import { findIdentifiers, getSubscriberDigits } from "./identifier-patterns";
 import { isExactReason, type Occurrence, type ProtectedMatch } from "./protected-match";
 import { getTermKey, type ProtectedTermIndex } from "./protected-term-index";
@@ -48,6 +49,7 @@ function findOccurrences(index: ProtectedTermIndex, text: string): Occurrence[] 
 	return terms.concat(
 		findTermsAcrossTags(index, text),
 		findShortForms(text, tokens, terms),
+		findEmbeddedNames(index.trie, text, tokens),
 		identifiers,
 		findSymbolNames(index, text),
 	);

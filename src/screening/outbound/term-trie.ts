@@ -63,6 +63,17 @@ function findDescendant(trie: TermTrie, key: string): TermTrie | undefined {
 	return node;
 }
 
+/** Returns the terms whose concatenated keys are a prefix of `characters`. */
+export function findPrefixTerms(trie: TermTrie, characters: string): EntityTerm[] {
+	const entityTerms: EntityTerm[] = [];
+	let node: TermTrie | undefined = trie;
+	for (let offset = 0; node && offset < characters.length; offset++) {
+		node = findDescendant(node, characters.charAt(offset));
+		if (node) entityTerms.push(...node.entries);
+	}
+	return entityTerms;
+}
+
 /** Returns every run of whole tokens that spells a term. `tokens` are those of `text`. */
 export function findTermOccurrences(
 	trie: TermTrie,

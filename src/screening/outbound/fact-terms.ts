@@ -1,10 +1,22 @@
 import { isDistinctiveWord } from "@/src/entities/common-words";
 import { IDENTIFYING_FIELD_IDS } from "@/src/entities/entity-types";
 import { getTokenKeys } from "@/src/entities/tokenizer";
+import { findNameCandidates } from "@/src/entities/unlisted-names";
 import type { Entity } from "@/src/stores/schemas/entity";
+import {
+	findStreetAddresses,
+	findUkPostcodes,
+	findZipCodes,
+	listStreetSpellings,
+} from "./address-spellings";
 import { createFullNameTerms } from "./full-name-terms";
 import { findIdentifiers } from "./identifier-patterns";
-import { listAmountSpellings, listDateSpellings, listReferenceSpellings } from "./number-spellings";
+import {
+	findCodes,
+	listAmountSpellings,
+	listDateSpellings,
+	listReferenceSpellings,
+} from "./number-spellings";
 import { createPartialNameTerms } from "./partial-name-terms";
 import type { Term } from "./term";
 import { decodeUrlEscapes } from "./url-decoding";
@@ -14,27 +26,35 @@ export interface IdentifyingFact {
 	readonly value: string;
 }
 
-const STREET_TYPES = [
-	["street", "st"],
-	["road", "rd"],
-	["avenue", "ave"],
-	["lane", "ln"],
-	["drive", "dr"],
-	["boulevard", "blvd"],
-	["square", "sq"],
-	["place", "pl"],
-	["court", "ct"],
-];
-const POSTCODE_PATTERN = /\b[a-z]{1,2}\d[a-z\d]? ?\d[a-z][a-z\d]\b|\b\d{5}\b/gi;
+const HANDLE_PATTERN = /(?<=(?:^|[\s(:])@)\w+(?:\.\w+)*/g;
 
 function splitItems(value: string): string[] {
 	return value.split(/[,;\n()]| \/ /).filter((item) => /\p{L}{2}|\p{L}\d/u.test(item));
 }
 
-function listStreetSpellings(line: string): string[] {
-	const keys = getTokenKeys(line);
-	const streetTypes = STREET_TYPES.find((spellings) => spellings.includes(keys.at(-1) ?? ""));
-	return streetTypes?.map((streetType) => [...keys.slice(0, -1), streetType].join(" ")) ?? [line];
+/** A contact is free text, which can hold an address, a handle and phone numbers. */
+function listContactSpellings(value: string): string[] {
+	const handles = (value.match(HANDLE_PATTERN) ?? []).filter((handle) =>
+		isDistinctiveWord(getTokenKeys(handle).join("")),
+	);
+	const references = value.split(/[,;\n]/).flatMap(listReferenceSpellings);
+	return [...findStreetAddresses(value), ...findUkPostcodes(value), ...handles, ...references];
+}
+
+function createLineTerms(value: string): Term[] {
+	return [...splitItems(value), ...findStreetAddresses(value)]
+		.flatMap((line) => listStreetSpellings(line.replace(/^\s*\d+\w?\s/, "")))
+		.map(getTokenKeys)
+		.filter((keys) => keys.length > 1 || keys.some(isDistinctiveWord))
+		.map((keys) => ({ keys, reason: "namePart" }));
+}
+
+/** A contact often names another person, such as the next of kin. */
+function createContactNameTerms(value: string): Term[] {
+	return findNameCandidates(value)
+		.filter(({ kind, name }) => kind === "person" && /\s/.test(name))
+		.flatMap(({ name }) => createPartialNameTerms(name))
+		.filter(({ reason }) => reason === "namePart");
 }
 
 /** Returns the spellings that identify as surely as the whole value. */
@@ -49,14 +69,19 @@ function listExactSpellings({ fieldId, value }: IdentifyingFact): string[] {
 			return splitItems(value)
 				.filter((line) => /\d/.test(line))
 				.flatMap(listStreetSpellings)
-				.concat(value.match(POSTCODE_PATTERN) ?? []);
+				.concat(findStreetAddresses(value), findUkPostcodes(value), findZipCodes(value));
+		case "contact":
+			return listContactSpellings(value);
 		case "counsel":
 		case "employer":
 			return splitItems(value).filter((item) => getTokenKeys(item).length > 1);
 		case "host":
 			return value.match(/[\w-]+(?:\.[\w-]+)+/g) ?? [];
 		default:
-			return value.split(/[,;\n]/).flatMap(listReferenceSpellings);
+			return value
+				.split(/[,;\n]/)
+				.flatMap(listReferenceSpellings)
+				.concat(findCodes(value));
 	}
 }
 
@@ -67,12 +92,9 @@ function createProbableTerms({ fieldId, value }: IdentifyingFact): Term[] {
 		case "codeName":
 			return splitItems(value).flatMap(createPartialNameTerms);
 		case "address":
+			return createLineTerms(value);
 		case "contact":
-			return splitItems(value)
-				.flatMap((line) => listStreetSpellings(line.replace(/^\s*\d+\w?\s/, "")))
-				.map(getTokenKeys)
-				.filter((keys) => keys.length > 1 || keys.some(isDistinctiveWord))
-				.map((keys) => ({ keys, reason: "namePart" }));
+			return [...createLineTerms(value), ...createContactNameTerms(value)];
 		default:
 			return [];
 	}

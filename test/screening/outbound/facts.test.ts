@@ -17,17 +17,30 @@ test.each([
 	["dateOfBirth", "Mar 14, 80", "14 March 1980"],
 	["dateOfBirth", "46 years, 14/03/1980", "14 March 1980"],
 	["dateOfBirth", "14 March 1980", "14<sup>th</sup> March 1980"],
+	["dateOfBirth", "14031980", "14 March 1980"],
+	["dateOfBirth", "140380", "14 March 1980"],
+	["dateOfBirth", "1980-Mar-14", "March the 14th 1980"],
+	["dateOfBirth", "14/03/28", "14 March 1928"],
+	["dateOfBirth", "4/3/1980", "04/3/1980"],
+	["matterNumber", "HM/1234, AB/77", "HM/1234"],
 	["recordNumber", "MRN-00447123", "mrn00447123"],
 	["recordNumber", "MRN-00447123", "447123"],
 	["recordNumber", "943 476 5919", "9434765919"],
 	["contact", "+44 20 7946 0018", "(020) 7946-0018"],
 	["contact", "020 7946 0018", "+442079460018"],
 	["contact", "fox@example.org or 020 7946 0018", "FOX@example.org"],
+	["contact", "Signal @nightowl, 07700 900123", "nightowl"],
+	["contact", "14 Elm Road, Leeds LS1 4AB", "LS1 4AB"],
+	["contact", "14 Elm Road, Leeds LS1 4AB", "14 Elm Rd"],
 	["value", "£4.5m", "4,500,000"],
+	["value", "£125,000.50", "125,000"],
 	["value", "$4,500,000", "4.5 million"],
 	["value", "€4\u00a0500\u00a0000", "4.5 million"],
 	["address", "14 Elm Road, Leeds, LS1 4AB", "14 Elm Rd"],
 	["address", "14 Elm Road, Leeds LS1 4AB", "ls14ab"],
+	["address", "Flat 2 14 Elm Road Leeds LS1 4AB", "14 Elm Road"],
+	["address", "221 Baker Street Apt 4, Boston", "221 Baker St"],
+	["address", "14 Rose Crescent", "14 Rose Cres"],
 	["counsel", "Ivo Brandt KC, Reyes & Whitlock LLP", "reyes and whitlock"],
 	["host", "https://db1.corp.example:5432", "db1.corp.example"],
 	["code", "P-07", "P07"],
@@ -41,15 +54,20 @@ test.each([
 	["role", "Claimant", "the claimant"],
 	["contact", "", "any text"],
 	["dateOfBirth", "14 March 1980", "in March 1980"],
+	["contact", "WhatsApp @fox after 5pm", "a fox app"],
 	["code", "12", "section 1.2"],
 	["value", "£4.5m", "about £45m"],
 ])("the %s %j is no match in %j", (fieldId, value, text) => {
 	expect(findFactMatches(fieldId, value, text)).toEqual([]);
 });
 
-test("a street without its number is a probable match", () => {
-	expect(findFactMatches("address", "14 Elm Road", "on Elm Road")).toMatchObject([
-		{ certainty: "probable", text: "Elm Road" },
+test.each([
+	["address", "14 Elm Road", "Elm Road"],
+	["address", "14-16 Elm Road Leeds", "Elm Road"],
+	["contact", "Ngozi Adeyemi (daughter) 07700 900123", "Adeyemi"],
+])("part of the %s %j is a probable match when written %j", (fieldId, value, spelling) => {
+	expect(findFactMatches(fieldId, value, `about ${spelling} today`)).toMatchObject([
+		{ certainty: "probable", text: spelling },
 	]);
 });
 

@@ -100,9 +100,12 @@ function createPhraseTerms(coreKeys: readonly string[]): Term[] {
 }
 
 /** After a title, any word of a name is a surname: "Ms Le", "Mr Court", "Mr Brown" of a Brown Trust. */
-function createTitledTerms(allKeys: readonly string[]): Term[] {
-	return allKeys
-		.filter((key) => /^\D{2}/.test(key) && !TITLES.has(key) && !/^(?:the|and|of)$/.test(key))
+function createTitledTerms(keys: readonly string[], wordTerms: readonly Term[]): Term[] {
+	// A word that has a term of its own already matches after a title.
+	const matchedKeys = wordTerms.filter((term) => !term.isAdjective).flatMap((term) => term.keys);
+	return keys
+		.filter((key) => /^\D{2}/.test(key) && !TITLES.has(key) && !matchedKeys.includes(key))
+		.filter((key) => !CONNECTORS.has(key) || key === keys.at(-1))
 		.map((key) => ({ keys: [key], reason: "namePart", isTitleRequired: true }));
 }
 
@@ -112,8 +115,12 @@ function createRearrangedTerms(coreKeys: readonly string[]): Term[] {
 	const last = coreKeys.at(-1) ?? "";
 	const variants = [[last, ...coreKeys.slice(0, -1)]];
 	if (coreKeys.length > 2) variants.push([first, last]);
-	if (!coreKeys.some(isOrganisationWord)) variants.push([first.charAt(0), last]);
-	return variants.map(createPartTerm);
+	const terms = variants.map(createPartTerm);
+	if (coreKeys.some(isOrganisationWord)) return terms;
+	// "m brown" is a name in any case, but "a brown" is not.
+	const keys = [first.charAt(0), last];
+	const isInitialAWord = FUNCTION_WORDS.has(first.charAt(0)) || !/^\p{L}/u.test(first);
+	return [...terms, isInitialAWord ? createPartTerm(keys) : { keys, reason: "namePart" }];
 }
 
 /** "The Swedish bank" identifies a Bank of Sweden. Only regular adjectives are derived. */
@@ -163,10 +170,7 @@ export function createPartialNameTerms(name: string): Term[] {
 	// Each character of such a name is a token, and a single character identifies nobody.
 	if (hasUnspacedScript(name)) return createPhraseTerms(coreKeys);
 	const wordTerms = createWordTerms(coreKeys);
-	// A word that has a term of its own already matches after a title.
-	const titledTerms = createTitledTerms(
-		allKeys.filter((key) => !wordTerms.some((term) => term.keys[0] === key && !term.isAdjective)),
-	);
+	const titledTerms = createTitledTerms(allKeys, wordTerms);
 	if (coreKeys.length < 2) return [...wordTerms, ...titledTerms];
 	const transliteratedKeys = getTokenKeys(transliterateUmlauts(name)).filter(
 		(key) => !allKeys.includes(key),

@@ -48,7 +48,7 @@ test("a full disk", async ({ page }) => {
 	await waitAndCapture(page, "not saved yet", "failure-save-locked");
 });
 
-test("links that lead nowhere", async ({ page }) => {
+test("an unknown route and a missing document", async ({ page }) => {
 	await page.goto("/missing");
 	await unlockVault(page);
 	await waitAndCapture(page, "Nothing here", "failure-not-found");

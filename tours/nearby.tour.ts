@@ -2,7 +2,7 @@ import { getField, openSampleVault, openTab, toggleCondition } from "@/e2e/suppo
 import { readSampleHostCode } from "@/e2e/support/nearby";
 import { test } from "@/e2e/support/test";
 import { captureScreen } from "./support/capture-screen";
-import { pressAndCapture, pressButtons } from "./support/steps";
+import { pressAndCapture, pressButtons, waitAndCapture } from "./support/steps";
 
 test.beforeEach(async ({ page }) => {
 	await openSampleVault(page);
@@ -24,8 +24,7 @@ test("pairing", async ({ page }) => {
 	await pressButtons(page, /^Options for/);
 	await pressAndCapture(page, "Unpair", "nearby-unpair");
 	await pressButtons(page, "Cancel", "Pair a device", "Pair");
-	await page.getByText("No devices found").waitFor();
-	await captureScreen(page, "nearby-pairing-errors");
+	await waitAndCapture(page, "No devices found", "nearby-pairing-errors");
 });
 
 test("sharing", async ({ page }) => {

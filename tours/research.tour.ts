@@ -28,8 +28,7 @@ test("a PDF source", async ({ page }) => {
 	await visitSheet(page, /^Key passages/, "source-summary");
 	await pressButtons(page, "Search this source");
 	await getField(page, "Find").fill("deliver");
-	await page.getByText(/^1 of \d/).waitFor();
-	await captureScreen(page, "source-find");
+	await waitAndCapture(page, /^1 of \d/, "source-find");
 	await pressButtons(page, "Close search");
 	await tapPassage(page, "Force majeure");
 	await visitSheet(page, /^Into “/, "source-clip-destination");

@@ -4,7 +4,13 @@ import { getButton, getField, openSampleVault, openTab, toggleCondition } from "
 import { test } from "@/e2e/support/test";
 import { captureScreen } from "./support/capture-screen";
 import { LONG_NAME } from "./support/long-name";
-import { pickFile, pressAndCapture, pressButtons, visitScreen } from "./support/steps";
+import {
+	pickFile,
+	pressAndCapture,
+	pressButtons,
+	visitScreen,
+	waitAndCapture,
+} from "./support/steps";
 
 test.beforeEach(async ({ page }) => {
 	await openSampleVault(page);
@@ -41,8 +47,7 @@ test("importing a model", async ({ page }) => {
 	await toggleCondition(page, "Model stalls");
 	const model = createSampleGguf({ "general.name": LONG_NAME });
 	await pickFile(page, "Import a model file", "model.gguf", model);
-	await page.getByText("Checking that it runs…").waitFor();
-	await captureScreen(page, "settings-model-import");
+	await waitAndCapture(page, "Checking that it runs…", "settings-model-import");
 	await toggleCondition(page, "Model stalls");
 	await getButton(page, "Remove model").waitFor();
 	await captureScreen(page, "settings-model-imported");

@@ -10,7 +10,7 @@ import {
 } from "@/e2e/support/app";
 import { test } from "@/e2e/support/test";
 import { captureScreen } from "./support/capture-screen";
-import { pressAndCapture, pressButtons } from "./support/steps";
+import { pressAndCapture, pressButtons, waitAndCapture } from "./support/steps";
 
 const PROJECT_NAME = "Harlow v. Ostrava";
 
@@ -63,8 +63,7 @@ test("the states of sync", async ({ page, syncStorage }) => {
 	await captureScreen(page, "sync-passphrase");
 	const releaseRequests = await blockBlobRequests(page);
 	await pressButtons(page, "Start sync");
-	await page.getByText("Copying PDFs and recordings").waitFor();
-	await captureScreen(page, "sync-progress");
+	await waitAndCapture(page, "Copying PDFs and recordings", "sync-progress");
 	releaseRequests();
 	await waitForStatus(page, "Up to date");
 	await captureScreen(page, "sync-on");

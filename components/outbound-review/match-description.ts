@@ -1,4 +1,4 @@
-import { REGISTERS } from "@/src/entities/registers";
+import { findEntityType } from "@/src/entities/entity-types";
 import type { MatchReason, ProtectedMatch } from "@/src/screening/outbound/protected-match";
 import type { Project } from "@/src/stores/schemas/project";
 
@@ -8,8 +8,7 @@ export function describeMatch(
 	projects: readonly Project[],
 ): string {
 	const project = projects.find(({ id }) => id === entity?.projectId);
-	const type =
-		project && REGISTERS[project.register].entityTypes.find(({ id }) => id === entity?.type);
+	const type = project && entity && findEntityType(project.register, entity.type);
 	const names = [entity, ...otherEntities].map((referent) => referent?.name).join(" or ");
 	const descriptions: Record<MatchReason, string> = {
 		name: `Protected ${type?.label.toLowerCase() ?? "name"}. It cannot be sent.`,

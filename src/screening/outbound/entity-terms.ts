@@ -21,6 +21,9 @@ interface EntityTerms {
 	readonly phoneNumbers: readonly string[];
 }
 
+/** What follows is a personal name, whose words identify on their own. */
+const ESTATE_PATTERN = /^(?:the )?estate of (?:the late )?/i;
+
 /** The store replaces an entity's object when it changes, and releases it on lock. */
 const cache = new WeakMap<Entity, EntityTerms>();
 
@@ -60,7 +63,7 @@ function createTerms(names: EntityName[], facts: IdentifyingFact[], isOwnProject
 	for (const { name, reason } of names) {
 		terms.push(...createFullNameTerms(name, reason));
 		if (!isOwnProject) continue;
-		for (const spelling of new Set([name, moveSurnameLast(name)]))
+		for (const spelling of new Set([name, moveSurnameLast(name), name.replace(ESTATE_PATTERN, "")]))
 			terms.push(...createPartialNameTerms(spelling));
 	}
 	terms.push(...facts.flatMap(createFactTerms));

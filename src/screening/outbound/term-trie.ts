@@ -63,6 +63,17 @@ function findDescendant(trie: TermTrie, key: string): TermTrie | undefined {
 	return node;
 }
 
+/** Returns the terms whose concatenated keys are a prefix of `characters`. */
+export function findPrefixTerms(trie: TermTrie, characters: string): EntityTerm[] {
+	const entityTerms: EntityTerm[] = [];
+	let node: TermTrie | undefined = trie;
+	for (let offset = 0; node && offset < characters.length; offset++) {
+		node = findDescendant(node, characters.charAt(offset));
+		if (node) entityTerms.push(...node.entries);
+	}
+	return entityTerms;
+}
+
 /** Returns every run of whole tokens that spells a term. `tokens` are those of `text`. */
 export function findTermOccurrences(
 	trie: TermTrie,
@@ -79,7 +90,9 @@ export function findTermOccurrences(
 		for (let nextIndex = firstIndex + 1; node && last; nextIndex++) {
 			const next = tokens[nextIndex];
 			if (node.entries.length > 0) {
-				const run = { text, tokens: tokens.slice(firstIndex, nextIndex), first, last, next };
+				const runTokens = tokens.slice(firstIndex, nextIndex);
+				const previous = tokens[firstIndex - 1];
+				const run = { text, tokens: runTokens, first, last, previous, next };
 				for (const { term, entity } of node.entries) {
 					if (!isTermUse(term, run)) continue;
 					occurrences.push({ start: first.start, end: last.end, reason: term.reason, entity });

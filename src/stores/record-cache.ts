@@ -33,6 +33,9 @@ export class RecordCache {
 		table: Table,
 		id: string,
 	): StoredRecord<Table> | undefined {
+		// A list looks up each of its records, and `getCell` takes many times as long as a `Map`.
+		const snapshot = this.recordSnapshots.get(id) as StoredRecord<Table> | undefined;
+		if (snapshot?.table === table) return snapshot;
 		const json = this.store.getCell(table, id, "json");
 		if (typeof json !== "string") return undefined;
 		return getSnapshot(this.recordSnapshots, id, () => JSON.parse(json));
@@ -66,7 +69,8 @@ export class RecordCache {
 			}
 			for (const { table, id } of deletedKeys) {
 				const stored = this.getStoredRecord(table, id);
-				if (stored) this.dropSnapshots(stored);
+				if (!stored) continue;
+				this.dropSnapshots(stored);
 				this.store.delRow(table, id);
 			}
 		});

@@ -30,7 +30,7 @@ interface RecordRow<Table extends TableName = TableName> {
 
 export interface SubtreeRecord extends RecordKey {
 	/** It is `undefined` for an unreadable record. */
-	readonly stored: StoredRecord | undefined;
+	readonly stored: z.infer<typeof recordPlaintextSchema> | undefined;
 }
 
 export const recordPlaintextSchema = z.object({
@@ -104,25 +104,32 @@ export class RecordReader {
 		return Promise.all(rows.map((row) => this.decryptRow(row).catch(ignoreUnreadableRecord)));
 	}
 
-	/** Lists a record and its descendants. */
+	/** Lists a record and its descendants. No table's schema is applied to them. */
 	async readSubtree(id: string): Promise<SubtreeRecord[]> {
-		const [result] = await this.database.queryRows<{ json: string }>(
-			`WITH RECURSIVE subtree (id) AS (
-				SELECT ? UNION SELECT records.id FROM records JOIN subtree ON parent_id = subtree.id
-			) SELECT json_group_array(id) AS json FROM subtree`,
-			[id],
-		);
-		const ids: string[] = JSON.parse(result?.json ?? "[]");
 		const records: SubtreeRecord[] = [];
+		await this.visitSubtree(id, (batch) => records.push(...batch));
+		return records;
+	}
+
+	/** Like `readSubtree`. The thread is free during the query that precedes each batch. */
+	async visitSubtree(id: string, visitBatch: (records: SubtreeRecord[]) => unknown): Promise<void> {
+		const ids: string[] = JSON.parse(await this.readSubtreeColumn(id, "id"));
 		for (let index = 0; index < ids.length; index += BATCH_SIZE) {
 			const rows = await this.readRowsById(ids.slice(index, index + BATCH_SIZE));
-			const batch = rows.map(async (row) => {
-				const stored = await this.decryptRow(row).catch(ignoreUnreadableRecord);
-				return { table: row.tableName, id: row.id, stored };
-			});
-			records.push(...(await Promise.all(batch)));
+			await visitBatch(await Promise.all(rows.map((row) => this.decryptSubtreeRow(row))));
 		}
-		return records;
+	}
+
+	/** Returns a JSON array of `column` for a record and its descendants, without decrypting. */
+	async readSubtreeColumn(id: string, column: "id" | "revision_id"): Promise<string> {
+		const [result] = await this.database.queryRows<{ json: string }>(
+			`WITH RECURSIVE subtree (id, value) AS (
+				SELECT id, ${column} FROM records WHERE id = ?
+				UNION SELECT records.id, records.${column} FROM records JOIN subtree ON parent_id = subtree.id
+			) SELECT json_group_array(value) AS json FROM subtree`,
+			[id],
+		);
+		return result?.json ?? "[]";
 	}
 
 	/** Rejects with `recordNotFound` or `recordUnreadable`. */
@@ -151,6 +158,17 @@ export class RecordReader {
 	private readRowsById<Table extends TableName>(ids: string[]): Promise<RecordRow<Table>[]> {
 		const placeholders = ids.map(() => "?").join(", ");
 		return this.database.queryRows(`${SELECT_ROWS} WHERE id IN (${placeholders})`, ids);
+	}
+
+	private async decryptSubtreeRow({
+		id,
+		tableName: table,
+		ciphertext,
+	}: RecordRow): Promise<SubtreeRecord> {
+		const stored = await this.cipher
+			.decryptValue({ table, id, part: "record" }, ciphertext, recordPlaintextSchema.parse)
+			.catch(ignoreUnreadableRecord);
+		return { table, id, stored };
 	}
 
 	private decryptRow<Table extends TableName>({

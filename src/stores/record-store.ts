@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 import { createObservable, type Unsubscribe } from "@/src/services/observable";
 import type { Services } from "@/src/services/services";
-import type { Change } from "./changes";
+import { type Change, deleteRecord } from "./changes";
 import { RecordCache } from "./record-cache";
 import type { RecordCipher } from "./record-cipher";
 import { RecordLoader } from "./record-loader";
@@ -58,13 +58,20 @@ export class RecordStore {
 
 	/** Stores all `changes` in one transaction, then notifies subscribers. If it rejects, nothing changed. */
 	commitChanges(changes: Change[]): Promise<void> {
-		const { writeQueue } = this.options;
-		return this.mutex.runExclusive(async () => {
-			// The builder reads the database, which must first hold any pending rows.
-			await writeQueue.writeStatements([]);
-			const transaction = await this.buildTransaction(changes);
-			await writeQueue.writeStatements(transaction.statements);
-			this.completeCommit(transaction);
+		return this.commitTransaction(() => this.buildTransaction(changes));
+	}
+
+	/**
+	 * Like committing `deleteRecord(id)`, for a large subtree: loads and other commits can run while its
+	 * tombstones are encrypted. If one of them changes the subtree, the tombstones are built again.
+	 */
+	async commitDeletion(id: string): Promise<void> {
+		const changes = [deleteRecord(id)];
+		const revisionIds = await this.reader.readSubtreeColumn(id, "revision_id");
+		const transaction = await this.buildTransaction(changes);
+		await this.commitTransaction(async () => {
+			const isCurrent = revisionIds === (await this.reader.readSubtreeColumn(id, "revision_id"));
+			return isCurrent ? transaction : this.buildTransaction(changes);
 		});
 	}
 
@@ -166,6 +173,17 @@ export class RecordStore {
 		return this.mutex.runExclusive(() => {
 			this.options.cipher.dropDataKey();
 			this.cache.clearRecords();
+		});
+	}
+
+	private commitTransaction(getTransaction: () => Promise<Transaction>): Promise<void> {
+		const { writeQueue } = this.options;
+		return this.mutex.runExclusive(async () => {
+			// The builder reads the database, which must first hold any pending rows.
+			await writeQueue.writeStatements([]);
+			const transaction = await getTransaction();
+			await writeQueue.writeStatements(transaction.statements);
+			this.completeCommit(transaction);
 		});
 	}
 

@@ -88,7 +88,7 @@ export class ReplicaTransaction {
 		await Promise.all(
 			this.getWrittenEntries().map(async (entry) => {
 				if (entry.type === "record") await this.addRecordStatements(entry);
-				else this.addStatement(await createTombstoneStatement(this.context.cipher, entry));
+				else this.addStatement(await createTombstoneStatement(this.context.cipher, [entry]));
 			}),
 		);
 		return this.result;

@@ -31,16 +31,22 @@ export async function createContentStatement(
 	return { sql: "REPLACE INTO contents (id, ciphertext) VALUES (?, ?)", params: [id, ciphertext] };
 }
 
+/** One statement for all `tombstones`, because each statement takes three native calls on a phone. */
 export async function createTombstoneStatement(
 	cipher: RecordCipher,
-	tombstone: Tombstone,
+	tombstones: Tombstone[],
 ): Promise<SqlStatement> {
-	const { table, id, rootId, revision } = tombstone;
-	const ciphertext = await cipher.encryptValue({ table, id, part: "tombstone" }, tombstone);
+	const rows = await Promise.all(
+		tombstones.map(async (tombstone) => {
+			const { table, id, rootId, revision } = tombstone;
+			const ciphertext = await cipher.encryptValue({ table, id, part: "tombstone" }, tombstone);
+			return [id, table, rootId, revision.revisionId, ciphertext];
+		}),
+	);
 	return {
 		sql: `REPLACE INTO tombstones (id, table_name, root_id, revision_id, ciphertext)
-			VALUES (?, ?, ?, ?, ?)`,
-		params: [id, table, rootId, revision.revisionId, ciphertext],
+			VALUES ${rows.map(() => "(?, ?, ?, ?, ?)").join(", ")}`,
+		params: rows.flat(),
 	};
 }
 

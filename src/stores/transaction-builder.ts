@@ -10,7 +10,7 @@ import {
 	type RecordReader,
 	type SubtreeRecord,
 } from "./record-reader";
-import { listPrivacyFlags } from "./replica-entry";
+import { listPrivacyFlags, type Tombstone } from "./replica-entry";
 import type { ReplicaReader } from "./replica-reader";
 import {
 	type Author,
@@ -145,32 +145,38 @@ export class TransactionBuilder {
 	}
 
 	private async addDelete({ id: rootId }: DeleteChange): Promise<void> {
-		for (const record of await this.context.reader.readSubtree(rootId)) {
-			await this.addTombstone(record, rootId);
-		}
+		await this.context.reader.visitSubtree(rootId, (batch) => this.addTombstones(batch, rootId));
 		// The database lacks the records that this commit inserts. Each one follows its parent here.
 		for (const [id, stored] of this.writtenRecords) {
 			const { table, record } = stored;
 			if (id === rootId || this.deletedKeys.has(getParentId(table, record))) {
-				await this.addTombstone({ table, id, stored }, rootId);
+				await this.addTombstones([{ table, id, stored }], rootId);
 			}
 		}
 	}
 
-	/** Marks it for deletion. Only a record that other devices may hold leaves a tombstone. */
-	private async addTombstone({ table, id, stored }: SubtreeRecord, rootId: string): Promise<void> {
-		this.writtenRecords.delete(id);
-		this.deletedKeys.set(id, { table, id });
-		if (!isSyncedTable(table)) return;
-		const statement = await createTombstoneStatement(this.context.cipher, {
+	/** Marks them for deletion. Only a record that other devices may hold leaves a tombstone. */
+	private async addTombstones(records: SubtreeRecord[], rootId: string): Promise<void> {
+		for (const { table, id } of records) {
+			this.writtenRecords.delete(id);
+			this.deletedKeys.set(id, { table, id });
+		}
+		const tombstones = records
+			.filter(({ table }) => isSyncedTable(table))
+			.map((record) => this.createTombstone(record, rootId));
+		if (tombstones.length > 0)
+			this.statements.push(await createTombstoneStatement(this.context.cipher, tombstones));
+	}
+
+	private createTombstone({ table, id, stored }: SubtreeRecord, rootId: string): Tombstone {
+		return {
 			type: "tombstone",
 			table,
 			id,
 			revision: { ...this.createRevision(stored?.revision), fieldWrites: {} },
 			rootId,
 			privacyFlags: listPrivacyFlags(stored?.record ?? {}),
-		});
-		this.statements.push(statement);
+		};
 	}
 
 	/** Rejects for an unreadable record, which is therefore never overwritten. */

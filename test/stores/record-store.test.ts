@@ -93,6 +93,54 @@ describe("deleting a large subtree", () => {
 	});
 });
 
+test("a deletion writes the tombstones of one batch with one statement", async () => {
+	const { services, vault, projectId } = await createTestProject({ text: "Body" });
+	const runTransaction = jest.spyOn(services.database, "runTransaction");
+
+	await vault.store.commitChanges([deleteRecord(projectId)]);
+
+	const [statements] = runTransaction.mock.lastCall;
+	expect(statements.filter(({ sql }) => sql.includes("tombstones"))).toHaveLength(1);
+});
+
+describe("commitDeletion", () => {
+	/** Commits `changes` while the project's tombstones are being encrypted. */
+	function deleteDuringCommit({ services, vault: { store }, projectId }, changes) {
+		const { encryptBytes } = services.cryptography;
+		jest.spyOn(services.cryptography, "encryptBytes").mockImplementationOnce(async (...args) => {
+			await store.commitChanges(changes);
+			return encryptBytes(...args);
+		});
+		return store.commitDeletion(projectId);
+	}
+
+	test("lets a commit outside the subtree finish first", async () => {
+		const app = await createTestProject();
+		const record = createTestRecord();
+
+		await deleteDuringCommit(app, [insertRecord("formDrafts", record)]);
+
+		expect(await app.vault.store.listRecordIds("formDrafts", ROOT_ID)).toEqual([record.id]);
+	});
+
+	test("includes a child that is inserted meanwhile", async () => {
+		const app = await createTestProject();
+
+		await deleteDuringCommit(app, [insertRecord("formDrafts", createTestRecord(app.documentId))]);
+
+		expect(await app.vault.store.listRecordIds("formDrafts", ANY_PARENT_ID)).toEqual([]);
+	});
+
+	test("gives a tombstone the privacy flag that is set meanwhile", async () => {
+		const app = await createTestProject();
+
+		await deleteDuringCommit(app, [updateRecord("projects", app.projectId, { privileged: true })]);
+
+		const tombstone = await app.vault.store.replica.findTombstone(app.projectId);
+		expect(tombstone.privacyFlags).toEqual(["privileged"]);
+	});
+});
+
 test("a deletion includes a child that the same commit inserts", async () => {
 	const { store, id } = await createStoreWithRecord();
 

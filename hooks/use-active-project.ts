@@ -1,11 +1,12 @@
 import type { Project } from "@/src/stores/schemas/project";
 import { ROOT_ID } from "@/src/stores/tables";
-import { useRecords, useRecordsSelector, useSettings } from "./use-records";
+import { useProjects } from "./use-projects";
+import { useRecordsSelector, useSettings } from "./use-records";
 
 /** Returns the project that the tabs share: the one last opened or chosen, else the newest. */
 export function useActiveProject(): { project: Project | undefined; isLoading: boolean } {
 	const { activeProjectId } = useSettings();
-	const { records, isLoading } = useRecords("projects", ROOT_ID);
+	const { records, isLoading } = useProjects();
 	return { project: selectProject(records, activeProjectId), isLoading };
 }
 

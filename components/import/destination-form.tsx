@@ -21,7 +21,7 @@ import { ErrorText } from "@/components/ui/text-field";
 import { UnreadableBanner } from "@/components/ui/unreadable-banner";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
-import { useRecords } from "@/hooks/use-records";
+import { useProjects } from "@/hooks/use-projects";
 import { useSheet } from "@/hooks/use-sheet";
 import type { ImportDraft } from "@/src/actions/import-reading";
 import { countContentWords, getImportTitle, losesPrivilege } from "@/src/actions/import-storage";
@@ -29,7 +29,6 @@ import { sortProjectsByLastEdit } from "@/src/actions/projects";
 import type { ArchiveContent } from "@/src/documents/formats/archive-content";
 import { REGISTERS } from "@/src/entities/registers";
 import type { Project } from "@/src/stores/schemas/project";
-import { ROOT_ID } from "@/src/stores/tables";
 import { useImportFlow } from "./import-flow-context";
 import { SummaryCard } from "./summary-card";
 
@@ -41,7 +40,7 @@ interface DestinationFormProps {
 export function DestinationForm({ draft, initialProjectId }: DestinationFormProps): ReactNode {
 	const vault = useVault();
 	const flow = useImportFlow();
-	const projects = useRecords("projects", ROOT_ID);
+	const projects = useProjects();
 	const [selectedProjectId, setSelectedProjectId] = useState(initialProjectId);
 	const [newProjectId, setNewProjectId] = useState<string>();
 	const newProjectSheet = useSheet();

@@ -5,7 +5,8 @@ import { PromptSheet } from "@/components/ui/prompt-sheet";
 import type { SheetControlProps } from "@/components/ui/sheet";
 import { useShowToast } from "@/contexts/toast-context";
 import { useVault } from "@/contexts/vault-context";
-import { deleteProject, updateProject } from "@/src/actions/projects";
+import { startProjectDeletion } from "@/src/actions/project-deletion-job";
+import { updateProject } from "@/src/actions/projects";
 import { type Project, projectSchema } from "@/src/stores/schemas/project";
 
 interface ProjectSheetProps extends SheetControlProps {
@@ -38,7 +39,7 @@ export function DeleteProjectSheet({
 	const scope = useIsSyncOn() ? "every device that syncs" : "this device";
 
 	async function confirmDeletion(): Promise<void> {
-		await deleteProject(vault, project.id);
+		await startProjectDeletion(vault, project.id);
 		showToast({ message: "Project deleted" });
 		onDeleted?.();
 	}

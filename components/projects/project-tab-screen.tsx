@@ -13,12 +13,11 @@ import { EmptyState, LoadingState } from "@/components/ui/states";
 import { useVault } from "@/contexts/vault-context";
 import { useAction } from "@/hooks/use-action";
 import { useActiveProject } from "@/hooks/use-active-project";
-import { useRecords } from "@/hooks/use-records";
+import { useProjects } from "@/hooks/use-projects";
 import { useSheet } from "@/hooks/use-sheet";
 import { useIsNarrow } from "@/hooks/use-text-space";
 import { updateSettings } from "@/src/actions/settings";
 import type { Project } from "@/src/stores/schemas/project";
-import { ROOT_ID } from "@/src/stores/tables";
 import { REGISTER_ICONS } from "./register-icons";
 
 interface ProjectTabScreenProps {
@@ -53,7 +52,7 @@ export function ProjectTabScreen({
 
 function ProjectSwitcher({ activeProject }: { activeProject: Project }): ReactNode {
 	const vault = useVault();
-	const projects = useRecords("projects", ROOT_ID);
+	const projects = useProjects();
 	const isNarrow = useIsNarrow();
 	const sheet = useSheet();
 	const selection = useAction((activeProjectId: string) =>

@@ -16,19 +16,15 @@ import { SearchField } from "@/components/ui/search-field";
 import { EmptyState, ErrorState, LoadingState } from "@/components/ui/states";
 import { SearchResults } from "@/components/vault-search/search-results";
 import { useSession } from "@/contexts/session-context";
-import { useRecords } from "@/hooks/use-records";
+import { useProjects } from "@/hooks/use-projects";
 import { useSheet } from "@/hooks/use-sheet";
-import { ROOT_ID } from "@/src/stores/tables";
 import { NewProjectSheet } from "./new-project-sheet";
 import { ProjectList } from "./project-list";
 import { VaultReminders } from "./vault-reminders";
 
 export function ProjectsScreen(): ReactNode {
 	const session = useSession();
-	const { records, unreadableCount, isLoading, failure, reloadRecords } = useRecords(
-		"projects",
-		ROOT_ID,
-	);
+	const { records, unreadableCount, isLoading, failure, reloadRecords } = useProjects();
 	const isFirstSyncRunning = useIsFirstSyncRunning();
 	const newProjectSheet = useSheet();
 	const importFile = useImportFile();

@@ -7,6 +7,7 @@ import { RECORDING_HANDLER } from "./capture-recording";
 import { ANSWER_JOB_HANDLER } from "./conversation-job";
 import { DOCUMENT_DELETION_HANDLER } from "./document-deletion-job";
 import { EXTRACTION_HANDLER } from "./extraction-job";
+import { PROJECT_DELETION_HANDLER } from "./project-deletion-job";
 import { WEB_SEARCH_HANDLER } from "./web-search-job";
 
 /** Every kind of job. A job whose handler is missing here never runs. */
@@ -17,6 +18,7 @@ export const JOB_HANDLERS: readonly VaultJobHandler[] = [
 	EXTRACTION_HANDLER,
 	LINK_FETCH_HANDLER,
 	PDF_COPY_HANDLER,
+	PROJECT_DELETION_HANDLER,
 	RECORDING_HANDLER,
 	SOURCE_PROCESSING_HANDLER,
 	WEB_SEARCH_HANDLER,

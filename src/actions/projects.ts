@@ -2,11 +2,11 @@ import { v4 as createId } from "uuid";
 import { createBlankDocumentChanges } from "@/src/editor/document-storage";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
 import { deleteOrphanedBlobs } from "@/src/stores/blobs";
-import { deleteRecord, insertRecord, updateRecord } from "@/src/stores/changes";
+import { insertRecord, updateRecord } from "@/src/stores/changes";
 import { ignoreUnreadableRecord } from "@/src/stores/record-reader";
 import { DEFAULT_DOCUMENT_TITLE } from "@/src/stores/schemas/document";
 import type { NewProject, Project, RegisterId } from "@/src/stores/schemas/project";
-import { createSettingsChange, getSettings } from "@/src/stores/settings";
+import { createSettingsChange } from "@/src/stores/settings";
 import { createDocument, listDocumentIds, openDocument } from "./documents";
 import { createFirstPageChanges } from "./entities-first-page";
 
@@ -86,10 +86,7 @@ export async function deleteProject(
 	{ store, services }: UnlockedVault,
 	projectId: string,
 ): Promise<void> {
-	const changes = [deleteRecord(projectId)];
-	if (getSettings(store).activeProjectId === projectId)
-		changes.push(createSettingsChange(store, { activeProjectId: null }));
-	await store.commitChanges(changes);
+	await store.commitDeletion(projectId);
 	// The deletion is committed, so a failed cleanup must not report that it failed.
 	await Promise.allSettled([deleteOrphanedBlobs(services), services.database.purgeDeletedPages()]);
 }

@@ -3,9 +3,11 @@ import { findMatches, foldText } from "@/src/documents/text-search";
 import { hasErrorCode } from "@/src/services/app-error";
 import { createTimeSlicer, type YieldIfDue } from "@/src/services/time-slicing";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
+import { ANY_PARENT_ID } from "@/src/stores/record-cache";
 import { ignoreUnreadableRecord } from "@/src/stores/record-reader";
 import { ROOT_ID } from "@/src/stores/tables";
 import { openDocument } from "./documents";
+import { omitDeletedProjects } from "./project-deletion-job";
 import { sortProjectsByLastEdit } from "./projects";
 import { createProjectItem, loadChildItems, type SearchItem } from "./vault-search-items";
 import type { Passage } from "./vault-search-passages";
@@ -87,7 +89,8 @@ export async function searchVault(
 
 	await documents.flushDocuments();
 	const loadedProjects = await store.loadRecords("projects", ROOT_ID);
-	const projects = sortProjectsByLastEdit(loadedProjects.records);
+	const jobs = store.getRecords("jobs", ANY_PARENT_ID);
+	const projects = sortProjectsByLastEdit(omitDeletedProjects(loadedProjects.records, jobs));
 	unreadableCount += loadedProjects.unreadableCount;
 	await scanItems(projects.map(createProjectItem), 0);
 	for (const project of projects) {

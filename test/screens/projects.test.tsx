@@ -1,5 +1,6 @@
 import { fireEventAsync } from "@testing-library/react-native";
 import { screen, waitFor } from "expo-router/testing-library";
+import { RecordStore } from "@/src/stores/record-store";
 import { fillField, pressButton, renderUnlockedApp } from "../support/render-app";
 import { addTestProject, createTestProject, createTestVault } from "../support/test-vault";
 
@@ -54,6 +55,20 @@ test("a project is deleted only after its name is typed", async () => {
 	expect(screen.getByRole("button", { name: "Delete" })).toBeDisabled();
 
 	await fillField("Confirmation", "Case A");
+	await pressButton("Delete");
+
+	expect(await screen.findByText("Start your first project")).toBeOnTheScreen();
+});
+
+test("a project leaves the list before it is erased", async () => {
+	const app = await createTestProject({ name: "Case A" });
+	await renderUnlockedApp(app, `/projects/${app.projectId}/settings`);
+	await pressButton("Delete project");
+	await fillField("Confirmation", "Case A");
+	jest
+		.spyOn(RecordStore.prototype, "commitDeletion")
+		.mockReturnValueOnce(new Promise(() => undefined));
+
 	await pressButton("Delete");
 
 	expect(await screen.findByText("Start your first project")).toBeOnTheScreen();

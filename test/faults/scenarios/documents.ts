@@ -9,7 +9,8 @@ import {
 	undoDocumentDeletion,
 } from "@/src/actions/documents";
 import { extractDocument } from "@/src/actions/extraction";
-import { createProject, deleteProject, openProject, updateProject } from "@/src/actions/projects";
+import { startProjectDeletion } from "@/src/actions/project-deletion-job";
+import { createProject, openProject, updateProject } from "@/src/actions/projects";
 import { createSnapshot, restoreVersion } from "@/src/actions/versions";
 import { MARKER } from "../../support/marker-scan";
 import type { Scenario } from "../scenario-fixture";
@@ -57,9 +58,9 @@ export const DOCUMENT_SCENARIOS: Scenario[] = [
 			updateProject(vault, projectId, { name: MARKER, privileged: true }),
 	},
 	{
-		name: "deleteProject",
+		name: "startProjectDeletion",
 		prepareApp: addPdf,
-		runAction: ({ vault, projectId }) => deleteProject(vault, projectId),
+		runAction: ({ vault, projectId }) => startProjectDeletion(vault, projectId),
 	},
 	{ name: "createDocument", runAction: addDocument },
 	{

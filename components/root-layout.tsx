@@ -7,6 +7,7 @@ import { AppearanceProvider } from "@/contexts/appearance-context";
 import { SessionProvider } from "@/contexts/session-context";
 import { ShortcutProvider } from "@/contexts/shortcut-context";
 import { ToastProvider } from "@/contexts/toast-context";
+import { VaultBoundary } from "@/contexts/vault-context";
 import { createStylesHook } from "@/theme/theme";
 import { FONT_ASSETS } from "@/theme/typography";
 import { BackupFlowsProvider } from "./backup/backup-flows-context";
@@ -15,6 +16,7 @@ import { TextSizeProvider } from "./editor/text-size-context";
 import { ErrorBoundary } from "./error-boundary";
 import { ImportFlowProvider } from "./import/import-flow-context";
 import { StackNavigator } from "./navigation/stack-navigator";
+import { TermIndexPreloader } from "./outbound-review/term-index-preloader";
 import { VaultGate } from "./vault/vault-gate";
 
 // `VaultGate` hides the splash screen, once the fonts, the theme and the vault's state are loaded.
@@ -28,6 +30,9 @@ export function RootLayout(): ReactNode {
 			<AppearanceProvider>
 				<RootView>
 					<ConverterWebViews />
+					<VaultBoundary>
+						<TermIndexPreloader />
+					</VaultBoundary>
 					<ErrorBoundary>
 						<BackupFlowsProvider>
 							<VaultGate>

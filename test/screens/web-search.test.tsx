@@ -1,5 +1,7 @@
-import { screen } from "expo-router/testing-library";
+import { screen, waitFor } from "expo-router/testing-library";
+import { PRELOAD_DELAY_MS } from "@/components/outbound-review/term-index-preloader";
 import { startWebSearch } from "@/src/actions/web-search";
+import { RecordStore } from "@/src/stores/record-store";
 import { createSearchProject } from "../actions/web-search-fixture";
 import { addProtectedEntity, loadCrossings } from "../network/gateway-fixture";
 import { fillField, pressButton, renderUnlockedApp } from "../support/render-app";
@@ -12,6 +14,21 @@ async function renderReview(text) {
 	const requestId = await startWebSearch(app.vault, app.projectId, text);
 	return { ...app, services: await renderUnlockedApp(app, `/searches/${requestId}`) };
 }
+
+test("the entities are decrypted after a delay from the unlock, before any review", async () => {
+	const app = await createSearchProject();
+	await addProtectedEntity(app, "Dana Okafor");
+	const openStore = jest.spyOn(RecordStore, "openStore");
+	await renderUnlockedApp(app);
+	const store = await openStore.mock.results[0].value;
+	openStore.mockRestore();
+	await screen.findByRole("button", { name: "New project" });
+	expect(store.getRecords("entities", app.projectId)).toEqual([]);
+
+	app.device.clock.advanceTime(PRELOAD_DELAY_MS);
+
+	await waitFor(() => expect(store.getRecords("entities", app.projectId)).toHaveLength(1));
+});
 
 test("Send screens text typed before the findings have updated", async () => {
 	const { services } = await renderReview("waiver");

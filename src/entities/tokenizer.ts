@@ -36,6 +36,9 @@ const TOKEN_PATTERN = new RegExp(
 	].join("|"),
 	"gu",
 );
+/** Camel case, or a character that is neither ASCII nor common punctuation. */
+const FULL_TOKENIZER_PATTERN = /[a-z][A-Z]|[^\t\n -~\u00a0£§€\u2010-\u2026]/;
+const ASCII_KEY_PATTERN = /[a-z]+|\d+/g;
 const UNSPACED_SCRIPT_PATTERN = new RegExp(`[${UNSPACED_SCRIPTS}]`, "u");
 const IGNORED_MARK_PATTERN = /\p{Script=Inherited}|[\u0591-\u05c7]|\u00ad|\u0640/gu;
 
@@ -62,6 +65,8 @@ export function tokenizeText(text: string): Token[] {
 }
 
 export function getTokenKeys(text: string): string[] {
+	// Ranking calls this for every word of a project's sources, and most text needs no `Token` objects.
+	if (!FULL_TOKENIZER_PATTERN.test(text)) return text.toLowerCase().match(ASCII_KEY_PATTERN) ?? [];
 	return tokenizeText(text).map((token) => token.key);
 }
 

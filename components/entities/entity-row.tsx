@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Trash from "lucide-react-native/icons/trash";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 import { Badge } from "@/components/ui/badge";
@@ -24,7 +24,8 @@ interface EntityRowProps extends EntityListItem {
 	onDelete(entity: Entity): void;
 }
 
-export function EntityRow({
+/** Saving one entity renders the whole list again, which would otherwise render every mounted row. */
+export const EntityRow = memo(function EntityRow({
 	entity,
 	entityType,
 	isFirstInGroup,
@@ -68,7 +69,7 @@ export function EntityRow({
 			</SwipeRow>
 		</>
 	);
-}
+});
 
 function EntityAccessory({ isProtected }: { isProtected: boolean }): ReactNode {
 	const isNarrow = useIsNarrow();

@@ -67,10 +67,11 @@ function dropSentenceInitialWord(text: string, phrase: readonly Token[]): readon
 		: phrase;
 }
 
+/** Omits a phrase that can be neither a name nor a part of one, such as most first words of sentences. */
 export function findNameCandidates(text: string): NameCandidate[] {
 	// A phone keyboard capitalizes the first letter of a query by itself.
 	const isCased = text.slice(1) !== text.slice(1).toLowerCase();
-	return findNamePhrases(text, isCased).map((phrase) => {
+	const candidates = findNamePhrases(text, isCased).map((phrase): NameCandidate => {
 		const tokens = dropSentenceInitialWord(text, phrase);
 		const keys = tokens.map((token) => token.key);
 		const coreKeys = stripNameAffixes(keys);
@@ -80,6 +81,7 @@ export function findNameCandidates(text: string): NameCandidate[] {
 		const kind = inferKind(keys, isCased);
 		return { name, kind: kind && name.includes("&") ? "organisation" : kind, coreKeys };
 	});
+	return candidates.filter(({ kind, coreKeys }) => kind || isProperNoun(joinKeys(coreKeys)));
 }
 
 function joinKeys(keys: readonly string[]): string {
@@ -120,9 +122,7 @@ export function selectUnlistedNames(
 	const fullNames = indexFullNames(candidates);
 	const names = new Map<string, UnlistedName>();
 	for (const candidate of candidates) {
-		const ownKey = joinKeys(candidate.coreKeys);
-		const fullName = candidate.kind || isProperNoun(ownKey) ? fullNames.get(ownKey) : undefined;
-		const { name, kind, coreKeys } = fullName ?? candidate;
+		const { name, kind, coreKeys } = fullNames.get(joinKeys(candidate.coreKeys)) ?? candidate;
 		if (!kind) continue;
 		const key = joinKeys(coreKeys);
 		const entry = names.get(key) ?? { name, kind, count: 0 };

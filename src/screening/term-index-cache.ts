@@ -47,6 +47,8 @@ export async function loadTermIndex(
 	await loadScreeningRecords(store, projectId);
 	const cachedIndex = findCachedIndex(store, projectId);
 	if (cachedIndex) return cachedIndex;
+	// The first `getRecords` of the entities sorts them all, so it starts a new time slice.
+	await yieldIfDue();
 	for (const entity of store.getRecords("entities", ANY_PARENT_ID)) {
 		await yieldIfDue();
 		if (entity.protected) getEntityTerms(entity, projectId);
@@ -58,5 +60,6 @@ export async function loadTermIndex(
 
 function findCachedIndex(store: RecordStore, projectId: string): ProtectedTermIndex | undefined {
 	const entry = cache.get(store.getRecords("allowedTerms", projectId));
-	return entry?.entities === store.getRecords("entities", ANY_PARENT_ID) ? entry.index : undefined;
+	if (!entry) return undefined;
+	return entry.entities === store.getRecords("entities", ANY_PARENT_ID) ? entry.index : undefined;
 }

@@ -4,9 +4,14 @@ import { type ReactNode, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { TextInput, type TextInputProps } from "@/components/ui/text-input";
-import { useActiveProject } from "@/hooks/use-active-project";
+import { useActiveProjectId } from "@/hooks/use-active-project";
 import { useSheet } from "@/hooks/use-sheet";
-import { type FieldSelection, insertIntoField } from "@/src/speech/dictation/insertion";
+import {
+	type FieldContent,
+	type FieldSelection,
+	insertIntoField,
+	resolveFieldSelection,
+} from "@/src/speech/dictation/insertion";
 import { ROOT_ID } from "@/src/stores/tables";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 import { DictationSheet } from "./dictation-sheet";
@@ -26,19 +31,22 @@ export function DictationInput({
 	...props
 }: DictationInputProps): ReactNode {
 	const { label, value = "", multiline = false, submitBehavior = "newline", onChangeText } = props;
-	const { project } = useActiveProject();
+	const projectId = useActiveProjectId();
 	// The pathname changes when another screen covers this one, and the draft's key must not.
 	const [pathname] = useState(usePathname());
 	const selectionRef = useRef<FieldSelection>(undefined);
-	const sheet = useSheet<FieldSelection | undefined>();
+	/** The field as it was when the dictation began. */
+	const targetRef = useRef<FieldContent>(undefined);
+	const sheet = useSheet();
 
 	function openSheet(): void {
-		sheet.openSheet(selectionRef.current);
+		targetRef.current = selectionRef.current && { value, selection: selectionRef.current };
+		sheet.openSheet();
 		Keyboard.dismiss();
 	}
 
 	async function insertText(text: string): Promise<void> {
-		const selection = sheet.value ?? { start: value.length, end: value.length };
+		const selection = resolveFieldSelection(value, targetRef.current);
 		const isMultiline = multiline && submitBehavior === "newline";
 		const content = insertIntoField({ value, selection }, text, isMultiline);
 		selectionRef.current = content.selection;
@@ -67,8 +75,12 @@ export function DictationInput({
 			<DictationSheet
 				isOpen={sheet.isOpen}
 				onClose={sheet.closeSheet}
-				draftKey={{ ownerId: project?.id ?? ROOT_ID, formName: `dictation${pathname}/${label}` }}
-				projectId={project?.id}
+				draftKey={{ ownerId: projectId ?? ROOT_ID, formName: `dictation${pathname}/${label}` }}
+				projectId={projectId}
+				getTarget={() => targetRef.current}
+				restoreTarget={(target) => {
+					targetRef.current = target;
+				}}
 				onInsert={insertText}
 			/>
 		</>

@@ -52,8 +52,11 @@ export function CitationSheet(props: EditorSheetProps): ReactNode {
 					submitLabel="Save"
 					initialText={edited.citation.locator}
 					schema={locatorSchema}
-					draftKey={{ ownerId: controller.documentId, formName: `locator/${edited.position}` }}
-					onSubmit={(locator) => setCitationLocator(controller, edited.position, locator)}
+					draftKey={{
+						ownerId: controller.documentId,
+						formName: `locator/${edited.citation.sourceId}/${edited.position}`,
+					}}
+					onSubmit={(locator) => setCitationLocator(controller, edited, locator)}
 				/>
 			)}
 		</>

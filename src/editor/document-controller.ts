@@ -14,6 +14,11 @@ import { assertWithinWordLimit, createCursorChanges } from "./document-storage";
 import { DocumentWriter, type WriteOptions } from "./document-writer";
 import { PageConnection, type PageLink } from "./page-connection";
 import type { EditorCommand, HostMessage, PageMessage, PageUpdate, ToolbarState } from "./protocol";
+import {
+	createSelectionAnchor,
+	resolveSelectionAnchor,
+	type SelectionAnchor,
+} from "./selection-anchor";
 import { applySerializedSteps, isLargeDeletion } from "./steps";
 
 export type SaveState = { status: "saved" | "saving" } | { status: "failed"; failure: Failure };
@@ -158,6 +163,16 @@ export class DocumentController {
 		this.sendCommand({ type: "revealRange", range });
 	}
 
+	getSelectionAnchor(): SelectionAnchor | undefined {
+		return createSelectionAnchor(this.body, this.selection.getValue());
+	}
+
+	/** Selects the anchor's text if it is unchanged, and otherwise collapses the current selection. */
+	restoreSelection(anchor: SelectionAnchor | undefined): void {
+		const { to } = this.selection.getValue();
+		this.revealRange((anchor && resolveSelectionAnchor(this.body, anchor)) ?? { from: to, to });
+	}
+
 	/** Stores everything typed so far, then stops. Later calls reject with `vaultLocked`. */
 	async closeForLock(): Promise<void> {
 		// Ends IME composition, and keeps further keystrokes from arriving after the last save.
@@ -235,7 +250,9 @@ export class DocumentController {
 		this.body = transform.doc;
 		this.setSelection(selection);
 		for (const page of this.pages.slice(0, -1)) page.invalidateBody();
-		this.getActivePage()?.applySteps(transform.steps, selection.to);
+		// An open sheet acts on the selection, so a change from sync must not collapse it.
+		const cursorPosition = selection.from === selection.to ? selection.to : null;
+		this.getActivePage()?.applySteps(transform.steps, cursorPosition);
 	}
 
 	private setSelection(range: BodyRange): void {

@@ -1,8 +1,12 @@
+import { fireEventAsync } from "@testing-library/react-native";
 import { screen, waitFor } from "expo-router/testing-library";
 import { SAMPLE_UTTERANCES } from "@/dev/fakes/speech-recognition";
+import { createEntity } from "@/src/actions/entities";
+import { buildEntity } from "../entities/entity-fixture";
 import { fillField, pressButton, renderUnlockedApp } from "../support/render-app";
 import { PASSPHRASE } from "../support/test-device";
 import { createTestProject } from "../support/test-vault";
+import { trackOpenController } from "./open-controller";
 
 const UTTERANCE_DURATION_MS = 3_000;
 const AUTO_LOCK_MS = 5 * 60_000;
@@ -45,12 +49,20 @@ test("Cancel asks before it discards text", async () => {
 	await waitFor(() => expect(screen.queryByLabelText("Dictated text")).not.toBeOnTheScreen());
 });
 
-test("after a lock the panel returns paused with its text", async () => {
+test("a lock stops speech recognition", async () => {
 	const { clock, recognizeSpeech } = await openEditor();
 	await dictateUtterance(clock);
 
 	await triggerAutoLock(clock);
+
 	expect(recognizeSpeech.mock.lastCall[2].aborted).toBe(true);
+});
+
+test("after a lock the panel returns paused with its text", async () => {
+	const { clock } = await openEditor();
+	await dictateUtterance(clock);
+
+	await triggerAutoLock(clock);
 	await unlockVault();
 
 	expect(await screen.findByDisplayValue(SAMPLE_UTTERANCES[0])).toBeOnTheScreen();
@@ -66,6 +78,43 @@ test("a field's dictation returns after a lock", async () => {
 	await unlockVault();
 
 	expect(await screen.findByLabelText("Dictated text")).toHaveDisplayValue(SAMPLE_UTTERANCES[0]);
+});
+
+test("after a lock, dictation replaces the text that was selected in the editor", async () => {
+	const project = await createTestProject({ text: "One. Old. Three." });
+	const getController = trackOpenController();
+	await renderUnlockedApp(project, `/documents/${project.documentId}`);
+	await screen.findByRole("button", { name: "Dictate" });
+	(await getController()).revealRange({ from: 6, to: 10 });
+	await dictateUtterance(project.device.clock);
+	await triggerAutoLock(project.device.clock);
+	await unlockVault();
+
+	await pressButton("Done");
+
+	await waitFor(async () => {
+		const { body } = await (await getController()).readState();
+		expect(body.textContent).toBe(`One. ${SAMPLE_UTTERANCES[0]} Three.`);
+	});
+});
+
+test("after a lock, dictation replaces the text that was selected in a field", async () => {
+	const project = await createTestProject();
+	const entityId = await createEntity(project.vault, project.projectId, buildEntity("Dana Okafor"));
+	await renderUnlockedApp(project, `/entities/${entityId}`);
+	const field = await screen.findByDisplayValue("Dana Okafor");
+	await fireEventAsync(field, "selectionChange", {
+		nativeEvent: { selection: { start: 0, end: 4 } },
+	});
+	await dictateUtterance(project.device.clock, "Dictate: Name");
+	await triggerAutoLock(project.device.clock);
+	await unlockVault();
+	await fillField("Dictated text", "Ada");
+
+	// The entity form has a Done button too, under the sheet.
+	await fireEventAsync.press(screen.getAllByRole("button", { name: "Done" }).at(-1));
+
+	expect(await screen.findByDisplayValue("Ada Okafor")).toBeOnTheScreen();
 });
 
 test("speaking postpones auto-lock", async () => {

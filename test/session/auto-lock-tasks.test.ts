@@ -1,6 +1,7 @@
 import { exportPlainFile } from "@/src/actions/export";
 import { loadDocumentItem } from "@/src/actions/export-items";
 import { sharePendingExport } from "@/src/actions/export-sharing";
+import { runExportTask } from "@/src/actions/export-task";
 import { ImportFlow } from "@/src/actions/import-flow";
 import { getPlainText } from "@/src/documents/body";
 import { systemClock } from "@/src/services/clock";
@@ -16,7 +17,7 @@ import {
 } from "../support/test-backup";
 import { PASSPHRASE } from "../support/test-device";
 import { loadAllTexts } from "../support/test-records";
-import { waitUntilLocked } from "../support/test-session";
+import { getStatus, waitUntilLocked } from "../support/test-session";
 import { createTestProject, restartAndUnlock } from "../support/test-vault";
 import { waitUntil } from "../support/wait-until";
 
@@ -79,6 +80,22 @@ describe("a backup during an auto-lock", () => {
 	});
 });
 
+test("a backup with an auto-lock during its logging is shared only after the unlock", async () => {
+	const app = await createTestProject();
+	const { device, session, vault } = app;
+	const statusesAtShare = [];
+	device.receiveFile.mockImplementation(() => statusesAtShare.push(getStatus(session)));
+	const backup = runBackup(app, ({ fraction }) => {
+		if (fraction === 1) autoLockDuring(app, vault.store, "commitChanges");
+	});
+	await waitUntilKeyDropped(app);
+
+	await session.unlockWithPassphrase(PASSPHRASE);
+	await backup;
+
+	expect(statusesAtShare).toEqual(["unlocked"]);
+});
+
 test("a restore during an auto-lock is complete when the key is dropped", async () => {
 	const bytes = await createBackupBytes(await createTestProject({ text: "Restored" }));
 	const app = await createTestProject({ text: "Local" });
@@ -130,21 +147,35 @@ describe("an import during an auto-lock", () => {
 	});
 });
 
-describe("an export during an auto-lock", () => {
+async function exportWordFile({ vault, controller }) {
+	const item = await loadDocumentItem(vault, controller);
+	const options = {
+		formatName: "word",
+		paperSize: "A4",
+		includesConfidentialCitations: false,
+	} as const;
+	await runExportTask(
+		vault,
+		(signal, onStage) => exportPlainFile(vault, item, options, signal, onStage),
+		new AbortController().signal,
+	);
+}
+
+async function createExportProject() {
+	const app = await createTestProject({ text: MARKER });
+	const outputBytes = encodeUtf8(MARKER);
+	app.vault.converter.runConversion = async () => ({ result: null, outputBytes });
+	return app;
+}
+
+describe.each([
+	["conversion", (app) => autoLockDuring(app, app.vault.converter, "runConversion")],
+	["logging", (app) => autoLockDuring(app, app.vault.store, "commitChanges")],
+])("an export with an auto-lock during its %s", (_name, scheduleAutoLock) => {
 	async function exportDuringAutoLock() {
-		const app = await createTestProject({ text: MARKER });
-		const { vault, controller } = app;
-		const item = await loadDocumentItem(vault, controller);
-		const options = {
-			formatName: "word",
-			paperSize: "A4",
-			includesConfidentialCitations: false,
-		} as const;
-		vault.converter.runConversion = async () => ({ result: null, outputBytes: encodeUtf8(MARKER) });
-		autoLockDuring(app, vault.converter, "runConversion");
-		await vault.tasks.trackTask(
-			exportPlainFile(vault, item, options, new AbortController().signal),
-		);
+		const app = await createExportProject();
+		scheduleAutoLock(app);
+		await exportWordFile(app);
 		await waitUntilKeyDropped(app);
 		return app;
 	}
@@ -167,6 +198,28 @@ describe("an export during an auto-lock", () => {
 
 		expect(device.receiveFile.mock.calls.map(([{ bytes }]) => decodeUtf8(bytes))).toEqual([MARKER]);
 	});
+
+	test("is logged once", async () => {
+		const { session, projectId } = await exportDuringAutoLock();
+		const vault = await session.unlockWithPassphrase(PASSPHRASE);
+
+		await sharePendingExport(vault);
+
+		expect(await vault.store.listRecordIds("crossings", projectId)).toHaveLength(1);
+	});
+});
+
+test("an auto-lock drops the key while an export's share sheet is open", async () => {
+	const app = await createExportProject();
+	const { device, vault } = app;
+	device.receiveFile.mockReturnValue(new Promise(() => undefined));
+	void exportWordFile(app);
+	await waitUntil(() => device.receiveFile.mock.calls.length > 0);
+
+	device.clock.advanceTime(300_000);
+	await waitUntilKeyDropped(app);
+
+	expect(() => vault.cipher.getDataKey()).toThrow(expect.objectContaining({ code: "vaultLocked" }));
 });
 
 test("a result that waits for an unlock never reaches the vault created after an erase", async () => {

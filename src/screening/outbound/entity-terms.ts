@@ -1,6 +1,6 @@
 import type { Entity } from "@/src/stores/schemas/entity";
 import { createFactTerms, type IdentifyingFact, listIdentifyingFacts } from "./fact-terms";
-import { createFullNameTerms } from "./full-name-terms";
+import { createFullNameTerms, moveSurnameLast } from "./full-name-terms";
 import { findIdentifiers, getSubscriberDigits } from "./identifier-patterns";
 import { createPartialNameTerms } from "./partial-name-terms";
 import { isExactReason } from "./protected-match";
@@ -20,6 +20,9 @@ interface EntityTerms {
 	/** The subscriber digits of each phone number. */
 	readonly phoneNumbers: readonly string[];
 }
+
+/** What follows is a personal name, whose words identify on their own. */
+const ESTATE_PATTERN = /^(?:the )?estate of (?:the late )?/i;
 
 /** The store replaces an entity's object when it changes, and releases it on lock. */
 const cache = new WeakMap<Entity, EntityTerms>();
@@ -59,7 +62,9 @@ function createTerms(names: EntityName[], facts: IdentifyingFact[], isOwnProject
 	const terms: Term[] = [];
 	for (const { name, reason } of names) {
 		terms.push(...createFullNameTerms(name, reason));
-		if (isOwnProject) terms.push(...createPartialNameTerms(name));
+		if (!isOwnProject) continue;
+		for (const spelling of new Set([name, moveSurnameLast(name), name.replace(ESTATE_PATTERN, "")]))
+			terms.push(...createPartialNameTerms(spelling));
 	}
 	terms.push(...facts.flatMap(createFactTerms));
 	if (isOwnProject) return terms;

@@ -1,3 +1,4 @@
+import { createWordSet } from "@/src/documents/words";
 import { isCommonWord, isDistinctiveWord } from "@/src/entities/common-words";
 import {
 	FUNCTION_WORDS,
@@ -9,6 +10,7 @@ import {
 	NON_NAME_WORDS,
 	stripNameAffixes,
 	TERRITORIAL_WORDS,
+	TITLES,
 } from "@/src/entities/name-vocabulary";
 import { getTokenKeys, hasUnspacedScript } from "@/src/entities/tokenizer";
 import { transliterateUmlauts } from "./full-name-terms";
@@ -17,6 +19,10 @@ import type { Term } from "./term";
 const CONNECTORS = new Set(["of", "the", "and", "for", "in", "on", "at", "to", "s"]);
 /** Institution words that are also frequent surnames. */
 const SURNAME_WORDS = new Set(["church"]);
+/** These institutions are known by their first words: "Rose Hill" for Rose Hill Clinic. */
+const PREMISES_WORDS = createWordSet(
+	"academy center centre church clinic club college hospital infirmary prison school",
+);
 const MAX_PHRASE_KEY_COUNT = 4;
 const MIN_CASELESS_ACRONYM_LENGTH = 4;
 
@@ -42,6 +48,9 @@ function createWordTerms(coreKeys: readonly string[]): Term[] {
 	return coreKeys.flatMap((key): Term[] => {
 		if (!/^\D{2}/.test(key) || CONNECTORS.has(key) || isNameSuffix(key)) return [];
 		const isModifier = NAME_PARTICLES.has(key) || NON_NAME_WORDS.has(key);
+		// A particle that starts a name can be a given name or a surname: "Al Green", "Le Thi Hoa".
+		if (key === coreKeys[0] && NAME_PARTICLES.has(key) && !isDescriptive)
+			return [{ keys: [key], reason: "namePart", requiredCase: "capitalized" }];
 		if (isModifier && key !== coreKeys.at(-1)) return [];
 		if (!isDistinctiveWord(key)) return isDescriptive ? [] : [createPartTerm([key])];
 		if (isTerritorial || (isDescriptive && hasNationalityEnding(key)))
@@ -49,6 +58,23 @@ function createWordTerms(coreKeys: readonly string[]): Term[] {
 		if (isCommonWord(`${key}s`)) return [createPartTerm([key])];
 		return [createPartTerm([key]), { keys: [`${key}s`], reason: "namePart", isInflected: true }];
 	});
+}
+
+/** "The Browns", "the Joneses". */
+function createFamilyTerms(coreKeys: readonly string[]): Term[] {
+	const surname = coreKeys.at(-1) ?? "";
+	if (!/^\D{3}/.test(surname) || coreKeys.some(isOrganisationWord)) return [];
+	const ending = /(?:[sxz]|[cs]h)$/.test(surname) ? "es" : "s";
+	// `createWordTerms` has this plural already, in any case.
+	if (ending === "s" && isDistinctiveWord(surname) && !isCommonWord(`${surname}s`)) return [];
+	return [
+		{
+			keys: [surname + ending],
+			reason: "namePart",
+			requiredCase: "capitalized",
+			isInflected: true,
+		},
+	];
 }
 
 /** Whether part of an institution's name is a topic ("Human Rights") or a kind ("County Court"). */
@@ -65,11 +91,22 @@ function createPhraseTerms(coreKeys: readonly string[]): Term[] {
 		for (let start = 0; start + keyCount <= coreKeys.length; start++) {
 			const keys = coreKeys.slice(start, start + keyCount);
 			const isFragment = CONNECTORS.has(keys[0] ?? "") || CONNECTORS.has(keys.at(-1) ?? "");
-			if (isFragment || (isDescriptive && isGenericPhrase(keys))) continue;
+			const isPremisesName = start === 0 && PREMISES_WORDS.has(coreKeys.at(-1) ?? "");
+			if (isFragment || (isDescriptive && !isPremisesName && isGenericPhrase(keys))) continue;
 			terms.push(createPartTerm(keys));
 		}
 	}
 	return terms;
+}
+
+/** After a title, any word of a name is a surname: "Ms Le", "Mr Court", "Mr Brown" of a Brown Trust. */
+function createTitledTerms(keys: readonly string[], wordTerms: readonly Term[]): Term[] {
+	// A word that has a term of its own already matches after a title.
+	const matchedKeys = wordTerms.filter((term) => !term.isAdjective).flatMap((term) => term.keys);
+	return keys
+		.filter((key) => /^\D{2}/.test(key) && !TITLES.has(key) && !matchedKeys.includes(key))
+		.filter((key) => !CONNECTORS.has(key) || key === keys.at(-1))
+		.map((key) => ({ keys: [key], reason: "namePart", isTitleRequired: true }));
 }
 
 /** "Okafor, Dana", "D. Okafor", and the first and last word of a longer name. */
@@ -78,8 +115,12 @@ function createRearrangedTerms(coreKeys: readonly string[]): Term[] {
 	const last = coreKeys.at(-1) ?? "";
 	const variants = [[last, ...coreKeys.slice(0, -1)]];
 	if (coreKeys.length > 2) variants.push([first, last]);
-	if (!coreKeys.some(isOrganisationWord)) variants.push([first.charAt(0), last]);
-	return variants.map(createPartTerm);
+	const terms = variants.map(createPartTerm);
+	if (coreKeys.some(isOrganisationWord)) return terms;
+	// "m brown" is a name in any case, but "a brown" is not.
+	const keys = [first.charAt(0), last];
+	const isInitialAWord = FUNCTION_WORDS.has(first.charAt(0)) || !/^\p{L}/u.test(first);
+	return [...terms, isInitialAWord ? createPartTerm(keys) : { keys, reason: "namePart" }];
 }
 
 /** "The Swedish bank" identifies a Bank of Sweden. Only regular adjectives are derived. */
@@ -128,13 +169,17 @@ export function createPartialNameTerms(name: string): Term[] {
 	const coreKeys = stripNameAffixes(allKeys);
 	// Each character of such a name is a token, and a single character identifies nobody.
 	if (hasUnspacedScript(name)) return createPhraseTerms(coreKeys);
-	if (coreKeys.length < 2) return createWordTerms(coreKeys);
+	const wordTerms = createWordTerms(coreKeys);
+	const titledTerms = createTitledTerms(allKeys, wordTerms);
+	if (coreKeys.length < 2) return [...wordTerms, ...titledTerms];
 	const transliteratedKeys = getTokenKeys(transliterateUmlauts(name)).filter(
 		(key) => !allKeys.includes(key),
 	);
 	return [
-		...createWordTerms(coreKeys),
+		...wordTerms,
+		...titledTerms,
 		...createWordTerms(transliteratedKeys),
+		...createFamilyTerms(coreKeys),
 		...createPhraseTerms(coreKeys),
 		...createRearrangedTerms(coreKeys),
 		...createPlaceAdjectiveTerms(coreKeys),

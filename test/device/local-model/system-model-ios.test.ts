@@ -40,13 +40,22 @@ test("events of another stream are ignored", async () => {
 	expect(request.onTextDelta.mock.calls.flat()).toEqual(["Mine."]);
 });
 
-test("an abort cancels the stream and rejects without a completion event", async () => {
+test("an abort rejects without a completion event", async () => {
 	const controller = new AbortController();
 	const reply = systemModel.generateText(createRequest({ signal: controller.signal }));
 
 	controller.abort();
 
 	await expect(reply).rejects.toMatchObject({ code: "aborted" });
+});
+
+test("an abort cancels the native stream", async () => {
+	const controller = new AbortController();
+	const reply = systemModel.generateText(createRequest({ signal: controller.signal }));
+
+	controller.abort();
+	await Promise.allSettled([reply]);
+
 	expect(nativeAppleModel.cancelStream).toHaveBeenCalledWith("stream-1");
 });
 
@@ -58,14 +67,19 @@ test("a stream error shows the system's description", async () => {
 	expect(await reply.catch(getErrorMessage)).toBe("The model stopped: Unsafe content");
 });
 
-test("a native exception rejects and leaves no subscription", async () => {
+function generateWithNativeException() {
 	nativeAppleModel.generateStream.mockImplementationOnce(() => {
 		throw new Error("unsupportedOS");
 	});
+	return systemModel.generateText(createRequest());
+}
 
-	await expect(systemModel.generateText(createRequest())).rejects.toMatchObject({
-		code: "modelFailed",
-	});
+test("a native exception rejects with modelFailed", async () => {
+	await expect(generateWithNativeException()).rejects.toMatchObject({ code: "modelFailed" });
+});
+
+test("a native exception leaves no subscription", async () => {
+	await Promise.allSettled([generateWithNativeException()]);
 
 	expect(appleStreamEvents.eventNames()).toEqual([]);
 });

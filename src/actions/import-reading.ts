@@ -20,7 +20,7 @@ import {
 } from "@/src/documents/formats/import-notices";
 import { AppError, hasErrorCode } from "@/src/services/app-error";
 import { MEGABYTE } from "@/src/services/byte-count";
-import type { PickedFile } from "@/src/services/document-picker";
+import type { ReadableFile } from "@/src/services/local-model";
 import { decodeUtf8 } from "@/src/services/text-encoding";
 import { createTimeSlicer, type YieldIfDue } from "@/src/services/time-slicing";
 import { decryptResult, type EncryptedResult, encryptResult } from "@/src/session/encrypted-result";
@@ -37,8 +37,6 @@ const noticeCountsSchema = z.partialRecord(
 	z.enum([...OMISSION_KINDS, ...CONVERSION_KINDS]),
 	countSchema,
 );
-
-type ReadableFile = Pick<PickedFile, "name" | "byteCount" | "readRange">;
 
 /** A file that has been read but not stored. */
 export interface ImportDraft {

@@ -1,3 +1,4 @@
+import { concatBytes } from "@/src/services/bytes";
 import type { Cryptography } from "@/src/services/cryptography";
 import { ignoreDecryptionFailure } from "@/src/services/cryptography";
 import { parseJson } from "@/src/services/json";
@@ -26,6 +27,8 @@ export interface PackItem {
 /** Splits a stream of entries into encrypted packs. */
 export class PackWriter {
 	private items: PackItem[] = [];
+	/** Each line is encoded as it is added, because a whole pack would block the thread. */
+	private encodedLines: Uint8Array[] = [];
 	private length = 0;
 
 	constructor(
@@ -39,6 +42,7 @@ export class PackWriter {
 		for (const entry of entries) {
 			const line = stringifyEntry(entry);
 			this.items.push({ entry, line });
+			this.encodedLines.push(encodeUtf8(`\n${line}`));
 			this.length += line.length;
 		}
 		if (this.length >= TARGET_PACK_LENGTH) await this.flushPack();
@@ -47,9 +51,10 @@ export class PackWriter {
 	async flushPack(): Promise<void> {
 		const { items } = this;
 		if (items.length === 0) return;
+		const plaintext = concatBytes([encodeUtf8(HEADER_LINE), ...this.encodedLines]);
 		this.items = [];
+		this.encodedLines = [];
 		this.length = 0;
-		const plaintext = encodeUtf8([HEADER_LINE, ...items.map(({ line }) => line)].join("\n"));
 		await this.writePack(
 			await this.cryptography.encryptBytes(this.key, plaintext, ASSOCIATED_DATA),
 			items,

@@ -1,7 +1,8 @@
 import { AppError } from "@/src/services/app-error";
 import { GIGABYTE } from "@/src/services/byte-count";
 import { concatBytes } from "@/src/services/bytes";
-import type { ModelFiles, ReadableFile } from "@/src/services/local-model";
+import type { ModelFiles } from "@/src/services/local-model";
+import type { ReadableFile } from "@/src/services/readable-file";
 import type { Conditions } from "./conditions";
 import { assertDiskSpace, type Disk, listDirectory } from "./disk";
 

@@ -20,7 +20,7 @@ import {
 } from "@/src/documents/formats/import-notices";
 import { AppError, hasErrorCode } from "@/src/services/app-error";
 import { MEGABYTE } from "@/src/services/byte-count";
-import type { ReadableFile } from "@/src/services/local-model";
+import type { ReadableFile } from "@/src/services/readable-file";
 import { decodeUtf8 } from "@/src/services/text-encoding";
 import { createTimeSlicer, type YieldIfDue } from "@/src/services/time-slicing";
 import { decryptResult, type EncryptedResult, encryptResult } from "@/src/session/encrypted-result";

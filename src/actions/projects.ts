@@ -1,7 +1,7 @@
 import { v4 as createId } from "uuid";
 import { createBlankDocumentChanges } from "@/src/editor/document-storage";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
-import { deleteOrphanedBlobs } from "@/src/stores/blobs";
+import { purgeDeletedData } from "@/src/stores/blobs";
 import { insertRecord, updateRecord } from "@/src/stores/changes";
 import { ignoreUnreadableRecord } from "@/src/stores/record-reader";
 import { DEFAULT_DOCUMENT_TITLE } from "@/src/stores/schemas/document";
@@ -87,6 +87,5 @@ export async function deleteProject(
 	projectId: string,
 ): Promise<void> {
 	await store.commitDeletion(projectId);
-	// The deletion is committed, so a failed cleanup must not report that it failed.
-	await Promise.allSettled([deleteOrphanedBlobs(services), services.database.purgeDeletedPages()]);
+	await purgeDeletedData(services);
 }

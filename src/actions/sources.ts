@@ -6,7 +6,7 @@ import { loadSourceContent } from "@/src/research/source-record";
 import { SourceText } from "@/src/research/source-text";
 import { assertPurchased } from "@/src/services/entitlements";
 import type { UnlockedVault } from "@/src/session/unlocked-vault";
-import { deleteOrphanedBlobs } from "@/src/stores/blobs";
+import { purgeDeletedData } from "@/src/stores/blobs";
 import { deleteRecord, updateRecord } from "@/src/stores/changes";
 import { openBlob } from "@/src/stores/encrypted-blob";
 import { createNotFoundError } from "@/src/stores/record-reader";
@@ -80,8 +80,7 @@ export async function deleteSource(
 	sourceId: string,
 ): Promise<void> {
 	await store.commitChanges([deleteRecord(sourceId)]);
-	// The deletion is committed, so a failed cleanup must not report that it failed.
-	await Promise.allSettled([deleteOrphanedBlobs(services), services.database.purgeDeletedPages()]);
+	await purgeDeletedData(services);
 }
 
 export function hasOriginalPdf({ kind, blobRef }: Source): boolean {

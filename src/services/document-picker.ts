@@ -1,8 +1,7 @@
-export interface PickedFile {
-	readonly name: string;
-	readonly byteCount: number;
-	/** Returns fewer than `byteCount` bytes at the end of the file. Rejects with `fileUnreadable`. */
-	readRange(offset: number, byteCount: number): Promise<Uint8Array>;
+import type { ReadableFile } from "./readable-file";
+
+/** Its `readRange` rejects with `fileUnreadable`. */
+export interface PickedFile extends ReadableFile {
 	/** Closes the file and deletes the picker's temporary copy, never the user's original. */
 	release(): Promise<void>;
 }

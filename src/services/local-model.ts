@@ -1,5 +1,6 @@
 import type { GenerationRequest, GenerationResult } from "./model-route";
 import type { Unsubscribe } from "./observable";
+import type { ReadableFile } from "./readable-file";
 
 export interface SystemModelInfo {
 	readonly name: string;
@@ -29,13 +30,6 @@ export interface LoadedModel {
 export interface ModelRuntime {
 	/** `fileName` names one of the `ModelFiles`. Rejects with `modelLoadFailed`. */
 	loadModel(fileName: string, contextTokenCount: number): Promise<LoadedModel>;
-}
-
-export interface ReadableFile {
-	readonly name: string;
-	readonly byteCount: number;
-	/** Returns fewer than `byteCount` bytes at the end of the file. */
-	readRange(offset: number, byteCount: number): Promise<Uint8Array>;
 }
 
 export interface FileWriter {

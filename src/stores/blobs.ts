@@ -8,3 +8,8 @@ export async function deleteOrphanedBlobs({ database, files }: Services): Promis
 	);
 	for (const { blobId } of orphans) await files.deleteBlob(blobId);
 }
+
+/** Erases what a committed deletion left on disk. It never rejects, because the deletion succeeded. */
+export async function purgeDeletedData(services: Services): Promise<void> {
+	await Promise.allSettled([deleteOrphanedBlobs(services), services.database.purgeDeletedPages()]);
+}

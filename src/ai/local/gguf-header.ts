@@ -1,5 +1,5 @@
 import { AppError } from "@/src/services/app-error";
-import type { ReadableFile } from "@/src/services/local-model";
+import type { ReadableFile } from "@/src/services/readable-file";
 import { decodeUtf8 } from "@/src/services/text-encoding";
 import { GgufReader } from "./gguf-reader";
 

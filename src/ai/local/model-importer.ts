@@ -1,6 +1,6 @@
 import { type Failure, hasErrorCode, throwIfAborted, toFailure } from "@/src/services/app-error";
-import type { ReadableFile } from "@/src/services/local-model";
 import { createObservable } from "@/src/services/observable";
+import type { ReadableFile } from "@/src/services/readable-file";
 import type { LocalModelContext } from "./local-routes";
 import { assertMemoryAvailable } from "./memory-budget";
 import {

@@ -1,6 +1,7 @@
 import { AppError, throwIfAborted } from "@/src/services/app-error";
 import { MEGABYTE } from "@/src/services/byte-count";
-import type { ModelFiles, ReadableFile } from "@/src/services/local-model";
+import type { ModelFiles } from "@/src/services/local-model";
+import type { ReadableFile } from "@/src/services/readable-file";
 
 export const TEMPORARY_FILE_NAME = "import.partial";
 

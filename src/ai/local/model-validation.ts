@@ -1,5 +1,6 @@
 import { AppError } from "@/src/services/app-error";
-import type { DeviceMemory, ReadableFile } from "@/src/services/local-model";
+import type { DeviceMemory } from "@/src/services/local-model";
+import type { ReadableFile } from "@/src/services/readable-file";
 import { type GgufMetadata, readGgufMetadata } from "./gguf-header";
 import {
 	type MemoryPlan,

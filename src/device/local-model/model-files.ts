@@ -1,6 +1,7 @@
 import { type Directory, File, FileMode, Paths } from "expo-file-system";
 import { CarrelSystem } from "@/modules/carrel-system";
-import type { FileWriter, ModelFiles, ReadableFile } from "@/src/services/local-model";
+import type { FileWriter, ModelFiles } from "@/src/services/local-model";
+import type { ReadableFile } from "@/src/services/readable-file";
 import { readFileRange } from "../file-range";
 import { deleteFileIfExists } from "../file-writes";
 import { runStorageOperation } from "../storage-error";
